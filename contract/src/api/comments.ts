@@ -1,0 +1,61 @@
+import { z } from 'zod';
+import {
+  createPageSchema,
+  createTextSchema,
+  idempotencyKeySchema,
+  idParamsSchema,
+  idSchema,
+  pageQuerySchema,
+} from './common';
+import { authoredItemSchema } from './posts';
+import { defineRoutes } from './route';
+
+const commentSchema = authoredItemSchema.extend({
+  postId: z.string(),
+  /** The top-level comment of a reply. It is absent from the list when deleted or not visible. */
+  parentId: z.string().nullable(),
+});
+export type Comment = z.infer<typeof commentSchema>;
+
+export const commentTextSchema = createTextSchema('comment');
+
+const commentInputSchema = z.object({
+  idempotencyKey: idempotencyKeySchema,
+  text: commentTextSchema,
+  /** The comment answered. A reply to a reply joins the same top-level comment. */
+  parentId: idSchema.nullish(),
+});
+export type CommentInput = z.output<typeof commentInputSchema>;
+
+export const commentRoutes = defineRoutes({
+  createComment: {
+    method: 'POST',
+    path: '/posts/:id/comments',
+    summary: 'Comment on a post, or reply',
+    params: idParamsSchema,
+    body: commentInputSchema,
+    response: commentSchema,
+  },
+  listComments: {
+    method: 'GET',
+    path: '/posts/:id/comments',
+    summary: 'List comments, oldest first, each followed by its replies',
+    params: idParamsSchema,
+    query: pageQuerySchema,
+    response: createPageSchema(commentSchema),
+  },
+  editComment: {
+    method: 'PATCH',
+    path: '/comments/:id',
+    summary: 'Edit an own comment',
+    params: idParamsSchema,
+    body: z.object({ text: commentTextSchema }),
+    response: commentSchema,
+  },
+  deleteComment: {
+    method: 'DELETE',
+    path: '/comments/:id',
+    summary: 'Delete an own comment, or one on an own post',
+    params: idParamsSchema,
+  },
+});

@@ -1,0 +1,75 @@
+import { z } from 'zod';
+import { TEXT_LIMITS, type TextKind } from '../limits';
+import type { FieldErrorCode } from '../messages';
+import { findTextViolation, normalizeText } from '../text';
+
+const MAX_BIGINT = '9223372036854775807';
+
+/** Types the message of a schema's issue, which `getFieldErrors` reads back. */
+export function withError(code: FieldErrorCode): { error: FieldErrorCode } {
+  return { error: code };
+}
+
+/** An id in a request: a positive 64-bit integer in decimal. Clients treat it as opaque. */
+export const idSchema = z
+  .string()
+  .regex(/^[1-9]\d{0,18}$/)
+  .refine(id => id.length < MAX_BIGINT.length || id <= MAX_BIGINT);
+
+export const idParamsSchema = z.object({ id: idSchema });
+
+export const idempotencyKeySchema = z.guid();
+
+/** An ISO 8601 instant in a response. */
+export const instantSchema = z.string().meta({ format: 'date-time' });
+
+/** A calendar date, `YYYY-MM-DD`. It never passes through a time zone. */
+export const calendarDateSchema = z.iso
+  .date(withError('invalid_date'))
+  .refine(date => date >= '1900-01-01', withError('invalid_date'));
+
+interface TextOptions {
+  isRequired?: boolean;
+  /** Replaces each run of white space with one space and drops text-direction controls. */
+  isSingleLine?: boolean;
+}
+
+/** Normalizes user text and checks it against the limit of `kind`. */
+export function createTextSchema(
+  kind: TextKind,
+  { isRequired = true, isSingleLine = false }: TextOptions = {},
+): z.ZodString {
+  const max = TEXT_LIMITS[kind];
+  return z
+    .string(withError('required'))
+    .overwrite(text =>
+      normalizeText(
+        isSingleLine
+          ? text.replace(/[\u202A-\u202E\u2066-\u2069]/g, '').replace(/\s+/g, ' ')
+          : text,
+      ),
+    )
+    .superRefine((text, context) => {
+      const violation = findTextViolation(text, kind, isRequired);
+      if (violation) context.addIssue({ code: 'custom', message: violation, params: { max } });
+    })
+    .meta({ description: `At most ${max} grapheme clusters.` });
+}
+
+export const searchQuerySchema = createTextSchema('searchQuery', {
+  isRequired: false,
+  isSingleLine: true,
+});
+
+export const pageQuerySchema = z.object({ cursor: z.string().max(4000).optional() });
+
+export interface Page<Item> {
+  items: Item[];
+  nextCursor: string | null;
+}
+
+export function createPageSchema<Item extends z.ZodType>(
+  itemSchema: Item,
+): z.ZodObject<{ items: z.ZodArray<Item>; nextCursor: z.ZodNullable<z.ZodString> }> {
+  return z.object({ items: z.array(itemSchema), nextCursor: z.string().nullable() });
+}

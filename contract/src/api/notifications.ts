@@ -1,0 +1,79 @@
+import { z } from 'zod';
+import { createPageSchema, idSchema, instantSchema, pageQuerySchema } from './common';
+import { defineRoutes } from './route';
+import { existingUserSummarySchema } from './users';
+
+export const NOTIFICATION_TYPES = [
+  'like',
+  'comment',
+  'reply',
+  'mention',
+  'follow',
+  'follow_request',
+  'follow_approved',
+] as const;
+const notificationTypeSchema = z.enum(NOTIFICATION_TYPES);
+export type NotificationType = z.infer<typeof notificationTypeSchema>;
+
+const notificationSchema = z.object({
+  /** Increases with time. The likes of one post are one item, with the newest like's id. */
+  id: z.string(),
+  type: notificationTypeSchema,
+  /** At most three, newest first. */
+  actors: z.array(existingUserSummarySchema),
+  actorCount: z.number(),
+  postId: z.string().nullable(),
+  commentId: z.string().nullable(),
+  /** The start of the comment's or post's current text. */
+  excerpt: z.string().nullable(),
+  isRead: z.boolean(),
+  createdAt: instantSchema,
+});
+export type Notification = z.infer<typeof notificationSchema>;
+
+const unreadCountSchema = z.object({
+  /** Stops at 100. */
+  unreadCount: z.number(),
+});
+
+const notificationSettingsSchema = z.object({
+  disabledTypes: z.array(notificationTypeSchema).max(NOTIFICATION_TYPES.length),
+  isEmailSummaryEnabled: z.boolean(),
+});
+export type NotificationSettings = z.infer<typeof notificationSettingsSchema>;
+
+export const notificationRoutes = defineRoutes({
+  listNotifications: {
+    method: 'GET',
+    path: '/notifications',
+    summary: 'List notifications, newest first',
+    query: pageQuerySchema,
+    response: createPageSchema(notificationSchema),
+  },
+  getUnreadNotificationCount: {
+    method: 'GET',
+    path: '/notifications/unread-count',
+    summary: 'Count unread notifications',
+    response: unreadCountSchema,
+  },
+  markNotificationsRead: {
+    method: 'POST',
+    path: '/notifications/read',
+    summary: 'Mark notifications read, up to and including one',
+    body: z.object({ upToId: idSchema }),
+    response: unreadCountSchema,
+  },
+  getNotificationSettings: {
+    method: 'GET',
+    path: '/me/notification-settings',
+    summary: 'Get notification settings',
+    response: notificationSettingsSchema,
+  },
+  updateNotificationSettings: {
+    method: 'PATCH',
+    path: '/me/notification-settings',
+    summary: 'Change notification settings',
+    body: notificationSettingsSchema.partial(),
+    response: notificationSettingsSchema,
+  },
+});

@@ -1,0 +1,154 @@
+import { z } from 'zod';
+import { MAX_PHOTOS_PER_POST } from '../limits';
+import { bookSummarySchema } from './books';
+import {
+  createPageSchema,
+  createTextSchema,
+  idempotencyKeySchema,
+  idParamsSchema,
+  idSchema,
+  instantSchema,
+  pageQuerySchema,
+  withError,
+} from './common';
+import { photoSchema } from './media';
+import { defineRoutes } from './route';
+import { ratingSchema } from './shelfEntry';
+import { followStateSchema, userPageSchema, userSummarySchema } from './users';
+
+/** The fields that posts and comments share. */
+export const authoredItemSchema = z.object({
+  id: z.string(),
+  authorId: z.string().nullable(),
+  author: userSummarySchema,
+  text: z.string(),
+  status: z.enum(['visible', 'hidden', 'deleted']),
+  createdAt: instantSchema,
+  editedAt: instantSchema.nullable(),
+  /** Sent to the author only, so that the app can match the item with its queued write. */
+  idempotencyKey: z.string().nullable(),
+});
+
+const postKindSchema = z.enum(['text', 'review']);
+export type PostKind = z.infer<typeof postKindSchema>;
+
+const postSchema = authoredItemSchema.extend({
+  kind: postKindSchema,
+  authorFollowState: followStateSchema,
+  photoUrls: z.array(z.string()),
+  photos: z.array(photoSchema),
+  bookId: z.string().nullable(),
+  book: bookSummarySchema.nullable(),
+  /** For a review, the author's current rating of the book. */
+  rating: z.number().nullable(),
+  clubId: z.string().nullable(),
+  likeCount: z.number(),
+  commentCount: z.number(),
+  isLiked: z.boolean(),
+});
+export type Post = z.infer<typeof postSchema>;
+const postPageSchema = createPageSchema(postSchema);
+
+export const postTextSchema = createTextSchema('post');
+
+const postInputSchema = z
+  .object({
+    idempotencyKey: idempotencyKeySchema,
+    text: postTextSchema,
+    mediaIds: z.array(idSchema).max(MAX_PHOTOS_PER_POST, withError('too_many_photos')).optional(),
+    /** Alt text for the photo at the same index of `mediaIds`; empty for none. */
+    altTexts: z
+      .array(createTextSchema('altText', { isRequired: false }))
+      .max(MAX_PHOTOS_PER_POST)
+      .optional(),
+    bookId: idSchema.nullish(),
+    /** Makes the post a review, and rates the book. */
+    rating: ratingSchema.nullish(),
+  })
+  .refine(post => !post.rating || Boolean(post.bookId), {
+    path: ['rating'],
+    ...withError('rating_requires_book'),
+  });
+export type PostInput = z.output<typeof postInputSchema>;
+
+export const postRoutes = defineRoutes({
+  createPost: {
+    method: 'POST',
+    path: '/posts',
+    summary: 'Publish a post or a review',
+    body: postInputSchema,
+    response: postSchema,
+  },
+  getPost: {
+    method: 'GET',
+    path: '/posts/:id',
+    summary: 'Get a post',
+    params: idParamsSchema,
+    response: postSchema,
+  },
+  editPost: {
+    method: 'PATCH',
+    path: '/posts/:id',
+    summary: 'Edit an own post’s text',
+    params: idParamsSchema,
+    body: z.object({ text: postTextSchema }),
+    response: postSchema,
+  },
+  deletePost: {
+    method: 'DELETE',
+    path: '/posts/:id',
+    summary: 'Delete an own post',
+    params: idParamsSchema,
+    response: postSchema,
+  },
+  getFeed: {
+    method: 'GET',
+    path: '/feed',
+    summary: 'List own and followed readers’ posts, newest first',
+    query: pageQuerySchema,
+    response: postPageSchema,
+  },
+  getExploreFeed: {
+    method: 'GET',
+    path: '/feed/explore',
+    summary: 'List all public posts, newest first',
+    query: pageQuerySchema,
+    response: postPageSchema,
+  },
+  listUserPosts: {
+    method: 'GET',
+    path: '/users/:id/posts',
+    summary: 'List a reader’s posts, newest first',
+    params: idParamsSchema,
+    query: pageQuerySchema.extend({ kind: postKindSchema.optional() }),
+    response: postPageSchema,
+  },
+  listBookReviews: {
+    method: 'GET',
+    path: '/books/:id/reviews',
+    summary: 'List the reviews of every edition of a book, newest first',
+    params: idParamsSchema,
+    query: pageQuerySchema,
+    response: postPageSchema,
+  },
+  likePost: {
+    method: 'PUT',
+    path: '/posts/:id/like',
+    summary: 'Like a post',
+    params: idParamsSchema,
+  },
+  unlikePost: {
+    method: 'DELETE',
+    path: '/posts/:id/like',
+    summary: 'Remove a like',
+    params: idParamsSchema,
+  },
+  listPostLikes: {
+    method: 'GET',
+    path: '/posts/:id/likes',
+    summary: 'List who liked a post',
+    params: idParamsSchema,
+    query: pageQuerySchema,
+    response: userPageSchema,
+  },
+});

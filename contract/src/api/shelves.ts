@@ -1,0 +1,94 @@
+import { z } from 'zod';
+import { MAX_PAGE_COUNT } from '../limits';
+import { bookSummarySchema } from './books';
+import {
+  calendarDateSchema,
+  createPageSchema,
+  idParamsSchema,
+  idSchema,
+  pageQuerySchema,
+  searchQuerySchema,
+  withError,
+} from './common';
+import { defineRoutes } from './route';
+import { ratingSchema, shelfCountsSchema, shelfEntrySchema, shelfSchema } from './shelfEntry';
+
+const MAX_UTC_OFFSET_MS = 14 * 60 * 60 * 1000;
+
+/** `title` and `author` ascend in Turkish order; the others descend, with empty values last. */
+export const SHELF_SORTS = ['updatedAt', 'dateRead', 'rating', 'title', 'author'] as const;
+export type ShelfSort = (typeof SHELF_SORTS)[number];
+
+const shelfItemSchema = shelfEntrySchema.extend({ book: bookSummarySchema });
+export type ShelfItem = z.infer<typeof shelfItemSchema>;
+
+const shelfPageSchema = createPageSchema(shelfItemSchema).extend({ counts: shelfCountsSchema });
+export type ShelfPage = z.infer<typeof shelfPageSchema>;
+
+function hasDateBegunAnywhere(date: string): boolean {
+  return date <= new Date(Date.now() + MAX_UTC_OFFSET_MS).toISOString().slice(0, 10);
+}
+
+/** An omitted field keeps its value, and null clears it. */
+const shelfChangeSchema = z.object({
+  shelf: shelfSchema,
+  dateRead: calendarDateSchema.refine(hasDateBegunAnywhere, withError('future_date')).nullish(),
+  currentPage: z.int().min(0).max(MAX_PAGE_COUNT).nullish(),
+  isPrivate: z.boolean().optional(),
+});
+export type ShelfChange = z.infer<typeof shelfChangeSchema>;
+
+const shelfQuerySchema = pageQuerySchema.extend({
+  shelf: shelfSchema.optional(),
+  q: searchQuerySchema.optional(),
+  sort: z.enum(SHELF_SORTS).default('updatedAt'),
+});
+export type ShelfQuery = z.output<typeof shelfQuerySchema>;
+
+const bookIdParamsSchema = z.object({ bookId: idSchema });
+
+export const shelfRoutes = defineRoutes({
+  listShelf: {
+    method: 'GET',
+    path: '/shelf',
+    summary: 'List the own shelves',
+    query: shelfQuerySchema,
+    response: shelfPageSchema,
+  },
+  listUserShelf: {
+    method: 'GET',
+    path: '/users/:id/shelf',
+    summary: 'List a reader’s shelves',
+    params: idParamsSchema,
+    query: shelfQuerySchema,
+    response: shelfPageSchema,
+  },
+  saveShelfItem: {
+    method: 'PUT',
+    path: '/shelf/:bookId',
+    summary: 'Shelve or move a book',
+    params: bookIdParamsSchema,
+    body: shelfChangeSchema,
+    response: shelfItemSchema,
+  },
+  removeShelfItem: {
+    method: 'DELETE',
+    path: '/shelf/:bookId',
+    summary: 'Remove a book and its rating from the shelves',
+    params: bookIdParamsSchema,
+  },
+  rateBook: {
+    method: 'PUT',
+    path: '/books/:id/rating',
+    summary: 'Rate a book and move it to Read',
+    params: idParamsSchema,
+    body: z.object({ rating: ratingSchema }),
+    response: shelfItemSchema,
+  },
+  removeRating: {
+    method: 'DELETE',
+    path: '/books/:id/rating',
+    summary: 'Remove a rating; the book stays on its shelf',
+    params: idParamsSchema,
+  },
+});

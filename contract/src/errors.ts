@@ -1,0 +1,35 @@
+import { z } from 'zod';
+
+/** The HTTP status of every error code. */
+export const ERROR_STATUSES = {
+  malformed_request: 400,
+  unauthorized: 401,
+  forbidden: 403,
+  profile_required: 403,
+  account_suspended: 403,
+  account_deleted: 403,
+  not_found: 404,
+  payload_too_large: 413,
+  photo_too_large: 413,
+  invalid_input: 422,
+  invalid_code: 422,
+  invalid_photo: 422,
+  photo_too_many_pixels: 422,
+  photo_unavailable: 422,
+  handle_taken: 422,
+  social_sign_in_failed: 422,
+  email_not_verified: 422,
+  rate_limited: 429,
+  internal_error: 500,
+  mail_unavailable: 503,
+  service_unavailable: 503,
+} as const;
+export type ErrorCode = keyof typeof ERROR_STATUSES;
+
+export const errorResponseSchema = z.object({
+  code: z.string(),
+  message: z.string(),
+  /** A message for each invalid field, keyed by its dotted path. */
+  fields: z.record(z.string(), z.string()).optional(),
+});
+export type ErrorResponse = z.infer<typeof errorResponseSchema>;

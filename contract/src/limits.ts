@@ -1,0 +1,31 @@
+/** Maximum text lengths in grapheme clusters, as counted by `countCharacters`. */
+export const TEXT_LIMITS = {
+  post: 2000,
+  comment: 1000,
+  bio: 300,
+  displayName: 50,
+  altText: 500,
+  deviceName: 100,
+  searchQuery: 200,
+} as const;
+export type TextKind = keyof typeof TEXT_LIMITS;
+
+/** UTF-8 bytes allowed for each character of a limit. The longest standard emoji takes 35. */
+export const MAX_BYTES_PER_CHARACTER = 40;
+
+export const HANDLE_MIN_LENGTH = 3;
+export const HANDLE_MAX_LENGTH = 20;
+
+export const SIGN_IN_CODE_LENGTH = 6;
+export const SIGN_IN_CODE_TTL_MINUTES = 10;
+export const SIGN_IN_CODE_RESEND_SECONDS = 30;
+
+export const PAGE_SIZE = 20;
+export const MAX_JSON_BODY_BYTES = 256 * 1024;
+
+export const MAX_PHOTOS_PER_POST = 4;
+export const MAX_PHOTO_BYTES = 10 * 1024 * 1024;
+export const MAX_PHOTO_PIXELS = 50_000_000;
+export const MAX_PHOTO_EDGE_PIXELS = 2048;
+
+export const MAX_PAGE_COUNT = 50_000;

@@ -1,0 +1,27 @@
+import type { LucideIcon } from 'lucide-react-native';
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+import { useTheme } from '../../context/ThemeContext';
+import { foregroundTones, type ForegroundTone } from '../../theme/tones';
+
+interface IconProps {
+  icon: LucideIcon;
+  size?: number;
+  tone?: ForegroundTone;
+  filled?: boolean;
+}
+
+/** A decorative lucide icon in a theme tone. */
+export function Icon({
+  icon: Glyph,
+  size = 20,
+  tone = 'default',
+  filled,
+}: IconProps): ReactElement {
+  const color = useTheme().colors[foregroundTones[tone]];
+  return (
+    <View aria-hidden>
+      <Glyph size={size} color={color} fill={filled ? color : 'none'} />
+    </View>
+  );
+}

@@ -1,0 +1,36 @@
+import type { ReactElement, ReactNode } from 'react';
+import { Modal, Platform, StyleSheet, View } from 'react-native';
+import { FullWindowOverlay } from 'react-native-screens';
+
+interface ModalOverlayProps {
+  /** The accessible name of the dialog. */
+  label: string;
+  /** Called for Android's back button, VoiceOver's escape gesture and the Escape key. */
+  onRequestClose: () => void;
+  children: ReactNode;
+}
+
+/** The transparent modal layer under sheets and dialogs; it covers the window while mounted. */
+export function ModalOverlay({ label, onRequestClose, children }: ModalOverlayProps): ReactElement {
+  // UIKit refuses to present a Modal from a view controller that already presents a modal screen.
+  if (Platform.OS === 'ios') {
+    return (
+      <FullWindowOverlay>
+        <View aria-modal onAccessibilityEscape={onRequestClose} style={StyleSheet.absoluteFill}>
+          {children}
+        </View>
+      </FullWindowOverlay>
+    );
+  }
+  return (
+    <Modal
+      transparent
+      statusBarTranslucent
+      navigationBarTranslucent
+      aria-label={label}
+      onRequestClose={onRequestClose}
+    >
+      {children}
+    </Modal>
+  );
+}

@@ -1,0 +1,3 @@
+import type { auth as turkish } from '../tr/auth';
+
+export const auth: typeof turkish = {};

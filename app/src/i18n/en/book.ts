@@ -1,0 +1,3 @@
+import type { book as turkish } from '../tr/book';
+
+export const book: typeof turkish = {};

@@ -1,0 +1,3 @@
+import type { clubs as turkish } from '../tr/clubs';
+
+export const clubs: typeof turkish = {};

@@ -1,0 +1,3 @@
+import type { comments as turkish } from '../tr/comments';
+
+export const comments: typeof turkish = {};

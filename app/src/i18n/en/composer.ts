@@ -1,0 +1,3 @@
+import type { composer as turkish } from '../tr/composer';
+
+export const composer: typeof turkish = {};

@@ -1,0 +1,3 @@
+import type { feed as turkish } from '../tr/feed';
+
+export const feed: typeof turkish = {};

@@ -1,0 +1,3 @@
+import type { navigation as turkish } from '../tr/navigation';
+
+export const navigation: typeof turkish = {};

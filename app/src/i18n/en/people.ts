@@ -1,0 +1,3 @@
+import type { people as turkish } from '../tr/people';
+
+export const people: typeof turkish = {};

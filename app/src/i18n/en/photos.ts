@@ -1,0 +1,3 @@
+import type { photos as turkish } from '../tr/photos';
+
+export const photos: typeof turkish = {};

@@ -1,0 +1,3 @@
+import type { post as turkish } from '../tr/post';
+
+export const post: typeof turkish = {};

@@ -1,0 +1,3 @@
+import type { profile as turkish } from '../tr/profile';
+
+export const profile: typeof turkish = {};

@@ -1,0 +1,3 @@
+import type { settings as turkish } from '../tr/settings';
+
+export const settings: typeof turkish = {};

@@ -1,0 +1,3 @@
+import type { shelf as turkish } from '../tr/shelf';
+
+export const shelf: typeof turkish = {};

@@ -1,0 +1,37 @@
+import { auth } from './auth';
+import { book } from './book';
+import { clubs } from './clubs';
+import { comments } from './comments';
+import { common } from './common';
+import { composer } from './composer';
+import { feed } from './feed';
+import { library } from './library';
+import { messages } from './messages';
+import { navigation } from './navigation';
+import { notifications } from './notifications';
+import { people } from './people';
+import { photos } from './photos';
+import { post } from './post';
+import { profile } from './profile';
+import { settings } from './settings';
+import { shelf } from './shelf';
+
+export const turkishTranslation = {
+  auth,
+  book,
+  clubs,
+  comments,
+  common,
+  composer,
+  feed,
+  library,
+  messages,
+  navigation,
+  notifications,
+  people,
+  photos,
+  post,
+  profile,
+  settings,
+  shelf,
+};

@@ -1,0 +1,31 @@
+import type { TextStyle } from 'react-native';
+
+// Each weight is its own family: Android does not select a loaded font by fontWeight.
+export const fontFamilies = {
+  heading: 'PlayfairDisplay_700Bold',
+  regular: 'Roboto_400Regular',
+  medium: 'Roboto_500Medium',
+  bold: 'Roboto_700Bold',
+  quote: 'NotoSerif_400Regular_Italic',
+} as const;
+
+function createHeadingStyle(fontSize: number, lineHeight: number): TextStyle {
+  return { fontFamily: fontFamilies.heading, fontSize, lineHeight, fontVariant: ['lining-nums'] };
+}
+
+export const typography = {
+  display: createHeadingStyle(34, 42),
+  title: createHeadingStyle(23, 30),
+  heading: createHeadingStyle(20, 26),
+  subheading: createHeadingStyle(17, 23),
+  body: { fontFamily: fontFamilies.regular, fontSize: 15, lineHeight: 22 },
+  bodyStrong: { fontFamily: fontFamilies.medium, fontSize: 15, lineHeight: 22 },
+  label: { fontFamily: fontFamilies.medium, fontSize: 14, lineHeight: 20 },
+  caption: { fontFamily: fontFamilies.regular, fontSize: 13, lineHeight: 18 },
+  captionStrong: { fontFamily: fontFamilies.medium, fontSize: 13, lineHeight: 18 },
+  small: { fontFamily: fontFamilies.regular, fontSize: 12, lineHeight: 16 },
+  smallStrong: { fontFamily: fontFamilies.medium, fontSize: 12, lineHeight: 16 },
+  quote: { fontFamily: fontFamilies.quote, fontSize: 16, lineHeight: 24 },
+} satisfies Record<string, TextStyle>;
+
+export type TextVariant = keyof typeof typography;

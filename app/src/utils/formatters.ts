@@ -1,0 +1,81 @@
+import type { TFunction } from 'i18next';
+
+const MINUTE_MS = 60_000;
+const HOUR_MS = 60 * MINUTE_MS;
+const DAY_MS = 24 * HOUR_MS;
+
+/** An ISO 8601 string, milliseconds since the epoch, or a Date. */
+type Timestamp = string | number | Date;
+
+export interface Formatters {
+  /** 2418 → "2.418" */
+  formatNumber: (value: number) => string;
+  /** 4.26 → "4,3" */
+  formatRating: (rating: number) => string;
+  /** 0.8 → "%80" */
+  formatPercent: (fraction: number) => string;
+  /** "şimdi", "12 dk", "1 sa", "Dün", "6 Eki" or "6 Eki 2025" */
+  formatRelativeTime: (timestamp: Timestamp, now?: Date) => string;
+  /** "2027-10-12" → "12 Ekim 2027", in every time zone */
+  formatCalendarDate: (isoDate: string) => string;
+  /** "20.00", in the device's time zone */
+  formatClockTime: (timestamp: Timestamp) => string;
+}
+
+function isPreviousDay(date: Date, now: Date): boolean {
+  const previousDay = new Date(now.getFullYear(), now.getMonth(), now.getDate() - 1);
+  return date.toDateString() === previousDay.toDateString();
+}
+
+/** Creates the number and date formatters of `language`; `t` must translate into that language. */
+export function createFormatters(language: string, t: TFunction): Formatters {
+  const locale = language === 'en' ? 'en-GB' : 'tr-TR';
+  const numberFormat = new Intl.NumberFormat(locale);
+  const ratingFormat = new Intl.NumberFormat(locale, { minimumFractionDigits: 1 });
+  const percentFormat = new Intl.NumberFormat(locale, { style: 'percent' });
+  const dayMonthFormat = new Intl.DateTimeFormat(locale, { day: 'numeric', month: 'short' });
+  const shortDateFormat = new Intl.DateTimeFormat(locale, {
+    day: 'numeric',
+    month: 'short',
+    year: 'numeric',
+  });
+  const calendarDateFormat = new Intl.DateTimeFormat(locale, {
+    day: 'numeric',
+    month: 'long',
+    year: 'numeric',
+    timeZone: 'UTC',
+  });
+
+  function formatRelativeTime(timestamp: Timestamp, now = new Date()): string {
+    const date = new Date(timestamp);
+    const elapsedMs = now.getTime() - date.getTime();
+    if (elapsedMs < MINUTE_MS) return t('common.time.now');
+    if (elapsedMs < HOUR_MS) {
+      return t('common.time.minutes', { count: Math.floor(elapsedMs / MINUTE_MS) });
+    }
+    if (elapsedMs < DAY_MS) {
+      return t('common.time.hours', { count: Math.floor(elapsedMs / HOUR_MS) });
+    }
+    if (isPreviousDay(date, now)) return t('common.time.yesterday');
+    const isCurrentYear = date.getFullYear() === now.getFullYear();
+    return (isCurrentYear ? dayMonthFormat : shortDateFormat).format(date);
+  }
+
+  function formatClockTime(timestamp: Timestamp): string {
+    const date = new Date(timestamp);
+    return t('common.time.clock', {
+      hours: String(date.getHours()).padStart(2, '0'),
+      minutes: String(date.getMinutes()).padStart(2, '0'),
+    });
+  }
+
+  return {
+    formatNumber: value => numberFormat.format(value),
+    // Round before formatting: Intl implementations differ in how they round a half.
+    formatRating: rating => ratingFormat.format(Math.round(rating * 10) / 10),
+    formatPercent: fraction => percentFormat.format(fraction),
+    formatRelativeTime,
+    formatCalendarDate: isoDate => calendarDateFormat.format(new Date(`${isoDate}T00:00:00Z`)),
+    formatClockTime,
+  };
+}

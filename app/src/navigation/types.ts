@@ -1,0 +1,66 @@
+import type { Shelf } from '@derkenar/contract';
+import type { BottomTabScreenProps } from '@react-navigation/bottom-tabs';
+import type { CompositeScreenProps, NavigatorScreenParams } from '@react-navigation/native';
+import type { NativeStackScreenProps } from '@react-navigation/native-stack';
+
+export type TabParamList = {
+  Feed: undefined;
+  Library: undefined;
+  Clubs: undefined;
+  Messages: undefined;
+};
+
+/** The screens of a signed-in reader. */
+export type RootStackParamList = {
+  Tabs: NavigatorScreenParams<TabParamList> | undefined;
+  Composer: { bookId?: string; postId?: string; outboxEntryId?: string } | undefined;
+  PostDetail: { postId: string; commentId?: string; focusComposer?: boolean };
+  PostLikes: { postId: string };
+  BookDetail: { bookId: string };
+  MyLibrary: { shelf?: Shelf } | undefined;
+  UserShelves: { userId: string; shelf?: Shelf };
+  Profile: { handle: string };
+  EditProfile: undefined;
+  FollowList: { userId: string; list: 'followers' | 'following' };
+  FollowRequests: undefined;
+  ReaderSearch: undefined;
+  Notifications: undefined;
+  Settings: undefined;
+  NotificationSettings: undefined;
+  PrivacySettings: undefined;
+  BlockedReaders: undefined;
+  MutedReaders: undefined;
+  Devices: undefined;
+  CommunityRules: undefined;
+};
+
+/** The screens before the reader has a session and a profile. */
+export type AuthStackParamList = {
+  Welcome: undefined;
+  SignInCode: { email: string; challenge: string; resendAtMs: number };
+  ProfileSetup: undefined;
+  CommunityRules: undefined;
+};
+
+export type RootStackScreenProps<Name extends keyof RootStackParamList> = NativeStackScreenProps<
+  RootStackParamList,
+  Name
+>;
+
+export type TabScreenProps<Name extends keyof TabParamList> = CompositeScreenProps<
+  BottomTabScreenProps<TabParamList, Name>,
+  RootStackScreenProps<'Tabs'>
+>;
+
+export type AuthStackScreenProps<Name extends keyof AuthStackParamList> = NativeStackScreenProps<
+  AuthStackParamList,
+  Name
+>;
+
+declare global {
+  // eslint-disable-next-line @typescript-eslint/no-namespace -- React Navigation's way to type useNavigation
+  namespace ReactNavigation {
+    // eslint-disable-next-line @typescript-eslint/no-empty-object-type -- declaration merging
+    interface RootParamList extends RootStackParamList {}
+  }
+}

@@ -1,0 +1,49 @@
+import type { Locale } from '@derkenar/contract';
+import type { ComponentType } from 'react';
+import type { FileStore } from './fileStore';
+
+export interface SecureStorage {
+  getItem: (key: string) => Promise<string | null>;
+  setItem: (key: string, value: string) => Promise<void>;
+  removeItem: (key: string) => Promise<void>;
+}
+
+/** Dates are calendar dates, `YYYY-MM-DD`. */
+export interface DatePickerProps {
+  value: string;
+  minimumDate?: string;
+  maximumDate?: string;
+  accessibilityLabel: string;
+  locale: Locale;
+  colorScheme: 'light' | 'dark';
+  accentColor: string;
+  onChange: (date: string) => void;
+  /** Called only by a `dialog` picker, when it closes without a selection. */
+  onDismiss: () => void;
+}
+
+export interface DatePicker {
+  /** A `dialog` presents itself when mounted; an `inline` picker needs a container. */
+  presentation: 'dialog' | 'inline';
+  Component: ComponentType<DatePickerProps>;
+}
+
+export interface Sharing {
+  shareLink: (link: { url: string; title: string }) => Promise<void>;
+}
+
+export interface AuthBrowser {
+  /** The address that the server redirects to when social sign-in ends. */
+  redirectUri: string;
+  /** Resolves to the redirect's full URL, or to null when the reader closes the browser. */
+  openAuthSession: (authorizationUrl: string) => Promise<string | null>;
+}
+
+/** Every capability that only a phone has. The entry point passes these to App. */
+export interface PlatformServices {
+  secureStorage: SecureStorage;
+  fileStore: FileStore;
+  datePicker: DatePicker;
+  sharing: Sharing;
+  authBrowser: AuthBrowser;
+}

@@ -1,1 +1,79 @@
-export const auth = {};
+export const auth = {
+  welcome: {
+    tagline: 'Oku, not düş, birlikte konuş.',
+    email: 'E-posta adresin',
+    sendCode: 'Giriş kodu gönder',
+    or: 'ya da',
+    continueWith: '{{provider}} ile devam et',
+    hint: 'Şifre yok. İlk kez geliyorsan hesabın kendiliğinden açılır.',
+  },
+  code: {
+    title: 'E-postana bak',
+    description: '{{length}} haneli giriş kodunu bu adrese gönderdik:',
+    label: 'Giriş kodu',
+    submit: 'Giriş yap',
+    hint: 'Kod {{minutes}} dakika geçerli. Göremiyorsan istenmeyen posta klasörüne de bak.',
+    resend: 'Kodu yeniden gönder',
+    resendIn: 'Kodu yeniden gönder ({{seconds}} sn)',
+    resent: 'Yeni kodun yolda.',
+  },
+  profile: {
+    setupTitle: 'Profilini oluştur',
+    setupDescription: 'Okurlar seni böyle tanıyacak. Hepsini sonra değiştirebilirsin.',
+    setupSubmit: 'Okumaya başla',
+    editTitle: 'Profili düzenle',
+    saved: 'Profilin güncellendi.',
+    addPhoto: 'Fotoğraf ekle',
+    changePhoto: 'Fotoğrafı değiştir',
+    removePhoto: 'Fotoğrafı kaldır',
+    displayName: 'Görünen ad',
+    handle: 'Kullanıcı adı',
+    handleHint: '{{min}}–{{max}} karakter: a–z, 0–9 ve _',
+    bio: 'Hakkında',
+    bioPlaceholder: 'Neler okursun?',
+    city: 'Şehir',
+    chooseCity: 'Şehrini seç',
+    searchCity: 'Şehir ara',
+    noCity: 'Bu adla bir il yok. Yazımı kontrol et.',
+    ageBand: 'Yaş aralığı',
+    ageBandHint: 'Yaş aralığını diğer okurlar görmez.',
+    teenHint: 'Hesabın gizli başlar: seni kimin takip edeceğine sen karar verirsin.',
+    ageBands: { under_15: '15’ten küçük', '15_17': '15–17', adult: '18 ve üzeri' },
+    acceptRules: 'Topluluk Kuralları’nı okudum, kabul ediyorum.',
+    discard: {
+      title: 'Değişiklikler silinsin mi?',
+      message: 'Profilinde yaptığın değişiklikleri henüz kaydetmedin.',
+      confirm: 'Kaydetmeden çık',
+      cancel: 'Düzenlemeye dön',
+    },
+  },
+  rules: {
+    title: 'Topluluk Kuralları',
+    summary:
+      'Kitapları dilediğin kadar eleştir, insanlara saygılı ol. Burada zorbalığa, mobbinge, ırkçılığa, homofobiye ve kadın düşmanlığına yer yok.',
+    readAll: 'Kuralların tamamını oku',
+    enforcement: 'Bu kurallara uymayan içerik gizlenebilir, paylaşan hesap askıya alınabilir.',
+    items: {
+      respect: {
+        title: 'Kitabı eleştir, okuru değil',
+        text: 'Aynı kitabı sevmek zorunda değiliz. Hakaret, tehdit, alay, zorbalık ve birini topluca hedef almak yasak.',
+      },
+      hate: {
+        title: 'Nefrete yer yok',
+        text: 'Irkçılık, homofobi ve kadın düşmanlığı yasak. Kimseyi kökeni, inancı, cinsiyeti, yönelimi ya da engeli yüzünden aşağılama.',
+      },
+      minors: {
+        title: 'Genç okurları gözet',
+        text: 'Derkenar 15 yaş ve üzeri içindir. Cinsel içerik paylaşma; 18 yaşından küçüklere uygunsuz biçimde yaklaşma.',
+      },
+      privacy: {
+        title: 'Mahremiyete saygı göster',
+        text: 'Başkalarının adresini, telefonunu, fotoğrafını ya da özel yazışmalarını izinsiz paylaşma.',
+      },
+      authenticity: {
+        title: 'Kendin ol, emeğe saygı duy',
+        text: 'Başkası gibi davranma. Spam, sahte puan ve korsan kitap bağlantısı paylaşma. Alıntının kaynağını belirt.',
+      },
+    },
+  },
+};

@@ -1,1 +1,7 @@
-export const clubs = {};
+export const clubs = {
+  empty: {
+    title: 'Henüz bir kulübün yok',
+    message: 'Katıldığın okuma kulüpleri burada görünecek. O zamana kadar sıradaki kitabını seç.',
+    action: 'Kitaplara göz at',
+  },
+};

@@ -1,1 +1,36 @@
-export const settings = {};
+export const settings = {
+  title: 'Ayarlar',
+  saveFailed: 'Seçimin bu telefona kaydedilemedi. Boş yer açıp yeniden dene.',
+  sections: { account: 'Hesap', appearance: 'Görünüm', privacy: 'Gizlilik ve güvenlik' },
+  notifications: 'Bildirim ayarları',
+  privacy: 'Gizlilik',
+  blockedReaders: 'Engellenen okurlar',
+  mutedReaders: 'Sessize alınan okurlar',
+  theme: 'Tema',
+  themes: { system: 'Sistem', light: 'Açık', dark: 'Koyu', black: 'Tam siyah' },
+  language: 'Dil',
+  languages: { tr: 'Türkçe', en: 'English' },
+  version: 'Sürüm {{version}}',
+  signOut: {
+    action: 'Çıkış yap',
+    title: 'Çıkış yapılsın mı?',
+    message: 'İstediğin zaman yeniden giriş yapabilirsin.',
+    unsentMessage_one:
+      'Henüz gönderilmemiş {{count, number}} değişikliğin var. Bu telefonda saklanır ve aynı hesapla yeniden giriş yaptığında gönderilir.',
+    unsentMessage_other:
+      'Henüz gönderilmemiş {{count, number}} değişikliğin var. Bu telefonda saklanır ve aynı hesapla yeniden giriş yaptığında gönderilir.',
+  },
+  devices: {
+    title: 'Cihazlar',
+    description: 'Hesabın bu cihazlarda açık. Tanımadığın bir cihaz görürsen oturumunu kapat.',
+    current: 'Bu cihaz',
+    unknown: 'Bilinmeyen cihaz',
+    signedIn: 'Giriş: {{date}}',
+    lastUsed: 'Son kullanım: {{date}}',
+    revoke: 'Oturumu kapat',
+    revokeLabel: 'Oturumu kapat: {{device}}',
+    revokeTitle: 'Oturum kapatılsın mı?',
+    revokeMessage: '{{device}} hesabından çıkarılacak.',
+    revoked: 'Oturum kapatıldı.',
+  },
+};

@@ -5,7 +5,6 @@ import type { FileStore } from './fileStore';
 export interface SecureStorage {
   getItem: (key: string) => Promise<string | null>;
   setItem: (key: string, value: string) => Promise<void>;
-  removeItem: (key: string) => Promise<void>;
 }
 
 /** Dates are calendar dates, `YYYY-MM-DD`. */

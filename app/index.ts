@@ -1,0 +1,16 @@
+import { registerRootComponent } from 'expo';
+import Constants from 'expo-constants';
+import { createElement } from 'react';
+import { z } from 'zod';
+import { App } from './src/App';
+import { initializeErrorReporting } from './src/services/errorReporting';
+import { createPlatformServices } from './src/services/platform/createPlatformServices';
+
+const { apiUrl, sentryDsn } = z
+  .object({ apiUrl: z.string(), sentryDsn: z.string().optional() })
+  .parse(Constants.expoConfig?.extra);
+
+initializeErrorReporting(sentryDsn);
+const platform = createPlatformServices();
+
+registerRootComponent(() => createElement(App, { apiUrl, platform }));

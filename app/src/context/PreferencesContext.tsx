@@ -1,0 +1,58 @@
+import type { Locale } from '@derkenar/contract';
+import { createContext, use, useMemo, useState, type ReactElement, type ReactNode } from 'react';
+import { useToast } from '../hooks/ui/useToast';
+import { i18n } from '../i18n/index';
+import { resolveLocale, savePreferences, type Preferences } from '../services/preferences';
+import { ThemeProvider, type ThemePreference } from './ThemeContext';
+
+interface PreferencesContextValue {
+  themePreference: ThemePreference;
+  locale: Locale;
+  setThemePreference: (theme: ThemePreference) => void;
+  setLocale: (locale: Locale) => void;
+}
+
+const PreferencesContext = createContext<PreferencesContextValue | null>(null);
+
+interface PreferencesProviderProps {
+  initialPreferences: Preferences;
+  children: ReactNode;
+}
+
+/** Applies and stores the theme and the language. */
+export function PreferencesProvider({
+  initialPreferences,
+  children,
+}: PreferencesProviderProps): ReactElement {
+  const [preferences, setPreferences] = useState(initialPreferences);
+  const { showError } = useToast();
+
+  const value = useMemo<PreferencesContextValue>(() => {
+    function updatePreferences(change: Partial<Preferences>): void {
+      const nextPreferences = { ...preferences, ...change };
+      setPreferences(nextPreferences);
+      savePreferences(nextPreferences).catch(() => showError(i18n.t('settings.saveFailed')));
+    }
+    return {
+      themePreference: preferences.theme,
+      locale: resolveLocale(preferences),
+      setThemePreference: theme => updatePreferences({ theme }),
+      setLocale: locale => {
+        void i18n.changeLanguage(locale);
+        updatePreferences({ locale });
+      },
+    };
+  }, [preferences, showError]);
+
+  return (
+    <PreferencesContext value={value}>
+      <ThemeProvider preference={preferences.theme}>{children}</ThemeProvider>
+    </PreferencesContext>
+  );
+}
+
+export function usePreferences(): PreferencesContextValue {
+  const preferences = use(PreferencesContext);
+  if (!preferences) throw new Error('usePreferences requires a PreferencesProvider ancestor');
+  return preferences;
+}

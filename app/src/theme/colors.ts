@@ -11,6 +11,7 @@ export const lightColors = {
   border: 'rgba(61, 40, 23, 0.1)',
   /** The outline of an unchecked checkbox, radio button or switch. */
   controlBorder: '#8B7355',
+  switchThumb: '#FFFFFF',
   text: '#3D2817',
   textSecondary: '#6B5D4F',
   /** Mentions, URLs and margin notes. */
@@ -113,6 +114,8 @@ export const artworkColors = {
   redBrown: '#8A4634',
   darkTeal: '#2F4A47',
   lightOlive: '#7F8F5C',
+  spineShade: 'rgba(0, 0, 0, 0.2)',
+  frameLine: 'rgba(252, 243, 226, 0.45)',
 } as const;
 
 export const coverColors = [

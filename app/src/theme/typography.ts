@@ -1,5 +1,8 @@
 import type { TextStyle } from 'react-native';
 
+/** The largest system text size that layouts support. */
+export const MAX_FONT_SCALE = 2;
+
 // Each weight is its own family: Android does not select a loaded font by fontWeight.
 export const fontFamilies = {
   heading: 'PlayfairDisplay_700Bold',

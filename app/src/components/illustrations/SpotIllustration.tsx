@@ -10,22 +10,10 @@ import {
   drawGull,
   drawPlant,
   drawSparkle,
+  drawStroke,
   drawTeaGlass,
   drawUprightBook,
 } from './shapes';
-
-function drawStroke(path: string, color: string, width = 2): ReactElement {
-  return (
-    <Path
-      d={path}
-      fill="none"
-      stroke={color}
-      strokeWidth={width}
-      strokeLinecap="round"
-      strokeLinejoin="round"
-    />
-  );
-}
 
 function drawReader(x: number, y: number, shirtColor: string, bookColor: string): ReactElement {
   return (

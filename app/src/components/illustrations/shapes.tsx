@@ -144,3 +144,17 @@ export function drawFerry(x: number, y: number): ReactElement {
     </G>
   );
 }
+
+/** Draws `path` as a line with round ends. */
+export function drawStroke(path: string, color: string, width = 2): ReactElement {
+  return (
+    <Path
+      d={path}
+      fill="none"
+      stroke={color}
+      strokeWidth={width}
+      strokeLinecap="round"
+      strokeLinejoin="round"
+    />
+  );
+}

@@ -1,6 +1,6 @@
-import { useEffect, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Keyboard, ScrollView, View } from 'react-native';
+import { ScrollView, View } from 'react-native';
 import { createStyles } from '../../hooks/ui/createStyles';
 import { Button } from './Button';
 import { ModalOverlay } from './ModalOverlay';
@@ -29,11 +29,6 @@ export function ConfirmDialog({
 }: ConfirmDialogProps): ReactElement {
   const { t } = useTranslation();
   const styles = useStyles();
-
-  useEffect(() => {
-    Keyboard.dismiss();
-  }, []);
-
   return (
     <ModalOverlay label={title} onRequestClose={() => onResult(false)}>
       <ScrollView style={styles.backdrop} contentContainerStyle={styles.viewport} bounces={false}>

@@ -1,5 +1,5 @@
-import type { ReactElement, ReactNode } from 'react';
-import { Modal, Platform, StyleSheet, View } from 'react-native';
+import { useLayoutEffect, type ReactElement, type ReactNode } from 'react';
+import { Keyboard, Modal, Platform, StyleSheet, View } from 'react-native';
 import { FullWindowOverlay } from 'react-native-screens';
 
 interface ModalOverlayProps {
@@ -12,6 +12,11 @@ interface ModalOverlayProps {
 
 /** The transparent modal layer under sheets and dialogs; it covers the window while mounted. */
 export function ModalOverlay({ label, onRequestClose, children }: ModalOverlayProps): ReactElement {
+  // A keyboard left open by the screen underneath would cover the overlay's content.
+  useLayoutEffect(() => {
+    if (Keyboard.isVisible()) Keyboard.dismiss();
+  }, []);
+
   // UIKit refuses to present a Modal from a view controller that already presents a modal screen.
   if (Platform.OS === 'ios') {
     return (

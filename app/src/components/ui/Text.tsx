@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { Text as NativeText, type TextProps as NativeTextProps } from 'react-native';
 import { useTheme } from '../../context/ThemeContext';
 import { foregroundTones, type ForegroundTone } from '../../theme/tones';
-import type { TextVariant } from '../../theme/typography';
+import { MAX_FONT_SCALE, type TextVariant } from '../../theme/typography';
 
 export interface TextProps extends NativeTextProps {
   variant?: TextVariant;
@@ -21,7 +21,7 @@ export function Text({
   const { colors, typography } = useTheme();
   return (
     <NativeText
-      maxFontSizeMultiplier={2}
+      maxFontSizeMultiplier={MAX_FONT_SCALE}
       style={[
         typography[variant],
         { color: colors[foregroundTones[tone]], textAlign: align },

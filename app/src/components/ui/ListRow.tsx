@@ -1,0 +1,68 @@
+import type { LucideIcon } from 'lucide-react-native';
+import ChevronRight from 'lucide-react-native/icons/chevron-right';
+import type { ReactElement, ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { Icon } from './Icon';
+import { IconTile } from './IconTile';
+import { Pressable, type PressableProps } from './Pressable';
+import { Text } from './Text';
+
+export interface ListRowProps extends Omit<PressableProps, 'children'> {
+  label: string;
+  description?: string;
+  /** Shown in an IconTile; use `leading` for anything else. */
+  icon?: LucideIcon;
+  leading?: ReactNode;
+  value?: string;
+  /** Replaces the chevron of a pressable row; null removes it. */
+  trailing?: ReactNode;
+  destructive?: boolean;
+}
+
+/** A menu or settings row without horizontal padding; a button when it has `onPress`. */
+export function ListRow({
+  label,
+  description,
+  icon,
+  leading,
+  value,
+  trailing,
+  destructive,
+  style,
+  ...props
+}: ListRowProps): ReactElement {
+  const hasChevron = trailing === undefined && !!props.onPress && !destructive;
+  const content = (
+    <>
+      {icon ? <IconTile icon={icon} destructive={destructive} /> : leading}
+      <View style={styles.labels}>
+        <Text variant="bodyStrong" tone={destructive ? 'error' : 'default'}>
+          {label}
+        </Text>
+        {description ? (
+          <Text variant="caption" tone="secondary">
+            {description}
+          </Text>
+        ) : null}
+      </View>
+      {value ? (
+        <Text variant="caption" tone="secondary" align="right" style={styles.value}>
+          {value}
+        </Text>
+      ) : null}
+      {hasChevron ? <Icon icon={ChevronRight} size={18} tone="secondary" /> : trailing}
+    </>
+  );
+  if (!props.onPress) return <View style={[styles.row, style]}>{content}</View>;
+  return (
+    <Pressable style={[styles.row, style]} {...props}>
+      {content}
+    </Pressable>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', alignItems: 'center', gap: 12, minHeight: 56, paddingVertical: 10 },
+  labels: { flex: 1 },
+  value: { maxWidth: '40%' },
+});

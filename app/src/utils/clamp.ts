@@ -1,0 +1,4 @@
+/** Limits `value` to the range from `min` to `max`. */
+export function clampValue(value: number, min: number, max: number): number {
+  return Math.min(Math.max(value, min), max);
+}

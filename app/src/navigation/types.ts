@@ -2,6 +2,7 @@ import type { Shelf } from '@derkenar/contract';
 import type { BottomTabScreenProps } from '@react-navigation/bottom-tabs';
 import type { CompositeScreenProps, NavigatorScreenParams } from '@react-navigation/native';
 import type { NativeStackScreenProps } from '@react-navigation/native-stack';
+import type { CodeRequest } from '../services/session/signIn';
 
 export type TabParamList = {
   Feed: undefined;
@@ -37,7 +38,7 @@ export type RootStackParamList = {
 /** The screens before the reader has a session and a profile. */
 export type AuthStackParamList = {
   Welcome: undefined;
-  SignInCode: { email: string; challenge: string; resendAtMs: number };
+  SignInCode: CodeRequest;
   ProfileSetup: undefined;
   CommunityRules: undefined;
 };

@@ -74,8 +74,8 @@ export async function createSession(
 
 /** Removes the session from this device and queues its token for `revokeQueuedTokens`. */
 export async function deleteSession(storage: SecureStorage, userKey: string): Promise<void> {
-  await replaceActiveCredentials(storage, null);
-  await AsyncStorage.removeItem(userKey);
+  // Either write alone stops `loadSession` from restoring the session.
+  await Promise.all([replaceActiveCredentials(storage, null), AsyncStorage.removeItem(userKey)]);
 }
 
 /** A token stays queued until `revokeToken` resolves to true for it. */

@@ -1,0 +1,42 @@
+import { ErrorBoundary } from '@sentry/react-native';
+import * as SplashScreen from 'expo-splash-screen';
+import { useEffect, type ReactElement, type ReactNode } from 'react';
+import { SystemAppearance } from './components/app/SystemAppearance';
+import { AppProviders } from './context/AppProviders';
+import { useStartupState } from './hooks/startup/useStartupState';
+import { RootNavigator } from './navigation/RootNavigator';
+import { CrashScreen } from './screens/app/CrashScreen';
+import type { PlatformServices } from './services/platform/types';
+
+void SplashScreen.preventAutoHideAsync();
+
+interface AppProps {
+  /** The server's PUBLIC_URL, without a trailing slash. */
+  apiUrl: string;
+  platform: PlatformServices;
+  /** Shown on the Welcome screen, below the ways to sign in. */
+  welcomeFooter?: ReactNode;
+}
+
+export function App({ apiUrl, platform, welcomeFooter }: AppProps): ReactElement | null {
+  const startupState = useStartupState(platform.secureStorage);
+
+  useEffect(() => {
+    if (startupState) SplashScreen.hide();
+  }, [startupState]);
+
+  if (!startupState) return null;
+  return (
+    <AppProviders
+      apiUrl={apiUrl}
+      platform={platform}
+      initialPreferences={startupState.preferences}
+      initialSession={startupState.session}
+    >
+      <SystemAppearance />
+      <ErrorBoundary fallback={CrashScreen}>
+        <RootNavigator welcomeFooter={welcomeFooter} />
+      </ErrorBoundary>
+    </AppProviders>
+  );
+}

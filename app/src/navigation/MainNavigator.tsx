@@ -1,0 +1,81 @@
+import { StackActions, useNavigationContainerRef } from '@react-navigation/native';
+import { createNativeStackNavigator } from '@react-navigation/native-stack';
+import { useEffect, useState, type ReactElement } from 'react';
+import { useCurrentUserSync } from '../hooks/auth/useCurrentUserSync';
+import { BookDetailScreen } from '../screens/book/BookDetailScreen';
+import { ComposerScreen } from '../screens/composer/ComposerScreen';
+import { NotificationSettingsScreen } from '../screens/notifications/NotificationSettingsScreen';
+import { NotificationsScreen } from '../screens/notifications/NotificationsScreen';
+import { BlockedReadersScreen } from '../screens/people/BlockedReadersScreen';
+import { FollowListScreen } from '../screens/people/FollowListScreen';
+import { FollowRequestsScreen } from '../screens/people/FollowRequestsScreen';
+import { MutedReadersScreen } from '../screens/people/MutedReadersScreen';
+import { PrivacySettingsScreen } from '../screens/people/PrivacySettingsScreen';
+import { ReaderSearchScreen } from '../screens/people/ReaderSearchScreen';
+import { PostDetailScreen } from '../screens/post/PostDetailScreen';
+import { PostLikesScreen } from '../screens/post/PostLikesScreen';
+import { EditProfileScreen } from '../screens/profile/EditProfileScreen';
+import { ProfileScreen } from '../screens/profile/ProfileScreen';
+import { CommunityRulesScreen } from '../screens/settings/CommunityRulesScreen';
+import { DevicesScreen } from '../screens/settings/DevicesScreen';
+import { SettingsScreen } from '../screens/settings/SettingsScreen';
+import { MyLibraryScreen } from '../screens/shelf/MyLibraryScreen';
+import { UserShelvesScreen } from '../screens/shelf/UserShelvesScreen';
+import type { LinkTarget } from '../services/deepLinks';
+import { AppNavigationContainer } from './AppNavigationContainer';
+import { TabNavigator } from './TabNavigator';
+import type { RootStackParamList } from './types';
+
+const Stack = createNativeStackNavigator<RootStackParamList>();
+
+// A card that looks like a modal: iOS presents a native modal above the root's sheets and toasts.
+const MODAL_OPTIONS = {
+  animation: 'slide_from_bottom',
+  animationDuration: 280,
+  gestureEnabled: false,
+} as const;
+
+interface MainNavigatorProps {
+  pendingLink: LinkTarget | null;
+  onLinkOpened: () => void;
+}
+
+/** The screens of a signed-in reader. A deep link is pushed on top, so Back leads to the tabs. */
+export function MainNavigator({ pendingLink, onLinkOpened }: MainNavigatorProps): ReactElement {
+  const navigationRef = useNavigationContainerRef();
+  const [isReady, setIsReady] = useState(false);
+  useCurrentUserSync();
+
+  useEffect(() => {
+    if (!isReady || !pendingLink) return;
+    navigationRef.dispatch(StackActions.push(pendingLink.name, pendingLink.params));
+    onLinkOpened();
+  }, [isReady, navigationRef, onLinkOpened, pendingLink]);
+
+  return (
+    <AppNavigationContainer navigationRef={navigationRef} onReady={() => setIsReady(true)}>
+      <Stack.Navigator screenOptions={{ headerShown: false }}>
+        <Stack.Screen name="Tabs" component={TabNavigator} />
+        <Stack.Screen name="Composer" component={ComposerScreen} options={MODAL_OPTIONS} />
+        <Stack.Screen name="PostDetail" component={PostDetailScreen} />
+        <Stack.Screen name="PostLikes" component={PostLikesScreen} />
+        <Stack.Screen name="BookDetail" component={BookDetailScreen} />
+        <Stack.Screen name="MyLibrary" component={MyLibraryScreen} />
+        <Stack.Screen name="UserShelves" component={UserShelvesScreen} />
+        <Stack.Screen name="Profile" component={ProfileScreen} />
+        <Stack.Screen name="EditProfile" component={EditProfileScreen} />
+        <Stack.Screen name="FollowList" component={FollowListScreen} />
+        <Stack.Screen name="FollowRequests" component={FollowRequestsScreen} />
+        <Stack.Screen name="ReaderSearch" component={ReaderSearchScreen} />
+        <Stack.Screen name="Notifications" component={NotificationsScreen} />
+        <Stack.Screen name="Settings" component={SettingsScreen} />
+        <Stack.Screen name="NotificationSettings" component={NotificationSettingsScreen} />
+        <Stack.Screen name="PrivacySettings" component={PrivacySettingsScreen} />
+        <Stack.Screen name="BlockedReaders" component={BlockedReadersScreen} />
+        <Stack.Screen name="MutedReaders" component={MutedReadersScreen} />
+        <Stack.Screen name="Devices" component={DevicesScreen} />
+        <Stack.Screen name="CommunityRules" component={CommunityRulesScreen} />
+      </Stack.Navigator>
+    </AppNavigationContainer>
+  );
+}

@@ -1,0 +1,36 @@
+import { useTheme } from '@derkenar/app/src/context/ThemeContext';
+import type { DatePickerProps } from '@derkenar/app/src/services/platform/types';
+import type { ReactElement } from 'react';
+
+export function BrowserDatePicker({
+  value,
+  minimumDate,
+  maximumDate,
+  accessibilityLabel,
+  colorScheme,
+  onChange,
+}: DatePickerProps): ReactElement {
+  const { colors, fonts, radii, spacing } = useTheme();
+  return (
+    <input
+      type="date"
+      required
+      aria-label={accessibilityLabel}
+      defaultValue={value}
+      min={minimumDate}
+      max={maximumDate}
+      onChange={({ target }) => {
+        if (target.validity.valid) onChange(target.value);
+      }}
+      style={{
+        colorScheme,
+        padding: spacing.md,
+        border: `1px solid ${colors.border}`,
+        borderRadius: radii.md,
+        background: colors.input,
+        color: colors.text,
+        font: `16px ${fonts.regular}`,
+      }}
+    />
+  );
+}

@@ -1,0 +1,23 @@
+import type { ReactElement, ReactNode } from 'react';
+
+// The transform makes the body the containing block of modals, which are fixed-position portals.
+const FRAME_CSS = `
+@media (min-width: 520px) {
+  html { background: #2b211a; }
+  body {
+    width: 390px;
+    margin: 0 auto;
+    transform: translateZ(0);
+    box-shadow: 0 0 48px rgba(0, 0, 0, 0.45);
+  }
+}`;
+
+/** Shows `children` at phone width in a wide browser window. */
+export function PhoneFrame({ children }: { children: ReactNode }): ReactElement {
+  return (
+    <>
+      <style>{FRAME_CSS}</style>
+      {children}
+    </>
+  );
+}

@@ -1,0 +1,31 @@
+import type {
+  PlatformServices,
+  SecureStorage,
+  Sharing,
+} from '@derkenar/app/src/services/platform/types';
+import { createBrowserAuthPopup } from './browserAuthPopup';
+import { BrowserDatePicker } from './BrowserDatePicker';
+import { createBrowserFileStore } from './browserFileStore';
+
+/** sessionStorage belongs to one tab, so each tab has its own sign-in. */
+const secureStorage: SecureStorage = {
+  getItem: async key => sessionStorage.getItem(key),
+  setItem: async (key, value) => sessionStorage.setItem(key, value),
+};
+
+const sharing: Sharing = {
+  async shareLink({ url, title }) {
+    // Shows the link selected, ready to copy.
+    window.prompt(title, url);
+  },
+};
+
+export function createBrowserServices(): PlatformServices {
+  return {
+    secureStorage,
+    fileStore: createBrowserFileStore(),
+    datePicker: { presentation: 'inline', Component: BrowserDatePicker },
+    sharing,
+    authBrowser: createBrowserAuthPopup(),
+  };
+}

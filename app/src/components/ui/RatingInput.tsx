@@ -1,3 +1,4 @@
+import { MAX_RATING, RATING_STEP } from '@derkenar/contract';
 import X from 'lucide-react-native/icons/x';
 import { useState, type KeyboardEvent, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -7,10 +8,9 @@ import { createStyles } from '../../hooks/ui/createStyles';
 import { useFormatters } from '../../hooks/ui/useFormatters';
 import { clampValue } from '../../utils/clamp';
 import { IconButton } from './IconButton';
-import { STAR_COUNT, StarRow } from './StarRow';
+import { StarRow } from './StarRow';
 import { Text } from './Text';
 
-const RATING_STEP = 0.5;
 const MAX_TRACK_WIDTH = 220;
 const DRAG_THRESHOLD = 8;
 const ACCESSIBILITY_ACTIONS = [{ name: 'increment' }, { name: 'decrement' }];
@@ -20,11 +20,11 @@ const RATING_DELTAS: Partial<Record<string, number>> = {
   increment: RATING_STEP,
   ArrowRight: RATING_STEP,
   ArrowUp: RATING_STEP,
-  End: STAR_COUNT,
+  End: MAX_RATING,
   decrement: -RATING_STEP,
   ArrowLeft: -RATING_STEP,
   ArrowDown: -RATING_STEP,
-  Home: -STAR_COUNT,
+  Home: -MAX_RATING,
 };
 
 interface RatingInputProps {
@@ -47,8 +47,8 @@ export function RatingInput({ label, value, onChange, onClear }: RatingInputProp
   const rating = draggedRating ?? value ?? 0;
 
   function getRatingAt(offsetX: number): number {
-    const stepCount = Math.ceil((offsetX * STAR_COUNT) / (trackWidth * RATING_STEP));
-    return clampValue(stepCount * RATING_STEP, RATING_STEP, STAR_COUNT);
+    const stepCount = Math.ceil((offsetX * MAX_RATING) / (trackWidth * RATING_STEP));
+    return clampValue(stepCount * RATING_STEP, RATING_STEP, MAX_RATING);
   }
 
   function commitRating(nextRating: number): void {
@@ -57,7 +57,7 @@ export function RatingInput({ label, value, onChange, onClear }: RatingInputProp
 
   function applyCommand(command: string): boolean {
     const delta = RATING_DELTAS[command];
-    if (delta) commitRating(clampValue(rating + delta, RATING_STEP, STAR_COUNT));
+    if (delta) commitRating(clampValue(rating + delta, RATING_STEP, MAX_RATING));
     return !!delta;
   }
 
@@ -94,7 +94,7 @@ export function RatingInput({ label, value, onChange, onClear }: RatingInputProp
           aria-label={label}
           // Native accessibility values are integers, so the range counts half stars.
           aria-valuemin={0}
-          aria-valuemax={STAR_COUNT / RATING_STEP}
+          aria-valuemax={MAX_RATING / RATING_STEP}
           aria-valuenow={Math.round(rating / RATING_STEP)}
           aria-valuetext={
             rating > 0

@@ -1,8 +1,9 @@
+import { MAX_RATING } from '@derkenar/contract';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useFormatters } from '../../hooks/ui/useFormatters';
-import { STAR_COUNT, StarRow } from './StarRow';
+import { StarRow } from './StarRow';
 import { Text } from './Text';
 
 interface RatingStarsProps {
@@ -22,7 +23,7 @@ export function RatingStars({ rating, size = 15, valueHidden }: RatingStarsProps
       aria-label={t('common.rating.value', { rating: ratingText })}
       style={styles.row}
     >
-      <StarRow rating={rating} size={size} width={(size + 2) * STAR_COUNT} />
+      <StarRow rating={rating} size={size} width={(size + 2) * MAX_RATING} />
       {!valueHidden && <Text variant="captionStrong">{ratingText}</Text>}
     </View>
   );

@@ -1,8 +1,7 @@
+import { MAX_RATING } from '@derkenar/contract';
 import type { ReactElement } from 'react';
 import Svg, { Path } from 'react-native-svg';
 import { useTheme } from '../../context/ThemeContext';
-
-export const STAR_COUNT = 5;
 
 // Relative path segments from a star's top point, in a 24-unit cell.
 const CELL_SIZE = 24;
@@ -23,8 +22,8 @@ export function StarRow({ rating, size, width }: StarRowProps): ReactElement {
   const halfStarCount = Math.round(rating * 2);
   let outlinePath = '';
   let fillPath = '';
-  for (let index = 0; index < STAR_COUNT; index += 1) {
-    const start = `M${((index + 0.5) * viewBoxWidth) / STAR_COUNT} 2`;
+  for (let index = 0; index < MAX_RATING; index += 1) {
+    const start = `M${((index + 0.5) * viewBoxWidth) / MAX_RATING} 2`;
     outlinePath += `${start}${FULL_STAR}z`;
     const filledHalfCount = halfStarCount - index * 2;
     if (filledHalfCount > 0)

@@ -62,7 +62,11 @@ export default function createExpoConfig({ projectRoot }: ConfigContext): ExpoCo
       package: APPLICATION_ID,
       // A backup would hold cached private posts, and queued writes that a restore sends again.
       allowBackup: false,
-      adaptiveIcon: { foregroundImage: './assets/adaptive-icon.png', backgroundColor: BRAND_COLOR },
+      adaptiveIcon: {
+        foregroundImage: './assets/adaptive-icon.png',
+        monochromeImage: './assets/adaptive-icon-monochrome.png',
+        backgroundColor: BRAND_COLOR,
+      },
       intentFilters: linkHosts.map(host => ({
         action: 'VIEW',
         autoVerify: true,
@@ -94,7 +98,7 @@ export default function createExpoConfig({ projectRoot }: ConfigContext): ExpoCo
           image: './assets/splash-icon.png',
           imageWidth: 180,
           backgroundColor: LIGHT_BACKGROUND,
-          dark: { image: './assets/splash-icon.png', backgroundColor: DARK_BACKGROUND },
+          dark: { image: './assets/splash-icon-dark.png', backgroundColor: DARK_BACKGROUND },
         },
       ],
       // This plugin uploads source maps, and fails a native build that has no token for that.

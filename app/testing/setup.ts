@@ -28,6 +28,21 @@ jest.mock('expo-crypto', () => {
       crypto.createHash(algorithm).update(text).digest(options.encoding),
   };
 });
+jest.mock('expo-localization', () => ({ getLocales: jest.fn(() => [{ languageCode: 'tr' }]) }));
+jest.mock('@gorhom/bottom-sheet', () => ({
+  __esModule: true,
+  ...jest.requireActual('@gorhom/bottom-sheet/mock'),
+}));
+// Importing the SDK starts a timer that outlives the test.
+jest.mock('@sentry/react-native', () => ({
+  get ErrorBoundary() {
+    return jest.requireActual('@sentry/react').ErrorBoundary;
+  },
+  init: jest.fn(),
+  setUser: jest.fn(),
+  addBreadcrumb: jest.fn(),
+  captureException: jest.fn(),
+}));
 // FlashList renders no rows until it has measured its viewport.
 jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => ({
   ...jest.requireActual('@shopify/flash-list/dist/recyclerview/utils/measureLayout'),

@@ -1,4 +1,9 @@
-import { formatFieldErrors, getFieldErrors, type ErrorCode } from '@derkenar/contract';
+import {
+  formatFieldErrors,
+  getErrorMessage,
+  getFieldErrors,
+  type ErrorCode,
+} from '@derkenar/contract';
 import { useFormik } from 'formik';
 import { useState } from 'react';
 import type { z } from 'zod';
@@ -33,6 +38,8 @@ export interface SchemaForm<Values> {
   values: Values;
   isDirty: boolean;
   isSubmitting: boolean;
+  /** Set while a submitted form has an invalid field, which may be scrolled out of view. */
+  errorSummary: string | undefined;
   getError: (name: FieldName<Values>) => string | undefined;
   getTextFieldProps: (name: TextFieldName<Values>) => TextFieldBinding;
   /** Sets a field that is chosen, not typed, and shows its error at once. */
@@ -82,10 +89,14 @@ export function useSchemaForm<Values extends object, Output>({
     return rejection && rejection.values[name] === value ? rejection.fields[name] : undefined;
   }
 
+  const fieldNames = Object.keys(initialValues) as FieldName<Values>[];
+  const hasSubmitErrors = formik.submitCount > 0 && fieldNames.some(getError);
+
   return {
     values: formik.values,
     isDirty: formik.dirty,
     isSubmitting: formik.isSubmitting,
+    errorSummary: hasSubmitErrors ? getErrorMessage('invalid_input', locale) : undefined,
     getError,
     getTextFieldProps: name => ({
       value: String(formik.values[name] ?? ''),

@@ -2,6 +2,7 @@ import type { auth as turkish } from '../tr/auth';
 
 export const auth: typeof turkish = {
   welcome: {
+    marginNote: 'let’s talk about this part',
     tagline: 'Read, take notes, talk it over.',
     email: 'Your email address',
     sendCode: 'Send sign-in code',
@@ -21,7 +22,6 @@ export const auth: typeof turkish = {
   },
   profile: {
     setupTitle: 'Create your profile',
-    setupDescription: 'This is how readers will know you. You can change all of it later.',
     setupSubmit: 'Start reading',
     editTitle: 'Edit profile',
     saved: 'Your profile is updated.',

@@ -1,5 +1,6 @@
 export const auth = {
   welcome: {
+    marginNote: 'burayı birlikte konuşalım',
     tagline: 'Oku, not düş, birlikte konuş.',
     email: 'E-posta adresin',
     sendCode: 'Giriş kodu gönder',
@@ -19,7 +20,6 @@ export const auth = {
   },
   profile: {
     setupTitle: 'Profilini oluştur',
-    setupDescription: 'Okurlar seni böyle tanıyacak. Hepsini sonra değiştirebilirsin.',
     setupSubmit: 'Okumaya başla',
     editTitle: 'Profili düzenle',
     saved: 'Profilin güncellendi.',

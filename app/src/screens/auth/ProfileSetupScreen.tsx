@@ -1,0 +1,81 @@
+import LogOut from 'lucide-react-native/icons/log-out';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { FormScreenLayout } from '../../components/layouts/FormScreenLayout';
+import { ScreenHeader } from '../../components/layouts/ScreenHeader';
+import { ProfileForm } from '../../components/profile/ProfileForm';
+import { Button } from '../../components/ui/Button';
+import { Card } from '../../components/ui/Card';
+import { Checkbox } from '../../components/ui/Checkbox';
+import { FieldError } from '../../components/ui/FieldError';
+import { IconButton } from '../../components/ui/IconButton';
+import { Text } from '../../components/ui/Text';
+import { useSession } from '../../context/SessionContext';
+import { useConfirmSignOut } from '../../hooks/auth/useConfirmSignOut';
+import { useProfileForm } from '../../hooks/auth/useProfileForm';
+import { createStyles } from '../../hooks/ui/createStyles';
+import type { AuthStackScreenProps } from '../../navigation/types';
+
+export function ProfileSetupScreen({
+  navigation,
+}: AuthStackScreenProps<'ProfileSetup'>): ReactElement {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  const { saveUser } = useSession();
+  const confirmSignOut = useConfirmSignOut();
+  const form = useProfileForm(null, saveUser);
+
+  return (
+    <FormScreenLayout
+      header={
+        <ScreenHeader
+          title={t('auth.profile.setupTitle')}
+          actions={
+            <IconButton
+              icon={LogOut}
+              variant="outlined"
+              label={t('settings.signOut.action')}
+              onPress={confirmSignOut}
+            />
+          }
+        />
+      }
+      footer={
+        <>
+          <FieldError message={form.errorSummary} />
+          <Button
+            label={t('auth.profile.setupSubmit')}
+            size="large"
+            loading={form.isSubmitting}
+            onPress={form.submitForm}
+          />
+        </>
+      }
+    >
+      <ProfileForm form={form} mode="setup" />
+      <Card style={styles.rules}>
+        <Text role="heading" variant="subheading">
+          {t('auth.rules.title')}
+        </Text>
+        <Text tone="secondary">{t('auth.rules.summary')}</Text>
+        <Button
+          label={t('auth.rules.readAll')}
+          variant="link"
+          onPress={() => navigation.navigate('CommunityRules')}
+          style={styles.rulesLink}
+        />
+        <Checkbox
+          label={t('auth.profile.acceptRules')}
+          checked={form.values.acceptsRules}
+          error={form.getError('acceptsRules')}
+          onChange={isChecked => form.selectValue('acceptsRules', isChecked)}
+        />
+      </Card>
+    </FormScreenLayout>
+  );
+}
+
+const useStyles = createStyles(({ spacing }) => ({
+  rules: { gap: spacing.xs },
+  rulesLink: { alignSelf: 'flex-start' },
+}));

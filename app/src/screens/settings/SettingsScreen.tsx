@@ -1,0 +1,100 @@
+import { LOCALES } from '@derkenar/contract';
+import Constants from 'expo-constants';
+import Ban from 'lucide-react-native/icons/ban';
+import Bell from 'lucide-react-native/icons/bell';
+import HeartHandshake from 'lucide-react-native/icons/heart-handshake';
+import Languages from 'lucide-react-native/icons/languages';
+import Lock from 'lucide-react-native/icons/lock';
+import Moon from 'lucide-react-native/icons/moon';
+import Smartphone from 'lucide-react-native/icons/smartphone';
+import UserRound from 'lucide-react-native/icons/user-round';
+import VolumeX from 'lucide-react-native/icons/volume-x';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { SignOutRow } from '../../components/auth/SignOutRow';
+import { FormScreenLayout } from '../../components/layouts/FormScreenLayout';
+import { ScreenHeader } from '../../components/layouts/ScreenHeader';
+import { ChoiceRow } from '../../components/settings/ChoiceRow';
+import { ListGroup } from '../../components/ui/ListGroup';
+import { ListRow } from '../../components/ui/ListRow';
+import { Text } from '../../components/ui/Text';
+import { usePreferences } from '../../context/PreferencesContext';
+import { useCurrentUser } from '../../hooks/users/useCurrentUser';
+import type { RootStackScreenProps } from '../../navigation/types';
+import { THEME_PREFERENCES } from '../../services/preferences';
+
+export function SettingsScreen({ navigation }: RootStackScreenProps<'Settings'>): ReactElement {
+  const { t } = useTranslation();
+  const { email } = useCurrentUser();
+  const { themePreference, setThemePreference, locale, setLocale } = usePreferences();
+  const { navigate, goBack } = navigation;
+
+  return (
+    <FormScreenLayout header={<ScreenHeader title={t('settings.title')} onBack={goBack} />}>
+      <ListGroup title={t('settings.sections.account')}>
+        <ListRow
+          icon={UserRound}
+          label={t('auth.profile.editTitle')}
+          description={email}
+          onPress={() => navigate('EditProfile')}
+        />
+        <ListRow
+          icon={Bell}
+          label={t('settings.notifications')}
+          onPress={() => navigate('NotificationSettings')}
+        />
+        <ListRow
+          icon={Smartphone}
+          label={t('settings.devices.title')}
+          onPress={() => navigate('Devices')}
+        />
+      </ListGroup>
+      <ListGroup title={t('settings.sections.appearance')}>
+        <ChoiceRow
+          icon={Moon}
+          label={t('settings.theme')}
+          options={THEME_PREFERENCES}
+          value={themePreference}
+          getOptionLabel={theme => t(`settings.themes.${theme}`)}
+          onChange={setThemePreference}
+        />
+        <ChoiceRow
+          icon={Languages}
+          label={t('settings.language')}
+          options={LOCALES}
+          value={locale}
+          getOptionLabel={language => t(`settings.languages.${language}`)}
+          onChange={setLocale}
+        />
+      </ListGroup>
+      <ListGroup title={t('settings.sections.privacy')}>
+        <ListRow
+          icon={Lock}
+          label={t('settings.privacy')}
+          onPress={() => navigate('PrivacySettings')}
+        />
+        <ListRow
+          icon={Ban}
+          label={t('settings.blockedReaders')}
+          onPress={() => navigate('BlockedReaders')}
+        />
+        <ListRow
+          icon={VolumeX}
+          label={t('settings.mutedReaders')}
+          onPress={() => navigate('MutedReaders')}
+        />
+        <ListRow
+          icon={HeartHandshake}
+          label={t('auth.rules.title')}
+          onPress={() => navigate('CommunityRules')}
+        />
+      </ListGroup>
+      <ListGroup>
+        <SignOutRow />
+      </ListGroup>
+      <Text variant="caption" tone="secondary" align="center">
+        {t('settings.version', { version: Constants.expoConfig?.version })}
+      </Text>
+    </FormScreenLayout>
+  );
+}

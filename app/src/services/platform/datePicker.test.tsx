@@ -1,0 +1,16 @@
+import DateTimePicker from '@react-native-community/datetimepicker';
+import { render } from '@testing-library/react-native';
+import { datePicker } from './datePicker';
+
+jest.mock('@react-native-community/datetimepicker', () => jest.fn(() => null));
+
+test('converts calendar dates through local date fields in both directions', () => {
+  const onChange = jest.fn();
+  render(<datePicker.Component value="2026-01-01" onChange={onChange} />);
+  const [{ value, onValueChange }] = jest.mocked(DateTimePicker).mock.lastCall;
+  expect(value).toEqual(new Date(2026, 0, 1, 12));
+
+  onValueChange({}, new Date(2026, 2, 9, 0, 0));
+  onValueChange({}, new Date(2026, 2, 9, 23, 59));
+  expect(onChange.mock.calls).toEqual([['2026-03-09'], ['2026-03-09']]);
+});

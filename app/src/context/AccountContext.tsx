@@ -1,37 +1,69 @@
 import type { CurrentUser } from '@derkenar/contract';
 import { QueryClientProvider } from '@tanstack/react-query';
-import { createContext, use, useMemo, useState, type ReactElement, type ReactNode } from 'react';
+import {
+  createContext,
+  use,
+  useEffect,
+  useMemo,
+  useState,
+  type ReactElement,
+  type ReactNode,
+} from 'react';
+import { useToast } from '../hooks/ui/useToast';
+import { i18n } from '../i18n';
+import {
+  createAccountServices,
+  startAccountServices,
+  type AccountServices,
+} from '../services/account/accountServices';
 import type { ApiClient } from '../services/api/client';
-import { createQueryClient } from '../services/cache/queryClient';
+import { usePlatform } from './PlatformContext';
 
-interface Account {
-  accountId: string;
-  apiClient: ApiClient;
+interface Account extends AccountServices {
+  /** The profile at sign-in. Read `useCurrentUser` instead. */
   initialUser: CurrentUser;
 }
 
 const AccountContext = createContext<Account | null>(null);
 
 interface AccountProviderProps {
+  /** Must keep its identity: a new client restarts the cache and the outbox. */
   apiClient: ApiClient;
   initialUser: CurrentUser;
   children: ReactNode;
 }
 
-/** Provides the signed-in account's API client and query cache. Needs a PlatformProvider above. */
+/** Provides one account's API client, cache and outbox. Renders once stored data is restored. */
 export function AccountProvider({
   apiClient,
   initialUser,
   children,
-}: AccountProviderProps): ReactElement {
-  const [queryClient] = useState(createQueryClient);
-  const account = useMemo(
-    () => ({ accountId: initialUser.id, apiClient, initialUser }),
-    [apiClient, initialUser],
+}: AccountProviderProps): ReactElement | null {
+  const { fileStore } = usePlatform();
+  const { showError } = useToast();
+  const accountId = initialUser.id;
+  const services = useMemo(
+    () =>
+      createAccountServices({
+        accountId,
+        apiClient,
+        fileStore,
+        onWriteRefused: ({ detailMessage: reason }, isDraft) =>
+          showError(
+            i18n.t(isDraft ? 'post.outbox.keptAsDraft' : 'post.outbox.changeUndone', { reason }),
+          ),
+      }),
+    [accountId, apiClient, fileStore, showError],
   );
+  const account = useMemo(() => ({ ...services, initialUser }), [services, initialUser]);
+  const [restoredServices, setRestoredServices] = useState<AccountServices>();
+
+  useEffect(() => startAccountServices(services, () => setRestoredServices(services)), [services]);
+
+  if (restoredServices !== services) return null;
   return (
     <AccountContext value={account}>
-      <QueryClientProvider client={queryClient}>{children}</QueryClientProvider>
+      <QueryClientProvider client={services.queryClient}>{children}</QueryClientProvider>
     </AccountContext>
   );
 }

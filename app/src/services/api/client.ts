@@ -51,6 +51,7 @@ export interface ApiClient {
     ...callArguments: CallArguments<Route>
   ) => Promise<RouteResponse<Route>>;
   uploadPhoto: (file: UploadFile, options?: UploadOptions) => Promise<Photo>;
+  getLocale: () => Locale;
   /** Returns the bearer header for a URL of this server, and undefined for any other. */
   getAuthHeaders: (url: string) => Record<string, string> | undefined;
   /** Reports after each request whether the API answered. Returns the unsubscribe function. */
@@ -153,6 +154,7 @@ export function createApiClient({
       });
     },
     uploadPhoto,
+    getLocale,
     getAuthHeaders: url => (url.startsWith(urlPrefix) ? authHeaders : undefined),
     subscribeToReachability: listener => {
       listeners.add(listener);

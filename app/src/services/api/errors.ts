@@ -70,3 +70,8 @@ export function convertAxiosError(error: AxiosError): ApiError {
     retryAfterMs,
   });
 }
+
+/** True when the item is absent or not visible to the viewer. */
+export function isNotFoundError(error: unknown): boolean {
+  return error instanceof ApiError && error.code === 'not_found';
+}

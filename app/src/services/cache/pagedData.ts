@@ -1,5 +1,5 @@
 import type { Page } from '@derkenar/contract';
-import type { InfiniteData } from '@tanstack/react-query';
+import type { InfiniteData, QueryClient, QueryKey } from '@tanstack/react-query';
 
 /** The cached value of a paged query. */
 export type PagedData<Item> = InfiniteData<Page<Item>>;
@@ -45,4 +45,23 @@ export function updatePage<Item>(
 
 export function listItems<Item>(data: PagedData<Item> | undefined): Item[] {
   return data?.pages.flatMap(page => page.items) ?? [];
+}
+
+/** Returns the data of the queries under `queryKey`, most recently fetched first. */
+export function listCachedData<Data>(queryClient: QueryClient, queryKey: QueryKey): Data[] {
+  return queryClient
+    .getQueryCache()
+    .findAll({ queryKey, predicate: query => query.state.data !== undefined })
+    .sort((left, right) => right.state.dataUpdatedAt - left.state.dataUpdatedAt)
+    .map(query => query.state.data as Data);
+}
+
+export function listCachedItems<Item>(queryClient: QueryClient, queryKey: QueryKey): Item[] {
+  return listCachedData<PagedData<Item>>(queryClient, queryKey).flatMap(listItems);
+}
+
+/** Keeps the first item with each id. */
+export function removeDuplicates<Item>(items: Item[], getId: (item: Item) => string): Item[] {
+  const seenIds = new Set<string>();
+  return items.filter(item => !seenIds.has(getId(item)) && seenIds.add(getId(item)));
 }

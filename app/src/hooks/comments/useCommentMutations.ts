@@ -1,0 +1,60 @@
+import { commentRoutes, type Comment } from '@derkenar/contract';
+import { useCallback } from 'react';
+import { useAccount } from '../../context/AccountContext';
+import { updateComments } from '../../services/cache/commentCache';
+import type { CacheUpdate } from '../../services/cache/cacheUpdate';
+import { postKeys, updateCommentCount } from '../../services/cache/postCache';
+import { useOptimisticMutation, type Mutation } from '../network/useOptimisticMutation';
+
+interface CommentDraft {
+  postId: string;
+  text: string;
+  /** The published comment or reply being answered. */
+  replyTo?: Pick<Comment, 'id' | 'parentId'> | null;
+}
+
+/**
+ * Returns a function that queues a comment, or with `entryId` replaces a draft's text. It resolves
+ * once the comment is stored on the device. If it rejects, keep the text and show the error.
+ */
+export function useSubmitComment(): (draft: CommentDraft, entryId?: string) => Promise<void> {
+  const { outbox } = useAccount();
+  return useCallback(
+    async ({ postId, text, replyTo }, entryId) => {
+      const parentId = replyTo?.parentId ?? replyTo?.id ?? null;
+      if (entryId) await outbox.editEntry('createComment', entryId, old => ({ ...old, text }));
+      else await outbox.addEntry('createComment', { postId, parentId, text });
+    },
+    [outbox],
+  );
+}
+
+function patchComment(commentId: string, fields: Partial<Comment>): CacheUpdate[] {
+  return [
+    updateComments(comment => (comment.id === commentId ? { ...comment, ...fields } : comment)),
+  ];
+}
+
+/** Edits a published comment. Await `mutateAsync` to keep the text on screen if it fails. */
+export function useEditCommentMutation(): Mutation<{ commentId: string; text: string }, Comment> {
+  return useOptimisticMutation({
+    scope: 'comments',
+    send: ({ commentId, text }, apiClient) =>
+      apiClient.call(commentRoutes.editComment, { params: { id: commentId }, body: { text } }),
+    getOptimisticUpdates: ({ commentId, text }) => patchComment(commentId, { text }),
+    getResultUpdates: comment => patchComment(comment.id, comment),
+  });
+}
+
+export function useDeleteCommentMutation(): Mutation<{ postId: string; commentId: string }> {
+  return useOptimisticMutation({
+    scope: 'comments',
+    send: ({ commentId }, apiClient) =>
+      apiClient.call(commentRoutes.deleteComment, { params: { id: commentId } }),
+    getOptimisticUpdates: ({ postId, commentId }, { queryClient }) => [
+      updateComments(comment => (comment.id === commentId ? null : comment)),
+      ...updateCommentCount(queryClient, postId, -1),
+    ],
+    getStaleKeys: ({ postId }) => [postKeys.detail(postId)],
+  });
+}

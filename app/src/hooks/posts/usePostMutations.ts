@@ -1,0 +1,37 @@
+import { postRoutes, type Post } from '@derkenar/contract';
+import { useCallback } from 'react';
+import { useAccount } from '../../context/AccountContext';
+import { updatePost } from '../../services/cache/postCache';
+import { useErrorToast } from '../network/useErrorToast';
+import { useOptimisticMutation, type Mutation } from '../network/useOptimisticMutation';
+
+/** Returns a stable function that queues a like or its removal. */
+export function useSetLike(): (postId: string, isLiked: boolean) => void {
+  const { outbox } = useAccount();
+  const showError = useErrorToast();
+  return useCallback(
+    (postId, isLiked) => void outbox.addEntry('setLike', { postId, isLiked }).catch(showError),
+    [outbox, showError],
+  );
+}
+
+/** Edits a published post. Await `mutateAsync` to keep the text on screen if it fails. */
+export function useEditPostMutation(): Mutation<{ postId: string; text: string }, Post> {
+  return useOptimisticMutation({
+    scope: 'posts',
+    send: ({ postId, text }, apiClient) =>
+      apiClient.call(postRoutes.editPost, { params: { id: postId }, body: { text } }),
+    getOptimisticUpdates: ({ postId, text }) => updatePost(postId, post => ({ ...post, text })),
+    getResultUpdates: ({ id, text, editedAt }) =>
+      updatePost(id, post => ({ ...post, text, editedAt })),
+  });
+}
+
+export function useDeletePostMutation(): Mutation<{ postId: string }, Post> {
+  return useOptimisticMutation({
+    scope: 'posts',
+    send: ({ postId }, apiClient) =>
+      apiClient.call(postRoutes.deletePost, { params: { id: postId } }),
+    getOptimisticUpdates: ({ postId }) => updatePost(postId, () => null),
+  });
+}

@@ -1,0 +1,80 @@
+import { postRoutes, type Post, type PostKind, type UserListItem } from '@derkenar/contract';
+import { skipToken, type UseQueryResult } from '@tanstack/react-query';
+import { useEffect } from 'react';
+import { useAccount } from '../../context/AccountContext';
+import { isNotFoundError } from '../../services/api/errors';
+import { commitUpdates } from '../../services/cache/cacheUpdate';
+import { findCachedPost, postKeys, updatePostLists } from '../../services/cache/postCache';
+import { userKeys } from '../../services/cache/userCache';
+import { useOptimisticQuery } from '../network/useOptimisticQuery';
+import { usePagedQuery, type PagedQuery } from '../network/usePagedQuery';
+
+/** Returns a post, at once if a cached list holds it. Fetches nothing without `postId`. */
+export function usePostQuery(postId = ''): UseQueryResult<Post> {
+  const { apiClient, queryClient } = useAccount();
+
+  // Unlike placeholder data, a cached copy stays on screen when the request fails.
+  useEffect(() => {
+    if (queryClient.getQueryData(postKeys.detail(postId))) return;
+    queryClient.setQueryData(postKeys.detail(postId), findCachedPost(queryClient, postId), {
+      updatedAt: 0,
+    });
+  }, [postId, queryClient]);
+
+  const query = useOptimisticQuery<Post>({
+    queryKey: postKeys.detail(postId),
+    queryFn: postId
+      ? ({ signal }) => apiClient.call(postRoutes.getPost, { params: { id: postId } }, { signal })
+      : skipToken,
+    placeholderData: () => findCachedPost(queryClient, postId),
+    refetchOnMount: 'always',
+  });
+
+  // Lists take the fetched counts, or drop a post that no longer exists.
+  const hasServerAnswer = !query.isFetching && (!query.isStale || isNotFoundError(query.error));
+  useEffect(() => {
+    if (!hasServerAnswer) return;
+    const fetchedPost = queryClient.getQueryData<Post>(postKeys.detail(postId)) ?? null;
+    commitUpdates(queryClient, [
+      updatePostLists(post => (post.id === postId ? fetchedPost : post)),
+    ]);
+  }, [hasServerAnswer, postId, queryClient]);
+
+  return query;
+}
+
+export function useUserPostsQuery(
+  userId: string,
+  kind?: PostKind,
+  enabled = true,
+): PagedQuery<Post> {
+  const { apiClient } = useAccount();
+  return usePagedQuery({
+    queryKey: postKeys.byUserAndKind(userId, kind ?? 'all'),
+    fetchPage: (page, options) =>
+      apiClient.call(
+        postRoutes.listUserPosts,
+        { params: { id: userId }, query: { ...page, kind } },
+        options,
+      ),
+    enabled,
+  });
+}
+
+export function useBookReviewsQuery(bookId: string): PagedQuery<Post> {
+  const { apiClient } = useAccount();
+  return usePagedQuery({
+    queryKey: postKeys.bookReviews(bookId),
+    fetchPage: (query, options) =>
+      apiClient.call(postRoutes.listBookReviews, { params: { id: bookId }, query }, options),
+  });
+}
+
+export function usePostLikesQuery(postId: string): PagedQuery<UserListItem> {
+  const { apiClient } = useAccount();
+  return usePagedQuery({
+    queryKey: userKeys.postLikes(postId),
+    fetchPage: (query, options) =>
+      apiClient.call(postRoutes.listPostLikes, { params: { id: postId }, query }, options),
+  });
+}

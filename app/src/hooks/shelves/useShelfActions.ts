@@ -1,0 +1,33 @@
+import type { BookSummary, ShelfChange } from '@derkenar/contract';
+import { useMemo } from 'react';
+import { useAccount } from '../../context/AccountContext';
+import { findShelfEntry } from '../../services/cache/shelfLookup';
+import { useErrorToast } from '../network/useErrorToast';
+
+/** Each is queued, shows everywhere at once, and reports its own failure in a toast. */
+interface ShelfActions {
+  shelveBook: (book: BookSummary, change: ShelfChange) => void;
+  /** Also removes the rating. */
+  removeBook: (book: BookSummary) => void;
+  /** A rating moves the book to Read. Null removes the rating and keeps the shelf. */
+  rateBook: (book: BookSummary, rating: number | null) => void;
+}
+
+export function useShelfActions(): ShelfActions {
+  const account = useAccount();
+  const showError = useErrorToast();
+  return useMemo(() => {
+    function setShelf(book: BookSummary, change: ShelfChange | null): void {
+      const previousEntry = findShelfEntry(account, book);
+      account.outbox.addEntry('setShelf', { book, previousEntry, change }).catch(showError);
+    }
+    return {
+      shelveBook: setShelf,
+      removeBook: book => setShelf(book, null),
+      rateBook: (book, rating) => {
+        const previousEntry = findShelfEntry(account, book);
+        account.outbox.addEntry('setRating', { book, previousEntry, rating }).catch(showError);
+      },
+    };
+  }, [account, showError]);
+}

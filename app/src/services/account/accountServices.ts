@@ -1,0 +1,101 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import { focusManager, onlineManager } from '@tanstack/react-query';
+import { randomUUID } from 'expo-crypto';
+import type { ApiClient } from '../api/client';
+import { Connectivity } from '../api/connectivity';
+import type { ApiError } from '../api/errors';
+import type { CacheContext } from '../cache/cacheUpdate';
+import { OptimisticUpdates } from '../cache/optimisticUpdates';
+import { startCachePersistence } from '../cache/persistence';
+import { createQueryClient } from '../cache/queryClient';
+import { reportError } from '../errorReporting';
+import { commitOutcome, publishOptimisticUpdates } from '../outbox/cacheSync';
+import { Outbox } from '../outbox/outbox';
+import { OutboxSender } from '../outbox/outboxSender';
+import { getOperation } from '../outbox/registry';
+import type { FileStore } from '../platform/fileStore';
+import { refreshNetworkState, trackDeviceState } from './deviceState';
+
+interface AccountServicesOptions {
+  accountId: string;
+  apiClient: ApiClient;
+  fileStore: FileStore;
+  /** Called when the server refuses a queued write, which is kept if `isDraft` or else undone. */
+  onWriteRefused: (error: ApiError, isDraft: boolean) => void;
+}
+
+/** Everything that holds or sends one account's data. Nothing here is shared between accounts. */
+export interface AccountServices extends CacheContext {
+  apiClient: ApiClient;
+  connectivity: Connectivity;
+  optimisticUpdates: OptimisticUpdates;
+  outbox: Outbox;
+  outboxSender: OutboxSender;
+}
+
+/** Has no side effects until `startAccountServices`. */
+export function createAccountServices({
+  accountId,
+  apiClient,
+  fileStore,
+  onWriteRefused,
+}: AccountServicesOptions): AccountServices {
+  const context = { accountId, queryClient: createQueryClient() };
+  const optimisticUpdates = new OptimisticUpdates();
+  const outbox = new Outbox({ accountId, fileStore, storage: AsyncStorage, createId: randomUUID });
+  publishOptimisticUpdates(outbox, optimisticUpdates, context);
+  const outboxSender = new OutboxSender({
+    outbox,
+    apiClient,
+    onSettled: (entry, outcome) => {
+      commitOutcome(entry, outcome, context);
+      if (outcome.type === 'refused') {
+        onWriteRefused(outcome.error, getOperation(entry.kind).draft !== undefined);
+      }
+    },
+  });
+  const connectivity = new Connectivity(apiClient);
+  return { ...context, apiClient, connectivity, optimisticUpdates, outbox, outboxSender };
+}
+
+/** Restores stored data, calls `onRestored` and starts sending. Returns the stop function. */
+export function startAccountServices(
+  services: AccountServices,
+  onRestored: () => void,
+): () => void {
+  const { accountId, queryClient, connectivity, outbox, outboxSender } = services;
+  let isStopped = false;
+
+  function resumeRequests(): void {
+    if (!onlineManager.isOnline()) outboxSender.setOnline(false);
+    if (connectivity.isOffline()) return;
+    outboxSender.setOnline(true);
+    void queryClient.refetchQueries(
+      { type: 'active', predicate: query => query.state.status === 'error' },
+      { cancelRefetch: false },
+    );
+  }
+
+  const persistence = startCachePersistence(queryClient, accountId);
+  const stopFunctions = [
+    persistence.stop,
+    trackDeviceState(),
+    connectivity.start(),
+    connectivity.subscribe(resumeRequests),
+    focusManager.subscribe(resumeRequests),
+  ];
+  const startupTasks = [persistence.restored, outbox.loadEntries(), refreshNetworkState()];
+  void Promise.all(startupTasks.map(task => task.catch(reportError))).then(() => {
+    if (isStopped) return;
+    outboxSender.setOnline(onlineManager.isOnline());
+    outboxSender.start();
+    onRestored();
+  });
+
+  return () => {
+    isStopped = true;
+    stopFunctions.forEach(stop => stop());
+    outboxSender.stop();
+    queryClient.clear();
+  };
+}

@@ -1,0 +1,48 @@
+import { commentRoutes, commentTextSchema } from '@derkenar/contract';
+import { z } from 'zod';
+import { insertComment, updateComments } from '../../cache/commentCache';
+import { postKeys, updateCommentCount, updatePost } from '../../cache/postCache';
+import { defineOperation, RETRACTED_TEXT } from '../operation';
+
+export const createComment = defineOperation({
+  payloadSchema: z.object({
+    postId: z.string(),
+    /** The top-level comment of a reply. */
+    parentId: z.string().nullable(),
+    text: commentTextSchema,
+  }),
+  getOrderingKey: ({ postId }) => `post:${postId}`,
+  send: async ({ payload, idempotencyKey, isAmended }, { apiClient, markMayBeStored }) => {
+    const { postId, parentId, text } = payload;
+    await markMayBeStored();
+    const comment = await apiClient.call(commentRoutes.createComment, {
+      params: { id: postId },
+      body: { idempotencyKey, text, parentId },
+    });
+    if (!isAmended || comment.text === text) return comment;
+    return apiClient.call(commentRoutes.editComment, {
+      params: { id: comment.id },
+      body: { text },
+    });
+  },
+  draft: {
+    canAmend: () => true,
+    removeStoredCopy: key =>
+      updateComments(comment => (comment.idempotencyKey === key ? null : comment)),
+    retract: async (idempotencyKey, { postId, parentId }, apiClient) => {
+      const { id } = await apiClient.call(commentRoutes.createComment, {
+        params: { id: postId },
+        body: { idempotencyKey, text: RETRACTED_TEXT, parentId },
+      });
+      await apiClient.call(commentRoutes.deleteComment, { params: { id } });
+    },
+  },
+  getOptimisticUpdates: ({ payload }) =>
+    updatePost(payload.postId, post => ({ ...post, commentCount: post.commentCount + 1 })),
+  // A replay returns the comment even if it has been deleted since.
+  getResultUpdates: (comment, _entry, { queryClient }) =>
+    comment.status === 'deleted'
+      ? []
+      : [insertComment(comment), ...updateCommentCount(queryClient, comment.postId, 1)],
+  getStaleKeys: ({ postId }) => [postKeys.detail(postId)],
+});

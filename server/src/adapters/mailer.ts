@@ -1,0 +1,66 @@
+import { createTransport } from 'nodemailer';
+import { isLoopbackHost, type Config } from '../core/config';
+
+// Shorter than the app's 15 s timeout, so that the reader learns why no mail comes.
+const SMTP_TIMEOUT_MS = 6000;
+
+export interface Mail {
+  to: string;
+  subject: string;
+  text: string;
+  headers?: Record<string, string>;
+}
+
+export interface Mailer {
+  /** Resolves once the mail server has accepted the mail. */
+  sendMail(mail: Mail): Promise<void>;
+}
+
+/** The mail server refused the recipient for good: a retry cannot succeed. */
+export class UndeliverableMailError extends Error {
+  override readonly name = 'UndeliverableMailError';
+}
+
+function isRecipientRefused(error: unknown): boolean {
+  return (
+    error instanceof Error &&
+    'command' in error &&
+    error.command === 'RCPT TO' &&
+    'responseCode' in error &&
+    [501, 550, 551, 553].includes(Number(error.responseCode))
+  );
+}
+
+export function createSmtpMailer({
+  smtpUrl,
+  mailFrom,
+}: Pick<Config, 'smtpUrl' | 'mailFrom'>): Mailer {
+  const url = new URL(smtpUrl);
+  const isLoopback = isLoopbackHost(url.hostname);
+  const isImplicitTls = url.protocol === 'smtps:';
+  const transport = createTransport({
+    host: url.hostname.replace(/^\[|\]$/g, ''),
+    port: Number(url.port) || (isImplicitTls ? 465 : 587),
+    secure: isImplicitTls,
+    requireTLS: !isLoopback,
+    ignoreTLS: isLoopback,
+    auth: url.username
+      ? { user: decodeURIComponent(url.username), pass: decodeURIComponent(url.password) }
+      : undefined,
+    dnsTimeout: SMTP_TIMEOUT_MS,
+    connectionTimeout: SMTP_TIMEOUT_MS,
+    greetingTimeout: SMTP_TIMEOUT_MS,
+    socketTimeout: SMTP_TIMEOUT_MS,
+  });
+  return {
+    async sendMail(mail) {
+      try {
+        await transport.sendMail({ ...mail, from: mailFrom });
+      } catch (cause) {
+        throw isRecipientRefused(cause)
+          ? new UndeliverableMailError('The recipient was refused', { cause })
+          : cause;
+      }
+    },
+  };
+}

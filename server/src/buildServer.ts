@@ -1,0 +1,60 @@
+import type { FastifyInstance } from 'fastify';
+import type { Config } from './core/config';
+import type { Adapters, ServerContext } from './core/context';
+import { createDatabase } from './core/database';
+import { createHttpServer } from './core/http/createHttpServer';
+import { createRouter, type Router } from './core/http/router';
+import { registerSystemRoutes } from './core/http/systemRoutes';
+import type { Logger } from './core/logger';
+import { createRateLimiter } from './core/rateLimit';
+import { createRealtime } from './core/realtime';
+import type { Authenticate } from './core/session';
+import { registerAuthRoutes } from './domains/auth/routes';
+import { authenticateToken } from './domains/auth/sessions';
+import { registerSocialAuthRoutes } from './domains/auth/social/routes';
+import { registerBookRoutes } from './domains/books/routes';
+import { registerLinkRoutes } from './domains/links/routes';
+import { registerMediaRoutes } from './domains/media/routes';
+import { registerNotificationRoutes } from './domains/notifications/routes';
+import { registerPostRoutes } from './domains/posts/routes';
+import { registerShelfRoutes } from './domains/shelves/routes';
+import { registerUserRoutes } from './domains/users/routes';
+
+const ROUTE_REGISTRATIONS: ((router: Router, context: ServerContext) => void | Promise<void>)[] = [
+  registerSystemRoutes,
+  registerMediaRoutes,
+  registerNotificationRoutes,
+  registerLinkRoutes,
+  registerUserRoutes,
+  registerBookRoutes,
+  registerAuthRoutes,
+  registerSocialAuthRoutes,
+  registerShelfRoutes,
+  registerPostRoutes,
+];
+
+export interface Server {
+  app: FastifyInstance;
+  context: ServerContext;
+}
+
+/** Builds the server on a migrated database. It does not listen, and `app.close()` releases it. */
+export async function buildServer(
+  config: Config,
+  adapters: Adapters,
+  logger: Logger,
+): Promise<Server> {
+  const app = await createHttpServer(config, logger);
+  const database = createDatabase(config, logger);
+  const authenticate: Authenticate = token => authenticateToken(database, token);
+  const realtime = await createRealtime({ httpServer: app.server, config, logger, authenticate });
+  const rateLimiter = createRateLimiter(config.rateLimitMultiplier);
+  const context: ServerContext = { ...adapters, config, logger, database, rateLimiter, realtime };
+
+  const router = createRouter(app, authenticate);
+  for (const registerRoutes of ROUTE_REGISTRATIONS) await registerRoutes(router, context);
+
+  app.addHook('preClose', () => realtime.close());
+  app.addHook('onClose', () => database.close());
+  return { app, context };
+}

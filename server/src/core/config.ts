@@ -1,0 +1,125 @@
+import { z } from 'zod';
+import { OperatorError } from './errors';
+
+export type Environment = Record<string, string | undefined>;
+
+export interface Config {
+  databaseUrl: string;
+  databasePoolSize: number;
+  secretKey: string;
+  smtpUrl: string;
+  mailFrom: string;
+  /** Without a trailing slash. */
+  publicUrl: string;
+  host: string;
+  port: number;
+  mediaDirectory: string;
+  rateLimitMultiplier: number;
+  trustedProxies: string[];
+  corsOrigins: string[];
+  logLevel: string;
+}
+
+export function isLoopbackHost(hostname: string): boolean {
+  return /^(localhost|127(\.\d{1,3}){3}|\[::1\])$/.test(hostname);
+}
+
+/** Validates variables against `schema`, and reports every invalid one. Empty means unset. */
+export function parseEnvironment<Schema extends z.ZodType>(
+  schema: Schema,
+  environment: Environment,
+): z.output<Schema> {
+  const variables = Object.fromEntries(Object.entries(environment).filter(([, value]) => value));
+  const result = schema.safeParse(variables, {
+    error: issue => (issue.input === undefined ? 'is required' : undefined),
+  });
+  if (result.success) return result.data;
+  throw new OperatorError(
+    result.error.issues.map(issue => `${issue.path.join('.')} ${issue.message}`).join('\n'),
+  );
+}
+
+// The message names the scheme only: the rest of a URL can hold a password.
+function createUrlSchema(schemes: string[]): z.ZodString {
+  return z.string().superRefine((url, context) => {
+    const scheme = /^([a-z][a-z\d+.-]*:)\/\//i.exec(url)?.[1];
+    if (scheme && schemes.includes(scheme)) return;
+    context.addIssue({
+      code: 'custom',
+      continue: false,
+      message: `must use the ${schemes.join(' or ')} scheme, received ${scheme ? `"${scheme}"` : 'none'}`,
+    });
+  });
+}
+
+function createIntegerSchema(min: number, max: number): z.ZodCoercedNumber {
+  return z.coerce.number(`must be an integer from ${min} to ${max}`).int().min(min).max(max);
+}
+
+const listSchema = z
+  .string()
+  .transform(list =>
+    list
+      .split(',')
+      .map(item => item.trim())
+      .filter(Boolean),
+  )
+  .default([]);
+
+const databaseEnvironmentSchema = z.object({
+  DATABASE_URL: createUrlSchema(['postgres:', 'postgresql:']),
+});
+
+const INVALID_URL = { error: 'is not a valid URL', abort: true };
+const LOG_LEVELS = ['silent', 'error', 'warn', 'info', 'debug'] as const;
+
+const environmentSchema = databaseEnvironmentSchema.extend({
+  DATABASE_POOL_SIZE: createIntegerSchema(1, 1000).default(10),
+  SECRET_KEY: z.string().min(32, 'must have at least 32 characters'),
+  SMTP_URL: createUrlSchema(['smtp:', 'smtps:']).refine(url => URL.canParse(url), INVALID_URL),
+  MAIL_FROM: z.string().includes('@', 'must hold an email address'),
+  PUBLIC_URL: createUrlSchema(['https:', 'http:'])
+    .refine(url => URL.canParse(url), INVALID_URL)
+    .refine(
+      url => url.startsWith('https:') || isLoopbackHost(new URL(url).hostname),
+      'must use the https: scheme unless its host is loopback',
+    ),
+  HOST: z.string().default('127.0.0.1'),
+  PORT: createIntegerSchema(0, 65535).default(3000),
+  MEDIA_DIRECTORY: z.string().default('.data/media'),
+  RATE_LIMIT_MULTIPLIER: z.coerce.number('must be a positive number').positive().default(1),
+  TRUSTED_PROXIES: listSchema.pipe(
+    z.array(
+      z.union(
+        [z.ipv4(), z.ipv6(), z.cidrv4(), z.cidrv6()],
+        'must be an IP address or a CIDR range',
+      ),
+    ),
+  ),
+  CORS_ORIGINS: listSchema,
+  LOG_LEVEL: z.enum(LOG_LEVELS, `must be one of ${LOG_LEVELS.join(', ')}`).default('info'),
+});
+
+/** Reads the one variable that operator commands need. */
+export function readDatabaseUrl(environment: Environment): string {
+  return parseEnvironment(databaseEnvironmentSchema, environment).DATABASE_URL;
+}
+
+export function readConfig(environment: Environment): Config {
+  const variables = parseEnvironment(environmentSchema, environment);
+  return {
+    databaseUrl: variables.DATABASE_URL,
+    databasePoolSize: variables.DATABASE_POOL_SIZE,
+    secretKey: variables.SECRET_KEY,
+    smtpUrl: variables.SMTP_URL,
+    mailFrom: variables.MAIL_FROM,
+    publicUrl: new URL(variables.PUBLIC_URL).href.replace(/\/+$/, ''),
+    host: variables.HOST,
+    port: variables.PORT,
+    mediaDirectory: variables.MEDIA_DIRECTORY,
+    rateLimitMultiplier: variables.RATE_LIMIT_MULTIPLIER,
+    trustedProxies: variables.TRUSTED_PROXIES,
+    corsOrigins: variables.CORS_ORIGINS,
+    logLevel: variables.LOG_LEVEL,
+  };
+}

@@ -1,0 +1,37 @@
+import type { ErrorCode, FieldError, FieldErrors } from '@derkenar/contract';
+
+interface RequestErrorOptions extends ErrorOptions {
+  fields?: FieldErrors;
+  retryAfterSeconds?: number;
+}
+
+/** A refusal that reaches the client with the status and message of its code. */
+export class RequestError extends Error {
+  override readonly name = 'RequestError';
+  readonly fields?: FieldErrors;
+  readonly retryAfterSeconds?: number;
+
+  constructor(
+    readonly code: ErrorCode,
+    options: RequestErrorOptions = {},
+  ) {
+    super(code, options);
+    this.fields = options.fields;
+    this.retryAfterSeconds = options.retryAfterSeconds;
+  }
+}
+
+/** A fault that the operator can fix. Commands print its message without a stack trace. */
+export class OperatorError extends Error {
+  override readonly name = 'OperatorError';
+}
+
+export function createFieldError(path: string, fieldError: FieldError): RequestError {
+  return new RequestError('invalid_input', { fields: { [path]: fieldError } });
+}
+
+/** Returns `value`, or throws `not_found`. Absent and invisible items give the same error. */
+export function requireFound<Value>(value: Value | undefined): Value {
+  if (value === undefined) throw new RequestError('not_found');
+  return value;
+}

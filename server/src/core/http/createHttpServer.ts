@@ -1,0 +1,99 @@
+import { getFieldErrors, MAX_JSON_BODY_BYTES } from '@derkenar/contract';
+import cors from '@fastify/cors';
+import helmet from '@fastify/helmet';
+import swagger from '@fastify/swagger';
+import Fastify, { LogController, type FastifyBaseLogger, type FastifyInstance } from 'fastify';
+import { jsonSchemaTransform } from 'fastify-type-provider-zod';
+import { z } from 'zod';
+import type { Config } from '../config';
+import { RequestError } from '../errors';
+import { sendError } from './errorHandler';
+
+function configureBodyParsing(app: FastifyInstance): void {
+  // Many clients send the JSON content type with requests that have no body.
+  const parseJson = app.getDefaultJsonParser('error', 'error');
+  app.removeAllContentTypeParsers();
+  app.addContentTypeParser<string>(
+    'application/json',
+    { parseAs: 'string' },
+    (request, body, done) =>
+      body === '' ? done(null, undefined) : void parseJson(request, body, done),
+  );
+  app.addContentTypeParser<string>('*', { parseAs: 'string' }, (_request, body, done) =>
+    done(body === '' ? null : new RequestError('malformed_request'), undefined),
+  );
+}
+
+function configureSchemas(app: FastifyInstance): void {
+  app.setValidatorCompiler<z.ZodType>(({ schema, httpPart }) => data => {
+    const result = schema.safeParse(data);
+    if (result.success) return { value: result.data };
+    // A malformed id names no item.
+    if (httpPart === 'params') return { error: new RequestError('not_found') };
+    return { error: new RequestError('invalid_input', { fields: getFieldErrors(result.error) }) };
+  });
+  // Parsing drops every field that the contract does not declare.
+  app.setSerializerCompiler<z.ZodType>(({ schema }) => {
+    let compiledSchema: z.ZodType | undefined;
+    return data => JSON.stringify((compiledSchema ??= z.compile(schema)).parse(data));
+  });
+}
+
+/** Creates Fastify with the conventions that every route shares. */
+export async function createHttpServer(
+  config: Config,
+  logger: FastifyBaseLogger,
+): Promise<FastifyInstance> {
+  const app = Fastify({
+    loggerInstance: logger,
+    // Fastify's own request log holds the URL, and with it search text.
+    logController: new LogController({ disableRequestLogging: true }),
+    bodyLimit: MAX_JSON_BODY_BYTES,
+    requestTimeout: 5 * 60 * 1000,
+    trustProxy: config.trustedProxies.length > 0 && config.trustedProxies,
+    frameworkErrors: sendError,
+  });
+  configureBodyParsing(app);
+  configureSchemas(app);
+  app.setErrorHandler(sendError);
+  app.setNotFoundHandler((request, reply) =>
+    sendError(new RequestError('not_found'), request, reply),
+  );
+
+  app.addHook('onRequest', (_request, reply, done) => {
+    reply.header('cache-control', 'no-store');
+    done();
+  });
+  app.addHook('onResponse', (request, reply, done) => {
+    request.log.info(
+      {
+        method: request.method,
+        route: request.routeOptions.url,
+        statusCode: reply.statusCode,
+        durationMs: Math.round(reply.elapsedTime * 10) / 10,
+      },
+      'request completed',
+    );
+    done();
+  });
+
+  await app.register(helmet);
+  if (config.corsOrigins.length > 0) {
+    await app.register(cors, {
+      origin: config.corsOrigins,
+      methods: ['GET', 'POST', 'PUT', 'PATCH', 'DELETE'],
+      exposedHeaders: ['retry-after'],
+      maxAge: 7200,
+    });
+  }
+  await app.register(swagger, {
+    openapi: {
+      openapi: '3.1.0',
+      info: { title: 'Derkenar API', version: '1' },
+      servers: [{ url: config.publicUrl }],
+      components: { securitySchemes: { session: { type: 'http', scheme: 'bearer' } } },
+    },
+    transform: jsonSchemaTransform,
+  });
+  return app;
+}

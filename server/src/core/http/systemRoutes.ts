@@ -1,0 +1,13 @@
+import { systemRoutes } from '@derkenar/contract';
+import type { ServerContext } from '../context';
+import type { Router } from './router';
+
+export function registerSystemRoutes(router: Router, context: ServerContext): void {
+  router.handle(systemRoutes.getHealth, async () => {
+    await context.database.query({ text: 'SELECT 1' });
+    return { status: 'ok' as const };
+  });
+  router.handle(systemRoutes.getOpenApiDocument, async ({ reply }) => {
+    await reply.send(router.app.swagger());
+  });
+}

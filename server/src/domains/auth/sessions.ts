@@ -1,0 +1,70 @@
+import type { DeviceSession, Locale, Page, SignInResult } from '@derkenar/contract';
+import type { ServerContext } from '../../core/context';
+import type { Executor, Transaction } from '../../core/database';
+import { RequestError, requireFound } from '../../core/errors';
+import { readPage } from '../../core/pagination';
+import { createToken, hashToken } from '../../core/secrets';
+import type { Session } from '../../core/session';
+import { upsertAccount } from '../users/accounts';
+import { getCurrentUser } from '../users/profiles/service';
+import {
+  deleteSession,
+  findSession,
+  insertSession,
+  selectSessionPage,
+  updateSessionLastUse,
+} from './queries';
+
+export async function authenticateToken(executor: Executor, token: unknown): Promise<Session> {
+  const row =
+    typeof token === 'string' && (await findSession(executor, { tokenHash: hashToken(token) }));
+  if (!row) throw new RequestError('unauthorized');
+  if (row.isLastUseStale) await updateSessionLastUse(executor, { id: row.id });
+  return row;
+}
+
+interface SignInRequest {
+  /** An address whose ownership the caller has verified, in `emailSchema`'s form. */
+  email: string;
+  locale: Locale;
+  deviceName?: string;
+}
+
+/** Starts a session, creating the account at its first sign-in. */
+export async function createSession(
+  transaction: Transaction,
+  { email, locale, deviceName }: SignInRequest,
+): Promise<SignInResult> {
+  const account = await upsertAccount(transaction, { email, locale });
+  if (account.profileStatus === 'deleted') throw new RequestError('account_deleted');
+  const token = createToken();
+  await insertSession(transaction, {
+    accountId: account.id,
+    tokenHash: hashToken(token),
+    deviceName: deviceName || null,
+  });
+  return {
+    token,
+    user: account.profileStatus ? await getCurrentUser(transaction, account.id) : null,
+  };
+}
+
+export function listSessions(
+  { database }: ServerContext,
+  session: Session,
+  cursor: string | undefined,
+): Promise<Page<DeviceSession>> {
+  return readPage(cursor, beforeId =>
+    selectSessionPage(database, { accountId: session.accountId, currentId: session.id, beforeId }),
+  );
+}
+
+/** Revokes one of the caller's own sessions and closes its sockets. */
+export async function revokeSession(
+  { database, realtime }: ServerContext,
+  session: Session,
+  sessionId: string,
+): Promise<void> {
+  requireFound(await deleteSession(database, { id: sessionId, accountId: session.accountId }));
+  realtime.disconnectSession(sessionId);
+}

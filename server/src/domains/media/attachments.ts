@@ -1,0 +1,54 @@
+import { sql } from 'kysely';
+import type { Transaction } from '../../core/database';
+import { RequestError } from '../../core/errors';
+import { db, defineQuery, type Params } from '../../core/query';
+import type { ValidatedText } from '../../policy/textValidation';
+import type { MediaParentType } from './fields';
+
+interface MediaParent {
+  parentType: MediaParentType;
+  parentId: string;
+}
+
+interface Attachment extends MediaParent {
+  uploaderId: string;
+  mediaIds: string[];
+  altTexts?: ValidatedText[];
+}
+
+const markAttached = defineQuery((params: Params<Attachment>) => {
+  const position = sql<number>`array_position(${params.mediaIds}::bigint[], id)`;
+  return db
+    .updateTable('media')
+    .set({
+      state: 'attached',
+      parent_type: params.parentType,
+      parent_id: params.parentId,
+      position,
+      alt_text: sql`nullif((${params.altTexts}::text[])[${position}], '')`,
+    })
+    .where('id', '=', sql<string>`any(${params.mediaIds}::bigint[])`)
+    .where('uploader_id', '=', params.uploaderId)
+    .where('state', '=', 'uploaded')
+    .returning('id');
+});
+
+/** Attaches the uploader's own unattached photos to an item, or throws `photo_unavailable`. */
+export async function attachPhotos(
+  transaction: Transaction,
+  attachment: Attachment,
+): Promise<void> {
+  if (attachment.mediaIds.length === 0) return;
+  const attachedRows = await markAttached(transaction, attachment);
+  if (attachedRows.length !== attachment.mediaIds.length)
+    throw new RequestError('photo_unavailable');
+}
+
+/** Stops serving an item's photos at once. The purge job then removes their files. */
+export const discardPhotos = defineQuery(({ parentType, parentId }: Params<MediaParent>) =>
+  db
+    .updateTable('media')
+    .set({ state: 'discarded', parent_type: null, parent_id: null, alt_text: null })
+    .where('parent_type', '=', parentType)
+    .where('parent_id', '=', parentId),
+);

@@ -1,0 +1,3 @@
+import type { Job } from '../../core/jobs';
+
+export const notificationJobs: Job[] = [];

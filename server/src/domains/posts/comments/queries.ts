@@ -1,0 +1,127 @@
+import type { Comment } from '@derkenar/contract';
+import { sql } from 'kysely';
+import { PAGE_QUERY_LIMIT } from '../../../core/pagination';
+import {
+  db,
+  defineOptionalRowQuery,
+  defineQuery,
+  defineRowQuery,
+  selectFields,
+  type Fields,
+  type Params,
+} from '../../../core/query';
+import type { ValidatedText } from '../../../policy/textValidation';
+import { isCommentVisible, isPostVisible, type IdExpression } from '../../../policy/visibility';
+import { getAuthoredItemFields } from '../fields';
+import { postsWithAuthor } from '../queries';
+
+const commentsWithAuthor = db
+  .selectFrom('comments')
+  .innerJoin('users as author', 'author.id', 'comments.author_id');
+
+function getCommentFields(viewerId: IdExpression): Fields<Comment> {
+  return {
+    ...getAuthoredItemFields(viewerId, 'comments'),
+    postId: sql`comments.post_id`,
+    parentId: sql`comments.parent_id`,
+  };
+}
+
+/** For a post that the viewer may see. */
+export const selectCommentPage = defineQuery(
+  (params: Params<{ viewerId: string; postId: string; afterThreadId: string; afterId: string }>) =>
+    commentsWithAuthor
+      .select(selectFields(getCommentFields(params.viewerId)))
+      .where('comments.post_id', '=', params.postId)
+      .where(
+        sql`(comments.thread_id, comments.id)`,
+        '>',
+        sql`(${params.afterThreadId}, ${params.afterId})`,
+      )
+      .where(isCommentVisible(params.viewerId, 'comments'))
+      .orderBy('comments.thread_id')
+      .orderBy('comments.id')
+      .limit(PAGE_QUERY_LIMIT),
+);
+
+/** What a write needs to know about a comment that the viewer may see, on a post that they may see. */
+export const findVisibleComment = defineOptionalRowQuery(
+  ({ viewerId, commentId }: Params<{ viewerId: string; commentId: string }>) =>
+    postsWithAuthor
+      .innerJoin('comments', 'comments.post_id', 'posts.id')
+      .select([
+        'comments.author_id as authorId',
+        'comments.thread_id as threadId',
+        'comments.idempotency_key as idempotencyKey',
+        'posts.id as postId',
+        'posts.author_id as postAuthorId',
+      ])
+      .where('comments.id', '=', commentId)
+      .where(isCommentVisible(viewerId, 'comments'))
+      .where(isPostVisible(viewerId, 'posts', 'author')),
+);
+
+/** The viewer's own comment in any state, a deleted one too. */
+export const findOwnComment = defineOptionalRowQuery(
+  ({ viewerId, idempotencyKey }: Params<{ viewerId: string; idempotencyKey: string }>) =>
+    commentsWithAuthor
+      .select(selectFields(getCommentFields(viewerId)))
+      .where('comments.author_id', '=', viewerId)
+      .where('comments.idempotency_key', '=', idempotencyKey),
+);
+
+interface CommentValues {
+  postId: string;
+  authorId: string;
+  parentId?: string;
+  idempotencyKey: string;
+  text: ValidatedText;
+}
+
+/** Stores a comment and counts it. */
+export const insertComment = defineRowQuery((params: Params<CommentValues>) =>
+  db
+    .with('counted', query =>
+      query
+        .updateTable('posts')
+        .set({ comment_count: sql`comment_count + 1` })
+        .where('id', '=', params.postId),
+    )
+    .insertInto('comments')
+    .values({
+      post_id: params.postId,
+      author_id: params.authorId,
+      parent_id: params.parentId,
+      idempotency_key: params.idempotencyKey,
+      text: params.text,
+    })
+    .returning('id'),
+);
+
+/** Returns no row when the text is unchanged or the comment is deleted. */
+export const updateCommentText = defineOptionalRowQuery(
+  ({ commentId, text }: Params<{ commentId: string; text: ValidatedText }>) =>
+    db
+      .updateTable('comments')
+      .set({ text, edited_at: sql`now()` })
+      .where('id', '=', commentId)
+      .where('status', '<>', 'deleted')
+      .where('text', '<>', text)
+      .returning('id'),
+);
+
+/** Removes a comment's text and its count. The row stays for its replies and its idempotency key. */
+export const markCommentDeleted = defineQuery(({ commentId }: Params<{ commentId: string }>) =>
+  db
+    .with('deleted', query =>
+      query
+        .updateTable('comments')
+        .set({ status: 'deleted', text: '' })
+        .where('id', '=', commentId)
+        .where('status', '=', 'visible')
+        .returning('post_id'),
+    )
+    .updateTable('posts')
+    .set({ comment_count: sql`comment_count - 1` })
+    .where('id', '=', builder => builder.selectFrom('deleted').select('post_id')),
+);

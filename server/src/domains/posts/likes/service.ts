@@ -1,0 +1,47 @@
+import type { Page, UserListItem } from '@derkenar/contract';
+import type { ServerContext } from '../../../core/context';
+import { readPage } from '../../../core/pagination';
+import type { Viewer } from '../../../core/session';
+import { assertCanPublish } from '../../../policy/authorization';
+import { enqueueNotification, withdrawNotification } from '../../notifications/enqueue';
+import { requireVisiblePost } from '../service';
+import { deleteLike, insertLike, selectLikePage } from './queries';
+
+export function likePost(context: ServerContext, viewer: Viewer, postId: string): Promise<void> {
+  assertCanPublish(viewer);
+  return context.database.runTransaction(async transaction => {
+    const { authorId } = await requireVisiblePost(transaction, viewer, postId);
+    if (!(await insertLike(transaction, { userId: viewer.id, postId }))) return;
+    await enqueueNotification(context, transaction, {
+      type: 'like',
+      actorId: viewer.id,
+      recipientId: authorId,
+      postId,
+    });
+  });
+}
+
+export function unlikePost(context: ServerContext, viewer: Viewer, postId: string): Promise<void> {
+  return context.database.runTransaction(async transaction => {
+    const { authorId } = await requireVisiblePost(transaction, viewer, postId);
+    if (!(await deleteLike(transaction, { userId: viewer.id, postId }))) return;
+    await withdrawNotification(context, transaction, {
+      type: 'like',
+      actorId: viewer.id,
+      recipientId: authorId,
+      postId,
+    });
+  });
+}
+
+export async function listPostLikes(
+  { database }: ServerContext,
+  viewer: Viewer,
+  postId: string,
+  cursor: string | undefined,
+): Promise<Page<UserListItem>> {
+  await requireVisiblePost(database, viewer, postId);
+  return readPage(cursor, beforeId =>
+    selectLikePage(database, { viewerId: viewer.id, postId, beforeId }),
+  );
+}

@@ -1,0 +1,96 @@
+// Each query returns the ids of one page of posts, newest first.
+import { sql, type RawBuilder } from 'kysely';
+import type { PostKind } from '@derkenar/contract';
+import { PAGE_QUERY_LIMIT } from '../../../core/pagination';
+import { db, defineQuery, type Params } from '../../../core/query';
+import {
+  isPostVisible,
+  isPublicPost,
+  isUnmuted,
+  type Condition,
+  type IdExpression,
+} from '../../../policy/visibility';
+import { postsWithAuthor } from '../queries';
+
+const RECENT_POST_COUNT = 3000;
+
+export interface PageValues {
+  viewerId: string;
+  beforeId: string;
+}
+
+function selectFeedAuthorIds(viewerId: IdExpression): RawBuilder<unknown> {
+  return sql`(
+    select followee_id as author_id from follows
+    where follower_id = ${viewerId} and state = 'active' and ${isUnmuted(viewerId, sql`followee_id`)}
+    union all
+    select ${viewerId}
+  )`;
+}
+
+/** Takes each author's newest post, keeps the authors who can fill the page, and merges them. */
+export const selectFeedPostIds = defineQuery(({ viewerId, beforeId }: Params<PageValues>) => {
+  const authorPosts = sql`select id from posts
+    where posts.author_id = source.author_id and id < ${beforeId} and ${isPublicPost('posts')}`;
+  return sql<{ id: string }>`
+    with newest as materialized (
+      select source.author_id, post.id from ${selectFeedAuthorIds(viewerId)} as source
+      cross join lateral (${authorPosts} order by id desc limit 1) as post
+      order by post.id desc limit ${PAGE_QUERY_LIMIT}
+    )
+    select post.id from newest as source
+    cross join lateral (
+      ${authorPosts}
+        and id >= (select case when count(*) = ${PAGE_QUERY_LIMIT} then min(id) else 0 end from newest)
+      order by id desc limit ${PAGE_QUERY_LIMIT}
+    ) as post
+    order by post.id desc limit ${PAGE_QUERY_LIMIT}`;
+});
+
+/** Filters the newest public posts. The result is the feed's page only if it fills the page. */
+export const selectRecentFeedPostIds = defineQuery(
+  ({ viewerId, beforeId }: Params<PageValues>) => sql<{ id: string }>`
+    select id from (
+      select id, author_id from posts where id < ${beforeId} and ${isPublicPost('posts')}
+      order by id desc limit ${RECENT_POST_COUNT}
+    ) as recent
+    where (author_id in ${selectFeedAuthorIds(viewerId)}) is true
+    order by id desc limit ${PAGE_QUERY_LIMIT}`,
+);
+
+function selectVisiblePostIds(
+  { viewerId, beforeId }: Params<PageValues>,
+  condition: Condition,
+): RawBuilder<{ id: string }> {
+  return sql`${postsWithAuthor
+    .select('posts.id')
+    .where(condition)
+    .where('posts.id', '<', beforeId)
+    .where(isPublicPost('posts'))
+    .where(isPostVisible(viewerId, 'posts', 'author'))
+    .orderBy('posts.id', 'desc')
+    .limit(PAGE_QUERY_LIMIT)}`;
+}
+
+export const selectExplorePostIds = defineQuery((params: Params<PageValues>) =>
+  selectVisiblePostIds(
+    params,
+    sql`not author.is_private and ${isUnmuted(params.viewerId, sql`posts.author_id`)}`,
+  ),
+);
+
+export const selectUserPostIds = defineQuery(
+  (params: Params<PageValues & { authorId: string; kind?: PostKind }>) =>
+    selectVisiblePostIds(
+      params,
+      sql`posts.author_id = ${params.authorId} and posts.kind = coalesce(${params.kind}, posts.kind)`,
+    ),
+);
+
+export const selectReviewIds = defineQuery((params: Params<PageValues & { workId: string }>) => {
+  const editionIds = db.selectFrom('books').select('id').where('work_id', '=', params.workId);
+  return sql<{ id: string }>`
+    select review.id from ${editionIds} as edition
+    cross join lateral ${selectVisiblePostIds(params, sql`posts.book_id = edition.id and posts.kind = 'review'`)} as review
+    order by review.id desc limit ${PAGE_QUERY_LIMIT}`;
+});

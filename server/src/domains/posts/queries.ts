@@ -1,0 +1,86 @@
+import type { PostKind } from '@derkenar/contract';
+import { sql } from 'kysely';
+import {
+  db,
+  defineOptionalRowQuery,
+  defineQuery,
+  defineRowQuery,
+  selectFields,
+  type Params,
+} from '../../core/query';
+import type { ValidatedText } from '../../policy/textValidation';
+import { isPostVisible } from '../../policy/visibility';
+import { getPostFields } from './fields';
+
+export const postsWithAuthor = db
+  .selectFrom('posts')
+  .innerJoin('users as author', 'author.id', 'posts.author_id');
+
+/** The posts among `postIds` that the viewer may see, newest first. Every read of posts ends here. */
+export const selectVisiblePosts = defineQuery(
+  ({ viewerId, postIds }: Params<{ viewerId: string; postIds: string[] }>) =>
+    postsWithAuthor
+      .select(selectFields(getPostFields(viewerId)))
+      .where('posts.id', '=', sql<string>`any(${postIds})`)
+      .where(isPostVisible(viewerId, 'posts', 'author'))
+      .orderBy('posts.id', 'desc'),
+);
+
+/** What a write needs to know about a post that the viewer may see. */
+export const findVisiblePost = defineOptionalRowQuery(
+  ({ viewerId, postId }: Params<{ viewerId: string; postId: string }>) =>
+    postsWithAuthor
+      .select(['posts.author_id as authorId', 'posts.idempotency_key as idempotencyKey'])
+      .where('posts.id', '=', postId)
+      .where(isPostVisible(viewerId, 'posts', 'author')),
+);
+
+/** The viewer's own post in any state, a deleted one too. */
+export const findOwnPost = defineOptionalRowQuery(
+  ({ viewerId, idempotencyKey }: Params<{ viewerId: string; idempotencyKey: string }>) =>
+    postsWithAuthor
+      .select(selectFields(getPostFields(viewerId)))
+      .where('posts.author_id', '=', viewerId)
+      .where('posts.idempotency_key', '=', idempotencyKey),
+);
+
+interface PostValues {
+  authorId: string;
+  idempotencyKey: string;
+  kind: PostKind;
+  text: ValidatedText;
+  bookId?: string | null;
+}
+
+export const insertPost = defineRowQuery((params: Params<PostValues>) =>
+  db
+    .insertInto('posts')
+    .values({
+      author_id: params.authorId,
+      idempotency_key: params.idempotencyKey,
+      kind: params.kind,
+      text: params.text,
+      book_id: params.bookId,
+    })
+    .returning('id'),
+);
+
+/** Returns no row when the text is unchanged or the post is deleted. */
+export const updatePostText = defineOptionalRowQuery(
+  ({ postId, text }: Params<{ postId: string; text: ValidatedText }>) =>
+    db
+      .updateTable('posts')
+      .set({ text, edited_at: sql`now()` })
+      .where('id', '=', postId)
+      .where('status', '<>', 'deleted')
+      .where('text', '<>', text)
+      .returning('id'),
+);
+
+/** The row stays, without its text, so that a late replay of its key publishes nothing. */
+export const markPostDeleted = defineQuery(({ postId }: Params<{ postId: string }>) =>
+  db
+    .updateTable('posts')
+    .set({ status: 'deleted', text: '', kind: 'text', book_id: null })
+    .where('id', '=', postId),
+);

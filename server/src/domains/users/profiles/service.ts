@@ -1,0 +1,112 @@
+import type { CurrentUser, ProfileInput, SettingsInput, User } from '@derkenar/contract';
+import type { ServerContext } from '../../../core/context';
+import { isUniqueViolation, type Executor, type Transaction } from '../../../core/database';
+import { RequestError, requireFound } from '../../../core/errors';
+import { buildPrefixVector } from '../../../core/prefixSearch';
+import type { Session, Viewer } from '../../../core/session';
+import { assertCanPublish } from '../../../policy/authorization';
+import { validateText } from '../../../policy/textValidation';
+import { attachPhotos, discardPhotos } from '../../media/attachments';
+import { lockAccount, updateAccountLocale } from '../accounts';
+import { approveAllFollowRequests } from '../relationships/follows';
+import {
+  findUserByHandle,
+  findUserById,
+  findVisibleUser,
+  selectCurrentUser,
+  updateAvatar,
+  updatePrivacy,
+  upsertProfile,
+} from './queries';
+
+export function getCurrentUser(executor: Executor, userId: string): Promise<CurrentUser> {
+  return selectCurrentUser(executor, { viewerId: userId });
+}
+
+export async function getUser(
+  { database }: ServerContext,
+  viewer: Viewer,
+  userId: string,
+): Promise<User> {
+  return requireFound(await findUserById(database, { viewerId: viewer.id, userId }));
+}
+
+export async function getUserByHandle(
+  { database }: ServerContext,
+  viewer: Viewer,
+  handle: string,
+): Promise<User> {
+  return requireFound(await findUserByHandle(database, { viewerId: viewer.id, handle }));
+}
+
+/** Throws `not_found` unless the viewer can open the reader's profile. */
+export async function assertUserVisible(
+  executor: Executor,
+  viewer: Viewer,
+  userId: string,
+): Promise<void> {
+  requireFound(await findVisibleUser(executor, { viewerId: viewer.id, userId }));
+}
+
+async function replaceAvatar(
+  transaction: Transaction,
+  userId: string,
+  mediaId: string | null,
+): Promise<void> {
+  const parent = { parentType: 'avatar', parentId: userId } as const;
+  await discardPhotos(transaction, parent);
+  await attachPhotos(transaction, {
+    ...parent,
+    uploaderId: userId,
+    mediaIds: mediaId ? [mediaId] : [],
+  });
+  await updateAvatar(transaction, { id: userId, mediaId });
+}
+
+export async function saveProfile(
+  { database }: ServerContext,
+  session: Session,
+  input: ProfileInput,
+): Promise<CurrentUser> {
+  if (session.viewer) assertCanPublish(session.viewer);
+  const id = session.accountId;
+  const values = {
+    id,
+    handle: validateText(input.handle, 'displayName', 'handle'),
+    displayName: validateText(input.displayName, 'displayName', 'displayName'),
+    bio: input.bio === undefined ? undefined : validateText(input.bio, 'bio', 'bio'),
+    city: input.city,
+    ageBand: input.ageBand,
+    searchVector: buildPrefixVector(`${input.handle} ${input.displayName}`),
+  };
+  try {
+    return await database.runTransaction(async transaction => {
+      // Without the lock, a form sent twice at once conflicts with its own handle.
+      await lockAccount(transaction, { id });
+      const { avatarMediaId } = await upsertProfile(transaction, values);
+      if (input.avatarMediaId !== undefined && input.avatarMediaId !== avatarMediaId) {
+        await replaceAvatar(transaction, id, input.avatarMediaId);
+      }
+      return getCurrentUser(transaction, id);
+    });
+  } catch (error) {
+    if (!isUniqueViolation(error, 'users_handle_key')) throw error;
+    throw new RequestError('handle_taken', { fields: { handle: { code: 'handle_taken' } } });
+  }
+}
+
+export function updateSettings(
+  context: ServerContext,
+  viewer: Viewer,
+  { locale, ...privacy }: SettingsInput,
+): Promise<CurrentUser> {
+  return context.database.runTransaction(async transaction => {
+    if (locale) await updateAccountLocale(transaction, { id: viewer.id, locale });
+    await updatePrivacy(transaction, { id: viewer.id, ...privacy });
+    if (privacy.isPrivate === false) {
+      assertCanPublish(viewer);
+      await approveAllFollowRequests(context, transaction, viewer);
+    }
+    return getCurrentUser(transaction, viewer.id);
+  });
+}

@@ -1,0 +1,86 @@
+// What a viewer may see, as SQL conditions. A string argument is the alias of a table in the query.
+import type { FollowState } from '@derkenar/contract';
+import { sql, type Expression, type RawBuilder } from 'kysely';
+
+export type IdExpression = Expression<string>;
+export type Condition = RawBuilder<boolean>;
+
+/** Neither reader blocks the other. */
+export function isUnblocked(viewerId: IdExpression, userId: IdExpression): Condition {
+  return sql`${userId} not in (
+    select blocks.target_id from blocks where blocks.user_id = ${viewerId}
+    union all
+    select blocks.user_id from blocks where blocks.target_id = ${viewerId}
+  )`;
+}
+
+/** A mute applies to the viewer's feeds, suggestions and notifications only. */
+export function isUnmuted(viewerId: IdExpression, userId: IdExpression): Condition {
+  return sql`${userId} not in (select mutes.target_id from mutes where mutes.user_id = ${viewerId})`;
+}
+
+export function getFollowState(
+  followerId: IdExpression,
+  followeeId: IdExpression,
+): RawBuilder<FollowState> {
+  return sql`coalesce((
+    select follow.state from follows as follow
+    where follow.follower_id = ${followerId} and follow.followee_id = ${followeeId}
+  ), 'none')`;
+}
+
+/** The reader's profile can be opened, and they can appear in a list of readers. */
+export function isUserVisible(viewerId: IdExpression, userAlias: string): Condition {
+  const user = sql.table(userAlias);
+  return sql`(${user}.status <> 'deleted' and ${isUnblocked(viewerId, sql`${user}.id`)})`;
+}
+
+/** The reader's public-audience posts, shelves and follow lists can be read. */
+export function isUserContentVisible(viewerId: IdExpression, userAlias: string): Condition {
+  const user = sql.table(userAlias);
+  const userId = sql<string>`${user}.id`;
+  return sql`(${userId} = ${viewerId} or (
+    ${isUnblocked(viewerId, userId)}
+    and (not ${user}.is_private or ${getFollowState(viewerId, userId)} = 'active')
+  ))`;
+}
+
+export function isUserSuggestible(viewerId: IdExpression, userAlias: string): Condition {
+  const user = sql.table(userAlias);
+  const userId = sql<string>`${user}.id`;
+  return sql`(
+    ${userId} <> ${viewerId}
+    and ${user}.status = 'active'
+    and ${user}.age_band = 'adult'
+    and not ${user}.is_private
+    and ${isUnblocked(viewerId, userId)}
+    and ${isUnmuted(viewerId, userId)}
+    and ${getFollowState(viewerId, userId)} = 'none'
+  )`;
+}
+
+/** The post is published to the public audience. The indexes of post lists have this predicate. */
+export function isPublicPost(postAlias: string): Condition {
+  const post = sql.table(postAlias);
+  return sql`(${post}.status = 'visible' and ${post}.club_id is null)`;
+}
+
+export function isPostVisible(
+  viewerId: IdExpression,
+  postAlias: string,
+  authorAlias: string,
+): Condition {
+  return sql`(${isPublicPost(postAlias)} and ${isUserContentVisible(viewerId, authorAlias)})`;
+}
+
+/** For a comment on a post that the viewer may see. */
+export function isCommentVisible(viewerId: IdExpression, commentAlias: string): Condition {
+  const comment = sql.table(commentAlias);
+  return sql`(${comment}.status = 'visible' and ${isUnblocked(viewerId, sql`${comment}.author_id`)})`;
+}
+
+/** For a shelf item of a reader whose content the viewer may see. */
+export function isShelfItemVisible(viewerId: IdExpression, shelfItemAlias: string): Condition {
+  const shelfItem = sql.table(shelfItemAlias);
+  return sql`(not ${shelfItem}.is_private or ${shelfItem}.user_id = ${viewerId})`;
+}

@@ -1,0 +1,45 @@
+import { buildServer, type Server } from './buildServer';
+import type { Config } from './core/config';
+import type { Adapters } from './core/context';
+import { startJobRunner, type Job } from './core/jobs';
+import { createLogger } from './core/logger';
+import { migrateDatabase } from './core/migrate';
+import { authJobs } from './domains/auth/jobs';
+import { socialAuthJobs } from './domains/auth/social/jobs';
+import { bookJobs } from './domains/books/jobs';
+import { mediaJobs } from './domains/media/jobs';
+import { notificationJobs } from './domains/notifications/jobs';
+
+const JOBS: Job<never>[] = [
+  ...authJobs,
+  ...socialAuthJobs,
+  ...bookJobs,
+  ...mediaJobs,
+  ...notificationJobs,
+];
+
+export interface RunningServer extends Server {
+  /** Finishes running requests and jobs, then releases every connection. */
+  stop(): Promise<void>;
+}
+
+/** Applies pending migrations, then serves HTTP, Socket.IO and background jobs. */
+export async function startServer(config: Config, adapters: Adapters): Promise<RunningServer> {
+  await migrateDatabase(config.databaseUrl);
+  const { app, context } = await buildServer(config, adapters, createLogger(config.logLevel));
+  try {
+    await app.listen({ host: config.host, port: config.port });
+    const stopJobRunner = await startJobRunner(context, JOBS);
+    return {
+      app,
+      context,
+      async stop() {
+        await stopJobRunner();
+        await app.close();
+      },
+    };
+  } catch (error) {
+    await app.close();
+    throw error;
+  }
+}

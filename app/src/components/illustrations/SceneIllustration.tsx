@@ -96,7 +96,7 @@ const windowScene = (
     <Rect width={WIDTH} height={HEIGHT} fill={colors.lightOrange} />
     <Circle cx={182} cy={132} r={62} fill={colors.paleGold} />
     <Circle cx={182} cy={132} r={32} fill={colors.paleYellow} />
-    <G transform="translate(130 198) scale(0.8)" opacity={0.45}>
+    <G transform="translate(320 198) scale(-0.8 0.8)" opacity={0.45}>
       {skyline}
     </G>
     {drawGull(112, 60, colors.cream)}

@@ -48,7 +48,7 @@ export function PillTabs<Value extends string>({
                   {tab.label}
                 </Text>
                 {tab.count !== undefined && (
-                  <Text variant="caption" tone={tone}>
+                  <Text variant="label" tone={tone} style={styles.count}>
                     {formatNumber(tab.count)}
                   </Text>
                 )}
@@ -62,7 +62,7 @@ export function PillTabs<Value extends string>({
   );
 }
 
-const useStyles = createStyles(({ colors, radii, spacing }) => ({
+const useStyles = createStyles(({ colors, fonts, radii, spacing }) => ({
   track: { borderRadius: radii.pill, backgroundColor: colors.tabTrack, overflow: 'hidden' },
   row: { flexGrow: 1, flexDirection: 'row' },
   tab: {
@@ -75,6 +75,7 @@ const useStyles = createStyles(({ colors, radii, spacing }) => ({
     paddingVertical: spacing.sm,
     borderRadius: radii.pill,
   },
+  count: { fontFamily: fonts.regular },
   selection: {
     position: 'absolute',
     inset: spacing.xs,

@@ -20,7 +20,7 @@ const FULL_HEIGHT_SNAP_POINTS = ['100%'];
 
 export interface SheetProps {
   visible: boolean;
-  /** Called for the close button, backdrop, downward drag, Android back and Escape. */
+  /** Must set `visible` to false. Called for the close button, backdrop, drag, back and Escape. */
   onClose: () => void;
   title: string;
   /** Fills the screen, for children with their own list; otherwise it fits, pads and scrolls them. */
@@ -71,7 +71,7 @@ export function Sheet({
   return (
     <ModalOverlay label={title} onRequestClose={onClose}>
       <KeyboardAvoidingView behavior="padding" style={[styles.fill, !visible && styles.closing]}>
-        <GestureHandlerRootView style={styles.viewport}>
+        <GestureHandlerRootView style={styles.fill}>
           <BottomSheet
             ref={sheetRef}
             // The default container is one accessible slider, which hides its children.
@@ -86,6 +86,9 @@ export function Sheet({
             enableDynamicSizing={!fullHeight}
             enableContentPanningGesture={!fullHeight}
             enablePanDownToClose
+            enableOverDrag={false}
+            // Without `detached` the container clips, and a browser scrolls it to the focused child.
+            detached
             topInset={insets.top + spacing.lg}
             onClose={visible ? onClose : undefined}
             style={[styles.sheet, { marginHorizontal: sideMargin }]}
@@ -113,7 +116,6 @@ export function Sheet({
 const useStyles = createStyles(({ colors, radii, spacing }) => ({
   fill: { flex: 1 },
   closing: { pointerEvents: 'none' },
-  viewport: { flex: 1, overflow: 'hidden' },
   sheet: {
     borderTopLeftRadius: radii.xl,
     borderTopRightRadius: radii.xl,

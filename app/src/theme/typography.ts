@@ -3,6 +3,9 @@ import type { TextStyle } from 'react-native';
 /** The largest system text size that layouts support. */
 export const MAX_FONT_SCALE = 2;
 
+/** The limit for bars and badges, whose text cannot wrap. */
+export const MAX_BAR_FONT_SCALE = 1.3;
+
 // Each weight is its own family: Android does not select a loaded font by fontWeight.
 export const fontFamilies = {
   heading: 'PlayfairDisplay_700Bold',

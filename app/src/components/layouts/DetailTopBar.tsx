@@ -8,6 +8,7 @@ import Animated, { useAnimatedStyle, withTiming } from 'react-native-reanimated'
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useTheme } from '../../context/ThemeContext';
 import { createStyles } from '../../hooks/ui/createStyles';
+import { MAX_BAR_FONT_SCALE } from '../../theme/typography';
 import { IconButton, type IconButtonProps } from '../ui/IconButton';
 import { Text } from '../ui/Text';
 
@@ -46,7 +47,12 @@ export function DetailTopBar({ title, onBack, actions, solid }: DetailTopBarProp
         label={t('common.back')}
         onPress={() => onBack()}
       />
-      <Text variant="subheading" numberOfLines={1} maxFontSizeMultiplier={1.3} style={styles.title}>
+      <Text
+        variant="subheading"
+        numberOfLines={1}
+        maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}
+        style={styles.title}
+      >
         {solid && title}
       </Text>
       {actions?.map(action => (

@@ -2,7 +2,9 @@ import ArrowLeft from 'lucide-react-native/icons/arrow-left';
 import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
+import { FontScaleLimitContext } from '../../context/FontScaleLimitContext';
 import { createStyles } from '../../hooks/ui/createStyles';
+import { MAX_BAR_FONT_SCALE } from '../../theme/typography';
 import { Button } from '../ui/Button';
 import { IconButton } from '../ui/IconButton';
 import { Text } from '../ui/Text';
@@ -27,32 +29,34 @@ export function ScreenHeader({
   const { t } = useTranslation();
   const styles = useStyles();
   return (
-    <View style={[styles.bar, onCancel && styles.modalBar]}>
-      {onBack && (
-        <IconButton
-          icon={ArrowLeft}
-          variant="outlined"
-          label={t('common.back')}
-          onPress={() => onBack()}
-        />
-      )}
-      {onCancel && (
-        <View style={styles.modalSide}>
-          <Button variant="plain" label={t('common.cancel')} onPress={() => onCancel()} />
-        </View>
-      )}
-      <Text
-        role="heading"
-        variant={onCancel ? 'heading' : 'title'}
-        align={onCancel ? 'center' : 'left'}
-        numberOfLines={1}
-        maxFontSizeMultiplier={1.3}
-        style={styles.title}
-      >
-        {title}
-      </Text>
-      <View style={[styles.actions, onCancel && styles.modalSide]}>{actions}</View>
-    </View>
+    <FontScaleLimitContext value={MAX_BAR_FONT_SCALE}>
+      <View style={[styles.bar, onCancel && styles.modalBar]}>
+        {onBack && (
+          <IconButton
+            icon={ArrowLeft}
+            variant="outlined"
+            label={t('common.back')}
+            onPress={() => onBack()}
+          />
+        )}
+        {onCancel && (
+          <View style={styles.modalSide}>
+            <Button variant="plain" label={t('common.cancel')} onPress={() => onCancel()} />
+          </View>
+        )}
+        <Text
+          role="heading"
+          variant={onCancel ? 'heading' : 'title'}
+          align={onCancel ? 'center' : 'left'}
+          numberOfLines={1}
+
+          style={styles.title}
+        >
+          {title}
+        </Text>
+        <View style={[styles.actions, onCancel && styles.modalSide]}>{actions}</View>
+      </View>
+    </FontScaleLimitContext>
   );
 }
 

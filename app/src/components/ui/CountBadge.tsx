@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { View, type StyleProp, type ViewStyle } from 'react-native';
 import { createStyles } from '../../hooks/ui/createStyles';
+import { MAX_BAR_FONT_SCALE } from '../../theme/typography';
 import { Text } from './Text';
 
 const MAX_DISPLAYED_COUNT = 99;
@@ -16,7 +17,12 @@ export function CountBadge({ count, style }: CountBadgeProps): ReactElement | nu
   if (count <= 0) return null;
   return (
     <View style={[styles.badge, style]}>
-      <Text tone="onError" maxFontSizeMultiplier={1.3} numberOfLines={1} style={styles.count}>
+      <Text
+        tone="onError"
+        maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}
+        numberOfLines={1}
+        style={styles.count}
+      >
         {count > MAX_DISPLAYED_COUNT ? `${MAX_DISPLAYED_COUNT}+` : count}
       </Text>
     </View>

@@ -36,20 +36,22 @@ export function ListRow({
     <>
       {icon ? <IconTile icon={icon} destructive={destructive} /> : leading}
       <View style={styles.labels}>
-        <Text variant="bodyStrong" tone={destructive ? 'error' : 'default'}>
-          {label}
-        </Text>
+        <View style={styles.labelLine}>
+          <Text variant="bodyStrong" tone={destructive ? 'error' : 'default'}>
+            {label}
+          </Text>
+          {value ? (
+            <Text variant="caption" tone="secondary">
+              {value}
+            </Text>
+          ) : null}
+        </View>
         {description ? (
           <Text variant="caption" tone="secondary">
             {description}
           </Text>
         ) : null}
       </View>
-      {value ? (
-        <Text variant="caption" tone="secondary" align="right" style={styles.value}>
-          {value}
-        </Text>
-      ) : null}
       {hasChevron ? <Icon icon={ChevronRight} size={18} tone="secondary" /> : trailing}
     </>
   );
@@ -64,5 +66,11 @@ export function ListRow({
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'center', gap: 12, minHeight: 56, paddingVertical: 10 },
   labels: { flex: 1 },
-  value: { maxWidth: '40%' },
+  labelLine: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+    columnGap: 12,
+  },
 });

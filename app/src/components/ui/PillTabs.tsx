@@ -1,10 +1,18 @@
 import type { ReactElement } from 'react';
-import { ScrollView, View, type StyleProp, type ViewStyle } from 'react-native';
+import {
+  ScrollView,
+  useWindowDimensions,
+  View,
+  type StyleProp,
+  type ViewStyle,
+} from 'react-native';
 import { createStyles } from '../../hooks/ui/createStyles';
 import { useFormatters } from '../../hooks/ui/useFormatters';
 import { CountBadge } from './CountBadge';
 import { Pressable } from './Pressable';
 import { Text } from './Text';
+
+const NARROW_WINDOW_WIDTH = 360;
 
 interface PillTabsProps<Value extends string> {
   tabs: readonly { value: Value; label: string; count?: number; badgeCount?: number }[];
@@ -22,6 +30,7 @@ export function PillTabs<Value extends string>({
 }: PillTabsProps<Value>): ReactElement {
   const { formatNumber } = useFormatters();
   const styles = useStyles();
+  const textVariant = useWindowDimensions().width < NARROW_WINDOW_WIDTH ? 'smallStrong' : 'label';
   return (
     <View style={[styles.track, style]}>
       <ScrollView
@@ -44,11 +53,11 @@ export function PillTabs<Value extends string>({
                 style={styles.tab}
               >
                 {isSelected && <View style={styles.selection} />}
-                <Text variant="label" tone={tone}>
+                <Text variant={textVariant} tone={tone}>
                   {tab.label}
                 </Text>
                 {tab.count !== undefined && (
-                  <Text variant="label" tone={tone} style={styles.count}>
+                  <Text variant={textVariant} tone={tone} style={styles.count}>
                     {formatNumber(tab.count)}
                   </Text>
                 )}
@@ -70,8 +79,8 @@ const useStyles = createStyles(({ colors, fonts, radii, spacing }) => ({
     flexDirection: 'row',
     alignItems: 'center',
     justifyContent: 'center',
-    gap: 6,
-    paddingHorizontal: 14,
+    gap: spacing.xs,
+    paddingHorizontal: 12,
     paddingVertical: spacing.sm,
     borderRadius: radii.pill,
   },

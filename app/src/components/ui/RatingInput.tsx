@@ -5,6 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { Platform, View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import { createStyles } from '../../hooks/ui/createStyles';
+import { MAX_BAR_FONT_SCALE } from '../../theme/typography';
 import { useFormatters } from '../../hooks/ui/useFormatters';
 import { clampValue } from '../../utils/clamp';
 import { IconButton } from './IconButton';
@@ -115,7 +116,7 @@ export function RatingInput({ label, value, onChange, onClear }: RatingInputProp
         aria-hidden
         variant="heading"
         align="right"
-        maxFontSizeMultiplier={1.3}
+        maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}
         style={styles.value}
       >
         {rating > 0 && formatRating(rating)}

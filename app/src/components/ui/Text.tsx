@@ -1,8 +1,9 @@
-import type { ReactElement } from 'react';
+import { use, type ReactElement } from 'react';
 import { Text as NativeText, type TextProps as NativeTextProps } from 'react-native';
+import { FontScaleLimitContext } from '../../context/FontScaleLimitContext';
 import { useTheme } from '../../context/ThemeContext';
 import { foregroundTones, type ForegroundTone } from '../../theme/tones';
-import { MAX_FONT_SCALE, type TextVariant } from '../../theme/typography';
+import type { TextVariant } from '../../theme/typography';
 
 export interface TextProps extends NativeTextProps {
   variant?: TextVariant;
@@ -19,9 +20,10 @@ export function Text({
   ...props
 }: TextProps): ReactElement {
   const { colors, typography } = useTheme();
+  const maxFontScale = use(FontScaleLimitContext);
   return (
     <NativeText
-      maxFontSizeMultiplier={MAX_FONT_SCALE}
+      maxFontSizeMultiplier={maxFontScale}
       style={[
         typography[variant],
         { color: colors[foregroundTones[tone]], textAlign: align },

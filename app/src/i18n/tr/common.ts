@@ -23,7 +23,7 @@ export const common = {
   characterCountLabel: '{{limit, number}} karakterden {{count, number}} tanesi kullanıldı',
   error: {
     title: 'Bir şeyler ters gitti',
-    message: 'Bu sayfayı yükleyemedik. Biraz sonra yeniden dene.',
+    message: 'Sayfa yüklenemedi. Birazdan yeniden dene.',
     nextPage: 'Devamı yüklenemedi.',
     refresh: 'Liste yenilenemedi.',
   },

@@ -29,6 +29,11 @@ function createProject(platform) {
       '/node_modules/react-native-worklets/plugin/',
       '/node_modules/@react-native/babel-preset/',
     ],
+    // Metro reads this module's source too; its precompiled gesture callbacks are not worklets.
+    moduleNameMapper: {
+      '^react-native-gesture-handler/(Reanimated\\w+)$':
+        'react-native-gesture-handler/src/components/$1',
+    },
     setupFiles: ['react-native-gesture-handler/jestSetup'],
     setupFilesAfterEnv: ['<rootDir>/testing/setup.ts'],
   };

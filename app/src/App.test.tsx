@@ -8,9 +8,9 @@ import { renderApp } from '../testing/renderApp';
 import { createScriptedApi } from '../testing/scriptedApi';
 import { Button } from './components/ui/Button';
 import { useSideMenu } from './context/SideMenuContext';
-import { FeedScreen } from './screens/feed/FeedScreen';
 
-jest.mock('./screens/feed/FeedScreen', () => ({ FeedScreen: jest.fn() }));
+const mockFeedScreen = jest.fn();
+jest.mock('./screens/feed/FeedScreen', () => ({ FeedScreen: () => mockFeedScreen() }));
 
 const user = createCurrentUser({ shelfCounts: { read: 1200, reading: 3, want: 31 } });
 
@@ -26,7 +26,7 @@ async function openSettings() {
 }
 
 beforeEach(() => {
-  jest.mocked(FeedScreen).mockImplementation(MenuButtonScreen);
+  mockFeedScreen.mockImplementation(MenuButtonScreen);
   jest.mocked(getLocales).mockReturnValue([{ languageCode: 'tr' }]);
 });
 
@@ -122,14 +122,14 @@ test('revokes another device and removes it from the list', async () => {
 
 test('shows the crash screen after a render error, and restarts signed in', async () => {
   const consoleError = jest.spyOn(console, 'error').mockImplementation();
-  jest.mocked(FeedScreen).mockImplementation(() => {
+  mockFeedScreen.mockImplementation(() => {
     throw new Error('Render failure');
   });
   await renderApp({ user });
   await screen.findByText('Beklenmedik bir sorun oldu');
   consoleError.mockRestore();
 
-  jest.mocked(FeedScreen).mockImplementation(MenuButtonScreen);
+  mockFeedScreen.mockImplementation(MenuButtonScreen);
   await pressControl('Yeniden başlat');
   expect(await screen.findByRole('tab', { name: 'Akış' })).toBeSelected();
 });

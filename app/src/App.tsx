@@ -1,6 +1,6 @@
 import { ErrorBoundary } from '@sentry/react-native';
 import * as SplashScreen from 'expo-splash-screen';
-import { useEffect, type ReactElement, type ReactNode } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 import { SystemAppearance } from './components/app/SystemAppearance';
 import { AppProviders } from './context/AppProviders';
 import { useStartupState } from './hooks/startup/useStartupState';
@@ -8,6 +8,7 @@ import { RootNavigator } from './navigation/RootNavigator';
 import { CrashScreen } from './screens/app/CrashScreen';
 import type { PlatformServices } from './services/platform/types';
 
+// The splash screen stays until the first navigator is ready.
 void SplashScreen.preventAutoHideAsync();
 
 interface AppProps {
@@ -20,11 +21,6 @@ interface AppProps {
 
 export function App({ apiUrl, platform, welcomeFooter }: AppProps): ReactElement | null {
   const startupState = useStartupState(platform.secureStorage);
-
-  useEffect(() => {
-    if (startupState) SplashScreen.hide();
-  }, [startupState]);
-
   if (!startupState) return null;
   return (
     <AppProviders
@@ -34,7 +30,7 @@ export function App({ apiUrl, platform, welcomeFooter }: AppProps): ReactElement
       initialSession={startupState.session}
     >
       <SystemAppearance />
-      <ErrorBoundary fallback={CrashScreen}>
+      <ErrorBoundary fallback={CrashScreen} onError={() => SplashScreen.hide()}>
         <RootNavigator welcomeFooter={welcomeFooter} />
       </ErrorBoundary>
     </AppProviders>

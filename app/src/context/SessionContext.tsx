@@ -1,5 +1,5 @@
 import { getErrorMessage, type Locale } from '@derkenar/contract';
-import { addEventListener as addNetworkListener } from '@react-native-community/netinfo';
+import { focusManager, onlineManager } from '@tanstack/react-query';
 import {
   createContext,
   use,
@@ -55,9 +55,11 @@ export function SessionProvider({
 
   useEffect(() => {
     manager.revokeEndedSessions();
-    return addNetworkListener(({ isConnected }) => {
-      if (isConnected) manager.revokeEndedSessions();
-    });
+    const unsubscribeFunctions = [
+      onlineManager.subscribe(manager.revokeEndedSessions),
+      focusManager.subscribe(manager.revokeEndedSessions),
+    ];
+    return () => unsubscribeFunctions.forEach(unsubscribe => unsubscribe());
   }, [manager]);
 
   const value = useMemo(() => ({ ...manager, ...state, apiUrl }), [manager, state, apiUrl]);

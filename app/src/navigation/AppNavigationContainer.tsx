@@ -4,6 +4,7 @@ import {
   NavigationContainer,
   type NavigationContainerRefWithCurrent,
 } from '@react-navigation/native';
+import * as SplashScreen from 'expo-splash-screen';
 import { useMemo, type ReactElement, type ReactNode } from 'react';
 import { useTheme } from '../context/ThemeContext';
 import { recordNavigation } from '../services/errorReporting';
@@ -26,6 +27,11 @@ export function AppNavigationContainer({
     return { ...baseTheme, colors: { ...baseTheme.colors, background: colors.background } };
   }, [colors.background, isDark]);
 
+  function handleReady(): void {
+    SplashScreen.hide();
+    onReady?.();
+  }
+
   function handleStateChange(): void {
     const route = navigationRef.getCurrentRoute();
     if (route) recordNavigation(route.name);
@@ -36,7 +42,7 @@ export function AppNavigationContainer({
       ref={navigationRef}
       theme={theme}
       documentTitle={{ enabled: false }}
-      onReady={onReady}
+      onReady={handleReady}
       onStateChange={handleStateChange}
     >
       {children}

@@ -1,12 +1,13 @@
 import { useNavigationContainerRef } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { QueryClientProvider } from '@tanstack/react-query';
-import { useState, type ReactElement, type ReactNode } from 'react';
+import { useEffect, useState, type ReactElement, type ReactNode } from 'react';
 import { useSession } from '../context/SessionContext';
 import { ProfileSetupScreen } from '../screens/auth/ProfileSetupScreen';
 import { SignInCodeScreen } from '../screens/auth/SignInCodeScreen';
 import { WelcomeScreen } from '../screens/auth/WelcomeScreen';
 import { CommunityRulesScreen } from '../screens/settings/CommunityRulesScreen';
+import { trackDeviceState } from '../services/account/deviceState';
 import { createQueryClient } from '../services/cache/queryClient';
 import { AppNavigationContainer } from './AppNavigationContainer';
 import type { AuthStackParamList } from './types';
@@ -18,6 +19,8 @@ export function AuthNavigator({ welcomeFooter }: { welcomeFooter?: ReactNode }):
   const { status } = useSession();
   const navigationRef = useNavigationContainerRef();
   const [queryClient] = useState(createQueryClient);
+  useEffect(() => trackDeviceState(), []);
+
   return (
     <QueryClientProvider client={queryClient}>
       <AppNavigationContainer navigationRef={navigationRef}>

@@ -9,7 +9,7 @@ import { useCurrentUser } from '../../hooks/users/useCurrentUser';
 import { Button } from '../ui/Button';
 import { Pressable } from '../ui/Pressable';
 import { Text } from '../ui/Text';
-import { Avatar } from '../ui/Avatar';
+import { UserAvatar } from '../user/UserAvatar';
 
 /** The reader's name and follow counts, which lead to their profile and lists. */
 export function SideMenuHeader(): ReactElement {
@@ -29,7 +29,7 @@ export function SideMenuHeader(): ReactElement {
 
   return (
     <View>
-      <Avatar name={user.displayName} size={64} />
+      <UserAvatar user={user} size={64} />
       <View style={styles.identity}>
         <View style={styles.names}>
           <Text variant="heading" numberOfLines={2}>

@@ -2,8 +2,8 @@ import { useMutation } from '@tanstack/react-query';
 import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useSession } from '../../context/SessionContext';
-import { formatErrorMessage } from '../../services/api/errorMessage';
 import { requestSignInCode, type CodeRequest } from '../../services/session/signIn';
+import { useErrorToast } from '../network/useErrorToast';
 import { useToast } from '../ui/useToast';
 
 interface CodeResend {
@@ -19,7 +19,8 @@ export function useCodeResend(
 ): CodeResend {
   const { t } = useTranslation();
   const { apiClient } = useSession();
-  const { showSuccess, showError } = useToast();
+  const { showSuccess } = useToast();
+  const showError = useErrorToast();
   // Read from the clock: timers stop while the reader is in their mail app.
   const [nowMs, setNowMs] = useState(Date.now);
 
@@ -36,7 +37,7 @@ export function useCodeResend(
       showSuccess(t('auth.code.resent'));
       onResent(request);
     },
-    onError: error => showError(formatErrorMessage(error)),
+    onError: showError,
   });
 
   return {

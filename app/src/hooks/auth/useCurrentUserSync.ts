@@ -3,9 +3,9 @@ import { useMutation, useQueryClient } from '@tanstack/react-query';
 import { useEffect } from 'react';
 import { usePreferences } from '../../context/PreferencesContext';
 import { useSession } from '../../context/SessionContext';
+import { userKeys } from '../../services/cache/userCache';
 import { reportError } from '../../services/errorReporting';
 import { useCurrentUser } from '../users/useCurrentUser';
-import { userKeys } from '../users/userKeys';
 
 /** Keeps the session's stored profile current, and the language of email equal to the app's. */
 export function useCurrentUserSync(): void {

@@ -1,27 +1,18 @@
 import { authRoutes, type DeviceSession } from '@derkenar/contract';
-import {
-  useInfiniteQuery,
-  useMutation,
-  useQueryClient,
-  type UseInfiniteQueryResult,
-  type UseMutationResult,
-} from '@tanstack/react-query';
+import { useMutation, useQueryClient, type UseMutationResult } from '@tanstack/react-query';
 import { useTranslation } from 'react-i18next';
 import { useAccount } from '../../context/AccountContext';
-import { formatErrorMessage } from '../../services/api/errorMessage';
-import type { PagedData } from '../../services/cache/pagedData';
+import { useErrorToast } from '../network/useErrorToast';
+import { usePagedQuery, type PagedQuery } from '../network/usePagedQuery';
 import { useToast } from '../ui/useToast';
 
 const queryKey = ['deviceSessions'];
 
-export function useDeviceSessionsQuery(): UseInfiniteQueryResult<PagedData<DeviceSession>> {
+export function useDeviceSessionsQuery(): PagedQuery<DeviceSession> {
   const { apiClient } = useAccount();
-  return useInfiniteQuery({
+  return usePagedQuery({
     queryKey,
-    queryFn: ({ pageParam, signal }) =>
-      apiClient.call(authRoutes.listSessions, { query: { cursor: pageParam } }, { signal }),
-    initialPageParam: undefined as string | undefined,
-    getNextPageParam: page => page.nextCursor,
+    fetchPage: (query, options) => apiClient.call(authRoutes.listSessions, { query }, options),
     staleTime: 0,
     meta: { persistence: 'none' },
   });
@@ -31,11 +22,12 @@ export function useRevokeSessionMutation(): UseMutationResult<void, Error, strin
   const { t } = useTranslation();
   const { apiClient } = useAccount();
   const queryClient = useQueryClient();
-  const { showSuccess, showError } = useToast();
+  const { showSuccess } = useToast();
+  const showError = useErrorToast();
   return useMutation({
     mutationFn: (id: string) => apiClient.call(authRoutes.revokeSession, { params: { id } }),
     onSuccess: () => showSuccess(t('settings.devices.revoked')),
-    onError: error => showError(formatErrorMessage(error)),
+    onError: showError,
     onSettled: () => void queryClient.invalidateQueries({ queryKey }),
   });
 }

@@ -1,16 +1,17 @@
-import { profileInputSchema, userRoutes, type CurrentUser } from '@derkenar/contract';
+import { profileInputSchema, type CurrentUser, type ProfileInput } from '@derkenar/contract';
 import { useRef } from 'react';
 import { z } from 'zod';
-import { usePlatform } from '../../context/PlatformContext';
 import { useSession } from '../../context/SessionContext';
 import { ApiError } from '../../services/api/errors';
+import type { LocalPhoto } from '../../services/photos/preparePhoto';
 import { useSchemaForm, type SchemaForm } from '../forms/useSchemaForm';
+import { usePhotoUpload } from '../photos/usePhotoUpload';
 
-const avatarSchema = z.object({ uri: z.string(), isLocal: z.boolean() }).nullable();
-const schema = profileInputSchema.extend({ avatar: avatarSchema });
+const schema = profileInputSchema.extend({ avatar: z.custom<ProfileFormValues['avatar']>() });
 
 export interface ProfileFormValues {
-  avatar: z.infer<typeof avatarSchema>;
+  /** A newly picked photo, the saved one, or none. */
+  avatar: LocalPhoto | { uri: string; isSaved: true } | null;
   displayName: string;
   handle: string;
   bio: string;
@@ -22,16 +23,15 @@ export interface ProfileFormValues {
 /** The form that creates a profile, when `user` is null, or changes it. */
 export function useProfileForm(
   user: CurrentUser | null,
-  onSaved: (user: CurrentUser) => void | Promise<void>,
+  saveProfile: (profile: ProfileInput) => Promise<void>,
 ): SchemaForm<ProfileFormValues> {
   const { apiClient } = useSession();
-  const { fileStore } = usePlatform();
+  const { uploadPhoto } = usePhotoUpload(apiClient);
   const uploadRef = useRef<{ uri: string; mediaId: string }>(null);
 
-  async function uploadAvatar(uri: string): Promise<string> {
-    if (uploadRef.current?.uri !== uri) {
-      const photo = await apiClient.uploadPhoto(await fileStore.getUploadFile(uri));
-      uploadRef.current = { uri, mediaId: photo.id };
+  async function uploadAvatar(photo: LocalPhoto): Promise<string> {
+    if (uploadRef.current?.uri !== photo.uri) {
+      uploadRef.current = { uri: photo.uri, mediaId: (await uploadPhoto(photo)).id };
     }
     return uploadRef.current.mediaId;
   }
@@ -39,7 +39,7 @@ export function useProfileForm(
   return useSchemaForm<ProfileFormValues, z.output<typeof schema>>({
     schema,
     initialValues: {
-      avatar: user?.avatarUrl ? { uri: user.avatarUrl, isLocal: false } : null,
+      avatar: user?.avatarUrl ? { uri: user.avatarUrl, isSaved: true } : null,
       displayName: user?.displayName ?? '',
       handle: user?.handle ?? '',
       bio: user?.bio ?? '',
@@ -49,17 +49,13 @@ export function useProfileForm(
     },
     fieldsByErrorCode: { handle_taken: 'handle' },
     onSubmit: async ({ avatar, ...body }) => {
-      if (avatar?.isLocal) body.avatarMediaId = await uploadAvatar(avatar.uri);
+      if (avatar && !('isSaved' in avatar)) body.avatarMediaId = await uploadAvatar(avatar);
       if (!avatar && user?.avatarUrl) body.avatarMediaId = null;
-      const savedUser = await apiClient
-        .call(userRoutes.saveProfile, { body })
-        .catch((error: unknown) => {
-          // A photo is attached once, and a request whose reply was lost may have attached this one.
-          if (!(error instanceof ApiError && error.code === 'handle_taken'))
-            uploadRef.current = null;
-          throw error;
-        });
-      await onSaved(savedUser);
+      await saveProfile(body).catch((error: unknown) => {
+        // A photo is attached once, and a request whose reply was lost may have attached this one.
+        if (!(error instanceof ApiError && error.code === 'handle_taken')) uploadRef.current = null;
+        throw error;
+      });
     },
   });
 }

@@ -3,9 +3,8 @@ import { useMutation, useQuery } from '@tanstack/react-query';
 import { usePlatform } from '../../context/PlatformContext';
 import { usePreferences } from '../../context/PreferencesContext';
 import { useSession } from '../../context/SessionContext';
-import { formatErrorMessage } from '../../services/api/errorMessage';
 import { signInWithProvider } from '../../services/session/signIn';
-import { useToast } from '../ui/useToast';
+import { useErrorToast } from '../network/useErrorToast';
 
 const PROVIDERS_RETRY_INTERVAL_MS = 5000;
 
@@ -19,7 +18,7 @@ export function useSocialSignIn(): SocialSignIn {
   const { apiClient, signIn } = useSession();
   const { authBrowser } = usePlatform();
   const { locale } = usePreferences();
-  const { showError } = useToast();
+  const showError = useErrorToast();
 
   const { data } = useQuery({
     queryKey: ['identityProviders'],
@@ -33,7 +32,7 @@ export function useSocialSignIn(): SocialSignIn {
       const result = await signInWithProvider({ apiClient, authBrowser, providerId, locale });
       if (result) await signIn(result);
     },
-    onError: error => showError(formatErrorMessage(error)),
+    onError: showError,
   });
 
   return {

@@ -8,9 +8,8 @@ import { useFormik } from 'formik';
 import { useState } from 'react';
 import type { z } from 'zod';
 import { usePreferences } from '../../context/PreferencesContext';
-import { formatErrorMessage } from '../../services/api/errorMessage';
 import { ApiError } from '../../services/api/errors';
-import { useToast } from '../ui/useToast';
+import { useErrorToast } from '../network/useErrorToast';
 
 type FieldName<Values> = keyof Values & string;
 type TextFieldName<Values> = {
@@ -55,7 +54,7 @@ export function useSchemaForm<Values extends object, Output>({
   onSubmit,
 }: SchemaFormOptions<Values, Output>): SchemaForm<Values> {
   const { locale } = usePreferences();
-  const { showError } = useToast();
+  const showError = useErrorToast();
   // Kept apart from Formik's errors, which each validation replaces.
   const [rejection, setRejection] = useState<{ values: Values; fields: Record<string, string> }>();
 
@@ -78,7 +77,7 @@ export function useSchemaForm<Values extends object, Output>({
       } catch (error) {
         const fields = getServerFieldErrors(error);
         if (Object.keys(fields).some(name => name in values)) setRejection({ values, fields });
-        else showError(formatErrorMessage(error));
+        else showError(error);
       }
     },
   });

@@ -1,3 +1,4 @@
+import { userRoutes } from '@derkenar/contract';
 import LogOut from 'lucide-react-native/icons/log-out';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -21,9 +22,11 @@ export function ProfileSetupScreen({
 }: AuthStackScreenProps<'ProfileSetup'>): ReactElement {
   const { t } = useTranslation();
   const styles = useStyles();
-  const { saveUser } = useSession();
+  const { apiClient, saveUser } = useSession();
   const confirmSignOut = useConfirmSignOut();
-  const form = useProfileForm(null, saveUser);
+  const form = useProfileForm(null, async body =>
+    saveUser(await apiClient.call(userRoutes.saveProfile, { body })),
+  );
 
   return (
     <FormScreenLayout

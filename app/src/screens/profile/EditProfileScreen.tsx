@@ -1,5 +1,4 @@
 import { usePreventRemove } from '@react-navigation/native';
-import { useQueryClient } from '@tanstack/react-query';
 import { useEffect, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { FormScreenLayout } from '../../components/layouts/FormScreenLayout';
@@ -11,7 +10,7 @@ import { useConfirm } from '../../context/ConfirmDialogContext';
 import { useProfileForm } from '../../hooks/auth/useProfileForm';
 import { useToast } from '../../hooks/ui/useToast';
 import { useCurrentUser } from '../../hooks/users/useCurrentUser';
-import { userKeys } from '../../hooks/users/userKeys';
+import { useSaveProfileMutation } from '../../hooks/users/useProfileMutations';
 import type { RootStackScreenProps } from '../../navigation/types';
 
 export function EditProfileScreen({
@@ -20,13 +19,11 @@ export function EditProfileScreen({
   const { t } = useTranslation();
   const confirm = useConfirm();
   const { showSuccess } = useToast();
-  const queryClient = useQueryClient();
+  const saveMutation = useSaveProfileMutation();
   const [isSaved, setIsSaved] = useState(false);
 
-  const form = useProfileForm(useCurrentUser(), user => {
-    // Any cached post, comment or list can hold the previous name and avatar.
-    void queryClient.invalidateQueries();
-    queryClient.setQueryData(userKeys.current, user);
+  const form = useProfileForm(useCurrentUser(), async profile => {
+    await saveMutation.mutateAsync(profile);
     showSuccess(t('auth.profile.saved'));
     setIsSaved(true);
   });

@@ -9,7 +9,6 @@ import { Text } from '../../components/ui/Text';
 import { useDeviceSessionsQuery } from '../../hooks/auth/useDeviceSessions';
 import { createStyles } from '../../hooks/ui/createStyles';
 import type { RootStackScreenProps } from '../../navigation/types';
-import { listItems } from '../../services/cache/pagedData';
 
 function renderDevice({ item }: { item: DeviceSession }): ReactElement {
   return <DeviceCard session={item} />;
@@ -24,7 +23,7 @@ export function DevicesScreen({ navigation }: RootStackScreenProps<'Devices'>): 
       <ScreenHeader title={t('settings.devices.title')} onBack={navigation.goBack} />
       <PagedList
         query={query}
-        items={listItems(query.data)}
+        items={query.items}
         renderItem={renderDevice}
         keyExtractor={session => session.id}
         rowLayout="cards"

@@ -78,5 +78,7 @@ const styles = StyleSheet.create({
     height: '100%',
     opacity: 0.02,
     color: 'transparent',
+    // Keeps the text narrow, so that a tap on any box puts the caret at its end.
+    fontSize: 1,
   },
 });

@@ -38,7 +38,7 @@ export const auth: typeof turkish = {
     ageBand: 'Age range',
     ageBandHint: 'Other readers don’t see your age range.',
     teenHint: 'Your account starts private: you decide who follows you.',
-    ageBands: { under_15: 'Under 15', '15_17': '15–17', adult: '18 or over' },
+    ageBands: { under_15: 'Under 15', '15_17': '15–17', adult: '18+' },
     acceptRules: 'I have read and accept the Community Rules.',
     discard: {
       title: 'Discard changes?',

@@ -36,7 +36,7 @@ export const auth = {
     ageBand: 'Yaş aralığı',
     ageBandHint: 'Yaş aralığını diğer okurlar görmez.',
     teenHint: 'Hesabın gizli başlar: seni kimin takip edeceğine sen karar verirsin.',
-    ageBands: { under_15: '15’ten küçük', '15_17': '15–17', adult: '18 ve üzeri' },
+    ageBands: { under_15: '15 altı', '15_17': '15–17', adult: '18 ve üzeri' },
     acceptRules: 'Topluluk Kuralları’nı okudum, kabul ediyorum.',
     discard: {
       title: 'Değişiklikler silinsin mi?',

@@ -135,7 +135,7 @@ describe('profile setup', () => {
 
   test('refuses an age under 15 and unaccepted rules without a request', async () => {
     const api = await fillProfile();
-    await pressControl('15’ten küçük', 'radio');
+    await pressControl('15 altı', 'radio');
     await pressControl('Okumaya başla');
     await screen.findByText(/topluluk kurallarını kabul etmelisin/);
     expect(screen.getByText(/en az 15 yaşında/)).toBeOnTheScreen();

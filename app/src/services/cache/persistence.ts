@@ -1,17 +1,14 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
-import { createAsyncStoragePersister } from '@tanstack/query-async-storage-persister';
-import type { QueryClient } from '@tanstack/react-query';
-import { persistQueryClient } from '@tanstack/react-query-persist-client';
+import { focusManager, type QueryClient } from '@tanstack/react-query';
 import { Image } from 'expo-image';
-import { serializeCache } from './serializeCache';
+import { restoreCache, serializeCache } from './serializeCache';
 
 const KEY_PREFIX = 'query-cache:';
-/** Increase it when a query key or the shape of a cached response changes. */
-const CACHE_VERSION = '1';
+const SAVE_DELAY_MS = 500;
 
-// Writes are throttled, so one can come due after sign-out.
-const writableKeys = new Set<string>();
+const stopFunctionsByKey = new Map<string, () => void>();
 
+/** Only one account's cache is kept, which bounds the total size. */
 async function removeOtherCaches(ownKey: string): Promise<void> {
   const keys = await AsyncStorage.getAllKeys();
   const otherKeys = keys.filter(key => key.startsWith(KEY_PREFIX) && key !== ownKey);
@@ -22,38 +19,51 @@ async function removeOtherCaches(ownKey: string): Promise<void> {
 export function startCachePersistence(
   queryClient: QueryClient,
   accountId: string,
-): { restored: Promise<void>; stop: () => void } {
+): { restored: Promise<unknown>; stop: () => void } {
   const key = KEY_PREFIX + accountId;
-  writableKeys.add(key);
-  const [stop, restorePromise] = persistQueryClient({
-    queryClient,
-    buster: CACHE_VERSION,
-    maxAge: Infinity,
-    dehydrateOptions: {
-      shouldDehydrateQuery: query =>
-        query.state.data !== undefined && query.meta?.persistence !== 'none',
-    },
-    persister: createAsyncStoragePersister({
-      key,
-      serialize: serializeCache,
-      storage: {
-        getItem: () => AsyncStorage.getItem(key),
-        removeItem: () => AsyncStorage.removeItem(key),
-        setItem: (_key, value) => writableKeys.has(key) && AsyncStorage.setItem(key, value),
-      },
+  let saveTimer: ReturnType<typeof setTimeout> | undefined;
+
+  function saveChanges(): void {
+    if (saveTimer === undefined) return;
+    clearTimeout(saveTimer);
+    saveTimer = undefined;
+    // The server holds all of this data, so on a full disk its space goes to the outbox.
+    AsyncStorage.setItem(key, serializeCache(queryClient)).catch(() =>
+      AsyncStorage.removeItem(key),
+    );
+  }
+
+  const unsubscribeFunctions = [
+    queryClient.getQueryCache().subscribe(event => {
+      const isDataChange =
+        event.type === 'updated' && ['success', 'setState'].includes(event.action.type);
+      if (isDataChange && event.query.meta?.persistence !== 'none') {
+        saveTimer ??= setTimeout(saveChanges, SAVE_DELAY_MS);
+      }
     }),
-  });
-  // An unreadable cache is discarded. Restored data can lag the last writes, so it starts stale.
-  const restored = Promise.allSettled([restorePromise, removeOtherCaches(key)]).then(() =>
-    queryClient.invalidateQueries({ refetchType: 'none' }),
-  );
+    // A backgrounded app can be killed before the timer fires.
+    focusManager.subscribe(saveChanges),
+  ];
+
+  function stop(): void {
+    clearTimeout(saveTimer);
+    unsubscribeFunctions.forEach(unsubscribe => unsubscribe());
+  }
+
+  stopFunctionsByKey.set(key, stop);
+  // An unreadable cache is ignored, and the next save replaces it.
+  const restored = Promise.allSettled([
+    AsyncStorage.getItem(key).then(json => json && restoreCache(queryClient, json)),
+    removeOtherCaches(key),
+  ]);
   return { restored, stop };
 }
 
 /** Removes the account's cached server data and photos at sign-out. Its outbox stays. */
 export async function removeAccountCache(accountId: string): Promise<void> {
   const key = KEY_PREFIX + accountId;
-  writableKeys.delete(key);
+  stopFunctionsByKey.get(key)?.();
+  stopFunctionsByKey.delete(key);
   await AsyncStorage.removeItem(key);
   await Promise.all([Image.clearMemoryCache(), Image.clearDiskCache()]);
 }

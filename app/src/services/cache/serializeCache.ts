@@ -1,11 +1,13 @@
-import type { PersistedClient } from '@tanstack/react-query-persist-client';
+import { dehydrate, hydrate, type DehydratedState, type QueryClient } from '@tanstack/react-query';
 import { isPagedData, takePages } from './pagedData';
 
+/** Increase it when a query key or the shape of a cached response changes. */
+const CACHE_VERSION = 1;
 // Android's AsyncStorage holds 6 MB in all and cannot read a row above 2 MB.
 const MAX_CACHE_BYTES = 1_000_000;
 const MAX_QUERY_BYTES = 250_000;
 
-type StoredQuery = PersistedClient['clientState']['queries'][number];
+type StoredQuery = DehydratedState['queries'][number];
 
 // Cached data is immutable, so each page or item is measured once.
 const byteCounts = new WeakMap<object, number>();
@@ -19,11 +21,18 @@ function countJsonBytes(value: unknown): number {
   return byteCount;
 }
 
-/** Keeps the data of a query whose last refetch failed, without the error. */
+/** Drops the error of a failed refetch. Stored data can lag the last writes, so it is stale. */
 function replaceData(query: StoredQuery, data: unknown): StoredQuery {
   return {
     ...query,
-    state: { ...query.state, data, status: 'success', error: null, fetchFailureReason: null },
+    state: {
+      ...query.state,
+      data,
+      status: 'success',
+      error: null,
+      fetchFailureReason: null,
+      isInvalidated: true,
+    },
   };
 }
 
@@ -54,14 +63,24 @@ function compareByPriority(left: StoredQuery, right: StoredQuery): number {
 }
 
 /** Serializes the most useful queries that fit in `MAX_CACHE_BYTES`. */
-export function serializeCache(client: PersistedClient): string {
+export function serializeCache(queryClient: QueryClient): string {
+  const state = dehydrate(queryClient, {
+    shouldDehydrateQuery: query =>
+      query.state.data !== undefined && query.meta?.persistence !== 'none',
+  });
   const queries: StoredQuery[] = [];
   let remainingBytes = MAX_CACHE_BYTES;
-  for (const query of [...client.clientState.queries].sort(compareByPriority)) {
+  for (const query of state.queries.sort(compareByPriority)) {
     const truncated = truncateQuery(query, Math.min(MAX_QUERY_BYTES, remainingBytes));
     if (!truncated) continue;
     queries.push(truncated.query);
     remainingBytes -= truncated.byteCount;
   }
-  return JSON.stringify({ ...client, clientState: { mutations: [], queries } });
+  return JSON.stringify({ version: CACHE_VERSION, mutations: [], queries });
+}
+
+/** Ignores `json` of another `CACHE_VERSION`. */
+export function restoreCache(queryClient: QueryClient, json: string): void {
+  const state = JSON.parse(json) as DehydratedState & { version: unknown };
+  if (state.version === CACHE_VERSION) hydrate(queryClient, state);
 }

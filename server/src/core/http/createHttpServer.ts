@@ -1,3 +1,4 @@
+import { maxHeaderSize } from 'node:http';
 import { getFieldErrors, MAX_JSON_BODY_BYTES } from '@derkenar/contract';
 import cors from '@fastify/cors';
 import helmet from '@fastify/helmet';
@@ -52,6 +53,8 @@ export async function createHttpServer(
     requestTimeout: 5 * 60 * 1000,
     trustProxy: config.trustedProxies.length > 0 && config.trustedProxies,
     frameworkErrors: sendError,
+    // The schemas judge parameters, so that an overlong id gets 404 like any other malformed one.
+    routerOptions: { maxParamLength: maxHeaderSize },
   });
   configureBodyParsing(app);
   configureSchemas(app);

@@ -1,0 +1,56 @@
+import { expect, test, vi } from 'vitest';
+import { createTestServer } from '../../testing/testServer';
+import { isDatabaseUnavailable } from './database';
+
+const { context, runSql } = await createTestServer();
+const { database } = context;
+await runSql('CREATE TABLE counters AS SELECT generate_series(1, 2) AS id, 0 AS value');
+
+function incrementCounter(executor, id) {
+  return executor.query({
+    text: 'UPDATE counters SET value = value + 1 WHERE id = $1',
+    values: [id],
+  });
+}
+
+test('rolls back, skips after-commit callbacks and refuses later statements', async () => {
+  const callback = vi.fn();
+  let endedTransaction;
+  const result = database.runTransaction(async transaction => {
+    endedTransaction = transaction;
+    transaction.runAfterCommit(callback);
+    await incrementCounter(transaction, 1);
+    throw new Error('refused');
+  });
+  await expect(result).rejects.toThrow('refused');
+  await expect(incrementCounter(endedTransaction, 1)).rejects.toThrow('has ended');
+  expect(callback).not.toHaveBeenCalled();
+  expect(await runSql('SELECT value FROM counters')).toEqual([{ value: 0 }, { value: 0 }]);
+});
+
+test('retries the transaction that loses a deadlock', async () => {
+  let lockCount = 0;
+  await Promise.all(
+    [
+      [1, 2],
+      [2, 1],
+    ].map(([firstId, secondId]) =>
+      database.runTransaction(async transaction => {
+        await incrementCounter(transaction, firstId);
+        lockCount += 1;
+        await vi.waitUntil(() => lockCount >= 2, 10_000);
+        await incrementCounter(transaction, secondId);
+      }),
+    ),
+  );
+  expect(lockCount).toBe(3);
+  expect(await runSql('SELECT value FROM counters')).toEqual([{ value: 2 }, { value: 2 }]);
+});
+
+test('reports a connection lost inside a transaction as unavailable, and recovers', async () => {
+  const result = database.runTransaction(transaction =>
+    transaction.query({ text: 'SELECT pg_terminate_backend(pg_backend_pid())' }),
+  );
+  await expect(result).rejects.toSatisfy(isDatabaseUnavailable);
+  expect(await runSql('SELECT 1 AS value')).toEqual([{ value: 1 }]);
+});

@@ -1,9 +1,15 @@
 import type { Server as HttpServer } from 'node:http';
-import { MAX_JSON_BODY_BYTES, type ServerToClientEvents } from '@derkenar/contract';
-import { Server } from 'socket.io';
+import { MAX_JSON_BODY_BYTES, type ErrorCode, type ServerToClientEvents } from '@derkenar/contract';
+import { Server, type DefaultEventsMap, type Socket } from 'socket.io';
 import type { Config } from './config';
+import { RequestError } from './errors';
 import type { Logger } from './logger';
-import type { Authenticate } from './session';
+import { createRealtimeAdapter } from './realtimeAdapter';
+import type { Authenticate, Session } from './session';
+
+/** How long a revoked session's socket can stay open if `disconnectSession`'s message is lost. */
+export const SESSION_CHECK_INTERVAL_MS = 30_000;
+const HANDSHAKE_TIMEOUT_MS = 15_000;
 
 export interface Realtime {
   /** Emits to every socket of each reader, on every instance. Call it after commit. */
@@ -24,28 +30,108 @@ interface RealtimeOptions {
   authenticate: Authenticate;
 }
 
+interface SocketData {
+  session: Session;
+}
+
+type ReaderSocket = Socket<DefaultEventsMap, DefaultEventsMap, DefaultEventsMap, SocketData>;
+
+function getUserRoom(userId: string): string {
+  return `user:${userId}`;
+}
+
+function getSessionRoom(sessionId: string): string {
+  return `session:${sessionId}`;
+}
+
+/** Serves Socket.IO on `httpServer`. Resolves once other instances' events arrive here. */
 export async function createRealtime({
   httpServer,
+  config,
+  logger,
   authenticate,
 }: RealtimeOptions): Promise<Realtime> {
-  const io = new Server(httpServer, {
-    transports: ['websocket'],
-    serveClient: false,
-    maxHttpBufferSize: MAX_JSON_BODY_BYTES,
-  });
+  let isClosed = false;
+  const io = new Server<DefaultEventsMap, DefaultEventsMap, DefaultEventsMap, SocketData>(
+    httpServer,
+    {
+      transports: ['websocket'],
+      serveClient: false,
+      maxHttpBufferSize: MAX_JSON_BODY_BYTES,
+      connectTimeout: HANDSHAKE_TIMEOUT_MS,
+      allowRequest: (_request, callback) => callback(null, !isClosed),
+    },
+  );
+  const localSockets = io.sockets.sockets;
+
+  /** Refreshes `socket.data.session`. Returns the reason when the token is not accepted. */
+  async function authenticateSocket(socket: ReaderSocket): Promise<ErrorCode | undefined> {
+    try {
+      socket.data.session = await authenticate(socket.handshake.auth.token);
+      return socket.data.session.viewer ? undefined : 'profile_required';
+    } catch (error) {
+      if (error instanceof RequestError) return error.code;
+      logger.warn({ err: error }, 'socket authentication failed');
+      return 'service_unavailable';
+    }
+  }
+
+  async function disconnectIfRevoked(socket: ReaderSocket): Promise<void> {
+    const errorCode = await authenticateSocket(socket);
+    // A client reconnects after a closed transport, and stays away after disconnect().
+    if (errorCode === 'service_unavailable') socket.conn.close();
+    else if (errorCode) socket.disconnect(true);
+  }
+
+  async function checkSessions(): Promise<void> {
+    for (const socket of localSockets.values()) await disconnectIfRevoked(socket);
+  }
+
   io.use((socket, next) => {
-    authenticate(socket.handshake.auth.token)
-      .then(session => socket.join([`user:${session.accountId}`, `session:${session.id}`]))
-      .then(() => next(), next);
+    void authenticateSocket(socket).then(errorCode => next(errorCode && new Error(errorCode)));
   });
+  io.on('connection', socket => {
+    const { id, accountId } = socket.data.session;
+    void socket.join([getUserRoom(accountId), getSessionRoom(id)]);
+    // A revocation during the handshake found no socket in the session's room.
+    void disconnectIfRevoked(socket);
+  });
+
+  const closeAdapter = await new Promise<() => Promise<void>>(resolve => {
+    const adapter = createRealtimeAdapter({
+      databaseUrl: config.databaseUrl,
+      logger,
+      onSubscribed() {
+        // Open sockets missed events while nothing listened. Clients catch up when they reconnect.
+        for (const socket of localSockets.values()) socket.conn.close();
+        resolve(() => adapter.close());
+      },
+    });
+    io.adapter(adapter.createNamespaceAdapter);
+  });
+  const sessionCheckTimer = setInterval(() => void checkSessions(), SESSION_CHECK_INTERVAL_MS);
+
   return {
     emitToUsers(userIds, event, ...payload) {
-      if (userIds.length > 0)
-        io.to(userIds.map(userId => `user:${userId}`)).emit(event as string, ...payload);
+      // An empty list of rooms would address every socket.
+      if (!isClosed && userIds.length > 0)
+        io.to(userIds.map(getUserRoom)).emit(event as string, ...payload);
     },
-    disconnectSession: sessionId => io.in(`session:${sessionId}`).disconnectSockets(true),
+    disconnectSession(sessionId) {
+      if (isClosed) return;
+      // The adapter reaches local sockets only after it has published.
+      io.local.in(getSessionRoom(sessionId)).disconnectSockets(true);
+      io.in(getSessionRoom(sessionId)).disconnectSockets(true);
+    },
+    // io.close() would also close httpServer, which its owner does.
     async close() {
+      isClosed = true;
+      clearInterval(sessionCheckTimer);
+      // A phone that lost its network never answers a close frame, and would delay the shutdown.
+      for (const socket of localSockets.values()) socket.request.socket.destroy();
       io.engine.close();
+      await io.sockets.adapter.close();
+      await closeAdapter();
     },
   };
 }

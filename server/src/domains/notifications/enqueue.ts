@@ -1,7 +1,9 @@
 import type { NotificationType } from '@derkenar/contract';
 import type { ServerContext } from '../../core/context';
 import type { Transaction } from '../../core/database';
-import { db, defineQuery, type Params } from '../../core/query';
+import { deleteNotification, revertLikeNotification, upsertNotification } from './causeQueries';
+import { scheduleEmailSummary } from './emailSummary/job';
+import { EMAILED_NOTIFICATION_TYPES } from './emailSummary/sources';
 
 export interface NotificationCause {
   type: NotificationType;
@@ -11,26 +13,18 @@ export interface NotificationCause {
   commentId?: string;
 }
 
-const insertNotification = defineQuery((params: Params<NotificationCause>) =>
-  db
-    .insertInto('notifications')
-    .values({
-      type: params.type,
-      recipient_id: params.recipientId,
-      actor_id: params.actorId,
-      post_id: params.postId,
-      comment_id: params.commentId,
-    }),
-);
+/** A recipient has at most one notification for each key. */
+function getCauseKey({ type, actorId, postId, commentId }: NotificationCause): string {
+  return commentId ? `comment:${commentId}` : `${type}:${postId ?? actorId}`;
+}
 
-const deleteNotification = defineQuery((params: Params<NotificationCause>) =>
-  db
-    .deleteFrom('notifications')
-    .where('type', '=', params.type)
-    .where('recipient_id', '=', params.recipientId)
-    .where('actor_id', '=', params.actorId)
-    .where('post_id', 'is not distinct from', params.postId),
-);
+function emitChangeAfterCommit(
+  { realtime }: ServerContext,
+  transaction: Transaction,
+  recipientId: string,
+): void {
+  transaction.runAfterCommit(() => realtime.emitToUsers([recipientId], 'notifications:changed'));
+}
 
 /** Stores a notification in the causing transaction, once for each cause, if policy allows it. */
 export async function enqueueNotification(
@@ -38,18 +32,23 @@ export async function enqueueNotification(
   transaction: Transaction,
   cause: NotificationCause,
 ): Promise<void> {
-  if (cause.recipientId === cause.actorId) return;
-  await insertNotification(transaction, cause);
-  transaction.runAfterCommit(() =>
-    context.realtime.emitToUsers([cause.recipientId], 'notifications:changed'),
-  );
+  if (!(await upsertNotification(transaction, { ...cause, causeKey: getCauseKey(cause) }))) return;
+  if (EMAILED_NOTIFICATION_TYPES.includes(cause.type))
+    await scheduleEmailSummary(transaction, cause.recipientId);
+  emitChangeAfterCommit(context, transaction, cause.recipientId);
 }
 
-/** Removes the notification of a like, follow or follow request that was taken back. */
+/** Removes the notification of a like, follow or follow request, after that row was deleted. */
 export async function withdrawNotification(
-  _context: ServerContext,
+  context: ServerContext,
   transaction: Transaction,
   cause: NotificationCause,
 ): Promise<void> {
-  await deleteNotification(transaction, cause);
+  const keyedCause = { ...cause, causeKey: getCauseKey(cause) };
+  const deletedRow = await deleteNotification(transaction, keyedCause);
+  if (cause.type === 'like' && deletedRow)
+    await revertLikeNotification(transaction, { ...keyedCause, deletedId: deletedRow.id });
+  // An older like changes the actors of its post's notification without changing the row.
+  if (cause.type === 'like' || deletedRow)
+    emitChangeAfterCommit(context, transaction, cause.recipientId);
 }

@@ -1,0 +1,153 @@
+import { authRoutes, MAX_JSON_BODY_BYTES, notificationRoutes } from '@derkenar/contract';
+import Fastify from 'fastify';
+import { describe, expect, it, onTestFinished, vi } from 'vitest';
+import { followUser } from '../../testing/content';
+import { connectSocket, listenOnLoopback, openSocket, waitForEvent } from '../../testing/sockets';
+import { createTestServer } from '../../testing/testServer';
+import { withClient } from './connection';
+import { RequestError } from './errors';
+import { enqueueJob, startJobRunner } from './jobs';
+import { createLogger } from './logger';
+import { MAX_ID } from './pagination';
+import { createRealtime, SESSION_CHECK_INTERVAL_MS } from './realtime';
+import type { Authenticate, Session } from './session';
+
+const CHANGE_EVENT = 'notifications:changed';
+const SESSION: Session = {
+  id: '1',
+  accountId: '2',
+  viewer: { id: '2', role: 'reader', status: 'active', followingCount: 0 },
+};
+
+const logger = createLogger('silent');
+const server = await createTestServer({ logger });
+const otherServer = await createTestServer({ logger, environment: server.environment });
+const url = await listenOnLoopback(server);
+const otherUrl = await listenOnLoopback(otherServer);
+
+function connectToBothInstances(token: unknown) {
+  return Promise.all([connectSocket(url, token), connectSocket(otherUrl, token)]);
+}
+
+/** Starts an instance whose `authenticate` the test scripts. */
+async function startInstance(authenticate: Authenticate) {
+  const app = Fastify();
+  const realtime = await createRealtime({
+    httpServer: app.server,
+    config: server.context.config,
+    logger,
+    authenticate,
+  });
+  app.addHook('preClose', () => realtime.close());
+  onTestFinished(() => app.close());
+  return { app, url: await listenOnLoopback({ app }) };
+}
+
+describe('connection', () => {
+  it.each([undefined, '', 'unknown', 7, { token: 'a' }])('fails for token %j', async token => {
+    await expect(connectSocket(url, token)).rejects.toThrow('unauthorized');
+  });
+
+  it('fails for an account without a profile', async () => {
+    const { token } = await server.signIn();
+    await expect(connectSocket(url, token)).rejects.toThrow('profile_required');
+  });
+
+  it('closes after a packet above MAX_JSON_BODY_BYTES', async () => {
+    const socket = await connectSocket(url, (await server.createReader()).token);
+    socket.emit('unknown', 'a'.repeat(MAX_JSON_BODY_BYTES));
+    expect(await waitForEvent(socket, 'disconnect')).toBe('transport close');
+  });
+
+  it('closes at shutdown with a reason that lets the client reconnect', async () => {
+    const instance = await startInstance(async () => SESSION);
+    const disconnection = waitForEvent(await connectSocket(instance.url, 'token'), 'disconnect');
+    await instance.app.close();
+    expect(await disconnection).toBe('transport close');
+  });
+});
+
+describe('emitToUsers', () => {
+  it("reaches the recipient's sockets on both instances, and no other socket", async () => {
+    const [reader, follower] = await Promise.all([server.createReader(), server.createReader()]);
+    const sockets = await connectToBothInstances(reader.token);
+    const followerSocket = await connectSocket(otherUrl, follower.token);
+    server.context.realtime.emitToUsers([], CHANGE_EVENT);
+
+    await followUser(follower, reader);
+    await reader.call(notificationRoutes.markNotificationsRead, { body: { upToId: MAX_ID } });
+    await expect
+      .poll(() => sockets.map(socket => socket.receivedEvents.length), { timeout: 20_000 })
+      .toEqual([2, 2]);
+    expect(followerSocket.receivedEvents).toEqual([]);
+  });
+});
+
+describe('session revocation', () => {
+  it("closes the session's sockets on both instances and keeps the account's others", async () => {
+    const reader = await server.createReader();
+    const otherSessionSocket = await connectSocket(
+      otherUrl,
+      (await server.signIn(reader.email)).token,
+    );
+    const disconnections = (await connectToBothInstances(reader.token)).map(socket =>
+      waitForEvent(socket, 'disconnect'),
+    );
+    await reader.call(authRoutes.signOut);
+    expect(await Promise.all(disconnections)).toEqual([
+      'io server disconnect',
+      'io server disconnect',
+    ]);
+
+    server.context.realtime.emitToUsers([reader.id], CHANGE_EVENT);
+    await waitForEvent(otherSessionSocket, CHANGE_EVENT);
+    expect(otherSessionSocket.connected).toBe(true);
+  });
+
+  it('closes a socket whose session is revoked during the handshake', async () => {
+    const instance = await startInstance(
+      vi
+        .fn<Authenticate>()
+        .mockResolvedValueOnce(SESSION)
+        .mockRejectedValue(new RequestError('unauthorized')),
+    );
+    expect(await waitForEvent(openSocket(instance.url, 'token'), 'disconnect')).toBe(
+      'io server disconnect',
+    );
+  });
+
+  it('closes a socket at the next session check when no message arrives', async () => {
+    vi.useFakeTimers({ toFake: ['setInterval', 'clearInterval'] });
+    onTestFinished(() => void vi.useRealTimers());
+    const authenticate = vi.fn<Authenticate>().mockResolvedValue(SESSION);
+    const socket = await connectSocket((await startInstance(authenticate)).url, 'token');
+
+    authenticate.mockRejectedValue(new RequestError('unauthorized'));
+    vi.advanceTimersByTime(SESSION_CHECK_INTERVAL_MS);
+    expect(await waitForEvent(socket, 'disconnect')).toBe('io server disconnect');
+  });
+});
+
+describe('lost database connections', () => {
+  it('makes clients reconnect, then delivers events and runs jobs again', async () => {
+    const job = { name: 'record_run', run: vi.fn(async () => undefined) };
+    onTestFinished(await startJobRunner(server.context, [job]));
+    const reader = await server.createReader();
+    const disconnections = (await connectToBothInstances(reader.token)).map(socket =>
+      waitForEvent(socket, 'disconnect'),
+    );
+    await withClient(server.context.config.databaseUrl, client =>
+      client.query(
+        `select pg_terminate_backend(pid) from pg_stat_activity
+         where datname = current_database() and usename = current_user and pid <> pg_backend_pid()`,
+      ),
+    );
+    expect(await Promise.all(disconnections)).toEqual(['transport close', 'transport close']);
+
+    const socket = await connectSocket(otherUrl, reader.token);
+    server.context.realtime.emitToUsers([reader.id], CHANGE_EVENT);
+    await waitForEvent(socket, CHANGE_EVENT);
+    await enqueueJob(server.context.database, job, undefined);
+    await expect.poll(() => job.run.mock.calls.length, { timeout: 20_000 }).toBe(1);
+  });
+});

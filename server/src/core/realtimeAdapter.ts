@@ -1,0 +1,80 @@
+import { createAdapter } from '@socket.io/postgres-adapter';
+import type pg from 'pg';
+import { createPool, getConnectionConfig } from './connection';
+import type { Logger } from './logger';
+
+// NOTIFY refuses a payload of 8,000 bytes or more; the adapter's default lets exactly 8,000 through.
+const MAX_NOTIFY_PAYLOAD_BYTES = 7999;
+
+interface RealtimeAdapterOptions {
+  databaseUrl: string;
+  logger: Logger;
+  /** Runs each time this instance starts to receive other instances' events. */
+  onSubscribed(): void;
+}
+
+interface RealtimeAdapter {
+  createNamespaceAdapter: ReturnType<typeof createAdapter>;
+  /** Releases the connections. Close the namespace's adapter first. */
+  close(): Promise<void>;
+}
+
+/** Links instances through PostgreSQL's LISTEN and NOTIFY. */
+export function createRealtimeAdapter({
+  databaseUrl,
+  logger,
+  onSubscribed,
+}: RealtimeAdapterOptions): RealtimeAdapter {
+  function logError(error: Error): void {
+    logger.warn({ err: error }, 'realtime adapter failed');
+  }
+
+  // One connection listens and one publishes. A second publisher would reorder events.
+  const pool = createPool(
+    { ...getConnectionConfig(databaseUrl), max: 2, keepAlive: true },
+    logError,
+  );
+  let listener: pg.PoolClient | undefined;
+  let isConnecting = false;
+  let isClosed = false;
+  let lastQuery: Promise<unknown> = Promise.resolve();
+  pool.on('release', (_error, client) => {
+    if (client === listener) listener = undefined;
+  });
+
+  // The adapter never releases a lost listener, can start two reconnection loops, and keeps
+  // reconnecting after close(). A promise that never settles ends a loop that is not needed.
+  async function connectListener(): Promise<pg.PoolClient> {
+    if (isClosed || isConnecting || listener) return new Promise(() => undefined);
+    isConnecting = true;
+    const client = await pool.connect().finally(() => (isConnecting = false));
+    if (isClosed) {
+      client.release();
+      return connectListener();
+    }
+    listener = client;
+    client.once('end', () => client === listener && client.release(true));
+    // The adapter's only statement on this connection is LISTEN.
+    client.once('drain', onSubscribed);
+    return client;
+  }
+
+  const adapterPool = {
+    connect: connectListener,
+    query: (text: string, values?: unknown[]): Promise<unknown> =>
+      (lastQuery = pool.query(text, values)),
+  };
+  return {
+    createNamespaceAdapter: createAdapter(adapterPool as pg.Pool, {
+      payloadThreshold: MAX_NOTIFY_PAYLOAD_BYTES,
+      errorHandler: logError,
+    }),
+    async close() {
+      isClosed = true;
+      // pool.end() would drop the events that still wait for the publishing connection.
+      await Promise.allSettled([lastQuery]);
+      listener?.release(true);
+      await pool.end();
+    },
+  };
+}

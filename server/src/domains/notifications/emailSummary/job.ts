@@ -1,0 +1,67 @@
+import { UndeliverableMailError } from '../../../adapters/mailer';
+import type { ServerContext } from '../../../core/context';
+import type { Transaction } from '../../../core/database';
+import { enqueueJob, type Job } from '../../../core/jobs';
+import { selectSettings } from '../queries';
+import { buildSummaryMail } from './mail';
+import { findMailRecipient, lockEmailSummary, markEmailSummarySent } from './queries';
+import { SUMMARY_SOURCES } from './sources';
+
+const MIN_UNREAD_AGE_MS = 30 * 60 * 1000;
+// Gives at most two mails a day, and keeps one busy hour from using both.
+const MIN_SUMMARY_INTERVAL_MS = 12 * 60 * 60 * 1000;
+
+/** Sends a summary that is due, or schedules one that is not due yet. */
+async function sendEmailSummary(
+  { config, logger, mailer }: ServerContext,
+  transaction: Transaction,
+  userId: string,
+): Promise<void> {
+  const recipient = await findMailRecipient(transaction, { userId });
+  if (!recipient || !(await selectSettings(transaction, { userId })).isEmailSummaryEnabled) return;
+  const { lastSentAt, now } = await lockEmailSummary(transaction, { userId });
+
+  const lines: string[] = [];
+  let oldestItemTime = Infinity;
+  for (const { countUnread, formatLine } of SUMMARY_SOURCES) {
+    const { unreadCount, oldestCreatedAt } = await countUnread(transaction, { userId, lastSentAt });
+    if (oldestCreatedAt === null) continue;
+    lines.push(formatLine[recipient.locale](unreadCount));
+    oldestItemTime = Math.min(oldestItemTime, Date.parse(oldestCreatedAt));
+  }
+  if (lines.length === 0) return;
+
+  const delayMs =
+    Math.max(oldestItemTime + MIN_UNREAD_AGE_MS, Date.parse(lastSentAt) + MIN_SUMMARY_INTERVAL_MS) -
+    Date.parse(now);
+  if (delayMs > 0) return scheduleEmailSummary(transaction, userId, delayMs);
+
+  await markEmailSummarySent(transaction, { userId });
+  try {
+    await mailer.sendMail(buildSummaryMail(config, recipient, lines));
+  } catch (error) {
+    // Any other error rolls last_sent_at back, and the queue retries the job.
+    if (!(error instanceof UndeliverableMailError)) throw error;
+    logger.warn({ userId }, 'email summary is undeliverable');
+  }
+}
+
+export const emailSummaryJob: Job<{ userId: string }> = {
+  name: 'send_email_summary',
+  run: (context, { userId }) =>
+    context.database.runTransaction(transaction => sendEmailSummary(context, transaction, userId)),
+};
+
+/** Call it in the transaction that stores an item which one of `SUMMARY_SOURCES` counts. */
+export function scheduleEmailSummary(
+  transaction: Transaction,
+  userId: string,
+  delayMs = MIN_UNREAD_AGE_MS,
+): Promise<void> {
+  return enqueueJob(
+    transaction,
+    emailSummaryJob,
+    { userId },
+    { delaySeconds: Math.ceil(delayMs / 1000), jobKey: `${emailSummaryJob.name}:${userId}` },
+  );
+}

@@ -1,0 +1,40 @@
+import type { Locale } from '@derkenar/contract';
+import { sql } from 'kysely';
+import {
+  db,
+  defineOptionalRowQuery,
+  defineQuery,
+  defineRowQuery,
+  type Params,
+} from '../../../core/query';
+
+export interface MailRecipient {
+  id: string;
+  email: string;
+  locale: Locale;
+}
+
+export const findMailRecipient = defineOptionalRowQuery(({ userId }: Params<{ userId: string }>) =>
+  db
+    .selectFrom('accounts')
+    .innerJoin('users', 'users.id', 'accounts.id')
+    .select(['accounts.id', 'accounts.email', sql<Locale>`accounts.locale`.as('locale')])
+    .where('accounts.id', '=', userId)
+    .where('users.status', '<>', 'deleted'),
+);
+
+/** Locks the reader's row until the transaction ends, so that two workers cannot both send. */
+export const lockEmailSummary = defineRowQuery(({ userId }: Params<{ userId: string }>) =>
+  db
+    .insertInto('email_summaries')
+    .values({ user_id: userId })
+    .onConflict(conflict => conflict.column('user_id').doUpdateSet({ user_id: userId }))
+    .returning(['last_sent_at as lastSentAt', sql<string>`now()`.as('now')]),
+);
+
+export const markEmailSummarySent = defineQuery(({ userId }: Params<{ userId: string }>) =>
+  db
+    .updateTable('email_summaries')
+    .set({ last_sent_at: sql`now()` })
+    .where('user_id', '=', userId),
+);

@@ -1,6 +1,72 @@
 import type { post as turkish } from '../tr/post';
 
 export const post: typeof turkish = {
+  title: 'Post',
+  ownPost: 'Your post',
+  options: 'Post options',
+  deletedAuthor: 'Deleted reader',
+  edited: 'Edited',
+  review: 'Review',
+  like: 'Like, {{likes}}',
+  unlike: 'Unlike, {{likes}}',
+  likeCount_one: '{{count, number}} like',
+  likeCount_other: '{{count, number}} likes',
+  comment_one: 'Comment, {{count, number}} comment',
+  comment_other: 'Comment, {{count, number}} comments',
+  share: 'Send the link',
+  shareTitle: 'A post on Derkenar',
+  linkFailed: 'Couldn’t open the link.',
+  photo: {
+    label: 'Photo {{number}} of {{total}}',
+    position: '{{number}} / {{total}}',
+    openHint: 'Opens in full screen',
+    viewer: 'Photos',
+    previous: 'Previous photo',
+    next: 'Next photo',
+  },
+  follow: {
+    state: { none: 'Follow', requested: 'Requested', active: 'Following' },
+    unfollow: 'Unfollow',
+    confirmTitle: 'Unfollow?',
+    confirmMessage: '{{name}} has a private account. You’ll need their approval to follow again.',
+  },
+  mute: {
+    label: 'Mute',
+    description: 'Their posts leave your feed. They aren’t told.',
+    done: '{{name}} is muted.',
+  },
+  block: {
+    label: 'Block',
+    title: 'Block {{name}}?',
+    message:
+      'You won’t see each other’s profile or writing, and any follows end. They aren’t told.',
+  },
+  delete: {
+    label: 'Delete',
+    title: 'Delete this post?',
+    message: 'Its comments and likes go with it. This can’t be undone.',
+  },
+  draft: {
+    pending: 'Pending',
+    refused: 'Not published',
+    offline: 'Will be published once you’re online.',
+    queued: 'Will be published shortly.',
+    sending: 'Publishing…',
+    uploading: 'Uploading · {{percent}}',
+    progress: 'Uploading photos',
+    deleteTitle: 'Delete this draft?',
+    deleteMessage: 'What you wrote is deleted without being published.',
+  },
+  gone: {
+    title: 'This post is no longer here',
+    message: 'It may have been deleted, or it isn’t visible to you.',
+    action: 'Go back',
+  },
+  likes: {
+    title: 'Liked by',
+    emptyTitle: 'No likes to show',
+    emptyMessage: 'Readers who like this post appear here.',
+  },
   outbox: {
     networkError: 'Can’t reach Derkenar. Check your connection and try again.',
     timeout: 'That took too long. Check your connection and try again.',

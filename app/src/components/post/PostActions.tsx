@@ -1,0 +1,93 @@
+import type { Post } from '@derkenar/contract';
+import { impactAsync, ImpactFeedbackStyle } from 'expo-haptics';
+import Heart from 'lucide-react-native/icons/heart';
+import MessageCircle from 'lucide-react-native/icons/message-circle';
+import Share2 from 'lucide-react-native/icons/share-2';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import Animated, {
+  useAnimatedStyle,
+  useSharedValue,
+  withSequence,
+  withSpring,
+  withTiming,
+} from 'react-native-reanimated';
+import { useShareLink } from '../../hooks/navigation/useShareLink';
+import { useSetLike } from '../../hooks/posts/usePostMutations';
+import { useFormatters } from '../../hooks/ui/useFormatters';
+import { Icon } from '../ui/Icon';
+import { IconButton } from '../ui/IconButton';
+import { Pressable } from '../ui/Pressable';
+import { Text } from '../ui/Text';
+
+interface PostActionsProps {
+  post: Post;
+  onCommentPress: () => void;
+}
+
+function ActionCount({ count }: { count: number }): ReactElement | null {
+  const { formatNumber } = useFormatters();
+  if (count === 0) return null;
+  return (
+    <Text variant="captionStrong" tone="secondary">
+      {formatNumber(count)}
+    </Text>
+  );
+}
+
+/** The like, comment and share buttons of a post. */
+export function PostActions({ post, onCommentPress }: PostActionsProps): ReactElement {
+  const { t } = useTranslation();
+  const setLike = useSetLike();
+  const shareLink = useShareLink();
+  const heartScale = useSharedValue(1);
+  const heartStyle = useAnimatedStyle(() => ({ transform: [{ scale: heartScale.get() }] }));
+  const { id: postId, isLiked, likeCount, commentCount } = post;
+
+  function toggleLike(): void {
+    setLike(postId, !isLiked);
+    if (isLiked) return;
+    heartScale.set(withSequence(withTiming(1.35, { duration: 110 }), withSpring(1)));
+    // A device without a haptic engine rejects, which does not affect the like.
+    impactAsync(ImpactFeedbackStyle.Light).catch(() => undefined);
+  }
+
+  return (
+    <View style={styles.row}>
+      <Pressable
+        aria-label={t(isLiked ? 'post.unlike' : 'post.like', {
+          likes: t('post.likeCount', { count: likeCount }),
+        })}
+        onPress={toggleLike}
+        style={styles.action}
+      >
+        <Animated.View style={heartStyle}>
+          <Icon icon={Heart} tone={isLiked ? 'error' : 'secondary'} filled={isLiked} />
+        </Animated.View>
+        <ActionCount count={likeCount} />
+      </Pressable>
+      <Pressable
+        aria-label={t('post.comment', { count: commentCount })}
+        onPress={onCommentPress}
+        style={styles.action}
+      >
+        <Icon icon={MessageCircle} tone="secondary" />
+        <ActionCount count={commentCount} />
+      </Pressable>
+      <IconButton
+        icon={Share2}
+        tone="secondary"
+        label={t('post.share')}
+        onPress={() => shareLink({ name: 'PostDetail', params: { postId } }, t('post.shareTitle'))}
+        style={styles.share}
+      />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', flexWrap: 'wrap', columnGap: 12 },
+  action: { flexDirection: 'row', alignItems: 'center', gap: 6, minWidth: 60 },
+  share: { marginLeft: 'auto', marginRight: -12 },
+});

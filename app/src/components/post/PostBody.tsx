@@ -1,0 +1,70 @@
+import type { Post } from '@derkenar/contract';
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { usePushScreen } from '../../hooks/feed/usePushScreen';
+import { AttachedBook } from '../book/AttachedBook';
+import { PhotoGrid } from '../photo/PhotoGrid';
+import type { ViewablePhoto } from '../photo/PhotoViewer';
+import { RichText } from '../text/RichText';
+import { RatingStars } from '../ui/RatingStars';
+import { Text } from '../ui/Text';
+import { EditedMark } from './EditedMark';
+
+const COLLAPSED_LINE_COUNT = 6;
+
+interface PostBodyProps {
+  post: Pick<Post, 'text' | 'book' | 'rating' | 'editedAt'> & { photos: ViewablePhoto[] };
+  hidesBook?: boolean;
+  showsFullText?: boolean;
+  /** Shown beside the stars. */
+  ratingCaption?: string;
+  onTextPress?: () => void;
+}
+
+/** The text, photos, book and rating of a published or pending post. */
+export function PostBody({
+  post: { text, editedAt, photos, book, rating },
+  hidesBook,
+  showsFullText,
+  ratingCaption,
+  onTextPress,
+}: PostBodyProps): ReactElement {
+  const pushScreen = usePushScreen();
+  const stars =
+    rating === null ? null : (
+      <View style={styles.rating}>
+        <RatingStars rating={rating} />
+        {ratingCaption !== undefined && (
+          <Text variant="small" tone="secondary">
+            {ratingCaption}
+          </Text>
+        )}
+      </View>
+    );
+  return (
+    <View style={styles.body}>
+      {hidesBook && stars}
+      <View>
+        <RichText
+          text={text}
+          lineCount={showsFullText ? undefined : COLLAPSED_LINE_COUNT}
+          onPress={onTextPress}
+        />
+        {editedAt !== null && <EditedMark />}
+      </View>
+      {photos.length > 0 && <PhotoGrid photos={photos} />}
+      {book && !hidesBook && (
+        <AttachedBook
+          book={book}
+          detail={stars}
+          onPress={() => pushScreen('BookDetail', { bookId: book.id })}
+        />
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  body: { gap: 10, paddingTop: 8, paddingBottom: 12 },
+  rating: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: 8 },
+});

@@ -1,0 +1,90 @@
+import type { Post } from '@derkenar/contract';
+import Ellipsis from 'lucide-react-native/icons/ellipsis';
+import PenLine from 'lucide-react-native/icons/pen-line';
+import { memo, useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import { useAccount } from '../../context/AccountContext';
+import { usePushScreen } from '../../hooks/feed/usePushScreen';
+import { Card } from '../ui/Card';
+import { Divider } from '../ui/Divider';
+import { IconButton } from '../ui/IconButton';
+import { Tag } from '../ui/Tag';
+import { FollowButton } from '../user/FollowButton';
+import { AuthorHeader } from './AuthorHeader';
+import { PostActions } from './PostActions';
+import { PostBody } from './PostBody';
+import { PostOptionsSheet, type PostWithAuthor } from './PostOptionsSheet';
+
+interface PostCardProps {
+  post: Post;
+  /** On a book's page: shows the rating without the book. */
+  hidesBook?: boolean;
+  /** On the post's own screen: shows the whole text, and calls these instead of navigating. */
+  detailHandlers?: { onCommentPress: () => void; onRemoved: () => void };
+}
+
+/** A published post. It renders again only when `post` changes, so a like affects one card. */
+export const PostCard = memo(function PostCard({
+  post,
+  hidesBook,
+  detailHandlers,
+}: PostCardProps): ReactElement {
+  const { t } = useTranslation();
+  const { accountId } = useAccount();
+  const pushScreen = usePushScreen();
+  const { id: postId, author, authorFollowState: followState } = post;
+  // The sheet keeps its own post, since a list can recycle this row while it is open.
+  const [sheetProps, setSheetProps] = useState<{ post: PostWithAuthor; visible: boolean }>();
+  // The button stays after a follow, to confirm it and to allow an undo.
+  const [followablePostId, setFollowablePostId] = useState<string>();
+  const hasFollowButton = followablePostId === postId;
+  const canFollow = author.id !== null && author.id !== accountId && followState !== 'active';
+  if (canFollow && !hasFollowButton) setFollowablePostId(postId);
+  const isLabelledReview = post.kind === 'review' && !hidesBook;
+
+  function openComments(): void {
+    pushScreen('PostDetail', { postId, focusComposer: post.commentCount === 0 });
+  }
+
+  return (
+    <Card role="article" style={styles.card}>
+      <AuthorHeader author={author} createdAt={post.createdAt}>
+        {isLabelledReview && !hasFollowButton && <Tag icon={PenLine} label={t('post.review')} />}
+        {author.status !== 'deleted' && (
+          <>
+            {hasFollowButton && <FollowButton user={{ ...author, followState }} variant="tonal" />}
+            <IconButton
+              icon={Ellipsis}
+              tone="secondary"
+              label={t('post.options')}
+              onPress={() => setSheetProps({ post: { ...post, author }, visible: true })}
+              style={styles.optionsButton}
+            />
+          </>
+        )}
+      </AuthorHeader>
+      <PostBody
+        post={post}
+        hidesBook={hidesBook}
+        showsFullText={!!detailHandlers}
+        ratingCaption={isLabelledReview && hasFollowButton ? t('post.review') : undefined}
+        onTextPress={detailHandlers ? undefined : () => pushScreen('PostDetail', { postId })}
+      />
+      <Divider />
+      <PostActions post={post} onCommentPress={detailHandlers?.onCommentPress ?? openComments} />
+      {sheetProps && (
+        <PostOptionsSheet
+          {...sheetProps}
+          onClose={() => setSheetProps({ ...sheetProps, visible: false })}
+          onRemoved={detailHandlers?.onRemoved}
+        />
+      )}
+    </Card>
+  );
+});
+
+const styles = StyleSheet.create({
+  card: { paddingTop: 14, paddingBottom: 2 },
+  optionsButton: { marginRight: -12 },
+});

@@ -1,0 +1,59 @@
+import { useMemo, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Linking } from 'react-native';
+import { usePushScreen } from '../../hooks/feed/usePushScreen';
+import { createStyles } from '../../hooks/ui/createStyles';
+import { useToast } from '../../hooks/ui/useToast';
+import { ExpandableText } from '../ui/ExpandableText';
+import { Text } from '../ui/Text';
+import { splitTextSegments, type SegmentTarget } from './textSegments';
+
+interface RichTextProps {
+  text: string;
+  /** Collapses longer text to this many lines. */
+  lineCount?: number;
+  /** Called for a press outside the links and mentions of collapsible text. */
+  onPress?: () => void;
+}
+
+/** A reader's text, with links that open the browser and mentions that open the profile. */
+export function RichText({ text, lineCount, onPress }: RichTextProps): ReactElement {
+  const { t } = useTranslation();
+  const { showError } = useToast();
+  const pushScreen = usePushScreen();
+  const styles = useStyles();
+  const segments = useMemo(() => splitTextSegments(text), [text]);
+
+  function openTarget(target: SegmentTarget): void {
+    if ('handle' in target) pushScreen('Profile', target);
+    else Linking.openURL(target.url).catch(() => showError(t('post.linkFailed')));
+  }
+
+  const content = segments.map(({ text: segmentText, target }, index) =>
+    target ? (
+      <Text
+        key={index}
+        role="link"
+        tone="link"
+        onPress={() => openTarget(target)}
+        style={'url' in target ? styles.url : styles.mention}
+      >
+        {segmentText}
+      </Text>
+    ) : (
+      segmentText
+    ),
+  );
+
+  if (!lineCount) return <Text selectable>{content}</Text>;
+  return (
+    <ExpandableText text={text} lineCount={lineCount} onPress={onPress}>
+      {content}
+    </ExpandableText>
+  );
+}
+
+const useStyles = createStyles(({ fonts }) => ({
+  url: { textDecorationLine: 'underline' },
+  mention: { fontFamily: fonts.medium },
+}));

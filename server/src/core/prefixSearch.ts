@@ -1,32 +1,59 @@
 import { normalizeSearchText } from '@derkenar/contract';
+import { sql, type Expression, type RawBuilder } from 'kysely';
 
 // Every prefix of a word up to this length is a lexeme, so a prefix search is an exact lookup.
-const MAX_PREFIX_LENGTH = 10;
+export const MAX_PREFIX_LENGTH = 10;
 
-function splitWords(text: string): string[][] {
+/** Returns the first `maxLength` code points of `text`. */
+export function truncateText(text: string, maxLength: number): string {
+  return text.length <= maxLength ? text : Array.from(text).slice(0, maxLength).join('');
+}
+
+/** Returns the normalized words of `text`, each cut to the longest indexed prefix. */
+export function splitSearchWords(text: string): string[] {
   return normalizeSearchText(text)
     .split(' ')
     .filter(Boolean)
-    .map(word => Array.from(word).slice(0, MAX_PREFIX_LENGTH));
+    .map(word => truncateText(word, MAX_PREFIX_LENGTH));
+}
+
+/** Returns the `tsvector` literal that holds each prefix of `words`, from `splitSearchWords`. */
+export function joinWordPrefixes(words: Iterable<string>): string {
+  // PostgreSQL removes the duplicates.
+  let literal = '';
+  for (const word of words) {
+    let prefix = ' ';
+    for (const character of word) literal += prefix += character;
+  }
+  return literal.trimStart();
 }
 
 /** Returns the `tsvector` literal that holds each prefix of each word of `text`. */
 export function buildPrefixVector(text: string): string {
-  const prefixes = new Set<string>();
-  for (const word of splitWords(text)) {
-    let prefix = '';
-    for (const character of word) prefixes.add((prefix += character));
-  }
-  return [...prefixes].join(' ');
+  return joinWordPrefixes(splitSearchWords(text));
 }
 
 /**
  * Returns the `tsquery` literal that needs every word of `query`, or null if it has no word. Single
- * letters before the last word match too many rows to help, and are dropped.
+ * letters before the last word match too many rows to help, and are dropped. `alternatives` holds,
+ * by word index, other lexemes that satisfy a word.
  */
-export function buildPrefixQuery(query: string): string | null {
-  const words = splitWords(query).filter(
-    (word, index, allWords) => word.length > 1 || index === allWords.length - 1,
-  );
-  return words.map(word => word.join('')).join(' & ') || null;
+export function buildPrefixQuery(query: string, alternatives: string[][] = []): string | null {
+  const terms = splitSearchWords(query).flatMap((word, index, words) => {
+    if (index < words.length - 1 && /^\p{L}$/u.test(word)) return [];
+    const lexemes = alternatives[index];
+    return lexemes?.length ? `(${[word, ...lexemes].join(' | ')})` : word;
+  });
+  return terms.join(' & ') || null;
+}
+
+/** Applies a query from `buildPrefixQuery` to a `tsvector` that holds only whole words. */
+export function matchesWordVector(
+  wordVector: Expression<unknown>,
+  prefixQuery: Expression<string | null>,
+): RawBuilder<boolean> {
+  // The subquery appends `:*` to each lexeme, once for the statement.
+  return sql`(${wordVector} @@ (
+    select regexp_replace(${prefixQuery}::tsquery::text, '''[^'']+''', '\\&:*', 'g')::tsquery
+  ))`;
 }

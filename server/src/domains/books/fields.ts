@@ -1,7 +1,9 @@
-import type { BookSummary } from '@derkenar/contract';
-import { sql, type Expression } from 'kysely';
+import type { Book, BookSummary } from '@derkenar/contract';
+import { sql, type Expression, type RawBuilder } from 'kysely';
+import { matchesWordVector } from '../../core/prefixSearch';
 import type { Fields } from '../../core/query';
-import type { Condition } from '../../policy/visibility';
+import { getShelfEntryFields } from '../../policy/shelfEntry';
+import type { Condition, IdExpression } from '../../policy/visibility';
 
 export function getBookSummaryFields(bookAlias: string): Fields<BookSummary> {
   const book = sql.table(bookAlias);
@@ -20,10 +22,53 @@ export function getBookSummaryFields(bookAlias: string): Fields<BookSummary> {
   };
 }
 
+/** For a row of `books` or `works`: the average to one decimal, or null without ratings. */
+export function getRatingAverage(alias: string): RawBuilder<number | null> {
+  const row = sql.table(alias);
+  return sql`round(${row}.rating_sum::numeric / nullif(${row}.rating_count, 0), 1)::float8`;
+}
+
+/** Evaluates `expression` on the viewer's `shelf_items` row for `books`. Null if there is none. */
+export function selectFromViewerEntry<Value>(
+  viewerId: IdExpression,
+  expression: Expression<Value>,
+): RawBuilder<Value | null> {
+  return sql`(
+    select ${expression} from shelf_items
+    where shelf_items.user_id = ${viewerId} and shelf_items.book_id = books.id
+  )`;
+}
+
+/** For a query that joins `books` and `works`. */
+export function getBookFields(viewerId: IdExpression): Fields<Book> {
+  return {
+    ...getBookSummaryFields('books'),
+    blurb: sql`books.blurb`,
+    ratingSum: sql`books.rating_sum`,
+    ratingCount: sql`books.rating_count`,
+    ratingAverage: getRatingAverage('books'),
+    source: sql`books.source`,
+    editionCount: sql`works.edition_count`,
+    viewerShelf: selectFromViewerEntry(viewerId, getShelfEntryFields('shelf_items').shelf),
+  };
+}
+
+export function isBookListed(bookAlias: string): Condition {
+  const book = sql.table(bookAlias);
+  return sql`(${book}.is_listed and ${book}.merged_into_id is null)`;
+}
+
+/** An ORDER BY list that puts first the edition that best represents its work. */
+export function getEditionOrder(bookAlias: string): RawBuilder<unknown> {
+  const book = sql.table(bookAlias);
+  return sql`${book}.rating_count desc, ${book}.blurb is null, length(${book}.title),
+    ${book}.translator_names = '{}', ${book}.year desc nulls last, ${book}.id`;
+}
+
 /** The book's title, authors or translators match `prefixQuery`, from `buildPrefixQuery`. */
 export function matchesBookSearch(
   bookAlias: string,
   prefixQuery: Expression<string | null>,
 ): Condition {
-  return sql`(select search_vector from book_search where book_id = ${sql.table(bookAlias)}.id) @@ ${prefixQuery}::tsquery`;
+  return matchesWordVector(sql`${sql.table(bookAlias)}.search_words`, prefixQuery);
 }

@@ -1,0 +1,104 @@
+import { normalizeSearchText } from '@derkenar/contract';
+import type { Executor } from '../../core/database';
+import { computeEditionKey, type KeyedRecord } from './batches';
+import { appendValue } from './multimap';
+import { selectBooksByEditionKeys, selectBooksByIsbns, type StoredBook } from './queries';
+import { BOOK_FIELDS, type BookField, type BookValues } from './record';
+
+/** A stored or new book, with what a batch adds to it. A new book's ids are empty until it is saved. */
+export interface Edition {
+  book: StoredBook;
+  /** The records that created or changed the book. */
+  records: KeyedRecord[];
+  editionKeys: Set<string>;
+}
+
+export interface MatchedBatch {
+  newEditions: Edition[];
+  changedEditions: Edition[];
+  /** One for each record, in order. */
+  outcomes: { book: { id: string }; status: 'inserted' | 'updated' | 'unchanged' }[];
+}
+
+function isEmpty(value: BookValues[BookField]): boolean {
+  return value === null || (Array.isArray(value) && value.length === 0);
+}
+
+/** Fills the gaps of `book`, and replaces a reader's unapproved values. Returns whether it changed. */
+export function mergeValues(book: StoredBook, values: BookValues): boolean {
+  const { isPendingSuggestion } = book;
+  const fields = BOOK_FIELDS.filter(
+    field =>
+      (isPendingSuggestion || isEmpty(book[field])) &&
+      !isEmpty(values[field]) &&
+      !book.moderatedFields.includes(field),
+  );
+  for (const field of fields) Object.assign(book, { [field]: values[field] });
+  book.isPendingSuggestion = false;
+  return isPendingSuggestion || fields.length > 0;
+}
+
+/** Editions with one key still differ if both have an ISBN, subtitle or translators and those differ. */
+function hasConflict(book: StoredBook, values: BookValues): boolean {
+  if (book.isbn13 && values.isbn13) return book.isbn13 !== values.isbn13;
+  return (['subtitle', 'translators'] as const).some(
+    field =>
+      !isEmpty(book[field]) &&
+      !isEmpty(values[field]) &&
+      !book.moderatedFields.includes(field) &&
+      normalizeSearchText(String(book[field])) !== normalizeSearchText(String(values[field])),
+  );
+}
+
+/** Matches each record to a stored book, to an earlier record of the batch, or to a new book. */
+export async function matchEditions(
+  executor: Executor,
+  records: KeyedRecord[],
+): Promise<MatchedBatch> {
+  const storedById = new Map<string, Edition>();
+  const byIsbn = new Map<string | null, Edition>();
+  const byKey = new Map<string, Edition[]>();
+
+  function addStoredBook(book: StoredBook): Edition {
+    const edition = storedById.get(book.id) ?? { book, records: [], editionKeys: new Set() };
+    storedById.set(book.id, edition);
+    if (book.isbn13) byIsbn.set(book.isbn13, edition);
+    return edition;
+  }
+
+  function addEditionKey(edition: Edition, key: string): void {
+    if (!edition.editionKeys.has(key)) appendValue(byKey, key, edition);
+    edition.editionKeys.add(key);
+  }
+
+  const isbns = records.flatMap(({ values }) => values.isbn13 ?? []);
+  for (const book of await selectBooksByIsbns(executor, { isbns })) addStoredBook(book);
+  const keys = records
+    .filter(({ values }) => !byIsbn.has(values.isbn13))
+    .map(record => record.editionKey);
+  for (const book of await selectBooksByEditionKeys(executor, { keys })) {
+    appendValue(byKey, book.editionKey, addStoredBook(book));
+  }
+
+  const newEditions: Edition[] = [];
+  const outcomes: MatchedBatch['outcomes'] = records.map(record => {
+    const { values, editionKey } = record;
+    const match =
+      byIsbn.get(values.isbn13) ??
+      byKey.get(editionKey)?.find(({ book }) => !hasConflict(book, values));
+    if (match && !mergeValues(match.book, values)) return { book: match.book, status: 'unchanged' };
+    const edition: Edition = match ?? {
+      book: { id: '', workId: '', moderatedFields: [], isPendingSuggestion: false, ...values },
+      records: [],
+      editionKeys: new Set(),
+    };
+    edition.records.push(record);
+    addEditionKey(edition, editionKey);
+    if (match) addEditionKey(edition, computeEditionKey(edition.book));
+    else newEditions.push(edition);
+    if (edition.book.isbn13) byIsbn.set(edition.book.isbn13, edition);
+    return { book: edition.book, status: match ? 'updated' : 'inserted' };
+  });
+  const changedEditions = [...storedById.values()].filter(edition => edition.records.length > 0);
+  return { newEditions, changedEditions, outcomes };
+}

@@ -1,0 +1,28 @@
+import { PAGE_SIZE, type Book, type BookDetail, type Page } from '@derkenar/contract';
+import type { ServerContext } from '../../core/context';
+import { requireFound } from '../../core/errors';
+import { createPage, decodeOffsetCursor } from '../../core/pagination';
+import type { Viewer } from '../../core/session';
+import { requireBook } from './lookup';
+import { findBookDetail, selectEditions } from './queries';
+
+export async function getBook(
+  { database }: ServerContext,
+  viewer: Viewer,
+  bookId: string,
+): Promise<BookDetail> {
+  return requireFound(await findBookDetail(database, { viewerId: viewer.id, bookId }));
+}
+
+/** Lists the listed editions of the book's work, itself included, newest first. */
+export async function listEditions(
+  { database }: ServerContext,
+  viewer: Viewer,
+  bookId: string,
+  cursor: string | undefined,
+): Promise<Page<Book>> {
+  const offset = decodeOffsetCursor(cursor);
+  const { workId } = await requireBook(database, bookId);
+  const editions = await selectEditions(database, { viewerId: viewer.id, workId, offset });
+  return createPage(editions, () => offset + PAGE_SIZE);
+}

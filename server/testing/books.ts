@@ -1,0 +1,27 @@
+import { importRecords } from '../src/commands/catalog/importRecords';
+import type { BookValues } from '../src/commands/catalog/record';
+import type { TestServer } from './testServer';
+
+type BookInput = Pick<BookValues, 'title'> & Partial<BookValues>;
+
+/** Adds books through the import pipeline, and returns their ids in order. */
+export async function createBooks<Books extends BookInput[]>(
+  server: Pick<TestServer, 'context'>,
+  books: [...Books],
+) {
+  const records = books.map((book, index) => ({
+    location: `index ${index}`,
+    fields: Object.fromEntries(
+      Object.entries(book).map(([field, value]) => [field, [value ?? []].flat().map(String)]),
+    ),
+  }));
+  const bookIds: string[] = [];
+  await importRecords(records, 'import', {
+    databaseUrl: server.context.config.databaseUrl,
+    onBookSaved: bookId => bookIds.push(bookId),
+    onRejection({ location, reason }) {
+      throw new Error(`The book at ${location} was rejected: ${reason}`);
+    },
+  });
+  return bookIds as { [Index in keyof Books]: string };
+}

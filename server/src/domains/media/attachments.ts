@@ -2,8 +2,8 @@ import { sql } from 'kysely';
 import type { Transaction } from '../../core/database';
 import { RequestError } from '../../core/errors';
 import { db, defineQuery, type Params } from '../../core/query';
+import type { MediaParentType } from '../../policy/mediaVisibility';
 import type { ValidatedText } from '../../policy/textValidation';
-import type { MediaParentType } from './fields';
 
 interface MediaParent {
   parentType: MediaParentType;

@@ -3,9 +3,8 @@ import { sql, type RawBuilder } from 'kysely';
 import { jsonBuildObject } from 'kysely/helpers/postgres';
 import { getMediaUrl } from '../../core/mediaUrl';
 import type { Fields } from '../../core/query';
+import type { MediaParentType } from '../../policy/mediaVisibility';
 import type { IdExpression } from '../../policy/visibility';
-
-export type MediaParentType = 'avatar' | 'post';
 
 const mediaId = sql<string>`media.id`;
 

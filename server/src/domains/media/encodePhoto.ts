@@ -1,0 +1,78 @@
+import { MAX_PHOTO_EDGE_PIXELS, MAX_PHOTO_PIXELS } from '@derkenar/contract';
+import sharp, { type ResizeOptions, type Sharp } from 'sharp';
+import { rgbaToThumbHash } from 'thumbhash';
+import { RequestError } from '../../core/errors';
+import { PHOTO_FORMATS, type PhotoFiles } from './files';
+
+const THUMBNAIL_EDGE_PIXELS = 800;
+const PLACEHOLDER_EDGE_PIXELS = 48;
+
+// JPEG, PNG and WebP in hex. Checked first, so that no upload reaches libvips' other parsers.
+const SIGNATURE_PATTERN = /^(ffd8ff|89504e470d0a1a0a|52494646.{8}57454250)/;
+
+// Each photo is decoded once, so libvips' operation cache would only retain memory.
+sharp.cache(false);
+
+export interface EncodedPhoto {
+  width: number;
+  height: number;
+  placeholder: string;
+  files: PhotoFiles;
+}
+
+function getResizeOptions(edgePixels: number): ResizeOptions {
+  return { width: edgePixels, height: edgePixels, fit: 'inside', withoutEnlargement: true };
+}
+
+function throwInvalidPhoto(): never {
+  throw new RequestError('invalid_photo');
+}
+
+/** Returns upright, opaque sRGB pixels at the stored size. They carry no metadata. */
+async function decodePhoto(
+  bytes: Buffer,
+): Promise<{ image: Sharp; width: number; height: number }> {
+  if (!SIGNATURE_PATTERN.test(bytes.toString('hex', 0, 12))) throwInvalidPhoto();
+  const header = await sharp(bytes, { limitInputPixels: false })
+    .metadata()
+    .catch(throwInvalidPhoto);
+  if (header.width * header.height > MAX_PHOTO_PIXELS)
+    throw new RequestError('photo_too_many_pixels');
+
+  const { data, info } = await sharp(bytes, { autoOrient: true })
+    .resize(getResizeOptions(MAX_PHOTO_EDGE_PIXELS))
+    .flatten({ background: 'white' })
+    .toColourspace('srgb')
+    .raw()
+    .toBuffer({ resolveWithObject: true })
+    .catch(throwInvalidPhoto);
+  const { width, height, channels } = info;
+  return { image: sharp(data, { raw: { width, height, channels } }), width, height };
+}
+
+async function computePlaceholder(image: Sharp): Promise<string> {
+  const { data, info } = await image
+    .resize(getResizeOptions(PLACEHOLDER_EDGE_PIXELS))
+    .ensureAlpha()
+    .raw()
+    .toBuffer({ resolveWithObject: true });
+  return Buffer.from(rgbaToThumbHash(info.width, info.height, data)).toString('base64');
+}
+
+/** Re-encodes an upload, or throws `invalid_photo` or `photo_too_many_pixels`. */
+export async function encodePhoto(bytes: Buffer): Promise<EncodedPhoto> {
+  const { image, width, height } = await decodePhoto(bytes);
+  // In sequence, so that one photo occupies one thread of libuv's pool.
+  const full = await image.clone().toFormat(PHOTO_FORMATS.full, { quality: 82 }).toBuffer();
+  const thumbnail = await image
+    .clone()
+    .resize(getResizeOptions(THUMBNAIL_EDGE_PIXELS))
+    .toFormat(PHOTO_FORMATS.thumbnail, { quality: 75, effort: 2 })
+    .toBuffer();
+  return {
+    width,
+    height,
+    placeholder: await computePlaceholder(image),
+    files: { full, thumbnail },
+  };
+}

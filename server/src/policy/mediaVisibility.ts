@@ -1,0 +1,27 @@
+// A photo is as visible as the item that holds it.
+import { sql } from 'kysely';
+import { isPostVisible, isUserVisible, type Condition, type IdExpression } from './visibility';
+
+const PARENT_CONDITIONS = {
+  avatar: (viewerId, parentId) => sql`exists (
+    select from users as owner where owner.id = ${parentId} and ${isUserVisible(viewerId, 'owner')}
+  )`,
+  post: (viewerId, parentId) => sql`exists (
+    select from posts as post join users as author on author.id = post.author_id
+    where post.id = ${parentId} and ${isPostVisible(viewerId, 'post', 'author')}
+  )`,
+} satisfies Record<string, (viewerId: IdExpression, parentId: IdExpression) => Condition>;
+
+export type MediaParentType = keyof typeof PARENT_CONDITIONS;
+
+/** An unattached photo is visible to its uploader only, and a discarded one to nobody. */
+export function isMediaVisible(viewerId: IdExpression, mediaAlias: string): Condition {
+  const media = sql.table(mediaAlias);
+  const parentCases = Object.entries(PARENT_CONDITIONS).map(
+    ([parentType, isParentVisible]) =>
+      sql`when ${parentType} then ${isParentVisible(viewerId, sql`${media}.parent_id`)}`,
+  );
+  return sql`(case ${media}.parent_type ${sql.join(parentCases, sql` `)}
+    else ${media}.state = 'uploaded' and ${media}.uploader_id = ${viewerId}
+  end)`;
+}

@@ -18,24 +18,38 @@ export interface Config {
   trustedProxies: string[];
   corsOrigins: string[];
   logLevel: string;
+  /** The apps that may open shared links. */
+  iosAppIds: string[];
+  androidPackageName: string;
+  androidCertificateFingerprints: string[];
 }
 
 export function isLoopbackHost(hostname: string): boolean {
   return /^(localhost|127(\.\d{1,3}){3}|\[::1\])$/.test(hostname);
 }
 
-/** Validates variables against `schema`, and reports every invalid one. Empty means unset. */
+/**
+ * Validates variables against `schema`, whose keys omit `prefix`, and reports every invalid one.
+ * Empty means unset.
+ */
 export function parseEnvironment<Schema extends z.ZodType>(
   schema: Schema,
   environment: Environment,
+  prefix = '',
 ): z.output<Schema> {
-  const variables = Object.fromEntries(Object.entries(environment).filter(([, value]) => value));
+  const variables = Object.fromEntries(
+    Object.entries(environment)
+      .filter(([name, value]) => value && name.startsWith(prefix))
+      .map(([name, value]) => [name.slice(prefix.length), value]),
+  );
   const result = schema.safeParse(variables, {
     error: issue => (issue.input === undefined ? 'is required' : undefined),
   });
   if (result.success) return result.data;
   throw new OperatorError(
-    result.error.issues.map(issue => `${issue.path.join('.')} ${issue.message}`).join('\n'),
+    result.error.issues
+      .map(issue => `${prefix}${issue.path.join('.')} ${issue.message}`)
+      .join('\n'),
   );
 }
 
@@ -56,7 +70,8 @@ function createIntegerSchema(min: number, max: number): z.ZodCoercedNumber {
   return z.coerce.number(`must be an integer from ${min} to ${max}`).int().min(min).max(max);
 }
 
-const listSchema = z
+/** A comma-separated list. */
+export const listSchema = z
   .string()
   .transform(list =>
     list
@@ -73,17 +88,19 @@ const databaseEnvironmentSchema = z.object({
 const INVALID_URL = { error: 'is not a valid URL', abort: true };
 const LOG_LEVELS = ['silent', 'error', 'warn', 'info', 'debug'] as const;
 
+export const secureUrlSchema = createUrlSchema(['https:', 'http:'])
+  .refine(url => URL.canParse(url), INVALID_URL)
+  .refine(
+    url => url.startsWith('https:') || isLoopbackHost(new URL(url).hostname),
+    'must use the https: scheme unless its host is loopback',
+  );
+
 const environmentSchema = databaseEnvironmentSchema.extend({
   DATABASE_POOL_SIZE: createIntegerSchema(1, 1000).default(10),
   SECRET_KEY: z.string().min(32, 'must have at least 32 characters'),
   SMTP_URL: createUrlSchema(['smtp:', 'smtps:']).refine(url => URL.canParse(url), INVALID_URL),
   MAIL_FROM: z.string().includes('@', 'must hold an email address'),
-  PUBLIC_URL: createUrlSchema(['https:', 'http:'])
-    .refine(url => URL.canParse(url), INVALID_URL)
-    .refine(
-      url => url.startsWith('https:') || isLoopbackHost(new URL(url).hostname),
-      'must use the https: scheme unless its host is loopback',
-    ),
+  PUBLIC_URL: secureUrlSchema,
   HOST: z.string().default('127.0.0.1'),
   PORT: createIntegerSchema(0, 65535).default(3000),
   MEDIA_DIRECTORY: z.string().default('.data/media'),
@@ -98,6 +115,24 @@ const environmentSchema = databaseEnvironmentSchema.extend({
   ),
   CORS_ORIGINS: listSchema,
   LOG_LEVEL: z.enum(LOG_LEVELS, `must be one of ${LOG_LEVELS.join(', ')}`).default('info'),
+  IOS_APP_IDS: listSchema.pipe(
+    z.array(z.string().regex(/^[A-Z\d]{10}\.[\w.-]+$/, 'must have the form <team id>.<bundle id>')),
+  ),
+  ANDROID_PACKAGE_NAME: z
+    .string()
+    .regex(/^\w+(\.\w+)+$/, 'must be an Android package name')
+    .default('app.derkenar'),
+  ANDROID_CERTIFICATE_FINGERPRINTS: listSchema.pipe(
+    z.array(
+      z
+        .string()
+        .toUpperCase()
+        .regex(
+          /^[A-F\d]{2}(:[A-F\d]{2}){31}$/,
+          'must be a SHA-256 fingerprint of 32 colon-separated bytes',
+        ),
+    ),
+  ),
 });
 
 /** Reads the one variable that operator commands need. */
@@ -121,5 +156,8 @@ export function readConfig(environment: Environment): Config {
     trustedProxies: variables.TRUSTED_PROXIES,
     corsOrigins: variables.CORS_ORIGINS,
     logLevel: variables.LOG_LEVEL,
+    iosAppIds: variables.IOS_APP_IDS,
+    androidPackageName: variables.ANDROID_PACKAGE_NAME,
+    androidCertificateFingerprints: variables.ANDROID_CERTIFICATE_FINGERPRINTS,
   };
 }

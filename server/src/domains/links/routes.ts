@@ -1,1 +1,71 @@
-export function registerLinkRoutes(): void {}
+import { HANDLE_MAX_LENGTH, HANDLE_MIN_LENGTH, idSchema } from '@derkenar/contract';
+import { z } from 'zod';
+import type { ServerContext } from '../../core/context';
+import type { Executor } from '../../core/database';
+import { html, sendHtmlPage } from '../../core/http/htmlPage';
+import { getRequestLocale } from '../../core/http/locale';
+import type { Router } from '../../core/http/router';
+import { registerAppAssociations } from './appAssociations';
+import { LINK_MESSAGES } from './messages';
+import { findBookPreview } from './queries';
+
+interface LinkType {
+  /** The path segment in both `/open/<name>/<id>` and `derkenar://<name>/<id>`. */
+  name: 'posts' | 'books' | 'users';
+  idSchema: z.ZodType<string>;
+  /** The character on the page's illustration. */
+  symbol: string;
+  /** Returns what anybody may know about the item. Without it, a page shows only fixed text. */
+  findPreview?(
+    executor: Executor,
+    values: { id: string },
+  ): Promise<{ title: string; byline: string } | undefined>;
+}
+
+const LINK_TYPES: LinkType[] = [
+  { name: 'posts', idSchema, symbol: '¶' },
+  { name: 'books', idSchema, symbol: '§', findPreview: findBookPreview },
+  {
+    name: 'users',
+    idSchema: z.string().regex(/^\w+$/).min(HANDLE_MIN_LENGTH).max(HANDLE_MAX_LENGTH),
+    symbol: '@',
+  },
+];
+
+export function registerLinkRoutes({ app }: Router, { config, database }: ServerContext): void {
+  registerAppAssociations(app, config);
+
+  for (const linkType of LINK_TYPES) {
+    app.get<{ Params: { id: string } }>(
+      `/open/${linkType.name}/:id`,
+      { schema: { hide: true } },
+      async (request, reply) => {
+        const locale = getRequestLocale(request);
+        const messages = LINK_MESSAGES[locale];
+        const { data: id } = linkType.idSchema.safeParse(request.params.id);
+        if (!id) {
+          const { title, description } = messages.invalidLink;
+          return sendHtmlPage(reply.code(404), {
+            locale,
+            title,
+            body: html`<p>${description}</p>`,
+          });
+        }
+
+        const { title, description } = messages[linkType.name];
+        const preview = await linkType.findPreview?.(database, { id });
+        return sendHtmlPage(reply, {
+          locale,
+          title: preview?.title ?? title,
+          description: preview?.byline || description,
+          canonicalUrl: `${config.publicUrl}/open/${linkType.name}/${id}`,
+          illustration: html`<div class="cover" aria-hidden="true">${linkType.symbol}</div>`,
+          body: html`${preview?.byline && html`<strong>${preview.byline}</strong>`}
+            <p>${description}</p>
+            <a class="button" href="derkenar://${linkType.name}/${id}">${messages.openInApp}</a>
+            <small>${messages.installHint}</small>`,
+        });
+      },
+    );
+  }
+}

@@ -11,7 +11,11 @@ export async function getBook(
   viewer: Viewer,
   bookId: string,
 ): Promise<BookDetail> {
-  return requireFound(await findBookDetail(database, { viewerId: viewer.id, bookId }));
+  const book = requireFound(await findBookDetail(database, { viewerId: viewer.id, bookId }));
+  // Inside JSON, PostgreSQL writes an instant with an offset. Other responses write it with Z.
+  if (book.shelfEntry)
+    book.shelfEntry.updatedAt = new Date(book.shelfEntry.updatedAt).toISOString();
+  return book;
 }
 
 /** Lists the listed editions of the book's work, itself included, newest first. */

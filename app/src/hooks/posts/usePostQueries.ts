@@ -31,14 +31,15 @@ export function usePostQuery(postId = ''): UseQueryResult<Post> {
   });
 
   // Lists take the fetched counts, or drop a post that no longer exists.
-  const hasServerAnswer = !query.isFetching && (!query.isStale || isNotFoundError(query.error));
+  const isGone = isNotFoundError(query.error);
+  const fetchedAt = query.isFetching || query.isStale ? null : query.dataUpdatedAt;
   useEffect(() => {
-    if (!hasServerAnswer) return;
+    if (!isGone && fetchedAt === null) return;
     const fetchedPost = queryClient.getQueryData<Post>(postKeys.detail(postId)) ?? null;
     commitUpdates(queryClient, [
       updatePostLists(post => (post.id === postId ? fetchedPost : post)),
     ]);
-  }, [hasServerAnswer, postId, queryClient]);
+  }, [fetchedAt, isGone, postId, queryClient]);
 
   return query;
 }

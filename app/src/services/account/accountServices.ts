@@ -3,7 +3,7 @@ import { focusManager, onlineManager } from '@tanstack/react-query';
 import { randomUUID } from 'expo-crypto';
 import type { ApiClient } from '../api/client';
 import { Connectivity } from '../api/connectivity';
-import type { ApiError } from '../api/errors';
+import { ApiError } from '../api/errors';
 import type { CacheContext } from '../cache/cacheUpdate';
 import { OptimisticUpdates } from '../cache/optimisticUpdates';
 import { startCachePersistence } from '../cache/persistence';
@@ -71,7 +71,10 @@ export function startAccountServices(
     if (connectivity.isOffline()) return;
     outboxSender.setOnline(true);
     void queryClient.refetchQueries(
-      { type: 'active', predicate: query => query.state.status === 'error' },
+      {
+        type: 'active',
+        predicate: ({ state }) => state.error instanceof ApiError && !state.error.isFromServer,
+      },
       { cancelRefetch: false },
     );
   }

@@ -1,0 +1,4 @@
+import { runCommand } from '@derkenar/server/core/runCommand';
+import { getDevelopmentDatabaseUrl } from './postgres/location';
+
+runCommand(async () => console.log(getDevelopmentDatabaseUrl()));

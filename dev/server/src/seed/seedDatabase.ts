@@ -1,0 +1,44 @@
+import { buildServer } from '@derkenar/server/buildServer';
+import { importCatalog } from '@derkenar/server/commands/catalog/importCatalog';
+import { readConfig } from '@derkenar/server/core/config';
+import { withClient } from '@derkenar/server/core/connection';
+import { createLogger } from '@derkenar/server/core/logger';
+import { createAdapters } from '@derkenar/server/createAdapters';
+import { refreshBookPopularity } from '@derkenar/server/domains/books/popularity';
+import { createLocalEnvironment } from '../environment';
+import { readSampleIsbns, SAMPLE_BOOKS_PATH } from './sampleData';
+import { seedReaders } from './seedReaders';
+
+async function loadSampleData(databaseUrl: string): Promise<void> {
+  await importCatalog({ databaseUrl, filePath: SAMPLE_BOOKS_PATH });
+  const environment = createLocalEnvironment(databaseUrl);
+  const config = readConfig(environment);
+  const adapters = createAdapters(config, environment);
+  const { app, context } = await buildServer(config, adapters, createLogger('error'));
+  try {
+    await seedReaders(context);
+  } finally {
+    await app.close();
+  }
+  await refreshBookPopularity(databaseUrl);
+}
+
+/**
+ * Seeds a migrated database that has no account and no book outside the sample, and returns
+ * whether it did. The import is repeatable and the readers commit together, so the call after an
+ * interrupted one completes the seed.
+ */
+export function seedDatabase(databaseUrl: string): Promise<boolean> {
+  return withClient(databaseUrl, async client => {
+    await client.query(`SELECT pg_advisory_lock(hashtext('seed'))`);
+    const { rowCount } = await client.query(
+      `SELECT FROM accounts
+       UNION ALL SELECT FROM books WHERE isbn13 IS NULL OR isbn13 <> ALL ($1)
+       LIMIT 1`,
+      [readSampleIsbns()],
+    );
+    if (rowCount) return false;
+    await loadSampleData(databaseUrl);
+    return true;
+  });
+}

@@ -1,0 +1,150 @@
+import { randomUUID } from 'node:crypto';
+import type { ServerContext } from '@derkenar/server/core/context';
+import type { Transaction } from '@derkenar/server/core/database';
+import type { Viewer } from '@derkenar/server/core/session';
+import {
+  authenticateToken,
+  createSession,
+  revokeSession,
+} from '@derkenar/server/domains/auth/sessions';
+import { createComment } from '@derkenar/server/domains/posts/comments/service';
+import { likePost } from '@derkenar/server/domains/posts/likes/service';
+import { createPost } from '@derkenar/server/domains/posts/service';
+import { rateBook, saveShelfItem } from '@derkenar/server/domains/shelves/service';
+import { saveProfile } from '@derkenar/server/domains/users/profiles/service';
+import { approveFollower, followUser } from '@derkenar/server/domains/users/relationships/follows';
+import { readSampleReaders, type SamplePost, type SampleReader } from './sampleData';
+import { replayTimeline, type TimelineEvent } from './timeline';
+
+const MINUTES_PER_DAY = 24 * 60;
+const SIGN_UP_MINUTES_AGO = 730 * MINUTES_PER_DAY;
+const FOLLOW_MINUTES_AGO = 60 * MINUTES_PER_DAY;
+
+interface SeedState {
+  context: ServerContext;
+  transaction: Transaction;
+  viewersByHandle: Map<string, Viewer>;
+  bookIdsByIsbn: Map<string, string>;
+}
+
+function getRequired<Value>(values: Map<string, Value>, key: string): Value {
+  const value = values.get(key);
+  if (!value) throw new Error(`readers.json refers to an unknown handle or ISBN, "${key}"`);
+  return value;
+}
+
+async function signUp(state: SeedState, reader: SampleReader): Promise<void> {
+  const { context, transaction } = state;
+  const { token } = await createSession(transaction, { email: reader.email, locale: 'tr' });
+  const session = await authenticateToken(transaction, token);
+  const user = await saveProfile(context, session, { ...reader, acceptsRules: true });
+  state.viewersByHandle.set(reader.handle, user);
+  await revokeSession(context, session, session.id);
+}
+
+function listFollowEvents(
+  { context, viewersByHandle }: SeedState,
+  reader: SampleReader,
+): TimelineEvent[] {
+  return reader.follows.map((handle, index) => ({
+    minutesAgo: FOLLOW_MINUTES_AGO + index * MINUTES_PER_DAY,
+    async run() {
+      const follower = getRequired(viewersByHandle, reader.handle);
+      const followee = getRequired(viewersByHandle, handle);
+      const followState = await followUser(context, follower, followee.id);
+      if (followState === 'requested') await approveFollower(context, followee, follower.id);
+    },
+  }));
+}
+
+function listShelfEvents(
+  { context, viewersByHandle, bookIdsByIsbn }: SeedState,
+  reader: SampleReader,
+): TimelineEvent[] {
+  return reader.shelf.map(({ isbn13, shelf, rating, readDaysAgo }, index) => {
+    const minutesAgo = (readDaysAgo ?? index + 1) * MINUTES_PER_DAY;
+    const date = new Date(Date.now() - minutesAgo * 60_000).toISOString().slice(0, 10);
+    return {
+      minutesAgo,
+      async run() {
+        const viewer = getRequired(viewersByHandle, reader.handle);
+        const bookId = getRequired(bookIdsByIsbn, isbn13);
+        const dateRead = readDaysAgo ? date : undefined;
+        if (rating) await rateBook(context, viewer, bookId, rating);
+        await saveShelfItem(context, viewer, bookId, { shelf, dateRead });
+      },
+    };
+  });
+}
+
+function listPostEvents(
+  { context, viewersByHandle, bookIdsByIsbn }: SeedState,
+  reader: SampleReader,
+  { text, isbn13, rating, minutesAgo, likedBy, comments }: SamplePost,
+): TimelineEvent[] {
+  let postId: string;
+  let threadId: string;
+  const actions = [
+    async () => {
+      const post = await createPost(context, getRequired(viewersByHandle, reader.handle), {
+        idempotencyKey: randomUUID(),
+        text,
+        bookId: isbn13 && getRequired(bookIdsByIsbn, isbn13),
+        rating,
+      });
+      postId = post.id;
+    },
+    ...likedBy.map(handle => () => likePost(context, getRequired(viewersByHandle, handle), postId)),
+    ...comments.flatMap(thread =>
+      [thread, ...thread.replies].map(comment => async () => {
+        const author = getRequired(viewersByHandle, comment.handle);
+        const { id } = await createComment(context, author, postId, {
+          idempotencyKey: randomUUID(),
+          text: comment.text,
+          parentId: comment === thread ? null : threadId,
+        });
+        if (comment === thread) threadId = id;
+      }),
+    ),
+  ];
+  // Likes and comments are spread over the first half of the post's age.
+  const intervalMinutes = minutesAgo / 2 / actions.length;
+  return actions.map((run, index) => ({ minutesAgo: minutesAgo - index * intervalMinutes, run }));
+}
+
+/** Creates the sample readers and their activity through the services, in one transaction. */
+export function seedReaders(serverContext: ServerContext): Promise<void> {
+  return serverContext.database.runTransaction(async transaction => {
+    const books = await transaction.query({ text: 'SELECT isbn13, id FROM books' });
+    const state: SeedState = {
+      context: {
+        ...serverContext,
+        database: {
+          ...serverContext.database,
+          query: statement => transaction.query(statement),
+          runTransaction: callback => callback(transaction),
+        },
+        // No socket is connected during the seed.
+        realtime: {
+          ...serverContext.realtime,
+          emitToUsers: () => undefined,
+          disconnectSession: () => undefined,
+        },
+      },
+      transaction,
+      viewersByHandle: new Map(),
+      bookIdsByIsbn: new Map(
+        books.rows.map(({ isbn13, id }: { isbn13: string; id: string }) => [isbn13, id]),
+      ),
+    };
+    await replayTimeline(
+      transaction,
+      readSampleReaders().flatMap(reader => [
+        { minutesAgo: SIGN_UP_MINUTES_AGO, run: () => signUp(state, reader) },
+        ...listFollowEvents(state, reader),
+        ...listShelfEvents(state, reader),
+        ...reader.posts.flatMap(post => listPostEvents(state, reader, post)),
+      ]),
+    );
+  });
+}

@@ -1,4 +1,12 @@
-import { Logger as WorkerLogger, parseCronItems, run, type Task } from 'graphile-worker';
+import { setTimeout as sleep } from 'node:timers/promises';
+import {
+  Logger as WorkerLogger,
+  parseCronItems,
+  run,
+  type Runner,
+  type RunnerOptions,
+  type Task,
+} from 'graphile-worker';
 import { sql } from 'kysely';
 import { createPool, getConnectionConfig } from './connection';
 import type { ServerContext } from './context';
@@ -6,6 +14,7 @@ import type { Executor } from './database';
 import { defineQuery, type Params } from './query';
 
 const JOB_CONCURRENCY = 2;
+const RESTART_DELAY_MS = 1000;
 
 /** Background work. A job can run more than once, and is retried with backoff until it resolves. */
 export interface Job<Payload = void> {
@@ -31,6 +40,11 @@ const insertJob = defineQuery(
       job_key => ${params.jobKey},
       job_key_mode => 'preserve_run_at'
     )`,
+);
+
+const unlockJobs = defineQuery(
+  ({ workerPoolIds }: Params<{ workerPoolIds: string[] }>) =>
+    sql`select graphile_worker.force_unlock_workers(${workerPoolIds})`,
 );
 
 /** Stores a job. Inside a transaction it exists only if that transaction commits. */
@@ -71,10 +85,12 @@ export async function startJobRunner(
     };
   }
 
-  const runner = await run({
+  const runnerOptions: RunnerOptions = {
     pgPool,
     concurrency: JOB_CONCURRENCY,
     noHandleSignals: true,
+    // Without batching, a failure to store a job's result is an unhandled rejection.
+    preset: { worker: { completeJobBatchDelay: 0, failJobBatchDelay: 0 } },
     logger: new WorkerLogger(
       () => (level: string, message) => logger[level === 'error' ? 'warn' : 'debug'](message),
     ),
@@ -84,9 +100,37 @@ export async function startJobRunner(
         schedule ? [{ task: name, match: schedule, options: { jobKey: name } }] : [],
       ),
     ),
-  });
+  };
+  const failedPoolIds: string[] = [];
+  let activeRunner: Runner | undefined;
+  let isStopping = false;
+
+  async function startRunner(): Promise<void> {
+    if (failedPoolIds.length > 0) await unlockJobs(pgPool, { workerPoolIds: failedPoolIds });
+    const runner = await run(runnerOptions);
+    runner.events.once('pool:fatalError', ({ workerPool }) => failedPoolIds.push(workerPool.id));
+    if (isStopping) await runner.stop();
+    else activeRunner = runner;
+  }
+
+  // A runner that cannot store a job's result exits, and leaves that job locked.
+  async function superviseRunner(): Promise<void> {
+    while (!isStopping) {
+      try {
+        await activeRunner?.promise.finally(() => (activeRunner = undefined));
+        if (!isStopping) await sleep(RESTART_DELAY_MS).then(startRunner);
+      } catch (error) {
+        logger.warn({ err: error }, 'job runner failed');
+      }
+    }
+  }
+
+  await startRunner();
+  const supervision = superviseRunner();
   return async () => {
-    await runner.stop();
+    isStopping = true;
+    // stop() rejects when the runner is already exiting.
+    await Promise.allSettled([activeRunner?.stop(), supervision]);
     await pgPool.end();
   };
 }

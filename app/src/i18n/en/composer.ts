@@ -1,3 +1,52 @@
 import type { composer as turkish } from '../tr/composer';
 
-export const composer: typeof turkish = {};
+export const composer: typeof turkish = {
+  title: 'New post',
+  submit: 'Share',
+  textLabel: 'Post text',
+  placeholder: 'What are you reading? What stayed with you?',
+  bookPlaceholder: 'What did this book leave you with?',
+  textOnly: 'You can edit the text only.',
+  mention: 'Mention {{name}}, @{{handle}}',
+  audience: { everyone: 'Everyone', followers: 'Your followers' },
+  offline: 'Keep writing; we’ll send it once you’re online.',
+  offlineEdit: 'You need a connection to save your edit.',
+  queued: 'Your post is on its way.',
+  queuedOffline: 'Your post is queued.',
+  photoCount: '{{number}} / {{limit}} photos',
+  processingPhotos: 'Preparing photos…',
+  removePhoto: 'Remove photo {{number}}',
+  altText: {
+    badge: 'Alt text',
+    edit: 'Write alt text for photo {{number}}',
+    title: 'Alt text',
+    label: 'What’s in the photo?',
+    hint: 'Screen readers read this aloud.',
+    invalid: 'A photo’s alt text is too long or invalid.',
+  },
+  rating: {
+    label: 'Rating',
+    unratedHint: 'Add a rating to make this a review, shown on the book’s page too.',
+    ratedHint: 'Shown as a review on the book’s page; the book moves to your Read shelf.',
+  },
+  book: {
+    add: 'Add a book',
+    change: 'Change the book',
+    remove: 'Remove the book',
+    pickerTitle: 'Choose a book',
+    search: 'Title, author or ISBN',
+    fromShelves: 'From your library',
+    prompt: { title: 'Which book?', message: 'Type its title, author, translator or ISBN.' },
+    noResults: { title: 'No book found', message: 'Check the spelling, or try fewer words.' },
+    invalidIsbn: {
+      title: 'That isn’t a valid ISBN',
+      message: 'Check the digits, or search by title.',
+    },
+  },
+  discard: {
+    title: 'Discard what you wrote?',
+    message: 'If you leave now, your unsent changes are lost.',
+    confirm: 'Discard',
+    cancel: 'Keep writing',
+  },
+};

@@ -1,1 +1,16 @@
-export const comments = {};
+export const comments = {
+  title: 'Yorumlar',
+  commentLabel: 'Yorum',
+  replyLabel: 'Yanıt',
+  inputLabel: 'Yorumun',
+  placeholder: 'Bir yorum yaz…',
+  send: 'Yorumu gönder',
+  reply: 'Yanıtla',
+  replyingTo: 'Yanıtlıyorsun: {{name}}',
+  cancelReply: 'Yanıtlamaktan vazgeç',
+  editing: 'Yorumunu düzenliyorsun',
+  cancelEdit: 'Düzenlemekten vazgeç',
+  missingParent: 'Bu yorum artık görünmüyor.',
+  delete: { title: 'Yorum silinsin mi?', message: 'Bu geri alınamaz. Varsa yanıtları kalır.' },
+  empty: { title: 'Henüz yorum yok', message: 'Sohbeti sen başlat.' },
+};

@@ -1,0 +1,105 @@
+import { commentTextSchema, countCharacters, TEXT_LIMITS } from '@derkenar/contract';
+import Check from 'lucide-react-native/icons/check';
+import PenLine from 'lucide-react-native/icons/pen-line';
+import Reply from 'lucide-react-native/icons/reply';
+import SendHorizontal from 'lucide-react-native/icons/send-horizontal';
+import X from 'lucide-react-native/icons/x';
+import type { ReactElement, RefObject } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View, type TextInput } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import type { CommentEditor } from '../../hooks/composer/useCommentEditor';
+import { useMentionInput } from '../../hooks/composer/useMentionInput';
+import { validateText } from '../../hooks/composer/validateText';
+import { createStyles } from '../../hooks/ui/createStyles';
+import { GrowingTextInput } from '../text/GrowingTextInput';
+import { MentionSuggestions } from '../text/MentionSuggestions';
+import { CharacterCounter } from '../ui/CharacterCounter';
+import { FieldError } from '../ui/FieldError';
+import { Icon } from '../ui/Icon';
+import { IconButton } from '../ui/IconButton';
+import { Text } from '../ui/Text';
+
+const COUNTER_THRESHOLD = TEXT_LIMITS.comment * 0.8;
+
+interface CommentInputProps {
+  editor: CommentEditor;
+  inputRef: RefObject<TextInput | null>;
+  autoFocus?: boolean;
+}
+
+/** The bar at the bottom of a post, for a new comment, a reply or an edit. */
+export function CommentInput({ editor, inputRef, autoFocus }: CommentInputProps): ReactElement {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  const insets = useSafeAreaInsets();
+  const { text, replyTarget, isEditing } = editor;
+  const mentions = useMentionInput(inputRef, text, editor.setText);
+  const { isValid, errorMessage } = validateText(commentTextSchema, text);
+  const characterCount = countCharacters(text);
+  const name = replyTarget?.author.displayName ?? t('post.deletedAuthor');
+
+  return (
+    <View style={[styles.bar, { paddingBottom: insets.bottom + 8 }]}>
+      <MentionSuggestions users={mentions.suggestions} onSelect={mentions.insertMention} />
+      {(isEditing || replyTarget) && (
+        <View style={styles.target}>
+          <Icon icon={isEditing ? PenLine : Reply} size={16} tone="secondary" />
+          <Text variant="caption" tone="secondary" numberOfLines={1} style={styles.targetLabel}>
+            {isEditing ? t('comments.editing') : t('comments.replyingTo', { name })}
+          </Text>
+          <IconButton
+            icon={X}
+            tone="secondary"
+            label={t(isEditing ? 'comments.cancelEdit' : 'comments.cancelReply')}
+            onPress={editor.clearTarget}
+          />
+        </View>
+      )}
+      <FieldError message={errorMessage} />
+      {characterCount >= COUNTER_THRESHOLD && (
+        <CharacterCounter count={characterCount} limit={TEXT_LIMITS.comment} ringHidden />
+      )}
+      <View style={styles.row}>
+        <GrowingTextInput
+          ref={inputRef}
+          autoFocus={autoFocus}
+          aria-label={t('comments.inputLabel')}
+          placeholder={t('comments.placeholder')}
+          style={styles.input}
+          {...mentions.inputProps}
+        />
+        <IconButton
+          icon={isEditing ? Check : SendHorizontal}
+          variant="filled"
+          label={t(isEditing ? 'common.save' : 'comments.send')}
+          disabled={!isValid || editor.isSubmitting}
+          onPress={() => void editor.submitText()}
+        />
+      </View>
+    </View>
+  );
+}
+
+const useStyles = createStyles(({ colors, sizes, spacing }) => ({
+  bar: {
+    gap: spacing.sm,
+    paddingHorizontal: spacing.md,
+    paddingTop: spacing.sm,
+    borderTopWidth: 1,
+    borderTopColor: colors.border,
+    backgroundColor: colors.surface,
+  },
+  target: { flexDirection: 'row', alignItems: 'center', gap: 6, marginVertical: -spacing.sm },
+  targetLabel: { flex: 1 },
+  row: { flexDirection: 'row', alignItems: 'flex-end', gap: spacing.sm },
+  input: {
+    flex: 1,
+    minHeight: sizes.touchTarget,
+    maxHeight: 136,
+    paddingHorizontal: spacing.md,
+    paddingVertical: 10,
+    borderRadius: sizes.touchTarget / 2,
+    backgroundColor: colors.input,
+  },
+}));

@@ -1,0 +1,65 @@
+import type { BookSummary } from '@derkenar/contract';
+import X from 'lucide-react-native/icons/x';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import type { PostDraft } from '../../hooks/posts/usePendingPosts';
+import { AttachedBook } from '../book/AttachedBook';
+import { TextAction } from '../post/TextAction';
+import { Card } from '../ui/Card';
+import { IconButton } from '../ui/IconButton';
+import { RatingInput } from '../ui/RatingInput';
+import { Text } from '../ui/Text';
+
+interface ComposerBookCardProps {
+  book: BookSummary;
+  rating: number | null;
+  onChange: (fields: Partial<PostDraft>) => void;
+}
+
+/** The draft's book, and the rating that makes the post a review. */
+export function ComposerBookCard({ book, rating, onChange }: ComposerBookCardProps): ReactElement {
+  const { t } = useTranslation();
+  return (
+    <Card style={styles.card}>
+      <AttachedBook
+        book={book}
+        trailing={
+          <IconButton
+            icon={X}
+            tone="secondary"
+            label={t('composer.book.remove')}
+            onPress={() => onChange({ book: null, rating: null })}
+            style={styles.removeButton}
+          />
+        }
+      />
+      <View style={[styles.row, styles.ratingRow]}>
+        <Text aria-hidden variant="bodyStrong">
+          {t('composer.rating.label')}
+        </Text>
+        <RatingInput
+          label={t('composer.rating.label')}
+          value={rating}
+          onChange={nextRating => onChange({ rating: nextRating })}
+        />
+      </View>
+      <View style={styles.row}>
+        <Text variant="small" tone="secondary" aria-live="polite" style={styles.hint}>
+          {t(rating === null ? 'composer.rating.unratedHint' : 'composer.rating.ratedHint')}
+        </Text>
+        {rating !== null && (
+          <TextAction label={t('common.rating.clear')} onPress={() => onChange({ rating: null })} />
+        )}
+      </View>
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { padding: 8 },
+  removeButton: { alignSelf: 'flex-start', marginTop: -10, marginRight: -12 },
+  row: { flexDirection: 'row', alignItems: 'center', gap: 12, minHeight: 44, marginHorizontal: 8 },
+  ratingRow: { justifyContent: 'space-between', marginTop: 6 },
+  hint: { flex: 1 },
+});

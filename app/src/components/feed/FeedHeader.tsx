@@ -1,0 +1,40 @@
+import { useNavigation } from '@react-navigation/native';
+import Menu from 'lucide-react-native/icons/menu';
+import UserRoundSearch from 'lucide-react-native/icons/user-round-search';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { useSideMenu } from '../../context/SideMenuContext';
+import { createStyles } from '../../hooks/ui/createStyles';
+import { NotificationBell } from '../notification/NotificationBell';
+import { IconButton } from '../ui/IconButton';
+import { Wordmark } from '../ui/Wordmark';
+
+export function FeedHeader(): ReactElement {
+  const { t } = useTranslation();
+  const { openSideMenu } = useSideMenu();
+  const navigation = useNavigation();
+  const styles = useStyles();
+  return (
+    <View style={styles.bar}>
+      <View style={styles.side}>
+        <IconButton icon={Menu} label={t('navigation.openMenu')} onPress={openSideMenu} />
+      </View>
+      <Wordmark />
+      <View style={[styles.side, styles.actions]}>
+        <IconButton
+          icon={UserRoundSearch}
+          label={t('feed.searchReaders')}
+          onPress={() => navigation.navigate('ReaderSearch')}
+        />
+        <NotificationBell />
+      </View>
+    </View>
+  );
+}
+
+const useStyles = createStyles(({ sizes }) => ({
+  bar: { flexDirection: 'row', alignItems: 'center', height: sizes.header, paddingHorizontal: 10 },
+  side: { flex: 1, flexDirection: 'row' },
+  actions: { justifyContent: 'flex-end' },
+}));

@@ -1,0 +1,121 @@
+import { normalizeText } from '@derkenar/contract';
+import { useCallback, useState, type RefObject } from 'react';
+import type { TextInput } from 'react-native';
+import { useEditCommentMutation, useSubmitComment } from '../comments/useCommentMutations';
+import type { ThreadComment } from '../comments/useCommentsQuery';
+import { useErrorToast } from '../network/useErrorToast';
+import { useDraftPause } from '../outbox/useDraftActions';
+import { useDiscardGuard } from './useDiscardGuard';
+
+export interface CommentEditor {
+  text: string;
+  setText: (text: string) => void;
+  replyTarget: ThreadComment | null;
+  isEditing: boolean;
+  isSubmitting: boolean;
+  startReply: (comment: ThreadComment) => void;
+  startEdit: (comment: ThreadComment) => void;
+  /** Ends the edit, or else the reply. */
+  clearTarget: () => void;
+  submitText: () => Promise<void>;
+}
+
+interface NewComment {
+  text: string;
+  replyTo: ThreadComment | null;
+}
+
+const EMPTY_COMMENT: NewComment = { text: '', replyTo: null };
+
+/** Threads are one level deep, so an answer to a reply names the reader that it addresses. */
+function getReplyPrefix(replyTo: ThreadComment | null): string {
+  return replyTo?.parentId && replyTo.author.handle ? `@${replyTo.author.handle} ` : '';
+}
+
+function hasTypedText({ text, replyTo }: NewComment): boolean {
+  return text.trim() !== '' && text !== getReplyPrefix(replyTo);
+}
+
+function setReplyTarget(comment: NewComment, replyTo: ThreadComment | null): NewComment {
+  return { replyTo, text: hasTypedText(comment) ? comment.text : getReplyPrefix(replyTo) };
+}
+
+/** The state of the comment input. A new comment and each edit keep their own text. */
+export function useCommentEditor(
+  postId: string,
+  inputRef: RefObject<TextInput | null>,
+): CommentEditor {
+  const showError = useErrorToast();
+  const submitComment = useSubmitComment();
+  const { mutateAsync: editComment } = useEditCommentMutation();
+  const [newComment, setNewComment] = useState(EMPTY_COMMENT);
+  // The first edit is in the input. Starting another suspends it until that one ends.
+  const [edits, setEdits] = useState<{ comment: ThreadComment; text: string }[]>([]);
+  const [isSubmitting, setIsSubmitting] = useState(false);
+  const [edit, ...suspendedEdits] = edits;
+  const { text } = edit ?? newComment;
+
+  useDraftPause(edit?.comment.draft?.entryId);
+  useDiscardGuard(hasTypedText(newComment) || edits.some(item => item.text !== item.comment.text));
+
+  const startReply = useCallback(
+    (comment: ThreadComment) => {
+      setEdits(current => current.filter(item => item.text !== item.comment.text));
+      setNewComment(current => setReplyTarget(current, comment));
+      inputRef.current?.focus();
+    },
+    [inputRef],
+  );
+
+  const startEdit = useCallback(
+    (comment: ThreadComment) => {
+      setEdits(current => [
+        current.find(item => item.comment.id === comment.id) ?? { comment, text: comment.text },
+        ...current.filter(
+          item => item.comment.id !== comment.id && item.text !== item.comment.text,
+        ),
+      ]);
+      inputRef.current?.focus();
+    },
+    [inputRef],
+  );
+
+  async function saveEdit({ id: commentId, draft, text: oldText }: ThreadComment): Promise<void> {
+    if (draft) await submitComment({ postId, text }, draft.entryId);
+    else if (text !== oldText) await editComment({ commentId, text: normalizeText(text) });
+    setEdits(current => current.filter(item => item !== edit));
+  }
+
+  async function queueComment(): Promise<void> {
+    await submitComment({ postId, ...newComment });
+    // Anything typed while the comment was being stored stays in the input.
+    setNewComment(current => ({ replyTo: null, text: current.text.replace(text, '') }));
+  }
+
+  async function submitText(): Promise<void> {
+    setIsSubmitting(true);
+    try {
+      await (edit ? saveEdit(edit.comment) : queueComment());
+    } catch (error) {
+      // The edit mutation shows its own failure.
+      if (!edit || edit.comment.draft) showError(error);
+    }
+    setIsSubmitting(false);
+  }
+
+  return {
+    text,
+    setText: nextText =>
+      edit
+        ? setEdits([{ ...edit, text: nextText }, ...suspendedEdits])
+        : setNewComment({ ...newComment, text: nextText }),
+    replyTarget: newComment.replyTo,
+    isEditing: !!edit,
+    isSubmitting,
+    startReply,
+    startEdit,
+    clearTarget: () =>
+      edit ? setEdits(suspendedEdits) : setNewComment(setReplyTarget(newComment, null)),
+    submitText,
+  };
+}

@@ -1,12 +1,10 @@
-import { parseEnvironment } from '@derkenar/server/core/config';
 import { OperatorError } from '@derkenar/server/core/errors';
 import { runCommand } from '@derkenar/server/core/runCommand';
-import { lanNetwork } from 'lan-network';
-import { z } from 'zod';
 import { buildDevTools } from './devTools/buildDevTools';
 import { listTestLogins } from './devTools/testLogins';
 import { LOOPBACK_ADDRESS } from './environment';
 import { startExpo } from './expo';
+import { findLanAddress } from './lanAddress';
 import { readAvailablePorts } from './ports';
 import { prepareDatabase } from './postgres/databases';
 import { getDevelopmentDatabaseUrl } from './postgres/location';
@@ -14,21 +12,12 @@ import { printSummary } from './printSummary';
 import { seedDatabase } from './seed/seedDatabase';
 import { startBackend } from './startBackend';
 
-const lanSchema = z.object({ LAN_ADDRESS: z.ipv4('must be an IPv4 address').optional() });
-
-/** Returns this machine's address in the local network with `--lan`, and null without it. */
-async function readLanAddress(cliArguments: string[]): Promise<string | null> {
+function parseArguments(cliArguments: string[]): { isLan: boolean } {
   const unknownArgument = cliArguments.find(argument => argument !== '--lan');
   if (unknownArgument) {
     throw new OperatorError(`Unknown argument "${unknownArgument}". Usage: npm run dev [-- --lan]`);
   }
-  if (cliArguments.length === 0) return null;
-  const { LAN_ADDRESS } = parseEnvironment(lanSchema, process.env);
-  const address = LAN_ADDRESS ?? (await lanNetwork()).address;
-  if (address !== LOOPBACK_ADDRESS) return address;
-  throw new OperatorError(
-    "--lan found no local network. Join the phone's network, or set LAN_ADDRESS in .env.",
-  );
+  return { isLan: cliArguments.includes('--lan') };
 }
 
 function waitForStopSignal(): Promise<'signal'> {
@@ -40,7 +29,8 @@ function waitForStopSignal(): Promise<'signal'> {
 }
 
 runCommand(async () => {
-  const lanAddress = await readLanAddress(process.argv.slice(2));
+  const { isLan } = parseArguments(process.argv.slice(2));
+  const lanAddress = isLan ? findLanAddress(process.env) : null;
   const host = lanAddress ? '0.0.0.0' : LOOPBACK_ADDRESS;
   const publicHost = lanAddress ?? LOOPBACK_ADDRESS;
   const ports = await readAvailablePorts(host, process.env);

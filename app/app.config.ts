@@ -62,6 +62,7 @@ export default function createExpoConfig({ projectRoot }: ConfigContext): ExpoCo
       package: APPLICATION_ID,
       // A backup would hold cached private posts, and queued writes that a restore sends again.
       allowBackup: false,
+      blockedPermissions: ['android.permission.SYSTEM_ALERT_WINDOW'],
       adaptiveIcon: {
         foregroundImage: './assets/adaptive-icon.png',
         monochromeImage: './assets/adaptive-icon-monochrome.png',

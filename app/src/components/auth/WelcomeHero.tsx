@@ -9,6 +9,16 @@ import { BookCover } from '../book/BookCover';
 import { Text } from '../ui/Text';
 
 const MAX_COVER_WIDTH = 126;
+const COVERS = [
+  { position: 'leftCover', scale: 0.84, title: 'Mai ve Siyah', author: 'Halid Ziya Uşaklıgil' },
+  { position: 'centerCover', scale: 1, title: 'Kürk Mantolu Madonna', author: 'Sabahattin Ali' },
+  {
+    position: 'rightCover',
+    scale: 0.84,
+    title: 'Saatleri Ayarlama Enstitüsü',
+    author: 'Ahmet Hamdi Tanpınar',
+  },
+] as const;
 
 /** Three fanned classics and a margin note; smaller on a small phone, to leave room for the form. */
 export function WelcomeHero(): ReactElement {
@@ -18,30 +28,14 @@ export function WelcomeHero(): ReactElement {
   const frame = useSafeAreaFrame();
   const { top: topInset } = useSafeAreaInsets();
   const coverWidth = Math.min(MAX_COVER_WIDTH, frame.width * 0.32, frame.height * 0.15);
-  const sideCoverWidth = coverWidth * 0.84;
 
   return (
     <View aria-hidden style={[styles.hero, { paddingTop: topInset + spacing.xl }]}>
       <View style={styles.disc} />
       <View style={styles.covers}>
-        <BookCover
-          title="Çalıkuşu"
-          author="Reşat Nuri Güntekin"
-          width={sideCoverWidth}
-          style={styles.leftCover}
-        />
-        <BookCover
-          title="Kürk Mantolu Madonna"
-          author="Sabahattin Ali"
-          width={coverWidth}
-          style={styles.centerCover}
-        />
-        <BookCover
-          title="Saatleri Ayarlama Enstitüsü"
-          author="Ahmet Hamdi Tanpınar"
-          width={sideCoverWidth}
-          style={styles.rightCover}
-        />
+        {COVERS.map(({ position, scale, ...book }) => (
+          <BookCover key={position} {...book} width={coverWidth * scale} style={styles[position]} />
+        ))}
       </View>
       <View style={styles.note}>
         <Text variant="quote" tone="link" allowFontScaling={false}>

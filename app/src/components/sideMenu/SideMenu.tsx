@@ -12,11 +12,13 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { usePreferences } from '../../context/PreferencesContext';
 import { useSideMenu } from '../../context/SideMenuContext';
 import { useTheme } from '../../context/ThemeContext';
+import { useUnreadNotificationCount } from '../../hooks/notifications/useUnreadNotificationCount';
 import { createStyles } from '../../hooks/ui/createStyles';
 import { useFormatters } from '../../hooks/ui/useFormatters';
 import { useCurrentUser } from '../../hooks/users/useCurrentUser';
 import { SignOutRow } from '../auth/SignOutRow';
 import { Button } from '../ui/Button';
+import { CountBadge } from '../ui/CountBadge';
 import { Divider } from '../ui/Divider';
 import { IconButton } from '../ui/IconButton';
 import { ListRow } from '../ui/ListRow';
@@ -34,6 +36,7 @@ export function SideMenu(): ReactElement {
   const { closeSideMenu } = useSideMenu();
   const { setThemePreference } = usePreferences();
   const { read, reading, want } = useCurrentUser().shelfCounts;
+  const unreadCount = useUnreadNotificationCount();
 
   return (
     <View
@@ -68,7 +71,7 @@ export function SideMenu(): ReactElement {
         <ListRow
           icon={Bell}
           label={t('navigation.menu.notifications')}
-          trailing={null}
+          trailing={<CountBadge count={unreadCount} />}
           onPress={() => navigate('Notifications')}
         />
         <ListRow

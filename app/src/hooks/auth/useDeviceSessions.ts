@@ -24,8 +24,8 @@ export function useRevokeSessionMutation(): UseMutationResult<void, Error, strin
   const queryClient = useQueryClient();
   const { showSuccess } = useToast();
   const showError = useErrorToast();
-  return useMutation({
-    mutationFn: (id: string) => apiClient.call(authRoutes.revokeSession, { params: { id } }),
+  return useMutation<void, Error, string>({
+    mutationFn: id => apiClient.call(authRoutes.revokeSession, { params: { id } }),
     onSuccess: () => showSuccess(t('settings.devices.revoked')),
     onError: showError,
     onSettled: () => void queryClient.invalidateQueries({ queryKey }),

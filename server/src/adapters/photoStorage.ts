@@ -5,7 +5,7 @@ import { z } from 'zod';
 import { parseEnvironment, type Config, type Environment } from '../core/config';
 
 // Two attempts fit into the app's 15 s timeout.
-const S3_TIMEOUT_MS = 6000;
+const S3_TIMEOUT_MS = 5000;
 const S3_MAX_ATTEMPTS = 2;
 
 /** Private files. A key has the form `directory/name`. */

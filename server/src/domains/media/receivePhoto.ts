@@ -18,6 +18,8 @@ const limitEncoding = pLimit(ENCODING_CONCURRENCY);
 async function* readFileChunks(request: FastifyRequest): AsyncGenerator<Buffer> {
   if (Number(request.headers['content-length']) > MAX_PHOTO_BYTES + MAX_MULTIPART_OVERHEAD_BYTES)
     throw new RequestError('photo_too_large');
+  // The parser never settles for a request that closed before it started.
+  if (request.raw.destroyed) throw new RequestError('malformed_request');
   try {
     // The parser drains a file that exceeds fileSize. One more byte lets the loop refuse it at once.
     const part = await request.file({

@@ -2,11 +2,14 @@ import { once } from 'node:events';
 import { request } from 'node:http';
 import { json } from 'node:stream/consumers';
 import { MAX_PHOTO_BYTES, mediaRoutes } from '@derkenar/contract';
+import multipart from '@fastify/multipart';
+import Fastify from 'fastify';
 import sharp from 'sharp';
 import { thumbHashToAverageRGBA } from 'thumbhash';
-import { describe, expect, it } from 'vitest';
+import { describe, expect, it, onTestFinished } from 'vitest';
 import { createImage, sendPhoto, uploadPhoto } from '../../../testing/photos';
 import { createTestServer } from '../../../testing/testServer';
+import { receivePhoto } from './receivePhoto';
 
 const server = await createTestServer();
 const origin = await server.app.listen({ host: '127.0.0.1', port: 0 });
@@ -181,5 +184,26 @@ describe('refusals', () => {
     expect(responses.map(response => response.statusCode).sort()).toEqual([
       200, 200, 200, 429, 429,
     ]);
+  });
+});
+
+describe('a lost connection', () => {
+  it.each(['before', 'after'])('ends an upload that closes %s parsing starts', async order => {
+    const app = Fastify();
+    onTestFinished(() => app.close());
+    await app.register(multipart);
+    const result = new Promise(resolve => {
+      app.post('/', async serverRequest => {
+        const { raw } = serverRequest;
+        if (order === 'after') raw.once('resume', () => raw.socket.destroy());
+        else await new Promise(onClose => raw.once('close', onClose).socket.destroy());
+        resolve(await receivePhoto(serverRequest).catch(error => error));
+      });
+    });
+    const url = await app.listen({ host: '127.0.0.1', port: 0 });
+    const upload = request(url, { method: 'POST', headers: { 'content-type': MULTIPART_TYPE } });
+    upload.write(`${PART_HEADER}partial content`);
+    await once(upload, 'error');
+    expect(await result).toMatchObject({ code: 'malformed_request' });
   });
 });

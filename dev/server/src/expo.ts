@@ -14,8 +14,12 @@ import { LOOPBACK_ADDRESS } from './environment';
 
 const PROJECT_DIRECTORY = fileURLToPath(new URL('../../app/', import.meta.url));
 const POLL_INTERVAL_MS = 200;
-const ROUTINE_OUTPUT =
-  /^\s*$|^(Starting|Waiting on|Logs for your project|Networking has been disabled|Skipping dependency validation)|[░▓]/;
+const ROUTINE_OUTPUT_PATTERNS = [
+  /^\s*$|[░▓]/,
+  /^(Starting|Waiting on|Logs for your project|Networking has been disabled|Skipping dependency)/,
+  // What React and React Native for Web log at each page load.
+  /React DevTools|Running application|"rootTag"|Development-level warn|Performance optimizations/,
+];
 
 /** Runs the Expo CLI for dev/app, without a network or a desktop. */
 export function spawnExpo(
@@ -70,7 +74,8 @@ export async function startExpo(options: ExpoOptions): Promise<ExpoServer> {
   process.once('exit', () => child.kill());
   for (const input of [child.stdout, child.stderr]) {
     createInterface({ input }).on('line', line => {
-      if (!ROUTINE_OUTPUT.test(line)) console.log(`[expo] ${line}`);
+      if (!ROUTINE_OUTPUT_PATTERNS.some(pattern => pattern.test(line)))
+        console.log(`[expo] ${line}`);
     });
   }
   const exited = once(child, 'exit');

@@ -1,3 +1,35 @@
 import type { profile as turkish } from '../tr/profile';
 
-export const profile: typeof turkish = {};
+export const profile: typeof turkish = {
+  title: 'Profile',
+  share: 'Share profile',
+  options: 'Profile options',
+  followsYou: 'Follows you',
+  muted: 'Muted',
+  request: 'Wants to follow you',
+  blocked: '{{name}} is blocked.',
+  tabs: { review: 'Reviews', text: 'Posts' },
+  empty: {
+    review: {
+      title: 'No reviews yet',
+      own: 'Rate a book you’ve read and say what you thought.',
+      other: 'When this reader reviews a book, it will appear here.',
+      action: 'Write a review',
+    },
+    text: {
+      title: 'No posts yet',
+      own: 'Share a line that stayed with you, or a photo.',
+      other: 'When this reader posts something, it will appear here.',
+      action: 'Write a post',
+    },
+  },
+  locked: {
+    title: 'This account is private',
+    message: 'Ask to follow to see their shelves, reviews and posts.',
+    requested: 'You’ll see their shelves, reviews and posts once they approve your request.',
+  },
+  notFound: {
+    title: 'This profile isn’t available',
+    message: 'The link may be wrong, or the profile can no longer be reached.',
+  },
+};

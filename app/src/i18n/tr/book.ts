@@ -1,1 +1,37 @@
-export const book = {};
+export const book = {
+  title: 'Kitap',
+  share: 'Kitabı paylaş',
+  translatedBy: 'Çeviren:',
+  pageCount_one: '{{count, number}} sayfa',
+  pageCount_other: '{{count, number}} sayfa',
+  isbn: 'ISBN {{isbn}}',
+  rating: {
+    count_one: '{{count, number}} puan',
+    count_other: '{{count, number}} puan',
+    average: 'Ortalama {{average}}, {{ratings}}',
+    allEditions: 'Tüm baskılarda {{average}} · {{ratings}}',
+    range: '{{minimum}}–{{maximum}} puan verenler',
+    none: 'Henüz puan yok',
+    beFirst: 'Bu baskıya ilk puanı sen ver.',
+    own: 'Puanım',
+  },
+  blurb: { title: 'Arka kapak', missing: 'Bu kitabın arka kapak yazısı henüz eklenmemiş.' },
+  editions: {
+    title: 'Baskılar',
+    withTranslations: 'Baskılar ve çeviriler',
+    current: 'Bu baskı',
+    failed: 'Diğer baskılar yüklenemedi.',
+  },
+  reviews: {
+    title: 'İncelemeler',
+    write: 'İnceleme yaz',
+    emptyTitle: 'Henüz inceleme yok',
+    emptyMessage: 'Bu kitabın kenarına ilk notu sen düş.',
+    emptyAction: 'İlk incelemeyi yaz',
+  },
+  notFound: {
+    title: 'Kitap bulunamadı',
+    message: 'Bağlantı hatalı olabilir ya da bu kitap artık kütüphanede değil.',
+    action: 'Kütüphanede ara',
+  },
+};

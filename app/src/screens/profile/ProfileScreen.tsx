@@ -1,6 +1,118 @@
-import type { ReactElement } from 'react';
-import { View } from 'react-native';
+import type { PostKind } from '@derkenar/contract';
+import Ellipsis from 'lucide-react-native/icons/ellipsis';
+import Share2 from 'lucide-react-native/icons/share-2';
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import { SceneIllustration } from '../../components/illustrations/SceneIllustration';
+import { DetailScreenFallback } from '../../components/library/DetailScreenFallback';
+import { DetailScreenLayout } from '../../components/layouts/DetailScreenLayout';
+import { OfflineBanner } from '../../components/network/OfflineBanner';
+import { FollowRequestNotice } from '../../components/profile/FollowRequestNotice';
+import { ProfileHeader } from '../../components/profile/ProfileHeader';
+import { ProfileOptionsSheet } from '../../components/profile/ProfileOptionsSheet';
+import { ProfilePostList } from '../../components/profile/ProfilePostList';
+import { ShelfCountCards } from '../../components/profile/ShelfCountCards';
+import { EmptyState } from '../../components/ui/EmptyState';
+import { PillTabs } from '../../components/ui/PillTabs';
+import { useShareLink } from '../../hooks/navigation/useShareLink';
+import { useCurrentUser } from '../../hooks/users/useCurrentUser';
+import { useUserQuery } from '../../hooks/users/useUserQueries';
+import type { RootStackScreenProps } from '../../navigation/types';
 
-export function ProfileScreen(): ReactElement {
-  return <View />;
+const BANNER_HEIGHT = 192;
+const TAB_KINDS = ['review', 'text'] as const;
+
+export function ProfileScreen({
+  navigation,
+  route,
+}: RootStackScreenProps<'Profile'>): ReactElement {
+  const { t } = useTranslation();
+  const { handle } = route.params;
+  const shareLink = useShareLink();
+  const viewer = useCurrentUser();
+  // The route keeps the old handle when the viewer changes theirs from this screen.
+  const [initialViewerHandle] = useState(viewer.handle);
+  const isOwn = [initialViewerHandle, viewer.handle].includes(handle.toLowerCase());
+  const query = useUserQuery(isOwn ? { id: viewer.id } : { handle });
+  const [kind, setKind] = useState<PostKind>('review');
+  const [isSheetVisible, setIsSheetVisible] = useState(false);
+  const user = query.data ?? (isOwn ? viewer : undefined);
+
+  if (!user) {
+    return (
+      <DetailScreenFallback
+        title={t('profile.title')}
+        query={query}
+        skeleton="post"
+        onBack={navigation.goBack}
+        notFound={
+          <EmptyState
+            illustration="people"
+            title={t('profile.notFound.title')}
+            message={t('profile.notFound.message')}
+            action={{
+              label: t('navigation.menu.findReaders'),
+              onPress: () => navigation.replace('ReaderSearch'),
+            }}
+          />
+        }
+      />
+    );
+  }
+
+  const shareAction = {
+    icon: Share2,
+    label: t('profile.share'),
+    onPress: () =>
+      shareLink({ name: 'Profile', params: { handle: user.handle } }, user.displayName),
+  };
+  const optionsAction = {
+    icon: Ellipsis,
+    label: t('profile.options'),
+    onPress: () => setIsSheetVisible(true),
+  };
+
+  return (
+    <>
+      <DetailScreenLayout
+        title={user.displayName}
+        onBack={navigation.goBack}
+        actions={isOwn ? [shareAction] : [shareAction, optionsAction]}
+        hero={<SceneIllustration seed={user.id} />}
+        heroHeight={BANNER_HEIGHT}
+        renderList={listProps => (
+          <ProfilePostList
+            {...listProps}
+            headerQuery={query}
+            user={user}
+            isOwn={isOwn}
+            kind={kind}
+          />
+        )}
+      >
+        <ProfileHeader user={user} isOwn={isOwn} />
+        <OfflineBanner style={styles.banner} />
+        <FollowRequestNotice user={user} />
+        {user.isContentVisible && (
+          <>
+            <ShelfCountCards user={user} isOwn={isOwn} />
+            <PillTabs
+              tabs={TAB_KINDS.map(value => ({ value, label: t(`profile.tabs.${value}`) }))}
+              value={kind}
+              onChange={setKind}
+            />
+          </>
+        )}
+      </DetailScreenLayout>
+      <ProfileOptionsSheet
+        user={user}
+        visible={isSheetVisible}
+        onClose={() => setIsSheetVisible(false)}
+        onBlock={navigation.goBack}
+      />
+    </>
+  );
 }
+
+const styles = StyleSheet.create({ banner: { marginHorizontal: 0, marginBottom: 0 } });

@@ -1,6 +1,55 @@
-import type { ReactElement } from 'react';
-import { View } from 'react-native';
+import type { ShelfItem } from '@derkenar/contract';
+import Plus from 'lucide-react-native/icons/plus';
+import { useCallback, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ShelfBrowser } from '../../components/shelf/ShelfBrowser';
+import { ShelfEditorSheets } from '../../components/shelf/ShelfEditorSheets';
+import { EmptyState } from '../../components/ui/EmptyState';
+import { IconButton } from '../../components/ui/IconButton';
+import { useShelfEditor } from '../../hooks/library/useShelfEditor';
+import { useCurrentUser } from '../../hooks/users/useCurrentUser';
+import type { RootStackScreenProps } from '../../navigation/types';
 
-export function MyLibraryScreen(): ReactElement {
-  return <View />;
+export function MyLibraryScreen({
+  navigation,
+  route,
+}: RootStackScreenProps<'MyLibrary'>): ReactElement {
+  const { t } = useTranslation();
+  const user = useCurrentUser();
+  const editor = useShelfEditor();
+  const { openSheet } = editor;
+  const openOptions = useCallback(
+    ({ book, ...entry }: ShelfItem) => openSheet('options', { book, entry }),
+    [openSheet],
+  );
+  const openLibrary = (): void => navigation.popTo('Tabs', { screen: 'Library' });
+
+  return (
+    <>
+      <ShelfBrowser
+        title={t('navigation.menu.myLibrary')}
+        userId={user.id}
+        initialShelf={route.params?.shelf}
+        fallbackCounts={user.shelfCounts}
+        headerAction={
+          <IconButton
+            icon={Plus}
+            variant="filled"
+            label={t('shelf.addBook')}
+            onPress={openLibrary}
+          />
+        }
+        onOptionsPress={openOptions}
+        renderEmptyShelf={shelf => (
+          <EmptyState
+            illustration="shelf"
+            title={t('shelf.empty.title')}
+            message={t(`shelf.empty.${shelf}`)}
+            action={{ label: t('shelf.empty.action'), onPress: openLibrary }}
+          />
+        )}
+      />
+      <ShelfEditorSheets editor={editor} />
+    </>
+  );
 }

@@ -1,0 +1,89 @@
+import type { BookDetail } from '@derkenar/contract';
+import CalendarCheck from 'lucide-react-native/icons/calendar-check';
+import Lock from 'lucide-react-native/icons/lock';
+import PenLine from 'lucide-react-native/icons/pen-line';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import type { ShelfEditor } from '../../hooks/library/useShelfEditor';
+import { useShelfActions } from '../../hooks/shelves/useShelfActions';
+import { useFormatters } from '../../hooks/ui/useFormatters';
+import { ShelfSelector } from '../shelf/ShelfSelector';
+import { Button } from '../ui/Button';
+import { RatingInput } from '../ui/RatingInput';
+import { Tag } from '../ui/Tag';
+import { Text } from '../ui/Text';
+
+interface BookActionsProps {
+  book: BookDetail;
+  editor: ShelfEditor;
+  onWriteReview: () => void;
+}
+
+/** The reader's own shelf, rating and date read for `book`. */
+export function BookActions({ book, editor, onWriteReview }: BookActionsProps): ReactElement {
+  const { t } = useTranslation();
+  const { formatCalendarDate } = useFormatters();
+  const { rateBook } = useShelfActions();
+  const entry = book.shelfEntry;
+  const target = { book, entry };
+  const dateLabel = entry?.dateRead ? formatCalendarDate(entry.dateRead) : t('shelf.dateRead.add');
+
+  return (
+    <View style={styles.actions}>
+      <ShelfSelector
+        value={entry?.shelf}
+        onSelect={shelf =>
+          shelf === entry?.shelf
+            ? editor.openSheet('options', target)
+            : editor.moveBook(target, shelf)
+        }
+      />
+      <View style={styles.row}>
+        <Text variant="label" tone="secondary">
+          {t('book.rating.own')}
+        </Text>
+        <View style={styles.ratingInput}>
+          <RatingInput
+            label={t('book.rating.own')}
+            value={entry?.rating ?? null}
+            onChange={rating => rateBook(book, rating)}
+            onClear={() => rateBook(book, null)}
+          />
+        </View>
+      </View>
+      <View style={styles.row}>
+        {entry?.shelf === 'read' && (
+          <Button
+            variant="secondary"
+            size="small"
+            icon={CalendarCheck}
+            label={dateLabel}
+            aria-label={t('common.labelWithValue', {
+              label: t('shelf.dateRead.title'),
+              value: dateLabel,
+            })}
+            onPress={() => editor.openSheet('dateOptions', target)}
+            style={styles.button}
+          />
+        )}
+        <Button
+          variant="secondary"
+          size="small"
+          icon={PenLine}
+          label={t('book.reviews.write')}
+          onPress={onWriteReview}
+          style={styles.button}
+        />
+      </View>
+      {entry?.isPrivate && <Tag icon={Lock} label={t('shelf.privacy.notice')} />}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  actions: { gap: 4, marginTop: 12 },
+  row: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: 8 },
+  ratingInput: { flex: 1, minWidth: 240, marginRight: -12 },
+  button: { flexGrow: 1 },
+});

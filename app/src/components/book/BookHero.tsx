@@ -1,0 +1,35 @@
+import type { BookSummary } from '@derkenar/contract';
+import type { ReactElement } from 'react';
+import { useWindowDimensions, View } from 'react-native';
+import { createStyles } from '../../hooks/ui/createStyles';
+import { getCoverColor } from '../../utils/coverColor';
+import { HeroGradient } from '../illustrations/HeroGradient';
+import { BookCover } from './BookCover';
+
+const MAX_COVER_WIDTH = 132;
+/** The width that the top bar's two buttons take beside the cover. */
+const SIDE_CLEARANCE = 106;
+
+export function BookHero({
+  book: { title, authors, coverUrl },
+}: {
+  book: BookSummary;
+}): ReactElement {
+  const styles = useStyles();
+  const width = Math.min(MAX_COVER_WIDTH, useWindowDimensions().width - 2 * SIDE_CLEARANCE);
+  return (
+    <View style={styles.hero}>
+      <HeroGradient color={getCoverColor(title)} />
+      <BookCover title={title} author={authors[0]} coverUrl={coverUrl} width={width} />
+    </View>
+  );
+}
+
+const useStyles = createStyles(({ sizes }) => ({
+  hero: {
+    flex: 1,
+    alignItems: 'center',
+    justifyContent: 'flex-end',
+    paddingBottom: sizes.heroOverlap + 18,
+  },
+}));

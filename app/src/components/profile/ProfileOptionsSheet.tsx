@@ -1,0 +1,70 @@
+import type { User } from '@derkenar/contract';
+import Ban from 'lucide-react-native/icons/ban';
+import UserRoundMinus from 'lucide-react-native/icons/user-round-minus';
+import Volume2 from 'lucide-react-native/icons/volume-2';
+import VolumeX from 'lucide-react-native/icons/volume-x';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useConfirm } from '../../context/ConfirmDialogContext';
+import { useRemoveFollower } from '../../hooks/library/useRemoveFollower';
+import { useToast } from '../../hooks/ui/useToast';
+import { useBlockMutation, useMuteMutation } from '../../hooks/users/useRelationshipMutations';
+import { OptionsSheet, type SheetOption } from '../ui/OptionsSheet';
+
+interface ProfileOptionsSheetProps {
+  user: User;
+  visible: boolean;
+  onClose: () => void;
+  onBlock: () => void;
+}
+
+/** Mute, remove as a follower, and block, for another reader. */
+export function ProfileOptionsSheet({
+  user,
+  onBlock,
+  ...sheetProps
+}: ProfileOptionsSheetProps): ReactElement {
+  const { t } = useTranslation();
+  const { showInfo } = useToast();
+  const confirm = useConfirm();
+  const removeFollower = useRemoveFollower();
+  const { mutate: setMute } = useMuteMutation();
+  const { mutate: setBlock } = useBlockMutation();
+  const { id: userId, displayName: name, isMuted } = user;
+
+  async function confirmBlock(): Promise<void> {
+    const isConfirmed = await confirm({
+      title: t('post.block.title', { name }),
+      message: t('post.block.message'),
+      confirmLabel: t('post.block.label'),
+      destructive: true,
+    });
+    if (!isConfirmed) return;
+    showInfo(t('profile.blocked', { name }));
+    setBlock({ userId, isBlocked: true });
+    onBlock();
+  }
+
+  const removeOption: SheetOption = {
+    label: t('people.removeFollower.label'),
+    icon: UserRoundMinus,
+    onPress: () => void removeFollower(user),
+  };
+  const options: SheetOption[] = [
+    {
+      label: t(isMuted ? 'people.muted.action' : 'post.mute.label'),
+      description: isMuted ? undefined : t('post.mute.description'),
+      icon: isMuted ? Volume2 : VolumeX,
+      onPress: () => setMute({ userId, isMuted: !isMuted }),
+    },
+    ...(user.followerState === 'active' ? [removeOption] : []),
+    {
+      label: t('post.block.label'),
+      icon: Ban,
+      destructive: true,
+      onPress: () => void confirmBlock(),
+    },
+  ];
+
+  return <OptionsSheet title={name} options={options} {...sheetProps} />;
+}

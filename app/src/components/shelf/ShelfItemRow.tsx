@@ -1,0 +1,68 @@
+import type { ShelfItem } from '@derkenar/contract';
+import CalendarCheck from 'lucide-react-native/icons/calendar-check';
+import Ellipsis from 'lucide-react-native/icons/ellipsis';
+import Lock from 'lucide-react-native/icons/lock';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { usePushScreen } from '../../hooks/feed/usePushScreen';
+import { useFormatters } from '../../hooks/ui/useFormatters';
+import { BookRow } from '../book/BookRow';
+import { joinDetails } from '../book/joinDetails';
+import { Icon } from '../ui/Icon';
+import { IconButton } from '../ui/IconButton';
+import { RatingStars } from '../ui/RatingStars';
+import { Tag } from '../ui/Tag';
+import { Text } from '../ui/Text';
+
+interface ShelfItemRowProps {
+  item: ShelfItem;
+  query: string;
+  /** Without it the row is read-only. */
+  onOptionsPress?: (item: ShelfItem) => void;
+}
+
+export function ShelfItemRow({ item, query, onOptionsPress }: ShelfItemRowProps): ReactElement {
+  const { t } = useTranslation();
+  const { formatCalendarDate } = useFormatters();
+  const pushScreen = usePushScreen();
+  const { book, rating, dateRead } = item;
+  return (
+    <View style={styles.row}>
+      <BookRow
+        book={book}
+        query={query}
+        onPress={() => pushScreen('BookDetail', { bookId: book.id })}
+        style={styles.fill}
+      >
+        <View style={styles.details}>
+          {rating !== null && <RatingStars rating={rating} />}
+          <View style={styles.line}>
+            {dateRead !== null && <Icon icon={CalendarCheck} size={14} tone="success" />}
+            <Text variant="caption" tone="secondary" numberOfLines={2} style={styles.fill}>
+              {dateRead ? formatCalendarDate(dateRead) : joinDetails(book.publisher, book.year)}
+            </Text>
+          </View>
+          {item.isPrivate && <Tag icon={Lock} label={t('shelf.privacy.tag')} />}
+        </View>
+      </BookRow>
+      {onOptionsPress && (
+        <IconButton
+          icon={Ellipsis}
+          tone="secondary"
+          label={t('common.labelWithValue', { label: t('shelf.options'), value: book.title })}
+          onPress={() => onOptionsPress(item)}
+          style={styles.optionsButton}
+        />
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', alignItems: 'center' },
+  fill: { flex: 1 },
+  details: { gap: 3, marginTop: 3 },
+  line: { flexDirection: 'row', alignItems: 'center', gap: 5 },
+  optionsButton: { marginRight: -12 },
+});

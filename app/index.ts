@@ -4,6 +4,7 @@ import { createElement } from 'react';
 import { z } from 'zod';
 import { App } from './src/App';
 import { initializeErrorReporting } from './src/services/errorReporting';
+import { syncAlerts } from './src/services/notifications/alertSync';
 import { createPlatformServices } from './src/services/platform/createPlatformServices';
 
 const { apiUrl, sentryDsn } = z
@@ -12,5 +13,6 @@ const { apiUrl, sentryDsn } = z
 
 initializeErrorReporting(sentryDsn);
 const platform = createPlatformServices();
+platform.backgroundSync.defineTask(() => syncAlerts(apiUrl, platform));
 
 registerRootComponent(() => createElement(App, { apiUrl, platform }));

@@ -2,7 +2,9 @@ import { ErrorBoundary } from '@sentry/react-native';
 import * as SplashScreen from 'expo-splash-screen';
 import type { ReactElement, ReactNode } from 'react';
 import { SystemAppearance } from './components/app/SystemAppearance';
+import { AlertSync } from './components/notification/AlertSync';
 import { AppProviders } from './context/AppProviders';
+import { RealtimeProvider } from './context/RealtimeContext';
 import { useStartupState } from './hooks/startup/useStartupState';
 import { RootNavigator } from './navigation/RootNavigator';
 import { CrashScreen } from './screens/app/CrashScreen';
@@ -31,7 +33,10 @@ export function App({ apiUrl, platform, welcomeFooter }: AppProps): ReactElement
     >
       <SystemAppearance />
       <ErrorBoundary fallback={CrashScreen} onError={() => SplashScreen.hide()}>
-        <RootNavigator welcomeFooter={welcomeFooter} />
+        <RealtimeProvider>
+          <AlertSync />
+          <RootNavigator welcomeFooter={welcomeFooter} />
+        </RealtimeProvider>
       </ErrorBoundary>
     </AppProviders>
   );

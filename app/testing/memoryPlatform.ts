@@ -2,6 +2,7 @@ import { createElement, type ReactElement } from 'react';
 import { TextInput } from 'react-native';
 import type { FileStore } from '../src/services/platform/fileStore';
 import type { DatePickerProps, PlatformServices } from '../src/services/platform/types';
+import { createNotificationMocks } from './memoryNotifications';
 
 function createMemoryFileStore(): FileStore {
   const paths = new Set<string>();
@@ -28,6 +29,7 @@ export function createMemoryPlatform(): PlatformServices {
       getItem: async key => secureItems.get(key) ?? null,
       setItem: async (key, value) => void secureItems.set(key, value),
     },
+    ...createNotificationMocks(),
     fileStore: createMemoryFileStore(),
     datePicker: { presentation: 'inline', Component: TextDatePicker },
     sharing: { shareLink: jest.fn(async () => undefined) },

@@ -4,8 +4,10 @@ import type {
   Sharing,
 } from '@derkenar/app/src/services/platform/types';
 import { createBrowserAuthPopup } from './browserAuthPopup';
+import { createBrowserBackgroundSync } from './browserBackgroundSync';
 import { BrowserDatePicker } from './BrowserDatePicker';
 import { createBrowserFileStore } from './browserFileStore';
+import { createBrowserNotifications } from './browserNotifications';
 
 /** sessionStorage belongs to one tab, so each tab has its own sign-in. */
 const secureStorage: SecureStorage = {
@@ -27,5 +29,7 @@ export function createBrowserServices(): PlatformServices {
     datePicker: { presentation: 'inline', Component: BrowserDatePicker },
     sharing,
     authBrowser: createBrowserAuthPopup(),
+    localNotifications: createBrowserNotifications(),
+    backgroundSync: createBrowserBackgroundSync(),
   };
 }

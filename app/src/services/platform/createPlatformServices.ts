@@ -1,6 +1,8 @@
 import { createAuthBrowser } from './authBrowser';
+import { backgroundSync } from './backgroundSync';
 import { datePicker } from './datePicker';
 import { createFileStore } from './fileStore';
+import { createLocalNotifications } from './localNotifications';
 import { createSecureStorage } from './secureStorage';
 import { sharing } from './sharing';
 import type { PlatformServices } from './types';
@@ -13,5 +15,7 @@ export function createPlatformServices(): PlatformServices {
     datePicker,
     sharing,
     authBrowser: createAuthBrowser(),
+    localNotifications: createLocalNotifications(),
+    backgroundSync,
   };
 }

@@ -1,6 +1,8 @@
 import type { Locale } from '@derkenar/contract';
 import type { ComponentType } from 'react';
+import type { BackgroundSync } from './backgroundSync';
 import type { FileStore } from './fileStore';
+import type { LocalNotifications } from './localNotifications';
 
 export interface SecureStorage {
   getItem: (key: string) => Promise<string | null>;
@@ -45,4 +47,6 @@ export interface PlatformServices {
   datePicker: DatePicker;
   sharing: Sharing;
   authBrowser: AuthBrowser;
+  localNotifications: LocalNotifications;
+  backgroundSync: BackgroundSync;
 }

@@ -1,0 +1,88 @@
+import type { Notification } from '@derkenar/contract';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { useOpenNotificationTarget } from '../../hooks/notifications/useOpenNotificationTarget';
+import { createStyles } from '../../hooks/ui/createStyles';
+import { useFormatters } from '../../hooks/ui/useFormatters';
+import { getNotificationTarget } from '../../services/notifications/notificationTarget';
+import { formatActors } from '../../services/notifications/notificationText';
+import { Card } from '../ui/Card';
+import { Icon } from '../ui/Icon';
+import { Text } from '../ui/Text';
+import { UserAvatar } from '../user/UserAvatar';
+import { NOTIFICATION_ICONS } from './notificationIcons';
+
+/** An inbox item: who did what and when, with the start of its text. It opens the item. */
+export function NotificationRow({ notification }: { notification: Notification }): ReactElement {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  const openTarget = useOpenNotificationTarget();
+  const { type, actors, excerpt, isRead, createdAt } = notification;
+  const isLike = type === 'like';
+  const actorNames = formatActors(notification, t);
+  const action = t(`notifications.actions.${type}`);
+  const time = useFormatters().formatRelativeTime(createdAt);
+  const labelParts = [
+    !isRead && t('notifications.unread'),
+    `${actorNames} ${action}`,
+    excerpt,
+    time,
+  ];
+
+  return (
+    <Card
+      variant={isRead ? 'raised' : 'unread'}
+      aria-label={labelParts.filter(Boolean).join(', ')}
+      onPress={() => openTarget(getNotificationTarget(notification))}
+      style={styles.card}
+    >
+      <View style={styles.avatar}>
+        {actors[0] && <UserAvatar user={actors[0]} size={48} />}
+        <View style={[styles.typeBadge, isLike && styles.likeBadge, !isRead && styles.unreadBadge]}>
+          <Icon
+            icon={NOTIFICATION_ICONS[type]}
+            size={12}
+            tone={isLike ? 'onError' : 'onPrimary'}
+            filled={isLike}
+          />
+        </View>
+      </View>
+      <View style={styles.content}>
+        <Text style={styles.sentence}>
+          <Text style={[styles.sentence, styles.actorNames]}>{actorNames}</Text> {action}
+        </Text>
+        {excerpt ? (
+          <Text variant="caption" tone="secondary" numberOfLines={isLike ? 1 : 2}>
+            {excerpt.replace(/\s+/g, ' ')}
+          </Text>
+        ) : null}
+        <Text variant="small" tone="secondary">
+          {time}
+        </Text>
+      </View>
+      {!isRead && <View style={styles.unreadDot} />}
+    </Card>
+  );
+}
+
+const useStyles = createStyles(({ colors, fonts, radii, spacing }) => ({
+  card: { flexDirection: 'row', alignItems: 'center', gap: 14, paddingVertical: 14 },
+  avatar: { alignSelf: 'flex-start' },
+  typeBadge: {
+    position: 'absolute',
+    right: -5,
+    bottom: -5,
+    padding: spacing.xs,
+    borderRadius: radii.pill,
+    borderWidth: 2,
+    borderColor: colors.surface,
+    backgroundColor: colors.primary,
+  },
+  likeBadge: { backgroundColor: colors.error },
+  unreadBadge: { borderColor: colors.unreadSurface },
+  content: { flex: 1, gap: 3 },
+  sentence: { lineHeight: 20 },
+  actorNames: { fontFamily: fonts.bold },
+  unreadDot: { width: 8, height: 8, borderRadius: radii.pill, backgroundColor: colors.link },
+}));

@@ -1,0 +1,37 @@
+import * as Notifications from 'expo-notifications';
+import { Platform } from 'react-native';
+import { createLocalNotifications } from './localNotifications';
+
+jest.mock('expo-notifications', () => {
+  let lastResponse: unknown = {
+    notification: { request: { content: { data: { accountId: '1' } } } },
+  };
+  return {
+    AndroidImportance: { DEFAULT: 5 },
+    setNotificationHandler: jest.fn(),
+    setNotificationChannelAsync: jest.fn(),
+    requestPermissionsAsync: async () => ({ granted: false, canAskAgain: false }),
+    getLastNotificationResponse: () => lastResponse,
+    clearLastNotificationResponse: () => (lastResponse = null),
+    addNotificationResponseReceivedListener: () => ({ remove: jest.fn() }),
+  };
+});
+
+test('creates the channel only on Android, and reports a final refusal as denied', async () => {
+  const permission = await createLocalNotifications().requestPermission({
+    id: 'inbox',
+    name: 'Inbox',
+  });
+  expect(permission).toBe('denied');
+  expect(Notifications.setNotificationChannelAsync).toHaveBeenCalledTimes(
+    Platform.OS === 'android' ? 1 : 0,
+  );
+});
+
+test('reports the tap that started the app to the first subscriber only', () => {
+  const { subscribeToTaps } = createLocalNotifications();
+  const listener = jest.fn();
+  subscribeToTaps(listener)();
+  subscribeToTaps(listener)();
+  expect(listener.mock.calls).toEqual([[{ accountId: '1' }]]);
+});

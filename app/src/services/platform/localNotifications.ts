@@ -1,0 +1,97 @@
+import * as Notifications from 'expo-notifications';
+import { Linking, Platform } from 'react-native';
+
+/** `requestable`: the system's prompt can be shown. `denied`: only the system settings can allow. */
+export type AlertPermission = 'granted' | 'requestable' | 'denied';
+
+/** A category of alerts in Android's settings. */
+export interface AlertChannel {
+  id: string;
+  name: string;
+}
+
+export interface LocalAlert {
+  /** An alert replaces an earlier one with the same id. */
+  id: string;
+  channel: AlertChannel;
+  title: string;
+  body: string | null;
+  /** Returned by a tap. */
+  data: Record<string, unknown>;
+}
+
+export interface LocalNotifications {
+  getPermission: () => Promise<AlertPermission>;
+  requestPermission: (channel: AlertChannel) => Promise<AlertPermission>;
+  openSystemSettings: () => Promise<void>;
+  showAlert: (alert: LocalAlert) => Promise<void>;
+  dismissAlerts: (shouldDismiss: (alertId: string) => boolean) => Promise<void>;
+  /** On Android, 0 also dismisses every alert. */
+  setBadgeCount: (count: number) => Promise<void>;
+  /** Reports each tap once, including the one that started the app. Returns the unsubscribe function. */
+  subscribeToTaps: (listener: (data: unknown) => void) => () => void;
+}
+
+function convertPermission({
+  granted,
+  canAskAgain,
+}: Notifications.NotificationPermissionsStatus): AlertPermission {
+  if (granted) return 'granted';
+  return canAskAgain ? 'requestable' : 'denied';
+}
+
+async function saveChannel({ id, name }: AlertChannel): Promise<void> {
+  if (Platform.OS !== 'android') return;
+  await Notifications.setNotificationChannelAsync(id, {
+    name,
+    importance: Notifications.AndroidImportance.DEFAULT,
+  });
+}
+
+export function createLocalNotifications(): LocalNotifications {
+  // Applies while the app is in the foreground.
+  Notifications.setNotificationHandler({
+    handleNotification: async () => ({
+      shouldShowBanner: true,
+      shouldShowList: true,
+      shouldPlaySound: false,
+      shouldSetBadge: false,
+    }),
+  });
+  return {
+    getPermission: async () => convertPermission(await Notifications.getPermissionsAsync()),
+    async requestPermission(channel) {
+      // Android 13 shows no prompt until the app has a channel.
+      await saveChannel(channel);
+      return convertPermission(await Notifications.requestPermissionsAsync());
+    },
+    openSystemSettings: () => Linking.openSettings(),
+    async showAlert({ id, channel, ...content }) {
+      await saveChannel(channel);
+      await Notifications.scheduleNotificationAsync({
+        identifier: id,
+        content: { ...content, sound: true },
+        trigger: { channelId: channel.id },
+      });
+    },
+    async dismissAlerts(shouldDismiss) {
+      for (const { request } of await Notifications.getPresentedNotificationsAsync()) {
+        if (shouldDismiss(request.identifier))
+          await Notifications.dismissNotificationAsync(request.identifier);
+      }
+    },
+    async setBadgeCount(count) {
+      await Notifications.setBadgeCountAsync(count);
+    },
+    subscribeToTaps(listener) {
+      function handleResponse(response: Notifications.NotificationResponse | null): void {
+        if (!response) return;
+        Notifications.clearLastNotificationResponse();
+        listener(response.notification.request.content.data);
+      }
+      handleResponse(Notifications.getLastNotificationResponse());
+      const subscription = Notifications.addNotificationResponseReceivedListener(handleResponse);
+      return () => subscription.remove();
+    },
+  };
+}

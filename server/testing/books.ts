@@ -1,3 +1,7 @@
+import { mkdtemp, rm, writeFile } from 'node:fs/promises';
+import { tmpdir } from 'node:os';
+import path from 'node:path';
+import { onTestFinished } from 'vitest';
 import { importRecords } from '../src/commands/catalog/importRecords';
 import type { BookValues } from '../src/commands/catalog/record';
 import type { TestServer } from './testServer';
@@ -24,4 +28,13 @@ export async function createBooks<Books extends BookInput[]>(
     },
   });
   return bookIds as { [Index in keyof Books]: string };
+}
+
+/** Writes a file that is removed when the running test ends, and returns its path. */
+export async function writeTemporaryFile(content: string | Buffer, fileName = 'books.csv') {
+  const directory = await mkdtemp(path.join(tmpdir(), 'derkenar-catalog-'));
+  onTestFinished(() => rm(directory, { recursive: true }));
+  const filePath = path.join(directory, fileName);
+  await writeFile(filePath, content);
+  return filePath;
 }

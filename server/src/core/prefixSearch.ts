@@ -9,9 +9,9 @@ export function truncateText(text: string, maxLength: number): string {
   return text.length <= maxLength ? text : Array.from(text).slice(0, maxLength).join('');
 }
 
-/** Returns the normalized words of `text`, each cut to the longest indexed prefix. */
-export function splitSearchWords(text: string): string[] {
-  return normalizeSearchText(text)
+/** Returns the words of `normalizedText`, each cut to the longest indexed prefix. */
+export function splitSearchWords(normalizedText: string): string[] {
+  return normalizedText
     .split(' ')
     .filter(Boolean)
     .map(word => truncateText(word, MAX_PREFIX_LENGTH));
@@ -30,7 +30,7 @@ export function joinWordPrefixes(words: Iterable<string>): string {
 
 /** Returns the `tsvector` literal that holds each prefix of each word of `text`. */
 export function buildPrefixVector(text: string): string {
-  return joinWordPrefixes(splitSearchWords(text));
+  return joinWordPrefixes(splitSearchWords(normalizeSearchText(text)));
 }
 
 /**
@@ -39,7 +39,7 @@ export function buildPrefixVector(text: string): string {
  * by word index, other lexemes that satisfy a word.
  */
 export function buildPrefixQuery(query: string, alternatives: string[][] = []): string | null {
-  const terms = splitSearchWords(query).flatMap((word, index, words) => {
+  const terms = splitSearchWords(normalizeSearchText(query)).flatMap((word, index, words) => {
     if (index < words.length - 1 && /^\p{L}$/u.test(word)) return [];
     const lexemes = alternatives[index];
     return lexemes?.length ? `(${[word, ...lexemes].join(' | ')})` : word;

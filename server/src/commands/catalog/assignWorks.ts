@@ -1,8 +1,8 @@
 import type pg from 'pg';
+import { appendValue } from '../../domains/books/multimap';
 import { findMatchingWork, mergeWorkDetails } from '../../domains/books/works/identity';
 import { copyRows } from './copyRows';
 import type { Edition } from './matchEditions';
-import { appendValue } from './multimap';
 import { assignIds, selectWorksByKeys, type StoredBook, type StoredWork } from './queries';
 
 /** Sets the `workId` of new editions, and inserts new works. Returns the stored works that they join. */

@@ -1,5 +1,5 @@
 import { hash } from 'node:crypto';
-import { normalizeSearchText } from '@derkenar/contract';
+import { normalizeCached } from '../../domains/books/normalizeCached';
 import { getWorkIdentity, type WorkIdentity } from '../../domains/books/works/identity';
 import { InvalidRecordError, parseFields } from './parseFields';
 import type { BookValues, Rejection, SourceRecord } from './record';
@@ -22,9 +22,10 @@ function hashToBigint(text: string): string {
 export function computeEditionKey({ title, authors, publisher, year }: BookValues): string {
   return hashToBigint(
     [
-      normalizeSearchText(title) || title,
-      authors.map(normalizeSearchText).sort().join(';'),
-      normalizeSearchText(publisher ?? ''),
+      // Normalizing alone would make "C++" and "C#" equal.
+      (normalizeCached(title) || title) + title.replace(/[^+#]+/g, ''),
+      authors.map(normalizeCached).sort().join(';'),
+      normalizeCached(publisher ?? ''),
       year,
     ].join('|'),
   );

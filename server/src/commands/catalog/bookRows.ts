@@ -1,6 +1,6 @@
-import { normalizeSearchText } from '@derkenar/contract';
 import type { Executor } from '../../core/database';
 import { truncateText } from '../../core/prefixSearch';
+import { normalizeCached } from '../../domains/books/normalizeCached';
 import { buildSearchWords } from '../../domains/books/search/indexing';
 import type { CopyRow } from './copyRows';
 import { nameUpserts, type StoredBook } from './queries';
@@ -16,10 +16,10 @@ async function saveNames(
 ): Promise<Map<string | null, string | undefined>> {
   const entries = Array.from(
     new Set(names),
-    name => [truncateText(normalizeSearchText(name) || name, MAX_NAME_KEY_LENGTH), name] as const,
+    name => [truncateText(normalizeCached(name) || name, MAX_NAME_KEY_LENGTH), name] as const,
   );
   const rows = await nameUpserts[table](executor, {
-    names: JSON.stringify(Object.fromEntries(entries)),
+    names: JSON.stringify(Array.from(new Map(entries), ([key, value]) => ({ key, value }))),
   });
   const idsByKey = new Map(rows.map(({ key, id }) => [key, id]));
   return new Map(entries.map(([key, name]) => [name, idsByKey.get(key)]));

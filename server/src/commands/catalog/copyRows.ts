@@ -14,6 +14,7 @@ function encodeValue(value: CopyValue | undefined): string {
   const text = Array.isArray(value)
     ? `{${value.map(item => `"${item.replace(/["\\]/g, '\\$&')}"`).join(',')}}`
     : value;
+  if (!/[\\\t\n\r]/.test(text)) return text;
   return text.replace(/[\\\t\n\r]/g, character => ESCAPES[character] ?? character);
 }
 

@@ -1,7 +1,7 @@
 import { normalizeSearchText } from '@derkenar/contract';
 import type { Executor } from '../../core/database';
+import { appendValue } from '../../domains/books/multimap';
 import { computeEditionKey, type KeyedRecord } from './batches';
-import { appendValue } from './multimap';
 import { selectBooksByEditionKeys, selectBooksByIsbns, type StoredBook } from './queries';
 import { BOOK_FIELDS, type BookField, type BookValues } from './record';
 

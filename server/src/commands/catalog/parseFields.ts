@@ -7,6 +7,8 @@ const MAX_NAME_COUNT = 200;
 const MIN_YEAR = 1000;
 const MAX_YEAR = new Date().getFullYear() + 5;
 
+// Short, single-spaced Latin text: nearly every value, and faster to test than to clean.
+const CLEAN_LINE = /^(?:[!-~À-ž](?: (?!$))?){0,300}$/;
 const EMPTY_MARKER =
   /^([-–—?]*|0|#?n\/a|na|nan|null|none|yok|bilinmiyor|\[?(t\.y|n\.d|y\.y)\.?\]?)$/i;
 const SCIENTIFIC_NOTATION = /^\d([.,]\d+)?e\+?\d+$/i;
@@ -27,7 +29,7 @@ function cleanText(text: string): string {
 }
 
 function cleanLine(text: string): string {
-  return text && cleanText(text).replace(/\s{2,}|[^\S ]/g, ' ');
+  return CLEAN_LINE.test(text) ? text : cleanText(text).replace(/\s{2,}|[^\S ]/g, ' ');
 }
 
 function listValues(texts: string[] = []): string[] {

@@ -127,7 +127,7 @@ export async function assignIds(
   rows.forEach((row, index) => Object.assign(row, { id: ids[index] }));
 }
 
-/** `names` is a JSON object of names by key. The query returns each key's id, new or not. */
+/** `names` is a JSON array of `{ key, value }`. The query returns each key's id, new or not. */
 function defineNameUpsert(
   table: 'publishers' | 'contributors',
 ): Query<{ names: string }, { key: string; id: string }[]> {
@@ -135,7 +135,7 @@ function defineNameUpsert(
     ({ names }) => sql<{ key: string; id: string }>`
       with named as materialized (
         select key, value, (select id from ${sql.table(table)} where name_key = key) as id
-        from json_each_text(${names})
+        from json_to_recordset(${names}) as entry (key text, value text)
       ), inserted as (
         insert into ${sql.table(table)} (name_key, name) select key, value from named where id is null
         on conflict (name_key) do update set name_key = excluded.name_key

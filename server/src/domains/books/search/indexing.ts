@@ -1,4 +1,4 @@
-import { normalizeSearchText, type BookSummary } from '@derkenar/contract';
+import type { BookSummary } from '@derkenar/contract';
 import { sql } from 'kysely';
 import type pg from 'pg';
 import type { Executor } from '../../../core/database';
@@ -6,6 +6,8 @@ import { joinWordPrefixes, splitSearchWords, truncateText } from '../../../core/
 import { db, defineOptionalRowQuery, defineQuery, type Params } from '../../../core/query';
 import { runBulkTransaction } from '../catalogSession';
 import { getEditionOrder, isBookListed } from '../fields';
+import { appendValue } from '../multimap';
+import { normalizeCached } from '../normalizeCached';
 import { parseTitle } from '../works/titles';
 
 // These keep a row within PostgreSQL's limits for a btree entry and a tsvector.
@@ -25,9 +27,8 @@ interface Edition {
 export function buildSearchWords(
   book: Pick<BookSummary, 'title' | 'subtitle' | 'authors' | 'translators'>,
 ): string {
-  return splitSearchWords(
-    [book.title, book.subtitle, ...book.authors, ...book.translators].join(' '),
-  ).join(' ');
+  const texts = [book.title, book.subtitle ?? '', ...book.authors, ...book.translators];
+  return splitSearchWords(texts.map(normalizeCached).join(' ')).join(' ');
 }
 
 /** Call it in the transaction that changes the works' books. */
@@ -71,27 +72,26 @@ function computeCatalogScore(editions: Edition[]): number {
 }
 
 async function indexWorks(executor: Executor, workIds: string[]): Promise<void> {
-  const editionsByWork = new Map<string, [Edition, ...Edition[]]>();
+  const editionsByWork = new Map<string, Edition[]>();
   for (const edition of await selectListedEditions(executor, { workIds })) {
-    const editions = editionsByWork.get(edition.workId);
-    if (editions) editions.push(edition);
-    else editionsByWork.set(edition.workId, [edition]);
+    appendValue(editionsByWork, edition.workId, edition);
   }
   const lexicon = new Set<string>();
   const rows = Array.from(editionsByWork.values(), editions => {
-    const [defaultEdition] = editions;
+    const defaultEdition = editions[0] as Edition;
     const allWords = editions
       .map(edition => edition.words)
       .join(' ')
       .split(' ');
     const words = [...new Set(allWords)].slice(0, MAX_WORDS_PER_WORK);
+    const authorSpellings = new Set(editions.map(edition => normalizeCached(edition.authors)));
     for (const word of words) lexicon.add(word);
     return {
       work_id: defaultEdition.workId,
       default_book_id: defaultEdition.id,
       catalog_score: computeCatalogScore(editions),
       title: truncateText(parseTitle(defaultEdition.title).mainTitle, MAX_KEY_LENGTH),
-      authors: truncateText(normalizeSearchText(defaultEdition.authors), MAX_KEY_LENGTH),
+      authors: truncateText([...authorSpellings].join(' '), MAX_KEY_LENGTH),
       search_vector: joinWordPrefixes(words),
     };
   });

@@ -1,3 +1,5 @@
+import { appendValue } from '../multimap';
+
 /** A work that matches a query. Its title and authors are normalized, like the query's text. */
 export interface Candidate {
   workId: string;
@@ -8,15 +10,16 @@ export interface Candidate {
 }
 
 // Relevance is added to popularity, which is logarithmic: about 5 for each tenfold of readers.
-export const RELEVANCE = {
+const RELEVANCE = {
   exactTitle: 1000,
   titleAndAuthor: 100,
-  authorName: 7,
   titleStart: 6,
   titlePhrase: 4,
   authorPhrase: 4,
   completeWord: 1,
+  maxAuthorBonus: 2.5,
 };
+const VOLUME_NUMBER = / \d{1,2}$/;
 
 function isTitleAndAuthor(text: string, { title, authors }: Candidate): boolean {
   if (!` ${text} `.includes(` ${title} `)) return false;
@@ -30,7 +33,7 @@ function scorePhrase(text: string, field: string, relevance: number): number {
 }
 
 /** Returns 0 if the words of `text` match only apart from each other, or in another field. */
-export function computeRelevance(text: string, candidate: Candidate): number {
+export function computeRelevance(text: string, candidate: Candidate, authorBonus = 0): number {
   const { title, authors } = candidate;
   if (title === text) return RELEVANCE.exactTitle;
   if (isTitleAndAuthor(text, candidate)) {
@@ -40,20 +43,43 @@ export function computeRelevance(text: string, candidate: Candidate): number {
   const titleRelevance = title.startsWith(text) ? RELEVANCE.titleStart : RELEVANCE.titlePhrase;
   return Math.max(
     scorePhrase(text, title, titleRelevance + text.length / title.length),
-    scorePhrase(
-      text,
-      authors,
-      authors.endsWith(text) ? RELEVANCE.authorName : RELEVANCE.authorPhrase,
-    ),
+    scorePhrase(text, authors, RELEVANCE.authorPhrase + authorBonus),
   );
 }
 
-export function rankCandidates(
-  candidates: Candidate[],
-  getRelevance: (candidate: Candidate) => number,
-): Candidate[] {
-  return candidates
-    .map(candidate => ({ candidate, score: getRelevance(candidate) + candidate.popularity }))
+/** Gives the ranks of an author's "Title 1", "Title 2"… to those volumes in numeric order. */
+function orderVolumes(candidates: Candidate[]): Candidate[] {
+  const getSeriesKey = ({ title, authors, workId }: Candidate): string =>
+    VOLUME_NUMBER.test(title) ? `${title.replace(VOLUME_NUMBER, '')}|${authors}` : workId;
+  const getVolume = ({ title }: Candidate): number => Number(title.slice(-2)) || 0;
+  const volumesBySeries = new Map<string, Candidate[]>();
+  for (const candidate of candidates.toSorted(
+    (first, second) => getVolume(first) - getVolume(second),
+  )) {
+    appendValue(volumesBySeries, getSeriesKey(candidate), candidate);
+  }
+  return candidates.map(
+    candidate => volumesBySeries.get(getSeriesKey(candidate))?.shift() ?? candidate,
+  );
+}
+
+/** Sorts by popularity and the best relevance to any of `texts`: a query and its corrections. */
+export function rankCandidates(candidates: Candidate[], texts: string[]): Candidate[] {
+  const worksByAuthor = new Map<string, Candidate[]>();
+  for (const candidate of candidates) appendValue(worksByAuthor, candidate.authors, candidate);
+  const ranked = candidates
+    .map(candidate => {
+      // A name more likely means an author who has many of the matching works.
+      const authorBonus = Math.min(
+        Math.log(worksByAuthor.get(candidate.authors)?.length ?? 1),
+        RELEVANCE.maxAuthorBonus,
+      );
+      const relevance = Math.max(
+        ...texts.map(text => computeRelevance(text, candidate, authorBonus)),
+      );
+      return { candidate, score: relevance + candidate.popularity };
+    })
     .sort((first, second) => second.score - first.score)
     .map(({ candidate }) => candidate);
+  return texts.some(text => /\d/.test(text)) ? ranked : orderVolumes(ranked);
 }

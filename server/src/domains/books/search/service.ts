@@ -19,7 +19,7 @@ import {
   selectMatchingEditions,
   WINDOW_SIZE,
 } from './queries';
-import { computeRelevance, rankCandidates, RELEVANCE, type Candidate } from './ranking';
+import { computeRelevance, rankCandidates, type Candidate } from './ranking';
 
 const MAX_RANKED_CORRECTION_COUNT = 20;
 
@@ -47,15 +47,11 @@ async function addCorrectedMatches(
     candidates = await selectCandidates(executor, { text, prefixQuery, offset: 0 });
   }
   const titleMatchIds = new Set(titleMatches.map(({ workId }) => workId));
-  const rankedTexts = texts.slice(0, MAX_RANKED_CORRECTION_COUNT);
-  const ranked = rankCandidates(
-    [...titleMatches, ...candidates.filter(({ workId }) => !titleMatchIds.has(workId))],
-    candidate =>
-      titleMatchIds.has(candidate.workId)
-        ? RELEVANCE.exactTitle
-        : Math.max(...rankedTexts.map(rankedText => computeRelevance(rankedText, candidate))),
+  const otherMatches = rankCandidates(
+    candidates.filter(({ workId }) => !titleMatchIds.has(workId)),
+    texts.slice(0, MAX_RANKED_CORRECTION_COUNT),
   );
-  return { candidates: ranked.slice(0, WINDOW_SIZE), prefixQuery };
+  return { candidates: [...titleMatches, ...otherMatches].slice(0, WINDOW_SIZE), prefixQuery };
 }
 
 /** Returns the ranked window that starts at `offset`, and the first row of the next if any. */
@@ -66,15 +62,14 @@ async function findMatches(
   offset: number,
 ): Promise<Matches> {
   const candidates = await selectCandidates(executor, { text, prefixQuery, offset });
-  const getRelevance = (candidate: Candidate): number => computeRelevance(text, candidate);
   const mayHaveTypo =
     offset === 0 &&
     candidates.length <= WINDOW_SIZE - PAGE_SIZE &&
-    candidates.every(candidate => getRelevance(candidate) === 0);
+    candidates.every(candidate => computeRelevance(text, candidate) === 0);
   if (mayHaveTypo) return addCorrectedMatches(executor, text, { candidates, prefixQuery });
   return {
     candidates: [
-      ...rankCandidates(candidates.slice(0, WINDOW_SIZE), getRelevance),
+      ...rankCandidates(candidates.slice(0, WINDOW_SIZE), [text]),
       ...candidates.slice(WINDOW_SIZE),
     ],
     prefixQuery,

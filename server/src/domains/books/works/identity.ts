@@ -1,4 +1,5 @@
-import { normalizeSearchText, type BookSummary } from '@derkenar/contract';
+import type { BookSummary } from '@derkenar/contract';
+import { normalizeCached } from '../normalizeCached';
 import { parseTitle } from './titles';
 
 const NAME_AFFIXES = new Set(['sir', 'dr', 'prof', 'doc', 'yrd', 'uzm', 'jr', 'fils']);
@@ -42,14 +43,14 @@ export function getWorkIdentity(
   book: Pick<BookSummary, 'title' | 'subtitle' | 'authors'>,
 ): WorkIdentity {
   const { mainTitle, qualifier } = parseTitle(book.title, book.subtitle);
-  const author = normalizeSearchText(book.authors[0] ?? '');
+  const author = normalizeCached(book.authors[0] ?? '');
   const names = author
     .split(' ')
     .filter(name => !NAME_AFFIXES.has(name))
     .map(foldSpelling);
   const surname = names.pop();
   // Spacing varies ("Aşk-ı Memnu", "Aşkı Memnu"), but "1-2" is not "12", nor "C++" "C#".
-  const title = mainTitle.replace(/ (?!\d)/g, '') + book.title.replace(/[^+#]|#(?=\d)/g, '');
+  const title = mainTitle.replace(/ (?!\d)/g, '') + book.title.replace(/[^+#]+|#(?=\d)/g, '');
   return {
     titleAndSurname:
       title && surname && !COLLECTIVE_AUTHOR.test(author) ? `${title}|${surname}` : null,

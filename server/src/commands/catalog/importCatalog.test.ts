@@ -1,0 +1,179 @@
+import { execFile } from 'node:child_process';
+import { fileURLToPath } from 'node:url';
+import { promisify } from 'node:util';
+import { bookRoutes, shelfRoutes } from '@derkenar/contract';
+import { createTemporaryDatabase } from '@derkenar/dev-server/postgres/databases';
+import { describe, expect, it, onTestFinished } from 'vitest';
+import { createBooks, writeTemporaryFile } from '../../../testing/books';
+import { createTestServer } from '../../../testing/testServer';
+import { importCatalog } from './importCatalog';
+import type { PipelineOptions } from './importRecords';
+
+const HEADER = 'title,authors,isbn13,publisher,year,translators,blurb';
+const server = await createTestServer();
+const reader = await server.createReader();
+const { databaseUrl } = server.context.config;
+
+async function importRows(rows: string[], options: Partial<PipelineOptions> = {}) {
+  const filePath = await writeTemporaryFile([HEADER, ...rows].join('\n'));
+  return importCatalog({ databaseUrl, filePath, ...options });
+}
+
+async function search(q: string) {
+  return (await reader.call(bookRoutes.searchBooks, { query: { q } })).items;
+}
+
+function createRows(title: string, rowCount: number) {
+  return Array.from({ length: rowCount }, (_value, index) => `${title} ${index},Ali Ak`);
+}
+
+describe('importCatalog', () => {
+  it('stores each book once, with or without an ISBN, when two imports run at once', async () => {
+    const rows = [
+      'Biz,Yevgeny Zamyatin,9789750719387,Can,2019',
+      'Biz,Yevgeny Zamyatin,975-07-1938-7,Can,2019',
+      'BİZ,Yevgeny Zamyatin,,Can,2019',
+      'Biz,Yevgeni Zamyatin,,Ayrıntı,1988',
+      'Biz,Yevgeni Zamyatin,,Ayrıntı,1996',
+    ];
+    const summaries = await Promise.all([importRows(rows), importRows(rows)]);
+    expect(
+      summaries.map(summary => [summary.insertedCount, summary.unchangedCount]).sort(),
+    ).toEqual([
+      [0, 5],
+      [3, 2],
+    ]);
+    await importRows(['Biz (Ciltli),Y. Zamyatin,,İthaki,2020']);
+    expect(await search('biz')).toMatchObject([{ title: 'Biz', editionCount: 4 }]);
+  });
+
+  it('fills gaps, and keeps values, moderated fields and ratings', async () => {
+    const firstRow = 'Veba,Albert Camus,,Varlık,1955';
+    await importRows([firstRow]);
+    const params = { id: (await search('veba'))[0]?.id ?? '' };
+    await reader.call(shelfRoutes.rateBook, { params, body: { rating: 4 } });
+    await server.runSql(
+      `UPDATE books SET year = 1956, moderated_fields = '{year,blurb}' WHERE id = $1`,
+      [params.id],
+    );
+    const laterRows = [
+      'Veba,Albert Camus,9789750748707,Varlık,1955',
+      'VEBA.,,9789750748707,,2024,Oktay Akbal,Reklam',
+    ];
+    for (const row of laterRows) expect(await importRows([row])).toMatchObject({ updatedCount: 1 });
+
+    expect(await importRows([firstRow, ...laterRows])).toMatchObject({ unchangedCount: 3 });
+    expect(await search('oktay akbal')).toMatchObject([
+      {
+        ...params,
+        isbn13: '9789750748707',
+        title: 'Veba',
+        authors: ['Albert Camus'],
+        publisher: 'Varlık',
+        year: 1956,
+        blurb: null,
+        ratingSum: 4,
+        ratingCount: 1,
+      },
+    ]);
+    expect(
+      await server.runSql(
+        'SELECT role, name FROM book_contributors JOIN contributors ON id = contributor_id WHERE book_id = $1 ORDER BY role',
+        [params.id],
+      ),
+    ).toEqual([
+      { role: 'author', name: 'Albert Camus' },
+      { role: 'translator', name: 'Oktay Akbal' },
+    ]);
+  });
+
+  it('lists a reader’s unlisted book with the file’s values', async () => {
+    const [id] = await createBooks(server, [{ title: 'nohut', isbn13: '9789750526961' }]);
+    await server.runSql(
+      `UPDATE books SET is_listed = false, source = 'user_suggestion' WHERE id = $1`,
+      [id],
+    );
+    await importRows(['Nohut Oda,Melisa Kesmez,9789750526961']);
+    expect(await search('nohut oda')).toMatchObject([{ id, title: 'Nohut Oda', source: 'import' }]);
+  });
+
+  it('does not link two authors’ works through an initial', async () => {
+    await importRows(['Anılar,A. Kaya']);
+    await importRows(['Anılar,Ali Kaya']);
+    await importRows(['Anılar,Ayşe Kaya']);
+    expect(await search('anilar')).toMatchObject([{ editionCount: 2 }, { editionCount: 1 }]);
+  });
+
+  it('stores characters that COPY, arrays and JSON treat specially', async () => {
+    const book = {
+      title: '=\\N "1" {a} 😀',
+      authors: ['O\'Neil "\\" {x}', '?!'],
+      publisher: '__proto__',
+      blurb: 'a\tb\n\\.\nc',
+    };
+    const [id] = await createBooks(server, [book, { title: '…' }]);
+    expect(await reader.call(bookRoutes.getBook, { params: { id } })).toMatchObject(book);
+  });
+
+  it('counts but saves nothing in a dry run', async () => {
+    expect(
+      await importRows(['Taslak,Can Er', 'Taslak,Can Er', ',Can Er'], { isDryRun: true }),
+    ).toEqual({
+      recordCount: 3,
+      insertedCount: 1,
+      updatedCount: 0,
+      unchangedCount: 1,
+      rejectedCount: 1,
+    });
+    expect(await server.runSql(`SELECT FROM books WHERE title = 'Taslak'`)).toEqual([]);
+  });
+
+  it('changes nothing when the last byte is invalid', async () => {
+    const text = [HEADER, ...createRows('Bozuk', 10_000), '\xFD'].join('\n');
+    const filePath = await writeTemporaryFile(Buffer.from(text, 'latin1'));
+    await expect(importCatalog({ databaseUrl, filePath })).rejects.toThrow('--encoding');
+    expect(await server.runSql(`SELECT FROM books WHERE title LIKE 'Bozuk%'`)).toEqual([]);
+  });
+
+  it('completes an interrupted import, its search index included', async () => {
+    const rows = createRows('Kesinti', 4010);
+    let savedCount = 0;
+    function onBookSaved() {
+      savedCount += 1;
+      if (savedCount === rows.length) throw new Error('Interrupted');
+    }
+    await expect(importRows(rows, { onBookSaved })).rejects.toThrow('Interrupted');
+    expect(await importRows(rows)).toMatchObject({ insertedCount: 10, unchangedCount: 4000 });
+    for (const title of ['Kesinti 1234', 'Kesinti 4009'])
+      expect(await search(title)).toMatchObject([{ title }]);
+  });
+});
+
+describe('catalog:import', () => {
+  function runImport(url: string, ...commandArguments: string[]) {
+    const scriptPath = fileURLToPath(new URL('../importCatalog.ts', import.meta.url));
+    return promisify(execFile)(
+      process.execPath,
+      ['--import', 'tsx', scriptPath, ...commandArguments],
+      { env: { ...process.env, DATABASE_URL: url } },
+    );
+  }
+
+  it('migrates an empty database, and prints the summary and the rejections', async () => {
+    const database = await createTemporaryDatabase();
+    onTestFinished(() => database.drop());
+    const filePath = await writeTemporaryFile(`${HEADER}\nHuzur,Tanpınar\n,Tanpınar`);
+    const { stdout, stderr } = await runImport(database.url, filePath, '--json');
+    expect(stdout).toBe(
+      '{"recordCount":2,"insertedCount":1,"updatedCount":0,"unchangedCount":0,"rejectedCount":1}\n',
+    );
+    expect(stderr).toContain('Rejected line 3: title is empty');
+  });
+
+  it('exits with 1 and the cause when the file is missing', async () => {
+    await expect(runImport(databaseUrl, 'missing.csv')).rejects.toMatchObject({
+      code: 1,
+      stderr: expect.stringContaining('Cannot read missing.csv'),
+    });
+  });
+});

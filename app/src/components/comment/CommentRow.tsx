@@ -122,7 +122,7 @@ const useStyles = createStyles(({ colors, radii, spacing }) => ({
     borderLeftWidth: 2,
     borderLeftColor: colors.border,
   },
-  actions: { flexDirection: 'row', flexWrap: 'wrap', columnGap: 12 },
+  actions: { flexDirection: 'row', flexWrap: 'wrap', columnGap: 12, marginLeft: -2 },
   missing: {
     flexDirection: 'row',
     alignItems: 'center',

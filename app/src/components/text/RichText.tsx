@@ -1,6 +1,6 @@
-import { useMemo, type ReactElement } from 'react';
+import { useMemo, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Linking } from 'react-native';
+import { Linking, View } from 'react-native';
 import { usePushScreen } from '../../hooks/feed/usePushScreen';
 import { createStyles } from '../../hooks/ui/createStyles';
 import { useToast } from '../../hooks/ui/useToast';
@@ -23,6 +23,8 @@ export function RichText({ text, lineCount, onPress }: RichTextProps): ReactElem
   const pushScreen = usePushScreen();
   const styles = useStyles();
   const segments = useMemo(() => splitTextSegments(text), [text]);
+  // A browser lays out a covered screen's rows at width 0, where any text overflows.
+  const [hasWidth, setHasWidth] = useState(true);
 
   function openTarget(target: SegmentTarget): void {
     if ('handle' in target) pushScreen('Profile', target);
@@ -47,9 +49,11 @@ export function RichText({ text, lineCount, onPress }: RichTextProps): ReactElem
 
   if (!lineCount) return <Text selectable>{content}</Text>;
   return (
-    <ExpandableText text={text} lineCount={lineCount} onPress={onPress}>
-      {content}
-    </ExpandableText>
+    <View onLayout={event => setHasWidth(event.nativeEvent.layout.width > 0)}>
+      <ExpandableText key={String(hasWidth)} text={text} lineCount={lineCount} onPress={onPress}>
+        {content}
+      </ExpandableText>
+    </View>
   );
 }
 

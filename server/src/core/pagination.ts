@@ -8,6 +8,10 @@ export const PAGE_QUERY_LIMIT = PAGE_SIZE + 1;
 /** Greater than every id: the cursor of the first page of a newest-first list. */
 export const MAX_ID = '9223372036854775807';
 
+export function encodeCursor(key: unknown): string {
+  return Buffer.from(JSON.stringify(key)).toString('base64url');
+}
+
 /** Returns the sort key that `cursor` holds, or undefined for the first page. */
 export function decodeCursor<Key>(
   cursor: string | undefined,
@@ -38,10 +42,7 @@ export function createPage<Row>(rows: Row[], getCursorKey: (row: Row) => unknown
   const lastRow = rows.length > PAGE_SIZE ? rows[PAGE_SIZE - 1] : undefined;
   return {
     items: rows.slice(0, PAGE_SIZE),
-    nextCursor:
-      lastRow === undefined
-        ? null
-        : Buffer.from(JSON.stringify(getCursorKey(lastRow))).toString('base64url'),
+    nextCursor: lastRow === undefined ? null : encodeCursor(getCursorKey(lastRow)),
   };
 }
 

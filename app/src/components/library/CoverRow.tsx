@@ -30,7 +30,7 @@ export function CoverRow({ row }: { row: LibraryRow }): ReactElement {
         renderItem={({ item: { id, title, authors, coverUrl } }) => (
           <Pressable onPress={() => pushScreen('BookDetail', { bookId: id })} style={styles.book}>
             <BookCover title={title} author={authors[0]} coverUrl={coverUrl} width={COVER_WIDTH} />
-            <Text variant="captionStrong" numberOfLines={2} style={styles.title}>
+            <Text variant="captionStrong" numberOfLines={1} style={styles.title}>
               {title}
             </Text>
             <Text variant="small" tone="secondary" numberOfLines={1}>

@@ -26,4 +26,6 @@ export function FollowRequestButtons({ user }: { user: ExistingUserSummary }): R
   );
 }
 
-const styles = StyleSheet.create({ buttons: { flexDirection: 'row', gap: 6 } });
+const styles = StyleSheet.create({
+  buttons: { flexDirection: 'row', flexWrap: 'wrap', flexShrink: 1, columnGap: 6 },
+});

@@ -6,7 +6,7 @@ import VolumeX from 'lucide-react-native/icons/volume-x';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useConfirm } from '../../context/ConfirmDialogContext';
-import { useRemoveFollower } from '../../hooks/library/useRemoveFollower';
+import { useRemoveFollower } from '../../hooks/users/useRemoveFollower';
 import { useToast } from '../../hooks/ui/useToast';
 import { useBlockMutation, useMuteMutation } from '../../hooks/users/useRelationshipMutations';
 import { OptionsSheet, type SheetOption } from '../ui/OptionsSheet';

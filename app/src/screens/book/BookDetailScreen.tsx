@@ -9,7 +9,7 @@ import { BookHero } from '../../components/book/BookHero';
 import { BookReviewList } from '../../components/book/BookReviewList';
 import { EditionList } from '../../components/book/EditionList';
 import { RatingSummary } from '../../components/book/RatingSummary';
-import { DetailScreenFallback } from '../../components/library/DetailScreenFallback';
+import { DetailScreenFallback } from '../../components/layouts/DetailScreenFallback';
 import { DetailScreenLayout } from '../../components/layouts/DetailScreenLayout';
 import { OfflineBanner } from '../../components/network/OfflineBanner';
 import { ShelfEditorSheets } from '../../components/shelf/ShelfEditorSheets';

@@ -10,7 +10,7 @@ import { PillTabs } from '../../components/ui/PillTabs';
 import { useAccount } from '../../context/AccountContext';
 import { createStyles } from '../../hooks/ui/createStyles';
 import { useFollowListQuery } from '../../hooks/users/useRelationshipQueries';
-import { useRemoveFollower } from '../../hooks/library/useRemoveFollower';
+import { useRemoveFollower } from '../../hooks/users/useRemoveFollower';
 import { useUserQuery } from '../../hooks/users/useUserQueries';
 import type { RootStackScreenProps } from '../../navigation/types';
 

@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
 import { Screen } from '../../components/layouts/Screen';
 import { ScreenHeader } from '../../components/layouts/ScreenHeader';
 import { FollowRequestButtons } from '../../components/profile/FollowRequestButtons';
@@ -19,7 +20,11 @@ export function FollowRequestsScreen({
       <ReaderList
         query={query}
         items={query.items}
-        renderAction={user => <FollowRequestButtons user={user} />}
+        renderAction={user => (
+          <View style={styles.actions}>
+            <FollowRequestButtons user={user} />
+          </View>
+        )}
         empty={
           <EmptyState
             illustration="people"
@@ -31,3 +36,6 @@ export function FollowRequestsScreen({
     </Screen>
   );
 }
+
+// The buttons take a line of their own under the name, which two of them would truncate.
+const styles = StyleSheet.create({ actions: { width: '100%', paddingLeft: 56 } });

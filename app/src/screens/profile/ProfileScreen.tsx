@@ -5,7 +5,7 @@ import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { SceneIllustration } from '../../components/illustrations/SceneIllustration';
-import { DetailScreenFallback } from '../../components/library/DetailScreenFallback';
+import { DetailScreenFallback } from '../../components/layouts/DetailScreenFallback';
 import { DetailScreenLayout } from '../../components/layouts/DetailScreenLayout';
 import { OfflineBanner } from '../../components/network/OfflineBanner';
 import { FollowRequestNotice } from '../../components/profile/FollowRequestNotice';

@@ -1,7 +1,7 @@
 import type { ExistingUserSummary } from '@derkenar/contract';
 import { useTranslation } from 'react-i18next';
 import { useConfirm } from '../../context/ConfirmDialogContext';
-import { useFollowerMutation } from '../users/useRelationshipMutations';
+import { useFollowerMutation } from './useRelationshipMutations';
 
 /** Returns a function that removes a follower after a confirmation. */
 export function useRemoveFollower(): (follower: ExistingUserSummary) => Promise<void> {

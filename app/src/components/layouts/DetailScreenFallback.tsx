@@ -3,9 +3,9 @@ import { ScrollView } from 'react-native';
 import { createStyles } from '../../hooks/ui/createStyles';
 import type { ListQuery } from '../../hooks/ui/useListPaging';
 import { ApiError } from '../../services/api/errors';
-import { PagedListStatus } from '../layouts/PagedListStatus';
-import { Screen } from '../layouts/Screen';
-import { ScreenHeader } from '../layouts/ScreenHeader';
+import { PagedListStatus } from './PagedListStatus';
+import { Screen } from './Screen';
+import { ScreenHeader } from './ScreenHeader';
 import type { SkeletonShape } from '../ui/SkeletonList';
 
 interface DetailScreenFallbackProps {

@@ -4,6 +4,10 @@ export const errorMessages: typeof turkishMessages.errorMessages = {
   malformed_request: 'The request could not be read.',
   unauthorized: 'Your session has ended. Sign in again.',
   forbidden: 'You are not allowed to do this.',
+  meeting_not_open:
+    'The meeting is not open. You can join from 15 minutes before it starts until it ends.',
+  meeting_full: 'The meeting is full: it holds 40 people. You can join when someone leaves.',
+  removed_from_meeting: 'An admin removed you from this meeting.',
   profile_required: 'Set up your profile first.',
   account_suspended: 'You cannot do this while your account is suspended.',
   account_deleted: 'This account has been deleted.',

@@ -115,17 +115,24 @@ describe('importCatalog', () => {
     expect(await reader.call(bookRoutes.getBook, { params: { id } })).toMatchObject(book);
   });
 
-  it('counts but saves nothing in a dry run', async () => {
-    expect(
-      await importRows(['Taslak,Can Er', 'Taslak,Can Er', ',Can Er'], { isDryRun: true }),
-    ).toEqual({
-      recordCount: 3,
+  it('gives a dry run the counts of a real import, and saves nothing', async () => {
+    await importRows(['Eski,Can Er', 'Sevgili,,9789755103969']);
+    const rows = [
+      'Taslak,Can Er',
+      'Taslak,Can Er',
+      ',Can Er',
+      'Eski,Can Er',
+      'Sevgili,Marguerite Duras,9789755103969',
+    ];
+    const expectedSummary = {
+      recordCount: 5,
       insertedCount: 1,
-      updatedCount: 0,
-      unchangedCount: 1,
+      updatedCount: 1,
+      unchangedCount: 2,
       rejectedCount: 1,
-    });
-    expect(await server.runSql(`SELECT FROM books WHERE title = 'Taslak'`)).toEqual([]);
+    };
+    expect(await importRows(rows, { isDryRun: true })).toEqual(expectedSummary);
+    expect(await importRows(rows)).toEqual(expectedSummary);
   });
 
   it('changes nothing when the last byte is invalid', async () => {

@@ -8,6 +8,7 @@ import {
 import { assignSearchTiers } from '../../domains/books/popularity';
 import { indexNextQueuedWorks, indexQueuedWorks } from '../../domains/books/search/indexing';
 import { readBatches, type KeyedRecord } from './batches';
+import { copyMatchingBooks, createShadowTables } from './dryRun';
 import type { Rejection, SourceRecord } from './record';
 import { saveBatch } from './saveBatch';
 
@@ -21,7 +22,7 @@ export interface ImportSummary {
 
 export interface PipelineOptions {
   databaseUrl: string;
-  /** Counts as a real import would, in a transaction that is rolled back. */
+  /** Counts as a real import would, and changes no book. */
   isDryRun?: boolean;
   onRejection?: (rejection: Rejection) => void;
   /** Receives the book id of each accepted record, in order. */
@@ -73,9 +74,11 @@ export async function importRecords(
 
   await withCatalogLock(databaseUrl, async client => {
     if (isDryRun) {
-      await client.query('BEGIN');
-      await processBatches(batches, batch => saveAndCount(client, batch));
-      await client.query('ROLLBACK');
+      await createShadowTables(client);
+      await processBatches(batches, async batch => {
+        await copyMatchingBooks(client, batch);
+        await saveAndCount(client, batch);
+      });
       return;
     }
     await withBulkClient(databaseUrl, async indexClient => {

@@ -38,7 +38,7 @@ function listValues(texts: string[] = []): string[] {
 
 /** Removes the `="…"` or `'` with which a spreadsheet keeps digits as text. */
 function listNumericValues(texts: string[] = []): string[] {
-  return listValues(texts.map(text => text.replace(/^\s*(?:="(.*)"|')/, '$1')));
+  return listValues(texts.map(text => text.normalize('NFKC').replace(/^\s*(?:="(.*)"|')/, '$1')));
 }
 
 function checkLength(field: BookField, text: string | undefined, maxLength: number): string | null {
@@ -52,7 +52,10 @@ function checkLength(field: BookField, text: string | undefined, maxLength: numb
 
 function parseIsbnField(values: string[]): string | null {
   for (const value of values) {
-    const isbn13 = parseIsbn(value.replace(/[.,]0{1,2}$|[.,](?=\d{3})/g, ''));
+    // Number formats add decimals, separators or an exponent. All 13 digits must still be there.
+    const isbn13 = parseIsbn(
+      value.replace(/[.,]0{1,2}$|[.,](?=\d{3})|(?<=^\d[.,]\d{12})e\+?12$/gi, ''),
+    );
     if (isbn13) return isbn13;
   }
   const [value] = values;

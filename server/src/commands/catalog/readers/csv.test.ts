@@ -43,6 +43,10 @@ describe('csvReader', () => {
       'semicolons, a BOM and CRLF': `\uFEFF${PLAIN_FILE.replaceAll(',', ';').replaceAll('\n', '\r\n')}`,
       'tabs and CR': PLAIN_FILE.replaceAll(',', '\t').replaceAll('\n', '\r'),
       'title rows and empty rows': `sep=,\nKitap Listesi,,\n\n${PLAIN_FILE.replace('\n', '\n,,,,\n\n')}`,
+      'an exponent that keeps every digit': PLAIN_FILE.replace(
+        '9789750719387',
+        '9.789750719387E+12',
+      ),
       'decomposed letters': PLAIN_FILE.normalize('NFD'),
       'Turkish headers':
         'SAYFA SAYISI;Kitap Adı:;Fiyat;Yazar(lar);Basım Yılı;Barkod\n1.152; Hayvan  Çiftliği ;9,5;Orwell, George, 1903-1950;15.03.2019;975-07-1938-7',

@@ -2,6 +2,15 @@
 export const TEXT_LIMITS = {
   post: 2000,
   comment: 1000,
+  message: 2000,
+  description: 2000,
+  clubName: 60,
+  district: 60,
+  joinQuestion: 200,
+  joinAnswer: 500,
+  channelName: 60,
+  eventTitle: 120,
+  eventPlace: 300,
   bio: 300,
   displayName: 50,
   altText: 500,
@@ -29,3 +38,15 @@ export const MAX_PHOTO_PIXELS = 50_000_000;
 export const MAX_PHOTO_EDGE_PIXELS = 2048;
 
 export const MAX_PAGE_COUNT = 50_000;
+
+export const CLUB_NAME_MIN_LENGTH = 3;
+export const MAX_CHANNELS_PER_CLUB = 100;
+
+export const MESSAGE_PAGE_SIZE = 30;
+export const MAX_REQUEST_MESSAGES = 3;
+/** How often a client repeats `typing` while the reader types. */
+export const TYPING_INTERVAL_MS = 3000;
+
+export const MAX_EVENT_DAYS = 31;
+/** Minutes before an event's start. */
+export const EVENT_REMINDER_MINUTES = [24 * 60, 60];

@@ -27,7 +27,7 @@ CREATE TABLE media (
   id bigint PRIMARY KEY DEFAULT create_time_ordered_id(),
   uploader_id bigint NOT NULL REFERENCES accounts,
   state text NOT NULL DEFAULT 'uploaded' CHECK (state IN ('uploaded', 'attached', 'discarded')),
-  parent_type text CHECK (parent_type IN ('avatar', 'post')),
+  parent_type text,
   parent_id bigint,
   position smallint,
   alt_text text,

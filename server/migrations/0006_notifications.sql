@@ -6,9 +6,7 @@ CREATE TABLE notifications (
   post_id bigint REFERENCES posts,
   comment_id bigint REFERENCES comments,
   created_at timestamptz(3) NOT NULL DEFAULT now(),
-  type text NOT NULL CHECK (
-    type IN ('like', 'comment', 'reply', 'mention', 'follow', 'follow_request', 'follow_approved')
-  ),
+  type text NOT NULL,
   -- Identifies what the row is about. getCauseKey builds it.
   cause_key text COLLATE "C" NOT NULL,
   PRIMARY KEY (recipient_id, id),

@@ -13,12 +13,17 @@ import { registerAuthRoutes } from './domains/auth/routes';
 import { authenticateToken } from './domains/auth/sessions';
 import { registerSocialAuthRoutes } from './domains/auth/social/routes';
 import { registerBookRoutes } from './domains/books/routes';
+import { registerClubRoutes } from './domains/clubs/routes';
+import { registerEventRoutes } from './domains/events/routes';
 import { registerLinkRoutes } from './domains/links/routes';
 import { registerMediaRoutes } from './domains/media/routes';
+import { registerMessageRoutes } from './domains/messages/routes';
 import { registerNotificationRoutes } from './domains/notifications/routes';
 import { registerPostRoutes } from './domains/posts/routes';
 import { registerShelfRoutes } from './domains/shelves/routes';
 import { registerUserRoutes } from './domains/users/routes';
+import { registerCreateClubRoute } from './workflows/createClub';
+import { registerMemberRemovalRoutes } from './workflows/removeMember';
 
 const ROUTE_REGISTRATIONS: ((router: Router, context: ServerContext) => void | Promise<void>)[] = [
   registerSystemRoutes,
@@ -30,7 +35,12 @@ const ROUTE_REGISTRATIONS: ((router: Router, context: ServerContext) => void | P
   registerAuthRoutes,
   registerSocialAuthRoutes,
   registerShelfRoutes,
+  registerClubRoutes,
   registerPostRoutes,
+  registerMessageRoutes,
+  registerEventRoutes,
+  registerCreateClubRoute,
+  registerMemberRemovalRoutes,
 ];
 
 export interface Server {

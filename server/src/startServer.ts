@@ -7,6 +7,7 @@ import { migrateDatabase } from './core/migrate';
 import { authJobs } from './domains/auth/jobs';
 import { socialAuthJobs } from './domains/auth/social/jobs';
 import { bookJobs } from './domains/books/jobs';
+import { eventJobs } from './domains/events/jobs';
 import { mediaJobs } from './domains/media/jobs';
 import { notificationJobs } from './domains/notifications/jobs';
 
@@ -16,6 +17,7 @@ const JOBS: Job<never>[] = [
   ...bookJobs,
   ...mediaJobs,
   ...notificationJobs,
+  ...eventJobs,
 ];
 
 export interface RunningServer extends Server {

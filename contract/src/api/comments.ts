@@ -44,6 +44,13 @@ export const commentRoutes = defineRoutes({
     query: pageQuerySchema,
     response: createPageSchema(commentSchema),
   },
+  getComment: {
+    method: 'GET',
+    path: '/comments/:id',
+    summary: 'Get a comment',
+    params: idParamsSchema,
+    response: commentSchema,
+  },
   editComment: {
     method: 'PATCH',
     path: '/comments/:id',
@@ -55,7 +62,7 @@ export const commentRoutes = defineRoutes({
   deleteComment: {
     method: 'DELETE',
     path: '/comments/:id',
-    summary: 'Delete an own comment, or one on an own post',
+    summary: 'Delete an own comment, one on an own post, or one as a club admin',
     params: idParamsSchema,
   },
 });

@@ -16,12 +16,23 @@ export const idSchema = z
   .regex(/^[1-9]\d{0,18}$/)
   .refine(id => id.length < MAX_BIGINT.length || id <= MAX_BIGINT);
 
+/** Orders the ids of posts, comments, messages or notifications, oldest first. */
+export function compareIds(first: string, second: string): number {
+  return first.length - second.length || Number(first > second) - Number(first < second);
+}
+
 export const idParamsSchema = z.object({ id: idSchema });
 
 export const idempotencyKeySchema = z.guid();
 
 /** An ISO 8601 instant in a response. */
 export const instantSchema = z.string().meta({ format: 'date-time' });
+
+/** An ISO 8601 instant in a request, with any offset. Gives it in UTC. */
+export const instantInputSchema = z.iso
+  .datetime({ offset: true, abort: true, ...withError('invalid_date') })
+  .overwrite(instant => new Date(instant).toJSON() ?? instant)
+  .regex(/^2/);
 
 /** A calendar date, `YYYY-MM-DD`. It never passes through a time zone. */
 export const calendarDateSchema = z.iso

@@ -25,6 +25,13 @@ export const mediaRoutes = defineRoutes({
     isUpload: true,
     response: photoSchema,
   },
+  getCover: {
+    method: 'GET',
+    path: '/covers/:id',
+    summary: 'Download a public cover',
+    access: 'public',
+    params: idParamsSchema,
+  },
   getPhoto: {
     method: 'GET',
     path: '/media/:id',

@@ -1,4 +1,5 @@
 import { z } from 'zod';
+import { clubReferenceSchema } from './clubs';
 import { createPageSchema, idSchema, instantSchema, pageQuerySchema } from './common';
 import { defineRoutes } from './route';
 import { existingUserSummarySchema } from './users';
@@ -11,6 +12,16 @@ export const NOTIFICATION_TYPES = [
   'follow',
   'follow_request',
   'follow_approved',
+  'club_request',
+  'club_approved',
+  'club_admin',
+  'club_announcement',
+  'club_book',
+  'event_created',
+  'meeting_started',
+  'event_reminder',
+  'event_moved',
+  'event_cancelled',
 ] as const;
 const notificationTypeSchema = z.enum(NOTIFICATION_TYPES);
 export type NotificationType = z.infer<typeof notificationTypeSchema>;
@@ -19,11 +30,18 @@ const notificationSchema = z.object({
   /** Increases with time. The likes of one post are one item, with the newest like's id. */
   id: z.string(),
   type: notificationTypeSchema,
-  /** At most three, newest first. */
+  /** At most three, newest first. Empty for a notice from a club itself. */
   actors: z.array(existingUserSummarySchema),
   actorCount: z.number(),
   postId: z.string().nullable(),
   commentId: z.string().nullable(),
+  clubId: z.string().nullable(),
+  club: clubReferenceSchema.nullable(),
+  channelId: z.string().nullable(),
+  messageId: z.string().nullable(),
+  eventId: z.string().nullable(),
+  event: z.object({ title: z.string(), startsAt: instantSchema }).nullable(),
+
   /** The start of the comment's or post's current text. */
   excerpt: z.string().nullable(),
   isRead: z.boolean(),

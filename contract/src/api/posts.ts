@@ -1,6 +1,7 @@
 import { z } from 'zod';
 import { MAX_PHOTOS_PER_POST } from '../limits';
 import { bookSummarySchema } from './books';
+import { clubReferenceSchema } from './clubs';
 import {
   createPageSchema,
   createTextSchema,
@@ -25,6 +26,9 @@ export const authoredItemSchema = z.object({
   status: z.enum(['visible', 'hidden', 'deleted']),
   createdAt: instantSchema,
   editedAt: instantSchema.nullable(),
+  /** For a club admin: the author is blocked. Lists then omit the content; a read by id has it. */
+  isBlocked: z.boolean(),
+
   /** Sent to the author only, so that the app can match the item with its queued write. */
   idempotencyKey: z.string().nullable(),
 });
@@ -42,6 +46,10 @@ const postSchema = authoredItemSchema.extend({
   /** For a review, the author's current rating of the book. */
   rating: z.number().nullable(),
   clubId: z.string().nullable(),
+  club: clubReferenceSchema.nullable(),
+  /** The viewer is an admin of the post's club: they can pin it and remove it or its comments. */
+  isClubAdmin: z.boolean(),
+
   likeCount: z.number(),
   commentCount: z.number(),
   isLiked: z.boolean(),
@@ -64,6 +72,8 @@ const postInputSchema = z
     bookId: idSchema.nullish(),
     /** Makes the post a review, and rates the book. */
     rating: ratingSchema.nullish(),
+    /** The audience: one joined club, or the public when omitted. */
+    clubId: idSchema.nullish(),
   })
   .refine(post => !post.rating || Boolean(post.bookId), {
     path: ['rating'],
@@ -97,14 +107,14 @@ export const postRoutes = defineRoutes({
   deletePost: {
     method: 'DELETE',
     path: '/posts/:id',
-    summary: 'Delete an own post',
+    summary: 'Delete an own post, or remove one as a club admin',
     params: idParamsSchema,
     response: postSchema,
   },
   getFeed: {
     method: 'GET',
     path: '/feed',
-    summary: 'List own and followed readers’ posts, newest first',
+    summary: 'List own, followed readers’ and joined clubs’ posts, newest first',
     query: pageQuerySchema,
     response: postPageSchema,
   },
@@ -121,6 +131,14 @@ export const postRoutes = defineRoutes({
     summary: 'List a reader’s posts, newest first',
     params: idParamsSchema,
     query: pageQuerySchema.extend({ kind: postKindSchema.optional() }),
+    response: postPageSchema,
+  },
+  listClubPosts: {
+    method: 'GET',
+    path: '/clubs/:id/posts',
+    summary: 'List a club’s posts, newest first',
+    params: idParamsSchema,
+    query: pageQuerySchema,
     response: postPageSchema,
   },
   listBookReviews: {

@@ -164,10 +164,4 @@ export const userRoutes = defineRoutes({
     query: pageQuerySchema.extend({ q: searchQuerySchema }),
     response: userPageSchema,
   },
-  getSuggestions: {
-    method: 'GET',
-    path: '/suggestions',
-    summary: 'Suggest readers to follow, by city and activity',
-    response: z.object({ users: z.array(userListItemSchema), clubs: z.array(z.never()) }),
-  },
 });

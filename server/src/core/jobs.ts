@@ -1,4 +1,3 @@
-import { setTimeout as sleep } from 'node:timers/promises';
 import {
   Logger as WorkerLogger,
   parseCronItems,
@@ -8,6 +7,7 @@ import {
   type Task,
 } from 'graphile-worker';
 import { sql } from 'kysely';
+import { setTimeout as sleep } from 'node:timers/promises';
 import { createPool, getConnectionConfig } from './connection';
 import type { ServerContext } from './context';
 import type { Executor } from './database';
@@ -31,15 +31,15 @@ interface EnqueueOptions {
   jobKey?: string;
 }
 
-const insertJob = defineQuery(
-  (params: Params<{ name: string; payload: string } & EnqueueOptions>) =>
-    sql`select 1 from graphile_worker.add_job(
-      ${params.name},
-      ${params.payload}::json,
-      run_at => now() + make_interval(secs => ${params.delaySeconds}),
-      job_key => ${params.jobKey},
-      job_key_mode => 'preserve_run_at'
-    )`,
+const insertJobs = defineQuery(
+  ({ name, specs }: Params<{ name: string; specs: string }>) => sql`
+    select count(*) from graphile_worker.add_jobs(array(
+      select (
+        ${name}, spec.payload, null, now() + make_interval(secs => spec."delaySeconds"), null,
+        spec."jobKey", null, null
+      )::graphile_worker.job_spec
+      from json_to_recordset(${specs}) as spec (payload json, "delaySeconds" float8, "jobKey" text)
+    ), job_key_preserve_run_at => true)`,
 );
 
 const unlockJobs = defineQuery(
@@ -47,19 +47,23 @@ const unlockJobs = defineQuery(
     sql`select graphile_worker.force_unlock_workers(${workerPoolIds})`,
 );
 
-/** Stores a job. Inside a transaction it exists only if that transaction commits. */
-export async function enqueueJob<Payload>(
+/** Stores one run of `job` for each spec. Inside a transaction they exist only if it commits. */
+export async function enqueueJobs<Payload>(
+  executor: Executor,
+  job: Job<Payload>,
+  specs: ({ payload: Payload } & EnqueueOptions)[],
+): Promise<void> {
+  if (specs.length > 0)
+    await insertJobs(executor, { name: job.name, specs: JSON.stringify(specs) });
+}
+
+export function enqueueJob<Payload>(
   executor: Executor,
   job: Job<Payload>,
   payload: Payload,
-  { delaySeconds = 0, jobKey }: EnqueueOptions = {},
+  options: EnqueueOptions = {},
 ): Promise<void> {
-  await insertJob(executor, {
-    name: job.name,
-    payload: JSON.stringify(payload ?? {}),
-    delaySeconds,
-    jobKey,
-  });
+  return enqueueJobs(executor, job, [{ payload, ...options }]);
 }
 
 /** Runs `jobs` until the returned function is called. Instances share the work. */

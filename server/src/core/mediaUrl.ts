@@ -9,3 +9,8 @@ export function getMediaUrl<Id extends string | null>(
   const query = size === 'full' ? '' : `?size=${size}`;
   return sql`(current_setting(${PUBLIC_URL_SETTING}) || '/media/' || ${mediaId} || ${query})`;
 }
+
+/** The absolute URL of a public cover, which needs no token. Null when `mediaId` is null. */
+export function getCoverUrl(mediaId: Expression<string | null>): RawBuilder<string | null> {
+  return sql`(current_setting(${PUBLIC_URL_SETTING}) || '/covers/' || ${mediaId})`;
+}

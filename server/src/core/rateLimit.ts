@@ -17,6 +17,12 @@ const RATE_LIMITS = {
   comments: { maxHitCount: 300, windowSeconds: HOUR_SECONDS },
   edits: { maxHitCount: 300, windowSeconds: HOUR_SECONDS },
   follows: { maxHitCount: 1000, windowSeconds: HOUR_SECONDS },
+  messages: { maxHitCount: 120, windowSeconds: 60 },
+  messageChanges: { maxHitCount: 120, windowSeconds: 60 },
+  conversations: { maxHitCount: 50, windowSeconds: DAY_SECONDS },
+  clubs: { maxHitCount: 20, windowSeconds: DAY_SECONDS },
+  clubJoins: { maxHitCount: 100, windowSeconds: DAY_SECONDS },
+  clubChanges: { maxHitCount: 300, windowSeconds: HOUR_SECONDS },
   photos: { maxHitCount: 200, windowSeconds: DAY_SECONDS },
 };
 export type RateLimitName = keyof typeof RATE_LIMITS;

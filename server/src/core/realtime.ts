@@ -1,8 +1,10 @@
-import type { Server as HttpServer } from 'node:http';
 import { MAX_JSON_BODY_BYTES, type ErrorCode, type ServerToClientEvents } from '@derkenar/contract';
+import type { Server as HttpServer } from 'node:http';
 import { Server, type DefaultEventsMap, type Socket } from 'socket.io';
+import { createClientEventRouter, type ClientEventRouter } from './clientEvents';
 import type { Config } from './config';
 import { RequestError } from './errors';
+import { createKeyedQueue } from './keyedQueue';
 import type { Logger } from './logger';
 import { createRealtimeAdapter } from './realtimeAdapter';
 import type { Authenticate, Session } from './session';
@@ -11,7 +13,9 @@ import type { Authenticate, Session } from './session';
 export const SESSION_CHECK_INTERVAL_MS = 30_000;
 const HANDSHAKE_TIMEOUT_MS = 15_000;
 
-export interface Realtime {
+export interface Realtime extends Pick<ClientEventRouter, 'handle'> {
+  /** Runs `deliver`, which reads recipients and emits, after earlier deliveries with this key. */
+  deliverInOrder(key: string, deliver: () => Promise<void>): void;
   /** Emits to every socket of each reader, on every instance. Call it after commit. */
   emitToUsers<Event extends keyof ServerToClientEvents>(
     userIds: string[],
@@ -63,6 +67,8 @@ export async function createRealtime({
     },
   );
   const localSockets = io.sockets.sockets;
+  const clientEventRouter = createClientEventRouter(authenticate, logger);
+  const runInOrder = createKeyedQueue();
 
   /** Refreshes `socket.data.session`. Returns the reason when the token is not accepted. */
   async function authenticateSocket(socket: ReaderSocket): Promise<ErrorCode | undefined> {
@@ -93,6 +99,7 @@ export async function createRealtime({
   io.on('connection', socket => {
     const { id, accountId } = socket.data.session;
     void socket.join([getUserRoom(accountId), getSessionRoom(id)]);
+    clientEventRouter.attach(socket);
     // A revocation during the handshake found no socket in the session's room.
     void disconnectIfRevoked(socket);
   });
@@ -112,6 +119,12 @@ export async function createRealtime({
   const sessionCheckTimer = setInterval(() => void checkSessions(), SESSION_CHECK_INTERVAL_MS);
 
   return {
+    handle: clientEventRouter.handle,
+    deliverInOrder(key, deliver) {
+      runInOrder(key, deliver).catch((error: unknown) =>
+        logger.warn({ err: error }, 'delivery failed'),
+      );
+    },
     emitToUsers(userIds, event, ...payload) {
       // An empty list of rooms would address every socket.
       if (!isClosed && userIds.length > 0)

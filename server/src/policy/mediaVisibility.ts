@@ -1,6 +1,13 @@
 // A photo is as visible as the item that holds it.
 import { sql } from 'kysely';
-import { isPostVisible, isUserVisible, type Condition, type IdExpression } from './visibility';
+import { isMessageVisible } from './chatVisibility';
+import {
+  isPostManageable,
+  isPostVisible,
+  isUserVisible,
+  type Condition,
+  type IdExpression,
+} from './visibility';
 
 const PARENT_CONDITIONS = {
   avatar: (viewerId, parentId) => sql`exists (
@@ -8,8 +15,11 @@ const PARENT_CONDITIONS = {
   )`,
   post: (viewerId, parentId) => sql`exists (
     select from posts as post join users as author on author.id = post.author_id
-    where post.id = ${parentId} and ${isPostVisible(viewerId, 'post', 'author')}
+    where post.id = ${parentId} 
+      and (${isPostVisible(viewerId, 'post', 'author')} or ${isPostManageable(viewerId, 'post')})
   )`,
+  message: (viewerId, parentId) => isMessageVisible(viewerId, parentId, { includesManaged: true }),
+  club_cover: () => sql`true`,
 } satisfies Record<string, (viewerId: IdExpression, parentId: IdExpression) => Condition>;
 
 export type MediaParentType = keyof typeof PARENT_CONDITIONS;
@@ -24,4 +34,10 @@ export function isMediaVisible(viewerId: IdExpression, mediaAlias: string): Cond
   return sql`(case ${media}.parent_type ${sql.join(parentCases, sql` `)}
     else ${media}.state = 'uploaded' and ${media}.uploader_id = ${viewerId}
   end)`;
+}
+
+/** A listed club's cover can be fetched without a token. */
+export function isMediaPublic(mediaAlias: string): Condition {
+  const media = sql.table(mediaAlias);
+  return sql`(${media}.parent_type = 'club_cover' and (select clubs.is_listed from clubs where clubs.id = ${media}.parent_id))`;
 }

@@ -1,6 +1,9 @@
 // Which notifications a reader may see. A string argument is the alias of a table in the query.
 import { sql, type Expression, type RawBuilder } from 'kysely';
+import { isMessageVisible } from './chatVisibility';
 import {
+  isClubAdmin,
+  isClubMember,
   isCommentVisible,
   isPostVisible,
   isUnblocked,
@@ -28,12 +31,14 @@ function isActorVisible(recipientId: IdExpression, actorId: IdExpression): Condi
 export interface NotificationSubject {
   postId: Expression<string | null>;
   commentId: Expression<string | null>;
+  clubId: Expression<string | null>;
+  messageId: Expression<string | null>;
 }
 
 // These are scalar subqueries, because the planner may answer EXISTS by hashing a whole table.
 export function isSubjectVisible(
   recipientId: IdExpression,
-  { postId, commentId }: NotificationSubject,
+  { postId, commentId, clubId, messageId }: NotificationSubject,
 ): Condition {
   return sql`((${postId} is null or (
     select ${isPostVisible(recipientId, 'subject_post', 'subject_author')}
@@ -43,7 +48,8 @@ export function isSubjectVisible(
   )) and (${commentId} is null or (
     select ${isCommentVisible(recipientId, 'subject_comment')}
     from comments as subject_comment where subject_comment.id = ${commentId}
-  )))`;
+  )) and (${clubId} is null or ${isClubMember(recipientId, clubId)})
+  and (${messageId} is null or ${isMessageVisible(recipientId, sql`${messageId}`)}))`;
 }
 
 /** A subquery for the newest rows of `likes` that a post's like notification may name. */
@@ -89,12 +95,24 @@ export function isNotificationVisible(
 ): Condition {
   const notification = sql.table(notificationAlias);
   const postId = sql<string>`${notification}.post_id`;
+  const subject: NotificationSubject = {
+    postId,
+    commentId: sql`${notification}.comment_id`,
+    clubId: sql`${notification}.club_id`,
+    messageId: sql`${notification}.message_id`,
+  };
   return sql`(
     ${notification}.recipient_id = ${recipientId}
     and ${notification}.id > ${afterId}
-    and case when ${notification}.type = 'like'
-      then (select newest.id from ${selectNewestVisibleLikes(recipientId, postId, 1)} as newest) > ${afterId}
+    and case
+      when ${notification}.actor_id is null then true
+      when ${notification}.type = 'club_request' and not (${isClubAdmin(recipientId, subject.clubId)} and (
+        select request.state = 'requested' from memberships as request
+        where request.user_id = ${notification}.actor_id and request.club_id = ${subject.clubId}
+      )) then false
+      when ${notification}.type = 'like'
+        then (select newest.id from ${selectNewestVisibleLikes(recipientId, postId, 1)} as newest) > ${afterId}
       else ${isActorVisible(recipientId, sql`${notification}.actor_id`)} end
-    and ${isSubjectVisible(recipientId, { postId, commentId: sql`${notification}.comment_id` })}
+    and ${isSubjectVisible(recipientId, subject)}
   )`;
 }

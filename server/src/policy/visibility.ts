@@ -1,5 +1,5 @@
 // What a viewer may see, as SQL conditions. A string argument is the alias of a table in the query.
-import type { FollowState } from '@derkenar/contract';
+import type { FollowState, Membership } from '@derkenar/contract';
 import { sql, type Expression, type RawBuilder } from 'kysely';
 
 export type IdExpression = Expression<string>;
@@ -59,6 +59,29 @@ export function isUserSuggestible(viewerId: IdExpression, userAlias: string): Co
   )`;
 }
 
+/** Null unless the reader is an active member. */
+export function getClubRole(
+  userId: IdExpression,
+  clubId: Expression<string | null>,
+): RawBuilder<Membership['role'] | null> {
+  return sql`(
+    select membership.role from memberships as membership
+    where membership.user_id = ${userId} and membership.club_id = ${clubId} and membership.state = 'active'
+  )`;
+}
+
+export function isClubMember(userId: IdExpression, clubId: Expression<string | null>): Condition {
+  return sql`(${getClubRole(userId, clubId)} is not null)`;
+}
+
+export function isClubAdmin(userId: IdExpression, clubId: Expression<string | null>): Condition {
+  return sql`(${getClubRole(userId, clubId)} is not distinct from 'admin')`;
+}
+
+export function selectJoinedClubIds(userId: IdExpression): RawBuilder<unknown> {
+  return sql`(select club_id from memberships where user_id = ${userId} and state = 'active')`;
+}
+
 /** The post is published to the public audience. The indexes of post lists have this predicate. */
 export function isPublicPost(postAlias: string): Condition {
   const post = sql.table(postAlias);
@@ -70,7 +93,18 @@ export function isPostVisible(
   postAlias: string,
   authorAlias: string,
 ): Condition {
-  return sql`(${isPublicPost(postAlias)} and ${isUserContentVisible(viewerId, authorAlias)})`;
+  const post = sql.table(postAlias);
+  return sql`(${post}.status = 'visible' and case when ${post}.club_id is null
+    then ${isUserContentVisible(viewerId, authorAlias)}
+    else ${isClubMember(viewerId, sql`${post}.club_id`)} and ${isUnblocked(viewerId, sql`${post}.author_id`)}
+  end)`;
+}
+
+/** A club's admin can open and remove its posts and their comments, despite a block. */
+export function isPostManageable(viewerId: IdExpression, postAlias: string): Condition {
+  const post = sql.table(postAlias);
+  return sql`(${post}.status = 'visible' and ${post}.club_id is not null
+    and ${isClubAdmin(viewerId, sql`${post}.club_id`)})`;
 }
 
 /** For a comment on a post that the viewer may see. */

@@ -3,8 +3,9 @@ import {
   formatFieldErrors,
   getErrorMessage,
   type ErrorResponse,
+  type Locale,
 } from '@derkenar/contract';
-import type { FastifyReply, FastifyRequest } from 'fastify';
+import type { FastifyBaseLogger, FastifyReply, FastifyRequest } from 'fastify';
 import { isDatabaseUnavailable } from '../database';
 import { RequestError } from '../errors';
 import { getRequestLocale } from './locale';
@@ -21,21 +22,29 @@ function toRequestError(error: unknown): RequestError {
   });
 }
 
-/** Answers any error as `{ code, message, fields? }`, in the request's language. */
-export function sendError(error: unknown, request: FastifyRequest, reply: FastifyReply): void {
+/** Returns what the client is told about any error, and logs the server's own faults. */
+export function describeError(
+  error: unknown,
+  locale: Locale,
+  logger: FastifyBaseLogger,
+): { statusCode: number; body: ErrorResponse; retryAfterSeconds?: number } {
   const { code, fields, retryAfterSeconds, cause } = toRequestError(error);
   const statusCode = ERROR_STATUSES[code];
-  if (statusCode >= 500) request.log.error({ err: cause, code }, 'request failed');
-  if (retryAfterSeconds) reply.header('retry-after', retryAfterSeconds);
-
-  const locale = getRequestLocale(request);
+  if (statusCode >= 500) logger.error({ err: cause, code }, 'request failed');
   const fieldMessages = fields && formatFieldErrors(fields, locale);
   const [firstMessage, ...otherMessages] = Object.values(fieldMessages ?? {});
-  const body: ErrorResponse = {
-    code,
-    message:
-      firstMessage && otherMessages.length === 0 ? firstMessage : getErrorMessage(code, locale),
-    fields: fieldMessages,
-  };
+  const message =
+    firstMessage && otherMessages.length === 0 ? firstMessage : getErrorMessage(code, locale);
+  return { statusCode, body: { code, message, fields: fieldMessages }, retryAfterSeconds };
+}
+
+/** Answers any error as `{ code, message, fields? }`, in the request's language. */
+export function sendError(error: unknown, request: FastifyRequest, reply: FastifyReply): void {
+  const { statusCode, body, retryAfterSeconds } = describeError(
+    error,
+    getRequestLocale(request),
+    request.log,
+  );
+  if (retryAfterSeconds) reply.header('retry-after', retryAfterSeconds);
   reply.code(statusCode).type('application/json; charset=utf-8').send(body);
 }

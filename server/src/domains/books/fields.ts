@@ -1,5 +1,6 @@
 import type { Book, BookSummary } from '@derkenar/contract';
 import { sql, type Expression, type RawBuilder } from 'kysely';
+import { jsonBuildObject } from 'kysely/helpers/postgres';
 import { matchesWordVector } from '../../core/prefixSearch';
 import type { Fields } from '../../core/query';
 import { getShelfEntryFields } from '../../policy/shelfEntry';
@@ -20,6 +21,16 @@ export function getBookSummaryFields(bookAlias: string): Fields<BookSummary> {
     pageCount: sql`${book}.page_count`,
     coverUrl: sql`null::text`,
   };
+}
+
+/** The summary of the book that an item refers to. Null when `bookId` is null. */
+export function selectBookSummary(
+  bookId: Expression<string | null>,
+): RawBuilder<BookSummary | null> {
+  return sql`case when ${bookId} is not null then (
+    select ${jsonBuildObject(getBookSummaryFields('named_book'))}
+    from books as named_book where named_book.id = ${bookId}
+  ) end`;
 }
 
 /** For a row of `books` or `works`: the average to one decimal, or null without ratings. */

@@ -52,3 +52,13 @@ export const discardPhotos = defineQuery(({ parentType, parentId }: Params<Media
     .where('parent_type', '=', parentType)
     .where('parent_id', '=', parentId),
 );
+
+/** Replaces the one photo of an item, or with a null `mediaId` removes it. */
+export async function replacePhoto(
+  transaction: Transaction,
+  parent: MediaParent & { uploaderId: string },
+  mediaId: string | null,
+): Promise<void> {
+  await discardPhotos(transaction, parent);
+  await attachPhotos(transaction, { ...parent, mediaIds: mediaId ? [mediaId] : [] });
+}

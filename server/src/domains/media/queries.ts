@@ -7,7 +7,7 @@ import {
   selectFields,
   type Params,
 } from '../../core/query';
-import { isMediaVisible } from '../../policy/mediaVisibility';
+import { isMediaPublic, isMediaVisible } from '../../policy/mediaVisibility';
 import { photoFields } from './fields';
 
 export const createMediaId = defineRowQuery(
@@ -58,4 +58,8 @@ export const selectDiscardedMedia = defineQuery(() =>
 
 export const deleteMedia = defineQuery(({ id }: Params<{ id: string }>) =>
   db.deleteFrom('media').where('id', '=', id),
+);
+
+export const findPublicMedia = defineOptionalRowQuery(({ id }: Params<{ id: string }>) =>
+  db.selectFrom('media').select('id').where('id', '=', id).where(isMediaPublic('media')),
 );

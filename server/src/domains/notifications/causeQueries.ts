@@ -23,30 +23,43 @@ function matchesCause(alias: string, cause: Params<KeyedCause>): Condition {
     and ${row}.recipient_id = ${cause.recipientId} and ${row}.actor_id = ${cause.actorId})`;
 }
 
-/** Returns no row when policy refuses the notification or the inbox already holds it. */
-export const upsertNotification = defineOptionalRowQuery((cause: Params<KeyedCause>) => {
-  const postId = sql<string | null>`${cause.postId}::bigint`;
-  const commentId = sql<string | null>`${cause.commentId}::bigint`;
-  return sql<{ id: string }>`
-    insert into notifications
-      (id, created_at, cause_key, type, recipient_id, actor_id, post_id, comment_id)
+type NewNotifications = Omit<KeyedCause, 'recipientId' | 'actorId'> &
+  Partial<Record<'actorId' | 'clubId' | 'messageId' | 'eventId', string>> & {
+    recipientIds: string[];
+  };
+
+/** Omits a recipient when policy refuses the notification or their inbox already holds it. */
+export const upsertNotifications = defineQuery((params: Params<NewNotifications>) => {
+  const cause = {
+    causeKey: params.causeKey,
+    type: params.type,
+    recipientId: sql<string>`candidate.id`,
+    actorId: sql<string>`${params.actorId}::bigint`,
+    postId: sql<string>`${params.postId}::bigint`,
+    commentId: sql<string>`${params.commentId}::bigint`,
+    clubId: sql<string>`${params.clubId}::bigint`,
+    messageId: sql<string>`${params.messageId}::bigint`,
+  };
+  return sql<{ recipientId: string }>`
+    insert into notifications (
+      id, created_at, cause_key, type, recipient_id, actor_id,
+      post_id, comment_id, club_id, message_id, event_id
+    )
     select
       coalesce(withdrawn.notification_id, create_time_ordered_id()),
       coalesce(withdrawn.created_at, clock_timestamp()),
-      ${cause.causeKey}, ${cause.type}::text, ${cause.recipientId}, ${cause.actorId}, ${postId}, ${commentId}
-    from (select) as candidate
-    left join withdrawn_notifications as withdrawn on ${matchesCause('withdrawn', cause)}
-    where ${canReceiveNotification({
-      type: cause.type,
-      recipientId: cause.recipientId,
-      actorId: cause.actorId,
-      postId,
-      commentId,
-    })}
+      ${cause.causeKey}, ${cause.type}::text, ${cause.recipientId}, ${cause.actorId},
+      ${cause.postId}, ${cause.commentId}, ${cause.clubId}, ${cause.messageId}, ${params.eventId}
+    from unnest(${params.recipientIds}::bigint[]) as candidate (id)
+    left join lateral (
+      select * from withdrawn_notifications as withdrawn where ${matchesCause('withdrawn', cause)} limit 1
+    ) as withdrawn on true
+    where ${canReceiveNotification(cause)}
+    order by candidate.id
     on conflict (cause_key, recipient_id) do update
       set id = excluded.id, created_at = excluded.created_at, actor_id = excluded.actor_id
-      where excluded.type = 'like' and excluded.id > notifications.id
-    returning id`;
+      where (excluded.type = 'like' or excluded.actor_id is null) and excluded.id > notifications.id
+    returning recipient_id as "recipientId"`;
 });
 
 /**

@@ -1,48 +1,78 @@
 import type { NotificationType } from '@derkenar/contract';
 import type { ServerContext } from '../../core/context';
 import type { Transaction } from '../../core/database';
-import { deleteNotification, revertLikeNotification, upsertNotification } from './causeQueries';
-import { scheduleEmailSummary } from './emailSummary/job';
+import { deleteNotification, revertLikeNotification, upsertNotifications } from './causeQueries';
+import { scheduleEmailSummaries } from './emailSummary/job';
 import { EMAILED_NOTIFICATION_TYPES } from './emailSummary/sources';
 
-export interface NotificationCause {
+/** Without `actorId` it is a club's own notice, and a repeat makes it new again. */
+export interface NotificationEvent {
   type: NotificationType;
-  recipientId: string;
-  actorId: string;
+  actorId?: string;
   postId?: string;
   commentId?: string;
+  clubId?: string;
+  messageId?: string;
+  eventId?: string;
 }
 
+type NotificationCause = NotificationEvent & { recipientId: string };
+
 /** A recipient has at most one notification for each key. */
-function getCauseKey({ type, actorId, postId, commentId }: NotificationCause): string {
-  return commentId ? `comment:${commentId}` : `${type}:${postId ?? actorId}`;
+function getCauseKey({
+  type,
+  actorId,
+  postId,
+  commentId,
+  clubId,
+  messageId,
+  eventId,
+}: NotificationEvent): string {
+  if (commentId) return `comment:${commentId}`;
+  if (messageId) return `message:${messageId}`;
+  return [type, eventId ?? clubId, postId ?? actorId].filter(Boolean).join(':');
 }
 
 function emitChangeAfterCommit(
   { realtime }: ServerContext,
   transaction: Transaction,
-  recipientId: string,
+  recipientIds: string[],
 ): void {
-  transaction.runAfterCommit(() => realtime.emitToUsers([recipientId], 'notifications:changed'));
+  transaction.runAfterCommit(() => realtime.emitToUsers(recipientIds, 'notifications:changed'));
 }
 
-/** Stores a notification in the causing transaction, once for each cause, if policy allows it. */
-export async function enqueueNotification(
+/** Stores notifications in the causing transaction, once for each cause, where policy allows. */
+export async function enqueueNotifications(
+  context: ServerContext,
+  transaction: Transaction,
+  recipientIds: string[],
+  event: NotificationEvent,
+): Promise<void> {
+  if (recipientIds.length === 0) return;
+  const rows = await upsertNotifications(transaction, {
+    ...event,
+    recipientIds,
+    causeKey: getCauseKey(event),
+  });
+  const notifiedIds = rows.map(row => row.recipientId);
+  if (EMAILED_NOTIFICATION_TYPES.includes(event.type))
+    await scheduleEmailSummaries(transaction, notifiedIds);
+  emitChangeAfterCommit(context, transaction, notifiedIds);
+}
+
+export function enqueueNotification(
   context: ServerContext,
   transaction: Transaction,
   cause: NotificationCause,
 ): Promise<void> {
-  if (!(await upsertNotification(transaction, { ...cause, causeKey: getCauseKey(cause) }))) return;
-  if (EMAILED_NOTIFICATION_TYPES.includes(cause.type))
-    await scheduleEmailSummary(transaction, cause.recipientId);
-  emitChangeAfterCommit(context, transaction, cause.recipientId);
+  return enqueueNotifications(context, transaction, [cause.recipientId], cause);
 }
 
 /** Removes the notification of a like, follow or follow request, after that row was deleted. */
 export async function withdrawNotification(
   context: ServerContext,
   transaction: Transaction,
-  cause: NotificationCause,
+  cause: NotificationCause & { actorId: string },
 ): Promise<void> {
   const keyedCause = { ...cause, causeKey: getCauseKey(cause) };
   const deletedRow = await deleteNotification(transaction, keyedCause);
@@ -50,5 +80,5 @@ export async function withdrawNotification(
     await revertLikeNotification(transaction, { ...keyedCause, deletedId: deletedRow.id });
   // An older like changes the actors of its post's notification without changing the row.
   if (cause.type === 'like' || deletedRow)
-    emitChangeAfterCommit(context, transaction, cause.recipientId);
+    emitChangeAfterCommit(context, transaction, [cause.recipientId]);
 }

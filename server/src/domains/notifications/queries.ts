@@ -10,6 +10,7 @@ import {
   type Fields,
   type Params,
 } from '../../core/query';
+import { getClubReference } from '../../policy/clubVisibility';
 import {
   countAllowedLikes,
   isNotificationVisible,
@@ -51,7 +52,7 @@ export const selectNotificationPage = defineQuery(
           order by action.id desc
         ) as actors
       from (
-        select item.id, item.actor_id as user_id, item.created_at where item.type <> 'like'
+        select item.id, item.actor_id as user_id, item.created_at where item.type <> 'like' and item.actor_id is not null
         union all
         select * from ${selectNewestVisibleLikes(userId, sql`item.post_id`, MAX_NAMED_ACTORS)} as newest
         where item.type = 'like'
@@ -60,12 +61,20 @@ export const selectNotificationPage = defineQuery(
     const fields: Fields<Notification> = {
       id: sql`item.id`,
       type: sql`item.type`,
-      actors: sql`named.actors`,
+      actors: sql`coalesce(named.actors, '[]')`,
       actorCount: sql`case when named.actor_count < ${MAX_NAMED_ACTORS} then named.actor_count
         else (select ${countAllowedLikes(userId, 'posts')} from posts where posts.id = item.post_id) end`,
       postId: sql`item.post_id`,
       commentId: sql`item.comment_id`,
+      clubId: sql`item.club_id`,
+      club: getClubReference(sql`item.club_id`),
+      messageId: sql`item.message_id`,
+      channelId: sql`(select conversation_id from messages where messages.id = item.message_id)`,
+      eventId: sql`item.event_id`,
+      event: sql`(select json_build_object('title', title, 'startsAt', starts_at) from events where events.id = item.event_id)`,
+
       excerpt: sql`nullif(left(coalesce(
+        (select messages.text from messages where messages.id = item.message_id),
         (select comments.text from comments where comments.id = item.comment_id),
         (select posts.text from posts where posts.id = item.post_id)
       ), ${EXCERPT_LENGTH}), '')`,

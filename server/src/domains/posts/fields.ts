@@ -1,10 +1,16 @@
 import type { Comment, Post } from '@derkenar/contract';
 import { sql } from 'kysely';
-import { jsonBuildObject } from 'kysely/helpers/postgres';
 import type { Fields } from '../../core/query';
+import { getClubReference } from '../../policy/clubVisibility';
 import { getAuthorFields } from '../../policy/userSummary';
-import { getFollowState, isShelfItemVisible, type IdExpression } from '../../policy/visibility';
-import { getBookSummaryFields } from '../books/fields';
+import {
+  getFollowState,
+  isPostManageable,
+  isShelfItemVisible,
+  isUnblocked,
+  type IdExpression,
+} from '../../policy/visibility';
+import { selectBookSummary } from '../books/fields';
 import { getAttachedPhotos } from '../media/fields';
 
 export type PostRow = Omit<Post, 'photoUrls'>;
@@ -22,6 +28,7 @@ export function getAuthoredItemFields(
     status: sql`${item}.status`,
     createdAt: table === 'posts' ? sql`posts.published_at` : sql`comments.created_at`,
     editedAt: sql`${item}.edited_at`,
+    isBlocked: sql`not ${isUnblocked(viewerId, sql`${item}.author_id`)}`,
     idempotencyKey: sql`case when ${item}.author_id = ${viewerId} then ${item}.idempotency_key end`,
   };
 }
@@ -35,13 +42,15 @@ export function getPostFields(viewerId: IdExpression): Fields<PostRow> {
       else ${getFollowState(viewerId, sql`posts.author_id`)} end`,
     photos: getAttachedPhotos('post', sql`posts.id`),
     bookId: sql`posts.book_id`,
-    book: sql`(select ${jsonBuildObject(getBookSummaryFields('books'))} from books where books.id = posts.book_id)`,
+    book: selectBookSummary(sql`posts.book_id`),
     rating: sql`case when posts.kind = 'review' then (
       select shelf_items.rating from shelf_items
       where shelf_items.user_id = posts.author_id and shelf_items.book_id = posts.book_id
         and ${isShelfItemVisible(viewerId, 'shelf_items')}
     ) end`,
     clubId: sql`posts.club_id`,
+    club: sql`case when posts.club_id is not null then ${getClubReference(sql`posts.club_id`)} end`,
+    isClubAdmin: isPostManageable(viewerId, 'posts'),
     likeCount: sql`posts.like_count`,
     commentCount: sql`posts.comment_count`,
     // EXISTS could be planned as a hash of all the viewer's likes.
@@ -53,4 +62,11 @@ export function getPostFields(viewerId: IdExpression): Fields<PostRow> {
 
 export function toPost(row: PostRow): Post {
   return { ...row, photoUrls: row.photos.map(photo => photo.url) };
+}
+
+/** In a list, a blocked member's post is a placeholder. */
+export function toListedPost(row: PostRow): Post {
+  return toPost(
+    row.isBlocked ? { ...row, text: '', photos: [], bookId: null, book: null, rating: null } : row,
+  );
 }

@@ -9,30 +9,23 @@ import {
   type Params,
 } from '../../core/query';
 import type { ValidatedText } from '../../policy/textValidation';
-import { isPostVisible } from '../../policy/visibility';
+import { isPostManageable, isPostVisible } from '../../policy/visibility';
 import { getPostFields } from './fields';
 
 export const postsWithAuthor = db
   .selectFrom('posts')
   .innerJoin('users as author', 'author.id', 'posts.author_id');
 
-/** The posts among `postIds` that the viewer may see, newest first. Every read of posts ends here. */
+/** The posts among `postIds` that the viewer may see or manages, newest first. */
 export const selectVisiblePosts = defineQuery(
   ({ viewerId, postIds }: Params<{ viewerId: string; postIds: string[] }>) =>
     postsWithAuthor
       .select(selectFields(getPostFields(viewerId)))
       .where('posts.id', '=', sql<string>`any(${postIds})`)
-      .where(isPostVisible(viewerId, 'posts', 'author'))
+      .where(
+        sql<boolean>`(${isPostVisible(viewerId, 'posts', 'author')} or ${isPostManageable(viewerId, 'posts')})`,
+      )
       .orderBy('posts.id', 'desc'),
-);
-
-/** What a write needs to know about a post that the viewer may see. */
-export const findVisiblePost = defineOptionalRowQuery(
-  ({ viewerId, postId }: Params<{ viewerId: string; postId: string }>) =>
-    postsWithAuthor
-      .select(['posts.author_id as authorId', 'posts.idempotency_key as idempotencyKey'])
-      .where('posts.id', '=', postId)
-      .where(isPostVisible(viewerId, 'posts', 'author')),
 );
 
 /** The viewer's own post in any state, a deleted one too. */
@@ -44,12 +37,19 @@ export const findOwnPost = defineOptionalRowQuery(
       .where('posts.idempotency_key', '=', idempotencyKey),
 );
 
+/** For a post that the viewer has just changed or deleted. */
+export const selectChangedPost = defineRowQuery(
+  ({ viewerId, postId }: Params<{ viewerId: string; postId: string }>) =>
+    postsWithAuthor.select(selectFields(getPostFields(viewerId))).where('posts.id', '=', postId),
+);
+
 interface PostValues {
   authorId: string;
   idempotencyKey: string;
   kind: PostKind;
   text: ValidatedText;
   bookId?: string | null;
+  clubId?: string | null;
 }
 
 export const insertPost = defineRowQuery((params: Params<PostValues>) =>
@@ -61,6 +61,7 @@ export const insertPost = defineRowQuery((params: Params<PostValues>) =>
       kind: params.kind,
       text: params.text,
       book_id: params.bookId,
+      club_id: params.clubId,
     })
     .returning('id'),
 );

@@ -1,9 +1,21 @@
 import { commentRoutes, postRoutes } from '@derkenar/contract';
 import type { ServerContext } from '../../core/context';
 import type { Router } from '../../core/http/router';
-import { createComment, deleteComment, editComment, listComments } from './comments/service';
+import {
+  createComment,
+  deleteComment,
+  editComment,
+  getComment,
+  listComments,
+} from './comments/service';
 import { likePost, listPostLikes, unlikePost } from './likes/service';
-import { getExplorePage, getFeedPage, listBookReviews, listUserPosts } from './lists/service';
+import {
+  getExplorePage,
+  getFeedPage,
+  listBookReviews,
+  listClubPosts,
+  listUserPosts,
+} from './lists/service';
 import { createPost, deletePost, editPost, getPost } from './service';
 
 export function registerPostRoutes(router: Router, context: ServerContext): void {
@@ -25,6 +37,9 @@ export function registerPostRoutes(router: Router, context: ServerContext): void
   router.handle(postRoutes.listUserPosts, ({ viewer, params, query }) =>
     listUserPosts(context, viewer, params.id, query),
   );
+  router.handle(postRoutes.listClubPosts, ({ viewer, params, query }) =>
+    listClubPosts(context, viewer, params.id, query.cursor),
+  );
   router.handle(postRoutes.listBookReviews, ({ viewer, params, query }) =>
     listBookReviews(context, viewer, params.id, query.cursor),
   );
@@ -42,6 +57,9 @@ export function registerPostRoutes(router: Router, context: ServerContext): void
   );
   router.handle(commentRoutes.listComments, ({ viewer, params, query }) =>
     listComments(context, viewer, params.id, query.cursor),
+  );
+  router.handle(commentRoutes.getComment, ({ viewer, params }) =>
+    getComment(context, viewer, params.id),
   );
   router.handle(commentRoutes.editComment, ({ viewer, params, body }) =>
     editComment(context, viewer, params.id, body),

@@ -4,31 +4,30 @@ import type { Executor, Transaction } from '../../core/database';
 import { requireFound } from '../../core/errors';
 import { runIdempotentWrite } from '../../core/idempotency';
 import type { Viewer } from '../../core/session';
-import { assertCanPublish, assertIsAuthor } from '../../policy/authorization';
+import {
+  assertCanDelete,
+  assertCanPublish,
+  assertCanWriteInClub,
+  assertClubOpen,
+  assertIsAuthor,
+} from '../../policy/authorization';
+import { requirePostAccess, requireVisiblePost } from '../../policy/postAccess';
 import { validateText } from '../../policy/textValidation';
 import { requireBook } from '../books/lookup';
+import { getClubState } from '../clubs/access';
 import { attachPhotos, discardPhotos } from '../media/attachments';
-import { enqueueNotification } from '../notifications/enqueue';
+import { enqueueNotifications } from '../notifications/enqueue';
 import { changeRating } from '../shelves/service';
+import { findMentionedUserIds } from '../users/mentions';
 import { toPost } from './fields';
-import { findMentionedUserIds } from './mentions';
 import {
   findOwnPost,
-  findVisiblePost,
   insertPost,
   markPostDeleted,
+  selectChangedPost,
   selectVisiblePosts,
   updatePostText,
 } from './queries';
-
-/** Throws `not_found` unless the viewer may see the post. */
-export async function requireVisiblePost(
-  executor: Executor,
-  viewer: Viewer,
-  postId: string,
-): Promise<{ authorId: string; idempotencyKey: string }> {
-  return requireFound(await findVisiblePost(executor, { viewerId: viewer.id, postId }));
-}
 
 async function readOwnPost(
   executor: Executor,
@@ -45,14 +44,12 @@ async function notifyMentionedUsers(
   viewer: Viewer,
   post: { id: string; text: string },
 ): Promise<void> {
-  for (const recipientId of await findMentionedUserIds(transaction, post.text)) {
-    await enqueueNotification(context, transaction, {
-      type: 'mention',
-      actorId: viewer.id,
-      recipientId,
-      postId: post.id,
-    });
-  }
+  const recipientIds = await findMentionedUserIds(transaction, post.text);
+  await enqueueNotifications(context, transaction, recipientIds, {
+    type: 'mention',
+    actorId: viewer.id,
+    postId: post.id,
+  });
 }
 
 async function publishPost(
@@ -62,7 +59,8 @@ async function publishPost(
   input: PostInput,
 ): Promise<Post> {
   assertCanPublish(viewer);
-  const { idempotencyKey, bookId, rating, mediaIds = [] } = input;
+  const { idempotencyKey, bookId, rating, clubId, mediaIds = [] } = input;
+  if (clubId) assertCanWriteInClub(viewer, await getClubState(transaction, viewer, clubId));
   const text = validateText(input.text, 'post', 'text');
   const altTexts = input.altTexts?.map((altText, index) =>
     validateText(altText, 'altText', `altTexts.${index}`),
@@ -78,6 +76,7 @@ async function publishPost(
       kind: rating ? 'review' : 'text',
       text,
       bookId,
+      clubId,
     }),
   ]);
   await attachPhotos(transaction, {
@@ -123,12 +122,13 @@ export function editPost(
   return context.database.runTransaction(async transaction => {
     const post = await requireVisiblePost(transaction, viewer, postId);
     assertIsAuthor(viewer, post);
+    assertClubOpen(post);
     const text = validateText(input.text, 'post', 'text');
     await context.rateLimiter.consume(transaction, 'edits', viewer.id);
     if (await updatePostText(transaction, { postId, text })) {
       await notifyMentionedUsers(context, transaction, viewer, { id: postId, text });
     }
-    return requireFound(await readOwnPost(transaction, viewer, post.idempotencyKey));
+    return toPost(await selectChangedPost(transaction, { viewerId: viewer.id, postId }));
   });
 }
 
@@ -139,10 +139,9 @@ export function deletePost(
   postId: string,
 ): Promise<Post> {
   return database.runTransaction(async transaction => {
-    const post = await requireVisiblePost(transaction, viewer, postId);
-    assertIsAuthor(viewer, post);
+    assertCanDelete(viewer, await requirePostAccess(transaction, viewer, postId));
     await markPostDeleted(transaction, { postId });
     await discardPhotos(transaction, { parentType: 'post', parentId: postId });
-    return requireFound(await readOwnPost(transaction, viewer, post.idempotencyKey));
+    return toPost(await selectChangedPost(transaction, { viewerId: viewer.id, postId }));
   });
 }

@@ -1,7 +1,7 @@
 import { relationshipRoutes, userRoutes } from '@derkenar/contract';
 import type { ServerContext } from '../../core/context';
 import type { Router } from '../../core/http/router';
-import { listSuggestedUsers, searchUsers } from './discovery/service';
+import { searchUsers } from './discovery/service';
 import {
   getCurrentUser,
   getUser,
@@ -30,10 +30,6 @@ export function registerUserRoutes(router: Router, context: ServerContext): void
     getUserByHandle(context, viewer, params.handle),
   );
   router.handle(userRoutes.searchUsers, ({ viewer, query }) => searchUsers(context, viewer, query));
-  router.handle(userRoutes.getSuggestions, async ({ viewer }) => ({
-    users: await listSuggestedUsers(context, viewer),
-    clubs: [],
-  }));
 
   router.handle(relationshipRoutes.followUser, async ({ viewer, params }) => ({
     followState: await followUser(context, viewer, params.id),

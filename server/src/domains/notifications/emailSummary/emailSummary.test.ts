@@ -96,7 +96,9 @@ describe('email summary', () => {
     await advanceClock('11 hours');
     await runSummaryJob();
     expect(sendMail).toHaveBeenCalledTimes(2);
-    expect(sendMail.mock.lastCall?.[0].text).toContain('1 post or comment that mentions you');
+    expect(sendMail.mock.lastCall?.[0].text).toContain(
+      '1 post, comment or message that mentions you',
+    );
   });
 
   it.each(['read', 'deleted', 'unsubscribed'])(

@@ -1,7 +1,7 @@
-import { UndeliverableMailError } from '../../../adapters/mailer';
 import type { ServerContext } from '../../../core/context';
 import type { Transaction } from '../../../core/database';
-import { enqueueJob, type Job } from '../../../core/jobs';
+import { enqueueJobs, type Job } from '../../../core/jobs';
+import { sendAccountMail } from '../accountMail';
 import { selectSettings } from '../queries';
 import { buildSummaryMail } from './mail';
 import { findMailRecipient, lockEmailSummary, markEmailSummarySent } from './queries';
@@ -13,7 +13,7 @@ const MIN_SUMMARY_INTERVAL_MS = 12 * 60 * 60 * 1000;
 
 /** Sends a summary that is due, or schedules one that is not due yet. */
 async function sendEmailSummary(
-  { config, logger, mailer }: ServerContext,
+  context: ServerContext,
   transaction: Transaction,
   userId: string,
 ): Promise<void> {
@@ -34,16 +34,13 @@ async function sendEmailSummary(
   const delayMs =
     Math.max(oldestItemTime + MIN_UNREAD_AGE_MS, Date.parse(lastSentAt) + MIN_SUMMARY_INTERVAL_MS) -
     Date.parse(now);
-  if (delayMs > 0) return scheduleEmailSummary(transaction, userId, delayMs);
+  if (delayMs > 0) return scheduleEmailSummaries(transaction, [userId], delayMs);
 
   await markEmailSummarySent(transaction, { userId });
-  try {
-    await mailer.sendMail(buildSummaryMail(config, recipient, lines));
-  } catch (error) {
-    // Any other error rolls last_sent_at back, and the queue retries the job.
-    if (!(error instanceof UndeliverableMailError)) throw error;
-    logger.warn({ userId }, 'email summary is undeliverable');
-  }
+  // An error rolls last_sent_at back, and the queue retries the job.
+  await sendAccountMail({ ...context, database: transaction }, userId, () =>
+    buildSummaryMail(context.config, recipient, lines),
+  );
 }
 
 export const emailSummaryJob: Job<{ userId: string }> = {
@@ -53,15 +50,18 @@ export const emailSummaryJob: Job<{ userId: string }> = {
 };
 
 /** Call it in the transaction that stores an item which one of `SUMMARY_SOURCES` counts. */
-export function scheduleEmailSummary(
+export function scheduleEmailSummaries(
   transaction: Transaction,
-  userId: string,
+  userIds: string[],
   delayMs = MIN_UNREAD_AGE_MS,
 ): Promise<void> {
-  return enqueueJob(
+  return enqueueJobs(
     transaction,
     emailSummaryJob,
-    { userId },
-    { delaySeconds: Math.ceil(delayMs / 1000), jobKey: `${emailSummaryJob.name}:${userId}` },
+    userIds.map(userId => ({
+      payload: { userId },
+      delaySeconds: Math.ceil(delayMs / 1000),
+      jobKey: `${emailSummaryJob.name}:${userId}`,
+    })),
   );
 }

@@ -1,6 +1,11 @@
 import type { Locale, NotificationType } from '@derkenar/contract';
 import { sql } from 'kysely';
 import { db, defineRowQuery, type Params, type Query } from '../../../core/query';
+import {
+  isInPrimaryInbox,
+  isUnreadCandidate,
+  selectUnreadMessages,
+} from '../../../policy/chatVisibility';
 import { isNotificationUnread } from '../queries';
 
 interface SummaryPeriod {
@@ -29,18 +34,54 @@ function defineNotificationCount(types: NotificationType[]): SummarySource['coun
   );
 }
 
+const countUnreadDirectMessages: SummarySource['countUnread'] = defineRowQuery(
+  ({ userId, lastSentAt }) => sql`
+    select count(*)::int as "unreadCount", min(message.sent_at) as "oldestCreatedAt"
+    from conversation_states as state
+    cross join lateral ${selectUnreadMessages(userId, sql`state.conversation_id`, sql`state.last_read_id`)} as message
+    where ${isUnreadCandidate(userId, 'state')} and ${isInPrimaryInbox('state')}
+      and message.sent_at > ${lastSentAt}`,
+);
+
+const CLUB_NOTIFICATION_TYPES: NotificationType[] = [
+  'club_request',
+  'club_approved',
+  'club_admin',
+  'club_announcement',
+  'club_book',
+  'event_created',
+  'event_reminder',
+];
+
 /** A notification of these types schedules a summary. */
-export const EMAILED_NOTIFICATION_TYPES: NotificationType[] = ['mention'];
+export const EMAILED_NOTIFICATION_TYPES: NotificationType[] = [
+  'mention',
+  ...CLUB_NOTIFICATION_TYPES,
+];
 
 export const SUMMARY_SOURCES: SummarySource[] = [
   {
     countUnread: defineNotificationCount(['mention']),
     formatLine: {
-      tr: count => `Senden bahsedilen ${count} gönderi veya yorum`,
+      tr: count => `Senden bahsedilen ${count} gönderi, yorum veya mesaj`,
       en: count =>
         count === 1
-          ? '1 post or comment that mentions you'
-          : `${count} posts or comments that mention you`,
+          ? '1 post, comment or message that mentions you'
+          : `${count} posts, comments or messages that mention you`,
+    },
+  },
+  {
+    countUnread: countUnreadDirectMessages,
+    formatLine: {
+      tr: count => `${count} okunmamış mesaj`,
+      en: count => (count === 1 ? '1 unread message' : `${count} unread messages`),
+    },
+  },
+  {
+    countUnread: defineNotificationCount(CLUB_NOTIFICATION_TYPES),
+    formatLine: {
+      tr: count => `Kulüplerinden ${count} bildirim`,
+      en: count => `${count} ${count === 1 ? 'notification' : 'notifications'} from your clubs`,
     },
   },
 ];

@@ -11,9 +11,8 @@ import {
   type Params,
 } from '../../../core/query';
 import type { ValidatedText } from '../../../policy/textValidation';
-import { isCommentVisible, isPostVisible, type IdExpression } from '../../../policy/visibility';
+import { isCommentVisible, type IdExpression } from '../../../policy/visibility';
 import { getAuthoredItemFields } from '../fields';
-import { postsWithAuthor } from '../queries';
 
 const commentsWithAuthor = db
   .selectFrom('comments')
@@ -29,7 +28,15 @@ function getCommentFields(viewerId: IdExpression): Fields<Comment> {
 
 /** For a post that the viewer may see. */
 export const selectCommentPage = defineQuery(
-  (params: Params<{ viewerId: string; postId: string; afterThreadId: string; afterId: string }>) =>
+  (
+    params: Params<{
+      viewerId: string;
+      postId: string;
+      isClubAdmin: boolean;
+      afterThreadId: string;
+      afterId: string;
+    }>,
+  ) =>
     commentsWithAuthor
       .select(selectFields(getCommentFields(params.viewerId)))
       .where('comments.post_id', '=', params.postId)
@@ -38,27 +45,21 @@ export const selectCommentPage = defineQuery(
         '>',
         sql`(${params.afterThreadId}, ${params.afterId})`,
       )
-      .where(isCommentVisible(params.viewerId, 'comments'))
+      .where(
+        sql<boolean>`(${isCommentVisible(params.viewerId, 'comments')} or (${params.isClubAdmin} and comments.status = 'visible'))`,
+      )
       .orderBy('comments.thread_id')
       .orderBy('comments.id')
       .limit(PAGE_QUERY_LIMIT),
 );
 
-/** What a write needs to know about a comment that the viewer may see, on a post that they may see. */
-export const findVisibleComment = defineOptionalRowQuery(
+/** The viewer's access to the comment's post is checked apart. */
+export const findComment = defineOptionalRowQuery(
   ({ viewerId, commentId }: Params<{ viewerId: string; commentId: string }>) =>
-    postsWithAuthor
-      .innerJoin('comments', 'comments.post_id', 'posts.id')
-      .select([
-        'comments.author_id as authorId',
-        'comments.thread_id as threadId',
-        'comments.idempotency_key as idempotencyKey',
-        'posts.id as postId',
-        'posts.author_id as postAuthorId',
-      ])
+    commentsWithAuthor
+      .select(selectFields(getCommentFields(viewerId)))
       .where('comments.id', '=', commentId)
-      .where(isCommentVisible(viewerId, 'comments'))
-      .where(isPostVisible(viewerId, 'posts', 'author')),
+      .where('comments.status', '=', 'visible'),
 );
 
 /** The viewer's own comment in any state, a deleted one too. */

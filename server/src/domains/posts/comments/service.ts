@@ -7,23 +7,24 @@ import {
 } from '@derkenar/contract';
 import { z } from 'zod';
 import type { ServerContext } from '../../../core/context';
-import type { Transaction } from '../../../core/database';
-import { createFieldError, requireFound } from '../../../core/errors';
+import type { Executor, Transaction } from '../../../core/database';
+import { createFieldError, RequestError, requireFound } from '../../../core/errors';
 import { runIdempotentWrite } from '../../../core/idempotency';
 import { createPage, decodeCursor } from '../../../core/pagination';
 import type { Viewer } from '../../../core/session';
 import {
-  assertCanDeleteComment,
+  assertCanDelete,
   assertCanPublish,
+  assertClubOpen,
   assertIsAuthor,
 } from '../../../policy/authorization';
+import { requirePostAccess, requireVisiblePost, type PostAccess } from '../../../policy/postAccess';
 import { validateText } from '../../../policy/textValidation';
-import { enqueueNotification } from '../../notifications/enqueue';
-import { findMentionedUserIds } from '../mentions';
-import { requireVisiblePost } from '../service';
+import { enqueueNotifications } from '../../notifications/enqueue';
+import { findMentionedUserIds } from '../../users/mentions';
 import {
+  findComment,
   findOwnComment,
-  findVisibleComment,
   insertComment,
   markCommentDeleted,
   selectCommentPage,
@@ -46,9 +47,28 @@ async function notifyRecipients(
   recipients: [NotificationType, string[]][],
 ): Promise<void> {
   for (const [type, recipientIds] of recipients) {
-    for (const recipientId of recipientIds)
-      await enqueueNotification(context, transaction, { ...comment, type, recipientId });
+    await enqueueNotifications(context, transaction, recipientIds, { ...comment, type });
   }
+}
+
+/** Throws `not_found` unless the viewer may see the comment and its post, or manages them. */
+async function requireComment(
+  executor: Executor,
+  viewer: Viewer,
+  commentId: string,
+): Promise<Comment & { post: PostAccess }> {
+  const comment = requireFound(await findComment(executor, { viewerId: viewer.id, commentId }));
+  const post = await requirePostAccess(executor, viewer, comment.postId);
+  if (comment.isBlocked && !post.isClubAdmin) throw new RequestError('not_found');
+  return { ...comment, post };
+}
+
+export function getComment(
+  { database }: ServerContext,
+  viewer: Viewer,
+  commentId: string,
+): Promise<Comment> {
+  return requireComment(database, viewer, commentId);
 }
 
 async function publishComment(
@@ -61,11 +81,11 @@ async function publishComment(
   assertCanPublish(viewer);
   const { idempotencyKey } = input;
   const post = await requireVisiblePost(transaction, viewer, postId);
+  assertClubOpen(post);
   const parent = input.parentId
-    ? requireFound(
-        await findVisibleComment(transaction, { viewerId: viewer.id, commentId: input.parentId }),
-      )
+    ? await requireComment(transaction, viewer, input.parentId)
     : undefined;
+  if (parent?.isBlocked) throw new RequestError('not_found');
   if (parent && parent.postId !== postId)
     throw createFieldError('parentId', { code: 'invalid_value' });
   const text = validateText(input.text, 'comment', 'text');
@@ -74,12 +94,12 @@ async function publishComment(
   const { id } = await insertComment(transaction, {
     postId,
     authorId: viewer.id,
-    parentId: parent?.threadId,
+    parentId: parent?.parentId ?? parent?.id,
     idempotencyKey,
     text,
   });
   await notifyRecipients(context, transaction, { commentId: id, postId, actorId: viewer.id }, [
-    ['reply', parent ? [parent.authorId] : []],
+    ['reply', parent?.authorId ? [parent.authorId] : []],
     ['mention', await findMentionedUserIds(transaction, text)],
     ['comment', [post.authorId]],
   ]);
@@ -110,14 +130,16 @@ export async function listComments(
   cursor: string | undefined,
 ): Promise<Page<Comment>> {
   const [afterThreadId, afterId] = decodeCursor(cursor, cursorSchema) ?? ['0', '0'];
-  await requireVisiblePost(database, viewer, postId);
+  const { isClubAdmin } = await requirePostAccess(database, viewer, postId);
   const comments = await selectCommentPage(database, {
     viewerId: viewer.id,
     postId,
+    isClubAdmin,
     afterThreadId,
     afterId,
   });
-  return createPage(comments, comment => [comment.parentId ?? comment.id, comment.id]);
+  const items = comments.map(comment => (comment.isBlocked ? { ...comment, text: '' } : comment));
+  return createPage(items, comment => [comment.parentId ?? comment.id, comment.id]);
 }
 
 export function editComment(
@@ -128,10 +150,9 @@ export function editComment(
 ): Promise<Comment> {
   assertCanPublish(viewer);
   return context.database.runTransaction(async transaction => {
-    const comment = requireFound(
-      await findVisibleComment(transaction, { viewerId: viewer.id, commentId }),
-    );
+    const comment = await requireComment(transaction, viewer, commentId);
     assertIsAuthor(viewer, comment);
+    assertClubOpen(comment.post);
     const text = validateText(input.text, 'comment', 'text');
     await context.rateLimiter.consume(transaction, 'edits', viewer.id);
     if (await updateCommentText(transaction, { commentId, text })) {
@@ -142,12 +163,7 @@ export function editComment(
         [['mention', await findMentionedUserIds(transaction, text)]],
       );
     }
-    return requireFound(
-      await findOwnComment(transaction, {
-        viewerId: viewer.id,
-        idempotencyKey: comment.idempotencyKey,
-      }),
-    );
+    return requireComment(transaction, viewer, commentId);
   });
 }
 
@@ -156,9 +172,7 @@ export async function deleteComment(
   viewer: Viewer,
   commentId: string,
 ): Promise<void> {
-  assertCanDeleteComment(
-    viewer,
-    requireFound(await findVisibleComment(database, { viewerId: viewer.id, commentId })),
-  );
+  const { authorId, post } = await requireComment(database, viewer, commentId);
+  assertCanDelete(viewer, { authorId, postAuthorId: post.authorId, isClubAdmin: post.isClubAdmin });
   await markCommentDeleted(database, { commentId });
 }

@@ -2,15 +2,16 @@ import type { Page, UserListItem } from '@derkenar/contract';
 import type { ServerContext } from '../../../core/context';
 import { readPage } from '../../../core/pagination';
 import type { Viewer } from '../../../core/session';
-import { assertCanPublish } from '../../../policy/authorization';
+import { assertCanPublish, assertClubOpen } from '../../../policy/authorization';
+import { requireVisiblePost } from '../../../policy/postAccess';
 import { enqueueNotification, withdrawNotification } from '../../notifications/enqueue';
-import { requireVisiblePost } from '../service';
 import { deleteLike, insertLike, selectLikePage } from './queries';
 
 export function likePost(context: ServerContext, viewer: Viewer, postId: string): Promise<void> {
   assertCanPublish(viewer);
   return context.database.runTransaction(async transaction => {
-    const { authorId } = await requireVisiblePost(transaction, viewer, postId);
+    const { authorId, isArchived } = await requireVisiblePost(transaction, viewer, postId);
+    assertClubOpen({ isArchived });
     if (!(await insertLike(transaction, { userId: viewer.id, postId }))) return;
     await enqueueNotification(context, transaction, {
       type: 'like',

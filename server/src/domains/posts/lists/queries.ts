@@ -1,12 +1,15 @@
 // Each query returns the ids of one page of posts, newest first.
-import { sql, type RawBuilder } from 'kysely';
 import type { PostKind } from '@derkenar/contract';
+import { sql, type RawBuilder } from 'kysely';
 import { PAGE_QUERY_LIMIT } from '../../../core/pagination';
 import { db, defineQuery, type Params } from '../../../core/query';
 import {
+  isClubAdmin,
   isPostVisible,
   isPublicPost,
+  isUnblocked,
   isUnmuted,
+  selectJoinedClubIds,
   type Condition,
   type IdExpression,
 } from '../../../policy/visibility';
@@ -93,4 +96,32 @@ export const selectReviewIds = defineQuery((params: Params<PageValues & { workId
     select review.id from ${editionIds} as edition
     cross join lateral ${selectVisiblePostIds(params, sql`posts.book_id = edition.id and posts.kind = 'review'`)} as review
     order by review.id desc limit ${PAGE_QUERY_LIMIT}`;
+});
+
+function selectClubPosts(
+  { beforeId }: Params<PageValues>,
+  clubId: IdExpression,
+  isAuthorShown: Condition,
+): RawBuilder<{ id: string }> {
+  return sql`select id from posts
+    where posts.club_id = ${clubId} and id < ${beforeId} and status = 'visible' and ${isAuthorShown}
+    order by id desc limit ${PAGE_QUERY_LIMIT}`;
+}
+
+const authorId = sql<string>`posts.author_id`;
+
+export const selectClubPostIds = defineQuery((params: Params<PageValues & { clubId: string }>) =>
+  selectClubPosts(
+    params,
+    params.clubId,
+    sql`(${isUnblocked(params.viewerId, authorId)} or ${isClubAdmin(params.viewerId, params.clubId)})`,
+  ),
+);
+
+export const selectJoinedClubPostIds = defineQuery((params: Params<PageValues>) => {
+  const isAuthorShown = sql<boolean>`${isUnblocked(params.viewerId, authorId)} and ${isUnmuted(params.viewerId, authorId)}`;
+  return sql<{ id: string }>`
+    select post.id from ${selectJoinedClubIds(params.viewerId)} as joined
+    cross join lateral (${selectClubPosts(params, sql`joined.club_id`, isAuthorShown)}) as post
+    order by post.id desc limit ${PAGE_QUERY_LIMIT}`;
 });

@@ -1,15 +1,19 @@
-import type { Page, Post, PostKind } from '@derkenar/contract';
+import { compareIds, type Page, type Post, type PostKind } from '@derkenar/contract';
 import type { ServerContext } from '../../../core/context';
 import type { Executor } from '../../../core/database';
 import { createPage, decodeIdCursor, PAGE_QUERY_LIMIT } from '../../../core/pagination';
 import type { Viewer } from '../../../core/session';
+import { assertClubMember } from '../../../policy/authorization';
 import { requireBook } from '../../books/lookup';
+import { getClubState } from '../../clubs/access';
 import { assertUserVisible } from '../../users/profiles/service';
-import { toPost } from '../fields';
+import { toListedPost } from '../fields';
 import { selectVisiblePosts } from '../queries';
 import {
+  selectClubPostIds,
   selectExplorePostIds,
   selectFeedPostIds,
+  selectJoinedClubPostIds,
   selectRecentFeedPostIds,
   selectReviewIds,
   selectUserPostIds,
@@ -32,7 +36,19 @@ async function readPostPage(
     viewerId: viewer.id,
     postIds: items.map(row => row.id),
   });
-  return { items: rows.map(toPost), nextCursor };
+  return { items: rows.map(toListedPost), nextCursor };
+}
+
+async function selectFollowedPostIds(
+  executor: Executor,
+  viewer: Viewer,
+  values: PageValues,
+): Promise<{ id: string }[]> {
+  if (viewer.followingCount > MAX_FOLLOWS_FOR_DIRECT_MERGE) {
+    const idRows = await selectRecentFeedPostIds(executor, values);
+    if (idRows.length === PAGE_QUERY_LIMIT) return idRows;
+  }
+  return selectFeedPostIds(executor, values);
 }
 
 export function getFeedPage(
@@ -41,12 +57,24 @@ export function getFeedPage(
   cursor: string | undefined,
 ): Promise<Page<Post>> {
   return readPostPage(database, viewer, cursor, async values => {
-    if (viewer.followingCount > MAX_FOLLOWS_FOR_DIRECT_MERGE) {
-      const idRows = await selectRecentFeedPostIds(database, values);
-      if (idRows.length === PAGE_QUERY_LIMIT) return idRows;
-    }
-    return selectFeedPostIds(database, values);
+    const idRows = await Promise.all([
+      selectFollowedPostIds(database, viewer, values),
+      selectJoinedClubPostIds(database, values),
+    ]);
+    return idRows.flat().sort((first, second) => compareIds(second.id, first.id));
   });
+}
+
+export async function listClubPosts(
+  { database }: ServerContext,
+  viewer: Viewer,
+  clubId: string,
+  cursor: string | undefined,
+): Promise<Page<Post>> {
+  assertClubMember(await getClubState(database, viewer, clubId));
+  return readPostPage(database, viewer, cursor, values =>
+    selectClubPostIds(database, { ...values, clubId }),
+  );
 }
 
 export function getExplorePage(

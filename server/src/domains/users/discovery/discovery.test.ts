@@ -1,4 +1,4 @@
-import { userRoutes } from '@derkenar/contract';
+import { clubRoutes, userRoutes } from '@derkenar/contract';
 import { expect, test } from 'vitest';
 import {
   blockUser,
@@ -25,7 +25,7 @@ test('suggests active readers, own city first, and no teen, blocked or followed 
   await setPrivate(await createAuthor({ ageBand: '15_17' }), false);
   await blockUser(await createAuthor(), viewer);
   await followUser(viewer, await createAuthor());
-  const { users } = await viewer.call(userRoutes.getSuggestions);
+  const { users } = await viewer.call(clubRoutes.getSuggestions);
   expect(users.map(user => user.handle)).toEqual([
     'active_local',
     'active_remote',

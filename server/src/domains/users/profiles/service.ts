@@ -1,12 +1,12 @@
 import type { CurrentUser, ProfileInput, SettingsInput, User } from '@derkenar/contract';
 import type { ServerContext } from '../../../core/context';
-import { isUniqueViolation, type Executor, type Transaction } from '../../../core/database';
+import { isUniqueViolation, type Executor } from '../../../core/database';
 import { RequestError, requireFound } from '../../../core/errors';
 import { buildPrefixVector } from '../../../core/prefixSearch';
 import type { Session, Viewer } from '../../../core/session';
 import { assertCanPublish } from '../../../policy/authorization';
 import { validateText } from '../../../policy/textValidation';
-import { attachPhotos, discardPhotos } from '../../media/attachments';
+import { replacePhoto } from '../../media/attachments';
 import { lockAccount, updateAccountLocale } from '../accounts';
 import { approveAllFollowRequests } from '../relationships/follows';
 import {
@@ -48,21 +48,6 @@ export async function assertUserVisible(
   requireFound(await findVisibleUser(executor, { viewerId: viewer.id, userId }));
 }
 
-async function replaceAvatar(
-  transaction: Transaction,
-  userId: string,
-  mediaId: string | null,
-): Promise<void> {
-  const parent = { parentType: 'avatar', parentId: userId } as const;
-  await discardPhotos(transaction, parent);
-  await attachPhotos(transaction, {
-    ...parent,
-    uploaderId: userId,
-    mediaIds: mediaId ? [mediaId] : [],
-  });
-  await updateAvatar(transaction, { id: userId, mediaId });
-}
-
 export async function saveProfile(
   { database }: ServerContext,
   session: Session,
@@ -85,7 +70,12 @@ export async function saveProfile(
       await lockAccount(transaction, { id });
       const { avatarMediaId } = await upsertProfile(transaction, values);
       if (input.avatarMediaId !== undefined && input.avatarMediaId !== avatarMediaId) {
-        await replaceAvatar(transaction, id, input.avatarMediaId);
+        await replacePhoto(
+          transaction,
+          { parentType: 'avatar', parentId: id, uploaderId: id },
+          input.avatarMediaId,
+        );
+        await updateAvatar(transaction, { id, mediaId: input.avatarMediaId });
       }
       return getCurrentUser(transaction, id);
     });

@@ -1,6 +1,6 @@
 import { findMentions } from '@derkenar/contract';
 import type { Executor } from '../../core/database';
-import { selectUserIdsByHandle } from '../users/profiles/queries';
+import { selectUserIdsByHandle } from './profiles/queries';
 
 const MAX_NOTIFIED_MENTIONS = 10;
 

@@ -1,0 +1,95 @@
+import {
+  getFieldErrors,
+  LOCALES,
+  type Acknowledgement,
+  type ClientEventDefinition,
+  type ClientEventResult,
+} from '@derkenar/contract';
+import type { Socket } from 'socket.io';
+import type { z } from 'zod';
+import { RequestError } from './errors';
+import { describeError } from './http/errorHandler';
+import { getRequestLocale } from './http/locale';
+import { createKeyedQueue } from './keyedQueue';
+import type { Logger } from './logger';
+import type { Authenticate, Viewer } from './session';
+
+// Bounds the memory that one socket's waiting events can hold.
+const MAX_PENDING_EVENTS = 1000;
+
+export type ClientEventHandler<Event extends ClientEventDefinition> = (
+  viewer: Viewer,
+  payload: z.output<Event['payload']>,
+) => Promise<ClientEventResult<Event>>;
+
+export interface ClientEventRouter {
+  /** Serves a client event. The session and the payload are checked before `handler` runs. */
+  handle<Event extends ClientEventDefinition>(
+    this: void,
+    event: Event,
+    handler: ClientEventHandler<Event>,
+  ): void;
+  /** Answers a socket's events one at a time, so that its messages are stored in the order sent. */
+  attach(socket: Socket): void;
+}
+
+export function createClientEventRouter(
+  authenticate: Authenticate,
+  logger: Logger,
+): ClientEventRouter {
+  const routes = new Map<unknown, (payload: unknown) => (viewer: Viewer) => Promise<unknown>>();
+  const runInOrder = createKeyedQueue();
+
+  return {
+    handle(event, handler) {
+      routes.set(event.name, payload => {
+        const { data, error } = event.payload.safeParse(payload);
+        if (error) throw new RequestError('invalid_input', { fields: getFieldErrors(error) });
+        return async viewer => {
+          const result = await handler(viewer, data as Parameters<typeof handler>[1]);
+          return event.result?.parse(result);
+        };
+      });
+    },
+
+    attach(socket) {
+      const { auth } = socket.handshake;
+      let pendingCount = 0;
+
+      async function runEvent(name: unknown, payload: unknown): Promise<unknown> {
+        const run = routes.get(name)?.(payload);
+        if (!run) throw new RequestError('not_found');
+        if (pendingCount >= MAX_PENDING_EVENTS)
+          throw new RequestError('rate_limited', { retryAfterSeconds: 1 });
+        pendingCount += 1;
+        return runInOrder(socket.id, async () => {
+          pendingCount -= 1;
+          const { viewer } = await authenticate(auth.token);
+          if (!viewer) throw new RequestError('profile_required');
+          return run(viewer);
+        });
+      }
+
+      function toRefusal(error: unknown): Acknowledgement<never> {
+        const locale =
+          LOCALES.find(value => value === auth.locale) ?? getRequestLocale(socket.handshake);
+        const { body, retryAfterSeconds } = describeError(error, locale, logger);
+        return { ok: false, ...body, retryAfterSeconds };
+      }
+
+      socket.onAny((name: unknown, ...parameters: unknown[]) => {
+        const acknowledge =
+          typeof parameters.at(-1) === 'function'
+            ? (parameters.pop() as (reply: Acknowledgement<unknown>) => void)
+            : undefined;
+        runEvent(name, parameters[0]).then(
+          data => acknowledge?.({ ok: true, data }),
+          (error: unknown) => {
+            const refusal = toRefusal(error);
+            acknowledge?.(refusal);
+          },
+        );
+      });
+    },
+  };
+}

@@ -1,0 +1,51 @@
+import type { ClubDetail, ClubInvite, Page } from '@derkenar/contract';
+import type { ServerContext } from '../../../core/context';
+import { requireFound } from '../../../core/errors';
+import { readPage } from '../../../core/pagination';
+import { createToken } from '../../../core/secrets';
+import type { Viewer } from '../../../core/session';
+import { assertClubAdmin } from '../../../policy/authorization';
+import { getClubState, lockManagedClub } from '../access';
+import { getClub } from '../service';
+import { deleteInvite, findInvite, insertInvite, selectInvitePage } from './queries';
+
+export function createClubInvite(
+  { database, rateLimiter }: ServerContext,
+  viewer: Viewer,
+  clubId: string,
+): Promise<ClubInvite> {
+  return database.runTransaction(async transaction => {
+    await lockManagedClub(transaction, viewer, clubId);
+    await rateLimiter.consume(transaction, 'clubChanges', viewer.id);
+    return insertInvite(transaction, { clubId, token: createToken() });
+  });
+}
+
+export async function listClubInvites(
+  { database }: ServerContext,
+  viewer: Viewer,
+  clubId: string,
+  cursor: string | undefined,
+): Promise<Page<ClubInvite>> {
+  assertClubAdmin(await getClubState(database, viewer, clubId));
+  return readPage(cursor, beforeId => selectInvitePage(database, { clubId, beforeId }));
+}
+
+export async function revokeClubInvite(
+  { database }: ServerContext,
+  viewer: Viewer,
+  clubId: string,
+  inviteId: string,
+): Promise<void> {
+  assertClubAdmin(await getClubState(database, viewer, clubId));
+  await deleteInvite(database, { clubId, inviteId });
+}
+
+export async function getInvitedClub(
+  { database }: ServerContext,
+  viewer: Viewer,
+  token: string,
+): Promise<ClubDetail> {
+  const { clubId } = requireFound(await findInvite(database, { token }));
+  return getClub(database, viewer, clubId);
+}

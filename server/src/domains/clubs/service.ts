@@ -1,0 +1,143 @@
+import {
+  normalizeSearchText,
+  type ClubChange,
+  type ClubDetail,
+  type ClubInput,
+  type TextKind,
+} from '@derkenar/contract';
+import type { ServerContext } from '../../core/context';
+import type { Executor, Transaction } from '../../core/database';
+import { requireFound } from '../../core/errors';
+import { buildPrefixVector } from '../../core/prefixSearch';
+import type { Viewer } from '../../core/session';
+import { assertCanManageClub, assertCanPublish } from '../../policy/authorization';
+import { validateText, type ValidatedText } from '../../policy/textValidation';
+import { requireBook } from '../books/lookup';
+import { replacePhoto } from '../media/attachments';
+import { enqueueNotifications } from '../notifications/enqueue';
+import { announceClubChange, lockClub, type ClubState } from './access';
+import { setMembership } from './memberships/transition';
+import {
+  findClubDetail,
+  insertClub,
+  updateClubProfile,
+  updateCover,
+  updateCurrentBook,
+  updatePinnedPost,
+} from './queries';
+
+export async function getClub(
+  executor: Executor,
+  viewer: Viewer,
+  clubId: string,
+): Promise<ClubDetail> {
+  return requireFound(await findClubDetail(executor, { viewerId: viewer.id, clubId }));
+}
+
+async function saveClubProfile(
+  transaction: Transaction,
+  clubId: string,
+  change: ClubChange,
+): Promise<void> {
+  function validateField(
+    field: 'name' | 'description' | 'district' | 'joinQuestion',
+    kind: TextKind,
+  ): ValidatedText | undefined {
+    return change[field] === undefined ? undefined : validateText(change[field] ?? '', kind, field);
+  }
+  const name = validateField('name', 'clubName');
+  const district = validateField('district', 'district');
+  await updateClubProfile(transaction, {
+    ...change,
+    clubId,
+    name,
+    district,
+    description: validateField('description', 'description'),
+    joinQuestion: validateField('joinQuestion', 'joinQuestion'),
+    searchVector: name && buildPrefixVector(name),
+    districtKey: district && normalizeSearchText(district),
+  });
+}
+
+async function applyClubChange(
+  context: ServerContext,
+  transaction: Transaction,
+  viewer: Viewer,
+  club: Pick<ClubState, 'coverMediaId' | 'currentBookId'> & { id: string },
+  change: ClubChange,
+): Promise<void> {
+  const clubId = club.id;
+  const { coverMediaId, currentBookId, pinnedPostId } = change;
+  await saveClubProfile(transaction, clubId, change);
+  if (coverMediaId !== undefined && coverMediaId !== club.coverMediaId) {
+    await replacePhoto(
+      transaction,
+      { parentType: 'club_cover', parentId: clubId, uploaderId: viewer.id },
+      coverMediaId,
+    );
+    await updateCover(transaction, { clubId, id: coverMediaId });
+  }
+  if (pinnedPostId !== undefined)
+    requireFound(await updatePinnedPost(transaction, { clubId, id: pinnedPostId }));
+
+  const memberIds = await announceClubChange(context, transaction, clubId);
+  if (currentBookId === undefined || currentBookId === club.currentBookId) return;
+  if (currentBookId) {
+    await requireBook(transaction, currentBookId);
+    await enqueueNotifications(
+      context,
+      transaction,
+      memberIds.filter(id => id !== viewer.id),
+      { type: 'club_book', clubId },
+    );
+  }
+  await updateCurrentBook(transaction, { clubId, id: currentBookId });
+}
+
+/** Stores a club with its creator as admin, and returns its id. */
+export async function addClub(
+  context: ServerContext,
+  transaction: Transaction,
+  viewer: Viewer,
+  input: ClubInput & { idempotencyKey: string },
+): Promise<string> {
+  assertCanPublish(viewer);
+  await context.rateLimiter.consume(transaction, 'clubs', viewer.id);
+  const { id } = await insertClub(transaction, {
+    ...input,
+    createdBy: viewer.id,
+    name: validateText(input.name, 'clubName', 'name'),
+  });
+  await setMembership(context, transaction, {
+    clubId: id,
+    userId: viewer.id,
+    previous: null,
+    next: { role: 'admin', state: 'active' },
+  });
+  await applyClubChange(
+    context,
+    transaction,
+    viewer,
+    { id, coverMediaId: null, currentBookId: null },
+    input,
+  );
+  return id;
+}
+
+export function updateClub(
+  context: ServerContext,
+  viewer: Viewer,
+  clubId: string,
+  change: ClubChange,
+): Promise<ClubDetail> {
+  return context.database.runTransaction(async transaction => {
+    const club = await lockClub(transaction, viewer, clubId);
+    assertCanManageClub(viewer, {
+      ...club,
+      isArchived: club.isArchived && change.isArchived !== false,
+    });
+    await context.rateLimiter.consume(transaction, 'clubChanges', viewer.id);
+    await applyClubChange(context, transaction, viewer, { ...club, id: clubId }, change);
+    return getClub(transaction, viewer, clubId);
+  });
+}

@@ -1,0 +1,105 @@
+import { EVENT_REMINDER_MINUTES, type ClubEvent } from '@derkenar/contract';
+import { sql, type Expression, type RawBuilder } from 'kysely';
+import {
+  db,
+  defineOptionalRowQuery,
+  defineQuery,
+  defineRowQuery,
+  selectFields,
+  type Params,
+} from '../../core/query';
+import type { ValidatedText } from '../../policy/textValidation';
+import { isClubMember } from '../../policy/visibility';
+import { getEventFields } from './fields';
+
+/** Returns no row unless the viewer is an active member of the event's club. */
+export const findEvent = defineOptionalRowQuery(
+  ({ viewerId, eventId }: Params<{ viewerId: string; eventId: string }>) =>
+    db
+      .selectFrom('events')
+      .select(selectFields(getEventFields(viewerId)))
+      .where('events.id', '=', eventId)
+      .where(isClubMember(viewerId, sql`events.club_id`)),
+);
+
+export const findCreatedEvent = defineOptionalRowQuery(
+  ({ viewerId, idempotencyKey }: Params<{ viewerId: string; idempotencyKey: string }>) =>
+    db
+      .selectFrom('events')
+      .select(selectFields(getEventFields(viewerId)))
+      .where('created_by', '=', viewerId)
+      .where('idempotency_key', '=', idempotencyKey),
+);
+
+function getNextReminderTime(startsAt: Expression<string>): RawBuilder<string | null> {
+  return sql`(
+    select min(reminder.due_at) from (
+      select ${startsAt}::timestamptz - make_interval(mins => unnest(array[${sql.join(EVENT_REMINDER_MINUTES)}])) as due_at
+    ) as reminder where reminder.due_at > now()
+  )`;
+}
+
+export interface EventValues extends Pick<ClubEvent, 'startsAt' | 'endsAt' | 'mode'> {
+  title: ValidatedText;
+  place: ValidatedText | null;
+  description: ValidatedText;
+  bookId?: string | null;
+}
+
+type EventColumns = Record<
+  'title' | 'description' | 'mode' | 'starts_at' | 'ends_at',
+  Expression<string>
+> &
+  Record<'place' | 'book_id' | 'next_reminder_at', Expression<string | null>>;
+
+function getEventColumns(params: Params<EventValues>): EventColumns {
+  return {
+    title: params.title,
+    description: params.description,
+    place: params.place,
+    mode: params.mode,
+    starts_at: params.startsAt,
+    ends_at: params.endsAt,
+    book_id: params.bookId,
+    next_reminder_at: getNextReminderTime(params.startsAt),
+  };
+}
+
+export const insertEvent = defineRowQuery(
+  (params: Params<EventValues & { clubId: string; createdBy: string; idempotencyKey: string }>) =>
+    db
+      .insertInto('events')
+      .values({
+        ...getEventColumns(params),
+        club_id: params.clubId,
+        created_by: params.createdBy,
+        idempotency_key: params.idempotencyKey,
+      })
+      .returning('id'),
+);
+
+export const updateEventRow = defineQuery((params: Params<EventValues & { eventId: string }>) =>
+  db.updateTable('events').set(getEventColumns(params)).where('id', '=', params.eventId),
+);
+
+export const markEventCancelled = defineQuery(({ eventId }: Params<{ eventId: string }>) =>
+  db
+    .updateTable('events')
+    .set({ is_cancelled: true, next_reminder_at: null })
+    .where('id', '=', eventId),
+);
+
+/** Takes one event whose reminder is due, and moves it on to its next reminder. */
+export const claimDueReminder = defineOptionalRowQuery(() =>
+  db
+    .updateTable('events')
+    .set({ next_reminder_at: getNextReminderTime(sql`starts_at`) })
+    .where(
+      'id',
+      '=',
+      sql<string>`(select id from events where next_reminder_at <= now() limit 1 for no key update skip locked)`,
+    )
+    .returning(['id', 'club_id as clubId', sql<boolean>`starts_at > now()`.as('isUpcoming')]),
+);
+
+export const selectServerTime = defineRowQuery(() => sql<{ now: string }>`select now()`);

@@ -1,0 +1,150 @@
+import type { ClubEvent, EventInput, InstantMeetingInput } from '@derkenar/contract';
+import { randomUUID } from 'node:crypto';
+import { signalAccessChange } from '../../core/accessChanges';
+import type { ServerContext } from '../../core/context';
+import type { Executor, Transaction } from '../../core/database';
+import { RequestError, requireFound } from '../../core/errors';
+import { runIdempotentWrite } from '../../core/idempotency';
+import type { Viewer } from '../../core/session';
+import { validateText } from '../../policy/textValidation';
+import { requireBook } from '../books/lookup';
+import { announceClubChange, lockManagedClub } from '../clubs/access';
+import { enqueueNotifications } from '../notifications/enqueue';
+import { notifyAttendees } from './notifications';
+import {
+  findCreatedEvent,
+  findEvent,
+  insertEvent,
+  markEventCancelled,
+  selectServerTime,
+  updateEventRow,
+  type EventValues,
+} from './queries';
+
+const INSTANT_MEETING_DURATION_MS = 60 * 60 * 1000;
+
+/** Throws `not_found` unless the viewer is an active member of the event's club. */
+export async function getEvent(
+  executor: Executor,
+  viewer: Viewer,
+  eventId: string,
+): Promise<ClubEvent> {
+  return requireFound(await findEvent(executor, { viewerId: viewer.id, eventId }));
+}
+
+export function assertEventOpen({ status }: ClubEvent): void {
+  if (status === 'cancelled' || status === 'ended') throw new RequestError('event_closed');
+}
+
+async function validateEvent(transaction: Transaction, input: EventInput): Promise<EventValues> {
+  if (input.bookId) await requireBook(transaction, input.bookId);
+  return {
+    ...input,
+    title: validateText(input.title, 'eventTitle', 'title'),
+    place: input.place ? validateText(input.place, 'eventPlace', 'place') : null,
+    description: validateText(input.description, 'description', 'description'),
+  };
+}
+
+/** An event that has already ended can be recorded, and notifies nobody. */
+export function createEvent(
+  context: ServerContext,
+  viewer: Viewer,
+  clubId: string,
+  input: EventInput,
+): Promise<ClubEvent> {
+  const { database, rateLimiter } = context;
+  const idempotencyKey = input.idempotencyKey ?? randomUUID();
+  async function storeEvent(transaction: Transaction): Promise<ClubEvent> {
+    await lockManagedClub(transaction, viewer, clubId);
+    await rateLimiter.consume(transaction, 'clubChanges', viewer.id);
+    const { id } = await insertEvent(transaction, {
+      ...(await validateEvent(transaction, input)),
+      clubId,
+      createdBy: viewer.id,
+      idempotencyKey,
+    });
+    const event = await getEvent(transaction, viewer, id);
+    const memberIds = await announceClubChange(context, transaction, clubId);
+    if (event.status !== 'ended') {
+      const type =
+        event.status === 'live' && event.mode === 'online' ? 'meeting_started' : 'event_created';
+      await enqueueNotifications(
+        context,
+        transaction,
+        memberIds.filter(memberId => memberId !== viewer.id),
+        { type, clubId, eventId: id },
+      );
+    }
+    return event;
+  }
+  return runIdempotentWrite({
+    write: () => database.runTransaction(storeEvent),
+    findExisting: () => findCreatedEvent(database, { viewerId: viewer.id, idempotencyKey }),
+  });
+}
+
+export async function startMeetingNow(
+  context: ServerContext,
+  viewer: Viewer,
+  clubId: string,
+  input: InstantMeetingInput,
+): Promise<ClubEvent> {
+  const { now } = await selectServerTime(context.database);
+  const endsAt = new Date(Date.parse(now) + INSTANT_MEETING_DURATION_MS).toISOString();
+  return createEvent(context, viewer, clubId, {
+    ...input,
+    startsAt: now,
+    endsAt,
+    mode: 'online',
+    description: '',
+  });
+}
+
+/** Runs an admin's change under the club's lock, which orders all changes to its events. */
+function changeEvent(
+  context: ServerContext,
+  viewer: Viewer,
+  eventId: string,
+  change: (transaction: Transaction, event: ClubEvent) => Promise<void>,
+): Promise<ClubEvent> {
+  return context.database.runTransaction(async transaction => {
+    const { clubId } = await getEvent(transaction, viewer, eventId);
+    await lockManagedClub(transaction, viewer, clubId);
+    await context.rateLimiter.consume(transaction, 'clubChanges', viewer.id);
+    await change(transaction, await getEvent(transaction, viewer, eventId));
+    await announceClubChange(context, transaction, clubId);
+    await signalAccessChange(transaction);
+    return getEvent(transaction, viewer, eventId);
+  });
+}
+
+export function updateEvent(
+  context: ServerContext,
+  viewer: Viewer,
+  eventId: string,
+  input: EventInput,
+): Promise<ClubEvent> {
+  return changeEvent(context, viewer, eventId, async (transaction, event) => {
+    assertEventOpen(event);
+    const values = await validateEvent(transaction, input);
+    await updateEventRow(transaction, { ...values, eventId });
+    const isMoved = (['startsAt', 'endsAt', 'mode', 'place'] as const).some(
+      field => values[field] !== event[field],
+    );
+    if (isMoved) await notifyAttendees(context, transaction, event, 'event_moved', viewer.id);
+  });
+}
+
+export function cancelEvent(
+  context: ServerContext,
+  viewer: Viewer,
+  eventId: string,
+): Promise<ClubEvent> {
+  return changeEvent(context, viewer, eventId, async (transaction, event) => {
+    if (event.status === 'cancelled') return;
+    assertEventOpen(event);
+    await markEventCancelled(transaction, { eventId });
+    await notifyAttendees(context, transaction, event, 'event_cancelled', viewer.id);
+  });
+}

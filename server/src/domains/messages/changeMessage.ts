@@ -1,0 +1,118 @@
+import type { Message } from '@derkenar/contract';
+import type { ServerContext } from '../../core/context';
+import type { Transaction } from '../../core/database';
+import { RequestError, requireFound } from '../../core/errors';
+import type { Viewer } from '../../core/session';
+import { assertCanDelete, assertIsAuthor } from '../../policy/authorization';
+import { assertCanPin, assertCanReact, assertCanWrite } from '../../policy/chatAuthorization';
+import { validateText } from '../../policy/textValidation';
+import { discardPhotos } from '../media/attachments';
+import { lockConversation, type ConversationAccess } from './access';
+import { deliverConversationChange } from './delivery';
+import { findMessageConversation } from './history/queries';
+import { readMessage } from './history/service';
+import { notifyMentionedMembers } from './notifications';
+import {
+  advanceMessageSequence,
+  deleteReaction,
+  markMessageDeleted,
+  updateMessagePin,
+  updateMessageText,
+  upsertReaction,
+} from './queries';
+import { buildMessageVector } from './searchVector';
+
+type MessageChange = (
+  transaction: Transaction,
+  message: Message,
+  access: ConversationAccess,
+) => Promise<unknown>;
+
+/** Applies `change` under the conversation's lock, gives it a sequence number and announces it. */
+function changeMessage(
+  context: ServerContext,
+  viewer: Viewer,
+  messageId: string,
+  change: MessageChange,
+): Promise<Message> {
+  return context.database.runTransaction(async transaction => {
+    const { conversationId } = requireFound(
+      await findMessageConversation(transaction, { messageId }),
+    );
+    const access = await lockConversation(transaction, viewer, conversationId);
+    await change(transaction, await readMessage(transaction, viewer, access, messageId), access);
+    await context.rateLimiter.consume(transaction, 'messageChanges', viewer.id);
+    await advanceMessageSequence(transaction, { conversationId, messageId });
+    transaction.runAfterCommit(() => deliverConversationChange(context, conversationId));
+    return readMessage(transaction, viewer, access, messageId);
+  });
+}
+
+function assertHasContent(message: Message): void {
+  if (message.status !== 'visible' || message.isBlocked) throw new RequestError('not_found');
+}
+
+export function editMessage(
+  context: ServerContext,
+  viewer: Viewer,
+  messageId: string,
+  input: { text: string },
+): Promise<Message> {
+  return changeMessage(context, viewer, messageId, async (transaction, message, access) => {
+    assertHasContent(message);
+    assertIsAuthor(viewer, { authorId: message.senderId });
+    assertCanWrite(viewer, access);
+    const text = validateText(input.text, 'message', 'text');
+    await updateMessageText(transaction, {
+      messageId,
+      text,
+      searchVector: buildMessageVector(access.id, text),
+    });
+    await notifyMentionedMembers(context, transaction, {
+      id: messageId,
+      text,
+      sender: viewer,
+      access,
+    });
+  });
+}
+
+export function deleteMessage(
+  context: ServerContext,
+  viewer: Viewer,
+  messageId: string,
+): Promise<Message> {
+  return changeMessage(context, viewer, messageId, async (transaction, message, access) => {
+    assertCanDelete(viewer, { authorId: message.senderId, isClubAdmin: access.isAdmin });
+    await markMessageDeleted(transaction, { messageId });
+    await discardPhotos(transaction, { parentType: 'message', parentId: messageId });
+  });
+}
+
+export function setReaction(
+  context: ServerContext,
+  viewer: Viewer,
+  messageId: string,
+  emoji: string | null,
+): Promise<Message> {
+  const key = { messageId, userId: viewer.id };
+  return changeMessage(context, viewer, messageId, (transaction, message, access) => {
+    assertHasContent(message);
+    if (emoji === null) return deleteReaction(transaction, key);
+    assertCanReact(viewer, access);
+    return upsertReaction(transaction, { ...key, emoji });
+  });
+}
+
+export function setMessagePinned(
+  context: ServerContext,
+  viewer: Viewer,
+  messageId: string,
+  isPinned: boolean,
+): Promise<Message> {
+  return changeMessage(context, viewer, messageId, (transaction, message, access) => {
+    assertHasContent(message);
+    assertCanPin(viewer, access);
+    return updateMessagePin(transaction, { messageId, isPinned });
+  });
+}

@@ -1,0 +1,112 @@
+import type { ConversationDetail, DirectConversation, Inbox, Page } from '@derkenar/contract';
+import type { ServerContext } from '../../../core/context';
+import { RequestError, requireFound } from '../../../core/errors';
+import { createPage, decodeIdCursor } from '../../../core/pagination';
+import type { Viewer } from '../../../core/session';
+import { assertCanPublish, assertIsOtherUser } from '../../../policy/authorization';
+import { assertUserVisible } from '../../users/profiles/service';
+import { getConversationAccess } from '../access';
+import { deliverConversationChange } from '../delivery';
+import {
+  findDirectConversation,
+  insertDirectConversation,
+  markAccepted,
+  markCleared,
+  selectInboxPage,
+} from './directQueries';
+import { getConversation } from './state';
+
+/** A new conversation appears in neither inbox until it holds a message. */
+export async function openConversation(
+  context: ServerContext,
+  viewer: Viewer,
+  userId: string,
+): Promise<ConversationDetail> {
+  const { database, rateLimiter } = context;
+  assertIsOtherUser(viewer, userId);
+  await assertUserVisible(database, viewer, userId);
+  const directKey = [viewer.id, userId].sort().join(':');
+  const conversation =
+    (await findDirectConversation(database, { directKey })) ??
+    (await database.runTransaction(async transaction => {
+      assertCanPublish(viewer);
+      await rateLimiter.consume(transaction, 'conversations', viewer.id);
+      await insertDirectConversation(transaction, {
+        directKey,
+        firstId: viewer.id,
+        secondId: userId,
+      });
+      return findDirectConversation(transaction, { directKey });
+    }));
+  return getConversation(context, viewer, requireFound(conversation).id);
+}
+
+export async function listConversations(
+  { database }: ServerContext,
+  viewer: Viewer,
+  { inbox, cursor }: { inbox: Inbox; cursor?: string },
+): Promise<Page<DirectConversation>> {
+  const rows = await selectInboxPage(database, {
+    viewerId: viewer.id,
+    isPrimary: inbox === 'primary',
+    beforeId: decodeIdCursor(cursor),
+  });
+  const conversations = rows.map(
+    ({
+      id,
+      text,
+      attachment,
+      status,
+      sentAt,
+      conversationId,
+      otherUser,
+      isOwnMessage,
+      isMuted,
+      unreadCount,
+    }) => ({
+      id: conversationId,
+      otherUser,
+      isMuted,
+      unreadCount,
+      lastMessage: {
+        id,
+        text,
+        attachment,
+        status,
+        sentAt,
+        senderId: isOwnMessage ? viewer.id : otherUser.id,
+      },
+    }),
+  );
+  return createPage(conversations, conversation => conversation.lastMessage.id);
+}
+
+async function assertDirectConversation(
+  { database }: ServerContext,
+  viewer: Viewer,
+  conversationId: string,
+): Promise<void> {
+  const { clubId } = await getConversationAccess(database, viewer, conversationId);
+  if (clubId) throw new RequestError('not_found');
+}
+
+export async function acceptConversation(
+  context: ServerContext,
+  viewer: Viewer,
+  conversationId: string,
+): Promise<void> {
+  await assertDirectConversation(context, viewer, conversationId);
+  await markAccepted(context.database, { viewerId: viewer.id, conversationId });
+  deliverConversationChange(context, conversationId);
+}
+
+/** The other reader keeps the messages and is not told. */
+export async function clearConversation(
+  context: ServerContext,
+  viewer: Viewer,
+  conversationId: string,
+): Promise<void> {
+  await assertDirectConversation(context, viewer, conversationId);
+  await markCleared(context.database, { viewerId: viewer.id, conversationId });
+  context.realtime.emitToUsers([viewer.id], 'conversation:changed', { channelId: conversationId });
+}

@@ -1,0 +1,133 @@
+import {
+  MESSAGE_PAGE_SIZE,
+  type HistoryQuery,
+  type Message,
+  type MessageChanges,
+  type Page,
+} from '@derkenar/contract';
+import type { ServerContext } from '../../../core/context';
+import type { Executor } from '../../../core/database';
+import { requireFound } from '../../../core/errors';
+import { MAX_ID } from '../../../core/pagination';
+import type { Viewer } from '../../../core/session';
+import { getConversationAccess, type ConversationAccess } from '../access';
+import { toMessage, type MessageRow } from '../fields';
+import { buildMessageQuery } from '../searchVector';
+import {
+  findMessageConversation,
+  selectChangedMessages,
+  selectIndexedMatches,
+  selectMessage,
+  selectNewerMessages,
+  selectOlderMessages,
+  selectPinnedMessages,
+  selectRecentMatches,
+  type HistoryScope,
+} from './queries';
+
+async function getScope(
+  executor: Executor,
+  viewer: Viewer,
+  conversationId: string,
+): Promise<HistoryScope & ConversationAccess> {
+  return {
+    ...(await getConversationAccess(executor, viewer, conversationId)),
+    viewerId: viewer.id,
+  };
+}
+
+/** The cursor is a message id, so that it also serves as `before` or `after`. */
+function createMessagePage(rows: MessageRow[]): Page<Message> {
+  const items = rows.slice(0, MESSAGE_PAGE_SIZE).map(row => toMessage(row));
+  return { items, nextCursor: rows.length > MESSAGE_PAGE_SIZE ? (items.at(-1)?.id ?? null) : null };
+}
+
+/** Returns one message of the conversation, or throws `not_found`. */
+export async function readMessage(
+  executor: Executor,
+  viewer: Viewer,
+  access: ConversationAccess,
+  messageId: string,
+): Promise<Message> {
+  const [row] = await selectMessage(executor, { ...access, viewerId: viewer.id, messageId });
+  return toMessage(requireFound(row), { isOpened: true });
+}
+
+export async function getMessage(
+  { database }: ServerContext,
+  viewer: Viewer,
+  messageId: string,
+): Promise<Message> {
+  const { conversationId } = requireFound(await findMessageConversation(database, { messageId }));
+  return readMessage(
+    database,
+    viewer,
+    await getConversationAccess(database, viewer, conversationId),
+    messageId,
+  );
+}
+
+export async function listMessages(
+  { database }: ServerContext,
+  viewer: Viewer,
+  conversationId: string,
+  { before, cursor, after }: HistoryQuery,
+): Promise<Page<Message>> {
+  const scope = await getScope(database, viewer, conversationId);
+  return createMessagePage(
+    after
+      ? await selectNewerMessages(database, { ...scope, afterId: after })
+      : await selectOlderMessages(database, { ...scope, beforeId: cursor || before || MAX_ID }),
+  );
+}
+
+export async function listMessageChanges(
+  { database }: ServerContext,
+  viewer: Viewer,
+  conversationId: string,
+  since: number,
+): Promise<MessageChanges> {
+  // The conversation's sequence is read first, so the rows hold every change up to it.
+  const scope = await getScope(database, viewer, conversationId);
+  const { items, nextCursor } = createMessagePage(
+    await selectChangedMessages(database, { ...scope, since }),
+  );
+  const hasMore = nextCursor !== null;
+  const lastSequence = items.at(-1)?.sequence ?? 0;
+  return {
+    items,
+    hasMore,
+    sequence: hasMore ? lastSequence : Math.max(lastSequence, scope.sequence),
+  };
+}
+
+export async function listPinnedMessages(
+  { database }: ServerContext,
+  viewer: Viewer,
+  conversationId: string,
+  cursor: string | undefined,
+): Promise<Page<Message>> {
+  const scope = await getScope(database, viewer, conversationId);
+  return createMessagePage(
+    await selectPinnedMessages(database, { ...scope, beforeId: cursor || MAX_ID }),
+  );
+}
+
+/** A common word fills the page from recent messages, and a rare one is quick through the index. */
+export async function searchMessages(
+  { database }: ServerContext,
+  viewer: Viewer,
+  conversationId: string,
+  { q, cursor }: { q: string; cursor?: string },
+): Promise<Page<Message>> {
+  const scope = await getScope(database, viewer, conversationId);
+  const prefixQuery = buildMessageQuery(conversationId, q);
+  if (!prefixQuery) return createMessagePage([]);
+  const values = { ...scope, prefixQuery, beforeId: cursor || MAX_ID };
+  const recentRows = await selectRecentMatches(database, values);
+  return createMessagePage(
+    recentRows.length > MESSAGE_PAGE_SIZE
+      ? recentRows
+      : await selectIndexedMatches(database, values),
+  );
+}

@@ -1,0 +1,156 @@
+// Every write here runs under the conversation's row lock.
+import { MAX_REQUEST_MESSAGES } from '@derkenar/contract';
+import { sql } from 'kysely';
+import {
+  db,
+  defineOptionalRowQuery,
+  defineQuery,
+  defineRowQuery,
+  selectFields,
+  type Params,
+} from '../../core/query';
+import type { ValidatedText } from '../../policy/textValidation';
+import { getMessageFields } from './fields';
+
+interface MessageValues {
+  conversationId: string;
+  senderId: string;
+  idempotencyKey: string;
+  text: ValidatedText;
+  searchVector: string;
+  hasPhoto: boolean;
+  replyToId?: string | null;
+  sharedPostId?: string | null;
+  sharedBookId?: string | null;
+}
+
+/** The id exceeds the conversation's last one even if the clock steps back. */
+export const insertMessage = defineRowQuery(
+  (params: Params<MessageValues>) => sql<{ id: string }>`
+    with advanced as (
+      update conversations
+      set sequence = sequence + 1, last_message_at = clock_timestamp(),
+        last_message_id = greatest(create_time_ordered_id(), last_message_id + 1)
+      where id = ${params.conversationId}
+      returning sequence, last_message_id, last_message_at
+    )
+    insert into messages (
+      id, sequence, sent_at, conversation_id, sender_id, idempotency_key, text, search_vector,
+      has_photo, reply_to_id, shared_post_id, shared_book_id
+    )
+    select last_message_id, sequence, last_message_at, ${params.conversationId}, ${params.senderId},
+      ${params.idempotencyKey}, ${params.text}, ${params.searchVector}, ${params.hasPhoto},
+      ${params.replyToId}, ${params.sharedPostId}, ${params.sharedBookId}
+    from advanced
+    returning id`,
+);
+
+/** Moves a direct conversation to the top of both inboxes. Answering accepts it and reads it. */
+export const updateInboxes = defineQuery(
+  ({ conversationId, senderId }: Params<{ conversationId: string; senderId: string }>) => sql`
+    update conversation_states as state
+    set last_message_id = conversations.last_message_id,
+      last_read_id = case when user_id = ${senderId} then conversations.last_message_id else last_read_id end,
+      is_accepted = is_accepted or user_id = ${senderId}
+    from conversations
+    where conversations.id = ${conversationId} and state.conversation_id = ${conversationId}`,
+);
+
+/** Unsent messages count too, so that unsending gives a request no more room. */
+export const countSentMessages = defineRowQuery(
+  ({ conversationId, senderId }: Params<{ conversationId: string; senderId: string }>) => sql<{
+    sentCount: number;
+  }>`
+    select count(*)::integer as "sentCount" from (
+      select from messages where conversation_id = ${conversationId} and (sender_id = ${senderId}) is true
+      limit ${MAX_REQUEST_MESSAGES}
+    ) as sent`,
+);
+
+/** The viewer's own message in any state. It quotes nothing, since their access may have ended. */
+export const findOwnMessage = defineOptionalRowQuery(
+  ({ viewerId, idempotencyKey }: Params<{ viewerId: string; idempotencyKey: string }>) =>
+    db
+      .selectFrom('messages')
+      .innerJoin('users as sender', 'sender.id', 'messages.sender_id')
+      .select(
+        selectFields({
+          ...getMessageFields({
+            viewerId,
+            clubId: sql`(select club_id from conversations where id = messages.conversation_id)`,
+            clearedId: sql`null`,
+          }),
+          reactions: sql<never[]>`'[]'::json`,
+          isBlocked: sql<boolean>`false`,
+        }),
+      )
+      .where('messages.sender_id', '=', viewerId)
+      .where('messages.idempotency_key', '=', idempotencyKey),
+);
+
+/** Gives a changed message the conversation's next sequence number. */
+export const advanceMessageSequence = defineQuery(
+  ({ conversationId, messageId }: Params<{ conversationId: string; messageId: string }>) => sql`
+    with advanced as (
+      update conversations set sequence = sequence + 1 where id = ${conversationId} returning sequence
+    )
+    update messages set sequence = (select sequence from advanced) where id = ${messageId}`,
+);
+
+export const updateMessageText = defineQuery(
+  ({
+    messageId,
+    text,
+    searchVector,
+  }: Params<{ messageId: string; text: ValidatedText; searchVector: string }>) =>
+    db
+      .updateTable('messages')
+      .set({ text, search_vector: searchVector, edited_at: sql`now()` })
+      .where('id', '=', messageId)
+      .where('text', '<>', text),
+);
+
+export const updateMessagePin = defineQuery(
+  ({ messageId, isPinned }: Params<{ messageId: string; isPinned: boolean }>) =>
+    db.updateTable('messages').set({ is_pinned: isPinned }).where('id', '=', messageId),
+);
+
+/** The row stays, without content, for its position, its replies and its idempotency key. */
+export const markMessageDeleted = defineQuery(({ messageId }: Params<{ messageId: string }>) =>
+  db
+    .with('removed_reactions', query =>
+      query.deleteFrom('message_reactions').where('message_id', '=', messageId),
+    )
+    .updateTable('messages')
+    .set({
+      status: 'deleted',
+      text: '',
+      search_vector: '',
+      has_photo: false,
+      is_pinned: false,
+      reply_to_id: null,
+      shared_post_id: null,
+      shared_book_id: null,
+    })
+    .where('id', '=', messageId),
+);
+
+interface ReactionKey {
+  messageId: string;
+  userId: string;
+}
+
+export const upsertReaction = defineQuery(
+  ({ messageId, userId, emoji }: Params<ReactionKey & { emoji: string }>) =>
+    db
+      .insertInto('message_reactions')
+      .values({ message_id: messageId, user_id: userId, emoji })
+      .onConflict(conflict => conflict.columns(['message_id', 'user_id']).doUpdateSet({ emoji })),
+);
+
+export const deleteReaction = defineQuery(({ messageId, userId }: Params<ReactionKey>) =>
+  db
+    .deleteFrom('message_reactions')
+    .where('message_id', '=', messageId)
+    .where('user_id', '=', userId),
+);

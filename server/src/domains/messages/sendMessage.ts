@@ -1,0 +1,123 @@
+import type { Message, MessageInput } from '@derkenar/contract';
+import type { ServerContext } from '../../core/context';
+import type { Executor, Transaction } from '../../core/database';
+import { RequestError } from '../../core/errors';
+import { runIdempotentWrite } from '../../core/idempotency';
+import type { Viewer } from '../../core/session';
+import { assertCanWrite, assertFitsRequest } from '../../policy/chatAuthorization';
+import { requireVisiblePost } from '../../policy/postAccess';
+import { validateText } from '../../policy/textValidation';
+import { requireBook } from '../books/lookup';
+import { attachPhotos } from '../media/attachments';
+import { lockConversation, type ConversationAccess } from './access';
+import { deliverMessage } from './delivery';
+import { toMessage } from './fields';
+import { getMessage, readMessage } from './history/service';
+import { notifyOfNewMessage } from './notifications';
+import { countSentMessages, findOwnMessage, insertMessage, updateInboxes } from './queries';
+import { buildMessageVector } from './searchVector';
+
+async function assertCanSend(
+  transaction: Transaction,
+  viewer: Viewer,
+  access: ConversationAccess,
+  input: MessageInput,
+): Promise<void> {
+  assertCanWrite(viewer, access);
+  if (access.isOtherRequest) {
+    const { sentCount } = await countSentMessages(transaction, {
+      conversationId: access.id,
+      senderId: viewer.id,
+    });
+    assertFitsRequest({ sentCount, hasPhoto: Boolean(input.mediaId) });
+  }
+  if (
+    input.replyToId &&
+    (await readMessage(transaction, viewer, access, input.replyToId)).isBlocked
+  ) {
+    throw new RequestError('not_found');
+  }
+  if (input.sharedPostId) await requireVisiblePost(transaction, viewer, input.sharedPostId);
+  if (input.sharedBookId) await requireBook(transaction, input.sharedBookId);
+}
+
+async function readOwnMessage(
+  executor: Executor,
+  viewer: Viewer,
+  idempotencyKey: string,
+): Promise<Message | undefined> {
+  const row = await findOwnMessage(executor, { viewerId: viewer.id, idempotencyKey });
+  return row && toMessage(row);
+}
+
+async function storeMessage(
+  context: ServerContext,
+  transaction: Transaction,
+  viewer: Viewer,
+  input: MessageInput,
+): Promise<Message> {
+  const { channelId: conversationId, mediaId } = input;
+  const [access] = await Promise.all([
+    lockConversation(transaction, viewer, conversationId),
+    context.rateLimiter.consume(transaction, 'messages', viewer.id),
+  ]);
+  await assertCanSend(transaction, viewer, access, input);
+  const text = validateText(input.text, 'message', 'text');
+
+  const key = { conversationId, senderId: viewer.id };
+  const [{ id }, , plainMessage] = await Promise.all([
+    insertMessage(transaction, {
+      ...input,
+      ...key,
+      text,
+      searchVector: buildMessageVector(conversationId, text),
+      hasPhoto: Boolean(mediaId),
+    }),
+    access.otherUserId && updateInboxes(transaction, key),
+    mediaId || input.replyToId
+      ? undefined
+      : readOwnMessage(transaction, viewer, input.idempotencyKey),
+  ]);
+  if (mediaId)
+    await attachPhotos(transaction, {
+      parentType: 'message',
+      parentId: id,
+      uploaderId: viewer.id,
+      mediaIds: [mediaId],
+    });
+  await notifyOfNewMessage(context, transaction, { id, text, sender: viewer, access });
+
+  const message = plainMessage ?? (await readMessage(transaction, viewer, access, id));
+  transaction.runAfterCommit(() => deliverMessage(context, { message, senderId: viewer.id }));
+  return message;
+}
+
+/** Returns a stored message as it is now, or without others' content if the sender lost access. */
+async function findSentMessage(
+  context: ServerContext,
+  viewer: Viewer,
+  idempotencyKey: string,
+): Promise<Message | undefined> {
+  const ownMessage = await readOwnMessage(context.database, viewer, idempotencyKey);
+  try {
+    return ownMessage && (await getMessage(context, viewer, ownMessage.id));
+  } catch (error) {
+    if (error instanceof RequestError && error.code === 'not_found') return ownMessage;
+    throw error;
+  }
+}
+
+/** Resolves once the message is committed. Delivery to the other sockets follows. */
+export function sendMessage(
+  context: ServerContext,
+  viewer: Viewer,
+  input: MessageInput,
+): Promise<Message> {
+  return runIdempotentWrite({
+    write: () =>
+      context.database.runTransaction(transaction =>
+        storeMessage(context, transaction, viewer, input),
+      ),
+    findExisting: () => findSentMessage(context, viewer, input.idempotencyKey),
+  });
+}

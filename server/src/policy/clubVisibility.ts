@@ -1,0 +1,28 @@
+// What a viewer may see of clubs and events. A string argument is the alias of a table in the query.
+import type { ClubReference } from '@derkenar/contract';
+import { sql, type Expression, type RawBuilder } from 'kysely';
+import { getClubRole, type Condition, type IdExpression } from './visibility';
+
+/** The club appears in browsing, search and suggestions. Any club opens through its link. */
+export function isClubDiscoverable(clubAlias: string): Condition {
+  const club = sql.table(clubAlias);
+  return sql`(${club}.is_listed and not ${club}.is_archived)`;
+}
+
+export function getClubReference(clubId: Expression<string | null>): RawBuilder<ClubReference> {
+  return sql`(
+    select json_build_object('id', named_club.id::text, 'name', named_club.name)
+    from clubs as named_club where named_club.id = ${clubId}
+  )`;
+}
+
+/** Anyone can join an open club, so there only admins see who attends in person. */
+export function areAttendeesVisible(viewerId: IdExpression, eventAlias: string): Condition {
+  const event = sql.table(eventAlias);
+  return sql`(case ${getClubRole(viewerId, sql`${event}.club_id`)}
+    when 'admin' then true
+    when 'member' then ${event}.mode = 'online'
+      or (select host.join_mode = 'approval' from clubs as host where host.id = ${event}.club_id)
+    else false
+  end)`;
+}

@@ -1,4 +1,4 @@
-import { relationshipRoutes, userRoutes } from '@derkenar/contract';
+import { clubRoutes, relationshipRoutes, userRoutes } from '@derkenar/contract';
 import { followUser, setPrivate } from '../content';
 import { whenBlocked, whenContentHidden, type AccessRow, type Scenario } from './scenario';
 
@@ -41,7 +41,7 @@ export const rows: AccessRow[] = [
     prepare: async ({ owner }) => ({ query: { q: owner.handle }, marker: owner.id }),
     outcomes: whenBlocked('filtered'),
   },
-  { route: userRoutes.getSuggestions },
+  { route: clubRoutes.getSuggestions },
   {
     route: relationshipRoutes.followUser,
     prepare: nameOwner,

@@ -1,4 +1,10 @@
-import { userRoutes, type RouteResponse, type User, type UserListItem } from '@derkenar/contract';
+import {
+  clubRoutes,
+  userRoutes,
+  type RouteResponse,
+  type User,
+  type UserListItem,
+} from '@derkenar/contract';
 import type { UseQueryResult } from '@tanstack/react-query';
 import { useAccount } from '../../context/AccountContext';
 import { userKeys } from '../../services/cache/userCache';
@@ -29,11 +35,11 @@ export function useUserSearchQuery(text: string): SearchQuery<UserListItem> {
 
 export function useSuggestionsQuery(
   enabled = true,
-): UseQueryResult<RouteResponse<typeof userRoutes.getSuggestions>> {
+): UseQueryResult<RouteResponse<typeof clubRoutes.getSuggestions>> {
   const { apiClient } = useAccount();
   return useOptimisticQuery({
     queryKey: userKeys.suggestions,
-    queryFn: ({ signal }) => apiClient.call(userRoutes.getSuggestions, {}, { signal }),
+    queryFn: ({ signal }) => apiClient.call(clubRoutes.getSuggestions, {}, { signal }),
     enabled,
   });
 }

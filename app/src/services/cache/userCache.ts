@@ -3,12 +3,12 @@ import type {
   RouteResponse,
   User,
   UserListItem,
-  userRoutes,
+  clubRoutes,
 } from '@derkenar/contract';
 import { defineUpdate, type CacheUpdate } from './cacheUpdate';
 import { mapItems, type PagedData } from './pagedData';
 
-type Suggestions = RouteResponse<typeof userRoutes.getSuggestions>;
+type Suggestions = RouteResponse<typeof clubRoutes.getSuggestions>;
 
 export const userKeys = {
   current: ['users', 'current'] as const,

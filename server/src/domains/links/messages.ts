@@ -13,6 +13,18 @@ const tr = {
     title: 'Derkenar’da bir okur',
     description: 'Profilini görmek ve takip etmek için uygulamayı aç.',
   },
+  clubs: {
+    title: 'Derkenar’da bir kitap kulübü',
+    description: 'Kulübü görmek ve katılmak için uygulamayı aç.',
+  },
+  invites: {
+    title: 'Derkenar’da bir kulüp daveti',
+    description: 'Bir kitap kulübüne davet edildin. Katılmak için uygulamayı aç.',
+  },
+  events: {
+    title: 'Derkenar’da bir etkinlik',
+    description: 'Ayrıntıları görmek için uygulamayı aç.',
+  },
   invalidLink: {
     title: 'Bu bağlantı geçersiz',
     description: 'Eksik kopyalanmış olabilir. Paylaşan kişiden yeniden iste.',
@@ -36,6 +48,15 @@ export const LINK_MESSAGES: Record<Locale, typeof tr> = {
       title: 'A reader on Derkenar',
       description: 'Open the app to see their profile and follow them.',
     },
+    clubs: {
+      title: 'A book club on Derkenar',
+      description: 'Open the app to see the club and join it.',
+    },
+    invites: {
+      title: 'A club invite on Derkenar',
+      description: 'You are invited to a book club. Open the app to join.',
+    },
+    events: { title: 'An event on Derkenar', description: 'Open the app to see the details.' },
     invalidLink: {
       title: 'This link is not valid',
       description: 'Part of it may be missing. Ask the sender to share it again.',

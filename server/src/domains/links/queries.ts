@@ -9,3 +9,20 @@ export const findBookPreview = defineOptionalRowQuery(({ id }: Params<{ id: stri
     .where('id', '=', id)
     .where('is_listed', '=', true),
 );
+
+const clubPreviews = db
+  .selectFrom('clubs')
+  .select(['name as title', sql<string>`concat_ws(', ', district, city)`.as('byline')]);
+
+/** An unlisted club is named only on its invite links. */
+export const findClubPreview = defineOptionalRowQuery(({ id }: Params<{ id: string }>) =>
+  clubPreviews.where('id', '=', id).where('is_listed', '=', true),
+);
+
+export const findInvitePreview = defineOptionalRowQuery(({ id }: Params<{ id: string }>) =>
+  clubPreviews.where(
+    'id',
+    '=',
+    db.selectFrom('club_invites').select('club_id').where('token', '=', id),
+  ),
+);

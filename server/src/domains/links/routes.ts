@@ -1,4 +1,9 @@
-import { HANDLE_MAX_LENGTH, HANDLE_MIN_LENGTH, idSchema } from '@derkenar/contract';
+import {
+  HANDLE_MAX_LENGTH,
+  HANDLE_MIN_LENGTH,
+  idSchema,
+  inviteTokenSchema,
+} from '@derkenar/contract';
 import { z } from 'zod';
 import type { ServerContext } from '../../core/context';
 import type { Executor } from '../../core/database';
@@ -7,11 +12,11 @@ import { getRequestLocale } from '../../core/http/locale';
 import type { Router } from '../../core/http/router';
 import { registerAppAssociations } from './appAssociations';
 import { LINK_MESSAGES } from './messages';
-import { findBookPreview } from './queries';
+import { findBookPreview, findClubPreview, findInvitePreview } from './queries';
 
 interface LinkType {
   /** The path segment in both `/open/<name>/<id>` and `derkenar://<name>/<id>`. */
-  name: 'posts' | 'books' | 'users';
+  name: 'posts' | 'books' | 'users' | 'clubs' | 'invites' | 'events';
   idSchema: z.ZodType<string>;
   /** The character on the page's illustration. */
   symbol: string;
@@ -25,6 +30,9 @@ interface LinkType {
 const LINK_TYPES: LinkType[] = [
   { name: 'posts', idSchema, symbol: '¶' },
   { name: 'books', idSchema, symbol: '§', findPreview: findBookPreview },
+  { name: 'clubs', idSchema, symbol: '&', findPreview: findClubPreview },
+  { name: 'invites', idSchema: inviteTokenSchema, symbol: '&', findPreview: findInvitePreview },
+  { name: 'events', idSchema, symbol: '*' },
   {
     name: 'users',
     idSchema: z.string().regex(/^\w+$/).min(HANDLE_MIN_LENGTH).max(HANDLE_MAX_LENGTH),

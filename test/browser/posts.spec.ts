@@ -26,7 +26,7 @@ test('validates, publishes, edits and deletes a post with a mention and a link',
 
   await input.fill('');
   await input.pressSequentially(`Bak @${mentioned.handle.slice(0, -2)}`);
-  await getButton(page, new RegExp(`^Bahset: ${mentioned.displayName}`)).click();
+  await getButton(page, new RegExp(mentioned.displayName)).click();
   await page.keyboard.type('https://example.com/liste');
   await expect(input).toHaveValue(`Bak @${mentioned.handle} https://example.com/liste`);
   await getButton(page, 'Paylaş').click();

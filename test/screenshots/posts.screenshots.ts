@@ -117,7 +117,7 @@ test('post detail', async ({ openApp, createReader, signInSampleReader }) => {
   await getButton(page, 'Geri').click();
   await getButton(getArticle(page, 'Bendeki'), 'Yanıtla').click();
   await page.keyboard.type('Sen ne dersin @me');
-  await expect(getButton(page, /^Bahset:/).first()).toBeVisible();
+  await expect(getButton(page, /@mert_kaya/)).toBeVisible();
   await captureScreen(page, 'post-reply');
 
   await author.call(postRoutes.deletePost, { params });

@@ -61,5 +61,5 @@ const styles = StyleSheet.create({
   removeButton: { alignSelf: 'flex-start', marginTop: -10, marginRight: -12 },
   row: { flexDirection: 'row', alignItems: 'center', gap: 12, minHeight: 44, marginHorizontal: 8 },
   ratingRow: { justifyContent: 'space-between', marginTop: 6 },
-  hint: { flex: 1 },
+  hint: { flex: 1, paddingVertical: 4 },
 });

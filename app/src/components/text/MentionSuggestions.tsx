@@ -33,7 +33,7 @@ export function MentionSuggestions({
       {users.slice(0, MAX_SUGGESTION_COUNT).map(user => (
         <Pressable
           key={user.id}
-          aria-label={t('composer.mention', { name: user.displayName, handle: user.handle })}
+          accessibilityHint={t('composer.mentionHint')}
           onPress={() => onSelect(user.handle)}
           style={styles.suggestion}
         >

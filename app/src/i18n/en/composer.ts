@@ -7,7 +7,7 @@ export const composer: typeof turkish = {
   placeholder: 'What are you reading? What stayed with you?',
   bookPlaceholder: 'What did this book leave you with?',
   textOnly: 'You can edit the text only.',
-  mention: 'Mention {{name}}, @{{handle}}',
+  mentionHint: 'Mentions this reader',
   audience: { everyone: 'Everyone', followers: 'Your followers' },
   offline: 'Keep writing; we’ll send it once you’re online.',
   offlineEdit: 'You need a connection to save your edit.',

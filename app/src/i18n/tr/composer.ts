@@ -5,7 +5,7 @@ export const composer = {
   placeholder: 'Ne okuyorsun, aklında ne kaldı?',
   bookPlaceholder: 'Bu kitap sende ne bıraktı?',
   textOnly: 'Yalnızca metni düzenleyebilirsin.',
-  mention: 'Bahset: {{name}}, @{{handle}}',
+  mentionHint: 'Bu okurdan bahseder',
   audience: { everyone: 'Herkese açık', followers: 'Takipçilerine açık' },
   offline: 'Yazmaya devam et; bağlanınca göndeririz.',
   offlineEdit: 'Değişikliği kaydetmek için bağlantı gerekiyor.',

@@ -3,7 +3,19 @@ import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { useEffect, useState, type ReactElement } from 'react';
 import { useCurrentUserSync } from '../hooks/auth/useCurrentUserSync';
 import { BookDetailScreen } from '../screens/book/BookDetailScreen';
+import { ClubFormScreen } from '../screens/clubs/ClubFormScreen';
+import { ClubHomeScreen } from '../screens/clubs/ClubHomeScreen';
+import { ClubInviteLinksScreen } from '../screens/clubs/ClubInviteLinksScreen';
+import { ClubInviteScreen } from '../screens/clubs/ClubInviteScreen';
+import { ClubMembersScreen } from '../screens/clubs/ClubMembersScreen';
+import { ClubSettingsScreen } from '../screens/clubs/ClubSettingsScreen';
 import { ComposerScreen } from '../screens/composer/ComposerScreen';
+import { EventFormScreen } from '../screens/events/EventFormScreen';
+import { EventScreen } from '../screens/events/EventScreen';
+import { EventsScreen } from '../screens/events/EventsScreen';
+import { MeetingScreen } from '../screens/meeting/MeetingScreen';
+import { ConversationScreen } from '../screens/messages/ConversationScreen';
+import { NewConversationScreen } from '../screens/messages/NewConversationScreen';
 import { NotificationSettingsScreen } from '../screens/notifications/NotificationSettingsScreen';
 import { NotificationsScreen } from '../screens/notifications/NotificationsScreen';
 import { BlockedReadersScreen } from '../screens/people/BlockedReadersScreen';
@@ -68,6 +80,18 @@ export function MainNavigator({ pendingLink, onLinkOpened }: MainNavigatorProps)
         <Stack.Screen name="FollowRequests" component={FollowRequestsScreen} />
         <Stack.Screen name="ReaderSearch" component={ReaderSearchScreen} />
         <Stack.Screen name="Notifications" component={NotificationsScreen} />
+        <Stack.Screen name="ClubHome" component={ClubHomeScreen} />
+        <Stack.Screen name="ClubInvite" component={ClubInviteScreen} />
+        <Stack.Screen name="ClubForm" component={ClubFormScreen} options={MODAL_OPTIONS} />
+        <Stack.Screen name="ClubSettings" component={ClubSettingsScreen} />
+        <Stack.Screen name="ClubMembers" component={ClubMembersScreen} />
+        <Stack.Screen name="ClubInviteLinks" component={ClubInviteLinksScreen} />
+        <Stack.Screen name="Conversation" component={ConversationScreen} />
+        <Stack.Screen name="NewConversation" component={NewConversationScreen} />
+        <Stack.Screen name="Event" component={EventScreen} />
+        <Stack.Screen name="EventForm" component={EventFormScreen} options={MODAL_OPTIONS} />
+        <Stack.Screen name="Events" component={EventsScreen} />
+        <Stack.Screen name="Meeting" component={MeetingScreen} options={MODAL_OPTIONS} />
         <Stack.Screen name="Settings" component={SettingsScreen} />
         <Stack.Screen name="NotificationSettings" component={NotificationSettingsScreen} />
         <Stack.Screen name="PrivacySettings" component={PrivacySettingsScreen} />

@@ -26,6 +26,18 @@ export type RootStackParamList = {
   FollowRequests: undefined;
   ReaderSearch: undefined;
   Notifications: undefined;
+  ClubHome: { clubId: string; inviteToken?: string };
+  ClubInvite: { token: string };
+  ClubForm: { clubId?: string } | undefined;
+  ClubSettings: { clubId: string };
+  ClubMembers: { clubId: string; state?: 'active' | 'requested' | 'removed' };
+  ClubInviteLinks: { clubId: string };
+  Conversation: { conversationId: string; messageId?: string };
+  NewConversation: undefined;
+  Event: { eventId: string };
+  EventForm: { clubId: string; eventId?: string; isDuplicate?: boolean };
+  Events: { clubId?: string } | undefined;
+  Meeting: { eventId: string };
   Settings: undefined;
   NotificationSettings: undefined;
   PrivacySettings: undefined;

@@ -5,6 +5,9 @@ const LINK_CONFIG = {
     PostDetail: 'posts/:postId',
     BookDetail: 'books/:bookId',
     Profile: 'users/:handle',
+    ClubHome: 'clubs/:clubId',
+    ClubInvite: 'invites/:token',
+    Event: 'events/:eventId',
   },
 };
 
@@ -15,7 +18,10 @@ const LINK_PATTERN = /^(?:derkenar:\/\/\/?|[^?#]*\/open\/)([\w/-]+)(?:[?#]|$)/;
 export type LinkTarget =
   | { name: 'PostDetail'; params: { postId: string } }
   | { name: 'BookDetail'; params: { bookId: string } }
-  | { name: 'Profile'; params: { handle: string } };
+  | { name: 'Profile'; params: { handle: string } }
+  | { name: 'ClubHome'; params: { clubId: string } }
+  | { name: 'ClubInvite'; params: { token: string } }
+  | { name: 'Event'; params: { eventId: string } };
 
 /** Returns the screen of a `derkenar://…` or `<PUBLIC_URL>/open/…` link, or null for any other. */
 export function parseDeepLink(url: string): LinkTarget | null {

@@ -1,11 +1,14 @@
 import { auth } from './auth';
 import { book } from './book';
+import { chat } from './chat';
 import { clubs } from './clubs';
 import { comments } from './comments';
 import { common } from './common';
 import { composer } from './composer';
+import { events } from './events';
 import { feed } from './feed';
 import { library } from './library';
+import { meeting } from './meeting';
 import { messages } from './messages';
 import { navigation } from './navigation';
 import { notifications } from './notifications';
@@ -22,6 +25,9 @@ export const turkishTranslation = {
   clubs,
   comments,
   common,
+  meeting,
+  events,
+  chat,
   composer,
   feed,
   library,

@@ -1,0 +1,3 @@
+import type { chat as turkish } from '../tr/chat';
+
+export const chat: typeof turkish = {};

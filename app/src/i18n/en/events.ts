@@ -1,0 +1,3 @@
+import type { events as turkish } from '../tr/events';
+
+export const events: typeof turkish = {};

@@ -1,0 +1,3 @@
+import type { meeting as turkish } from '../tr/meeting';
+
+export const meeting: typeof turkish = {};

@@ -1,0 +1,3 @@
+export function ClubFormScreen(): null {
+  return null;
+}

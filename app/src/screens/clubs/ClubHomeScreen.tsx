@@ -1,0 +1,3 @@
+export function ClubHomeScreen(): null {
+  return null;
+}

@@ -1,0 +1,3 @@
+export function ClubInviteLinksScreen(): null {
+  return null;
+}

@@ -1,0 +1,3 @@
+export function ClubInviteScreen(): null {
+  return null;
+}

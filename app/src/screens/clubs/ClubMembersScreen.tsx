@@ -1,0 +1,3 @@
+export function ClubMembersScreen(): null {
+  return null;
+}

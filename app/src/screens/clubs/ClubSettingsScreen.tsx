@@ -1,0 +1,3 @@
+export function ClubSettingsScreen(): null {
+  return null;
+}

@@ -1,0 +1,3 @@
+export function EventFormScreen(): null {
+  return null;
+}

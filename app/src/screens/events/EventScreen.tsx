@@ -1,0 +1,3 @@
+export function EventScreen(): null {
+  return null;
+}

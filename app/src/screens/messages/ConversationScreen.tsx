@@ -1,0 +1,3 @@
+export function ConversationScreen(): null {
+  return null;
+}

@@ -1,0 +1,3 @@
+export function NewConversationScreen(): null {
+  return null;
+}

@@ -40,7 +40,7 @@ export function BookActions({ book, editor, onWriteReview }: BookActionsProps): 
         }
       />
       <View style={styles.row}>
-        <Text variant="label" tone="secondary">
+        <Text variant="label" tone="secondary" style={styles.ratingLabel}>
           {t('book.rating.own')}
         </Text>
         <View style={styles.ratingInput}>
@@ -84,6 +84,7 @@ export function BookActions({ book, editor, onWriteReview }: BookActionsProps): 
 const styles = StyleSheet.create({
   actions: { gap: 4, marginTop: 12 },
   row: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: 8 },
+  ratingLabel: { paddingVertical: 4 },
   ratingInput: { flex: 1, minWidth: 240, marginRight: -12 },
   button: { flexGrow: 1 },
 });

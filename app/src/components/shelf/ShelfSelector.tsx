@@ -22,28 +22,29 @@ export function ShelfSelector({ value, onSelect }: ShelfSelectorProps): ReactEle
   const { t } = useTranslation();
   const styles = useStyles();
   const hasIcons = useWindowDimensions().width >= MIN_WINDOW_WIDTH_FOR_ICONS;
+
+  function renderChoice(shelf: Shelf): ReactElement {
+    const isSelected = shelf === value;
+    const tone = isSelected ? 'onPrimary' : 'default';
+    return (
+      <Pressable
+        key={shelf}
+        role="radio"
+        aria-checked={isSelected}
+        onPress={() => onSelect(shelf)}
+        style={[styles.choice, isSelected && styles.selectedChoice]}
+      >
+        {hasIcons && <Icon icon={isSelected ? Check : SHELF_ICONS[shelf]} size={16} tone={tone} />}
+        <Text variant="captionStrong" tone={tone}>
+          {t(`shelf.own.${shelf}`)}
+        </Text>
+      </Pressable>
+    );
+  }
+
   return (
     <View role="radiogroup" aria-label={t('navigation.menu.myLibrary')} style={styles.row}>
-      {SHELVES.map(shelf => {
-        const isSelected = shelf === value;
-        const tone = isSelected ? 'onPrimary' : 'default';
-        return (
-          <Pressable
-            key={shelf}
-            role="radio"
-            aria-checked={isSelected}
-            onPress={() => onSelect(shelf)}
-            style={[styles.choice, isSelected && styles.selectedChoice]}
-          >
-            {hasIcons && (
-              <Icon icon={isSelected ? Check : SHELF_ICONS[shelf]} size={16} tone={tone} />
-            )}
-            <Text variant="captionStrong" tone={tone}>
-              {t(`shelf.own.${shelf}`)}
-            </Text>
-          </Pressable>
-        );
-      })}
+      {SHELVES.map(renderChoice)}
     </View>
   );
 }

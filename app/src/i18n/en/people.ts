@@ -54,6 +54,7 @@ export const people: typeof turkish = {
     emptyMessage: 'You can block a reader from the menu on their profile or post.',
   },
   muted: {
+    title: 'Muted readers',
     description: 'These readers stay out of your feed and notifications. They aren’t told.',
     action: 'Unmute',
     emptyTitle: 'You haven’t muted anyone',

@@ -52,6 +52,7 @@ export const people = {
     emptyMessage: 'Bir okuru profilindeki ya da gönderisindeki menüden engelleyebilirsin.',
   },
   muted: {
+    title: 'Sessize alınanlar',
     description: 'Bu okurlar akışında ve bildirimlerinde görünmez. Bundan haberleri olmaz.',
     action: 'Sesini aç',
     emptyTitle: 'Kimseyi sessize almadın',

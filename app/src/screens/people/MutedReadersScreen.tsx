@@ -17,7 +17,7 @@ export function MutedReadersScreen({
   const { mutate: setMute } = useMuteMutation();
   return (
     <Screen>
-      <ScreenHeader title={t('settings.mutedReaders')} onBack={navigation.goBack} />
+      <ScreenHeader title={t('people.muted.title')} onBack={navigation.goBack} />
       <ReaderList
         query={query}
         items={query.items}

@@ -7,13 +7,21 @@ export default {
   // Every workspace is private, so an export that no other one imports is unused.
   includeEntryExports: true,
   workspaces: {
-    '.': { entry: ['dev/brand/renderIcons.ts'] },
+    // The icon renderer uses the server's sharp and the app's font.
+    '.': {
+      entry: ['dev/brand/renderIcons.ts'],
+      ignoreDependencies: ['sharp', '@expo-google-fonts/playfair-display'],
+    },
     contract: { entry: [TEST_FILES] },
-    server: { entry: ['src/main.ts', 'src/commands/*.ts', TEST_FILES] },
-    app: { entry: [TEST_FILES] },
-    'dev/app': {},
+    server: { entry: ['src/commands/*.ts', TEST_FILES] },
+    // These must be the copies that jest-expo, expo and @sentry/react-native install.
+    app: {
+      entry: [TEST_FILES],
+      ignoreDependencies: ['babel-jest', 'babel-preset-expo', '@sentry/react'],
+    },
+    'dev/app': { ignoreDependencies: ['expo-system-ui'] },
     'dev/server': { entry: [TEST_FILES] },
     test: { entry: [TEST_FILES], playwright: { config: ['*.config.ts'] } },
-    bench: { entry: [TEST_FILES] },
+    bench: { entry: ['src/prohibitedTerms/measureRates.ts', TEST_FILES] },
   },
 };

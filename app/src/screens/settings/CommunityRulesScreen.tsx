@@ -34,7 +34,7 @@ export function CommunityRulesScreen(): ReactElement {
         {t('auth.rules.summary')}
       </Text>
       {RULES.map(({ name, icon }) => (
-        <Card key={name} style={styles.rule}>
+        <Card key={name} accessible tabIndex={0} style={styles.rule}>
           <View style={styles.ruleHeader}>
             <IconTile icon={icon} />
             <Text role="heading" variant="subheading" style={styles.ruleTitle}>

@@ -17,6 +17,12 @@ const MISSING_IN_HERMES = [
   { property: 'toSorted' },
 ];
 
+// i18next/no-literal-string covers JSX text. Its wider mode also reports SVG paths and enum values.
+const TEXT_ATTRIBUTE =
+  'JSXAttribute[name.name=/^(aria-label|accessibility(Label|Hint)|alt|label|title|placeholder|message|description)$/]';
+const TEXT_EXPRESSION = `:matches(JSXElement, ${TEXT_ATTRIBUTE}) > JSXExpressionContainer`;
+const LITERAL_TEXT = `:matches(${TEXT_ATTRIBUTE}, ${TEXT_EXPRESSION}, ${TEXT_EXPRESSION} > :matches(ConditionalExpression, LogicalExpression)) > Literal[value=/[a-z]/i][raw=/^["']/]`;
+
 function forbidMissingProperties(properties) {
   const message = 'Hermes lacks it, so it would fail only on a phone.';
   return ['error', ...properties.map(property => ({ ...property, message }))];
@@ -81,6 +87,7 @@ export default defineConfig(
       ],
       'no-restricted-syntax': [
         'error',
+        { selector: LITERAL_TEXT, message: 'Text that readers see belongs in src/i18n.' },
         {
           selector: 'Property[key.name="textTransform"]',
           message: 'textTransform ignores Turkish casing. Use toLocaleUpperCase with the locale.',
@@ -107,24 +114,7 @@ export default defineConfig(
           ],
         },
       ],
-      'i18next/no-literal-string': [
-        'error',
-        {
-          mode: 'jsx-only',
-          'jsx-attributes': {
-            include: [
-              'aria-label',
-              'accessibility(Label|Hint)',
-              'alt',
-              'label',
-              'title',
-              'placeholder',
-              'message',
-              'description',
-            ],
-          },
-        },
-      ],
+      'i18next/no-literal-string': 'error',
     },
   },
   {

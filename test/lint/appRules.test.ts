@@ -16,7 +16,12 @@ test.each([
   ['app/src/a.ts', "export { Alert } from 'react-native';", 'no-restricted-imports'],
   ['app/src/a.ts', "export { Star } from 'lucide-react-native';", 'no-restricted-imports'],
   ['app/src/a.tsx', 'export const element = <b>Merhaba</b>;', 'no-literal-string'],
-  ['app/src/a.tsx', 'export const element = <b aria-label="Kapat" />;', 'no-literal-string'],
+  ['app/src/a.tsx', 'export const element = <b aria-label="Kapat" />;', 'no-restricted-syntax'],
+  [
+    'app/src/a.tsx',
+    "export const element = <b>{isOpen ? 'Kapat' : null}</b>;",
+    'no-restricted-syntax',
+  ],
 ])('reports in %s: %s', async (filePath, source, expectedRule) => {
   const [{ messages }] = await eslint.lintText(source, { filePath });
   expect(messages.map(message => message.ruleId)).toEqual([expect.stringContaining(expectedRule)]);

@@ -10,6 +10,7 @@ export * from './api/meetings';
 export * from './api/messages';
 export * from './api/notifications';
 export * from './api/posts';
+export * from './api/prohibitedTerms';
 export * from './api/relationships';
 export * from './api/route';
 export * from './api/shelfEntry';

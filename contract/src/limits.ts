@@ -16,6 +16,7 @@ export const TEXT_LIMITS = {
   altText: 500,
   deviceName: 100,
   searchQuery: 200,
+  prohibitedTerm: 60,
 } as const;
 export type TextKind = keyof typeof TEXT_LIMITS;
 

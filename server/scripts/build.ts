@@ -4,7 +4,11 @@ import manifest from '../package.json' with { type: 'json' };
 
 await rm('dist', { recursive: true, force: true });
 await build({
-  entryPoints: ['src/main.ts', 'src/commands/importCatalog.ts'],
+  entryPoints: [
+    'src/main.ts',
+    'src/commands/importCatalog.ts',
+    'src/commands/checkProhibitedTerms.ts',
+  ],
   outdir: 'dist',
   outbase: 'src',
   bundle: true,

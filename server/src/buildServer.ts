@@ -18,10 +18,12 @@ import { registerEventRoutes } from './domains/events/routes';
 import { registerLinkRoutes } from './domains/links/routes';
 import { registerMediaRoutes } from './domains/media/routes';
 import { registerMessageRoutes } from './domains/messages/routes';
+import { registerTermRoutes } from './domains/moderation/terms/routes';
 import { registerNotificationRoutes } from './domains/notifications/routes';
 import { registerPostRoutes } from './domains/posts/routes';
 import { registerShelfRoutes } from './domains/shelves/routes';
 import { registerUserRoutes } from './domains/users/routes';
+import { loadProhibitedTerms, pollProhibitedTerms } from './policy/prohibitedTerms/termCache';
 import { registerCreateClubRoute } from './workflows/createClub';
 import { registerMemberRemovalRoutes } from './workflows/removeMember';
 
@@ -37,6 +39,7 @@ const ROUTE_REGISTRATIONS: ((router: Router, context: ServerContext) => void | P
   registerShelfRoutes,
   registerClubRoutes,
   registerPostRoutes,
+  registerTermRoutes,
   registerMessageRoutes,
   registerEventRoutes,
   registerCreateClubRoute,
@@ -56,15 +59,25 @@ export async function buildServer(
 ): Promise<Server> {
   const app = await createHttpServer(config, logger);
   const database = createDatabase(config, logger);
+  const prohibitedTerms = await loadProhibitedTerms(database);
   const authenticate: Authenticate = token => authenticateToken(database, token);
   const realtime = await createRealtime({ httpServer: app.server, config, logger, authenticate });
   const rateLimiter = createRateLimiter(config.rateLimitMultiplier);
-  const context: ServerContext = { ...adapters, config, logger, database, rateLimiter, realtime };
+  const context: ServerContext = {
+    ...adapters,
+    config,
+    logger,
+    database,
+    prohibitedTerms,
+    rateLimiter,
+    realtime,
+  };
 
   const router = createRouter(app, authenticate);
   for (const registerRoutes of ROUTE_REGISTRATIONS) await registerRoutes(router, context);
 
   app.addHook('preClose', () => realtime.close());
+  app.addHook('preClose', pollProhibitedTerms(prohibitedTerms, logger));
   app.addHook('onClose', () => database.close());
   return { app, context };
 }

@@ -4,6 +4,7 @@ import type { PhotoStorage } from '../adapters/photoStorage';
 import type { Config } from './config';
 import type { Database } from './database';
 import type { Logger } from './logger';
+import type { ProhibitedTerms } from './prohibitedTerms';
 import type { RateLimiter } from './rateLimit';
 import type { Realtime } from './realtime';
 
@@ -19,6 +20,7 @@ export interface ServerContext extends Adapters {
   config: Config;
   logger: Logger;
   database: Database;
+  prohibitedTerms: ProhibitedTerms;
   rateLimiter: RateLimiter;
   realtime: Realtime;
 }

@@ -1,0 +1,68 @@
+import type { ProhibitedTerm, TermMatch } from '@derkenar/contract';
+import { getCharacter } from './characters';
+import { isWordBoundary, splitRuns, type Run } from './runs';
+import { compileTerm, findMatchEnd, type CompiledTerm } from './spelling';
+import { getStems } from './suffixes';
+import { createTrie, insertKey, walkTrie } from './trie';
+
+/** Returns the matches in `text`, which must be in NFC, ordered by position. */
+export type FindMatches = (text: string) => TermMatch[];
+
+interface Occurrence {
+  term: CompiledTerm;
+  start: number;
+  end: number;
+}
+
+const ASTERISK = getCharacter(0x2a);
+const LEVEL_PRECEDENCE = { allow: 0, refuse: 1, flag: 2 };
+
+/** Drops each occurrence inside an exception, or inside a match of at least its own level. */
+function selectMatches(text: string, occurrences: Occurrence[]): TermMatch[] {
+  occurrences.sort(
+    (left, right) =>
+      left.start - right.start ||
+      right.end - left.end ||
+      LEVEL_PRECEDENCE[left.term.level] - LEVEL_PRECEDENCE[right.term.level],
+  );
+  const coveredEnds = { refuse: 0, flag: 0 };
+  const matches: TermMatch[] = [];
+  for (const { term, start, end } of occurrences) {
+    const { level } = term;
+    if (level !== 'allow' && end > coveredEnds[level]) {
+      matches.push({ level, term: term.text, word: text.slice(start, end), start, end });
+    }
+    coveredEnds.flag = Math.max(coveredEnds.flag, end);
+    if (level !== 'flag') coveredEnds.refuse = Math.max(coveredEnds.refuse, end);
+  }
+  return matches;
+}
+
+export function createMatcher(terms: ProhibitedTerm[]): FindMatches {
+  const allTerms = createTrie<CompiledTerm>();
+  const substringTerms = createTrie<CompiledTerm>();
+  for (const term of terms.map(compileTerm)) {
+    for (const stem of getStems(term.letters, term.matchMode)) insertKey(allTerms, stem, term);
+    if (term.matchMode === 'substring') insertKey(substringTerms, term.letters, term);
+  }
+
+  return text => {
+    const runs = splitRuns(text);
+    const occurrences: Occurrence[] = [];
+    function addOccurrence(term: CompiledTerm, startIndex: number, stemEnd: number): void {
+      const endIndex = findMatchEnd(term, runs, startIndex, stemEnd);
+      if (endIndex === undefined) return;
+      occurrences.push({
+        term,
+        start: (runs[startIndex] as Run).start,
+        end: (runs[endIndex - 1] as Run).end,
+      });
+    }
+    for (let index = 0; index < runs.length; index += 1) {
+      // A leading asterisk is emphasis, not a masked vowel.
+      if (runs[index]?.character === ASTERISK) continue;
+      walkTrie(isWordBoundary(runs, index) ? allTerms : substringTerms, runs, index, addOccurrence);
+    }
+    return selectMatches(text, occurrences);
+  };
+}

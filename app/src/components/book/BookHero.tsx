@@ -1,6 +1,7 @@
 import type { BookSummary } from '@derkenar/contract';
 import type { ReactElement } from 'react';
-import { useWindowDimensions, View } from 'react-native';
+import { View } from 'react-native';
+import { useSafeAreaFrame } from 'react-native-safe-area-context';
 import { createStyles } from '../../hooks/ui/createStyles';
 import { getCoverColor } from '../../utils/coverColor';
 import { HeroGradient } from '../illustrations/HeroGradient';
@@ -16,7 +17,7 @@ export function BookHero({
   book: BookSummary;
 }): ReactElement {
   const styles = useStyles();
-  const width = Math.min(MAX_COVER_WIDTH, useWindowDimensions().width - 2 * SIDE_CLEARANCE);
+  const width = Math.min(MAX_COVER_WIDTH, useSafeAreaFrame().width - 2 * SIDE_CLEARANCE);
   return (
     <View style={styles.hero}>
       <HeroGradient color={getCoverColor(title)} />

@@ -7,7 +7,8 @@ import Settings from 'lucide-react-native/icons/settings';
 import VolumeX from 'lucide-react-native/icons/volume-x';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useWindowDimensions, View } from 'react-native';
+import { View } from 'react-native';
+import { useSafeAreaFrame } from 'react-native-safe-area-context';
 import { createStyles } from '../../hooks/ui/createStyles';
 import { Button } from '../ui/Button';
 import { Icon } from '../ui/Icon';
@@ -27,7 +28,7 @@ export function ProfileHeader({ user, isOwn }: { user: User; isOwn: boolean }): 
   const { t } = useTranslation();
   const styles = useStyles();
   const navigation = useNavigation();
-  const avatarSize = Math.min(MAX_AVATAR_SIZE, useWindowDimensions().width - RESERVED_WIDTH);
+  const avatarSize = Math.min(MAX_AVATAR_SIZE, useSafeAreaFrame().width - RESERVED_WIDTH);
 
   return (
     <View style={styles.header}>

@@ -2,7 +2,8 @@ import { SHELVES, type Shelf } from '@derkenar/contract';
 import Check from 'lucide-react-native/icons/check';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useWindowDimensions, View } from 'react-native';
+import { View } from 'react-native';
+import { useSafeAreaFrame } from 'react-native-safe-area-context';
 import { createStyles } from '../../hooks/ui/createStyles';
 import { Icon } from '../ui/Icon';
 import { Pressable } from '../ui/Pressable';
@@ -21,7 +22,7 @@ interface ShelfSelectorProps {
 export function ShelfSelector({ value, onSelect }: ShelfSelectorProps): ReactElement {
   const { t } = useTranslation();
   const styles = useStyles();
-  const hasIcons = useWindowDimensions().width >= MIN_WINDOW_WIDTH_FOR_ICONS;
+  const hasIcons = useSafeAreaFrame().width >= MIN_WINDOW_WIDTH_FOR_ICONS;
 
   function renderChoice(shelf: Shelf): ReactElement {
     const isSelected = shelf === value;

@@ -1,11 +1,6 @@
 import type { ReactElement } from 'react';
-import {
-  ScrollView,
-  useWindowDimensions,
-  View,
-  type StyleProp,
-  type ViewStyle,
-} from 'react-native';
+import { ScrollView, View, type StyleProp, type ViewStyle } from 'react-native';
+import { useSafeAreaFrame } from 'react-native-safe-area-context';
 import { createStyles } from '../../hooks/ui/createStyles';
 import { useFormatters } from '../../hooks/ui/useFormatters';
 import { CountBadge } from './CountBadge';
@@ -30,7 +25,7 @@ export function PillTabs<Value extends string>({
 }: PillTabsProps<Value>): ReactElement {
   const { formatNumber } = useFormatters();
   const styles = useStyles();
-  const textVariant = useWindowDimensions().width < NARROW_WINDOW_WIDTH ? 'smallStrong' : 'label';
+  const textVariant = useSafeAreaFrame().width < NARROW_WINDOW_WIDTH ? 'smallStrong' : 'label';
   return (
     <View style={[styles.track, style]}>
       <ScrollView

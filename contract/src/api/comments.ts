@@ -6,6 +6,7 @@ import {
   idParamsSchema,
   idSchema,
   pageQuerySchema,
+  retractionSchema,
 } from './common';
 import { authoredItemSchema } from './posts';
 import { defineRoutes } from './route';
@@ -58,6 +59,13 @@ export const commentRoutes = defineRoutes({
     params: idParamsSchema,
     body: z.object({ text: commentTextSchema }),
     response: commentSchema,
+  },
+  retractComment: {
+    method: 'POST',
+    path: '/posts/:id/comments/retract',
+    summary: 'Ensure that an idempotency key has no comment, now or later',
+    params: idParamsSchema,
+    body: retractionSchema,
   },
   deleteComment: {
     method: 'DELETE',

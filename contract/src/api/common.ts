@@ -25,6 +25,9 @@ export const idParamsSchema = z.object({ id: idSchema });
 
 export const idempotencyKeySchema = z.guid();
 
+/** Names a queued write that the client cancelled without learning whether it was stored. */
+export const retractionSchema = z.object({ idempotencyKey: idempotencyKeySchema });
+
 /** An ISO 8601 instant in a response. */
 export const instantSchema = z.string().meta({ format: 'date-time' });
 

@@ -7,6 +7,7 @@ import {
   idParamsSchema,
   idSchema,
   instantSchema,
+  retractionSchema,
   searchQuerySchema,
   withError,
 } from './common';
@@ -151,6 +152,12 @@ export const messageRoutes = defineRoutes({
     summary: 'Unsend an own message, or remove one as a club admin',
     params: idParamsSchema,
     response: messageSchema,
+  },
+  retractMessage: {
+    method: 'POST',
+    path: '/messages/retract',
+    summary: 'Unsend the message of an idempotency key, if there is one',
+    body: retractionSchema,
   },
   setReaction: {
     method: 'PUT',

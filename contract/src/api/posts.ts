@@ -10,6 +10,7 @@ import {
   idSchema,
   instantSchema,
   pageQuerySchema,
+  retractionSchema,
   withError,
 } from './common';
 import { photoSchema } from './media';
@@ -110,6 +111,12 @@ export const postRoutes = defineRoutes({
     summary: 'Delete an own post, or remove one as a club admin',
     params: idParamsSchema,
     response: postSchema,
+  },
+  retractPost: {
+    method: 'POST',
+    path: '/posts/retract',
+    summary: 'Ensure that an idempotency key has no post, now or later',
+    body: retractionSchema,
   },
   getFeed: {
     method: 'GET',

@@ -85,7 +85,7 @@ export const rows: AccessRow[] = [
       query: { inbox: 'requests' },
       marker: (await createRequest(scenario)).params.id,
     }),
-    outcomes: { ...whenBlocked('filtered'), owner: 'filtered' },
+    outcomes: { ...whenBlocked('filtered'), owner: 'filtered', followerOfPrivateOwner: 'filtered' },
   },
   {
     route: conversationRoutes.acceptConversation,
@@ -98,6 +98,10 @@ export const rows: AccessRow[] = [
     outcomes: whenBlocked(404),
   },
   { route: conversationRoutes.getUnreadMessageCounts },
+  {
+    route: messageRoutes.retractMessage,
+    prepare: async () => ({ body: { idempotencyKey: randomUUID() } }),
+  },
 
   {
     route: messageRoutes.listMessages,

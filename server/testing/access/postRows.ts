@@ -1,5 +1,5 @@
-import { randomUUID } from 'node:crypto';
 import { commentRoutes, postRoutes } from '@derkenar/contract';
+import { randomUUID } from 'node:crypto';
 import { createComment, createPost } from '../content';
 import { whenBlocked, whenContentHidden, type AccessRow, type Scenario } from './scenario';
 
@@ -36,6 +36,8 @@ export const rows: AccessRow[] = [
   },
   { route: postRoutes.getPost, prepare: createReview, outcomes: notFoundWhenHidden },
   { route: postRoutes.editPost, prepare: withText(createReview), ...authorOnly },
+  { route: postRoutes.retractPost, prepare: withText(createReview) },
+  { route: commentRoutes.retractComment, prepare: withText(createReview) },
   { route: postRoutes.deletePost, prepare: createReview, ...authorOnly },
   {
     route: postRoutes.getFeed,

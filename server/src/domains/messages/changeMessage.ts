@@ -15,6 +15,7 @@ import { notifyMentionedMembers } from './notifications';
 import {
   advanceMessageSequence,
   deleteReaction,
+  findOwnMessage,
   markMessageDeleted,
   updateMessagePin,
   updateMessageText,
@@ -87,6 +88,15 @@ export function deleteMessage(
     await markMessageDeleted(transaction, { messageId });
     await discardPhotos(transaction, { parentType: 'message', parentId: messageId });
   });
+}
+
+export async function retractMessage(
+  context: ServerContext,
+  viewer: Viewer,
+  idempotencyKey: string,
+): Promise<void> {
+  const message = await findOwnMessage(context.database, { viewerId: viewer.id, idempotencyKey });
+  if (message && message.status !== 'deleted') await deleteMessage(context, viewer, message.id);
 }
 
 export function setReaction(

@@ -1,7 +1,13 @@
 import { conversationRoutes, messageRoutes } from '@derkenar/contract';
 import type { ServerContext } from '../../core/context';
 import type { Router } from '../../core/http/router';
-import { deleteMessage, editMessage, setMessagePinned, setReaction } from './changeMessage';
+import {
+  deleteMessage,
+  editMessage,
+  retractMessage,
+  setMessagePinned,
+  setReaction,
+} from './changeMessage';
 import { createChannel, listChannels, updateChannel } from './conversations/channels';
 import {
   acceptConversation,
@@ -77,6 +83,9 @@ export function registerMessageRoutes(router: Router, context: ServerContext): v
   );
   router.handle(messageRoutes.deleteMessage, ({ viewer, params }) =>
     deleteMessage(context, viewer, params.id),
+  );
+  router.handle(messageRoutes.retractMessage, ({ viewer, body }) =>
+    retractMessage(context, viewer, body.idempotencyKey),
   );
   router.handle(messageRoutes.setReaction, ({ viewer, params, body }) =>
     setReaction(context, viewer, params.id, body.emoji),

@@ -1,5 +1,5 @@
-import { randomUUID } from 'node:crypto';
 import { postRoutes, shelfRoutes } from '@derkenar/contract';
+import { randomUUID } from 'node:crypto';
 import { beforeEach, expect, test } from 'vitest';
 import { createBooks } from '../../../testing/books';
 import { createPost } from '../../../testing/content';
@@ -121,3 +121,14 @@ test('returns 429 for the 61st post of an hour, and still replays', async () => 
   expect(outcomes.filter(outcome => outcome.status === 429)).toHaveLength(3);
   expect(await sendPost({})).toEqual({ status: 200 });
 });
+
+test.each(['before', 'after'])(
+  'leaves no post when its key is retracted %s the request',
+  async order => {
+    if (order === 'after') await sendPost({});
+    await author.call(postRoutes.retractPost, { body: { idempotencyKey } });
+    await sendPost({ bookId, rating: 4 });
+    expect(await listOwnPosts()).toEqual([]);
+    expect((await author.call(shelfRoutes.listShelf)).items).toEqual([]);
+  },
+);

@@ -85,3 +85,23 @@ export const markPostDeleted = defineQuery(({ postId }: Params<{ postId: string 
     .set({ status: 'deleted', text: '', kind: 'text', book_id: null })
     .where('id', '=', postId),
 );
+
+/** Returns the key's post. If there is none, it stores a deleted one, which a late request replays. */
+export const reservePostKey = defineRowQuery(
+  ({ authorId, idempotencyKey }: Params<{ authorId: string; idempotencyKey: string }>) =>
+    db
+      .insertInto('posts')
+      .values({
+        author_id: authorId,
+        idempotency_key: idempotencyKey,
+        kind: 'text',
+        text: '',
+        status: 'deleted',
+      })
+      .onConflict(conflict =>
+        conflict
+          .columns(['idempotency_key', 'author_id'])
+          .doUpdateSet({ status: sql`posts.status` }),
+      )
+      .returning('id'),
+);

@@ -7,6 +7,7 @@ import {
   editComment,
   getComment,
   listComments,
+  retractComment,
 } from './comments/service';
 import { likePost, listPostLikes, unlikePost } from './likes/service';
 import {
@@ -16,13 +17,16 @@ import {
   listClubPosts,
   listUserPosts,
 } from './lists/service';
-import { createPost, deletePost, editPost, getPost } from './service';
+import { createPost, deletePost, editPost, getPost, retractPost } from './service';
 
 export function registerPostRoutes(router: Router, context: ServerContext): void {
   router.handle(postRoutes.createPost, ({ viewer, body }) => createPost(context, viewer, body));
   router.handle(postRoutes.getPost, ({ viewer, params }) => getPost(context, viewer, params.id));
   router.handle(postRoutes.editPost, ({ viewer, params, body }) =>
     editPost(context, viewer, params.id, body),
+  );
+  router.handle(postRoutes.retractPost, ({ viewer, body }) =>
+    retractPost(context, viewer, body.idempotencyKey),
   );
   router.handle(postRoutes.deletePost, ({ viewer, params }) =>
     deletePost(context, viewer, params.id),
@@ -63,6 +67,9 @@ export function registerPostRoutes(router: Router, context: ServerContext): void
   );
   router.handle(commentRoutes.editComment, ({ viewer, params, body }) =>
     editComment(context, viewer, params.id, body),
+  );
+  router.handle(commentRoutes.retractComment, ({ viewer, params, body }) =>
+    retractComment(context, viewer, params.id, body.idempotencyKey),
   );
   router.handle(commentRoutes.deleteComment, ({ viewer, params }) =>
     deleteComment(context, viewer, params.id),

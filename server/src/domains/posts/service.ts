@@ -24,6 +24,7 @@ import {
   findOwnPost,
   insertPost,
   markPostDeleted,
+  reservePostKey,
   selectChangedPost,
   selectVisiblePosts,
   updatePostText,
@@ -132,6 +133,23 @@ export function editPost(
   });
 }
 
+async function erasePost(transaction: Transaction, postId: string): Promise<void> {
+  await markPostDeleted(transaction, { postId });
+  await discardPhotos(transaction, { parentType: 'post', parentId: postId });
+}
+
+export function retractPost(
+  { database, rateLimiter }: ServerContext,
+  viewer: Viewer,
+  idempotencyKey: string,
+): Promise<void> {
+  return database.runTransaction(async transaction => {
+    await rateLimiter.consume(transaction, 'edits', viewer.id);
+    const { id } = await reservePostKey(transaction, { authorId: viewer.id, idempotencyKey });
+    await erasePost(transaction, id);
+  });
+}
+
 /** Deleting a review keeps its rating, which belongs to the shelf. */
 export function deletePost(
   { database }: ServerContext,
@@ -140,8 +158,7 @@ export function deletePost(
 ): Promise<Post> {
   return database.runTransaction(async transaction => {
     assertCanDelete(viewer, await requirePostAccess(transaction, viewer, postId));
-    await markPostDeleted(transaction, { postId });
-    await discardPhotos(transaction, { parentType: 'post', parentId: postId });
+    await erasePost(transaction, postId);
     return toPost(await selectChangedPost(transaction, { viewerId: viewer.id, postId }));
   });
 }

@@ -1,5 +1,5 @@
-import { randomUUID } from 'node:crypto';
 import { commentRoutes, notificationRoutes, postRoutes } from '@derkenar/contract';
+import { randomUUID } from 'node:crypto';
 import { beforeEach, expect, test } from 'vitest';
 import { blockUser, createComment, createPost, listAllItems } from '../../../../testing/content';
 import { countQueries } from '../../../../testing/countQueries';
@@ -79,3 +79,14 @@ test('marks an edited comment', async () => {
     await first.call(commentRoutes.editComment, { params: comment, body: { text: 'Düzelttim' } }),
   ).toMatchObject({ text: 'Düzelttim', editedAt: expect.any(String) });
 });
+
+test.each(['before', 'after'])(
+  'leaves no comment when its key is retracted %s the request',
+  async order => {
+    const body = { idempotencyKey: randomUUID() };
+    if (order === 'after') await sendComment(first, body);
+    await first.call(commentRoutes.retractComment, { params: post, body });
+    await sendComment(first, body);
+    expect([await listComments(author), await getCommentCount()]).toEqual([[], 0]);
+  },
+);

@@ -126,3 +126,14 @@ export const markCommentDeleted = defineQuery(({ commentId }: Params<{ commentId
     .set({ comment_count: sql`comment_count - 1` })
     .where('id', '=', builder => builder.selectFrom('deleted').select('post_id')),
 );
+
+/** Returns the key's comment. If there is none, it stores a deleted one, which a late request replays. */
+export const reserveCommentKey = defineOptionalRowQuery(
+  ({ postId, authorId, idempotencyKey }: Params<Omit<CommentValues, 'text'>>) => sql<{
+    id: string;
+  }>`
+    insert into comments (post_id, author_id, idempotency_key, text, status)
+    select id, ${authorId}, ${idempotencyKey}, '', 'deleted' from posts where id = ${postId}
+    on conflict (author_id, idempotency_key) do update set status = comments.status
+    returning id`,
+);

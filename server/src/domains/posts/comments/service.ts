@@ -27,6 +27,7 @@ import {
   findOwnComment,
   insertComment,
   markCommentDeleted,
+  reserveCommentKey,
   selectCommentPage,
   updateCommentText,
 } from './queries';
@@ -175,4 +176,21 @@ export async function deleteComment(
   const { authorId, post } = await requireComment(database, viewer, commentId);
   assertCanDelete(viewer, { authorId, postAuthorId: post.authorId, isClubAdmin: post.isClubAdmin });
   await markCommentDeleted(database, { commentId });
+}
+
+export function retractComment(
+  { database, rateLimiter }: ServerContext,
+  viewer: Viewer,
+  postId: string,
+  idempotencyKey: string,
+): Promise<void> {
+  return database.runTransaction(async transaction => {
+    await rateLimiter.consume(transaction, 'edits', viewer.id);
+    const comment = await reserveCommentKey(transaction, {
+      postId,
+      authorId: viewer.id,
+      idempotencyKey,
+    });
+    if (comment) await markCommentDeleted(transaction, { commentId: comment.id });
+  });
 }

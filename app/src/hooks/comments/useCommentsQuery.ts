@@ -34,6 +34,7 @@ export function useCommentsQuery(postId: string): PagedQuery<ThreadComment, Page
           createdAt,
           editedAt: null,
           idempotencyKey: null,
+          isBlocked: false,
           draft,
         }))
         .reduce<ThreadComment[]>(insertInThread, query.items),

@@ -6,7 +6,8 @@ import { useOpenNotificationTarget } from '../../hooks/notifications/useOpenNoti
 import { createStyles } from '../../hooks/ui/createStyles';
 import { useFormatters } from '../../hooks/ui/useFormatters';
 import { getNotificationTarget } from '../../services/notifications/notificationTarget';
-import { formatActors } from '../../services/notifications/notificationText';
+import { formatNotification } from '../../services/notifications/notificationText';
+import { Avatar } from '../ui/Avatar';
 import { Card } from '../ui/Card';
 import { Icon } from '../ui/Icon';
 import { Text } from '../ui/Text';
@@ -18,27 +19,23 @@ export function NotificationRow({ notification }: { notification: Notification }
   const { t } = useTranslation();
   const styles = useStyles();
   const openTarget = useOpenNotificationTarget();
-  const { type, actors, excerpt, isRead, createdAt } = notification;
+  const { type, actors, isRead, createdAt } = notification;
   const isLike = type === 'like';
-  const actorNames = formatActors(notification, t);
-  const action = t(`notifications.actions.${type}`);
+  const { subject, action, detail } = formatNotification(notification, t);
   const time = useFormatters().formatRelativeTime(createdAt);
-  const labelParts = [
-    !isRead && t('notifications.unread'),
-    `${actorNames} ${action}`,
-    excerpt,
-    time,
-  ];
 
   return (
     <Card
       variant={isRead ? 'raised' : 'unread'}
-      aria-label={labelParts.filter(Boolean).join(', ')}
       onPress={() => openTarget(getNotificationTarget(notification))}
       style={styles.card}
     >
-      <View style={styles.avatar}>
-        {actors[0] && <UserAvatar user={actors[0]} size={48} />}
+      <View aria-hidden style={styles.avatar}>
+        {actors[0] ? (
+          <UserAvatar user={actors[0]} size={48} />
+        ) : (
+          <Avatar name={subject} size={48} />
+        )}
         <View style={[styles.typeBadge, isLike && styles.likeBadge, !isRead && styles.unreadBadge]}>
           <Icon
             icon={NOTIFICATION_ICONS[type]}
@@ -50,30 +47,32 @@ export function NotificationRow({ notification }: { notification: Notification }
       </View>
       <View style={styles.content}>
         <Text style={styles.sentence}>
-          <Text style={[styles.sentence, styles.actorNames]}>{actorNames}</Text> {action}
+          <Text style={[styles.sentence, styles.subject]}>{subject}</Text> {action}
         </Text>
-        {excerpt ? (
+        {detail ? (
           <Text variant="caption" tone="secondary" numberOfLines={isLike ? 1 : 2}>
-            {excerpt.replace(/\s+/g, ' ')}
+            {detail}
           </Text>
         ) : null}
         <Text variant="small" tone="secondary">
           {time}
         </Text>
       </View>
-      {!isRead && <View style={styles.unreadDot} />}
+      {!isRead && (
+        <View role="img" aria-label={t('notifications.unread')} style={styles.unreadDot} />
+      )}
     </Card>
   );
 }
 
-const useStyles = createStyles(({ colors, fonts, radii, spacing }) => ({
+const useStyles = createStyles(({ colors, fonts, radii }) => ({
   card: { flexDirection: 'row', alignItems: 'center', gap: 14, paddingVertical: 14 },
   avatar: { alignSelf: 'flex-start' },
   typeBadge: {
     position: 'absolute',
-    right: -5,
-    bottom: -5,
-    padding: spacing.xs,
+    right: -6,
+    bottom: -6,
+    padding: 3,
     borderRadius: radii.pill,
     borderWidth: 2,
     borderColor: colors.surface,
@@ -83,6 +82,6 @@ const useStyles = createStyles(({ colors, fonts, radii, spacing }) => ({
   unreadBadge: { borderColor: colors.unreadSurface },
   content: { flex: 1, gap: 3 },
   sentence: { lineHeight: 20 },
-  actorNames: { fontFamily: fonts.bold },
+  subject: { fontFamily: fonts.bold },
   unreadDot: { width: 8, height: 8, borderRadius: radii.pill, backgroundColor: colors.link },
 }));

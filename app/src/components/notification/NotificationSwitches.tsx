@@ -11,7 +11,7 @@ import { ListGroup } from '../ui/ListGroup';
 import { Switch } from '../ui/Switch';
 import { NOTIFICATION_ICONS } from './notificationIcons';
 
-const SECTIONS = ['posts', 'follows'] as const;
+const SECTIONS = ['posts', 'follows', 'clubs', 'events'] as const;
 
 const SECTIONS_BY_TYPE: Record<NotificationType, (typeof SECTIONS)[number]> = {
   like: 'posts',
@@ -21,6 +21,16 @@ const SECTIONS_BY_TYPE: Record<NotificationType, (typeof SECTIONS)[number]> = {
   follow: 'follows',
   follow_request: 'follows',
   follow_approved: 'follows',
+  club_request: 'clubs',
+  club_approved: 'clubs',
+  club_admin: 'clubs',
+  club_announcement: 'clubs',
+  club_book: 'clubs',
+  event_created: 'events',
+  meeting_started: 'events',
+  event_reminder: 'events',
+  event_moved: 'events',
+  event_cancelled: 'events',
 };
 
 /** A switch for each notification type, and one for the email summary. */

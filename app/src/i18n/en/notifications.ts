@@ -2,7 +2,7 @@ import type { notifications as turkish } from '../tr/notifications';
 
 export const notifications: typeof turkish = {
   unread: 'New',
-  channelName: 'Likes, comments and follows',
+  channelName: 'Activity and club news',
   actors: {
     conjunction: 'and',
     others_one: 'and {{count, number}} other',
@@ -16,6 +16,16 @@ export const notifications: typeof turkish = {
     follow: 'started following you',
     follow_request: 'asked to follow you',
     follow_approved: 'approved your follow request',
+    club_request: 'asked to join {{clubName}}',
+    club_approved: 'approved your request to join',
+    club_admin: 'made you an admin',
+    club_announcement: 'posted an announcement in {{clubName}}',
+    club_book: 'is starting a new book',
+    event_created: 'has a new event',
+    meeting_started: 'started a meeting',
+    event_reminder: 'meets soon',
+    event_moved: 'changed the time or place of an event',
+    event_cancelled: 'cancelled an event',
   },
   waitingRequests_one: '{{count, number}} reader is waiting for your approval',
   waitingRequests_other: '{{count, number}} readers are waiting for your approval',
@@ -35,7 +45,13 @@ export const notifications: typeof turkish = {
     denied: 'Off. You can turn them on in your phone’s settings.',
     footnote: 'While the app is closed, notifications can come late, or only when you open it.',
   },
-  sections: { posts: 'Posts', follows: 'Follows', email: 'Email' },
+  sections: {
+    posts: 'Posts',
+    follows: 'Follows',
+    clubs: 'Clubs',
+    events: 'Events',
+    email: 'Email',
+  },
   types: {
     like: 'Likes',
     comment: 'Comments',
@@ -44,10 +60,20 @@ export const notifications: typeof turkish = {
     follow: 'New followers',
     follow_request: 'Follow requests',
     follow_approved: 'Approved requests',
+    club_request: 'Requests to join',
+    club_approved: 'Approved memberships',
+    club_admin: 'Admin roles',
+    club_announcement: 'Announcements',
+    club_book: 'New club books',
+    event_created: 'New events',
+    meeting_started: 'Meetings that start',
+    event_reminder: 'Reminders',
+    event_moved: 'Changes of time or place',
+    event_cancelled: 'Cancellations',
   },
   emailSummary: {
     label: 'Email summary',
     footnote:
-      'If you have not seen a mention after 30 minutes, we tell you by email. It comes at most twice a day, and never includes what was written.',
+      'If you have not seen a mention, club news or a message after 30 minutes, we tell you by email. It comes at most twice a day, and never includes what was written.',
   },
 };

@@ -49,8 +49,8 @@ test('marks the inbox read, keeps its highlight, and opens an item', async () =>
   );
   await act(async () => getFakeSocket().receive('notifications:changed'));
   expect(
-    screen.getByLabelText(/^Yeni, Ada, Can ve 1\.200 kişi daha gönderini beğendi/),
-  ).toBeOnTheScreen();
+    screen.getByRole('button', { name: 'Ada, Can ve 1.200 kişi daha gönderini beğendi' }),
+  ).toContainElement(screen.getByLabelText('Yeni'));
 
   await pressControl(/^Ada gönderine yorum yaptı/);
   expect(mockOpenPost).toHaveBeenLastCalledWith({ postId: '7', commentId: '8' });

@@ -7,7 +7,7 @@ import {
   notificationTargetSchema,
   type NotificationTarget,
 } from './notificationTarget';
-import { formatActors } from './notificationText';
+import { formatNotification } from './notificationText';
 
 export const INBOX_ALERT_ID_PREFIX = 'inbox:';
 
@@ -27,11 +27,12 @@ export function buildAlert(
   accountId: string,
   t: TFunction,
 ): LocalAlert {
+  const { subject, action, detail } = formatNotification(notification, t);
   return {
     id: getAlertId(notification),
     channel: getInboxChannel(t),
-    title: `${formatActors(notification, t)} ${t(`notifications.actions.${notification.type}`)}`,
-    body: notification.excerpt,
+    title: `${subject} ${action}`,
+    body: detail,
     data: { accountId, target: getNotificationTarget(notification) },
   };
 }

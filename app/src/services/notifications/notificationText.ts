@@ -1,12 +1,30 @@
 import type { Notification } from '@derkenar/contract';
 import type { TFunction } from 'i18next';
 
-/** Returns a sentence's subject: "Ada", "Ada ve Can" or "Ada, Can ve 3 kişi daha". */
-export function formatActors({ actors, actorCount }: Notification, t: TFunction): string {
+/** Returns "Ada", "Ada ve Can" or "Ada, Can ve 3 kişi daha". */
+function formatActors({ actors, actorCount }: Notification, t: TFunction): string {
   // Names are not interpolated: i18next would substitute a later placeholder inside an earlier name.
   const [first = '', second] = actors.map(actor => actor.displayName);
   if (second === undefined) return first;
   return actorCount > 2
     ? `${first}, ${second} ${t('notifications.actors.others', { count: actorCount - 2 })}`
     : `${first} ${t('notifications.actors.conjunction')} ${second}`;
+}
+
+interface NotificationText {
+  /** The actors, or the club when the notice is its own. */
+  subject: string;
+  /** Completes the sentence that `subject` starts. */
+  action: string;
+  detail: string | null;
+}
+
+export function formatNotification(notification: Notification, t: TFunction): NotificationText {
+  const { type, club, event, excerpt } = notification;
+  const clubName = club?.name ?? '';
+  return {
+    subject: formatActors(notification, t) || clubName,
+    action: t(`notifications.actions.${type}`, { clubName }),
+    detail: event?.title ?? excerpt?.replace(/\s+/g, ' ') ?? null,
+  };
 }

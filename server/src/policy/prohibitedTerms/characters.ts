@@ -5,10 +5,12 @@ export interface Character {
   value: string;
   /** The code point of `value`, which compares faster. */
   valueCode: number;
-  /** The letters of a term that this character can stand for. */
-  readings: string[];
+  /** The code points of the letters that this character can stand for in a term. */
+  readings: number[];
   /** The mask of `readings`. A symbol has every bit, since a walk can also skip it. */
   readingMask: number;
+  /** A number that a letter shares with all of its readings. It is 0 for other kinds. */
+  letterClass: number;
   /** The likeliest reading without diacritics, for the suffix grammar. */
   baseLetter: string;
 }
@@ -84,6 +86,10 @@ const LETTERS_BY_HOMOGLYPH = new Map(
 // The code points of A in negative circled letters and negative squared letters.
 const ENCLOSED_ALPHABET_STARTS = [0x1f150, 0x1f170];
 
+export const LETTER_CLASS_COUNT = 32;
+// Base letters that READINGS links to another one.
+const CLASS_LETTERS: Record<string, string> = { l: 'i', q: 'k', g: 'k', v: 'u' };
+
 const CACHED_CODE_POINT_COUNT = 0x20000;
 const characterCache = new Array<Character | undefined>(CACHED_CODE_POINT_COUNT);
 
@@ -117,15 +123,22 @@ function getKind(value: string): Character['kind'] {
 }
 
 /** Returns the bit of `letter` in a mask. Different letters can share a bit. */
-export function getLetterBit(letter: string): number {
-  return 1 << (letter.charCodeAt(0) % 30);
+export function getLetterBit(letter: number): number {
+  return 1 << (letter & 31);
+}
+
+export function getCodePoints(text: string): number[] {
+  return Array.from(text, letter => letter.codePointAt(0) as number);
 }
 
 function createCharacter(codePoint: number): Character {
   const value = foldCharacter(codePoint);
-  const readings = Array.from(READINGS[value] ?? value);
-  const baseLetter = removeDiacritics(readings[0] ?? value).replace('ı', 'i');
+  const letters = READINGS[value] ?? value;
+  const readings = getCodePoints(letters);
+  const baseLetter = removeDiacritics(letters.charAt(0)).replace('ı', 'i');
   const kind = getKind(value);
+  const classCode = (CLASS_LETTERS[baseLetter] ?? baseLetter).codePointAt(0) ?? 0;
+  const letterClass = kind === 'letter' ? 1 + (classCode % (LETTER_CLASS_COUNT - 1)) : 0;
   const readingMask =
     kind === 'symbol' ? -1 : readings.reduce((mask, letter) => mask | getLetterBit(letter), 0);
   return {
@@ -134,6 +147,7 @@ function createCharacter(codePoint: number): Character {
     valueCode: value.codePointAt(0) as number,
     readings,
     readingMask,
+    letterClass,
     baseLetter,
   };
 }

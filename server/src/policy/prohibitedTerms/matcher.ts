@@ -1,9 +1,10 @@
 import type { ProhibitedTerm, TermMatch } from '@derkenar/contract';
 import { getCharacter } from './characters';
+import { canStartKey, createPrefixFilter } from './prefixFilter';
 import { isWordBoundary, splitRuns, type Run } from './runs';
 import { compileTerm, findMatchEnd, type CompiledTerm } from './spelling';
 import { getStems } from './suffixes';
-import { createTrie, insertKey, walkTrie } from './trie';
+import { createTrie, insertKey, walkTrie, type TrieNode } from './trie';
 
 /** Returns the matches in `text`, which must be in NFC, ordered by position. */
 export type FindMatches = (text: string) => TermMatch[];
@@ -38,13 +39,24 @@ function selectMatches(text: string, occurrences: Occurrence[]): TermMatch[] {
   return matches;
 }
 
+function createTermIndex(terms: CompiledTerm[]): {
+  trie: TrieNode<CompiledTerm>;
+  filter: Uint8Array;
+} {
+  const entries = terms.flatMap(term =>
+    Array.from(getStems(term.letters, term.matchMode), stem => ({ stem, term })),
+  );
+  const trie = createTrie<CompiledTerm>();
+  for (const { stem, term } of entries) insertKey(trie, stem, term);
+  return { trie, filter: createPrefixFilter(entries.map(({ stem }) => stem)) };
+}
+
 export function createMatcher(terms: ProhibitedTerm[]): FindMatches {
-  const allTerms = createTrie<CompiledTerm>();
-  const substringTerms = createTrie<CompiledTerm>();
-  for (const term of terms.map(compileTerm)) {
-    for (const stem of getStems(term.letters, term.matchMode)) insertKey(allTerms, stem, term);
-    if (term.matchMode === 'substring') insertKey(substringTerms, term.letters, term);
-  }
+  const compiledTerms = terms.map(compileTerm);
+  const allTerms = createTermIndex(compiledTerms);
+  const substringTerms = createTermIndex(
+    compiledTerms.filter(term => term.matchMode === 'substring'),
+  );
 
   return text => {
     const runs = splitRuns(text);
@@ -61,7 +73,8 @@ export function createMatcher(terms: ProhibitedTerm[]): FindMatches {
     for (let index = 0; index < runs.length; index += 1) {
       // A leading asterisk is emphasis, not a masked vowel.
       if (runs[index]?.character === ASTERISK) continue;
-      walkTrie(isWordBoundary(runs, index) ? allTerms : substringTerms, runs, index, addOccurrence);
+      const { trie, filter } = isWordBoundary(runs, index) ? allTerms : substringTerms;
+      if (canStartKey(filter, runs, index)) walkTrie(trie, runs, index, addOccurrence);
     }
     return selectMatches(text, occurrences);
   };

@@ -17,7 +17,9 @@ export function splitRuns(text: string): Run[] {
   let lastRun: Run | undefined;
   for (let end = 0; end < text.length;) {
     const start = end;
-    const codePoint = text.codePointAt(start) as number;
+    const codeUnit = text.charCodeAt(start);
+    // codePointAt is slower than charCodeAt.
+    const codePoint = codeUnit < 0xd800 ? codeUnit : (text.codePointAt(start) as number);
     end += codePoint > 0xffff ? 2 : 1;
     const character = getCharacter(codePoint);
     if (character.kind === 'invisible') continue;

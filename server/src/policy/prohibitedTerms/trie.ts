@@ -1,4 +1,4 @@
-import { getLetterBit } from './characters';
+import { getCodePoints, getLetterBit } from './characters';
 import { isWordBoundary, type Run } from './runs';
 
 // A key may take this many runs for each of its letters, separators and repetitions included. That
@@ -6,15 +6,16 @@ import { isWordBoundary, type Run } from './runs';
 const MAX_RUNS_PER_LETTER = 3;
 
 export interface TrieNode<Value> {
-  letter: string;
+  /** A code point. It is 0 at the root. */
+  letter: number;
   depth: number;
   /** The mask of `letter` and of the children's letters. It ends most walks without a lookup. */
   letterMask: number;
-  children: Map<string, TrieNode<Value>>;
+  children: Map<number, TrieNode<Value>>;
   values: Value[];
 }
 
-export function createTrie<Value>(letter = '', depth = 0): TrieNode<Value> {
+export function createTrie<Value>(letter = 0, depth = 0): TrieNode<Value> {
   return {
     letter,
     depth,
@@ -26,7 +27,7 @@ export function createTrie<Value>(letter = '', depth = 0): TrieNode<Value> {
 
 export function insertKey<Value>(root: TrieNode<Value>, key: string, value: Value): void {
   let node = root;
-  for (const letter of key) {
+  for (const letter of getCodePoints(key)) {
     const child = node.children.get(letter) ?? createTrie<Value>(letter, node.depth + 1);
     node.children.set(letter, child);
     node.letterMask |= getLetterBit(letter);
@@ -50,7 +51,7 @@ function canRepeatLetter(runs: Run[], index: number): boolean {
   );
 }
 
-function findChild<Value>(node: TrieNode<Value>, letter: string): TrieNode<Value> | undefined {
+function findChild<Value>(node: TrieNode<Value>, letter: number): TrieNode<Value> | undefined {
   return node.letterMask & getLetterBit(letter) ? node.children.get(letter) : undefined;
 }
 
@@ -105,7 +106,6 @@ export function walkTrie<Value>(
   startIndex: number,
   onValue: (value: Value, startIndex: number, endIndex: number) => void,
 ): void {
-  if (!canAdvance(root, runs[startIndex])) return;
   let nodes: TrieNode<Value>[] | undefined = [root];
   for (let index = startIndex; index < runs.length; index += 1) {
     nodes = advanceNodes(nodes, runs, startIndex, index);

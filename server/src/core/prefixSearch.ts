@@ -3,6 +3,8 @@ import { sql, type Expression, type RawBuilder } from 'kysely';
 
 // Every prefix of a word up to this length is a lexeme, so a prefix search is an exact lookup.
 export const MAX_PREFIX_LENGTH = 10;
+// Terms with this many characters in total match a small share of the rows.
+const MIN_SELECTIVE_LENGTH = 6;
 
 /** Returns the first `maxLength` code points of `text`. */
 export function truncateText(text: string, maxLength: number): string {
@@ -45,6 +47,15 @@ export function buildPrefixQuery(query: string, alternatives: string[][] = []): 
     return lexemes?.length ? `(${[word, ...lexemes].join(' | ')})` : word;
   });
   return terms.join(' & ') || null;
+}
+
+/**
+ * Returns a weaker `prefixQuery` for an index scan. A term of one or two characters has so many index
+ * entries that it is faster to test it on the few rows that the longer terms leave.
+ */
+export function omitShortTerms(prefixQuery: string): string {
+  const longTerms = [...new Set(prefixQuery.split(' & '))].filter(term => term.length > 2);
+  return longTerms.join('').length >= MIN_SELECTIVE_LENGTH ? longTerms.join(' & ') : prefixQuery;
 }
 
 /** Applies a query from `buildPrefixQuery` to a `tsvector` that holds only whole words. */

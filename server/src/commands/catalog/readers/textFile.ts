@@ -5,6 +5,9 @@ import { createGunzip } from 'node:zlib';
 import { OperatorError } from '../../../core/errors';
 import type { ReaderOptions } from '../record';
 
+// Parsing a chunk blocks the event loop, and with it the statements of the previous batch.
+const CHUNK_BYTES = 8 * 1024;
+
 function describeReadError(
   error: NodeJS.ErrnoException,
   filePath: string,
@@ -29,7 +32,7 @@ export async function* readText({
   try {
     const decoder = new TextDecoder(encoding, { fatal: true });
     const { size } = await stat(filePath);
-    const file = createReadStream(filePath);
+    const file = createReadStream(filePath, { highWaterMark: CHUNK_BYTES });
     // An error of either stream reaches the loop below.
     const bytes = /\.gz$/i.test(filePath) ? pipeline(file, createGunzip(), () => undefined) : file;
     let isAfterCarriageReturn = false;

@@ -1,5 +1,7 @@
 import { PAGE_SIZE, type Book } from '@derkenar/contract';
 import { sql } from 'kysely';
+import type { Executor } from '../../../core/database';
+import { omitShortTerms } from '../../../core/prefixSearch';
 import { defineQuery, defineRowQuery, selectFields, type Params } from '../../../core/query';
 import { getBookFields, getEditionOrder, isBookListed, matchesBookSearch } from '../fields';
 import type { Candidate } from './ranking';
@@ -11,23 +13,25 @@ export const WINDOW_SIZE = 3 * PAGE_SIZE;
 // Popularity differs little within a later tier, so its matches are read in storage order.
 const SORTED_TIER_COUNT = 2;
 
+interface WindowValues {
+  text: string;
+  prefixQuery: string;
+  offset: number;
+}
+
 const candidateColumns = sql`work_id as "workId", default_book_id as "defaultBookId", title, authors, popularity`;
 const popularityOrder = sql`order by popularity desc, work_id`;
 
-/** Reads a window and one more row: exact titles, then tier after tier until the limit is reached. */
-export const selectCandidates = defineQuery(
-  ({
-    text,
-    prefixQuery,
-    offset,
-  }: Params<{ text: string; prefixQuery: string; offset: number }>) => {
+const selectWindow = defineQuery(
+  ({ text, prefixQuery, indexQuery, offset }: Params<WindowValues & { indexQuery: string }>) => {
     const tierQueries = TIERS.map(
       // OFFSET 0 keeps the planner from reading a whole tier through the popularity index.
       tier => sql`(
         select ${candidateColumns} from (
           select * from work_search
-          where tier = ${tier} and search_vector @@ ${prefixQuery}::tsquery and title <> ${text} offset 0
+          where tier = ${tier} and search_vector @@ ${indexQuery}::tsquery and title <> ${text} offset 0
         ) as matches
+        where search_vector @@ ${prefixQuery}::tsquery
         ${tier < SORTED_TIER_COUNT ? popularityOrder : sql``}
       )`,
     );
@@ -40,6 +44,11 @@ export const selectCandidates = defineQuery(
       limit ${WINDOW_SIZE + 1} offset ${offset}`;
   },
 );
+
+/** Reads a window and one more row: exact titles, then tier after tier until the limit is reached. */
+export function selectCandidates(executor: Executor, values: WindowValues): Promise<Candidate[]> {
+  return selectWindow(executor, { ...values, indexQuery: omitShortTerms(values.prefixQuery) });
+}
 
 /** `compactTitles` are normalized titles without their spaces. */
 export const selectCandidatesByTitle = defineQuery(

@@ -68,6 +68,7 @@ describe('text search', () => {
     ['sabahattin al', 'Kürk Mantolu Madonna'],
     ['ince memed', 'İnce Memed 1'],
     ['ince memed 2', 'İnce Memed 2'],
+    ['stephen king oy', 'Oyun'],
     ['isik', 'Işık'],
     ['IŞIK', 'Işık'],
     ['ışık', 'Işık'],

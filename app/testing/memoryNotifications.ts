@@ -11,6 +11,7 @@ export function createNotificationMocks(): Pick<
       requestPermission: jest.fn().mockResolvedValue('granted'),
       openSystemSettings: jest.fn(async () => undefined),
       showAlert: jest.fn(async () => undefined),
+      setScheduledAlerts: jest.fn(async () => undefined),
       dismissAlerts: jest.fn(async () => undefined),
       setBadgeCount: jest.fn(async () => undefined),
       subscribeToTaps: jest.fn(() => () => undefined),

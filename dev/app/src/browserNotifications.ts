@@ -6,6 +6,8 @@ import type {
 
 const PERMISSION_KEY = 'alert-permission';
 const BANNER_DURATION_MS = 8000;
+// A longer delay overflows, and the timer fires at once.
+const MAX_TIMER_DELAY_MS = 2 ** 31 - 1;
 const BANNER_STYLE = `position: fixed; top: 8px; left: 50%; z-index: 10000; translate: -50%;
   width: min(374px, 96vw); padding: 12px 16px; border: 0; border-radius: 20px;
   background: #3a3633; color: #fff; box-shadow: 0 8px 24px #0005; cursor: pointer;
@@ -28,6 +30,7 @@ export function createBrowserNotifications(): LocalNotifications {
   const banner = document.createElement('button');
   let shownAlert: LocalAlert | undefined;
   let removalTimer: number | undefined;
+  let scheduleTimers: number[] = [];
   banner.dataset.testid = 'system-alert';
   banner.style.cssText = BANNER_STYLE;
   banner.addEventListener('click', () => {
@@ -35,18 +38,26 @@ export function createBrowserNotifications(): LocalNotifications {
     tapListeners.forEach(listener => listener(shownAlert?.data));
   });
 
+  function showBanner(alert: LocalAlert): void {
+    shownAlert = alert;
+    banner.textContent = `${alert.title}\n${alert.body ?? ''}`;
+    document.body.append(banner);
+    window.clearTimeout(removalTimer);
+    removalTimer = window.setTimeout(() => banner.remove(), BANNER_DURATION_MS);
+  }
+
   return {
     getPermission,
     requestPermission,
     async openSystemSettings() {
       await requestPermission();
     },
-    async showAlert(alert) {
-      shownAlert = alert;
-      banner.textContent = `${alert.title}\n${alert.body ?? ''}`;
-      document.body.append(banner);
-      window.clearTimeout(removalTimer);
-      removalTimer = window.setTimeout(() => banner.remove(), BANNER_DURATION_MS);
+    showAlert: async alert => showBanner(alert),
+    async setScheduledAlerts(alerts) {
+      scheduleTimers.forEach(timer => window.clearTimeout(timer));
+      scheduleTimers = alerts
+        .filter(({ delayMs }) => delayMs > 0 && delayMs <= MAX_TIMER_DELAY_MS)
+        .map(alert => window.setTimeout(() => showBanner(alert), alert.delayMs));
     },
     async dismissAlerts(shouldDismiss) {
       if (shownAlert && shouldDismiss(shownAlert.id)) banner.remove();

@@ -20,11 +20,18 @@ export interface LocalAlert {
   data: Record<string, unknown>;
 }
 
+export interface ScheduledAlert extends LocalAlert {
+  /** From now. An overdue alert is not scheduled, but stays if the system has yet to deliver it. */
+  delayMs: number;
+}
+
 export interface LocalNotifications {
   getPermission: () => Promise<AlertPermission>;
   requestPermission: (channel: AlertChannel) => Promise<AlertPermission>;
   openSystemSettings: () => Promise<void>;
   showAlert: (alert: LocalAlert) => Promise<void>;
+  /** Replaces every scheduled alert. */
+  setScheduledAlerts: (alerts: ScheduledAlert[]) => Promise<void>;
   dismissAlerts: (shouldDismiss: (alertId: string) => boolean) => Promise<void>;
   /** On Android, 0 also dismisses every alert. */
   setBadgeCount: (count: number) => Promise<void>;
@@ -46,6 +53,26 @@ async function saveChannel({ id, name }: AlertChannel): Promise<void> {
     name,
     importance: Notifications.AndroidImportance.DEFAULT,
   });
+}
+
+async function setScheduledAlerts(alerts: ScheduledAlert[]): Promise<void> {
+  for (const { identifier } of await Notifications.getAllScheduledNotificationsAsync()) {
+    if (!alerts.some(alert => alert.id === identifier))
+      await Notifications.cancelScheduledNotificationAsync(identifier);
+  }
+  for (const { id, channel, delayMs, ...content } of alerts) {
+    if (delayMs <= 0) continue;
+    await saveChannel(channel);
+    await Notifications.scheduleNotificationAsync({
+      identifier: id,
+      content: { ...content, sound: true },
+      trigger: {
+        type: Notifications.SchedulableTriggerInputTypes.TIME_INTERVAL,
+        seconds: Math.ceil(delayMs / 1000),
+        channelId: channel.id,
+      },
+    });
+  }
 }
 
 export function createLocalNotifications(): LocalNotifications {
@@ -74,6 +101,7 @@ export function createLocalNotifications(): LocalNotifications {
         trigger: { channelId: channel.id },
       });
     },
+    setScheduledAlerts,
     async dismissAlerts(shouldDismiss) {
       for (const { request } of await Notifications.getPresentedNotificationsAsync()) {
         if (shouldDismiss(request.identifier))

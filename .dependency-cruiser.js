@@ -6,7 +6,7 @@ const DOMAIN_LAYERS = [
   ['users', 'books'],
   ['auth', 'shelves', 'clubs'],
   ['posts', 'messages', 'events'],
-  ['polls', 'schedules', 'moderation'],
+  ['polls', 'schedules', 'moderation', 'meetings'],
 ];
 
 /** A layer does not import from the layers after it. */
@@ -17,7 +17,7 @@ const SERVER_LAYERS = [
   ['workflows'],
   ['buildServer', 'createAdapters'],
   ['startServer'],
-  ['main', 'commands'],
+  ['main', 'mediaProcess', 'commands'],
 ];
 const APP_LAYERS = [['services'], ['hooks', 'context', 'components'], ['screens'], ['App']];
 
@@ -95,7 +95,9 @@ export default {
   ],
   options: {
     doNotFollow: { path: 'node_modules' },
-    exclude: { path: '^(\\.cache|\\.data|test-results|server/dist|app/(dist|android|ios))/' },
+    exclude: {
+      path: '^(\\.cache|\\.data|test-results|(server|meeting)/dist|app/(dist|android|ios))/',
+    },
     tsPreCompilationDeps: true,
     skipAnalysisNotInRules: true,
     enhancedResolveOptions: {

@@ -13,7 +13,9 @@ export default {
       ignoreDependencies: ['sharp', '@expo-google-fonts/playfair-display'],
     },
     contract: { entry: [TEST_FILES] },
-    server: { entry: ['src/commands/*.ts', TEST_FILES] },
+    server: { entry: ['src/mediaProcess.ts', 'src/commands/*.ts', TEST_FILES] },
+    // style.css imports the font.
+    meeting: { entry: [TEST_FILES], ignoreDependencies: ['@fontsource/playfair-display'] },
     // These must be the copies that jest-expo, expo and @sentry/react-native install.
     app: {
       entry: [TEST_FILES],

@@ -2,7 +2,7 @@ import { defineConfig } from 'vitest/config';
 
 export default defineConfig({
   test: {
-    include: ['{contract,server,dev/server,test,bench}/**/*.test.ts'],
+    include: ['{contract,server,meeting,dev/server,test,bench}/**/*.test.ts'],
     globalSetup: 'test/support/createTemplateDatabase.ts',
     // Test files share no module state, and importing the server once for each worker is faster.
     isolate: false,

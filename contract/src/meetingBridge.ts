@@ -9,7 +9,10 @@ import { z } from 'zod';
 import { LOCALES } from './locale';
 
 export const meetingCommandSchema = z.discriminatedUnion('type', [
-  /** The page asks for a device's permission when that device is first turned on. */
+  /**
+   * The page asks for a device's permission when that device is first turned on. If one that is
+   * chosen here is denied, both start off.
+   */
   z.object({
     type: z.literal('join'),
     locale: z.enum(LOCALES),

@@ -6,6 +6,7 @@ await rm('dist', { recursive: true, force: true });
 await build({
   entryPoints: [
     'src/main.ts',
+    'src/mediaProcess.ts',
     'src/commands/importCatalog.ts',
     'src/commands/checkProhibitedTerms.ts',
   ],

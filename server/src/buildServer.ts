@@ -17,6 +17,7 @@ import { registerClubRoutes } from './domains/clubs/routes';
 import { registerEventRoutes } from './domains/events/routes';
 import { registerLinkRoutes } from './domains/links/routes';
 import { registerMediaRoutes } from './domains/media/routes';
+import { registerMeetingRoutes } from './domains/meetings/routes';
 import { registerMessageRoutes } from './domains/messages/routes';
 import { registerTermRoutes } from './domains/moderation/terms/routes';
 import { registerNotificationRoutes } from './domains/notifications/routes';
@@ -42,6 +43,7 @@ const ROUTE_REGISTRATIONS: ((router: Router, context: ServerContext) => void | P
   registerTermRoutes,
   registerMessageRoutes,
   registerEventRoutes,
+  registerMeetingRoutes,
   registerCreateClubRoute,
   registerMemberRemovalRoutes,
 ];

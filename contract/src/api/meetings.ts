@@ -4,6 +4,8 @@ import { defineRoutes } from './route';
 import { existingUserSummarySchema } from './users';
 
 export const MAX_MEETING_PARTICIPANTS = 40;
+/** A meeting opens this long before its event starts. */
+export const MEETING_OPENING_MINUTES = 15;
 
 const participantParamsSchema = z.object({ id: idSchema, userId: idSchema });
 
@@ -17,7 +19,7 @@ export type MeetingToken = z.infer<typeof meetingTokenSchema>;
 export const meetingRoutes = defineRoutes({
   /**
    * Refusals: `meeting_not_open`, `meeting_full`, `removed_from_meeting`, `account_suspended`,
-   * `forbidden` for a reader who is not an active member, and `not_found`.
+   * and `not_found`, which a reader who is not an active member also receives.
    */
   createMeetingToken: {
     method: 'POST',

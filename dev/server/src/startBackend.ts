@@ -1,3 +1,4 @@
+import { buildMeetingPage } from '@derkenar/meeting/buildPage';
 import { readConfig, type Environment } from '@derkenar/server/core/config';
 import { createAdapters } from '@derkenar/server/createAdapters';
 import { startServer, type RunningServer } from '@derkenar/server/startServer';
@@ -26,6 +27,7 @@ export interface Backend extends RunningServer {
 /** Starts the real server with a local SMTP server and a local OpenID provider. */
 export async function startBackend(options: BackendOptions): Promise<Backend> {
   const { host, ports, publicUrl } = options;
+  await buildMeetingPage();
   const smtpServer = await startSmtpServer(ports.smtp);
   const openIdProvider = await startOpenIdProvider({
     host,
@@ -38,6 +40,7 @@ export async function startBackend(options: BackendOptions): Promise<Backend> {
     ...openIdProvider.environment,
     HOST: host,
     PORT: String(ports.api),
+    MEETING_BIND_ADDRESS: host,
     SMTP_URL: smtpServer.url,
     CORS_ORIGINS: options.corsOrigins.join(),
     OIDC_REDIRECT_URIS: options.redirectUris.join(),

@@ -13,6 +13,8 @@ export interface Config {
   publicUrl: string;
   host: string;
   port: number;
+  /** Where other instances reach this one. By default, the listen address. */
+  instanceUrl: string | undefined;
   mediaDirectory: string;
   rateLimitMultiplier: number;
   trustedProxies: string[];
@@ -103,6 +105,7 @@ const environmentSchema = databaseEnvironmentSchema.extend({
   PUBLIC_URL: secureUrlSchema,
   HOST: z.string().default('127.0.0.1'),
   PORT: createIntegerSchema(0, 65535).default(3000),
+  INSTANCE_URL: z.url({ protocol: /^https?$/, error: 'must be an http: or https: URL' }).optional(),
   MEDIA_DIRECTORY: z.string().default('.data/media'),
   RATE_LIMIT_MULTIPLIER: z.coerce.number('must be a positive number').positive().default(1),
   TRUSTED_PROXIES: listSchema.pipe(
@@ -151,6 +154,7 @@ export function readConfig(environment: Environment): Config {
     publicUrl: new URL(variables.PUBLIC_URL).href.replace(/\/+$/, ''),
     host: variables.HOST,
     port: variables.PORT,
+    instanceUrl: variables.INSTANCE_URL,
     mediaDirectory: variables.MEDIA_DIRECTORY,
     rateLimitMultiplier: variables.RATE_LIMIT_MULTIPLIER,
     trustedProxies: variables.TRUSTED_PROXIES,

@@ -1,5 +1,7 @@
 import type { IdentityProviders } from '../adapters/identityProviders';
 import type { Mailer } from '../adapters/mailer';
+import type { MediaEngine } from '../adapters/mediaEngine/mediaEngine';
+import type { TurnServer } from '../adapters/mediaEngine/turnServer';
 import type { PhotoStorage } from '../adapters/photoStorage';
 import type { Config } from './config';
 import type { Database } from './database';
@@ -13,6 +15,8 @@ export interface Adapters {
   mailer: Mailer;
   photoStorage: PhotoStorage;
   identityProviders: IdentityProviders;
+  mediaEngine: MediaEngine;
+  turnServer: TurnServer;
 }
 
 /** The first argument of every service function and job. */

@@ -1,4 +1,5 @@
 import type { DeviceSession, Locale, Page, SignInResult } from '@derkenar/contract';
+import { signalAccessChange } from '../../core/accessChanges';
 import type { ServerContext } from '../../core/context';
 import type { Executor, Transaction } from '../../core/database';
 import { RequestError, requireFound } from '../../core/errors';
@@ -67,4 +68,5 @@ export async function revokeSession(
 ): Promise<void> {
   requireFound(await deleteSession(database, { id: sessionId, accountId: session.accountId }));
   realtime.disconnectSession(sessionId);
+  await signalAccessChange(database);
 }

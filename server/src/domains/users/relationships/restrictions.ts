@@ -1,4 +1,5 @@
 import type { ExistingUserSummary, Page } from '@derkenar/contract';
+import { signalAccessChange } from '../../../core/accessChanges';
 import type { ServerContext } from '../../../core/context';
 import { requireFound } from '../../../core/errors';
 import { readPage } from '../../../core/pagination';
@@ -17,6 +18,7 @@ export function blockUser(context: ServerContext, viewer: Viewer, targetId: stri
     const users = await lockUsers(transaction, { userIds: [viewer.id, targetId] });
     requireFound(users.find(user => user.id === targetId && user.status !== 'deleted'));
     await restrictionQueries.block.insert(transaction, { userId: viewer.id, targetId });
+    await signalAccessChange(transaction);
     await endFollow(context, transaction, { followerId: viewer.id, followeeId: targetId });
     await endFollow(context, transaction, { followerId: targetId, followeeId: viewer.id });
   });

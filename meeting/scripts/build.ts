@@ -1,0 +1,3 @@
+import { buildMeetingPage } from './buildPage';
+
+await buildMeetingPage();

@@ -1,0 +1,81 @@
+import type { Locale, MeetingEndReason } from '@derkenar/contract';
+
+const tr = {
+  participants: 'Katılımcılar',
+  self: 'Sen',
+  admin: 'Yönetici',
+  listener: 'Dinleyici',
+  muted: 'Mikrofonu kapalı',
+  handRaised: 'Söz istiyor',
+  speaking: 'Konuşuyor',
+  previousPage: 'Önceki sayfa',
+  nextPage: 'Sonraki sayfa',
+  playAudio: 'Sesi aç',
+  microphone: 'Mikrofon',
+  camera: 'Kamera',
+  raiseHand: 'Söz iste',
+  leave: 'Ayrıl',
+  connecting: 'Bağlanıyor…',
+  reconnecting: 'Yeniden bağlanıyor…',
+  weakConnection: 'Bağlantın zayıf. Ses kesilmesin diye görüntüleri duraklattık.',
+  alone: 'Şimdilik yalnızsın. Katılanlar burada görünecek.',
+  mutedByAdmin: 'Bir yönetici sesini kapattı.',
+  listenOnly: {
+    denied: 'Yalnızca dinliyorsun. Kamera ya da mikrofon izni verilmedi.',
+    unavailable: 'Yalnızca dinliyorsun. Kamera ya da mikrofon açılamadı.',
+  },
+  ended: {
+    left: 'Buluşmadan ayrıldın.',
+    full: 'Buluşma dolu. Biri ayrılınca katılabilirsin.',
+    removed: 'Bir yönetici seni bu buluşmadan çıkardı.',
+    cancelled: 'Bu etkinlik iptal edildi.',
+    closed: 'Buluşma artık açık değil.',
+    access_lost: 'Bu buluşmaya artık erişimin yok.',
+    suspended: 'Hesabın askıya alındığı için buluşmaya katılamazsın.',
+    joined_elsewhere: 'Buluşmaya başka bir yerden katıldın.',
+    invalid_token: 'Bu bağlantı geçersiz ya da süresi dolmuş. Uygulamadan yeniden katıl.',
+    unsupported: 'Buluşma bu tarayıcıda açılamıyor. Güncel bir tarayıcı ve HTTPS gerekiyor.',
+  } satisfies Record<MeetingEndReason, string>,
+};
+
+export type Messages = typeof tr;
+
+const en: Messages = {
+  participants: 'Participants',
+  self: 'You',
+  admin: 'Admin',
+  listener: 'Listener',
+  muted: 'Microphone off',
+  handRaised: 'Hand raised',
+  speaking: 'Speaking',
+  previousPage: 'Previous page',
+  nextPage: 'Next page',
+  playAudio: 'Turn on sound',
+  microphone: 'Microphone',
+  camera: 'Camera',
+  raiseHand: 'Raise hand',
+  leave: 'Leave',
+  connecting: 'Connecting…',
+  reconnecting: 'Reconnecting…',
+  weakConnection: 'Your connection is weak. Videos are paused to keep the sound clear.',
+  alone: 'Nobody else is here yet. People will appear as they join.',
+  mutedByAdmin: 'An admin muted you.',
+  listenOnly: {
+    denied: 'You are only listening. Camera or microphone permission was not given.',
+    unavailable: 'You are only listening. The camera or microphone could not be opened.',
+  },
+  ended: {
+    left: 'You left the meeting.',
+    full: 'The meeting is full. You can join when someone leaves.',
+    removed: 'An admin removed you from this meeting.',
+    cancelled: 'This event was cancelled.',
+    closed: 'The meeting is no longer open.',
+    access_lost: 'You no longer have access to this meeting.',
+    suspended: 'You cannot join a meeting while your account is suspended.',
+    joined_elsewhere: 'You joined this meeting somewhere else.',
+    invalid_token: 'This link is not valid or has expired. Join again from the app.',
+    unsupported: 'The meeting cannot open in this browser. It needs a current browser and HTTPS.',
+  },
+};
+
+export const MESSAGES: Record<Locale, Messages> = { tr, en };

@@ -1,11 +1,14 @@
 import { readFileSync } from 'node:fs';
 import { fileURLToPath } from 'node:url';
 import {
+  channelInputSchema,
+  clubInputSchema,
   commentTextSchema,
   emailSchema,
   postTextSchema,
   profileInputSchema,
   ratingSchema,
+  REACTIONS,
   shelfSchema,
 } from '@derkenar/contract';
 import { parse } from 'csv-parse/sync';
@@ -42,9 +45,59 @@ const readerSchema = profileInputSchema.omit({ acceptsRules: true }).extend({
 });
 export type SampleReader = z.infer<typeof readerSchema>;
 
+const messageSchema = z.object({
+  handle: z.string(),
+  minutesAgo: z.number().min(1),
+  text: z.string(),
+  /** The index of an earlier message of the same conversation. */
+  replyToIndex: z.number().optional(),
+  isPinned: z.boolean().default(false),
+  /** Keyed by handle. */
+  reactions: z.record(z.string(), z.enum(REACTIONS)).default({}),
+});
+export type SampleMessage = z.infer<typeof messageSchema>;
+
+const eventSchema = z.object({
+  title: z.string(),
+  description: z.string(),
+  daysFromNow: z.number(),
+  /** In Turkey's time zone. */
+  hour: z.number(),
+  /** An event without one is online. */
+  place: z.string().optional(),
+  going: z.array(z.string()),
+  maybe: z.array(z.string()),
+});
+
+const clubSchema = clubInputSchema.extend({
+  isbn13: z.string(),
+  admin: z.string(),
+  members: z.array(z.string()),
+  requests: z.array(z.object({ handle: z.string(), answer: z.string() })).default([]),
+  channels: z.array(channelInputSchema.extend({ messages: z.array(messageSchema) })),
+  posts: z.array(postSchema.extend({ handle: z.string(), isPinned: z.boolean().default(false) })),
+  events: z.array(eventSchema),
+});
+export type SampleClub = z.infer<typeof clubSchema>;
+
+const conversationSchema = z.object({
+  handles: z.tuple([z.string(), z.string()]),
+  messages: z.array(messageSchema),
+});
+export type SampleConversation = z.infer<typeof conversationSchema>;
+
+function readSeedFile(fileName: string): unknown {
+  return JSON.parse(readFileSync(new URL(fileName, SEED_DIRECTORY), 'utf8'));
+}
+
 export function readSampleReaders(): SampleReader[] {
-  const json = readFileSync(new URL('readers.json', SEED_DIRECTORY), 'utf8');
-  return z.array(readerSchema).parse(JSON.parse(json));
+  return z.array(readerSchema).parse(readSeedFile('readers.json'));
+}
+
+export function readSampleClubs(): { clubs: SampleClub[]; conversations: SampleConversation[] } {
+  return z
+    .object({ clubs: z.array(clubSchema), conversations: z.array(conversationSchema) })
+    .parse(readSeedFile('clubs.json'));
 }
 
 export function readSampleIsbns(): string[] {

@@ -1,7 +1,7 @@
 import { bookRoutes } from '@derkenar/contract';
 import { createTestServer } from '@derkenar/server/testing/testServer';
 import { expect, test } from 'vitest';
-import { readSampleIsbns, readSampleReaders } from './sampleData';
+import { readSampleClubs, readSampleIsbns, readSampleReaders } from './sampleData';
 import { seedDatabase } from './seedDatabase';
 
 const server = await createTestServer();
@@ -27,7 +27,7 @@ test('completes the seed after a failure, once for concurrent calls', async () =
   expect(results.sort()).toEqual([false, true]);
   expect(await server.runSql('SELECT FROM books')).toHaveLength(readSampleIsbns().length);
   expect(await server.runSql('SELECT FROM posts')).toHaveLength(
-    readSampleReaders().flatMap(reader => reader.posts).length,
+    [...readSampleReaders(), ...readSampleClubs().clubs].flatMap(owner => owner.posts).length,
   );
   expect(await server.runSql('SELECT FROM sessions')).toEqual([]);
 });
@@ -35,12 +35,22 @@ test('completes the seed after a failure, once for concurrent calls', async () =
 test.each([
   ['posts', 'published_at'],
   ['comments', 'created_at'],
+  ['messages', 'sent_at'],
   ['notifications', 'created_at'],
 ])('backdates %s in the order of their ids', async (table, column) => {
   const rows = await server.runSql(`SELECT ${column} FROM ${table} ORDER BY id`);
   const instants = rows.map(row => row[column]);
   expect(instants).toEqual(instants.toSorted());
   expect(Date.parse(instants[0])).toBeLessThan(Date.now() - 24 * 60 * 60 * 1000);
+});
+
+test('leaves one live online event after each call', async () => {
+  const isLive = `mode = 'online' AND NOT is_cancelled AND now() BETWEEN starts_at AND ends_at`;
+  expect(await server.runSql(`SELECT FROM events WHERE ${isLive}`)).toHaveLength(1);
+  await server.runSql(`UPDATE events SET is_cancelled = true WHERE ${isLive}`);
+  await seedDatabase(databaseUrl);
+  await seedDatabase(databaseUrl);
+  expect(await server.runSql(`SELECT FROM events WHERE ${isLive}`)).toHaveLength(1);
 });
 
 test('holds the edition of the ISBN search check', async () => {

@@ -6,8 +6,18 @@ import { createLogger } from '@derkenar/server/core/logger';
 import { createAdapters } from '@derkenar/server/createAdapters';
 import { refreshBookPopularity } from '@derkenar/server/domains/books/popularity';
 import { createLocalEnvironment } from '../environment';
-import { readSampleIsbns, SAMPLE_BOOKS_PATH } from './sampleData';
-import { seedReaders } from './seedReaders';
+import { ensureLiveEvent } from './liveEvent';
+import {
+  readSampleClubs,
+  readSampleIsbns,
+  readSampleReaders,
+  SAMPLE_BOOKS_PATH,
+} from './sampleData';
+import { listClubEvents } from './seedClubs';
+import { listConversationEvents } from './seedMessages';
+import { listReaderEvents } from './seedReaders';
+import { createSeedState } from './seedState';
+import { replayTimeline } from './timeline';
 
 async function loadSampleData(databaseUrl: string): Promise<void> {
   await importCatalog({ databaseUrl, filePath: SAMPLE_BOOKS_PATH });
@@ -16,7 +26,15 @@ async function loadSampleData(databaseUrl: string): Promise<void> {
   const adapters = createAdapters(config, environment);
   const { app, context } = await buildServer(config, adapters, createLogger('error'));
   try {
-    await seedReaders(context);
+    await context.database.runTransaction(async transaction => {
+      const state = await createSeedState(context, transaction);
+      const { clubs, conversations } = readSampleClubs();
+      await replayTimeline(transaction, [
+        ...readSampleReaders().flatMap(reader => listReaderEvents(state, reader)),
+        ...clubs.flatMap(club => listClubEvents(state, club)),
+        ...conversations.flatMap(conversation => listConversationEvents(state, conversation)),
+      ]);
+    });
   } finally {
     await app.close();
   }
@@ -26,7 +44,7 @@ async function loadSampleData(databaseUrl: string): Promise<void> {
 /**
  * Seeds a migrated database that has no account and no book outside the sample, and returns
  * whether it did. The import is repeatable and the readers commit together, so the call after an
- * interrupted one completes the seed.
+ * interrupted one completes the seed. Every call leaves a sample club with a meeting to join.
  */
 export function seedDatabase(databaseUrl: string): Promise<boolean> {
   return withClient(databaseUrl, async client => {
@@ -37,8 +55,8 @@ export function seedDatabase(databaseUrl: string): Promise<boolean> {
        LIMIT 1`,
       [readSampleIsbns()],
     );
-    if (rowCount) return false;
-    await loadSampleData(databaseUrl);
-    return true;
+    if (!rowCount) await loadSampleData(databaseUrl);
+    await ensureLiveEvent(client);
+    return !rowCount;
   });
 }

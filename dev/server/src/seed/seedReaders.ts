@@ -1,7 +1,4 @@
 import { randomUUID } from 'node:crypto';
-import type { ServerContext } from '@derkenar/server/core/context';
-import type { Transaction } from '@derkenar/server/core/database';
-import type { Viewer } from '@derkenar/server/core/session';
 import {
   authenticateToken,
   createSession,
@@ -13,25 +10,12 @@ import { createPost } from '@derkenar/server/domains/posts/service';
 import { rateBook, saveShelfItem } from '@derkenar/server/domains/shelves/service';
 import { saveProfile } from '@derkenar/server/domains/users/profiles/service';
 import { approveFollower, followUser } from '@derkenar/server/domains/users/relationships/follows';
-import { readSampleReaders, type SamplePost, type SampleReader } from './sampleData';
-import { replayTimeline, type TimelineEvent } from './timeline';
+import type { SamplePost, SampleReader } from './sampleData';
+import { getRequired, type SeedState } from './seedState';
+import { MINUTES_PER_DAY, type TimelineEvent } from './timeline';
 
-const MINUTES_PER_DAY = 24 * 60;
 const SIGN_UP_MINUTES_AGO = 730 * MINUTES_PER_DAY;
 const FOLLOW_MINUTES_AGO = 60 * MINUTES_PER_DAY;
-
-interface SeedState {
-  context: ServerContext;
-  transaction: Transaction;
-  viewersByHandle: Map<string, Viewer>;
-  bookIdsByIsbn: Map<string, string>;
-}
-
-function getRequired<Value>(values: Map<string, Value>, key: string): Value {
-  const value = values.get(key);
-  if (!value) throw new Error(`readers.json refers to an unknown handle or ISBN, "${key}"`);
-  return value;
-}
 
 async function signUp(state: SeedState, reader: SampleReader): Promise<void> {
   const { context, transaction } = state;
@@ -77,22 +61,25 @@ function listShelfEvents(
   });
 }
 
-function listPostEvents(
+export function listPostEvents(
   { context, viewersByHandle, bookIdsByIsbn }: SeedState,
-  reader: SampleReader,
+  authorHandle: string,
   { text, isbn13, rating, minutesAgo, likedBy, comments }: SamplePost,
+  clubOptions?: { getClubId(): string; onCreated(postId: string): Promise<unknown> },
 ): TimelineEvent[] {
   let postId: string;
   let threadId: string;
   const actions = [
     async () => {
-      const post = await createPost(context, getRequired(viewersByHandle, reader.handle), {
+      const post = await createPost(context, getRequired(viewersByHandle, authorHandle), {
+        clubId: clubOptions?.getClubId(),
         idempotencyKey: randomUUID(),
         text,
         bookId: isbn13 && getRequired(bookIdsByIsbn, isbn13),
         rating,
       });
       postId = post.id;
+      await clubOptions?.onCreated(postId);
     },
     ...likedBy.map(handle => () => likePost(context, getRequired(viewersByHandle, handle), postId)),
     ...comments.flatMap(thread =>
@@ -112,39 +99,11 @@ function listPostEvents(
   return actions.map((run, index) => ({ minutesAgo: minutesAgo - index * intervalMinutes, run }));
 }
 
-/** Creates the sample readers and their activity through the services, in one transaction. */
-export function seedReaders(serverContext: ServerContext): Promise<void> {
-  return serverContext.database.runTransaction(async transaction => {
-    const books = await transaction.query({ text: 'SELECT isbn13, id FROM books' });
-    const state: SeedState = {
-      context: {
-        ...serverContext,
-        database: {
-          ...serverContext.database,
-          query: statement => transaction.query(statement),
-          runTransaction: callback => callback(transaction),
-        },
-        // No socket is connected during the seed.
-        realtime: {
-          ...serverContext.realtime,
-          emitToUsers: () => undefined,
-          disconnectSession: () => undefined,
-        },
-      },
-      transaction,
-      viewersByHandle: new Map(),
-      bookIdsByIsbn: new Map(
-        books.rows.map(({ isbn13, id }: { isbn13: string; id: string }) => [isbn13, id]),
-      ),
-    };
-    await replayTimeline(
-      transaction,
-      readSampleReaders().flatMap(reader => [
-        { minutesAgo: SIGN_UP_MINUTES_AGO, run: () => signUp(state, reader) },
-        ...listFollowEvents(state, reader),
-        ...listShelfEvents(state, reader),
-        ...reader.posts.flatMap(post => listPostEvents(state, reader, post)),
-      ]),
-    );
-  });
+export function listReaderEvents(state: SeedState, reader: SampleReader): TimelineEvent[] {
+  return [
+    { minutesAgo: SIGN_UP_MINUTES_AGO, run: () => signUp(state, reader) },
+    ...listFollowEvents(state, reader),
+    ...listShelfEvents(state, reader),
+    ...reader.posts.flatMap(post => listPostEvents(state, reader.handle, post)),
+  ];
 }

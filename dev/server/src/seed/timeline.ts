@@ -1,6 +1,8 @@
 import type { Transaction } from '@derkenar/server/core/database';
 import type { DB } from '@derkenar/server/core/databaseTypes.generated';
 
+export const MINUTES_PER_DAY = 24 * 60;
+
 export interface TimelineEvent {
   minutesAgo: number;
   run(): Promise<unknown>;
@@ -15,6 +17,10 @@ const BACKDATED_COLUMNS = {
   likes: ['created_at'],
   comments: ['created_at'],
   notifications: ['created_at'],
+  clubs: ['created_at'],
+  memberships: ['updated_at'],
+  conversations: ['created_at', 'last_message_at'],
+  messages: ['sent_at'],
 } satisfies { [Table in keyof DB]?: (keyof DB[Table])[] };
 
 // now() is the start of the transaction, and the columns round it to a millisecond.

@@ -1,4 +1,22 @@
 export const messages = {
+  newMessage: 'Yeni mesaj',
+  messageReader: 'Mesaj',
+  inbox: { primary: 'Sohbetler', requests: 'İstekler' },
+  requestsNotice:
+    'Takip etmediğin okurların mesajları burada bekler. Kabul edene kadar okuduğunu görmezler.',
+  noRequests: {
+    title: 'Mesaj isteğin yok',
+    message: 'Takip etmediğin bir okur sana yazarsa mesajı burada bekler.',
+  },
+  readReceipts: {
+    label: 'Okundu bilgisi',
+    description: 'Bire bir sohbetlerde karşındaki okur, mesajını okuduğunu görür.',
+  },
+  alert: {
+    channelName: 'Mesajlar',
+    body_one: '{{count, number}} yeni mesaj',
+    body_other: '{{count, number}} yeni mesaj',
+  },
   empty: {
     title: 'Henüz mesajın yok',
     message: 'Sohbetlerin burada görünecek. Önce seninle aynı kitapları seven okurları bul.',

@@ -1,0 +1,13 @@
+import type { MessagePreview, UserSummary } from '@derkenar/contract';
+import type { TFunction } from 'i18next';
+
+export function formatUserName(user: UserSummary | null, t: TFunction): string {
+  return user?.displayName ?? t('post.deletedAuthor');
+}
+
+/** Returns a message as one line, for a list or a quote. */
+export function formatPreview({ status, text, attachment }: MessagePreview, t: TFunction): string {
+  if (status !== 'visible') return t(`chat.placeholder.${status}`);
+  if (text === '' && attachment) return t(`chat.attachment.${attachment}`);
+  return text.replace(/\s+/g, ' ');
+}

@@ -10,12 +10,17 @@ const LOOPBACK_HOSTNAME = /^(localhost|127(\.\d+){3}|\[::1\])$/;
 
 const PERMISSION_TEXTS = {
   tr: {
-    NSCameraUsageDescription: 'Gönderilerine ve profiline fotoğraf çekebilmen için kamera gerekir.',
+    NSCameraUsageDescription:
+      'Fotoğraf çekebilmen ve kulüp toplantılarında görünebilmen için kamera gerekir.',
+    NSMicrophoneUsageDescription: 'Kulüp toplantılarında konuşabilmen için mikrofon gerekir.',
+    NSCalendarsUsageDescription: 'Kulüp etkinliklerini takvimine ekleyebilmen için erişim gerekir.',
     NSPhotoLibraryUsageDescription:
       'Gönderilerine ve profiline galerinden fotoğraf ekleyebilmen için erişim gerekir.',
   },
   en: {
-    NSCameraUsageDescription: 'The camera lets you take photos for your posts and profile.',
+    NSCameraUsageDescription: 'The camera lets you take photos and be seen in club meetings.',
+    NSMicrophoneUsageDescription: 'The microphone lets you speak in club meetings.',
+    NSCalendarsUsageDescription: 'Access lets you add club events to your calendar.',
     NSPhotoLibraryUsageDescription: 'Access lets you add your photos to your posts and profile.',
   },
 };
@@ -62,7 +67,14 @@ export default function createExpoConfig({ projectRoot }: ConfigContext): ExpoCo
       package: APPLICATION_ID,
       // A backup would hold cached private posts, and queued writes that a restore sends again.
       allowBackup: false,
-      blockedPermissions: ['android.permission.SYSTEM_ALERT_WINDOW'],
+      // The meeting's WebView cannot open the microphone without it.
+      permissions: ['android.permission.MODIFY_AUDIO_SETTINGS'],
+      blockedPermissions: [
+        'android.permission.SYSTEM_ALERT_WINDOW',
+        // The system's dialog adds an event without access to the calendar.
+        'android.permission.READ_CALENDAR',
+        'android.permission.WRITE_CALENDAR',
+      ],
       adaptiveIcon: {
         foregroundImage: './assets/adaptive-icon.png',
         monochromeImage: './assets/adaptive-icon-monochrome.png',
@@ -89,8 +101,21 @@ export default function createExpoConfig({ projectRoot }: ConfigContext): ExpoCo
         {
           cameraPermission: PERMISSION_TEXTS.tr.NSCameraUsageDescription,
           photosPermission: PERMISSION_TEXTS.tr.NSPhotoLibraryUsageDescription,
-          // This removes the microphone permission from the whole app, not only from the picker.
-          microphonePermission: false,
+          microphonePermission: PERMISSION_TEXTS.tr.NSMicrophoneUsageDescription,
+        },
+      ],
+      [
+        'expo-camera',
+        {
+          cameraPermission: PERMISSION_TEXTS.tr.NSCameraUsageDescription,
+          microphonePermission: PERMISSION_TEXTS.tr.NSMicrophoneUsageDescription,
+        },
+      ],
+      [
+        'expo-calendar',
+        {
+          calendarPermission: PERMISSION_TEXTS.tr.NSCalendarsUsageDescription,
+          remindersPermission: false,
         },
       ],
       [

@@ -2,6 +2,7 @@ import { createElement, type ReactElement } from 'react';
 import { TextInput } from 'react-native';
 import type { FileStore } from '../src/services/platform/fileStore';
 import type { DatePickerProps, PlatformServices } from '../src/services/platform/types';
+import { MemoryMeetingView } from './memoryMeeting';
 import { createNotificationMocks } from './memoryNotifications';
 
 function createMemoryFileStore(): FileStore {
@@ -32,6 +33,14 @@ export function createMemoryPlatform(): PlatformServices {
     ...createNotificationMocks(),
     fileStore: createMemoryFileStore(),
     datePicker: { presentation: 'inline', Component: TextDatePicker },
+    calendar: { addEntry: jest.fn(async () => true) },
+    maps: { openAddress: jest.fn(async () => undefined) },
+    mediaPermissions: {
+      hasPermission: jest.fn(async () => true),
+      requestPermission: jest.fn(async () => true),
+      openSystemSettings: jest.fn(async () => undefined),
+    },
+    MeetingView: MemoryMeetingView,
     sharing: { shareLink: jest.fn(async () => undefined) },
     authBrowser: { redirectUri: 'derkenar://auth', openAuthSession: jest.fn(async () => null) },
   };

@@ -1,4 +1,5 @@
 import { useTheme } from '@derkenar/app/src/context/ThemeContext';
+import { isTimeOfDay } from '@derkenar/app/src/services/events/localDateTime';
 import type { DatePickerProps } from '@derkenar/app/src/services/platform/types';
 import type { ReactElement } from 'react';
 
@@ -13,7 +14,7 @@ export function BrowserDatePicker({
   const { colors, fonts, radii, spacing } = useTheme();
   return (
     <input
-      type="date"
+      type={isTimeOfDay(value) ? 'time' : 'date'}
       required
       aria-label={accessibilityLabel}
       defaultValue={value}

@@ -5,8 +5,11 @@ import type {
 } from '@derkenar/app/src/services/platform/types';
 import { createBrowserAuthPopup } from './browserAuthPopup';
 import { createBrowserBackgroundSync } from './browserBackgroundSync';
+import { browserCalendar } from './browserCalendar';
 import { BrowserDatePicker } from './BrowserDatePicker';
 import { createBrowserFileStore } from './browserFileStore';
+import { browserMediaPermissions } from './browserMediaPermissions';
+import { BrowserMeetingView } from './BrowserMeetingView';
 import { createBrowserNotifications } from './browserNotifications';
 
 /** sessionStorage belongs to one tab, so each tab has its own sign-in. */
@@ -31,5 +34,11 @@ export function createBrowserServices(): PlatformServices {
     authBrowser: createBrowserAuthPopup(),
     localNotifications: createBrowserNotifications(),
     backgroundSync: createBrowserBackgroundSync(),
+    calendar: browserCalendar,
+    maps: {
+      openAddress: async address => void window.prompt('A phone opens its maps app at:', address),
+    },
+    mediaPermissions: browserMediaPermissions,
+    MeetingView: BrowserMeetingView,
   };
 }

@@ -1,1 +1,109 @@
-export const meeting = {};
+export const meeting = {
+  title: 'Toplantı',
+  openSettings: 'Ayarları aç',
+  devices: { microphone: 'Mikrofon', camera: 'Kamera' },
+  denied: {
+    microphone: 'Mikrofon izni verilmedi.',
+    camera: 'Kamera izni verilmedi.',
+    both: 'Kamera ve mikrofon izni verilmedi.',
+  },
+  unavailable: {
+    microphone: 'Mikrofon şu an kullanılamıyor.',
+    camera: 'Kamera şu an kullanılamıyor.',
+    both: 'Kamera ve mikrofon şu an kullanılamıyor.',
+  },
+  entry: {
+    question: 'Nasıl katılmak istersin?',
+    microphone: { on: 'Sesin herkese gidecek', off: 'Sesin kapalı katılacaksın' },
+    camera: { on: 'Herkes seni görecek', off: 'Görüntün kapalı katılacaksın' },
+    needsPermission: 'İzin gerekiyor',
+    footnote: 'İkisini de toplantı sırasında açıp kapatabilirsin.',
+    join: 'Şimdi katıl',
+    joinListenOnly: 'Dinleyici olarak katıl',
+  },
+  status: { connecting: 'Bağlanıyor', connected: 'Canlı', reconnecting: 'Bağlantı koptu' },
+  notices: {
+    listenOnly: 'Yalnızca dinliyorsun',
+    reconnecting: {
+      title: 'Yeniden bağlanılıyor…',
+      message: 'Bağlantı gelince kaldığın yerden sürecek.',
+    },
+    mutedByAdmin: {
+      title: 'Bir yönetici sesini kapattı',
+      message: 'Konuşmak için söz isteyebilirsin.',
+    },
+  },
+  controls: {
+    flipCamera: 'Kamerayı çevir',
+    hand: 'Söz iste',
+    chat: 'Sohbet',
+    leave: 'Ayrıl',
+  },
+  leaveQuestion: 'Toplantıdan ayrılmak istiyor musun?',
+  participants: {
+    title: 'Katılımcılar',
+    self: 'Sen',
+    admin: 'Yönetici',
+    listener: 'Dinleyici',
+    handRaised: 'Söz istiyor',
+    mutedByAdmin: 'Sesini yönetici kapattı',
+    microphoneOn: 'Mikrofonu açık',
+    microphoneOff: 'Mikrofonu kapalı',
+    mute: 'Sesini kapat',
+    allowMicrophone: 'Söz ver',
+    remove: 'Çıkar',
+    removeTitle: '{{name}} toplantıdan çıkarılsın mı?',
+    removeMessage: 'Bir yönetici yeniden kabul edene kadar bu toplantıya dönemez.',
+    removedTitle: 'Çıkarılanlar',
+    readmit: 'Yeniden kabul et',
+  },
+  chat: {
+    title: 'Kulüp sohbeti',
+    empty: {
+      title: 'Açık kanal yok',
+      message: 'Yöneticiler bir kanal açınca burada yazışabilirsin.',
+    },
+  },
+  rejoin: 'Yeniden katıl',
+  refusedTitle: 'Toplantıya katılamadın',
+  endings: {
+    full: {
+      title: 'Toplantı dolu',
+      message: 'En fazla {{limit}} kişi katılabilir. Biri ayrılınca yeniden dene.',
+    },
+    removed: {
+      title: 'Toplantıdan çıkarıldın',
+      message: 'Bir yönetici seni çıkardı. Yeniden kabul edilirsen dönebilirsin.',
+    },
+    cancelled: {
+      title: 'Etkinlik iptal edildi',
+      message: 'Bir yönetici etkinliği iptal ettiği için toplantı kapandı.',
+    },
+    closed: {
+      title: 'Toplantı sona erdi',
+      message: 'Süre doldu ya da etkinliğin zamanı veya yeri değişti.',
+    },
+    access_lost: {
+      title: 'Artık erişimin yok',
+      message: 'Kulüp üyeliğin ya da oturumun sona erdi.',
+    },
+    suspended: {
+      title: 'Hesabın askıya alındı',
+      message: 'Askı süresince toplantılara katılamazsın.',
+    },
+    joined_elsewhere: {
+      title: 'Başka bir cihazdan katıldın',
+      message: 'Toplantıya aynı anda tek cihazdan katılabilirsin.',
+    },
+    invalid_token: {
+      title: 'Girişin doğrulanamadı',
+      message: 'Toplantı iznin artık geçerli değil. Yeniden katılmayı dene.',
+    },
+    unsupported: {
+      title: 'Toplantı bu cihazda açılamıyor',
+      message:
+        'Telefonunun yazılımını güncelle. Sorun sürerse sunucu güvenli bağlantı sunmuyor olabilir.',
+    },
+    page_failed: { title: 'Toplantı açılamadı', message: 'Bağlantını kontrol edip yeniden dene.' },
+  },
+};

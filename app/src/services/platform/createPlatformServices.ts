@@ -1,8 +1,12 @@
 import { createAuthBrowser } from './authBrowser';
 import { backgroundSync } from './backgroundSync';
+import { calendar } from './calendar';
 import { datePicker } from './datePicker';
 import { createFileStore } from './fileStore';
 import { createLocalNotifications } from './localNotifications';
+import { maps } from './maps';
+import { mediaPermissions } from './mediaPermissions';
+import { MeetingWebView } from './MeetingWebView';
 import { createSecureStorage } from './secureStorage';
 import { sharing } from './sharing';
 import type { PlatformServices } from './types';
@@ -17,5 +21,9 @@ export function createPlatformServices(): PlatformServices {
     authBrowser: createAuthBrowser(),
     localNotifications: createLocalNotifications(),
     backgroundSync,
+    calendar,
+    maps,
+    mediaPermissions,
+    MeetingView: MeetingWebView,
   };
 }

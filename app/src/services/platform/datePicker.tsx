@@ -1,18 +1,11 @@
 import DateTimePicker from '@react-native-community/datetimepicker';
 import type { ReactElement } from 'react';
 import { Platform } from 'react-native';
+import { isTimeOfDay, toCalendarDate, toLocalDate, toTimeOfDay } from '../events/localDateTime';
 import type { DatePicker, DatePickerProps } from './types';
 
-// The native picker shows local time. Both conversions use local fields, so no offset applies.
-function toLocalDate(calendarDate: string, time: string): Date {
-  return new Date(`${calendarDate}T${time}`);
-}
-
-function toCalendarDate(date: Date): string {
-  return [date.getFullYear(), date.getMonth() + 1, date.getDate()]
-    .map(part => String(part).padStart(2, '0'))
-    .join('-');
-}
+/** The time picker takes a whole date. This day has no change to or from summer time. */
+const TIME_PICKER_DATE = '2026-01-07';
 
 function NativeDatePicker({
   value,
@@ -22,6 +15,19 @@ function NativeDatePicker({
   onChange,
   ...props
 }: DatePickerProps): ReactElement {
+  if (isTimeOfDay(value)) {
+    return (
+      <DateTimePicker
+        {...props}
+        mode="time"
+        is24Hour
+        display={Platform.OS === 'ios' ? 'spinner' : 'default'}
+        themeVariant={colorScheme}
+        value={toLocalDate(TIME_PICKER_DATE, value)}
+        onValueChange={(_event, date) => onChange(toTimeOfDay(date))}
+      />
+    );
+  }
   return (
     <DateTimePicker
       {...props}

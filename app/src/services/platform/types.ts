@@ -1,8 +1,11 @@
 import type { Locale } from '@derkenar/contract';
-import type { ComponentType } from 'react';
+import type { ComponentType, Ref } from 'react';
 import type { BackgroundSync } from './backgroundSync';
+import type { Calendar } from './calendar';
 import type { FileStore } from './fileStore';
 import type { LocalNotifications } from './localNotifications';
+import type { Maps } from './maps';
+import type { MediaPermissions } from './mediaPermissions';
 
 export interface SecureStorage {
   getItem: (key: string) => Promise<string | null>;
@@ -11,6 +14,7 @@ export interface SecureStorage {
 
 /** Dates are calendar dates, `YYYY-MM-DD`. */
 export interface DatePickerProps {
+  /** A time of day, `HH:mm`, selects the time picker, which also reports in that form. */
   value: string;
   minimumDate?: string;
   maximumDate?: string;
@@ -40,6 +44,20 @@ export interface AuthBrowser {
   openAuthSession: (authorizationUrl: string) => Promise<string | null>;
 }
 
+export interface MeetingViewHandle {
+  postMessage: (data: string) => void;
+}
+
+export interface MeetingViewProps {
+  url: string;
+  label: string;
+  backgroundColor: string;
+  onMessage: (data: unknown) => void;
+  /** Called when the page cannot load, or its process ends. */
+  onFailure: () => void;
+  ref: Ref<MeetingViewHandle>;
+}
+
 /** Every capability that only a phone has. The entry point passes these to App. */
 export interface PlatformServices {
   secureStorage: SecureStorage;
@@ -49,4 +67,8 @@ export interface PlatformServices {
   authBrowser: AuthBrowser;
   localNotifications: LocalNotifications;
   backgroundSync: BackgroundSync;
+  calendar: Calendar;
+  maps: Maps;
+  mediaPermissions: MediaPermissions;
+  MeetingView: ComponentType<MeetingViewProps>;
 }

@@ -1,0 +1,93 @@
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { useEventFormatters } from '../../hooks/events/useEventFormatters';
+import { useServerClock } from '../../hooks/events/useServerClock';
+import { toCalendarDate, toLocalDate, toTimeOfDay } from '../../services/events/localDateTime';
+import { DatePickerSheet } from '../forms/DatePickerSheet';
+import { FieldFrame, useFieldStyles, type FieldProps } from '../ui/FieldFrame';
+import { Pressable } from '../ui/Pressable';
+import { Icon } from '../ui/Icon';
+import { Text } from '../ui/Text';
+import CalendarDays from 'lucide-react-native/icons/calendar-days';
+import Clock from 'lucide-react-native/icons/clock';
+
+const PARTS = ['date', 'time'] as const;
+/** The years that the API accepts. */
+const DATE_RANGE = { minimumDate: '2000-01-02', maximumDate: '2999-12-30' };
+
+interface DateTimeFieldProps extends Pick<FieldProps, 'error' | 'hint'> {
+  name: 'startsAt' | 'endsAt';
+  /** An instant, which is shown and chosen in the device's time zone. */
+  value: string;
+  onChange: (date: Date) => void;
+}
+
+/** A day and a time side by side, each opening the platform's picker, above one error. */
+export function DateTimeField({
+  name,
+  value,
+  onChange,
+  ...fieldProps
+}: DateTimeFieldProps): ReactElement {
+  const { t } = useTranslation();
+  const { formatDay, formatClockTime } = useEventFormatters();
+  const fieldStyles = useFieldStyles();
+  const [openPart, setOpenPart] = useState<(typeof PARTS)[number] | null>(null);
+  const texts = {
+    date: useServerClock(nowMs => formatDay(value, nowMs)),
+    time: formatClockTime(value),
+  };
+  const date = toCalendarDate(new Date(value));
+  const time = toTimeOfDay(new Date(value));
+  return (
+    <View>
+      <FieldFrame label={t(`events.form.${name}.label`)} {...fieldProps}>
+        <View style={styles.row}>
+          {PARTS.map(part => (
+            <Pressable
+              key={part}
+              aria-label={t('common.labelWithValue', {
+                label: t(`events.form.${name}.${part}`),
+                value: texts[part],
+              })}
+              accessibilityHint={fieldProps.error}
+              onPress={() => setOpenPart(part)}
+              style={[
+                fieldStyles.box,
+                styles.part,
+                part === 'date' && styles.date,
+                !!fieldProps.error && fieldStyles.invalidBox,
+              ]}
+            >
+              <Icon icon={part === 'date' ? CalendarDays : Clock} size={18} tone="secondary" />
+              <Text style={styles.text}>{texts[part]}</Text>
+            </Pressable>
+          ))}
+        </View>
+      </FieldFrame>
+      <DatePickerSheet
+        {...DATE_RANGE}
+        visible={openPart === 'date'}
+        title={t(`events.form.${name}.date`)}
+        value={date}
+        onChange={nextDate => onChange(toLocalDate(nextDate, time))}
+        onClose={() => setOpenPart(null)}
+      />
+      <DatePickerSheet
+        visible={openPart === 'time'}
+        title={t(`events.form.${name}.time`)}
+        value={time}
+        onChange={nextTime => onChange(toLocalDate(date, nextTime))}
+        onClose={() => setOpenPart(null)}
+      />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', gap: 8 },
+  part: { gap: 8, paddingHorizontal: 12 },
+  date: { flex: 1 },
+  text: { flexShrink: 1, paddingVertical: 8 },
+});

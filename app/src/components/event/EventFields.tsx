@@ -1,0 +1,96 @@
+import { EVENT_MODES, TEXT_LIMITS } from '@derkenar/contract';
+import BookPlus from 'lucide-react-native/icons/book-plus';
+import MapPin from 'lucide-react-native/icons/map-pin';
+import X from 'lucide-react-native/icons/x';
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useServerClock } from '../../hooks/events/useServerClock';
+import type { SchemaForm } from '../../hooks/forms/useSchemaForm';
+import { moveEvent, type EventFormValues } from '../../services/events/eventForm';
+import { AttachedBook } from '../book/AttachedBook';
+import { BookPickerSheet } from '../book/BookPickerSheet';
+import { Button } from '../ui/Button';
+import { FieldFrame } from '../ui/FieldFrame';
+import { IconButton } from '../ui/IconButton';
+import { PillTabs } from '../ui/PillTabs';
+import { TextField } from '../ui/TextField';
+import { DateTimeField } from './DateTimeField';
+
+export function EventFields({ form }: { form: SchemaForm<EventFormValues> }): ReactElement {
+  const { t } = useTranslation();
+  const [isBookPickerOpen, setIsBookPickerOpen] = useState(false);
+  const { mode, times, book } = form.values;
+  const isPast = useServerClock(nowMs => Date.parse(times.endsAt) <= nowMs);
+  return (
+    <>
+      <TextField
+        label={t('events.form.title')}
+        placeholder={t('events.form.titlePlaceholder')}
+        {...form.getTextFieldProps('title')}
+      />
+      <FieldFrame
+        label={t('events.form.mode')}
+        hint={mode === 'online' ? t('events.form.onlineHint') : undefined}
+      >
+        <PillTabs
+          tabs={EVENT_MODES.map(value => ({ value, label: t(`events.modes.${value}`) }))}
+          value={mode}
+          onChange={value => form.selectValue('mode', value)}
+        />
+      </FieldFrame>
+      {mode === 'in_person' && (
+        <TextField
+          icon={MapPin}
+          label={t('events.form.place')}
+          placeholder={t('events.form.placePlaceholder')}
+          hint={t('events.form.placeHint')}
+          {...form.getTextFieldProps('place')}
+        />
+      )}
+      <DateTimeField
+        name="startsAt"
+        value={times.startsAt}
+        onChange={start => form.selectValue('times', moveEvent(times, start))}
+      />
+      <DateTimeField
+        name="endsAt"
+        value={times.endsAt}
+        error={form.getError('times')}
+        hint={isPast ? t('events.form.pastHint') : undefined}
+        onChange={end => form.selectValue('times', { ...times, endsAt: end.toISOString() })}
+      />
+      <TextField
+        multiline
+        label={t('events.form.description')}
+        placeholder={t('events.form.descriptionPlaceholder')}
+        characterLimit={TEXT_LIMITS.description}
+        {...form.getTextFieldProps('description')}
+      />
+      {book ? (
+        <AttachedBook
+          book={book}
+          trailing={
+            <IconButton
+              icon={X}
+              tone="secondary"
+              label={t('events.form.removeBook')}
+              onPress={() => form.selectValue('book', null)}
+            />
+          }
+        />
+      ) : (
+        <Button
+          variant="secondary"
+          icon={BookPlus}
+          label={t('events.form.addBook')}
+          onPress={() => setIsBookPickerOpen(true)}
+        />
+      )}
+      <BookPickerSheet
+        visible={isBookPickerOpen}
+        onClose={() => setIsBookPickerOpen(false)}
+        onSelect={selectedBook => form.selectValue('book', selectedBook)}
+      />
+    </>
+  );
+}

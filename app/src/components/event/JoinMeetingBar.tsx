@@ -1,0 +1,56 @@
+import { MEETING_OPENING_MINUTES, type ClubEvent } from '@derkenar/contract';
+import Video from 'lucide-react-native/icons/video';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useIsEventOpen, useIsMeetingOpen } from '../../hooks/events/useServerClock';
+import { usePushScreen } from '../../hooks/feed/usePushScreen';
+import { createStyles } from '../../hooks/ui/createStyles';
+import { Button } from '../ui/Button';
+import { Text } from '../ui/Text';
+
+const VERTICAL_PADDING = 10;
+
+/** The footer of an online event, until it ends. Its button turns active when the room opens. */
+export function JoinMeetingBar({ event }: { event: ClubEvent }): ReactElement | null {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  const pushScreen = usePushScreen();
+  const paddingBottom = useSafeAreaInsets().bottom + VERTICAL_PADDING;
+  const isMeetingOpen = useIsMeetingOpen(event);
+  if (!useIsEventOpen(event) || event.meetingRoomId === null) return null;
+  return (
+    <View style={[styles.bar, { paddingBottom }]}>
+      <View aria-live="polite" style={styles.status}>
+        {isMeetingOpen && <View style={styles.dot} />}
+        <Text variant="small" tone="secondary" align="center" style={styles.statusText}>
+          {isMeetingOpen
+            ? t('events.join.open')
+            : t('events.join.closed', { minutes: MEETING_OPENING_MINUTES })}
+        </Text>
+      </View>
+      <Button
+        size="large"
+        icon={Video}
+        label={t('events.join.label')}
+        disabled={!isMeetingOpen}
+        onPress={() => pushScreen('Meeting', { eventId: event.id })}
+      />
+    </View>
+  );
+}
+
+const useStyles = createStyles(({ colors, spacing }) => ({
+  bar: {
+    gap: spacing.sm,
+    paddingTop: VERTICAL_PADDING,
+    paddingHorizontal: spacing.md,
+    borderTopWidth: 1,
+    borderTopColor: colors.border,
+    backgroundColor: colors.surface,
+  },
+  status: { flexDirection: 'row', alignItems: 'center', justifyContent: 'center', gap: 6 },
+  statusText: { flexShrink: 1 },
+  dot: { width: 7, height: 7, borderRadius: 4, backgroundColor: colors.success },
+}));

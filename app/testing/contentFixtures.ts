@@ -25,6 +25,12 @@ export function createBook(overrides: Partial<BookDetail> = {}): BookDetail {
     source: 'import',
     editionCount: 1,
     viewerShelf: null,
+    isListed: true,
+    contributors: [
+      { id: '1', name: 'George Orwell', role: 'author' },
+      { id: '2', name: 'Celal Üster', role: 'translator' },
+    ],
+    publisherId: '1',
     ratingHistogram: [0, 0, 0, 0, 0, 0, 0, 1, 0, 1],
     workRatingAverage: 4.5,
     workRatingCount: 2,
@@ -46,6 +52,7 @@ const AUTHORED_FIELDS = {
   status: 'visible',
   createdAt: '2026-01-01T09:00:00.000Z',
   editedAt: null,
+  isBlocked: false,
   idempotencyKey: null,
 } as const;
 
@@ -62,6 +69,8 @@ export function createPost(overrides: Partial<Post> = {}): Post {
     book: null,
     rating: null,
     clubId: null,
+    club: null,
+    isClubAdmin: false,
     likeCount: 0,
     commentCount: 0,
     isLiked: false,

@@ -1,5 +1,7 @@
 export * from './api/auth';
 export * from './api/books';
+export * from './api/bookSuggestions';
+export * from './api/catalog';
 export * from './api/clubs';
 export * from './api/comments';
 export * from './api/common';
@@ -14,6 +16,7 @@ export * from './api/prohibitedTerms';
 export * from './api/relationships';
 export * from './api/route';
 export * from './api/shelfEntry';
+export * from './api/shelfImports';
 export * from './api/shelves';
 export * from './api/socialAuth';
 export * from './api/system';

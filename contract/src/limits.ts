@@ -17,6 +17,10 @@ export const TEXT_LIMITS = {
   deviceName: 100,
   searchQuery: 200,
   prohibitedTerm: 60,
+  bookTitle: 300,
+  catalogName: 150,
+  blurb: 5000,
+  privateNote: 20_000,
 } as const;
 export type TextKind = keyof typeof TEXT_LIMITS;
 
@@ -39,6 +43,9 @@ export const MAX_PHOTO_PIXELS = 50_000_000;
 export const MAX_PHOTO_EDGE_PIXELS = 2048;
 
 export const MAX_PAGE_COUNT = 50_000;
+
+export const MAX_SHELF_FILE_BYTES = 20 * 1024 * 1024;
+export const MAX_SHELF_FILE_ROWS = 20_000;
 
 export const CLUB_NAME_MIN_LENGTH = 3;
 export const MAX_CHANNELS_PER_CLUB = 100;

@@ -19,7 +19,7 @@ export const bookSummarySchema = z.object({
 });
 export type BookSummary = z.infer<typeof bookSummarySchema>;
 
-const bookSchema = bookSummarySchema.extend({
+export const bookSchema = bookSummarySchema.extend({
   blurb: z.string().nullable(),
   ratingSum: z.number(),
   ratingCount: z.number(),
@@ -32,7 +32,18 @@ const bookSchema = bookSummarySchema.extend({
 });
 export type Book = z.infer<typeof bookSchema>;
 
+/** A contributor or publisher, whose page `id` opens. */
+export const catalogNameSchema = z.object({ id: z.string(), name: z.string() });
+
+export const contributorRoleSchema = z.enum(['author', 'translator']);
+export type ContributorRole = z.infer<typeof contributorRoleSchema>;
+
 const bookDetailSchema = bookSchema.extend({
+  /** False for a reader's book that no moderator has approved. It has no `contributors` or `publisherId`. */
+  isListed: z.boolean(),
+  /** The authors, then the translators. */
+  contributors: z.array(catalogNameSchema.extend({ role: contributorRoleSchema })),
+  publisherId: z.string().nullable(),
   /** Ten counts: ratings of 0.5, 1, … 5 for this edition. */
   ratingHistogram: z.array(z.number()),
   /** Across the work's editions, with each reader's latest rating counted once. */
@@ -42,8 +53,19 @@ const bookDetailSchema = bookSchema.extend({
 });
 export type BookDetail = z.infer<typeof bookDetailSchema>;
 
+/** The editions of a work that have the same translators, with their ratings together. */
+const translationSchema = z.object({
+  translators: z.array(catalogNameSchema),
+  editionCount: z.number(),
+  ratingAverage: z.number().nullable(),
+  ratingCount: z.number(),
+  /** Its most rated edition. */
+  book: bookSummarySchema,
+});
+export type BookTranslation = z.infer<typeof translationSchema>;
+
 const libraryRowSchema = z.object({
-  kind: z.enum(['popular', 'followed_readers', 'top_rated']),
+  kind: z.enum(['popular', 'clubs', 'followed_readers', 'top_rated']),
   books: z.array(bookSummarySchema),
 });
 export type LibraryRow = z.infer<typeof libraryRowSchema>;
@@ -59,7 +81,7 @@ export const bookRoutes = defineRoutes({
   getBook: {
     method: 'GET',
     path: '/books/:id',
-    summary: 'Get an edition',
+    summary: 'Get an edition; a merged id gives the edition that absorbed it',
     params: idParamsSchema,
     response: bookDetailSchema,
   },
@@ -70,6 +92,13 @@ export const bookRoutes = defineRoutes({
     params: idParamsSchema,
     query: pageQuerySchema,
     response: createPageSchema(bookSchema),
+  },
+  listTranslations: {
+    method: 'GET',
+    path: '/books/:id/translations',
+    summary: 'Compare the translations of a book’s work, the most rated first',
+    params: idParamsSchema,
+    response: z.object({ translations: z.array(translationSchema) }),
   },
   getLibraryRows: {
     method: 'GET',

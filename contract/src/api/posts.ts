@@ -151,7 +151,8 @@ export const postRoutes = defineRoutes({
   listBookReviews: {
     method: 'GET',
     path: '/books/:id/reviews',
-    summary: 'List the reviews of every edition of a book, newest first',
+    summary:
+      'List the reviews of every edition of a book: own and followed readers’ first, then newest',
     params: idParamsSchema,
     query: pageQuerySchema,
     response: postPageSchema,

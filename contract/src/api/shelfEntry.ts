@@ -3,7 +3,8 @@ import { MAX_RATING, RATING_STEP } from '../rating';
 import { instantSchema, withError } from './common';
 
 export const SHELVES = ['read', 'reading', 'want'] as const;
-export const shelfSchema = z.enum(SHELVES);
+/** An entry that is `not_finished` counts on none of the three `SHELVES`, and has its own filter. */
+export const shelfSchema = z.enum([...SHELVES, 'not_finished']);
 export type Shelf = z.infer<typeof shelfSchema>;
 
 export const ratingSchema = z
@@ -19,6 +20,8 @@ export const shelfEntrySchema = z.object({
   dateRead: z.string().meta({ format: 'date' }).nullable(),
   currentPage: z.number().nullable(),
   isPrivate: z.boolean(),
+  /** The private note. Always null for anyone but the entry's owner. */
+  note: z.string().nullable(),
   updatedAt: instantSchema,
 });
 export type ShelfEntry = z.infer<typeof shelfEntrySchema>;

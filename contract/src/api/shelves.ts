@@ -4,6 +4,7 @@ import { bookSummarySchema } from './books';
 import {
   calendarDateSchema,
   createPageSchema,
+  createTextSchema,
   idParamsSchema,
   idSchema,
   pageQuerySchema,
@@ -22,7 +23,10 @@ export type ShelfSort = (typeof SHELF_SORTS)[number];
 const shelfItemSchema = shelfEntrySchema.extend({ book: bookSummarySchema });
 export type ShelfItem = z.infer<typeof shelfItemSchema>;
 
-const shelfPageSchema = createPageSchema(shelfItemSchema).extend({ counts: shelfCountsSchema });
+const shelfPageSchema = createPageSchema(shelfItemSchema).extend({
+  counts: shelfCountsSchema,
+  notFinishedCount: z.number(),
+});
 export type ShelfPage = z.infer<typeof shelfPageSchema>;
 
 function hasDateBegunAnywhere(date: string): boolean {
@@ -35,10 +39,12 @@ const shelfChangeSchema = z.object({
   dateRead: calendarDateSchema.refine(hasDateBegunAnywhere, withError('future_date')).nullish(),
   currentPage: z.int().min(0).max(MAX_PAGE_COUNT).nullish(),
   isPrivate: z.boolean().optional(),
+  note: createTextSchema('privateNote', { isRequired: false }).nullish(),
 });
 export type ShelfChange = z.infer<typeof shelfChangeSchema>;
 
 const shelfQuerySchema = pageQuerySchema.extend({
+  /** Omitted: the three shelves, without the entries that are `not_finished`. */
   shelf: shelfSchema.optional(),
   q: searchQuerySchema.optional(),
   sort: z.enum(SHELF_SORTS).default('updatedAt'),
@@ -69,6 +75,16 @@ export const shelfRoutes = defineRoutes({
     summary: 'Shelve or move a book',
     params: bookIdParamsSchema,
     body: shelfChangeSchema,
+    response: shelfItemSchema,
+  },
+  /** 422 `already_shelved` if the reader has an entry for that edition. */
+  changeEdition: {
+    method: 'PUT',
+    path: '/shelf/:bookId/edition',
+    summary: 'Move an entry, with its rating, dates, note and reviews, to another edition',
+    params: bookIdParamsSchema,
+    /** A listed edition of the same work. An unlisted book's entry can move to any listed book. */
+    body: z.object({ editionId: idSchema }),
     response: shelfItemSchema,
   },
   removeShelfItem: {

@@ -27,6 +27,17 @@ export const errorMessages: Record<ErrorCode, string> = {
   social_sign_in_failed: 'Giriş tamamlanamadı. Yeniden dene.',
   email_not_verified: 'Bu hesabın e-posta adresi doğrulanmamış. E-posta koduyla giriş yap.',
   last_admin: 'Kulüpte en az bir yönetici kalmalı. Önce başka bir üyeyi yönetici yap.',
+  no_changes: 'Önermek için en az bir bilgiyi değiştir.',
+  already_shelved: 'Bu baskı zaten rafında.',
+  import_not_ready: 'Bu dosya içe aktarılmaya hazır değil.',
+  shelf_file_too_many_rows:
+    'Bir dosyada en fazla 20.000 satır olabilir. Dosyayı bölüp yeniden dene.',
+  shelf_file_encoding:
+    'Dosyadaki harfler okunamadı. Dosyayı “CSV UTF-8” olarak kaydedip yeniden dene.',
+  shelf_file_no_header: 'Dosyada “Kitap Adı” ve “Yazar” sütunları bulunamadı.',
+  shelf_file_malformed:
+    'Dosya bozuk görünüyor: tırnak işaretleri ya da sütunlar tutmuyor. Yeniden dışa aktarıp dene.',
+  shelf_file_too_large: 'Dosya en fazla 20 MB olabilir.',
   invalid_invite: 'Bu davet bağlantısı artık geçerli değil.',
   membership_changed: 'Bu okurun üyelik durumu değişmiş. Listeyi yenile.',
   event_closed: 'Bu etkinlik sona ermiş ya da iptal edilmiş.',
@@ -54,6 +65,9 @@ export const fieldMessages = {
   invalid_rating: 'Puan 0,5 ile 5 arasında, yarımşar adımlarla olmalı.',
   rating_requires_book: 'Puan vermek için bir kitap seç.',
   invalid_date: 'Geçerli bir tarih seç.',
+  invalid_isbn: 'Bu ISBN geçerli değil. Rakamları kontrol et.',
+  isbn_taken: 'Bu ISBN başka bir kitaba ait. Aynı kitapsa baskıları birleştir.',
+  invalid_year: 'Dört haneli bir yıl yaz.',
   future_date: 'Tarih bugünden ileri olamaz.',
   page_out_of_range: 'Bu kitap {max} sayfa.',
   too_many_photos: 'En fazla {max} fotoğraf ekleyebilirsin.',

@@ -89,7 +89,7 @@ export function ShelfBrowser({
           value={shelf}
           onChange={setShelf}
         />
-        {(counts?.[shelf] !== 0 || text !== '') && (
+        {(shelf === 'not_finished' || counts?.[shelf] !== 0 || text !== '') && (
           <SearchField
             label={t('shelf.search')}
             maxLength={TEXT_LIMITS.searchQuery}

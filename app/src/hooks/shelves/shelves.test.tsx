@@ -17,6 +17,7 @@ const SHELVED_ITEM: ShelfItem = {
   rating: null,
   dateRead: null,
   currentPage: null,
+  note: null,
   isPrivate: false,
   updatedAt: '2026-01-01T09:00:00.000Z',
 };

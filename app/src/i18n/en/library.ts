@@ -12,6 +12,7 @@ export const library: typeof turkish = {
   recent: { title: 'Recent searches', clear: 'Clear', clearLabel: 'Clear recent searches' },
   rows: {
     popular: 'Widely read',
+    clubs: 'Read in clubs',
     followed_readers: 'From readers you follow',
     top_rated: 'Highest rated',
   },

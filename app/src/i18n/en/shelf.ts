@@ -2,8 +2,8 @@ import type { shelf as turkish } from '../tr/shelf';
 
 export const shelf: typeof turkish = {
   title: 'Shelves',
-  own: { read: 'Read', reading: 'Reading', want: 'Want to read' },
-  other: { read: 'Read', reading: 'Reading', want: 'Wants to read' },
+  own: { read: 'Read', reading: 'Reading', want: 'Want to read', not_finished: 'Not finished' },
+  other: { read: 'Read', reading: 'Reading', want: 'Wants to read', not_finished: 'Not finished' },
   addBook: 'Add a book',
   search: 'Search this shelf',
   offline: 'Your changes will be saved when you’re back online.',
@@ -44,6 +44,7 @@ export const shelf: typeof turkish = {
     title: 'This shelf is still empty',
     read: 'Add the books you’ve finished, and your ratings and dates will gather here.',
     reading: 'What are you reading these days? Find it in the Library and shelve it.',
+    not_finished: 'Books that you stop reading are kept here.',
     want: 'Set aside the books that catch your eye, so you remember them later.',
     other: 'Books will appear here when this reader shelves them.',
     action: 'Go to the Library',

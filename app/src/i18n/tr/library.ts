@@ -10,6 +10,7 @@ export const library = {
   recent: { title: 'Son aramaların', clear: 'Temizle', clearLabel: 'Son aramaları temizle' },
   rows: {
     popular: 'Çok okunanlar',
+    clubs: 'Kulüplerde okunanlar',
     followed_readers: 'Takip ettiklerinin raflarından',
     top_rated: 'En beğenilenler',
   },

@@ -1,7 +1,7 @@
 export const shelf = {
   title: 'Kitaplık',
-  own: { read: 'Okudum', reading: 'Okuyorum', want: 'Okuyacağım' },
-  other: { read: 'Okudu', reading: 'Okuyor', want: 'Okuyacak' },
+  own: { read: 'Okudum', reading: 'Okuyorum', want: 'Okuyacağım', not_finished: 'Yarım bıraktım' },
+  other: { read: 'Okudu', reading: 'Okuyor', want: 'Okuyacak', not_finished: 'Yarım bıraktı' },
   addBook: 'Kitap ekle',
   search: 'Bu rafta ara',
   offline: 'Değişikliklerin bağlantı gelince kaydedilecek.',
@@ -42,6 +42,7 @@ export const shelf = {
     title: 'Bu raf henüz boş',
     read: 'Bitirdiğin kitapları ekle; puanların ve okuma tarihlerin burada biriksin.',
     reading: 'Şu sıralar elinde hangi kitap var? Kütüphanede bul, rafına koy.',
+    not_finished: 'Yarım bıraktığın kitaplar burada durur.',
     want: 'Gözüne kestirdiğin kitapları buraya ayır, sırası gelince unutma.',
     other: 'Bu okur rafına kitap ekleyince burada görünecek.',
     action: 'Kütüphaneye git',

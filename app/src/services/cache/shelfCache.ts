@@ -36,6 +36,7 @@ const EMPTY_ENTRY = {
   dateRead: null,
   currentPage: null,
   isPrivate: false,
+  note: null,
   updatedAt: '',
 };
 
@@ -46,8 +47,8 @@ export function patchEntry(entry: ShelfEntry | null, patch: ShelfEdit['patch']):
 
 function moveCount(counts: ShelfCounts, source?: Shelf, destination?: Shelf): ShelfCounts {
   const result = { ...counts };
-  if (destination) result[destination] += 1;
-  if (source) result[source] = Math.max(0, result[source] - 1);
+  if (destination && destination !== 'not_finished') result[destination] += 1;
+  if (source && source !== 'not_finished') result[source] = Math.max(0, result[source] - 1);
   return result;
 }
 
@@ -59,6 +60,10 @@ function editShelfList(data: ShelfData, filter: ShelfFilter, edit: ShelfEdit): S
     ...page,
     items: page.items.filter(item => item.book.id !== book.id),
     counts: moveCount(page.counts, oldEntry?.shelf, newEntry?.shelf),
+    notFinishedCount:
+      page.notFinishedCount +
+      Number(newEntry?.shelf === 'not_finished') -
+      Number(oldEntry?.shelf === 'not_finished'),
   }));
   const newItem = newEntry && { ...newEntry, book };
   if (newItem && matchesShelfFilter(newItem, filter)) {

@@ -28,7 +28,7 @@ export const SHELF_COMPARATORS: Record<ShelfSort, (left: ShelfItem, right: Shelf
 };
 
 export function matchesShelfFilter({ book, shelf }: ShelfItem, filter: ShelfFilter): boolean {
-  if (filter.shelf && filter.shelf !== shelf) return false;
+  if (filter.shelf ? filter.shelf !== shelf : shelf === 'not_finished') return false;
   if (!filter.q) return true;
   const searchText = normalizeSearchText(
     [book.title, ...book.authors, ...book.translators].join(' '),

@@ -18,7 +18,7 @@ interface LookupContext extends CacheContext {
 }
 
 function createShelfData(items: ShelfItem[], counts = { read: 0, reading: 0, want: 0 }): ShelfData {
-  return { pages: [{ items, counts, nextCursor: null }], pageParams: [null] };
+  return { pages: [{ items, counts, notFinishedCount: 0, nextCursor: null }], pageParams: [null] };
 }
 
 function applyPendingEdits(

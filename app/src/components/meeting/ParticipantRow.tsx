@@ -1,0 +1,123 @@
+import type { MeetingParticipant } from '@derkenar/contract';
+import Hand from 'lucide-react-native/icons/hand';
+import UserX from 'lucide-react-native/icons/user-x';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { useConfirm } from '../../context/ConfirmDialogContext';
+import { useModerationMutation } from '../../hooks/meeting/useMeetingModeration';
+import { useImageSource } from '../../hooks/photos/useImageSource';
+import { joinDetails } from '../book/joinDetails';
+import { Avatar } from '../ui/Avatar';
+import { Button } from '../ui/Button';
+import { Icon } from '../ui/Icon';
+import { ListRow } from '../ui/ListRow';
+import { getDeviceIcon } from './deviceIcons';
+
+const AVATAR_SIZE = 40;
+
+interface ParticipantProps {
+  eventId: string;
+  participant: MeetingParticipant;
+}
+
+function ModerationButtons({ eventId, participant }: ParticipantProps): ReactElement {
+  const { t } = useTranslation();
+  const confirm = useConfirm();
+  const { mutate, isPending } = useModerationMutation(eventId, participant.id);
+  const { isMutedByAdmin, displayName } = participant;
+
+  async function removeParticipant(): Promise<void> {
+    const isConfirmed = await confirm({
+      title: t('meeting.participants.removeTitle', { name: displayName }),
+      message: t('meeting.participants.removeMessage'),
+      confirmLabel: t('meeting.participants.remove'),
+      destructive: true,
+    });
+    if (isConfirmed) mutate('removeParticipant');
+  }
+
+  return (
+    <View style={styles.actions}>
+      <Button
+        size="small"
+        variant="tonal"
+        label={t(`meeting.participants.${isMutedByAdmin ? 'allowMicrophone' : 'mute'}`)}
+        disabled={isPending}
+        onPress={() => mutate(isMutedByAdmin ? 'allowParticipantMicrophone' : 'muteParticipant')}
+      />
+      <Button
+        size="small"
+        variant="tonal"
+        icon={UserX}
+        label={t('meeting.participants.remove')}
+        disabled={isPending}
+        onPress={() => void removeParticipant()}
+      />
+    </View>
+  );
+}
+
+export function ParticipantRow({
+  canModerate,
+  ...props
+}: ParticipantProps & { canModerate: boolean }): ReactElement {
+  const { t } = useTranslation();
+  const {
+    displayName,
+    avatarUrl,
+    role,
+    isSelf,
+    isListenOnly,
+    isMutedByAdmin,
+    isHandRaised,
+    isMicrophoneOn,
+  } = props.participant;
+  const avatarSource = useImageSource(avatarUrl);
+  const labelKeys = [
+    isSelf && 'self',
+    role === 'admin' && 'admin',
+    isListenOnly && 'listener',
+    isMutedByAdmin && 'mutedByAdmin',
+    isHandRaised && 'handRaised',
+  ] as const;
+  return (
+    <View role="group" aria-label={displayName}>
+      <ListRow
+        label={displayName}
+        description={joinDetails(
+          ...labelKeys.map(key => (key ? t(`meeting.participants.${key}`) : null)),
+        )}
+        leading={<Avatar name={displayName} size={AVATAR_SIZE} source={avatarSource} />}
+        trailing={
+          <>
+            {isHandRaised && <Icon icon={Hand} tone="primary" />}
+            <View
+              accessible
+              role="img"
+              aria-label={t(
+                `meeting.participants.${isMicrophoneOn ? 'microphoneOn' : 'microphoneOff'}`,
+              )}
+            >
+              <Icon
+                icon={getDeviceIcon('microphone', isMicrophoneOn)}
+                tone={isMicrophoneOn ? 'secondary' : 'error'}
+              />
+            </View>
+          </>
+        }
+      />
+      {canModerate && !isSelf && <ModerationButtons {...props} />}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  actions: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    columnGap: 8,
+    marginTop: -10,
+    marginLeft: AVATAR_SIZE + 12,
+  },
+});

@@ -14,7 +14,8 @@ export type TabParamList = {
 /** The screens of a signed-in reader. */
 export type RootStackParamList = {
   Tabs: NavigatorScreenParams<TabParamList> | undefined;
-  Composer: { bookId?: string; postId?: string; outboxEntryId?: string } | undefined;
+  Composer:
+    { bookId?: string; clubId?: string; postId?: string; outboxEntryId?: string } | undefined;
   PostDetail: { postId: string; commentId?: string; focusComposer?: boolean };
   PostLikes: { postId: string };
   BookDetail: { bookId: string };

@@ -23,7 +23,8 @@ const AVATAR_GAP = 10;
 
 interface CommentRowProps {
   comment: ThreadComment;
-  postAuthorId: string | null | undefined;
+  /** True for the post's author and its club's admins. */
+  canModerate: boolean;
   isHighlighted: boolean;
   onReply: (comment: ThreadComment) => void;
   onEdit: (comment: ThreadComment) => void;
@@ -32,7 +33,7 @@ interface CommentRowProps {
 /** A comment, or an indented reply, with the actions that the viewer may take on it. */
 export const CommentRow = memo(function CommentRow({
   comment,
-  postAuthorId,
+  canModerate,
   isHighlighted,
   onReply,
   onEdit,
@@ -58,11 +59,13 @@ export const CommentRow = memo(function CommentRow({
 
   const actions = (
     <View style={styles.actions}>
-      <TextAction label={t('comments.reply')} onPress={() => onReply(comment)} />
+      {!comment.isBlocked && (
+        <TextAction label={t('comments.reply')} onPress={() => onReply(comment)} />
+      )}
       {isOwnComment && (
         <TextAction label={t('common.edit')} tone="secondary" onPress={() => onEdit(comment)} />
       )}
-      {(isOwnComment || postAuthorId === accountId) && (
+      {(isOwnComment || canModerate) && (
         <TextAction
           label={t('common.delete')}
           tone="secondary"

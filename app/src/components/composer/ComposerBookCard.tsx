@@ -14,11 +14,17 @@ import { Text } from '../ui/Text';
 interface ComposerBookCardProps {
   book: BookSummary;
   rating: number | null;
+  isClubPost: boolean;
   onChange: (fields: Partial<PostDraft>) => void;
 }
 
 /** The draft's book, and the rating that makes the post a review. */
-export function ComposerBookCard({ book, rating, onChange }: ComposerBookCardProps): ReactElement {
+export function ComposerBookCard({
+  book,
+  rating,
+  isClubPost,
+  onChange,
+}: ComposerBookCardProps): ReactElement {
   const { t } = useTranslation();
   return (
     <Card style={styles.card}>
@@ -46,7 +52,9 @@ export function ComposerBookCard({ book, rating, onChange }: ComposerBookCardPro
       </View>
       <View style={styles.row}>
         <Text variant="small" tone="secondary" aria-live="polite" style={styles.hint}>
-          {t(rating === null ? 'composer.rating.unratedHint' : 'composer.rating.ratedHint')}
+          {t(
+            `${isClubPost ? 'clubs.posts' : 'composer.rating'}.${rating === null ? 'unratedHint' : 'ratedHint'}`,
+          )}
         </Text>
         {rating !== null && (
           <TextAction label={t('common.rating.clear')} onPress={() => onChange({ rating: null })} />

@@ -1,6 +1,4 @@
 import { MAX_PHOTOS_PER_POST } from '@derkenar/contract';
-import Globe from 'lucide-react-native/icons/globe';
-import Lock from 'lucide-react-native/icons/lock';
 import { useRef, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, type TextInput } from 'react-native';
@@ -12,6 +10,7 @@ import type { PostDraft } from '../../hooks/posts/usePendingPosts';
 import { useCurrentUser } from '../../hooks/users/useCurrentUser';
 import { AttachedBook } from '../book/AttachedBook';
 import { BookPickerSheet } from '../book/BookPickerSheet';
+import { AudiencePicker } from '../club/AudiencePicker';
 import { FormScreenLayout } from '../layouts/FormScreenLayout';
 import { ScreenHeader } from '../layouts/ScreenHeader';
 import { OfflineBanner } from '../network/OfflineBanner';
@@ -23,7 +22,6 @@ import { MentionSuggestions } from '../text/MentionSuggestions';
 import { Button } from '../ui/Button';
 import { FieldError } from '../ui/FieldError';
 import { RatingStars } from '../ui/RatingStars';
-import { Tag } from '../ui/Tag';
 import { ComposerBookCard } from './ComposerBookCard';
 import { ComposerPhotos } from './ComposerPhotos';
 import { ComposerToolbar } from './ComposerToolbar';
@@ -87,9 +85,9 @@ export function ComposerForm({
         style={styles.banner}
       />
       <AuthorHeader author={author} opensProfile={false}>
-        <Tag
-          icon={author.isPrivate ? Lock : Globe}
-          label={t(author.isPrivate ? 'composer.audience.followers' : 'composer.audience.everyone')}
+        <AudiencePicker
+          club={draft.club}
+          onChange={isPublished ? undefined : club => updateDraft({ club })}
         />
       </AuthorHeader>
       <GrowingTextInput
@@ -108,7 +106,14 @@ export function ComposerForm({
         </>
       ) : (
         <>
-          {book && <ComposerBookCard book={book} rating={rating} onChange={updateDraft} />}
+          {book && (
+            <ComposerBookCard
+              book={book}
+              isClubPost={!!draft.club}
+              rating={rating}
+              onChange={updateDraft}
+            />
+          )}
           {hasPhotos && (
             <ComposerPhotos
               photos={photos}

@@ -17,6 +17,7 @@ import { useAccount } from '../../context/AccountContext';
 import { useFeedQuery, useNewPostCount } from '../../hooks/posts/useFeedQuery';
 import { usePendingPosts } from '../../hooks/posts/usePendingPosts';
 import type { FeedKind } from '../../services/cache/postCache';
+import { ClubSuggestions } from '../club/ClubSuggestions';
 import { PagedList } from '../layouts/PagedList';
 import { PendingPostList } from '../post/PendingPostList';
 import { PostCard } from '../post/PostCard';
@@ -54,7 +55,7 @@ export function FeedList({ kind, isActive, ref }: FeedListProps): ReactElement {
   const listRef = useRef<FlashListRef<Post>>(null);
   const feed = useFeedQuery(kind);
   const newPostCount = useNewPostCount(kind, feed, isActive && isFocused);
-  const pendingPosts = usePendingPosts();
+  const pendingPosts = usePendingPosts().filter(post => kind === 'following' || !post.club);
   // After a suggestion is followed, others' posts wait behind the button, so no suggestion moves.
   const [areSuggestionsPinned, setAreSuggestionsPinned] = useState(false);
 
@@ -115,7 +116,12 @@ export function FeedList({ kind, isActive, ref }: FeedListProps): ReactElement {
           )
         }
         footer={
-          showsSuggestions && <ReaderSuggestions onFollow={() => setAreSuggestionsPinned(true)} />
+          showsSuggestions && (
+            <>
+              <ReaderSuggestions onFollow={() => setAreSuggestionsPinned(true)} />
+              <ClubSuggestions />
+            </>
+          )
         }
       />
       {hasNewPosts && <NewPostsButton onPress={showNewestPosts} />}

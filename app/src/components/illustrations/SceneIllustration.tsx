@@ -3,6 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import Svg, { Circle, G, Path, Rect } from 'react-native-svg';
 import { artworkColors as colors } from '../../theme/colors';
 import { selectByHash } from '../../utils/hash';
+import { nightSkyScene, towerScene } from './outdoorScenes';
 import {
   drawCat,
   drawFerry,
@@ -16,6 +17,7 @@ import {
 
 const WIDTH = 390;
 const HEIGHT = 240;
+const GROUND_HEIGHT = 88;
 
 /** The x, width, height and colour of each book on the shelf. */
 const SHELF_BOOKS = [
@@ -124,17 +126,36 @@ const windowScene = (
   </>
 );
 
-/** Fills its parent with a bookshelf, İstanbul or window scene, selected by a hash of `seed`. */
-export function SceneIllustration({ seed }: { seed: string }): ReactElement {
+/** Each scene with the colour of its bottom edge. */
+const SCENES = [
+  [towerScene, colors.brown],
+  [nightSkyScene, colors.burgundy],
+  [windowScene, colors.brown],
+  [bookshelfScene, colors.brown],
+  [istanbulScene, colors.darkTeal],
+] as const;
+
+interface SceneIllustrationProps {
+  seed: string;
+  /** Extends the scene downwards with dark ground, for text over it. */
+  hasGround?: boolean;
+}
+
+/** Fills its parent with one of five scenes, selected by a hash of `seed`. */
+export function SceneIllustration({ seed, hasGround }: SceneIllustrationProps): ReactElement {
+  const [scene, groundColor] = selectByHash<(typeof SCENES)[number]>(seed, SCENES);
   return (
     <View aria-hidden style={StyleSheet.absoluteFill}>
       <Svg
         width="100%"
         height="100%"
-        viewBox={`0 0 ${WIDTH} ${HEIGHT}`}
+        viewBox={`0 0 ${WIDTH} ${hasGround ? HEIGHT + GROUND_HEIGHT : HEIGHT}`}
         preserveAspectRatio="xMidYMid slice"
       >
-        {selectByHash(seed, [bookshelfScene, istanbulScene, windowScene])}
+        {scene}
+        {hasGround && (
+          <Rect y={HEIGHT - 1} width={WIDTH} height={GROUND_HEIGHT + 1} fill={groundColor} />
+        )}
       </Svg>
     </View>
   );

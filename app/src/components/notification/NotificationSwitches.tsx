@@ -1,8 +1,4 @@
-import {
-  NOTIFICATION_TYPES,
-  type NotificationSettings,
-  type NotificationType,
-} from '@derkenar/contract';
+import { type NotificationSettings, type NotificationType } from '@derkenar/contract';
 import Mail from 'lucide-react-native/icons/mail';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -11,29 +7,28 @@ import { ListGroup } from '../ui/ListGroup';
 import { Switch } from '../ui/Switch';
 import { NOTIFICATION_ICONS } from './notificationIcons';
 
-const SECTIONS = ['posts', 'follows', 'clubs', 'events'] as const;
+/** The types of each switch. The first one gives it its label and icon. */
+const SECTIONS = [
+  { name: 'posts', switches: [['like'], ['comment'], ['reply'], ['mention']] },
+  { name: 'follows', switches: [['follow'], ['follow_request'], ['follow_approved']] },
+  {
+    name: 'clubs',
+    switches: [
+      ['club_announcement', 'club_book'],
+      ['club_request', 'club_approved', 'club_admin'],
+    ],
+  },
+  {
+    name: 'events',
+    switches: [
+      ['event_created', 'meeting_started'],
+      ['event_reminder'],
+      ['event_moved', 'event_cancelled'],
+    ],
+  },
+] as const;
 
-const SECTIONS_BY_TYPE: Record<NotificationType, (typeof SECTIONS)[number]> = {
-  like: 'posts',
-  comment: 'posts',
-  reply: 'posts',
-  mention: 'posts',
-  follow: 'follows',
-  follow_request: 'follows',
-  follow_approved: 'follows',
-  club_request: 'clubs',
-  club_approved: 'clubs',
-  club_admin: 'clubs',
-  club_announcement: 'clubs',
-  club_book: 'clubs',
-  event_created: 'events',
-  meeting_started: 'events',
-  event_reminder: 'events',
-  event_moved: 'events',
-  event_cancelled: 'events',
-};
-
-/** A switch for each notification type, and one for the email summary. */
+/** A switch for each group of notification types, and one for the email summary. */
 export function NotificationSwitches({
   disabledTypes,
   isEmailSummaryEnabled,
@@ -41,22 +36,22 @@ export function NotificationSwitches({
   const { t } = useTranslation();
   const { mutate: updateSettings } = useUpdateNotificationSettingsMutation();
 
-  function setTypeEnabled(type: NotificationType, isEnabled: boolean): void {
-    const otherTypes = disabledTypes.filter(disabledType => disabledType !== type);
-    updateSettings({ disabledTypes: isEnabled ? otherTypes : [...otherTypes, type] });
+  function setTypesEnabled(types: readonly NotificationType[], isEnabled: boolean): void {
+    const otherTypes = disabledTypes.filter(type => !types.includes(type));
+    updateSettings({ disabledTypes: isEnabled ? otherTypes : [...otherTypes, ...types] });
   }
 
   return (
     <>
-      {SECTIONS.map(section => (
-        <ListGroup key={section} title={t(`notifications.sections.${section}`)}>
-          {NOTIFICATION_TYPES.filter(type => SECTIONS_BY_TYPE[type] === section).map(type => (
+      {SECTIONS.map(({ name, switches }) => (
+        <ListGroup key={name} title={t(`notifications.sections.${name}`)}>
+          {switches.map(types => (
             <Switch
-              key={type}
-              icon={NOTIFICATION_ICONS[type]}
-              label={t(`notifications.types.${type}`)}
-              checked={!disabledTypes.includes(type)}
-              onChange={isEnabled => setTypeEnabled(type, isEnabled)}
+              key={types[0]}
+              icon={NOTIFICATION_ICONS[types[0]]}
+              label={t(`notifications.types.${types[0]}`)}
+              checked={types.every(type => !disabledTypes.includes(type))}
+              onChange={isEnabled => setTypesEnabled(types, isEnabled)}
             />
           ))}
         </ListGroup>

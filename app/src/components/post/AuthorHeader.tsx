@@ -63,7 +63,7 @@ export function AuthorHeader({
       ) : (
         <View style={[styles.row, styles.identity]}>{identity}</View>
       )}
-      <View style={styles.row}>{children}</View>
+      <View style={[styles.row, styles.trailing]}>{children}</View>
     </View>
   );
 }
@@ -74,5 +74,6 @@ const styles = StyleSheet.create({
   identity: { flex: 1, minWidth: 110, gap: 10 },
   labels: { flex: 1, overflow: 'hidden' },
   handle: { flexShrink: 1 },
+  trailing: { maxWidth: '100%' },
   time: { flexShrink: 0 },
 });

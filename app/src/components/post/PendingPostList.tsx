@@ -7,6 +7,7 @@ import { usePushScreen } from '../../hooks/feed/usePushScreen';
 import { usePendingPosts, type PendingPost } from '../../hooks/posts/usePendingPosts';
 import { createStyles } from '../../hooks/ui/createStyles';
 import { useCurrentUser } from '../../hooks/users/useCurrentUser';
+import { PostClubLink } from '../club/PostClubLink';
 import { Card } from '../ui/Card';
 import { Divider } from '../ui/Divider';
 import { Tag } from '../ui/Tag';
@@ -28,6 +29,7 @@ function PendingPostCard({ post, hidesBook }: PendingPostCardProps): ReactElemen
   const photos = post.photos.map(({ uri, ...photo }) => ({ ...photo, url: uri }));
   return (
     <Card role="article" variant="pending" style={[styles.card, isRefused && styles.refused]}>
+      {post.club && <PostClubLink club={post.club} />}
       <AuthorHeader author={author} createdAt={post.createdAt} opensProfile={false}>
         {isRefused ? (
           <Tag tone="error" icon={CircleAlert} label={t('post.draft.refused')} />
@@ -46,7 +48,7 @@ function PendingPostCard({ post, hidesBook }: PendingPostCardProps): ReactElemen
   );
 }
 
-/** Returns the reader's pending posts that belong in a list of one `kind`, or of one book. */
+/** Returns the reader's pending public posts that belong in a list of one `kind`, or of one book. */
 export function useListPendingPosts({
   kind,
   bookId,
@@ -55,8 +57,10 @@ export function useListPendingPosts({
   bookId?: string;
 }): PendingPost[] {
   return usePendingPosts().filter(
-    ({ book, rating }) =>
-      (!kind || kind === (rating === null ? 'text' : 'review')) && (!bookId || bookId === book?.id),
+    ({ book, rating, club }) =>
+      !club &&
+      (!kind || kind === (rating === null ? 'text' : 'review')) &&
+      (!bookId || bookId === book?.id),
   );
 }
 

@@ -6,6 +6,8 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { useAccount } from '../../context/AccountContext';
 import { usePushScreen } from '../../hooks/feed/usePushScreen';
+import { BlockedContentNotice } from '../club/BlockedContentNotice';
+import { PostClubLink } from '../club/PostClubLink';
 import { Card } from '../ui/Card';
 import { Divider } from '../ui/Divider';
 import { IconButton } from '../ui/IconButton';
@@ -14,12 +16,14 @@ import { FollowButton } from '../user/FollowButton';
 import { AuthorHeader } from './AuthorHeader';
 import { PostActions } from './PostActions';
 import { PostBody } from './PostBody';
-import { PostOptionsSheet, type PostWithAuthor } from './PostOptionsSheet';
+import { PostOptionsSheet } from './PostOptionsSheet';
 
 interface PostCardProps {
   post: Post;
   /** On a book's page: shows the rating without the book. */
   hidesBook?: boolean;
+  /** On a club's page: omits the club's name. */
+  hidesClub?: boolean;
   /** On the post's own screen: shows the whole text, and calls these instead of navigating. */
   detailHandlers?: { onCommentPress: () => void; onRemoved: () => void };
 }
@@ -28,6 +32,7 @@ interface PostCardProps {
 export const PostCard = memo(function PostCard({
   post,
   hidesBook,
+  hidesClub,
   detailHandlers,
 }: PostCardProps): ReactElement {
   const { t } = useTranslation();
@@ -35,11 +40,16 @@ export const PostCard = memo(function PostCard({
   const pushScreen = usePushScreen();
   const { id: postId, author, authorFollowState: followState } = post;
   // The sheet keeps its own post, since a list can recycle this row while it is open.
-  const [sheetProps, setSheetProps] = useState<{ post: PostWithAuthor; visible: boolean }>();
+  const [sheetProps, setSheetProps] = useState<{ post: Post; visible: boolean }>();
   // The button stays after a follow, to confirm it and to allow an undo.
   const [followablePostId, setFollowablePostId] = useState<string>();
   const hasFollowButton = followablePostId === postId;
-  const canFollow = author.id !== null && author.id !== accountId && followState !== 'active';
+  const canFollow =
+    !post.isBlocked &&
+    !post.club &&
+    author.id !== null &&
+    author.id !== accountId &&
+    followState !== 'active';
   if (canFollow && !hasFollowButton) setFollowablePostId(postId);
   const isLabelledReview = post.kind === 'review' && !hidesBook;
 
@@ -47,22 +57,25 @@ export const PostCard = memo(function PostCard({
     pushScreen('PostDetail', { postId, focusComposer: post.commentCount === 0 });
   }
 
+  if (post.isBlocked && !detailHandlers) {
+    return <BlockedContentNotice kind="post" onOpen={() => pushScreen('PostDetail', { postId })} />;
+  }
+
   return (
     <Card role="article" style={styles.card}>
+      {post.club && !hidesClub && <PostClubLink club={post.club} />}
       <AuthorHeader author={author} createdAt={post.createdAt}>
         {isLabelledReview && !hasFollowButton && <Tag icon={PenLine} label={t('post.review')} />}
-        {author.status !== 'deleted' && (
-          <>
-            {hasFollowButton && <FollowButton user={{ ...author, followState }} variant="tonal" />}
-            <IconButton
-              icon={Ellipsis}
-              tone="secondary"
-              label={t('post.options')}
-              onPress={() => setSheetProps({ post: { ...post, author }, visible: true })}
-              style={styles.optionsButton}
-            />
-          </>
+        {author.status !== 'deleted' && hasFollowButton && (
+          <FollowButton user={{ ...author, followState }} variant="tonal" />
         )}
+        <IconButton
+          icon={Ellipsis}
+          tone="secondary"
+          label={t('post.options')}
+          onPress={() => setSheetProps({ post, visible: true })}
+          style={styles.optionsButton}
+        />
       </AuthorHeader>
       <PostBody
         post={post}
@@ -71,8 +84,15 @@ export const PostCard = memo(function PostCard({
         ratingCaption={isLabelledReview && hasFollowButton ? t('post.review') : undefined}
         onTextPress={detailHandlers ? undefined : () => pushScreen('PostDetail', { postId })}
       />
-      <Divider />
-      <PostActions post={post} onCommentPress={detailHandlers?.onCommentPress ?? openComments} />
+      {!post.isBlocked && (
+        <>
+          <Divider />
+          <PostActions
+            post={post}
+            onCommentPress={detailHandlers?.onCommentPress ?? openComments}
+          />
+        </>
+      )}
       {sheetProps && (
         <PostOptionsSheet
           {...sheetProps}

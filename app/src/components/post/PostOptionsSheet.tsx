@@ -1,11 +1,13 @@
-import type { ExistingUserSummary, Post } from '@derkenar/contract';
+import type { Post } from '@derkenar/contract';
 import Ban from 'lucide-react-native/icons/ban';
 import PenLine from 'lucide-react-native/icons/pen-line';
+import Send from 'lucide-react-native/icons/send';
 import Trash from 'lucide-react-native/icons/trash';
 import UserRoundMinus from 'lucide-react-native/icons/user-round-minus';
 import UserRoundPlus from 'lucide-react-native/icons/user-round-plus';
 import VolumeX from 'lucide-react-native/icons/volume-x';
 import type { ReactElement } from 'react';
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useAccount } from '../../context/AccountContext';
 import { useConfirm } from '../../context/ConfirmDialogContext';
@@ -17,19 +19,19 @@ import {
   useFollowMutation,
   useMuteMutation,
 } from '../../hooks/users/useRelationshipMutations';
+import { SendToChatSheet } from '../chat/SendToChatSheet';
+import { useClubPostOptions } from '../club/useClubPostOptions';
 import { OptionsSheet, type SheetOption } from '../ui/OptionsSheet';
 
-export type PostWithAuthor = Post & { author: ExistingUserSummary };
-
 interface PostOptionsSheetProps {
-  post: PostWithAuthor;
+  post: Post;
   visible: boolean;
   onClose: () => void;
   /** Called when the reader deletes the post or blocks its author. */
   onRemoved?: () => void;
 }
 
-/** Edit and delete for an own post; follow, mute and block for another reader's. */
+/** The actions of a post's author, of any other reader, and of its club's admins. */
 export function PostOptionsSheet({
   post,
   onRemoved,
@@ -43,11 +45,13 @@ export function PostOptionsSheet({
   const { mutate: setFollowState } = useFollowMutation();
   const { mutate: setMute } = useMuteMutation();
   const { mutate: setBlock } = useBlockMutation();
-  const { id: userId, displayName: name } = post.author;
-  const isOwnPost = useAccount().accountId === userId;
+  const [isSendSheetVisible, setIsSendSheetVisible] = useState(false);
+  const adminOptions = useClubPostOptions(post, onRemoved);
+  const name = post.author.displayName ?? t('post.deletedAuthor');
+  const isOwnPost = useAccount().accountId === post.authorId;
   const isFollowed = post.authorFollowState !== 'none';
 
-  async function confirmRemoval(action: 'delete' | 'block'): Promise<void> {
+  async function confirmRemoval(action: 'delete' | 'block', onConfirm: () => void): Promise<void> {
     const isConfirmed = await confirm({
       title: t(`post.${action}.title`, { name }),
       message: t(`post.${action}.message`),
@@ -55,12 +59,11 @@ export function PostOptionsSheet({
       destructive: true,
     });
     if (!isConfirmed) return;
-    if (action === 'delete') deletePost({ postId: post.id });
-    else setBlock({ userId, isBlocked: true });
+    onConfirm();
     onRemoved?.();
   }
 
-  function muteAuthor(): void {
+  function muteAuthor(userId: string): void {
     setMute({ userId, isMuted: true });
     showInfo(t('post.mute.done', { name }), {
       label: t('common.undo'),
@@ -68,44 +71,63 @@ export function PostOptionsSheet({
     });
   }
 
-  const ownOptions: SheetOption[] = [
-    {
-      label: t('common.edit'),
-      icon: PenLine,
-      onPress: () => pushScreen('Composer', { postId: post.id }),
-    },
-    {
-      label: t('post.delete.label'),
-      icon: Trash,
-      destructive: true,
-      onPress: () => void confirmRemoval('delete'),
-    },
+  function listAuthorOptions(userId: string): SheetOption[] {
+    if (isOwnPost) {
+      return [
+        {
+          label: t('common.edit'),
+          icon: PenLine,
+          onPress: () => pushScreen('Composer', { postId: post.id }),
+        },
+        {
+          label: t('post.delete.label'),
+          icon: Trash,
+          destructive: true,
+          onPress: () => void confirmRemoval('delete', () => deletePost({ postId: post.id })),
+        },
+      ];
+    }
+    return [
+      {
+        label: t(isFollowed ? 'post.follow.unfollow' : 'post.follow.state.none'),
+        icon: isFollowed ? UserRoundMinus : UserRoundPlus,
+        onPress: () => setFollowState({ userId, followState: isFollowed ? 'none' : 'active' }),
+      },
+      {
+        label: t('post.mute.label'),
+        description: t('post.mute.description'),
+        icon: VolumeX,
+        onPress: () => muteAuthor(userId),
+      },
+      {
+        label: t('post.block.label'),
+        icon: Ban,
+        destructive: true,
+        onPress: () => void confirmRemoval('block', () => setBlock({ userId, isBlocked: true })),
+      },
+    ];
+  }
+
+  const readerOptions: SheetOption[] = [
+    { label: t('clubs.posts.sendToChat'), icon: Send, onPress: () => setIsSendSheetVisible(true) },
+    ...(post.authorId ? listAuthorOptions(post.authorId) : []),
   ];
-  const authorOptions: SheetOption[] = [
-    {
-      label: t(isFollowed ? 'post.follow.unfollow' : 'post.follow.state.none'),
-      icon: isFollowed ? UserRoundMinus : UserRoundPlus,
-      onPress: () => setFollowState({ userId, followState: isFollowed ? 'none' : 'active' }),
-    },
-    {
-      label: t('post.mute.label'),
-      description: t('post.mute.description'),
-      icon: VolumeX,
-      onPress: muteAuthor,
-    },
-    {
-      label: t('post.block.label'),
-      icon: Ban,
-      destructive: true,
-      onPress: () => void confirmRemoval('block'),
-    },
-  ];
+  const options = [...(post.isBlocked ? [] : readerOptions), ...adminOptions].sort(
+    (left, right) => Number(!!left.destructive) - Number(!!right.destructive),
+  );
 
   return (
-    <OptionsSheet
-      title={isOwnPost ? t('post.ownPost') : name}
-      options={isOwnPost ? ownOptions : authorOptions}
-      {...sheetProps}
-    />
+    <>
+      <OptionsSheet
+        title={isOwnPost ? t('post.ownPost') : name}
+        options={options}
+        {...sheetProps}
+      />
+      <SendToChatSheet
+        postId={post.id}
+        visible={isSendSheetVisible}
+        onClose={() => setIsSendSheetVisible(false)}
+      />
+    </>
   );
 }

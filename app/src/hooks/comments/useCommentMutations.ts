@@ -1,9 +1,11 @@
 import { commentRoutes, type Comment } from '@derkenar/contract';
+import { useMutation } from '@tanstack/react-query';
 import { useCallback } from 'react';
 import { useAccount } from '../../context/AccountContext';
-import { updateComments } from '../../services/cache/commentCache';
 import type { CacheUpdate } from '../../services/cache/cacheUpdate';
+import { updateComments } from '../../services/cache/commentCache';
 import { postKeys, updateCommentCount } from '../../services/cache/postCache';
+import { useErrorToast } from '../network/useErrorToast';
 import { useOptimisticMutation, type Mutation } from '../network/useOptimisticMutation';
 
 interface CommentDraft {
@@ -56,5 +58,15 @@ export function useDeleteCommentMutation(): Mutation<{ postId: string; commentId
       ...updateCommentCount(queryClient, postId, -1),
     ],
     getStaleKeys: ({ postId }) => [postKeys.detail(postId)],
+  });
+}
+
+/** Fetches a blocked member's comment with its content, which stays out of the cache. */
+export function useOpenCommentMutation(): Mutation<string, Comment> {
+  const { apiClient } = useAccount();
+  const showError = useErrorToast();
+  return useMutation({
+    mutationFn: (id: string) => apiClient.call(commentRoutes.getComment, { params: { id } }),
+    onError: (error: Error) => showError(error),
   });
 }

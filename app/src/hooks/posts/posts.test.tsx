@@ -27,7 +27,7 @@ import { usePendingPosts, useSubmitPost } from './usePendingPosts';
 import { useSetLike } from './usePostMutations';
 import { usePostQuery } from './usePostQueries';
 
-const DRAFT = { text: 'Yeni', photos: [], book: null, rating: null };
+const DRAFT = { text: 'Yeni', photos: [], book: null, rating: null, club: null };
 const FIRST_PAGE = createPage(
   [createPost({ id: '10' }), createPost({ id: '9', authorId: '3' })],
   'next',

@@ -1,4 +1,4 @@
-import type { BookSummary } from '@derkenar/contract';
+import type { BookSummary, ClubReference } from '@derkenar/contract';
 import { useCallback, useMemo } from 'react';
 import { useAccount } from '../../context/AccountContext';
 import { findShelfEntry } from '../../services/cache/shelfLookup';
@@ -12,6 +12,8 @@ export interface PostDraft {
   photos: (LocalPhoto & { altText: string })[];
   book: BookSummary | null;
   rating: number | null;
+  /** The audience; null for a public post. */
+  club: ClubReference | null;
 }
 
 /** A post in the outbox. Lists omit the server's copy of it, so the two never show together. */
@@ -26,8 +28,9 @@ export function usePendingPosts(): PendingPost[] {
   return useMemo(
     () =>
       drafts
-        .map(({ payload: { text, photos, book, rating }, ...state }) => ({
+        .map(({ payload: { text, photos, book, rating, club = null }, ...state }) => ({
           ...state,
+          club,
           text,
           book,
           rating,
@@ -61,9 +64,10 @@ function mergePayloads(oldPayload: PostPayload, newPayload: PostPayload): PostPa
 export function useSubmitPost(): (draft: PostDraft, entryId?: string) => Promise<void> {
   const account = useAccount();
   return useCallback(
-    async ({ text, photos, book, rating }, entryId) => {
+    async ({ text, photos, book, rating, club }, entryId) => {
       const { outbox } = account;
       const payload: PostPayload = {
+        club,
         text,
         book,
         rating,

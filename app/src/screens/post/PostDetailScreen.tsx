@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View, type TextInput } from 'react-native';
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { BlockedCommentRow } from '../../components/comment/BlockedCommentRow';
 import { CommentInput } from '../../components/comment/CommentInput';
 import { CommentRow, MissingCommentRow } from '../../components/comment/CommentRow';
 import { PagedList } from '../../components/layouts/PagedList';
@@ -13,6 +14,7 @@ import { PostCard } from '../../components/post/PostCard';
 import { PostLoadState } from '../../components/post/PostLoadState';
 import { EmptyState } from '../../components/ui/EmptyState';
 import { SectionHeader } from '../../components/ui/SectionHeader';
+import { useAccount } from '../../context/AccountContext';
 import { useCommentEditor } from '../../hooks/composer/useCommentEditor';
 import { usePostThread, type ThreadRow } from '../../hooks/feed/usePostThread';
 import { useThreadScroll } from '../../hooks/feed/useThreadScroll';
@@ -31,7 +33,8 @@ export function PostDetailScreen({
   const editor = useCommentEditor(postId, inputRef);
   const { startReply, startEdit } = editor;
   const { data: post } = postQuery;
-  const postAuthorId = post?.authorId;
+  const { accountId } = useAccount();
+  const canModerate = !!post && (post.authorId === accountId || post.isClubAdmin);
 
   const detailHandlers = useMemo(
     () => ({ onCommentPress: () => inputRef.current?.focus(), onRemoved: navigation.goBack }),
@@ -39,19 +42,21 @@ export function PostDetailScreen({
   );
 
   const renderRow = useCallback(
-    ({ item: { comment } }: { item: ThreadRow }) =>
-      comment ? (
-        <CommentRow
+    ({ item: { comment } }: { item: ThreadRow }) => {
+      if (!comment) return <MissingCommentRow />;
+      const Row = comment.isBlocked ? BlockedCommentRow : CommentRow;
+      return (
+        <Row
+          key={comment.isBlocked ? comment.id : undefined}
           comment={comment}
-          postAuthorId={postAuthorId}
+          canModerate={canModerate}
           isHighlighted={comment.id === commentId}
           onReply={startReply}
           onEdit={startEdit}
         />
-      ) : (
-        <MissingCommentRow />
-      ),
-    [commentId, postAuthorId, startEdit, startReply],
+      );
+    },
+    [commentId, canModerate, startEdit, startReply],
   );
 
   const likesAction = {
@@ -99,7 +104,7 @@ export function PostDetailScreen({
             ) : null
           }
         />
-        {(post || editor.text !== '') && (
+        {((post && !post.isBlocked) || editor.text !== '') && (
           <CommentInput editor={editor} inputRef={inputRef} autoFocus={focusComposer} />
         )}
       </KeyboardAvoidingView>

@@ -15,6 +15,7 @@ export const postKeys = {
   byUser: (userId: string) => ['posts', 'list', 'user', userId] as const,
   byUserAndKind: (userId: string, kind: PostKind | 'all') =>
     ['posts', 'list', 'user', userId, kind] as const,
+  byClub: (clubId: string) => ['posts', 'list', 'club', clubId] as const,
   reviews: ['posts', 'list', 'reviews'] as const,
   bookReviews: (bookId: string) => ['posts', 'list', 'reviews', bookId] as const,
   newPostCount: (kind: FeedKind, since: string) => ['posts', 'newCount', kind, since] as const,
@@ -58,7 +59,9 @@ export function insertPost(queryKey: readonly string[], post: Post): CacheUpdate
 export function findCachedPost(queryClient: QueryClient, postId: string): Post | undefined {
   return (
     queryClient.getQueryData<Post>(postKeys.detail(postId)) ??
-    listCachedItems<Post>(queryClient, postKeys.lists).find(post => post.id === postId)
+    listCachedItems<Post>(queryClient, postKeys.lists).find(
+      post => post.id === postId && !post.isBlocked,
+    )
   );
 }
 

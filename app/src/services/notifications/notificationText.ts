@@ -21,10 +21,11 @@ interface NotificationText {
 
 export function formatNotification(notification: Notification, t: TFunction): NotificationText {
   const { type, club, event, excerpt } = notification;
+  const actionKey = type === 'mention' && notification.messageId ? 'messageMention' : type;
   const clubName = club?.name ?? '';
   return {
     subject: formatActors(notification, t) || clubName,
-    action: t(`notifications.actions.${type}`, { clubName }),
+    action: t(`notifications.actions.${actionKey}`, { clubName }),
     detail: event?.title ?? excerpt?.replace(/\s+/g, ' ') ?? null,
   };
 }

@@ -1,0 +1,87 @@
+import type { ClubDetail } from '@derkenar/contract';
+import EyeOff from 'lucide-react-native/icons/eye-off';
+import Lock from 'lucide-react-native/icons/lock';
+import MapPin from 'lucide-react-native/icons/map-pin';
+import UserRoundPlus from 'lucide-react-native/icons/user-round-plus';
+import Video from 'lucide-react-native/icons/video';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { usePushScreen } from '../../hooks/feed/usePushScreen';
+import { usePostQuery } from '../../hooks/posts/usePostQueries';
+import { isClubMember } from '../../services/cache/clubCache';
+import { joinDetails } from '../book/joinDetails';
+import { ClubEvents } from '../event/ClubEvents';
+import { PostCard } from '../post/PostCard';
+import { Banner } from '../ui/Banner';
+import { ExpandableText } from '../ui/ExpandableText';
+import { ListGroup } from '../ui/ListGroup';
+import { SectionHeader } from '../ui/SectionHeader';
+import { UserRow } from '../user/UserRow';
+import { ClubChannels } from './ClubChannels';
+import { ClubFact } from './ClubFact';
+
+function PinnedPost({ postId }: { postId: string }): ReactElement | null {
+  const { t } = useTranslation();
+  const { data: post } = usePostQuery(postId);
+  if (!post) return null;
+  return (
+    <View>
+      <SectionHeader title={t('clubs.posts.pinned')} />
+      <PostCard post={post} hidesClub />
+    </View>
+  );
+}
+
+/** A club's description and next events; for members its channels, and for others its admins. */
+export function ClubOverview({ club }: { club: ClubDetail }): ReactElement {
+  const { t } = useTranslation();
+  const pushScreen = usePushScreen();
+  const about = (
+    <ListGroup title={t('clubs.home.about')}>
+      <View style={styles.about}>
+        {club.description !== '' && <ExpandableText text={club.description} />}
+        <ClubFact icon={MapPin} text={joinDetails(club.district, club.city)} />
+        {club.meetsOnline && <ClubFact icon={Video} text={t('clubs.form.meetsOnline')} />}
+        {!club.isListed && <ClubFact icon={EyeOff} text={t('clubs.home.unlisted')} />}
+      </View>
+    </ListGroup>
+  );
+
+  if (!isClubMember(club)) {
+    return (
+      <>
+        {about}
+        <ClubEvents club={club} isPreview />
+        {club.admins.length > 0 && (
+          <ListGroup title={t('clubs.home.admins')}>
+            {club.admins.map(admin => (
+              <UserRow key={admin.id} user={admin} />
+            ))}
+          </ListGroup>
+        )}
+        <ClubFact icon={Lock} text={t('clubs.home.membersOnly')} />
+      </>
+    );
+  }
+  return (
+    <>
+      {club.requestCount > 0 && !club.isArchived && (
+        <Banner
+          icon={UserRoundPlus}
+          title={t('clubs.requestCount', { count: club.requestCount })}
+          action={{
+            label: t('clubs.home.reviewRequests'),
+            onPress: () => pushScreen('ClubMembers', { clubId: club.id, state: 'requested' }),
+          }}
+        />
+      )}
+      <ClubEvents club={club} isPreview />
+      <ClubChannels club={club} />
+      {club.pinnedPostId !== null && <PinnedPost postId={club.pinnedPostId} />}
+      {about}
+    </>
+  );
+}
+
+const styles = StyleSheet.create({ about: { gap: 8, paddingVertical: 12 } });

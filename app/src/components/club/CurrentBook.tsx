@@ -1,0 +1,59 @@
+import type { Club } from '@derkenar/contract';
+import BookOpen from 'lucide-react-native/icons/book-open';
+import ChevronRight from 'lucide-react-native/icons/chevron-right';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { usePushScreen } from '../../hooks/feed/usePushScreen';
+import { isClubAdmin } from '../../services/cache/clubCache';
+import { BookCover } from '../book/BookCover';
+import { joinDetails } from '../book/joinDetails';
+import { Icon } from '../ui/Icon';
+import { ListRow } from '../ui/ListRow';
+import { Pressable } from '../ui/Pressable';
+import { Text } from '../ui/Text';
+
+/** The book that a club is reading. Without one, an admin can choose it. */
+export function CurrentBook({ club }: { club: Club }): ReactElement {
+  const { t } = useTranslation();
+  const pushScreen = usePushScreen();
+  const book = club.currentBook;
+  if (!book) {
+    const canChoose = isClubAdmin(club) && !club.isArchived;
+    return (
+      <ListRow
+        icon={BookOpen}
+        label={t(canChoose ? 'clubs.book.choose' : 'clubs.book.none')}
+        description={t('clubs.book.noneHint')}
+        onPress={canChoose ? () => pushScreen('ClubForm', { clubId: club.id }) : undefined}
+        style={styles.emptyRow}
+      />
+    );
+  }
+  return (
+    <Pressable onPress={() => pushScreen('BookDetail', { bookId: book.id })} style={styles.row}>
+      <BookCover title={book.title} author={book.authors[0]} coverUrl={book.coverUrl} width={60} />
+      <View style={styles.labels}>
+        <Text variant="caption" tone="secondary">
+          {joinDetails(
+            t('clubs.book.current'),
+            book.pageCount && t('clubs.book.pageCount', { count: book.pageCount }),
+          )}
+        </Text>
+        <Text variant="subheading" numberOfLines={2}>
+          {book.title}
+        </Text>
+        <Text variant="captionStrong" numberOfLines={1}>
+          {book.authors.join(', ')}
+        </Text>
+      </View>
+      <Icon icon={ChevronRight} size={18} tone="secondary" />
+    </Pressable>
+  );
+}
+
+const styles = StyleSheet.create({
+  emptyRow: { paddingVertical: 0 },
+  row: { flexDirection: 'row', alignItems: 'center' },
+  labels: { flex: 1, gap: 3, marginLeft: 16 },
+});

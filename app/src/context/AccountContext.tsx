@@ -17,7 +17,9 @@ import {
   type AccountServices,
 } from '../services/account/accountServices';
 import type { ApiClient } from '../services/api/client';
+import { getOperation, type OperationKind } from '../services/outbox/registry';
 import { usePlatform } from './PlatformContext';
+import { useRealtime } from './RealtimeContext';
 
 interface Account extends AccountServices {
   /** The profile at sign-in. Read `useCurrentUser` instead. */
@@ -33,6 +35,12 @@ interface AccountProviderProps {
   children: ReactNode;
 }
 
+function formatRefusal(reason: string, kind: OperationKind): string {
+  if (kind === 'sendMessage') return i18n.t('chat.delivery.refused', { reason });
+  const isDraft = getOperation(kind).draft !== undefined;
+  return i18n.t(isDraft ? 'post.outbox.keptAsDraft' : 'post.outbox.changeUndone', { reason });
+}
+
 /** Provides one account's API client, cache and outbox. Renders once stored data is restored. */
 export function AccountProvider({
   apiClient,
@@ -41,6 +49,7 @@ export function AccountProvider({
 }: AccountProviderProps): ReactElement | null {
   const { fileStore } = usePlatform();
   const { showError } = useToast();
+  const realtime = useRealtime();
   const accountId = initialUser.id;
   const services = useMemo(
     () =>
@@ -48,12 +57,10 @@ export function AccountProvider({
         accountId,
         apiClient,
         fileStore,
-        onWriteRefused: ({ detailMessage: reason }, isDraft) =>
-          showError(
-            i18n.t(isDraft ? 'post.outbox.keptAsDraft' : 'post.outbox.changeUndone', { reason }),
-          ),
+        realtime,
+        onWriteRefused: (error, kind) => showError(formatRefusal(error.detailMessage, kind)),
       }),
-    [accountId, apiClient, fileStore, showError],
+    [accountId, apiClient, fileStore, realtime, showError],
   );
   const account = useMemo(() => ({ ...services, initialUser }), [services, initialUser]);
   const [restoredServices, setRestoredServices] = useState<AccountServices>();

@@ -14,7 +14,7 @@ export function RealtimeProvider({ children }: { children: ReactNode }): ReactEl
     // The API client ends the session when this request receives 401.
     const onUnauthorized = (): void =>
       void Promise.allSettled([apiClient.call(userRoutes.getCurrentUser)]);
-    return createRealtimeClient({ apiUrl, token, onUnauthorized });
+    return createRealtimeClient({ apiUrl, token, getLocale: apiClient.getLocale, onUnauthorized });
   }, [apiClient, apiUrl, status]);
 
   useEffect(() => realtime?.start(), [realtime]);

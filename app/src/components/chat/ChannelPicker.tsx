@@ -51,7 +51,9 @@ export function ChannelPicker({ onSelect }: ChannelPickerProps): ReactElement {
   return (
     <PagedList
       query={query}
-      items={query.items.filter(club => club.membership?.state === 'active' && !club.isArchived)}
+      items={(query.data ?? []).filter(
+        club => club.membership?.state === 'active' && !club.isArchived,
+      )}
       renderItem={({ item }) => <ClubChannels club={item} onSelect={onSelect} />}
       keyExtractor={club => club.id}
       skeleton="person"

@@ -10,6 +10,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useSafeAreaFrame } from 'react-native-safe-area-context';
 import { createStyles } from '../../hooks/ui/createStyles';
+import { MessageReaderButton } from '../chat/MessageReaderButton';
 import { Button } from '../ui/Button';
 import { Icon } from '../ui/Icon';
 import { IconButton } from '../ui/IconButton';
@@ -37,7 +38,7 @@ export function ProfileHeader({ user, isOwn }: { user: User; isOwn: boolean }): 
           <UserAvatar user={user} size={avatarSize} />
         </View>
         {isOwn ? (
-          <View style={styles.ownActions}>
+          <View style={styles.actions}>
             <Button
               icon={Pencil}
               label={t('auth.profile.editTitle')}
@@ -52,7 +53,10 @@ export function ProfileHeader({ user, isOwn }: { user: User; isOwn: boolean }): 
             />
           </View>
         ) : (
-          <FollowButton user={user} size="medium" style={styles.followButton} />
+          <View style={styles.actions}>
+            <FollowButton user={user} size="medium" style={styles.followButton} />
+            <MessageReaderButton userId={user.id} />
+          </View>
         )}
       </View>
       <Text role="heading" variant="title">
@@ -90,7 +94,7 @@ const useStyles = createStyles(({ colors, radii, spacing }) => ({
     marginBottom: spacing.sm,
   },
   avatarRing: { padding: spacing.xs, borderRadius: radii.pill, backgroundColor: colors.background },
-  ownActions: { flexDirection: 'row', flexShrink: 1, gap: spacing.xs },
+  actions: { flexDirection: 'row', flexShrink: 1, gap: spacing.xs },
   editButton: { flexShrink: 1 },
   followButton: { minWidth: 132 },
   details: {

@@ -10,7 +10,7 @@ export function useOpenConversation(
   onOpened: (conversationId: string) => unknown,
 ): Mutation<string, ConversationDetail> {
   const { apiClient, queryClient } = useAccount();
-  return useMutation({
+  return useMutation<ConversationDetail, Error, string>({
     mutationFn: userId => apiClient.call(conversationRoutes.openConversation, { body: { userId } }),
     onSuccess: conversation => {
       queryClient.setQueryData(chatKeys.detail(conversation.id), conversation);

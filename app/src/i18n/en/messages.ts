@@ -21,8 +21,7 @@ export const messages: typeof turkish = {
   },
   empty: {
     title: 'No messages yet',
-    message:
-      'Your conversations will appear here. Start by finding readers who love the same books.',
-    action: 'Discover readers',
+    message: 'Your conversations will appear here. Write to a reader who loves the same books.',
+    action: 'Start a chat',
   },
 };

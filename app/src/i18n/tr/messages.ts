@@ -19,7 +19,7 @@ export const messages = {
   },
   empty: {
     title: 'Henüz mesajın yok',
-    message: 'Sohbetlerin burada görünecek. Önce seninle aynı kitapları seven okurları bul.',
-    action: 'Okurları keşfet',
+    message: 'Sohbetlerin burada görünecek. Seninle aynı kitapları seven bir okura yaz.',
+    action: 'Sohbet başlat',
   },
 };

@@ -1,6 +1,7 @@
 import Ellipsis from 'lucide-react-native/icons/ellipsis';
+import Send from 'lucide-react-native/icons/send';
 import Share2 from 'lucide-react-native/icons/share-2';
-import type { ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { BookActions } from '../../components/book/BookActions';
@@ -9,6 +10,7 @@ import { BookHero } from '../../components/book/BookHero';
 import { BookReviewList } from '../../components/book/BookReviewList';
 import { EditionList } from '../../components/book/EditionList';
 import { RatingSummary } from '../../components/book/RatingSummary';
+import { SendToChatSheet } from '../../components/chat/SendToChatSheet';
 import { DetailScreenFallback } from '../../components/layouts/DetailScreenFallback';
 import { DetailScreenLayout } from '../../components/layouts/DetailScreenLayout';
 import { OfflineBanner } from '../../components/network/OfflineBanner';
@@ -31,6 +33,7 @@ export function BookDetailScreen({
   const query = useBookQuery(bookId);
   const editor = useShelfEditor();
   const shareLink = useShareLink();
+  const [isSendSheetVisible, setIsSendSheetVisible] = useState(false);
   const book = query.data;
 
   if (!book) {
@@ -56,6 +59,11 @@ export function BookDetailScreen({
   }
 
   const writeReview = (): void => navigation.push('Composer', { bookId });
+  const sendAction = {
+    icon: Send,
+    label: t('chat.share.title'),
+    onPress: () => setIsSendSheetVisible(true),
+  };
   const shareAction = {
     icon: Share2,
     label: t('book.share'),
@@ -72,7 +80,7 @@ export function BookDetailScreen({
       <DetailScreenLayout
         title={book.title}
         onBack={navigation.goBack}
-        actions={book.shelfEntry ? [shareAction, optionsAction] : [shareAction]}
+        actions={[sendAction, shareAction, ...(book.shelfEntry ? [optionsAction] : [])]}
         hero={<BookHero book={book} />}
         card={
           <>
@@ -102,6 +110,11 @@ export function BookDetailScreen({
         </View>
       </DetailScreenLayout>
       <ShelfEditorSheets editor={editor} />
+      <SendToChatSheet
+        book={book}
+        visible={isSendSheetVisible}
+        onClose={() => setIsSendSheetVisible(false)}
+      />
     </>
   );
 }

@@ -1,29 +1,100 @@
-import type { ReactElement } from 'react';
+import { INBOXES, type DirectConversation, type Inbox } from '@derkenar/contract';
+import { useScrollToTop } from '@react-navigation/native';
+import type { FlashListRef } from '@shopify/flash-list';
+import SquarePen from 'lucide-react-native/icons/square-pen';
+import { useEffect, useRef, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ScrollView, StyleSheet } from 'react-native';
+import { StyleSheet } from 'react-native';
+import { ConversationRow } from '../../components/chat/ConversationRow';
+import { PagedList } from '../../components/layouts/PagedList';
 import { Screen } from '../../components/layouts/Screen';
 import { ScreenHeader } from '../../components/layouts/ScreenHeader';
+import { OfflineBanner } from '../../components/network/OfflineBanner';
 import { EmptyState } from '../../components/ui/EmptyState';
+import { IconButton } from '../../components/ui/IconButton';
+import { PillTabs } from '../../components/ui/PillTabs';
+import { Text } from '../../components/ui/Text';
+import { useConversationsQuery, useUnreadMessageCounts } from '../../hooks/chat/useChatQueries';
 import type { TabScreenProps } from '../../navigation/types';
+
+function renderRow({ item }: { item: DirectConversation }): ReactElement {
+  return <ConversationRow conversation={item} />;
+}
 
 export function MessagesScreen({ navigation }: TabScreenProps<'Messages'>): ReactElement {
   const { t } = useTranslation();
+  const [inbox, setInbox] = useState<Inbox>('primary');
+  const query = useConversationsQuery(inbox);
+  const requestCount = useUnreadMessageCounts()?.requests;
+  const listRef = useRef<FlashListRef<DirectConversation>>(null);
+  const startConversation = (): void => navigation.navigate('NewConversation');
+  const { refetch } = query;
+  const isRequests = inbox === 'requests';
+  const emptyKind = isRequests ? 'noRequests' : 'empty';
+
+  useScrollToTop(listRef);
+  useEffect(
+    () =>
+      navigation.addListener('tabPress', () => {
+        if (navigation.isFocused()) void refetch();
+      }),
+    [navigation, refetch],
+  );
+
   return (
     <Screen>
-      <ScreenHeader title={t('navigation.tabs.Messages')} />
-      <ScrollView contentContainerStyle={styles.content}>
-        <EmptyState
-          illustration="messages"
-          title={t('messages.empty.title')}
-          message={t('messages.empty.message')}
-          action={{
-            label: t('messages.empty.action'),
-            onPress: () => navigation.navigate('ReaderSearch'),
-          }}
-        />
-      </ScrollView>
+      <ScreenHeader
+        title={t('navigation.tabs.Messages')}
+        actions={
+          <IconButton
+            icon={SquarePen}
+            variant="filled"
+            label={t('messages.newMessage')}
+            onPress={startConversation}
+          />
+        }
+      />
+      <PillTabs
+        tabs={INBOXES.map(value => ({
+          value,
+          label: t(`messages.inbox.${value}`),
+          badgeCount: value === 'requests' ? requestCount : 0,
+        }))}
+        value={inbox}
+        onChange={setInbox}
+        style={styles.section}
+      />
+      <OfflineBanner />
+      <PagedList
+        key={inbox}
+        ref={listRef}
+        query={query}
+        items={query.items}
+        renderItem={renderRow}
+        keyExtractor={conversation => conversation.id}
+        skeleton="person"
+        header={
+          isRequests && query.items.length > 0 ? (
+            <Text variant="caption" tone="secondary" align="center" style={styles.section}>
+              {t('messages.requestsNotice')}
+            </Text>
+          ) : null
+        }
+        empty={
+          <EmptyState
+            illustration="messages"
+            title={t(`messages.${emptyKind}.title`)}
+            message={t(`messages.${emptyKind}.message`)}
+            action={
+              isRequests
+                ? undefined
+                : { label: t('messages.empty.action'), onPress: startConversation }
+            }
+          />
+        }
+      />
     </Screen>
   );
 }
 
-const styles = StyleSheet.create({ content: { flexGrow: 1, justifyContent: 'center' } });
+const styles = StyleSheet.create({ section: { marginHorizontal: 16, marginBottom: 12 } });

@@ -1,3 +1,4 @@
+import CheckCheck from 'lucide-react-native/icons/check-check';
 import Lock from 'lucide-react-native/icons/lock';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -49,6 +50,15 @@ export function PrivacySettingsScreen({
           onChange={isPrivate => void setPrivacy(isPrivate)}
         />
         {user.isPrivate && <FollowRequestsRow count={user.followRequestCount} />}
+      </ListGroup>
+      <ListGroup>
+        <Switch
+          icon={CheckCheck}
+          label={t('messages.readReceipts.label')}
+          description={t('messages.readReceipts.description')}
+          checked={user.sendsReadReceipts}
+          onChange={sendsReadReceipts => updateSettings({ sendsReadReceipts })}
+        />
       </ListGroup>
     </FormScreenLayout>
   );

@@ -8,20 +8,23 @@ import type { CacheContext } from '../cache/cacheUpdate';
 import { OptimisticUpdates } from '../cache/optimisticUpdates';
 import { startCachePersistence } from '../cache/persistence';
 import { createQueryClient } from '../cache/queryClient';
+import { startChatSync } from '../chat/chatSync';
 import { reportError } from '../errorReporting';
 import { commitOutcome, publishOptimisticUpdates } from '../outbox/cacheSync';
 import { Outbox } from '../outbox/outbox';
 import { OutboxSender } from '../outbox/outboxSender';
-import { getOperation } from '../outbox/registry';
+import type { OperationKind } from '../outbox/registry';
 import type { FileStore } from '../platform/fileStore';
+import type { RealtimeClient } from '../realtime/realtimeClient';
 import { refreshNetworkState, trackDeviceState } from './deviceState';
 
 interface AccountServicesOptions {
   accountId: string;
   apiClient: ApiClient;
   fileStore: FileStore;
-  /** Called when the server refuses a queued write, which is kept if `isDraft` or else undone. */
-  onWriteRefused: (error: ApiError, isDraft: boolean) => void;
+  realtime: RealtimeClient | null;
+  /** Called when the server refuses a queued write. */
+  onWriteRefused: (error: ApiError, kind: OperationKind) => void;
 }
 
 /** Everything that holds or sends one account's data. Nothing here is shared between accounts. */
@@ -31,6 +34,7 @@ export interface AccountServices extends CacheContext {
   optimisticUpdates: OptimisticUpdates;
   outbox: Outbox;
   outboxSender: OutboxSender;
+  realtime: RealtimeClient | null;
 }
 
 /** Has no side effects until `startAccountServices`. */
@@ -38,6 +42,7 @@ export function createAccountServices({
   accountId,
   apiClient,
   fileStore,
+  realtime,
   onWriteRefused,
 }: AccountServicesOptions): AccountServices {
   const context = { accountId, queryClient: createQueryClient() };
@@ -47,15 +52,14 @@ export function createAccountServices({
   const outboxSender = new OutboxSender({
     outbox,
     apiClient,
+    realtime,
     onSettled: (entry, outcome) => {
       commitOutcome(entry, outcome, context);
-      if (outcome.type === 'refused') {
-        onWriteRefused(outcome.error, getOperation(entry.kind).draft !== undefined);
-      }
+      if (outcome.type === 'refused') onWriteRefused(outcome.error, entry.kind);
     },
   });
   const connectivity = new Connectivity(apiClient);
-  return { ...context, apiClient, connectivity, optimisticUpdates, outbox, outboxSender };
+  return { ...context, apiClient, connectivity, optimisticUpdates, outbox, outboxSender, realtime };
 }
 
 /** Restores stored data, calls `onRestored` and starts sending. Returns the stop function. */
@@ -63,7 +67,7 @@ export function startAccountServices(
   services: AccountServices,
   onRestored: () => void,
 ): () => void {
-  const { accountId, queryClient, connectivity, outbox, outboxSender } = services;
+  const { accountId, queryClient, connectivity, outbox, outboxSender, realtime } = services;
   let isStopped = false;
 
   function resumeRequests(): void {
@@ -86,6 +90,8 @@ export function startAccountServices(
     connectivity.start(),
     connectivity.subscribe(resumeRequests),
     focusManager.subscribe(resumeRequests),
+    realtime?.subscribe('connect', () => outboxSender.setOnline(onlineManager.isOnline())),
+    realtime && startChatSync(services, realtime),
   ];
   const startupTasks = [persistence.restored, outbox.loadEntries(), refreshNetworkState()];
   void Promise.all(startupTasks.map(task => task.catch(reportError))).then(() => {
@@ -97,7 +103,7 @@ export function startAccountServices(
 
   return () => {
     isStopped = true;
-    stopFunctions.forEach(stop => stop());
+    stopFunctions.forEach(stop => stop?.());
     outboxSender.stop();
     queryClient.clear();
   };

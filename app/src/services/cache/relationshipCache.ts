@@ -1,5 +1,6 @@
 import type { FollowState } from '@derkenar/contract';
 import { evictQueries, type CacheUpdate } from './cacheUpdate';
+import { removeUserChat } from './chatCache';
 import { updateComments } from './commentCache';
 import { postKeys, updatePostLists, updatePosts } from './postCache';
 import { shelfKeys } from './shelfCache';
@@ -33,6 +34,7 @@ export function removeUserContent(userId: string): CacheUpdate[] {
     ...updatePosts(post => (post.authorId === userId ? null : post)),
     updateComments(comment => (comment.authorId === userId ? null : comment)),
     ...updateUserRows(userId, () => null),
+    ...removeUserChat(userId),
     removeUserRow(userKeys.muted, userId),
     updateProfile(userId, () => undefined),
     evictQueries(shelfKeys.byUser(userId)),

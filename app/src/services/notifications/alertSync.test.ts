@@ -1,4 +1,5 @@
-import { notificationRoutes, type Notification } from '@derkenar/contract';
+import { conversationRoutes, notificationRoutes, type Notification } from '@derkenar/contract';
+import { AppState } from 'react-native';
 import { createPage } from '../../../testing/contentFixtures';
 import { createCurrentUser } from '../../../testing/currentUser';
 import { createNotification } from '../../../testing/memoryNotifications';
@@ -23,6 +24,12 @@ async function createDevice(initialItems: Notification[] = []) {
     });
     return syncAlerts(API_URL, platform);
   }
+  api.reply(conversationRoutes.getUnreadMessageCounts, {
+    clubs: 0,
+    direct: 0,
+    requests: 0,
+    conversations: [],
+  });
   const session = await signIn('1');
   await syncInbox(initialItems);
   return { ...jest.mocked(platform.localNotifications), api, platform, session, signIn, syncInbox };
@@ -79,6 +86,45 @@ test('never alerts for an item that was read, or arrived while the inbox was vis
   expect(['inbox:11', 'inbox:10', 'other:1'].filter(dismissAlerts.mock.lastCall![0])).toEqual([
     'inbox:11',
   ]);
+});
+
+test('alerts once for a message that arrives in the background, and dismisses it when read', async () => {
+  const { api, syncInbox, showAlert, dismissAlerts, setBadgeCount } = await createDevice();
+  async function syncMessages(currentState: 'active' | 'background', ...messageIds: string[]) {
+    AppState.currentState = currentState;
+    const conversations = messageIds.slice(-1).map(newestMessageId => ({
+      id: '4',
+      title: 'Ada',
+      clubName: null,
+      unreadCount: messageIds.length,
+      newestMessageId,
+    }));
+    api.reply(conversationRoutes.getUnreadMessageCounts, {
+      clubs: 0,
+      direct: messageIds.length,
+      requests: 1,
+      conversations,
+    });
+    await syncInbox([]);
+  }
+
+  await syncMessages('active', '9');
+  await syncMessages('background', '9');
+  await syncMessages('background', '9', '10');
+  await syncMessages('background', '9', '10');
+  expect(showAlert.mock.calls.flat()).toMatchObject([
+    {
+      id: 'message:4',
+      title: 'Ada',
+      body: '2 yeni mesaj',
+      data: { target: { name: 'Conversation', params: { conversationId: '4' } } },
+    },
+  ]);
+  expect(setBadgeCount).toHaveBeenLastCalledWith(2);
+  expect(dismissAlerts.mock.lastCall?.[0]('message:4')).toBe(false);
+
+  await syncMessages('active');
+  expect(dismissAlerts.mock.lastCall?.[0]('message:4')).toBe(true);
 });
 
 test('discards a response that arrives after another account signed in', async () => {

@@ -1,5 +1,11 @@
-import { notificationRoutes, type Notification } from '@derkenar/contract';
+import {
+  compareIds,
+  conversationRoutes,
+  notificationRoutes,
+  type Notification,
+} from '@derkenar/contract';
 import AsyncStorage from '@react-native-async-storage/async-storage';
+import { AppState } from 'react-native';
 import { i18n } from '../../i18n/index';
 import { createApiClient } from '../api/client';
 import { ApiError } from '../api/errors';
@@ -8,9 +14,17 @@ import type { PlatformServices } from '../platform/types';
 import { loadPreferences, resolveLocale } from '../preferences';
 import { loadSession } from '../session/sessionStore';
 import { buildAlert, getAlertId, INBOX_ALERT_ID_PREFIX } from './inboxAlert';
+import {
+  advanceMessageCursors,
+  buildMessageAlert,
+  getMessageAlertId,
+  MESSAGE_ALERT_ID_PREFIX,
+  removeMessageCursors,
+} from './messageAlerts';
 
 const CURSOR_KEY = 'alert-cursor';
 const MAX_ALERTS_PER_SYNC = 5;
+const SYNCED_ALERT_ID_PREFIXES = [INBOX_ALERT_ID_PREFIX, MESSAGE_ALERT_ID_PREFIX];
 
 /** Notifications up to and including `lastId` never alert again on this device. */
 interface AlertCursor {
@@ -27,11 +41,6 @@ export function setInboxVisible(isVisible: boolean): void {
   isInboxVisible = isVisible;
 }
 
-/** Compares decimal ids, which exceed `Number.MAX_SAFE_INTEGER`. */
-function isNewerId(id: string, otherId: string): boolean {
-  return id.length === otherId.length ? id > otherId : id.length > otherId.length;
-}
-
 async function loadCursor(): Promise<AlertCursor | null> {
   return JSON.parse((await AsyncStorage.getItem(CURSOR_KEY)) ?? 'null') as AlertCursor | null;
 }
@@ -40,7 +49,7 @@ async function loadCursor(): Promise<AlertCursor | null> {
 async function advanceCursor(accountId: string, items: Notification[]): Promise<Notification[]> {
   const cursor = await loadCursor();
   const lastId = cursor?.lastId ?? '0';
-  const newItems = items.filter(item => isNewerId(item.id, lastId));
+  const newItems = items.filter(item => compareIds(item.id, lastId) > 0);
   const nextCursor: AlertCursor = { accountId, lastId: newItems[0]?.id ?? lastId };
   await AsyncStorage.setItem(CURSOR_KEY, JSON.stringify(nextCursor));
   return cursor ? newItems : [];
@@ -49,6 +58,7 @@ async function advanceCursor(accountId: string, items: Notification[]): Promise<
 async function clearAlerts({ localNotifications }: PlatformServices): Promise<void> {
   await localNotifications.dismissAlerts(() => true);
   await localNotifications.setBadgeCount(0);
+  await removeMessageCursors();
   await AsyncStorage.removeItem(CURSOR_KEY);
 }
 
@@ -62,20 +72,35 @@ async function updateAlerts(apiUrl: string, platform: PlatformServices): Promise
   const { token, user } = session;
   const locale = resolveLocale(await loadPreferences());
   const apiClient = createApiClient({ baseUrl: apiUrl, token, getLocale: () => locale });
-  const [{ items }, { unreadCount }] = await Promise.all([
+  const [{ items }, { unreadCount }, { clubs, direct, conversations }] = await Promise.all([
     apiClient.call(notificationRoutes.listNotifications, { query: {} }),
     apiClient.call(notificationRoutes.getUnreadNotificationCount),
+    apiClient.call(conversationRoutes.getUnreadMessageCounts),
   ]);
   // The reader can sign out while the requests are in flight.
   if ((await loadSession(secureStorage))?.token !== token) return;
 
   const newItems = await advanceCursor(user.id, items);
+  const newConversations = await advanceMessageCursors(conversations);
   if ((await localNotifications.getPermission()) !== 'granted') return;
-  const unreadAlertIds = items.filter(item => !item.isRead).map(getAlertId);
+  const unreadAlertIds = [
+    ...items.filter(item => !item.isRead).map(getAlertId),
+    ...conversations.map(getMessageAlertId),
+  ];
   await localNotifications.dismissAlerts(
-    alertId => alertId.startsWith(INBOX_ALERT_ID_PREFIX) && !unreadAlertIds.includes(alertId),
+    alertId =>
+      SYNCED_ALERT_ID_PREFIXES.some(prefix => alertId.startsWith(prefix)) &&
+      !unreadAlertIds.includes(alertId),
   );
-  await localNotifications.setBadgeCount(unreadCount);
+  await localNotifications.setBadgeCount(unreadCount + clubs + direct);
+  // In the foreground the tab badges announce a message.
+  if (AppState.currentState !== 'active') {
+    for (const conversation of newConversations.slice(0, MAX_ALERTS_PER_SYNC)) {
+      await localNotifications.showAlert(
+        buildMessageAlert(conversation, user.id, i18n.getFixedT(locale)),
+      );
+    }
+  }
   if (isInboxVisible) return;
   const alertedItems = newItems.filter(item => !item.isRead).slice(0, MAX_ALERTS_PER_SYNC);
   for (const item of alertedItems.reverse()) {
@@ -84,8 +109,8 @@ async function updateAlerts(apiUrl: string, platform: PlatformServices): Promise
 }
 
 /**
- * Makes the system's alerts and the icon's badge match the stored session's inbox. Runs are
- * sequential, so the socket and the background task cannot both alert. It never rejects.
+ * Makes the system's alerts and the icon's badge match the stored session's inbox and chats.
+ * Runs are sequential, so the socket and the background task cannot both alert. It never rejects.
  */
 export function syncAlerts(apiUrl: string, platform: PlatformServices): Promise<void> {
   if (isSyncQueued) return lastSync;

@@ -11,7 +11,7 @@ export const notificationTargetSchema = z.discriminatedUnion('name', [
   z.object({ name: z.literal('Event'), params: z.object({ eventId: z.string() }) }),
   z.object({
     name: z.literal('Conversation'),
-    params: z.object({ conversationId: z.string(), messageId: z.string() }),
+    params: z.object({ conversationId: z.string(), messageId: z.string().optional() }),
   }),
   z.object({ name: z.literal('ClubHome'), params: z.object({ clubId: z.string() }) }),
   z.object({

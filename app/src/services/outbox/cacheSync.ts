@@ -52,5 +52,6 @@ export function commitOutcome(
   } else if (outcome.type === 'retracted' && operation.draft) {
     commitUpdates(context.queryClient, [operation.draft.removeStoredCopy(outcome.idempotencyKey)]);
   }
-  refreshQueries(context.queryClient, operation.getStaleKeys?.(entry.payload, context) ?? []);
+  const staleKeys = operation.getStaleKeys?.(entry.payload, context, outcome.type === 'refused');
+  refreshQueries(context.queryClient, staleKeys ?? []);
 }

@@ -2,6 +2,7 @@ import type { QueryKey } from '@tanstack/react-query';
 import { z } from 'zod';
 import type { ApiClient } from '../api/client';
 import type { CacheContext, CacheUpdate } from '../cache/cacheUpdate';
+import type { RealtimeClient } from '../realtime/realtimeClient';
 
 /** The stored fields of an entry, apart from its kind and payload. */
 export const entryStateSchema = z.object({
@@ -30,6 +31,7 @@ export type Entry<Payload> = EntryState & { payload: Payload };
 
 export interface SendContext<Payload> {
   apiClient: ApiClient;
+  emitEvent: RealtimeClient['emitEvent'];
   /** Uploads the queued file at `path` and returns its media id. */
   uploadFile: (path: string, onProgress: (fraction: number) => void) => Promise<string>;
   reportProgress: (fraction: number) => void;
@@ -55,7 +57,7 @@ export interface Operation<Payload, Result> {
     context: CacheContext,
   ) => CacheUpdate[];
   /** The queries to refetch when the entry ends. */
-  getStaleKeys?: (payload: Payload, context: CacheContext) => QueryKey[];
+  getStaleKeys?: (payload: Payload, context: CacheContext, isRefused: boolean) => QueryKey[];
   /** The queued files of the payload. They are deleted when no entry lists them. */
   listFilePaths?: (payload: Payload) => string[];
   /** Present for a write with the reader's text: a refusal keeps it, and it can be edited. */
@@ -75,9 +77,3 @@ export function defineOperation<Payload, Result>(
 ): Operation<Payload, Result> {
   return operation;
 }
-
-/**
- * The text of a replay whose only purpose is to learn the id to delete. If the first request never
- * arrived, the replay creates an item, which must not hold what the reader withdrew.
- */
-export const RETRACTED_TEXT = '…';

@@ -2,6 +2,7 @@ import { computeBackoffMs } from '../api/backoff';
 import type { ApiClient } from '../api/client';
 import { ApiError } from '../api/errors';
 import { Subscribable } from '../cache/subscribable';
+import type { RealtimeClient } from '../realtime/realtimeClient';
 import type { Outbox } from './outbox';
 import { getOperation, type OutboxEntry } from './registry';
 import { sendEntry, type EntryOutcome } from './sendEntry';
@@ -19,6 +20,7 @@ const DEFAULT_TIMING = {
 interface OutboxSenderOptions {
   outbox: Outbox;
   apiClient: ApiClient;
+  realtime: RealtimeClient | null;
   onSettled: (entry: OutboxEntry, outcome: EntryOutcome) => void;
   timing?: typeof DEFAULT_TIMING;
 }
@@ -83,6 +85,11 @@ export class OutboxSender extends Subscribable {
   /** Returns the fraction sent while the entry is being attempted, and otherwise null. */
   getProgress(entryId: string): number | null {
     return this.attempts.get(entryId)?.progress ?? null;
+  }
+
+  /** True between a failed attempt of the entry and its next one. */
+  isInBackoff(entryId: string): boolean {
+    return this.retries.get(entryId)?.timer !== undefined;
   }
 
   private discardSupersededState(entries: readonly OutboxEntry[]): void {

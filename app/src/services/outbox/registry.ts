@@ -2,12 +2,13 @@ import type { z } from 'zod';
 import type { Entry, Operation } from './operation';
 import { createComment } from './operations/createComment';
 import { createPost } from './operations/createPost';
+import { sendMessage } from './operations/sendMessage';
 import { setLike } from './operations/setLike';
 import { setRating } from './operations/setRating';
 import { setShelf } from './operations/setShelf';
 
 /** The keys are stored with each entry, so they cannot be renamed. */
-const OPERATIONS = { createComment, createPost, setLike, setRating, setShelf };
+const OPERATIONS = { createComment, createPost, sendMessage, setLike, setRating, setShelf };
 
 export type OperationKind = keyof typeof OPERATIONS;
 export type PayloadOf<Kind extends OperationKind> = z.output<

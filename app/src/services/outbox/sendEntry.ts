@@ -1,6 +1,7 @@
 import { ERROR_STATUSES, getErrorMessage } from '@derkenar/contract';
 import type { ApiClient } from '../api/client';
 import { ApiError } from '../api/errors';
+import type { RealtimeClient } from '../realtime/realtimeClient';
 import type { SendContext } from './operation';
 import type { Outbox } from './outbox';
 import { getOperation, type OutboxEntry } from './registry';
@@ -15,6 +16,7 @@ interface Attempt {
   entry: OutboxEntry;
   outbox: Outbox;
   apiClient: ApiClient;
+  realtime: RealtimeClient | null;
   /** Aborted when the entry is edited or cancelled, or the sender stops. */
   signal: AbortSignal;
   onProgress: (fraction: number) => void;
@@ -41,9 +43,13 @@ function updateAttemptedEntry(
 }
 
 function createSendContext(attempt: Attempt): SendContext<unknown> {
-  const { apiClient, outbox, signal } = attempt;
+  const { apiClient, outbox, realtime, signal } = attempt;
   return {
     apiClient,
+    emitEvent: async (event, payload) => {
+      if (!realtime) throw new Error(`Event ${event.name} requires a realtime client`);
+      return realtime.emitEvent(event, payload);
+    },
     reportProgress: attempt.onProgress,
     savePayload: payload => updateAttemptedEntry(attempt, entry => ({ ...entry, payload })),
     markMayBeStored: () =>
@@ -66,7 +72,7 @@ async function retractRetiredKeys(attempt: Attempt): Promise<void> {
     try {
       await getOperation(entry.kind).draft?.retract(retiredKey, entry.payload, apiClient);
     } catch (error) {
-      // A refused replay or deletion leaves no item to delete. A 401 tells nothing about the item.
+      // A refused retraction cannot succeed later. A 401 tells nothing about the item.
       if (!(error instanceof ApiError && error.isRefusal && error.status !== 401)) throw error;
     }
     await updateAttemptedEntry(

@@ -2,7 +2,7 @@ import { commentRoutes, commentTextSchema } from '@derkenar/contract';
 import { z } from 'zod';
 import { insertComment, updateComments } from '../../cache/commentCache';
 import { postKeys, updateCommentCount, updatePost } from '../../cache/postCache';
-import { defineOperation, RETRACTED_TEXT } from '../operation';
+import { defineOperation } from '../operation';
 
 export const createComment = defineOperation({
   payloadSchema: z.object({
@@ -29,13 +29,11 @@ export const createComment = defineOperation({
     canAmend: () => true,
     removeStoredCopy: key =>
       updateComments(comment => (comment.idempotencyKey === key ? null : comment)),
-    retract: async (idempotencyKey, { postId, parentId }, apiClient) => {
-      const { id } = await apiClient.call(commentRoutes.createComment, {
+    retract: (idempotencyKey, { postId }, apiClient) =>
+      apiClient.call(commentRoutes.retractComment, {
         params: { id: postId },
-        body: { idempotencyKey, text: RETRACTED_TEXT, parentId },
-      });
-      await apiClient.call(commentRoutes.deleteComment, { params: { id } });
-    },
+        body: { idempotencyKey },
+      }),
   },
   getOptimisticUpdates: ({ payload }) =>
     updatePost(payload.postId, post => ({ ...post, commentCount: post.commentCount + 1 })),

@@ -13,7 +13,7 @@ import type { CacheContext, CacheUpdate } from '../../cache/cacheUpdate';
 import { insertPost, postKeys, updatePostLists } from '../../cache/postCache';
 import { listShelfQueryKeys } from '../../cache/shelfCache';
 import { userKeys } from '../../cache/userCache';
-import { defineOperation, RETRACTED_TEXT, type Entry, type SendContext } from '../operation';
+import { defineOperation, type Entry, type SendContext } from '../operation';
 import { queuedPhotosSchema, sendWithPhotos } from './queuedPhotos';
 import { setRating } from './setRating';
 

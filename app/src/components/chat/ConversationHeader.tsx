@@ -1,0 +1,121 @@
+import { useNavigation } from '@react-navigation/native';
+import ArrowLeft from 'lucide-react-native/icons/arrow-left';
+import EllipsisVertical from 'lucide-react-native/icons/ellipsis-vertical';
+import Search from 'lucide-react-native/icons/search';
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { FontScaleLimitContext } from '../../context/FontScaleLimitContext';
+import { createStyles } from '../../hooks/ui/createStyles';
+import { MAX_BAR_FONT_SCALE } from '../../theme/typography';
+import { IconButton } from '../ui/IconButton';
+import { Text } from '../ui/Text';
+import { UserAvatar } from '../user/UserAvatar';
+import { ChannelIcon } from './ChannelIcon';
+import { useConversationContext } from './ConversationContext';
+import { ConversationOptionsSheet } from './ConversationOptionsSheet';
+import { MessageLookupSheet } from './MessageLookupSheet';
+import { formatUserName } from './messageText';
+import { PinnedMessageBar } from './PinnedMessageBar';
+import { UnreadIndicator } from './UnreadIndicator';
+
+/** The rounded top bar, with the newest pinned message and the sheets that its buttons open. */
+export function ConversationHeader(): ReactElement {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  const navigation = useNavigation();
+  const insets = useSafeAreaInsets();
+  const { club, name, otherUser, isMuted, writeRestriction } =
+    useConversationContext().conversation;
+  const [sheet, setSheet] = useState<'options' | 'search' | 'pins' | null>(null);
+  const closeSheet = (): void => setSheet(null);
+  const subtitle = club
+    ? t('chat.channelSubtitle', { club: club.name, count: club.memberCount })
+    : otherUser?.handle && `@${otherUser.handle}`;
+
+  return (
+    <View style={[styles.header, { paddingTop: insets.top }]}>
+      <FontScaleLimitContext value={MAX_BAR_FONT_SCALE}>
+        <View style={styles.bar}>
+          <IconButton
+            icon={ArrowLeft}
+            variant="outlined"
+            label={t('common.back')}
+            onPress={() => navigation.goBack()}
+          />
+          <View style={styles.identity}>
+            {otherUser && <UserAvatar user={otherUser} size={38} />}
+            <View style={styles.labels}>
+              <View style={styles.titleLine}>
+                {club && (
+                  <ChannelIcon
+                    isArchived={writeRestriction === 'archived'}
+                    isAnnouncement={writeRestriction === 'announcement'}
+                  />
+                )}
+                <Text
+                  role="heading"
+                  variant={club ? 'heading' : 'subheading'}
+                  numberOfLines={1}
+                  style={styles.title}
+                >
+                  {name ?? formatUserName(otherUser, t)}
+                </Text>
+                <UnreadIndicator unreadCount={0} isMuted={isMuted} />
+              </View>
+              {subtitle ? (
+                <Text variant="small" tone="secondary" numberOfLines={1}>
+                  {subtitle}
+                </Text>
+              ) : null}
+            </View>
+          </View>
+          <IconButton
+            icon={Search}
+            tone="primary"
+            label={t('chat.search.title')}
+            onPress={() => setSheet('search')}
+          />
+          <IconButton
+            icon={EllipsisVertical}
+            tone="primary"
+            label={t('chat.options.title')}
+            onPress={() => setSheet('options')}
+          />
+        </View>
+        <PinnedMessageBar onOpenList={() => setSheet('pins')} />
+      </FontScaleLimitContext>
+      <ConversationOptionsSheet visible={sheet === 'options'} onClose={closeSheet} />
+      <MessageLookupSheet kind="search" visible={sheet === 'search'} onClose={closeSheet} />
+      <MessageLookupSheet kind="pins" visible={sheet === 'pins'} onClose={closeSheet} />
+    </View>
+  );
+}
+
+const useStyles = createStyles(({ colors, radii, shadows, spacing }) => ({
+  header: {
+    zIndex: 1,
+    borderBottomLeftRadius: radii.xl,
+    borderBottomRightRadius: radii.xl,
+    backgroundColor: colors.surface,
+    boxShadow: `0px 1px 0px ${colors.border}, ${shadows.card}`,
+  },
+  bar: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    paddingLeft: 12,
+    paddingRight: spacing.sm,
+    paddingVertical: 12,
+  },
+  identity: {
+    flex: 1,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.sm,
+    marginLeft: spacing.sm,
+  },
+  labels: { flex: 1 },
+  titleLine: { flexDirection: 'row', alignItems: 'center', gap: spacing.xs },
+  title: { flexShrink: 1 },
+}));

@@ -1,0 +1,64 @@
+import { useNavigation } from '@react-navigation/native';
+import Ban from 'lucide-react-native/icons/ban';
+import Bell from 'lucide-react-native/icons/bell';
+import BellOff from 'lucide-react-native/icons/bell-off';
+import Trash from 'lucide-react-native/icons/trash';
+import UserRound from 'lucide-react-native/icons/user-round';
+import UsersRound from 'lucide-react-native/icons/users-round';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useMuteConversationMutation } from '../../hooks/chat/useChatMutations';
+import { useConversationRemoval } from '../../hooks/chat/useConversationRemoval';
+import { OptionsSheet, type SheetOption } from '../ui/OptionsSheet';
+import type { SheetProps } from '../ui/Sheet';
+import { useConversationContext } from './ConversationContext';
+
+export function ConversationOptionsSheet(
+  props: Pick<SheetProps, 'visible' | 'onClose'>,
+): ReactElement {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const { conversation } = useConversationContext();
+  const { id, club, otherUser, isMuted } = conversation;
+  const { mutate: setMuted } = useMuteConversationMutation(id);
+  const { confirmBlock, confirmDeletion } = useConversationRemoval(conversation);
+  const reader = otherUser?.status === 'deleted' ? null : otherUser;
+
+  const options: (SheetOption | null)[] = [
+    club && {
+      icon: UsersRound,
+      label: t('chat.options.viewClub'),
+      onPress: () => navigation.navigate('ClubHome', { clubId: club.id }),
+    },
+    reader && {
+      icon: UserRound,
+      label: t('chat.options.viewProfile'),
+      onPress: () => navigation.navigate('Profile', { handle: reader.handle }),
+    },
+    {
+      icon: isMuted ? Bell : BellOff,
+      label: t(isMuted ? 'chat.options.unmute' : 'chat.options.mute'),
+      description: isMuted ? undefined : t('chat.options.muteDescription'),
+      onPress: () => setMuted(!isMuted),
+    },
+    otherUser && {
+      icon: Trash,
+      label: t('chat.options.delete'),
+      destructive: true,
+      onPress: () => void confirmDeletion(),
+    },
+    reader && {
+      icon: Ban,
+      label: t('post.block.label'),
+      destructive: true,
+      onPress: () => void confirmBlock(),
+    },
+  ];
+  return (
+    <OptionsSheet
+      title={t('chat.options.title')}
+      options={options.filter(option => option !== null)}
+      {...props}
+    />
+  );
+}

@@ -1,0 +1,131 @@
+import type { ConversationDetail } from '@derkenar/contract';
+import { useEffect, useEffectEvent, useMemo, useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useAccount } from '../../context/AccountContext';
+import { useChangeMessageMutation } from '../../hooks/chat/useChatMutations';
+import { useConversationStore } from '../../hooks/chat/useConversationStore';
+import type { EditorTarget } from '../../hooks/chat/useMessageEditor';
+import { usePendingMessages } from '../../hooks/chat/usePendingMessages';
+import { useToast } from '../../hooks/ui/useToast';
+import { useCurrentUser } from '../../hooks/users/useCurrentUser';
+import { getMessageKey, type ChatMessage } from '../../services/chat/messageRows';
+import { getMessagePermissions, getWriteRestriction } from '../../services/chat/permissions';
+import { Screen } from '../layouts/Screen';
+import { OfflineBanner } from '../network/OfflineBanner';
+import { ConversationContext, type ConversationContextValue } from './ConversationContext';
+import { ConversationFooter } from './ConversationFooter';
+import { ConversationHeader } from './ConversationHeader';
+import { HistoryStatus } from './HistoryStatus';
+import { MessageList } from './MessageList';
+import { MessageMenu } from './MessageMenu';
+
+// The header's surface extends under the status bar.
+const SCREEN_EDGES = ['left', 'right'] as const;
+
+interface ConversationViewProps {
+  conversation: ConversationDetail;
+  messageId?: string;
+}
+
+/** A channel or a direct conversation that the viewer can open. */
+export function ConversationView({ conversation, messageId }: ConversationViewProps): ReactElement {
+  const { t } = useTranslation();
+  const { showInfo } = useToast();
+  const { connectivity } = useAccount();
+  const insets = useSafeAreaInsets();
+  const user = useCurrentUser();
+  const { store, history, ...state } = useConversationStore(conversation.id, messageId);
+  const pendingMessages = usePendingMessages(conversation.id);
+  const { mutate: changeMessage } = useChangeMessageMutation();
+  const [editorTarget, setEditorTarget] = useState<EditorTarget | null>(null);
+  const [menu, setMenu] = useState({ messageKey: '', isVisible: false });
+
+  const storedMessages = history?.messages;
+  const messages = useMemo<ChatMessage[]>(
+    () => [...(storedMessages ?? []), ...pendingMessages],
+    [storedMessages, pendingMessages],
+  );
+  const menuMessage = messages.find(message => getMessageKey(message) === menu.messageKey);
+  const restriction = getWriteRestriction(conversation, user, messages);
+
+  const context = useMemo<ConversationContextValue>(
+    () => ({
+      conversation,
+      changeMessage,
+      getPermissions: message => getMessagePermissions(message, conversation, user.id, restriction),
+      openMenu: message => setMenu({ messageKey: getMessageKey(message), isVisible: true }),
+      startEditor: setEditorTarget,
+      showMessage: id => {
+        if (store.hasMessage(id) || !connectivity.isOffline())
+          void store.showTarget({ messageId: id });
+        else showInfo(t('post.outbox.networkError'));
+      },
+    }),
+    [changeMessage, connectivity, conversation, restriction, showInfo, store, t, user],
+  );
+
+  const { target } = state.position;
+  const reportMissingMessage = useEffectEvent(() => showInfo(t('chat.messageNotFound')));
+  useEffect(() => {
+    if (state.isLoaded && typeof target === 'object' && !store.hasMessage(target.messageId)) {
+      reportMissingMessage();
+    }
+  }, [state.isLoaded, store, target]);
+
+  return (
+    <ConversationContext value={context}>
+      <Screen edges={SCREEN_EDGES}>
+        {/* The keyboard covers the bottom inset that the footer adds. */}
+        <KeyboardAvoidingView
+          behavior="padding"
+          keyboardVerticalOffset={-insets.bottom}
+          style={styles.fill}
+        >
+          <ConversationHeader />
+          <OfflineBanner message={t('chat.offline')} style={styles.banner} />
+          <View style={styles.fill}>
+            {messages.length > 0 ? (
+              <MessageList
+                key={state.position.rangeId}
+                {...state}
+                store={store}
+                messages={messages}
+                hasOlder={history?.hasOlder ?? true}
+                hasNewer={history?.hasNewer ?? false}
+                isComplete={
+                  state.isLoaded && !!history && history.sequence >= history.latestSequence
+                }
+              />
+            ) : (
+              <HistoryStatus
+                isEmpty={history !== undefined}
+                isReadOnly={restriction !== null}
+                hasError={state.hasError}
+                onRetry={() => void store.syncHistory()}
+              />
+            )}
+          </View>
+          <ConversationFooter
+            restriction={restriction}
+            conversationId={conversation.id}
+            target={editorTarget}
+            onClearTarget={() => setEditorTarget(null)}
+            onSent={() => void store.showTarget('latest')}
+          />
+        </KeyboardAvoidingView>
+      </Screen>
+      {menuMessage && (
+        <MessageMenu
+          message={menuMessage}
+          visible={menu.isVisible}
+          onClose={() => setMenu({ ...menu, isVisible: false })}
+        />
+      )}
+    </ConversationContext>
+  );
+}
+
+const styles = StyleSheet.create({ fill: { flex: 1 }, banner: { marginTop: 8, marginBottom: 4 } });

@@ -1,0 +1,184 @@
+import { compareIds } from '@derkenar/contract';
+import { FlashList, type FlashListRef } from '@shopify/flash-list';
+import ChevronsDown from 'lucide-react-native/icons/chevrons-down';
+import { useCallback, useEffect, useMemo, useRef, useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Platform, StyleSheet, View } from 'react-native';
+import { useReducedMotion } from 'react-native-reanimated';
+import { useAccount } from '../../context/AccountContext';
+import { useMarkRead } from '../../hooks/chat/useMarkRead';
+import { useTypingNames } from '../../hooks/chat/useTyping';
+import type {
+  ConversationState,
+  ConversationStore,
+  ScrollTarget,
+} from '../../services/chat/conversationStore';
+import {
+  buildMessageRows,
+  getMessageKey,
+  type ChatMessage,
+  type MessageRowData,
+} from '../../services/chat/messageRows';
+import { IconButton } from '../ui/IconButton';
+import { useConversationContext } from './ConversationContext';
+import { MessageRow } from './MessageRow';
+import { PageStatus } from './PageStatus';
+import { TypingIndicator } from './TypingIndicator';
+
+/** The scroll distance from the end at which the button to the latest message appears. */
+const LATEST_BUTTON_OFFSET = 240;
+const END_PADDING = 10;
+const VIEWABILITY_CONFIG = { minimumViewTime: 150 };
+// react-native-web dismisses on every scroll event, including one caused by a new message.
+const KEYBOARD_DISMISS_MODE = Platform.OS === 'web' ? 'none' : 'on-drag';
+
+type Row = MessageRowData | { message: null; typingNames: string[] };
+
+interface MessageListProps extends ConversationState {
+  store: ConversationStore;
+  messages: ChatMessage[];
+  hasOlder: boolean;
+  hasNewer: boolean;
+  /** False while a message within the range may be missing. */
+  isComplete: boolean;
+}
+
+function getRowKey({ message }: Row): string {
+  return message ? getMessageKey(message) : 'typing';
+}
+
+function getRowType({ message }: Row): string {
+  return message ? (message.attachment ?? 'text') : 'typing';
+}
+
+/** Returns -1 for the end of the list. */
+function findTargetIndex(rows: MessageRowData[], target: ScrollTarget): number {
+  if (target === 'latest') return -1;
+  return rows.findIndex(row =>
+    target === 'unread' ? row.unreadCount > 0 : row.message.id === target.messageId,
+  );
+}
+
+/** One range of a conversation. Give it a new key when `position.rangeId` changes. */
+export function MessageList({
+  store,
+  messages,
+  position,
+  unread,
+  hasOlder,
+  hasNewer,
+  hasError,
+  isComplete,
+}: MessageListProps): ReactElement {
+  const { t } = useTranslation();
+  const { accountId } = useAccount();
+  const { conversation } = useConversationContext();
+  const animated = !useReducedMotion();
+  const typingNames = useTypingNames(conversation.id);
+  const listRef = useRef<FlashListRef<Row>>(null);
+  const appliedPositionRef = useRef(position);
+  const [lastVisibleIndex, setLastVisibleIndex] = useState(-1);
+  const [isFarFromEnd, setIsFarFromEnd] = useState(false);
+
+  const messageRows = useMemo(
+    () => buildMessageRows(messages, { accountId, hasOlder, unread }),
+    [accountId, hasOlder, messages, unread],
+  );
+  const rows = useMemo<Row[]>(
+    () =>
+      typingNames.length > 0 && !hasNewer
+        ? [...messageRows, { message: null, typingNames }]
+        : messageRows,
+    [hasNewer, messageRows, typingNames],
+  );
+  const { target } = position;
+  const targetIndex = findTargetIndex(messageRows, target);
+
+  const seenMessages = messages.slice(0, lastVisibleIndex + 1).filter(({ pending }) => !pending);
+  useMarkRead(conversation, isComplete ? seenMessages.at(-1)?.id : undefined);
+  const unseenCount = messages.filter(
+    ({ id, senderId, status }) =>
+      senderId !== accountId && status === 'visible' && compareIds(id, conversation.lastReadId) > 0,
+  ).length;
+
+  useEffect(() => {
+    if (appliedPositionRef.current === position) return;
+    appliedPositionRef.current = position;
+    void listRef.current?.scrollToIndex(
+      targetIndex < 0
+        ? { index: rows.length - 1, viewPosition: 1, viewOffset: END_PADDING }
+        : { index: targetIndex, viewPosition: 0.3, animated },
+    );
+  }, [animated, position, rows.length, targetIndex]);
+
+  const renderRow = useCallback(
+    ({ item }: { item: Row }) =>
+      item.message ? (
+        <MessageRow
+          {...item}
+          highlight={
+            typeof target === 'object' && target.messageId === item.message.id ? target : null
+          }
+        />
+      ) : (
+        <TypingIndicator names={item.typingNames} />
+      ),
+    [target],
+  );
+  const scrollAnchoring = useMemo(
+    () => ({
+      startRenderingFromBottom: true,
+      autoscrollToBottomThreshold: hasNewer ? undefined : 0.15,
+      // An animation that a burst of messages interrupts ends too far from the end to continue.
+      animateAutoScrollToBottom: false,
+    }),
+    [hasNewer],
+  );
+  const pageStatus = <PageStatus hasError={hasError} onRetry={() => void store.syncHistory()} />;
+
+  return (
+    <>
+      <FlashList
+        ref={listRef}
+        testID="message-list"
+        data={rows}
+        renderItem={renderRow}
+        keyExtractor={getRowKey}
+        getItemType={getRowType}
+        initialScrollIndex={targetIndex < 0 ? undefined : targetIndex}
+        maintainVisibleContentPosition={scrollAnchoring}
+        ListHeaderComponent={hasOlder ? pageStatus : null}
+        ListFooterComponent={hasNewer ? pageStatus : <View style={styles.end} />}
+        onStartReached={() => void store.loadPage('older')}
+        onStartReachedThreshold={0.5}
+        onEndReached={() => void store.loadPage('newer')}
+        viewabilityConfig={VIEWABILITY_CONFIG}
+        onViewableItemsChanged={({ viewableItems }) =>
+          setLastVisibleIndex(Math.max(-1, ...viewableItems.map(({ index }) => index ?? -1)))
+        }
+        onScroll={({ nativeEvent: { contentSize, contentOffset, layoutMeasurement } }) =>
+          setIsFarFromEnd(
+            contentSize.height - contentOffset.y - layoutMeasurement.height > LATEST_BUTTON_OFFSET,
+          )
+        }
+        keyboardShouldPersistTaps="handled"
+        keyboardDismissMode={KEYBOARD_DISMISS_MODE}
+      />
+      {(isFarFromEnd || hasNewer) && (
+        <IconButton
+          icon={ChevronsDown}
+          variant="outlined"
+          label={t('chat.showLatest')}
+          badgeCount={hasNewer ? 0 : unseenCount}
+          onPress={() => void store.showTarget('latest')}
+          style={styles.latestButton}
+        />
+      )}
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  end: { height: END_PADDING },
+  latestButton: { position: 'absolute', right: 12, bottom: 12 },
+});

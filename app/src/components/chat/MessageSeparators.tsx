@@ -1,0 +1,64 @@
+import { LinearGradient } from 'expo-linear-gradient';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { useTheme } from '../../context/ThemeContext';
+import { createStyles } from '../../hooks/ui/createStyles';
+import { useFormatters } from '../../hooks/ui/useFormatters';
+import { isSameDay } from '../../services/chat/messageRows';
+import { Text } from '../ui/Text';
+
+/** The server stops counting here. */
+const MAX_UNREAD_COUNT = 100;
+
+export function DateSeparator({ timestamp }: { timestamp: string }): ReactElement {
+  const { t } = useTranslation();
+  const { formatCalendarDate } = useFormatters();
+  const styles = useStyles();
+
+  function formatDay(date: Date, now: Date): string {
+    if (isSameDay(date, now)) return t('chat.today');
+    const yesterday = new Date(now.getFullYear(), now.getMonth(), now.getDate() - 1);
+    if (isSameDay(date, yesterday)) return t('common.time.yesterday');
+    const localDay = new Date(Date.UTC(date.getFullYear(), date.getMonth(), date.getDate()));
+    return formatCalendarDate(localDay.toISOString().slice(0, 10));
+  }
+
+  return (
+    <View style={styles.date}>
+      <Text role="heading" variant="smallStrong" tone="secondary">
+        {formatDay(new Date(timestamp), new Date())}
+      </Text>
+    </View>
+  );
+}
+
+export function UnreadMarker({ count }: { count: number }): ReactElement {
+  const { t } = useTranslation();
+  const { colors } = useTheme();
+  const styles = useStyles();
+  return (
+    <LinearGradient
+      colors={[colors.background, colors.unreadBorder, colors.background]}
+      start={{ x: 0, y: 0 }}
+      end={{ x: 1, y: 0 }}
+      style={styles.unread}
+    >
+      <Text role="heading" variant="smallStrong" align="center">
+        {count < MAX_UNREAD_COUNT ? t('chat.unreadCount', { count }) : t('chat.manyUnread')}
+      </Text>
+    </LinearGradient>
+  );
+}
+
+const useStyles = createStyles(({ colors, radii, spacing }) => ({
+  date: {
+    alignSelf: 'center',
+    marginTop: 14,
+    paddingHorizontal: 12,
+    paddingVertical: spacing.xs,
+    borderRadius: radii.pill,
+    backgroundColor: colors.muted,
+  },
+  unread: { marginTop: 12, paddingVertical: 5 },
+}));

@@ -1,0 +1,55 @@
+import List from 'lucide-react-native/icons/list';
+import Pin from 'lucide-react-native/icons/pin';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { usePinnedMessagesQuery } from '../../hooks/chat/useChatQueries';
+import { createStyles } from '../../hooks/ui/createStyles';
+import { Icon } from '../ui/Icon';
+import { IconButton } from '../ui/IconButton';
+import { Pressable } from '../ui/Pressable';
+import { Text } from '../ui/Text';
+import { useConversationContext } from './ConversationContext';
+import { formatPreview } from './messageText';
+
+export function PinnedMessageBar({ onOpenList }: { onOpenList: () => void }): ReactElement | null {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  const { conversation, showMessage } = useConversationContext();
+  const [message] = usePinnedMessagesQuery(conversation.id).items;
+  if (!message) return null;
+  const preview = formatPreview(message, t);
+  return (
+    <View style={styles.bar}>
+      <Pressable
+        aria-label={t('common.labelWithValue', { label: t('chat.pins.label'), value: preview })}
+        onPress={() => showMessage(message.id)}
+        style={styles.message}
+      >
+        <Icon icon={Pin} size={15} tone="link" filled />
+        <Text variant="caption" numberOfLines={1} style={styles.preview}>
+          {preview}
+        </Text>
+      </Pressable>
+      <IconButton
+        icon={List}
+        tone="secondary"
+        label={t('chat.pins.title')}
+        onPress={onOpenList}
+        style={styles.listButton}
+      />
+    </View>
+  );
+}
+
+const useStyles = createStyles(({ colors, spacing }) => ({
+  bar: {
+    flexDirection: 'row',
+    marginHorizontal: 20,
+    borderTopWidth: 1,
+    borderTopColor: colors.border,
+  },
+  message: { flex: 1, flexDirection: 'row', alignItems: 'center', gap: spacing.sm, paddingLeft: 6 },
+  preview: { flex: 1 },
+  listButton: { marginRight: -12 },
+}));

@@ -1,0 +1,108 @@
+import { messageTextSchema, type BookSummary } from '@derkenar/contract';
+import { useState } from 'react';
+import { useAccount } from '../../context/AccountContext';
+import { createQuote } from '../../services/chat/history';
+import type { ChatMessage } from '../../services/chat/messageRows';
+import type { LocalPhoto } from '../../services/photos/preparePhoto';
+import { validateText } from '../composer/validateText';
+import { useErrorToast } from '../network/useErrorToast';
+import { useDraftPause } from '../outbox/useDraftActions';
+import { useChangeMessageMutation } from './useChatMutations';
+import { useDraftText } from './useDraftText';
+import { useSendMessage } from './useSendMessage';
+import { useTypingEmitter } from './useTyping';
+
+export interface EditorTarget {
+  mode: 'reply' | 'edit';
+  message: ChatMessage;
+}
+
+/** Each is sent as its own message. The first carries the text. */
+export type Attachment = { photo: LocalPhoto } | { book: BookSummary };
+
+export interface MessageEditorOptions {
+  conversationId: string;
+  target: EditorTarget | null;
+  onClearTarget: () => void;
+  onSent: () => void;
+}
+
+interface MessageEditor {
+  text: string;
+  setText: (text: string) => void;
+  attachments: Attachment[];
+  setAttachments: (attachments: Attachment[]) => void;
+  errorMessage: string | undefined;
+  canSubmit: boolean;
+  submitMessage: () => Promise<void>;
+}
+
+/** The state of the input bar. An edit has its own text, so the unsent draft returns after it. */
+export function useMessageEditor({
+  conversationId,
+  target,
+  onClearTarget,
+  onSent,
+}: MessageEditorOptions): MessageEditor {
+  const { outbox } = useAccount();
+  const showError = useErrorToast();
+  const sendMessage = useSendMessage();
+  const changeMessage = useChangeMessageMutation();
+  const emitTyping = useTypingEmitter(conversationId);
+  const [draftText, setDraftText] = useDraftText(conversationId);
+  const [attachments, setAttachments] = useState<Attachment[]>([]);
+  const [edit, setEdit] = useState<{ target: EditorTarget | null; text: string }>();
+  const editedMessage = target?.mode === 'edit' ? target.message : null;
+  useDraftPause(editedMessage?.pending && editedMessage.id);
+
+  const editText = edit?.target === target ? edit.text : editedMessage?.text;
+  const text = editText ?? draftText ?? '';
+  const { isValid, errorMessage } = validateText(messageTextSchema, text);
+  const isAttachmentOnly = !editedMessage && attachments.length > 0 && text.trim() === '';
+
+  function setText(nextText: string): void {
+    if (editedMessage) return setEdit({ target, text: nextText });
+    setDraftText(nextText);
+    emitTyping(nextText);
+  }
+
+  async function saveEdit(message: ChatMessage): Promise<void> {
+    if (!message.pending) {
+      if (text === message.text) return onClearTarget();
+      return changeMessage.mutate({ type: 'edit', message, text }, { onSuccess: onClearTarget });
+    }
+    await outbox
+      .editEntry('sendMessage', message.id, payload => ({ ...payload, text }))
+      .then(onClearTarget, showError);
+  }
+
+  async function sendDraft(): Promise<void> {
+    const [firstAttachment, ...otherAttachments] = attachments;
+    const replyTo = target && createQuote(target.message);
+    setText('');
+    setAttachments([]);
+    onClearTarget();
+    let queuedCount = 0;
+    try {
+      for (const content of [{ ...firstAttachment, text, replyTo }, ...otherAttachments]) {
+        await sendMessage(conversationId, content);
+        queuedCount += 1;
+      }
+      onSent();
+    } catch (error) {
+      showError(error);
+      if (queuedCount === 0) setDraftText(typed => [text, typed].filter(Boolean).join('\n'));
+      setAttachments(added => [...attachments.slice(queuedCount), ...added]);
+    }
+  }
+
+  return {
+    text,
+    setText,
+    attachments,
+    setAttachments,
+    errorMessage,
+    canSubmit: (isValid || isAttachmentOnly) && !changeMessage.isPending,
+    submitMessage: () => (editedMessage ? saveEdit(editedMessage) : sendDraft()),
+  };
+}

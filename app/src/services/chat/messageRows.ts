@@ -1,0 +1,65 @@
+import { compareIds, type Message } from '@derkenar/contract';
+import type { ConversationState } from './conversationStore';
+
+const MAX_GROUP_INTERVAL_MS = 5 * 60_000;
+
+/** A stored message, or one in the outbox, whose `id` is then its entry's id. */
+export type ChatMessage = Message & {
+  /** Present in the outbox. `errorMessage` is the server's reason for a refusal. */
+  pending?: { errorMessage: string | null };
+};
+
+export interface MessageRowData {
+  message: ChatMessage;
+  isFirstOfDay: boolean;
+  /** Above 0 on the one row that follows the unread marker. */
+  unreadCount: number;
+  isFirstInGroup: boolean;
+  isLastInGroup: boolean;
+}
+
+/** An own message keeps its key when the server acknowledges it. */
+export function getMessageKey(message: Message): string {
+  return message.idempotencyKey ?? message.id;
+}
+
+export function isSameDay(left: Date, right: Date): boolean {
+  return (
+    left.getDate() === right.getDate() &&
+    left.getMonth() === right.getMonth() &&
+    left.getFullYear() === right.getFullYear()
+  );
+}
+
+/** Places the date separators and the unread marker, and groups a sender's consecutive messages. */
+export function buildMessageRows(
+  messages: ChatMessage[],
+  {
+    accountId,
+    hasOlder,
+    unread,
+  }: { accountId: string; hasOlder: boolean } & Pick<ConversationState, 'unread'>,
+): MessageRowData[] {
+  const firstUnread =
+    unread &&
+    messages.find(
+      ({ id, senderId, status }) =>
+        senderId !== accountId && status === 'visible' && compareIds(id, unread.lastReadId) > 0,
+    );
+  const rows: MessageRowData[] = [];
+  for (const message of messages) {
+    const previous = rows.at(-1);
+    const sentAt = new Date(message.sentAt);
+    const previousSentAt = new Date(previous?.message.sentAt ?? 0);
+    const isFirstOfDay = previous ? !isSameDay(previousSentAt, sentAt) : !hasOlder;
+    const unreadCount = unread && message === firstUnread ? unread.unreadCount : 0;
+    const isFirstInGroup =
+      isFirstOfDay ||
+      unreadCount > 0 ||
+      previous?.message.senderId !== message.senderId ||
+      sentAt.getTime() - previousSentAt.getTime() > MAX_GROUP_INTERVAL_MS;
+    if (previous) previous.isLastInGroup = isFirstInGroup;
+    rows.push({ message, isFirstOfDay, unreadCount, isFirstInGroup, isLastInGroup: true });
+  }
+  return rows;
+}

@@ -15,6 +15,7 @@ import { registerSocialAuthRoutes } from './domains/auth/social/routes';
 import { registerBookRoutes } from './domains/books/routes';
 import { registerClubRoutes } from './domains/clubs/routes';
 import { registerEventRoutes } from './domains/events/routes';
+import { registerLegalRoutes } from './domains/legal/routes';
 import { registerLinkRoutes } from './domains/links/routes';
 import { registerMediaRoutes } from './domains/media/routes';
 import { registerMeetingRoutes } from './domains/meetings/routes';
@@ -33,6 +34,7 @@ const ROUTE_REGISTRATIONS: ((router: Router, context: ServerContext) => void | P
   registerMediaRoutes,
   registerNotificationRoutes,
   registerLinkRoutes,
+  registerLegalRoutes,
   registerUserRoutes,
   registerBookRoutes,
   registerAuthRoutes,

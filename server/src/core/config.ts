@@ -1,3 +1,4 @@
+import type { Operator } from '@derkenar/contract';
 import { z } from 'zod';
 import { OperatorError } from './errors';
 
@@ -11,6 +12,7 @@ export interface Config {
   mailFrom: string;
   /** Without a trailing slash. */
   publicUrl: string;
+  operator: Operator;
   host: string;
   port: number;
   /** Where other instances reach this one. By default, the listen address. */
@@ -103,6 +105,10 @@ const environmentSchema = databaseEnvironmentSchema.extend({
   SMTP_URL: createUrlSchema(['smtp:', 'smtps:']).refine(url => URL.canParse(url), INVALID_URL),
   MAIL_FROM: z.string().includes('@', 'must hold an email address'),
   PUBLIC_URL: secureUrlSchema,
+  OPERATOR_NAME: z.string().optional(),
+  OPERATOR_EMAIL: z.email('must be an email address').optional(),
+  OPERATOR_CHILD_SAFETY_EMAIL: z.email('must be an email address').optional(),
+  OPERATOR_ADDRESS: z.string().optional(),
   HOST: z.string().default('127.0.0.1'),
   PORT: createIntegerSchema(0, 65535).default(3000),
   INSTANCE_URL: z.url({ protocol: /^https?$/, error: 'must be an http: or https: URL' }).optional(),
@@ -145,6 +151,10 @@ export function readDatabaseUrl(environment: Environment): string {
 
 export function readConfig(environment: Environment): Config {
   const variables = parseEnvironment(environmentSchema, environment);
+  const operatorEmail =
+    variables.OPERATOR_EMAIL ??
+    /<([^<>]+)>\s*$/.exec(variables.MAIL_FROM)?.[1] ??
+    variables.MAIL_FROM;
   return {
     databaseUrl: variables.DATABASE_URL,
     databasePoolSize: variables.DATABASE_POOL_SIZE,
@@ -152,6 +162,12 @@ export function readConfig(environment: Environment): Config {
     smtpUrl: variables.SMTP_URL,
     mailFrom: variables.MAIL_FROM,
     publicUrl: new URL(variables.PUBLIC_URL).href.replace(/\/+$/, ''),
+    operator: {
+      name: variables.OPERATOR_NAME ?? new URL(variables.PUBLIC_URL).hostname,
+      email: operatorEmail,
+      childSafetyEmail: variables.OPERATOR_CHILD_SAFETY_EMAIL ?? operatorEmail,
+      postalAddress: variables.OPERATOR_ADDRESS,
+    },
     host: variables.HOST,
     port: variables.PORT,
     instanceUrl: variables.INSTANCE_URL,

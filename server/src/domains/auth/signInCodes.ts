@@ -1,7 +1,9 @@
-import { randomInt } from 'node:crypto';
 import { SIGN_IN_CODE_LENGTH, type Locale, type SignInResult } from '@derkenar/contract';
+import { randomInt } from 'node:crypto';
 import { UndeliverableMailError } from '../../adapters/mailer';
+import type { Config } from '../../core/config';
 import type { ServerContext } from '../../core/context';
+import type { Executor } from '../../core/database';
 import { createFieldError, RequestError } from '../../core/errors';
 import type { RateLimitName } from '../../core/rateLimit';
 import { computeKeyedHash } from '../../core/secrets';
@@ -15,14 +17,23 @@ interface CodeRequest {
   locale: Locale;
 }
 
+/** A code is valid only for the purpose that its mail states. */
+export interface CodePurpose {
+  name: 'sign-in' | 'deletion';
+  buildMail: typeof buildSignInMail;
+}
+
+const SIGN_IN_PURPOSE: CodePurpose = { name: 'sign-in', buildMail: buildSignInMail };
+
 function hashCode(
   secretKey: string,
-  { email, challenge }: CodeRequest,
+  { name }: CodePurpose,
+  { email, challenge }: Omit<CodeRequest, 'locale'>,
   code: string,
 ): { lookupHash: Buffer; codeHash: Buffer } {
   return {
-    lookupHash: computeKeyedHash(secretKey, 'sign-in lookup', email, challenge),
-    codeHash: computeKeyedHash(secretKey, 'sign-in code', email, challenge, code),
+    lookupHash: computeKeyedHash(secretKey, `${name} lookup`, email, challenge),
+    codeHash: computeKeyedHash(secretKey, `${name} code`, email, challenge, code),
   };
 }
 
@@ -30,6 +41,7 @@ function hashCode(
 export async function sendSignInCode(
   { config, database, mailer, rateLimiter }: ServerContext,
   request: CodeRequest & { clientAddress: string },
+  purpose = SIGN_IN_PURPOSE,
 ): Promise<{ resendAfterSeconds: number }> {
   const emailKey = computeKeyedHash(config.secretKey, 'rate limit', request.email).toString(
     'base64url',
@@ -47,7 +59,7 @@ export async function sendSignInCode(
 
   const code = String(randomInt(10 ** SIGN_IN_CODE_LENGTH)).padStart(SIGN_IN_CODE_LENGTH, '0');
   try {
-    await mailer.sendMail(buildSignInMail(request.email, code, request.locale));
+    await mailer.sendMail(purpose.buildMail(request.email, code, request.locale));
   } catch (cause) {
     // No code was stored, so an earlier one stays valid and the reader can retry at once.
     for (const [name, subject] of emailLimits) await rateLimiter.refund(database, name, subject);
@@ -55,8 +67,22 @@ export async function sendSignInCode(
       ? createFieldError('email', { code: 'undeliverable_email' })
       : new RequestError('mail_unavailable', { cause });
   }
-  await upsertSignInCode(database, hashCode(config.secretKey, request, code));
+  await upsertSignInCode(database, hashCode(config.secretKey, purpose, request, code));
   return { resendAfterSeconds: Math.ceil(rateLimiter.getWindowSeconds('codeResend')) };
+}
+
+/** Uses up the right code, or counts a wrong attempt. */
+export async function attemptCode(
+  { secretKey }: Config,
+  executor: Executor,
+  request: Omit<CodeRequest, 'locale'> & { code: string },
+  purpose: CodePurpose,
+): Promise<boolean> {
+  const attempt = await attemptSignInCode(
+    executor,
+    hashCode(secretKey, purpose, request, request.code),
+  );
+  return attempt?.isCorrect ?? false;
 }
 
 export async function verifySignInCode(
@@ -65,11 +91,8 @@ export async function verifySignInCode(
 ): Promise<SignInResult> {
   // A wrong attempt must commit, so the refusal is thrown outside the transaction.
   const result = await database.runTransaction(async transaction => {
-    const attempt = await attemptSignInCode(
-      transaction,
-      hashCode(config.secretKey, request, request.code),
-    );
-    return attempt?.isCorrect ? createSession(transaction, request) : null;
+    const isCorrect = await attemptCode(config, transaction, request, SIGN_IN_PURPOSE);
+    return isCorrect ? createSession(transaction, request) : null;
   });
   if (!result) throw new RequestError('invalid_code');
   return result;

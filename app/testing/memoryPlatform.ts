@@ -32,6 +32,10 @@ export function createMemoryPlatform(): PlatformServices {
     },
     ...createNotificationMocks(),
     fileStore: createMemoryFileStore(),
+    files: {
+      shareDownload: jest.fn(async () => undefined),
+      deleteTemporaryFiles: jest.fn(async () => undefined),
+    },
     datePicker: { presentation: 'inline', Component: TextDatePicker },
     calendar: { addEntry: jest.fn(async () => true) },
     maps: { openAddress: jest.fn(async () => undefined) },

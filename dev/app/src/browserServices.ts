@@ -7,6 +7,7 @@ import { createBrowserAuthPopup } from './browserAuthPopup';
 import { createBrowserBackgroundSync } from './browserBackgroundSync';
 import { browserCalendar } from './browserCalendar';
 import { BrowserDatePicker } from './BrowserDatePicker';
+import { browserFiles } from './browserFiles';
 import { createBrowserFileStore } from './browserFileStore';
 import { browserMediaPermissions } from './browserMediaPermissions';
 import { BrowserMeetingView } from './BrowserMeetingView';
@@ -29,6 +30,7 @@ export function createBrowserServices(): PlatformServices {
   return {
     secureStorage,
     fileStore: createBrowserFileStore(),
+    files: browserFiles,
     datePicker: { presentation: 'inline', Component: BrowserDatePicker },
     sharing,
     authBrowser: createBrowserAuthPopup(),

@@ -1,4 +1,5 @@
 import type { turkishTranslation } from '../tr/translation';
+import { account } from './account';
 import { auth } from './auth';
 import { book } from './book';
 import { chat } from './chat';
@@ -11,16 +12,21 @@ import { feed } from './feed';
 import { library } from './library';
 import { meeting } from './meeting';
 import { messages } from './messages';
+import { moderation } from './moderation';
 import { navigation } from './navigation';
 import { notifications } from './notifications';
 import { people } from './people';
 import { photos } from './photos';
 import { post } from './post';
 import { profile } from './profile';
+import { report } from './report';
 import { settings } from './settings';
 import { shelf } from './shelf';
 
 export const englishTranslation: typeof turkishTranslation = {
+  account,
+  moderation,
+  report,
   auth,
   book,
   clubs,

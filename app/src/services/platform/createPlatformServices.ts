@@ -2,6 +2,7 @@ import { createAuthBrowser } from './authBrowser';
 import { backgroundSync } from './backgroundSync';
 import { calendar } from './calendar';
 import { datePicker } from './datePicker';
+import { files } from './files';
 import { createFileStore } from './fileStore';
 import { createLocalNotifications } from './localNotifications';
 import { maps } from './maps';
@@ -16,6 +17,7 @@ export function createPlatformServices(): PlatformServices {
   return {
     secureStorage: createSecureStorage(),
     fileStore: createFileStore(),
+    files,
     datePicker,
     sharing,
     authBrowser: createAuthBrowser(),

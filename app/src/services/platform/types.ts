@@ -37,6 +37,18 @@ export interface Sharing {
   shareLink: (link: { url: string; title: string }) => Promise<void>;
 }
 
+export interface Files {
+  /** Downloads `url` and opens the share sheet. Rejects with a `DownloadError` on an HTTP error. */
+  shareDownload: (download: {
+    url: string;
+    headers: Record<string, string> | undefined;
+    fileName: string;
+    mimeType: string;
+  }) => Promise<void>;
+  /** Deletes downloads and the copies of picked photos. */
+  deleteTemporaryFiles: () => Promise<void>;
+}
+
 export interface AuthBrowser {
   /** The address that the server redirects to when social sign-in ends. */
   redirectUri: string;
@@ -62,6 +74,7 @@ export interface MeetingViewProps {
 export interface PlatformServices {
   secureStorage: SecureStorage;
   fileStore: FileStore;
+  files: Files;
   datePicker: DatePicker;
   sharing: Sharing;
   authBrowser: AuthBrowser;

@@ -1,7 +1,9 @@
 import type { ReactElement, ReactNode } from 'react';
 
 // The transform makes the body the containing block of modals, which are fixed-position portals.
+// A covered screen keeps its layout, or its list would lose the scroll position.
 const FRAME_CSS = `
+#root [aria-hidden="true"][style*="display: none"] { display: flex !important; visibility: hidden; }
 @media (min-width: 520px) {
   html { background: #2b211a; }
   body {

@@ -11,6 +11,7 @@ export * from './api/legal';
 export * from './api/media';
 export * from './api/meetings';
 export * from './api/messages';
+export * from './api/moderation';
 export * from './api/notifications';
 export * from './api/posts';
 export * from './api/prohibitedTerms';

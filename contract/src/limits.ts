@@ -4,6 +4,7 @@ export const TEXT_LIMITS = {
   comment: 1000,
   message: 2000,
   description: 2000,
+  reportNote: 2000,
   clubName: 60,
   district: 60,
   joinQuestion: 200,

@@ -7,6 +7,8 @@ import type { ErrorResponse } from './errors';
 export interface ServerToClientEvents {
   /** The inbox gained, lost or read an item. It carries no content: the app fetches the inbox. */
   'notifications:changed': () => void;
+  /** The reader was suspended or reinstated: fetch their profile. */
+  'account:changed': () => void;
   'message:new': (message: Message) => void;
   /** A message changed, or the reader's own state of the conversation: fetch its changes. */
   'conversation:changed': (payload: { channelId: string }) => void;

@@ -1,5 +1,5 @@
-import { rm } from 'node:fs/promises';
 import { build } from 'esbuild';
+import { rm } from 'node:fs/promises';
 import manifest from '../package.json' with { type: 'json' };
 
 await rm('dist', { recursive: true, force: true });
@@ -8,6 +8,7 @@ await build({
     'src/main.ts',
     'src/mediaProcess.ts',
     'src/commands/importCatalog.ts',
+    'src/commands/grantModerator.ts',
     'src/commands/checkProhibitedTerms.ts',
   ],
   outdir: 'dist',

@@ -20,12 +20,14 @@ import { registerLinkRoutes } from './domains/links/routes';
 import { registerMediaRoutes } from './domains/media/routes';
 import { registerMeetingRoutes } from './domains/meetings/routes';
 import { registerMessageRoutes } from './domains/messages/routes';
+import { registerModerationRoutes } from './domains/moderation/routes';
 import { registerTermRoutes } from './domains/moderation/terms/routes';
 import { registerNotificationRoutes } from './domains/notifications/routes';
 import { registerPostRoutes } from './domains/posts/routes';
 import { registerShelfRoutes } from './domains/shelves/routes';
 import { registerUserRoutes } from './domains/users/routes';
 import { loadProhibitedTerms, pollProhibitedTerms } from './policy/prohibitedTerms/termCache';
+import { registerAccountDataRoutes } from './workflows/accountData/routes';
 import { registerCreateClubRoute } from './workflows/createClub';
 import { registerMemberRemovalRoutes } from './workflows/removeMember';
 
@@ -46,8 +48,10 @@ const ROUTE_REGISTRATIONS: ((router: Router, context: ServerContext) => void | P
   registerMessageRoutes,
   registerEventRoutes,
   registerMeetingRoutes,
+  registerModerationRoutes,
   registerCreateClubRoute,
   registerMemberRemovalRoutes,
+  registerAccountDataRoutes,
 ];
 
 export interface Server {

@@ -9,7 +9,10 @@ import { socialAuthJobs } from './domains/auth/social/jobs';
 import { bookJobs } from './domains/books/jobs';
 import { eventJobs } from './domains/events/jobs';
 import { mediaJobs } from './domains/media/jobs';
+import { moderationJobs } from './domains/moderation/jobs';
 import { notificationJobs } from './domains/notifications/jobs';
+import { revokeIdentitiesJob } from './workflows/accountData/deleteAccount';
+import { purgeAccountsJob } from './workflows/accountData/purgeAccount';
 
 const JOBS: Job<never>[] = [
   ...authJobs,
@@ -18,6 +21,9 @@ const JOBS: Job<never>[] = [
   ...mediaJobs,
   ...notificationJobs,
   ...eventJobs,
+  ...moderationJobs,
+  revokeIdentitiesJob,
+  purgeAccountsJob,
 ];
 
 export interface RunningServer extends Server {

@@ -1,9 +1,9 @@
+import { userRoutes, type ProfileInput } from '@derkenar/contract';
+import { createTemporaryDatabase } from '@derkenar/dev-server/postgres/databases';
 import { randomBytes } from 'node:crypto';
 import { mkdtemp, rm } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import path from 'node:path';
-import { userRoutes, type ProfileInput } from '@derkenar/contract';
-import { createTemporaryDatabase } from '@derkenar/dev-server/postgres/databases';
 import { afterAll, inject } from 'vitest';
 import type { Mail } from '../src/adapters/mailer';
 import { buildServer } from '../src/buildServer';
@@ -67,7 +67,7 @@ export async function createTestServer(options: TestServerOptions = {}) {
   /** Starts a session without a mailed code. A new address gives an account without a profile. */
   async function signIn(email = `${randomBytes(6).toString('hex')}@example.com`) {
     const { token } = await context.database.runTransaction(transaction =>
-      createSession(transaction, { email, locale: 'tr' }),
+      createSession(context, transaction, { email, locale: 'tr' }),
     );
     return createApiClient(app, token);
   }

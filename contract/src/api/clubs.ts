@@ -44,6 +44,8 @@ const clubSchema = clubReferenceSchema.extend({
   isListed: z.boolean(),
   /** An archived club is read-only and takes no new member. */
   isArchived: z.boolean(),
+  /** Hidden by reports or a moderator. Only members then get its name, description and cover. */
+  isHidden: z.boolean(),
   currentBookId: z.string().nullable(),
   currentBook: bookSummarySchema.nullable(),
   memberCount: z.number(),

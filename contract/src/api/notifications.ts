@@ -23,7 +23,20 @@ export const NOTIFICATION_TYPES = [
   'event_moved',
   'event_cancelled',
 ] as const;
-const notificationTypeSchema = z.enum(NOTIFICATION_TYPES);
+
+/** These have no actor and no item, and cannot be turned off. */
+const MODERATION_NOTICE_TYPES = [
+  'report_actioned',
+  'report_dismissed',
+  'content_hidden',
+  'account_suspended',
+  'sanction_lifted',
+  'appeal_rejected',
+  'moderation_alert',
+] as const;
+export type ModerationNoticeType = (typeof MODERATION_NOTICE_TYPES)[number];
+
+const notificationTypeSchema = z.enum([...NOTIFICATION_TYPES, ...MODERATION_NOTICE_TYPES]);
 export type NotificationType = z.infer<typeof notificationTypeSchema>;
 
 const notificationSchema = z.object({
@@ -55,7 +68,7 @@ const unreadCountSchema = z.object({
 });
 
 const notificationSettingsSchema = z.object({
-  disabledTypes: z.array(notificationTypeSchema).max(NOTIFICATION_TYPES.length),
+  disabledTypes: z.array(z.enum(NOTIFICATION_TYPES)).max(NOTIFICATION_TYPES.length),
   isEmailSummaryEnabled: z.boolean(),
 });
 export type NotificationSettings = z.infer<typeof notificationSettingsSchema>;

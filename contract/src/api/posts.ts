@@ -34,6 +34,11 @@ export const authoredItemSchema = z.object({
   idempotencyKey: z.string().nullable(),
 });
 
+/** Who can comment. `followed` means the readers whom the author follows. */
+export const COMMENT_POLICIES = ['everyone', 'followed', 'closed'] as const;
+const commentPolicySchema = z.enum(COMMENT_POLICIES);
+export type CommentPolicy = z.infer<typeof commentPolicySchema>;
+
 const postKindSchema = z.enum(['text', 'review']);
 export type PostKind = z.infer<typeof postKindSchema>;
 
@@ -54,6 +59,9 @@ const postSchema = authoredItemSchema.extend({
   likeCount: z.number(),
   commentCount: z.number(),
   isLiked: z.boolean(),
+  commentPolicy: commentPolicySchema,
+  /** The comment policy lets the viewer comment. */
+  canComment: z.boolean(),
 });
 export type Post = z.infer<typeof postSchema>;
 const postPageSchema = createPageSchema(postSchema);
@@ -103,6 +111,14 @@ export const postRoutes = defineRoutes({
     summary: 'Edit an own post’s text',
     params: idParamsSchema,
     body: z.object({ text: postTextSchema }),
+    response: postSchema,
+  },
+  setCommentPolicy: {
+    method: 'PUT',
+    path: '/posts/:id/comment-policy',
+    summary: 'Limit or close the comments of an own post',
+    params: idParamsSchema,
+    body: z.object({ commentPolicy: commentPolicySchema }),
     response: postSchema,
   },
   deletePost: {

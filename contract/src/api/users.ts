@@ -143,6 +143,17 @@ export const userRoutes = defineRoutes({
     body: settingsInputSchema,
     response: currentUserSchema,
   },
+  deleteAccount: {
+    method: 'DELETE',
+    path: '/me',
+    summary: 'Delete the account, for good',
+    access: 'session',
+  },
+  exportData: {
+    method: 'GET',
+    path: '/me/export',
+    summary: 'Download a ZIP archive of everything that the reader wrote and uploaded',
+  },
   getUser: {
     method: 'GET',
     path: '/users/:id',

@@ -16,6 +16,7 @@ export const errorMessages: typeof turkishMessages.errorMessages = {
   club_archived: 'This club is archived.',
   request_limit_reached: 'You can send at most three messages until your request is accepted.',
   request_photo_refused: 'You cannot send a photo until your request is accepted.',
+  comments_limited: 'The author has limited comments on this post.',
   not_found: 'We could not find what you are looking for.',
   payload_too_large: 'What you sent is too large.',
   photo_too_large: 'A photo can be at most 10 MB.',
@@ -41,6 +42,9 @@ export const errorMessages: typeof turkishMessages.errorMessages = {
   invalid_invite: 'This invite link is no longer valid.',
   membership_changed: 'This reader’s membership has changed. Refresh the list.',
   event_closed: 'This event has ended or was cancelled.',
+  prohibited_term: 'The text has a term that breaks the community rules.',
+  already_decided: 'Another moderator has already acted on this case. Refresh the list.',
+  appeal_unavailable: 'You can appeal each decision only once.',
   rate_limited: 'Too many tries. Wait a little and try again.',
   internal_error: 'Something went wrong on our side. Try again.',
   mail_unavailable: 'We cannot send email right now. Try again in a few minutes.',
@@ -75,5 +79,7 @@ export const fieldMessages: typeof turkishMessages.fieldMessages = {
   too_many_channels: 'A club can have at most {max} channels.',
   end_before_start: 'The end must be after the start.',
   event_too_long: 'An event can last at most {max} days.',
+  prohibited_term:
+    'You cannot use “{word}”: the community rules allow no slurs or hate speech. Change the text and try again.',
   own_account: 'You cannot do this to your own account.',
 };

@@ -10,6 +10,7 @@ export type FieldErrorCode = keyof typeof tr.fieldMessages;
 export interface FieldError {
   code: FieldErrorCode;
   max?: number;
+  word?: string;
 }
 /** Errors keyed by the field's dotted path. */
 export type FieldErrors = Record<string, FieldError>;
@@ -46,9 +47,11 @@ export function formatFieldErrors(
   locale: Locale,
 ): Record<string, string> {
   return Object.fromEntries(
-    Object.entries(fieldErrors).map(([path, { code, max }]) => [
+    Object.entries(fieldErrors).map(([path, { code, max, word = '' }]) => [
       path,
-      MESSAGES[locale].fieldMessages[code].replace('{max}', max?.toLocaleString(locale) ?? ''),
+      MESSAGES[locale].fieldMessages[code]
+        .replace('{max}', max?.toLocaleString(locale) ?? '')
+        .replace('{word}', () => word),
     ]),
   );
 }

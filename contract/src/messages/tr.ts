@@ -15,6 +15,7 @@ export const errorMessages: Record<ErrorCode, string> = {
   club_archived: 'Bu kulüp arşivlendi.',
   request_limit_reached: 'İsteğin kabul edilene kadar en fazla üç mesaj gönderebilirsin.',
   request_photo_refused: 'İsteğin kabul edilene kadar fotoğraf gönderemezsin.',
+  comments_limited: 'Bu gönderinin yazarı yorumları sınırladı.',
   not_found: 'Aradığın içerik bulunamadı.',
   payload_too_large: 'Gönderdiğin içerik çok büyük.',
   photo_too_large: 'Fotoğraf en fazla 10 MB olabilir.',
@@ -41,13 +42,16 @@ export const errorMessages: Record<ErrorCode, string> = {
   invalid_invite: 'Bu davet bağlantısı artık geçerli değil.',
   membership_changed: 'Bu okurun üyelik durumu değişmiş. Listeyi yenile.',
   event_closed: 'Bu etkinlik sona ermiş ya da iptal edilmiş.',
+  prohibited_term: 'Metinde topluluk kurallarına aykırı bir ifade var.',
+  already_decided: 'Bu kayıt için başka bir moderatör işlem yapmış. Listeyi yenile.',
+  appeal_unavailable: 'Her karara yalnızca bir kez itiraz edebilirsin.',
   rate_limited: 'Çok sık denedin. Biraz bekleyip yeniden dene.',
   internal_error: 'Bizden kaynaklanan bir sorun oldu. Yeniden dene.',
   mail_unavailable: 'Şu an e-posta gönderemiyoruz. Birkaç dakika sonra yeniden dene.',
   service_unavailable: 'Derkenar şu an yanıt veremiyor. Birazdan yeniden dene.',
 };
 
-/** Messages for one field. `{max}` is replaced with the limit that the value passed. */
+/** Messages for one field. `{max}` and `{word}` are replaced from its `FieldError`. */
 export const fieldMessages = {
   required: 'Bu alan boş bırakılamaz.',
   invalid_value: 'Bu değer geçerli değil.',
@@ -76,5 +80,7 @@ export const fieldMessages = {
   too_many_channels: 'Bir kulüpte en fazla {max} kanal olabilir.',
   end_before_start: 'Bitiş, başlangıçtan sonra olmalı.',
   event_too_long: 'Bir etkinlik en fazla {max} gün sürebilir.',
+  prohibited_term:
+    '“{word}” ifadesini kullanamazsın: topluluk kuralları hakaret ve nefret söylemine izin vermez. Metni düzeltip yeniden dene.',
   own_account: 'Bunu kendi hesabın için yapamazsın.',
 };

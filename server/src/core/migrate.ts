@@ -1,8 +1,8 @@
+import { runMigrations, Logger as WorkerLogger } from 'graphile-worker';
+import { Kysely, Migrator, PostgresDialect, sql, type Migration } from 'kysely';
 import { readdir, readFile } from 'node:fs/promises';
 import { createRequire } from 'node:module';
 import path from 'node:path';
-import { Kysely, Migrator, PostgresDialect, sql, type Migration } from 'kysely';
-import { Logger as WorkerLogger, runMigrations } from 'graphile-worker';
 import { createPool, getConnectionConfig, withClient } from './connection';
 import { OperatorError } from './errors';
 
@@ -45,6 +45,8 @@ export async function migrateDatabase(databaseUrl: string): Promise<void> {
       const migrator = new Migrator({
         db: new Kysely({ dialect: new PostgresDialect({ pool }) }),
         provider: { getMigrations },
+        // Branches can add migrations in either order.
+        allowUnorderedMigrations: true,
       });
       const { error, results } = await migrator.migrateToLatest();
       if (error) {

@@ -63,3 +63,25 @@ export function assertCanJoinClub(
   assertClubOpen(club);
   if (membership?.state === 'removed') throw new RequestError('removed_from_club');
 }
+
+export function assertIsModerator(viewer: Viewer): void {
+  if (viewer.role !== 'moderator' || viewer.status !== 'active')
+    throw new RequestError('forbidden');
+}
+
+/** No moderator decides a case about themselves. */
+export function assertCanDecideCase(
+  moderator: Viewer,
+  { authorId }: { authorId: string | null },
+): void {
+  if (authorId === moderator.id) throw createFieldError('id', { code: 'own_account' });
+}
+
+export function assertCanComment(
+  viewer: Viewer,
+  post: { isArchived: boolean; canComment: boolean },
+): void {
+  assertCanPublish(viewer);
+  assertClubOpen(post);
+  if (!post.canComment) throw new RequestError('comments_limited');
+}

@@ -1,12 +1,20 @@
 // What a viewer may see of clubs and events. A string argument is the alias of a table in the query.
 import type { ClubReference } from '@derkenar/contract';
 import { sql, type Expression, type RawBuilder } from 'kysely';
-import { getClubRole, type Condition, type IdExpression } from './visibility';
+import { getClubRole, isClubMember, type Condition, type IdExpression } from './visibility';
 
 /** The club appears in browsing, search and suggestions. Any club opens through its link. */
 export function isClubDiscoverable(clubAlias: string): Condition {
   const club = sql.table(clubAlias);
-  return sql`(${club}.is_listed and not ${club}.is_archived)`;
+  return sql`(${club}.is_listed and not ${club}.is_archived and not ${club}.is_hidden)`;
+}
+
+export const MASKED_CLUB_NAME = '•••';
+
+/** A hidden club's name, texts, cover and events are masked for everyone but its members. */
+export function isClubMasked(viewerId: IdExpression, clubAlias: string): Condition {
+  const club = sql.table(clubAlias);
+  return sql`(${club}.is_hidden and not ${isClubMember(viewerId, sql`${club}.id`)})`;
 }
 
 export function getClubReference(clubId: Expression<string | null>): RawBuilder<ClubReference> {

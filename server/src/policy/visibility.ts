@@ -35,6 +35,11 @@ export function isUserVisible(viewerId: IdExpression, userAlias: string): Condit
   return sql`(${user}.status <> 'deleted' and ${isUnblocked(viewerId, sql`${user}.id`)})`;
 }
 
+/** A hidden account leaves search. */
+export function isUserSearchable(viewerId: IdExpression, userAlias: string): Condition {
+  return sql`(not ${sql.table(userAlias)}.is_hidden and ${isUserVisible(viewerId, userAlias)})`;
+}
+
 /** The reader's public-audience posts, shelves and follow lists can be read. */
 export function isUserContentVisible(viewerId: IdExpression, userAlias: string): Condition {
   const user = sql.table(userAlias);
@@ -53,6 +58,7 @@ export function isUserSuggestible(viewerId: IdExpression, userAlias: string): Co
     and ${user}.status = 'active'
     and ${user}.age_band = 'adult'
     and not ${user}.is_private
+    and not ${user}.is_hidden
     and ${isUnblocked(viewerId, userId)}
     and ${isUnmuted(viewerId, userId)}
     and ${getFollowState(viewerId, userId)} = 'none'
@@ -105,6 +111,19 @@ export function isPostManageable(viewerId: IdExpression, postAlias: string): Con
   const post = sql.table(postAlias);
   return sql`(${post}.status = 'visible' and ${post}.club_id is not null
     and ${isClubAdmin(viewerId, sql`${post}.club_id`)})`;
+}
+
+/** A hidden post or comment is shown to its author alone, marked as hidden. */
+export function isOwnHiddenItem(viewerId: IdExpression, itemAlias: string): Condition {
+  const item = sql.table(itemAlias);
+  return sql`(${item}.status = 'hidden' and ${item}.author_id = ${viewerId})`;
+}
+
+export function isCommentAllowed(viewerId: IdExpression, postAlias: string): Condition {
+  const post = sql.table(postAlias);
+  return sql`(case ${post}.comment_policy when 'everyone' then true when 'closed' then false
+    else ${post}.author_id = ${viewerId} or ${getFollowState(sql`${post}.author_id`, viewerId)} = 'active'
+  end)`;
 }
 
 /** For a comment on a post that the viewer may see. */

@@ -18,7 +18,7 @@ export function registerCreateClubRoute(router: Router, context: ServerContext):
       write: () =>
         database.runTransaction(async transaction => {
           const clubId = await addClub(context, transaction, viewer, { ...body, idempotencyKey });
-          await addChannel(transaction, clubId, {
+          await addChannel(context, transaction, clubId, {
             name: FIRST_CHANNEL_NAMES[getRequestLocale(request)],
           });
           return getClub(transaction, viewer, clubId);

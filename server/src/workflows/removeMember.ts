@@ -9,7 +9,10 @@ import { deleteUpcomingRsvps } from '../domains/events/rsvpQueries';
 import { lockClubChannels } from '../domains/messages/access';
 
 /** Ends what depends on a membership. No message of the reader's commits after this transaction. */
-async function revokeClubAccess(transaction: Transaction, key: MembershipKey): Promise<void> {
+export async function revokeClubAccess(
+  transaction: Transaction,
+  key: MembershipKey,
+): Promise<void> {
   await lockClubChannels(transaction, key);
   await deleteUpcomingRsvps(transaction, key);
   await signalAccessChange(transaction);

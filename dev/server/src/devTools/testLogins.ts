@@ -24,6 +24,6 @@ export async function listTestLogins(database: Database): Promise<TestLogin[]> {
 /** Starts a session without a mailed code. A new `email` gives an account without a profile. */
 export function signInWithoutCode(database: Database, email: string): Promise<SignInResult> {
   return database.runTransaction(transaction =>
-    createSession(transaction, { email, locale: 'tr' }),
+    createSession(context, transaction, { email, locale: 'tr' }),
   );
 }

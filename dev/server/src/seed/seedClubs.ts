@@ -86,7 +86,7 @@ export function listClubEvents(state: SeedState, club: SampleClub): TimelineEven
       return [
         {
           minutesAgo: FOUNDING_MINUTES_AGO,
-          run: async () => (channelId = await addChannel(transaction, clubId, channel)),
+          run: async () => (channelId = await addChannel(context, transaction, clubId, channel)),
         },
         ...listMessageEvents(state, channel.messages, () => channelId),
       ];

@@ -19,7 +19,10 @@ const FOLLOW_MINUTES_AGO = 60 * MINUTES_PER_DAY;
 
 async function signUp(state: SeedState, reader: SampleReader): Promise<void> {
   const { context, transaction } = state;
-  const { token } = await createSession(transaction, { email: reader.email, locale: 'tr' });
+  const { token } = await createSession(context, transaction, {
+    email: reader.email,
+    locale: 'tr',
+  });
   const session = await authenticateToken(transaction, token);
   const user = await saveProfile(context, session, { ...reader, acceptsRules: true });
   state.viewersByHandle.set(reader.handle, user);

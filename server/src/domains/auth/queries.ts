@@ -48,13 +48,11 @@ export const deleteExpiredSignInCodes = defineQuery(() =>
 
 export const insertSession = defineQuery(
   (params: Params<{ accountId: string; tokenHash: Buffer; deviceName: string | null }>) =>
-    db
-      .insertInto('sessions')
-      .values({
-        account_id: params.accountId,
-        token_hash: params.tokenHash,
-        device_name: params.deviceName,
-      }),
+    db.insertInto('sessions').values({
+      account_id: params.accountId,
+      token_hash: params.tokenHash,
+      device_name: params.deviceName,
+    }),
 );
 
 export const findSession = defineOptionalRowQuery(({ tokenHash }: Params<{ tokenHash: Buffer }>) =>
@@ -112,4 +110,8 @@ export const deleteSession = defineOptionalRowQuery(
 
 export const deleteExpiredSessions = defineQuery(() =>
   db.deleteFrom('sessions').where(sql<boolean>`not ${isSessionLive}`),
+);
+
+export const deleteAccountSessions = defineQuery(({ accountId }: Params<{ accountId: string }>) =>
+  db.deleteFrom('sessions').where('account_id', '=', accountId).returning('id'),
 );

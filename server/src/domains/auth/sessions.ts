@@ -6,7 +6,7 @@ import { RequestError, requireFound } from '../../core/errors';
 import { readPage } from '../../core/pagination';
 import { createToken, hashToken } from '../../core/secrets';
 import type { Session } from '../../core/session';
-import { upsertAccount } from '../users/accounts';
+import { openAccount } from '../users/accounts';
 import { getCurrentUser } from '../users/profiles/service';
 import {
   deleteSession,
@@ -33,11 +33,11 @@ interface SignInRequest {
 
 /** Starts a session, creating the account at its first sign-in. */
 export async function createSession(
+  { config }: ServerContext,
   transaction: Transaction,
   { email, locale, deviceName }: SignInRequest,
 ): Promise<SignInResult> {
-  const account = await upsertAccount(transaction, { email, locale });
-  if (account.profileStatus === 'deleted') throw new RequestError('account_deleted');
+  const account = await openAccount(config, transaction, { email, locale });
   const token = createToken();
   await insertSession(transaction, {
     accountId: account.id,
@@ -46,7 +46,7 @@ export async function createSession(
   });
   return {
     token,
-    user: account.profileStatus ? await getCurrentUser(transaction, account.id) : null,
+    user: account.hasProfile ? await getCurrentUser(transaction, account.id) : null,
   };
 }
 

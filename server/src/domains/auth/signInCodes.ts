@@ -86,13 +86,14 @@ export async function attemptCode(
 }
 
 export async function verifySignInCode(
-  { config, database }: ServerContext,
+  context: ServerContext,
   request: CodeRequest & { code: string; deviceName?: string },
 ): Promise<SignInResult> {
+  const { config, database } = context;
   // A wrong attempt must commit, so the refusal is thrown outside the transaction.
   const result = await database.runTransaction(async transaction => {
     const isCorrect = await attemptCode(config, transaction, request, SIGN_IN_PURPOSE);
-    return isCorrect ? createSession(transaction, request) : null;
+    return isCorrect ? createSession(context, transaction, request) : null;
   });
   if (!result) throw new RequestError('invalid_code');
   return result;

@@ -1,8 +1,9 @@
 import type { Club, ClubDetail } from '@derkenar/contract';
-import { sql } from 'kysely';
+import { sql, type Expression, type RawBuilder } from 'kysely';
 import { jsonBuildObject } from 'kysely/helpers/postgres';
 import { getCoverUrl, getMediaUrl } from '../../core/mediaUrl';
 import type { Fields } from '../../core/query';
+import { isClubMasked, MASKED_CLUB_NAME } from '../../policy/clubVisibility';
 import { getUserSummaryFields } from '../../policy/userSummary';
 import {
   isClubAdmin,
@@ -17,17 +18,24 @@ const clubId = sql<string>`clubs.id`;
 const coverMediaId = sql<string | null>`clubs.cover_media_id`;
 
 export function getClubFields(viewerId: IdExpression): Fields<Club> {
+  function maskIfHidden<Value>(value: Expression<Value>, mask: Value): RawBuilder<Value> {
+    return sql`case when ${isClubMasked(viewerId, 'clubs')} then ${mask} else ${value} end`;
+  }
   return {
     id: clubId,
-    name: sql`clubs.name`,
-    description: sql`clubs.description`,
+    name: maskIfHidden(sql`clubs.name`, MASKED_CLUB_NAME),
+    description: maskIfHidden(sql`clubs.description`, ''),
     city: sql`clubs.city`,
-    district: sql`clubs.district`,
+    district: maskIfHidden(sql`clubs.district`, null),
     meetsOnline: sql`clubs.meets_online`,
-    coverUrl: sql`case when clubs.is_listed then ${getCoverUrl(coverMediaId)} else ${getMediaUrl(coverMediaId, 'thumbnail')} end`,
+    coverUrl: maskIfHidden(
+      sql`case when clubs.is_listed then ${getCoverUrl(coverMediaId)} else ${getMediaUrl(coverMediaId, 'thumbnail')} end`,
+      null,
+    ),
     joinMode: sql`clubs.join_mode`,
-    joinQuestion: sql`clubs.join_question`,
+    joinQuestion: maskIfHidden(sql`clubs.join_question`, null),
     isListed: sql`clubs.is_listed`,
+    isHidden: sql`clubs.is_hidden`,
     isArchived: sql`clubs.is_archived`,
     currentBookId: sql`clubs.current_book_id`,
     currentBook: selectBookSummary(sql`clubs.current_book_id`),

@@ -111,3 +111,8 @@ export const updatePinnedPost = defineOptionalRowQuery(({ clubId, id }: Referenc
     )
     .returning('id'),
 );
+
+export const updateClubHidden = defineQuery(
+  ({ id, isHidden }: Params<{ id: string; isHidden: boolean }>) =>
+    db.updateTable('clubs').set({ is_hidden: isHidden }).where('id', '=', id),
+);

@@ -11,7 +11,11 @@ import { requireFound } from '../../core/errors';
 import { buildPrefixVector } from '../../core/prefixSearch';
 import type { Viewer } from '../../core/session';
 import { assertCanManageClub, assertCanPublish } from '../../policy/authorization';
-import { validateText, type ValidatedText } from '../../policy/textValidation';
+import {
+  createTextValidator,
+  type TextValidator,
+  type ValidatedText,
+} from '../../policy/textValidation';
 import { requireBook } from '../books/lookup';
 import { replacePhoto } from '../media/attachments';
 import { enqueueNotifications } from '../notifications/enqueue';
@@ -36,24 +40,25 @@ export async function getClub(
 
 async function saveClubProfile(
   transaction: Transaction,
+  { validate }: TextValidator,
   clubId: string,
   change: ClubChange,
 ): Promise<void> {
-  function validateField(
+  async function validateField(
     field: 'name' | 'description' | 'district' | 'joinQuestion',
     kind: TextKind,
-  ): ValidatedText | undefined {
-    return change[field] === undefined ? undefined : validateText(change[field] ?? '', kind, field);
+  ): Promise<ValidatedText | undefined> {
+    return change[field] === undefined ? undefined : validate(change[field] ?? '', kind, field);
   }
-  const name = validateField('name', 'clubName');
-  const district = validateField('district', 'district');
+  const name = await validateField('name', 'clubName');
+  const district = await validateField('district', 'district');
   await updateClubProfile(transaction, {
     ...change,
     clubId,
     name,
     district,
-    description: validateField('description', 'description'),
-    joinQuestion: validateField('joinQuestion', 'joinQuestion'),
+    description: await validateField('description', 'description'),
+    joinQuestion: await validateField('joinQuestion', 'joinQuestion'),
     searchVector: name && buildPrefixVector(name),
     districtKey: district && normalizeSearchText(district),
   });
@@ -68,7 +73,8 @@ async function applyClubChange(
 ): Promise<void> {
   const clubId = club.id;
   const { coverMediaId, currentBookId, pinnedPostId } = change;
-  await saveClubProfile(transaction, clubId, change);
+  const validator = createTextValidator(context, transaction);
+  await saveClubProfile(transaction, validator, clubId, change);
   if (coverMediaId !== undefined && coverMediaId !== club.coverMediaId) {
     await replacePhoto(
       transaction,
@@ -79,6 +85,8 @@ async function applyClubChange(
   }
   if (pinnedPostId !== undefined)
     requireFound(await updatePinnedPost(transaction, { clubId, id: pinnedPostId }));
+
+  await validator.recordFlag({ targetType: 'club', targetId: clubId });
 
   const memberIds = await announceClubChange(context, transaction, clubId);
   if (currentBookId === undefined || currentBookId === club.currentBookId) return;
@@ -106,7 +114,7 @@ export async function addClub(
   const { id } = await insertClub(transaction, {
     ...input,
     createdBy: viewer.id,
-    name: validateText(input.name, 'clubName', 'name'),
+    name: await createTextValidator(context, transaction).validate(input.name, 'clubName', 'name'),
   });
   await setMembership(context, transaction, {
     clubId: id,

@@ -11,6 +11,7 @@ import type { ServerContext } from '../../core/context';
 import { createPage, decodeCursor, PAGE_QUERY_LIMIT } from '../../core/pagination';
 import { db, defineQuery, selectFields, type Query } from '../../core/query';
 import type { Viewer } from '../../core/session';
+import { isClubMasked } from '../../policy/clubVisibility';
 import { selectJoinedClubIds } from '../../policy/visibility';
 import { getClubState } from '../clubs/access';
 import { getEventFields } from './fields';
@@ -40,6 +41,9 @@ function defineEventPageQuery(direction: 'asc' | 'desc'): Query<PageValues, Club
         sql`(events.starts_at, events.id)`,
         direction === 'asc' ? '>' : '<',
         sql`(${afterStart}, ${afterId})`,
+      )
+      .where(
+        sql<boolean>`(select not ${isClubMasked(viewerId, 'clubs')} from clubs where clubs.id = events.club_id)`,
       )
       .orderBy('events.starts_at', direction)
       .orderBy('events.id', direction)

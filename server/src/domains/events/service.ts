@@ -6,7 +6,7 @@ import type { Executor, Transaction } from '../../core/database';
 import { RequestError, requireFound } from '../../core/errors';
 import { runIdempotentWrite } from '../../core/idempotency';
 import type { Viewer } from '../../core/session';
-import { validateText } from '../../policy/textValidation';
+import { createTextValidator } from '../../policy/textValidation';
 import { requireBook } from '../books/lookup';
 import { announceClubChange, lockManagedClub } from '../clubs/access';
 import { enqueueNotifications } from '../notifications/enqueue';
@@ -36,13 +36,18 @@ export function assertEventOpen({ status }: ClubEvent): void {
   if (status === 'cancelled' || status === 'ended') throw new RequestError('event_closed');
 }
 
-async function validateEvent(transaction: Transaction, input: EventInput): Promise<EventValues> {
+async function validateEvent(
+  context: ServerContext,
+  transaction: Transaction,
+  input: EventInput,
+): Promise<EventValues> {
   if (input.bookId) await requireBook(transaction, input.bookId);
+  const { validate } = createTextValidator(context, transaction, input.bookId);
   return {
     ...input,
-    title: validateText(input.title, 'eventTitle', 'title'),
-    place: input.place ? validateText(input.place, 'eventPlace', 'place') : null,
-    description: validateText(input.description, 'description', 'description'),
+    title: await validate(input.title, 'eventTitle', 'title'),
+    place: input.place ? await validate(input.place, 'eventPlace', 'place') : null,
+    description: await validate(input.description, 'description', 'description'),
   };
 }
 
@@ -59,7 +64,7 @@ export function createEvent(
     await lockManagedClub(transaction, viewer, clubId);
     await rateLimiter.consume(transaction, 'clubChanges', viewer.id);
     const { id } = await insertEvent(transaction, {
-      ...(await validateEvent(transaction, input)),
+      ...(await validateEvent(context, transaction, input)),
       clubId,
       createdBy: viewer.id,
       idempotencyKey,
@@ -127,7 +132,7 @@ export function updateEvent(
 ): Promise<ClubEvent> {
   return changeEvent(context, viewer, eventId, async (transaction, event) => {
     assertEventOpen(event);
-    const values = await validateEvent(transaction, input);
+    const values = await validateEvent(context, transaction, input);
     await updateEventRow(transaction, { ...values, eventId });
     const isMoved = (['startsAt', 'endsAt', 'mode', 'place'] as const).some(
       field => values[field] !== event[field],

@@ -12,6 +12,7 @@ export const findBookPreview = defineOptionalRowQuery(({ id }: Params<{ id: stri
 
 const clubPreviews = db
   .selectFrom('clubs')
+  .where('is_hidden', '=', false)
   .select(['name as title', sql<string>`concat_ws(', ', district, city)`.as('byline')]);
 
 /** An unlisted club is named only on its invite links. */

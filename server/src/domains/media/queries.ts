@@ -7,7 +7,7 @@ import {
   selectFields,
   type Params,
 } from '../../core/query';
-import { isMediaPublic, isMediaVisible } from '../../policy/mediaVisibility';
+import { isMediaInSnapshot, isMediaPublic, isMediaVisible } from '../../policy/mediaVisibility';
 import { photoFields } from './fields';
 
 export const createMediaId = defineRowQuery(
@@ -53,7 +53,12 @@ export const discardExpiredUploads = defineQuery(() =>
 );
 
 export const selectDiscardedMedia = defineQuery(() =>
-  db.selectFrom('media').select('id').where('state', '=', 'discarded').orderBy('created_at'),
+  db
+    .selectFrom('media')
+    .select('id')
+    .where('state', '=', 'discarded')
+    .where(sql<boolean>`not ${isMediaInSnapshot('media')}`)
+    .orderBy('created_at'),
 );
 
 export const deleteMedia = defineQuery(({ id }: Params<{ id: string }>) =>

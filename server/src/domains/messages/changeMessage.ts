@@ -5,7 +5,7 @@ import { RequestError, requireFound } from '../../core/errors';
 import type { Viewer } from '../../core/session';
 import { assertCanDelete, assertIsAuthor } from '../../policy/authorization';
 import { assertCanPin, assertCanReact, assertCanWrite } from '../../policy/chatAuthorization';
-import { validateText } from '../../policy/textValidation';
+import { createTextValidator } from '../../policy/textValidation';
 import { discardPhotos } from '../media/attachments';
 import { lockConversation, type ConversationAccess } from './access';
 import { deliverConversationChange } from './delivery';
@@ -17,6 +17,7 @@ import {
   deleteReaction,
   findOwnMessage,
   markMessageDeleted,
+  updateMessageHidden,
   updateMessagePin,
   updateMessageText,
   upsertReaction,
@@ -28,6 +29,29 @@ type MessageChange = (
   message: Message,
   access: ConversationAccess,
 ) => Promise<unknown>;
+
+async function announceChange(
+  context: ServerContext,
+  transaction: Transaction,
+  conversationId: string,
+  messageId: string,
+): Promise<void> {
+  await advanceMessageSequence(transaction, { conversationId, messageId });
+  transaction.runAfterCommit(() => deliverConversationChange(context, conversationId));
+}
+
+/** For moderation, which needs no access to the conversation. */
+export async function setMessageHidden(
+  context: ServerContext,
+  transaction: Transaction,
+  change: { id: string; isHidden: boolean },
+): Promise<void> {
+  const { conversationId } = requireFound(
+    await findMessageConversation(transaction, { messageId: change.id }),
+  );
+  await announceChange(context, transaction, conversationId, change.id);
+  await updateMessageHidden(transaction, change);
+}
 
 /** Applies `change` under the conversation's lock, gives it a sequence number and announces it. */
 function changeMessage(
@@ -43,8 +67,7 @@ function changeMessage(
     const access = await lockConversation(transaction, viewer, conversationId);
     await change(transaction, await readMessage(transaction, viewer, access, messageId), access);
     await context.rateLimiter.consume(transaction, 'messageChanges', viewer.id);
-    await advanceMessageSequence(transaction, { conversationId, messageId });
-    transaction.runAfterCommit(() => deliverConversationChange(context, conversationId));
+    await announceChange(context, transaction, conversationId, messageId);
     return readMessage(transaction, viewer, access, messageId);
   });
 }
@@ -63,7 +86,11 @@ export function editMessage(
     assertHasContent(message);
     assertIsAuthor(viewer, { authorId: message.senderId });
     assertCanWrite(viewer, access);
-    const text = validateText(input.text, 'message', 'text');
+    const text = await createTextValidator(context, transaction, message.sharedBook?.id).validate(
+      input.text,
+      'message',
+      'text',
+    );
     await updateMessageText(transaction, {
       messageId,
       text,

@@ -154,3 +154,12 @@ export const deleteReaction = defineQuery(({ messageId, userId }: Params<Reactio
     .where('message_id', '=', messageId)
     .where('user_id', '=', userId),
 );
+
+export const updateMessageHidden = defineQuery(
+  ({ id, isHidden }: Params<{ id: string; isHidden: boolean }>) =>
+    db
+      .updateTable('messages')
+      .set({ status: sql`case when ${isHidden} then 'hidden' else 'visible' end` })
+      .where('id', '=', id)
+      .where('status', '<>', 'deleted'),
+);

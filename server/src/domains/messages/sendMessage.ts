@@ -6,7 +6,7 @@ import { runIdempotentWrite } from '../../core/idempotency';
 import type { Viewer } from '../../core/session';
 import { assertCanWrite, assertFitsRequest } from '../../policy/chatAuthorization';
 import { requireVisiblePost } from '../../policy/postAccess';
-import { validateText } from '../../policy/textValidation';
+import { createTextValidator } from '../../policy/textValidation';
 import { requireBook } from '../books/lookup';
 import { attachPhotos } from '../media/attachments';
 import { lockConversation, type ConversationAccess } from './access';
@@ -62,7 +62,8 @@ async function storeMessage(
     context.rateLimiter.consume(transaction, 'messages', viewer.id),
   ]);
   await assertCanSend(transaction, viewer, access, input);
-  const text = validateText(input.text, 'message', 'text');
+  const { validate } = createTextValidator(context, transaction, input.sharedBookId);
+  const text = await validate(input.text, 'message', 'text');
 
   const key = { conversationId, senderId: viewer.id };
   const [{ id }, , plainMessage] = await Promise.all([

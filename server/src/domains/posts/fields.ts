@@ -5,6 +5,7 @@ import { getClubReference } from '../../policy/clubVisibility';
 import { getAuthorFields } from '../../policy/userSummary';
 import {
   getFollowState,
+  isCommentAllowed,
   isPostManageable,
   isShelfItemVisible,
   isUnblocked,
@@ -22,7 +23,7 @@ export function getAuthoredItemFields(
 ): Fields<Pick<Post, keyof Post & keyof Comment>> {
   const item = sql.table(table);
   return {
-    ...getAuthorFields('author'),
+    ...getAuthorFields('author', viewerId),
     id: sql`${item}.id`,
     text: sql`${item}.text`,
     status: sql`${item}.status`,
@@ -51,6 +52,8 @@ export function getPostFields(viewerId: IdExpression): Fields<PostRow> {
     clubId: sql`posts.club_id`,
     club: sql`case when posts.club_id is not null then ${getClubReference(sql`posts.club_id`)} end`,
     isClubAdmin: isPostManageable(viewerId, 'posts'),
+    commentPolicy: sql`posts.comment_policy`,
+    canComment: isCommentAllowed(viewerId, 'posts'),
     likeCount: sql`posts.like_count`,
     commentCount: sql`posts.comment_count`,
     // EXISTS could be planned as a hash of all the viewer's likes.

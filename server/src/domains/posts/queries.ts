@@ -1,4 +1,4 @@
-import type { PostKind } from '@derkenar/contract';
+import type { CommentPolicy, PostKind } from '@derkenar/contract';
 import { sql } from 'kysely';
 import {
   db,
@@ -9,7 +9,7 @@ import {
   type Params,
 } from '../../core/query';
 import type { ValidatedText } from '../../policy/textValidation';
-import { isPostManageable, isPostVisible } from '../../policy/visibility';
+import { isOwnHiddenItem, isPostManageable, isPostVisible } from '../../policy/visibility';
 import { getPostFields } from './fields';
 
 export const postsWithAuthor = db
@@ -23,7 +23,8 @@ export const selectVisiblePosts = defineQuery(
       .select(selectFields(getPostFields(viewerId)))
       .where('posts.id', '=', sql<string>`any(${postIds})`)
       .where(
-        sql<boolean>`(${isPostVisible(viewerId, 'posts', 'author')} or ${isPostManageable(viewerId, 'posts')})`,
+        sql<boolean>`(${isPostVisible(viewerId, 'posts', 'author')} or ${isPostManageable(viewerId, 'posts')}
+          or ${isOwnHiddenItem(viewerId, 'posts')})`,
       )
       .orderBy('posts.id', 'desc'),
 );
@@ -104,4 +105,18 @@ export const reservePostKey = defineRowQuery(
           .doUpdateSet({ status: sql`posts.status` }),
       )
       .returning('id'),
+);
+
+export const updateCommentPolicy = defineQuery(
+  ({ postId, commentPolicy }: Params<{ postId: string; commentPolicy: CommentPolicy }>) =>
+    db.updateTable('posts').set({ comment_policy: commentPolicy }).where('id', '=', postId),
+);
+
+export const updatePostHidden = defineQuery(
+  ({ id, isHidden }: Params<{ id: string; isHidden: boolean }>) =>
+    db
+      .updateTable('posts')
+      .set({ status: sql`case when ${isHidden} then 'hidden' else 'visible' end` })
+      .where('id', '=', id)
+      .where('status', '<>', 'deleted'),
 );

@@ -17,7 +17,14 @@ import {
   listClubPosts,
   listUserPosts,
 } from './lists/service';
-import { createPost, deletePost, editPost, getPost, retractPost } from './service';
+import {
+  createPost,
+  deletePost,
+  editPost,
+  getPost,
+  retractPost,
+  setCommentPolicy,
+} from './service';
 
 export function registerPostRoutes(router: Router, context: ServerContext): void {
   router.handle(postRoutes.createPost, ({ viewer, body }) => createPost(context, viewer, body));
@@ -27,6 +34,9 @@ export function registerPostRoutes(router: Router, context: ServerContext): void
   );
   router.handle(postRoutes.retractPost, ({ viewer, body }) =>
     retractPost(context, viewer, body.idempotencyKey),
+  );
+  router.handle(postRoutes.setCommentPolicy, ({ viewer, params, body }) =>
+    setCommentPolicy(context, viewer, params.id, body.commentPolicy),
   );
   router.handle(postRoutes.deletePost, ({ viewer, params }) =>
     deletePost(context, viewer, params.id),

@@ -1,4 +1,4 @@
-import type { Post, PostInput } from '@derkenar/contract';
+import type { CommentPolicy, Post, PostInput } from '@derkenar/contract';
 import type { ServerContext } from '../../core/context';
 import type { Executor, Transaction } from '../../core/database';
 import { requireFound } from '../../core/errors';
@@ -11,8 +11,8 @@ import {
   assertClubOpen,
   assertIsAuthor,
 } from '../../policy/authorization';
-import { requirePostAccess, requireVisiblePost } from '../../policy/postAccess';
-import { validateText } from '../../policy/textValidation';
+import { requirePostAccess } from '../../policy/postAccess';
+import { createTextValidator } from '../../policy/textValidation';
 import { requireBook } from '../books/lookup';
 import { getClubState } from '../clubs/access';
 import { attachPhotos, discardPhotos } from '../media/attachments';
@@ -27,6 +27,7 @@ import {
   reservePostKey,
   selectChangedPost,
   selectVisiblePosts,
+  updateCommentPolicy,
   updatePostText,
 } from './queries';
 
@@ -62,9 +63,12 @@ async function publishPost(
   assertCanPublish(viewer);
   const { idempotencyKey, bookId, rating, clubId, mediaIds = [] } = input;
   if (clubId) assertCanWriteInClub(viewer, await getClubState(transaction, viewer, clubId));
-  const text = validateText(input.text, 'post', 'text');
-  const altTexts = input.altTexts?.map((altText, index) =>
-    validateText(altText, 'altText', `altTexts.${index}`),
+  const { validate, recordFlag } = createTextValidator(context, transaction, bookId);
+  const text = await validate(input.text, 'post', 'text');
+  const altTexts = await Promise.all(
+    (input.altTexts ?? []).map((altText, index) =>
+      validate(altText, 'altText', `altTexts.${index}`),
+    ),
   );
 
   if (bookId && rating) await changeRating(transaction, { userId: viewer.id, bookId }, rating);
@@ -87,6 +91,7 @@ async function publishPost(
     mediaIds,
     altTexts,
   });
+  await recordFlag({ targetType: 'post', targetId: id });
   await notifyMentionedUsers(context, transaction, viewer, { id, text });
   return requireFound(await readOwnPost(transaction, viewer, idempotencyKey));
 }
@@ -121,16 +126,29 @@ export function editPost(
 ): Promise<Post> {
   assertCanPublish(viewer);
   return context.database.runTransaction(async transaction => {
-    const post = await requireVisiblePost(transaction, viewer, postId);
+    const post = await requirePostAccess(transaction, viewer, postId);
     assertIsAuthor(viewer, post);
     assertClubOpen(post);
-    const text = validateText(input.text, 'post', 'text');
+    const { validate, recordFlag } = createTextValidator(context, transaction, post.bookId);
+    const text = await validate(input.text, 'post', 'text');
     await context.rateLimiter.consume(transaction, 'edits', viewer.id);
     if (await updatePostText(transaction, { postId, text })) {
+      await recordFlag({ targetType: 'post', targetId: postId });
       await notifyMentionedUsers(context, transaction, viewer, { id: postId, text });
     }
     return toPost(await selectChangedPost(transaction, { viewerId: viewer.id, postId }));
   });
+}
+
+export async function setCommentPolicy(
+  { database }: ServerContext,
+  viewer: Viewer,
+  postId: string,
+  commentPolicy: CommentPolicy,
+): Promise<Post> {
+  assertIsAuthor(viewer, await requirePostAccess(database, viewer, postId));
+  await updateCommentPolicy(database, { postId, commentPolicy });
+  return toPost(await selectChangedPost(database, { viewerId: viewer.id, postId }));
 }
 
 async function erasePost(transaction: Transaction, postId: string): Promise<void> {

@@ -1,20 +1,27 @@
 import type { Locale } from '@derkenar/contract';
-import { db, defineQuery, defineRowQuery, type Params } from '../../core/query';
+import { sql } from 'kysely';
+import type { Config } from '../../core/config';
+import type { Transaction } from '../../core/database';
+import { RequestError } from '../../core/errors';
+import {
+  db,
+  defineOptionalRowQuery,
+  defineQuery,
+  defineRowQuery,
+  type Params,
+} from '../../core/query';
+import { computeKeyedHash } from '../../core/secrets';
 
-/** Returns the account of a verified address, creating it at the first sign-in. */
-export const upsertAccount = defineRowQuery(
+const upsertAccount = defineRowQuery(
   ({ email, locale }: Params<{ email: string; locale: Locale }>) =>
     db
       .insertInto('accounts')
       .values({ email, locale })
       .onConflict(conflict => conflict.column('email').doUpdateSet({ locale }))
-      .returning(builder => [
+      .returning([
         'id',
-        builder
-          .selectFrom('users')
-          .select('status')
-          .whereRef('users.id', '=', 'accounts.id')
-          .as('profileStatus'),
+        'deleted_at as deletedAt',
+        sql<boolean>`exists (select from users where users.id = accounts.id)`.as('hasProfile'),
       ]),
 );
 
@@ -26,3 +33,43 @@ export const updateAccountLocale = defineQuery(
 export const lockAccount = defineQuery(({ id }: Params<{ id: string }>) =>
   db.selectFrom('accounts').select('id').where('id', '=', id).forNoKeyUpdate(),
 );
+
+const findRefusedAddress = defineOptionalRowQuery(({ emailHash }: Params<{ emailHash: Buffer }>) =>
+  db.selectFrom('refused_addresses').selectAll().where('email_hash', '=', emailHash),
+);
+
+const insertRefusedAddress = defineQuery(({ emailHash }: Params<{ emailHash: Buffer }>) =>
+  db
+    .insertInto('refused_addresses')
+    .values({ email_hash: emailHash })
+    .onConflict(conflict => conflict.doNothing()),
+);
+
+function hashAddress({ secretKey }: Config, email: string): { emailHash: Buffer } {
+  return { emailHash: computeKeyedHash(secretKey, 'refused address', email) };
+}
+
+/** Keeps the address of a suspended account from starting a new one after its purge. */
+export async function refuseAddress(
+  config: Config,
+  transaction: Transaction,
+  email: string,
+): Promise<void> {
+  await insertRefusedAddress(transaction, hashAddress(config, email));
+}
+
+/** Returns the account of a verified address, creating it at the first sign-in. */
+export async function openAccount(
+  config: Config,
+  transaction: Transaction,
+  values: { email: string; locale: Locale },
+): Promise<{ id: string; hasProfile: boolean }> {
+  const account = await upsertAccount(transaction, values);
+  if (
+    account.deletedAt ||
+    (await findRefusedAddress(transaction, hashAddress(config, values.email)))
+  ) {
+    throw new RequestError('account_deleted');
+  }
+  return account;
+}

@@ -4,7 +4,7 @@ import type { Identity } from '../../../adapters/identityProviders';
 import type { ServerContext } from '../../../core/context';
 import { RequestError } from '../../../core/errors';
 import { computeKeyedHash } from '../../../core/secrets';
-import { upsertAccount } from '../../users/accounts';
+import { openAccount } from '../../users/accounts';
 import { deleteIdentity, findLinkedAccount, selectIdentities, upsertIdentity } from './queries';
 
 function deriveEncryptionKey({ config }: ServerContext): Buffer {
@@ -45,8 +45,7 @@ export async function linkIdentity(
     const linkedAccount = await findLinkedAccount(transaction, { issuer, subject });
     const email = linkedAccount?.email ?? verifiedEmail;
     if (!email) throw new RequestError('email_not_verified');
-    const account = await upsertAccount(transaction, { email, locale });
-    if (account.profileStatus === 'deleted') throw new RequestError('account_deleted');
+    const account = await openAccount(context.config, transaction, { email, locale });
     await upsertIdentity(transaction, {
       issuer,
       subject,

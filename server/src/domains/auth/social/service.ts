@@ -107,15 +107,15 @@ function getOAuthErrorCode(error: unknown): string | undefined {
 }
 
 export function completeSocialSignIn(
-  { database }: ServerContext,
+  context: ServerContext,
   request: { code: string; codeVerifier: string; locale: Locale; deviceName?: string },
 ): Promise<SignInResult> {
-  return database.runTransaction(async transaction => {
+  return context.database.runTransaction(async transaction => {
     const account = await consumeExchangeCode(transaction, {
       codeHash: hashToken(request.code),
       codeChallenge: hashToken(request.codeVerifier).toString('base64url'),
     });
     if (!account) throw new RequestError('social_sign_in_failed');
-    return createSession(transaction, { ...request, email: account.email });
+    return createSession(context, transaction, { ...request, email: account.email });
   });
 }

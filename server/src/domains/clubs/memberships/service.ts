@@ -20,7 +20,7 @@ import {
   assertClubOpen,
 } from '../../../policy/authorization';
 import { listClubAdminIds } from '../../../policy/recipients';
-import { validateText } from '../../../policy/textValidation';
+import { createTextValidator } from '../../../policy/textValidation';
 import { enqueueNotification } from '../../notifications/enqueue';
 import { getClubState, lockClub } from '../access';
 import { countInviteUse } from '../invites/queries';
@@ -65,7 +65,11 @@ export function joinClub(
       ...key,
       previous,
       next,
-      joinAnswer: validateText(answer, 'joinAnswer', 'answer'),
+      joinAnswer: await createTextValidator(context, transaction).validate(
+        answer,
+        'joinAnswer',
+        'answer',
+      ),
     });
     return next;
   });

@@ -10,7 +10,7 @@ import { isUniqueViolation, type Transaction } from '../../../core/database';
 import { createFieldError, requireFound } from '../../../core/errors';
 import type { Viewer } from '../../../core/session';
 import { assertClubMember } from '../../../policy/authorization';
-import { validateText } from '../../../policy/textValidation';
+import { createTextValidator } from '../../../policy/textValidation';
 import { announceClubChange, getClubState, lockManagedClub } from '../../clubs/access';
 import { getConversationAccess } from '../access';
 import { insertChannel, selectChannels, updateChannelRow } from './channelQueries';
@@ -29,13 +29,14 @@ export async function listChannels(
 
 /** Stores a channel under the club's lock, and returns its id. */
 export async function addChannel(
+  context: ServerContext,
   transaction: Transaction,
   clubId: string,
   { name, isAnnouncement = false }: ChannelInput,
 ): Promise<string> {
   const { id, previousChannelCount } = await insertChannel(transaction, {
     clubId,
-    name: validateText(name, 'channelName', 'name'),
+    name: await createTextValidator(context, transaction).validate(name, 'channelName', 'name'),
     isAnnouncement,
   });
   if (previousChannelCount >= MAX_CHANNELS_PER_CLUB) {
@@ -74,7 +75,7 @@ export function createChannel(
   input: ChannelInput,
 ): Promise<Channel> {
   return saveChannel(context, viewer, clubId, transaction =>
-    addChannel(transaction, clubId, input),
+    addChannel(context, transaction, clubId, input),
   );
 }
 
@@ -87,7 +88,13 @@ export async function updateChannel(
   const { clubId } = await getConversationAccess(context.database, viewer, id);
   return saveChannel(context, viewer, requireFound(clubId ?? undefined), async transaction => {
     const name =
-      change.name === undefined ? undefined : validateText(change.name, 'channelName', 'name');
+      change.name === undefined
+        ? undefined
+        : await createTextValidator(context, transaction).validate(
+            change.name,
+            'channelName',
+            'name',
+          );
     await updateChannelRow(transaction, { ...change, id, name });
     return id;
   });

@@ -9,15 +9,12 @@ import {
   type SentenceCheck,
 } from '@derkenar/contract';
 import type { ServerContext } from '../../../core/context';
-import { RequestError, requireFound } from '../../../core/errors';
+import { requireFound } from '../../../core/errors';
 import { createPage, decodeOffsetCursor, PAGE_QUERY_LIMIT } from '../../../core/pagination';
 import type { Viewer } from '../../../core/session';
+import { assertIsModerator } from '../../../policy/authorization';
+import { recordModeratorAction } from '../auditLog';
 import { upsertOverride } from './queries';
-
-function assertIsModerator(viewer: Viewer): void {
-  if (viewer.role !== 'moderator' || viewer.status !== 'active')
-    throw new RequestError('forbidden');
-}
 
 export async function listTerms(
   { prohibitedTerms }: ServerContext,
@@ -46,7 +43,14 @@ export async function saveTerm(
     ...input,
     text: input.text.replaceAll('İ', 'i').toLocaleLowerCase(locale).normalize('NFC'),
   };
-  await upsertOverride(database, { ...term, isRemoved: false });
+  await database.runTransaction(async transaction => {
+    await upsertOverride(transaction, { ...term, isRemoved: false });
+    await recordModeratorAction(transaction, {
+      moderatorId: viewer.id,
+      action: 'save_term',
+      subject: term.text,
+    });
+  });
   await prohibitedTerms.refresh();
   return { ...term, source: 'moderator' };
 }
@@ -61,7 +65,14 @@ export async function removeTerm(
   const term = requireFound(
     prohibitedTerms.getTerms().find(listedTerm => listedTerm.text === text),
   );
-  await upsertOverride(database, { ...term, isRemoved: true });
+  await database.runTransaction(async transaction => {
+    await upsertOverride(transaction, { ...term, isRemoved: true });
+    await recordModeratorAction(transaction, {
+      moderatorId: viewer.id,
+      action: 'remove_term',
+      subject: term.text,
+    });
+  });
   await prohibitedTerms.refresh();
 }
 

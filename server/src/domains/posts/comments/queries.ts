@@ -1,5 +1,6 @@
 import type { Comment } from '@derkenar/contract';
 import { sql } from 'kysely';
+import type { Executor } from '../../../core/database';
 import { PAGE_QUERY_LIMIT } from '../../../core/pagination';
 import {
   db,
@@ -11,7 +12,7 @@ import {
   type Params,
 } from '../../../core/query';
 import type { ValidatedText } from '../../../policy/textValidation';
-import { isCommentVisible, type IdExpression } from '../../../policy/visibility';
+import { isCommentVisible, isOwnHiddenItem, type IdExpression } from '../../../policy/visibility';
 import { getAuthoredItemFields } from '../fields';
 
 const commentsWithAuthor = db
@@ -46,7 +47,8 @@ export const selectCommentPage = defineQuery(
         sql`(${params.afterThreadId}, ${params.afterId})`,
       )
       .where(
-        sql<boolean>`(${isCommentVisible(params.viewerId, 'comments')} or (${params.isClubAdmin} and comments.status = 'visible'))`,
+        sql<boolean>`(${isCommentVisible(params.viewerId, 'comments')} or (${params.isClubAdmin} and comments.status = 'visible')
+          or ${isOwnHiddenItem(params.viewerId, 'comments')})`,
       )
       .orderBy('comments.thread_id')
       .orderBy('comments.id')
@@ -59,7 +61,9 @@ export const findComment = defineOptionalRowQuery(
     commentsWithAuthor
       .select(selectFields(getCommentFields(viewerId)))
       .where('comments.id', '=', commentId)
-      .where('comments.status', '=', 'visible'),
+      .where(
+        sql<boolean>`(comments.status = 'visible' or ${isOwnHiddenItem(viewerId, 'comments')})`,
+      ),
 );
 
 /** The viewer's own comment in any state, a deleted one too. */
@@ -111,21 +115,31 @@ export const updateCommentText = defineOptionalRowQuery(
       .returning('id'),
 );
 
-/** Removes a comment's text and its count. The row stays for its replies and its idempotency key. */
-export const markCommentDeleted = defineQuery(({ commentId }: Params<{ commentId: string }>) =>
-  db
-    .with('deleted', query =>
-      query
-        .updateTable('comments')
-        .set({ status: 'deleted', text: '' })
-        .where('id', '=', commentId)
-        .where('status', '=', 'visible')
-        .returning('post_id'),
+/** Only visible comments are counted. A deleted one keeps its row, for its replies and its key. */
+const updateCommentStatus = defineQuery(
+  ({ id, status }: Params<{ id: string; status: Comment['status'] }>) => sql`
+    with changed as (
+      update comments set status = ${status}, text = case when ${status} = 'deleted' then '' else text end
+      from (select status from comments where id = ${id} for no key update) as previous
+      where id = ${id} and previous.status <> 'deleted'
+      returning post_id, (comments.status = 'visible')::integer - (previous.status = 'visible')::integer as delta
     )
-    .updateTable('posts')
-    .set({ comment_count: sql`comment_count - 1` })
-    .where('id', '=', builder => builder.selectFrom('deleted').select('post_id')),
+    update posts set comment_count = comment_count + delta from changed where id = post_id`,
 );
+
+export async function markCommentDeleted(
+  executor: Executor,
+  { commentId }: { commentId: string },
+): Promise<void> {
+  await updateCommentStatus(executor, { id: commentId, status: 'deleted' });
+}
+
+export async function updateCommentHidden(
+  executor: Executor,
+  { id, isHidden }: { id: string; isHidden: boolean },
+): Promise<void> {
+  await updateCommentStatus(executor, { id, status: isHidden ? 'hidden' : 'visible' });
+}
 
 /** Returns the key's comment. If there is none, it stores a deleted one, which a late request replays. */
 export const reserveCommentKey = defineOptionalRowQuery(

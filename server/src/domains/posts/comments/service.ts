@@ -12,14 +12,9 @@ import { createFieldError, RequestError, requireFound } from '../../../core/erro
 import { runIdempotentWrite } from '../../../core/idempotency';
 import { createPage, decodeCursor } from '../../../core/pagination';
 import type { Viewer } from '../../../core/session';
-import {
-  assertCanDelete,
-  assertCanPublish,
-  assertClubOpen,
-  assertIsAuthor,
-} from '../../../policy/authorization';
+import { assertCanComment, assertCanDelete, assertIsAuthor } from '../../../policy/authorization';
 import { requirePostAccess, requireVisiblePost, type PostAccess } from '../../../policy/postAccess';
-import { validateText } from '../../../policy/textValidation';
+import { createTextValidator } from '../../../policy/textValidation';
 import { enqueueNotifications } from '../../notifications/enqueue';
 import { findMentionedUserIds } from '../../users/mentions';
 import {
@@ -79,17 +74,17 @@ async function publishComment(
   postId: string,
   input: CommentInput,
 ): Promise<Comment> {
-  assertCanPublish(viewer);
   const { idempotencyKey } = input;
   const post = await requireVisiblePost(transaction, viewer, postId);
-  assertClubOpen(post);
+  assertCanComment(viewer, post);
   const parent = input.parentId
     ? await requireComment(transaction, viewer, input.parentId)
     : undefined;
   if (parent?.isBlocked) throw new RequestError('not_found');
   if (parent && parent.postId !== postId)
     throw createFieldError('parentId', { code: 'invalid_value' });
-  const text = validateText(input.text, 'comment', 'text');
+  const { validate, recordFlag } = createTextValidator(context, transaction, post.bookId);
+  const text = await validate(input.text, 'comment', 'text');
 
   await context.rateLimiter.consume(transaction, 'comments', viewer.id);
   const { id } = await insertComment(transaction, {
@@ -99,6 +94,7 @@ async function publishComment(
     idempotencyKey,
     text,
   });
+  await recordFlag({ targetType: 'comment', targetId: id });
   await notifyRecipients(context, transaction, { commentId: id, postId, actorId: viewer.id }, [
     ['reply', parent?.authorId ? [parent.authorId] : []],
     ['mention', await findMentionedUserIds(transaction, text)],
@@ -149,14 +145,15 @@ export function editComment(
   commentId: string,
   input: { text: string },
 ): Promise<Comment> {
-  assertCanPublish(viewer);
   return context.database.runTransaction(async transaction => {
     const comment = await requireComment(transaction, viewer, commentId);
     assertIsAuthor(viewer, comment);
-    assertClubOpen(comment.post);
-    const text = validateText(input.text, 'comment', 'text');
+    assertCanComment(viewer, comment.post);
+    const { validate, recordFlag } = createTextValidator(context, transaction, comment.post.bookId);
+    const text = await validate(input.text, 'comment', 'text');
     await context.rateLimiter.consume(transaction, 'edits', viewer.id);
     if (await updateCommentText(transaction, { commentId, text })) {
+      await recordFlag({ targetType: 'comment', targetId: commentId });
       await notifyRecipients(
         context,
         transaction,

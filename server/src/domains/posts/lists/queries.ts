@@ -5,6 +5,7 @@ import { PAGE_QUERY_LIMIT } from '../../../core/pagination';
 import { db, defineQuery, type Params } from '../../../core/query';
 import {
   isClubAdmin,
+  isOwnHiddenItem,
   isPostVisible,
   isPublicPost,
   isUnblocked,
@@ -83,11 +84,14 @@ export const selectExplorePostIds = defineQuery((params: Params<PageValues>) =>
 );
 
 export const selectUserPostIds = defineQuery(
-  (params: Params<PageValues & { authorId: string; kind?: PostKind }>) =>
-    selectVisiblePostIds(
-      params,
-      sql`posts.author_id = ${params.authorId} and posts.kind = coalesce(${params.kind}, posts.kind)`,
-    ),
+  (params: Params<PageValues & { authorId: string; kind?: PostKind }>) => {
+    const isMatch = sql<boolean>`posts.author_id = ${params.authorId} and (posts.kind = ${params.kind}) is not false`;
+    return sql<{ id: string }>`
+    ${selectVisiblePostIds(params, isMatch)}
+    union all
+    select id from posts where ${isMatch} and id < ${params.beforeId} and ${isOwnHiddenItem(params.viewerId, 'posts')}
+    order by id desc limit ${PAGE_QUERY_LIMIT}`;
+  },
 );
 
 export const selectReviewIds = defineQuery((params: Params<PageValues & { workId: string }>) => {

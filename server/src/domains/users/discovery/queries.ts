@@ -5,8 +5,8 @@ import { getUserListItemFields } from '../../../policy/userSummary';
 import {
   getFollowState,
   isPublicPost,
+  isUserSearchable,
   isUserSuggestible,
-  isUserVisible,
 } from '../../../policy/visibility';
 
 const SUGGESTION_COUNT = 10;
@@ -63,7 +63,7 @@ export const selectMatchingUsers = defineQuery(
       .selectFrom('users')
       .select(selectFields(getUserListItemFields(viewerId, 'users')))
       .where('users.id', '=', candidateIds)
-      .where(isUserVisible(viewerId, 'users'))
+      .where(isUserSearchable(viewerId, 'users'))
       .orderBy(sql`users.handle = ${handle}`, 'desc')
       .orderBy(sql`${getFollowState(viewerId, sql`users.id`)} = 'active'`, 'desc')
       .orderBy('users.follower_count', 'desc')

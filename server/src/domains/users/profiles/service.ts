@@ -5,7 +5,7 @@ import { RequestError, requireFound } from '../../../core/errors';
 import { buildPrefixVector } from '../../../core/prefixSearch';
 import type { Session, Viewer } from '../../../core/session';
 import { assertCanPublish } from '../../../policy/authorization';
-import { validateText } from '../../../policy/textValidation';
+import { createTextValidator } from '../../../policy/textValidation';
 import { replacePhoto } from '../../media/attachments';
 import { lockAccount, updateAccountLocale } from '../accounts';
 import { approveAllFollowRequests } from '../relationships/follows';
@@ -49,23 +49,25 @@ export async function assertUserVisible(
 }
 
 export async function saveProfile(
-  { database }: ServerContext,
+  context: ServerContext,
   session: Session,
   input: ProfileInput,
 ): Promise<CurrentUser> {
   if (session.viewer) assertCanPublish(session.viewer);
   const id = session.accountId;
-  const values = {
-    id,
-    handle: validateText(input.handle, 'displayName', 'handle'),
-    displayName: validateText(input.displayName, 'displayName', 'displayName'),
-    bio: input.bio === undefined ? undefined : validateText(input.bio, 'bio', 'bio'),
-    city: input.city,
-    ageBand: input.ageBand,
-    searchVector: buildPrefixVector(`${input.handle} ${input.displayName}`),
-  };
   try {
-    return await database.runTransaction(async transaction => {
+    return await context.database.runTransaction(async transaction => {
+      const { validate, recordFlag } = createTextValidator(context, transaction);
+      const values = {
+        id,
+        handle: await validate(input.handle, 'displayName', 'handle'),
+        displayName: await validate(input.displayName, 'displayName', 'displayName'),
+        bio: input.bio === undefined ? undefined : await validate(input.bio, 'bio', 'bio'),
+        city: input.city,
+        ageBand: input.ageBand,
+        searchVector: buildPrefixVector(`${input.handle} ${input.displayName}`),
+      };
+
       // Without the lock, a form sent twice at once conflicts with its own handle.
       await lockAccount(transaction, { id });
       const { avatarMediaId } = await upsertProfile(transaction, values);
@@ -77,6 +79,7 @@ export async function saveProfile(
         );
         await updateAvatar(transaction, { id, mediaId: input.avatarMediaId });
       }
+      await recordFlag({ targetType: 'user', targetId: id });
       return getCurrentUser(transaction, id);
     });
   } catch (error) {

@@ -1,0 +1,80 @@
+// An item's visibility and an account's suspension follow from their cases, so any step can be undone.
+import type { ReportTarget, ReportTargetType } from '@derkenar/contract';
+import { sql } from 'kysely';
+import type { ServerContext } from '../../core/context';
+import type { Transaction } from '../../core/database';
+import { db, defineOptionalRowQuery, defineQuery, type Params } from '../../core/query';
+import { updateClubHidden } from '../clubs/queries';
+import { setMessageHidden } from '../messages/changeMessage';
+import { updateCommentHidden } from '../posts/comments/queries';
+import { updatePostHidden } from '../posts/queries';
+import { lockUsers } from '../users/relationships/queries';
+import { setUserSuspended, updateUserHidden } from '../users/standing';
+import { hidesTarget, isSuspensionAt } from './cases';
+
+type SetHidden = (
+  transaction: Transaction,
+  change: { id: string; isHidden: boolean },
+  context: ServerContext,
+) => Promise<unknown>;
+
+const HIDE_FUNCTIONS: Record<ReportTargetType, SetHidden> = {
+  post: updatePostHidden,
+  comment: updateCommentHidden,
+  message: (transaction, change, context) => setMessageHidden(context, transaction, change),
+  user: updateUserHidden,
+  club: updateClubHidden,
+};
+
+const findHidingCase = defineOptionalRowQuery(({ targetType, targetId }: Params<ReportTarget>) =>
+  db
+    .selectFrom('moderation_cases')
+    .select('id')
+    .where('target_type', '=', targetType)
+    .where('target_id', '=', targetId)
+    .where(hidesTarget)
+    .limit(1),
+);
+
+const currentSuspensions = db
+  .selectFrom('moderation_cases')
+  .select('moderation_cases.id')
+  .where(isSuspensionAt(sql`now()`));
+
+const findSuspension = defineOptionalRowQuery(({ userId }: Params<{ userId: string }>) =>
+  currentSuspensions.where('author_id', '=', userId).limit(1),
+);
+
+export const selectExpiredSuspensions = defineQuery(() =>
+  db
+    .selectFrom('users')
+    .select('id as userId')
+    .where('status', '=', 'suspended')
+    .where(
+      sql<boolean>`not exists ${currentSuspensions.where('author_id', '=', sql<string>`users.id`)}`,
+    ),
+);
+
+/** Needs `lockTarget`. */
+export async function syncTargetVisibility(
+  context: ServerContext,
+  transaction: Transaction,
+  target: ReportTarget,
+): Promise<void> {
+  const isHidden = (await findHidingCase(transaction, target)) !== undefined;
+  await HIDE_FUNCTIONS[target.targetType](transaction, { id: target.targetId, isHidden }, context);
+}
+
+export async function syncSuspension(
+  context: ServerContext,
+  transaction: Transaction,
+  userId: string,
+): Promise<void> {
+  await lockUsers(transaction, { userIds: [userId] });
+  await setUserSuspended(
+    context,
+    transaction,
+    userId,
+    (await findSuspension(transaction, { userId })) !== undefined,
+  );
+}

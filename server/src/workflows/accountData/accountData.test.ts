@@ -1,0 +1,180 @@
+import {
+  bookRoutes,
+  clubRoutes,
+  commentRoutes,
+  conversationRoutes,
+  messageRoutes,
+  notificationRoutes,
+  postRoutes,
+  shelfRoutes,
+  userRoutes,
+} from '@derkenar/contract';
+import { readdir } from 'node:fs/promises';
+import { expect, test } from 'vitest';
+import { createBooks } from '../../../testing/books';
+import { createClub, createEvent, storeMessage } from '../../../testing/clubs';
+import { createComment, createPost, followUser } from '../../../testing/content';
+import { createModerator, decideItem, reportItem } from '../../../testing/moderation';
+import { uploadPhoto } from '../../../testing/photos';
+import { createTestServer } from '../../../testing/testServer';
+import { mediaJobs } from '../../domains/media/jobs';
+import { purgeAccountsJob } from './purgeAccount';
+import { PURGE_STEPS } from './purgeSteps';
+
+const server = await createTestServer();
+const MARKER = 'Kişisel';
+
+/** Creates a reader with one of everything, and another reader who interacts with it. */
+async function createActiveReader(title) {
+  const [bookId] = await createBooks(server, [{ title }]);
+  const [reader, other] = [
+    await server.createReader({ displayName: MARKER, bio: MARKER }),
+    await server.createReader(),
+  ];
+  const text = `${MARKER} ${title}`;
+  await Promise.all([followUser(reader, other), followUser(other, reader)]);
+  const photo = await uploadPhoto(reader);
+  const post = await createPost(reader, {
+    text,
+    bookId,
+    rating: 1,
+    mediaIds: [photo.id],
+    altTexts: [text],
+  });
+  const otherPost = await createPost(other);
+  await other.call(shelfRoutes.rateBook, { params: { id: bookId }, body: { rating: 5 } });
+  await reader.call(postRoutes.likePost, { params: otherPost });
+  await createComment(other, otherPost.id, {
+    parentId: (await createComment(reader, otherPost.id, { text })).id,
+  });
+  await createComment(reader, otherPost.id, { text });
+  const club = await createClub(reader, [other]);
+  await createEvent(reader, club);
+  const conversation = await reader.call(conversationRoutes.openConversation, {
+    body: { userId: other.id },
+  });
+  await storeMessage(server, other, conversation.id, {
+    replyToId: (await storeMessage(server, reader, conversation.id, { text })).id,
+  });
+  await Promise.all([reportItem(other, 'post', post), reportItem(reader, 'post', otherPost)]);
+  return { reader, other, bookId, photo, post, otherPost, club, conversation, text };
+}
+
+async function advanceDays(reader, dayCount) {
+  await server.runSql(
+    'UPDATE accounts SET deleted_at = deleted_at - make_interval(days => $2) WHERE id = $1',
+    [reader.id, dayCount],
+  );
+  for (const job of [purgeAccountsJob, ...mediaJobs.filter(({ schedule }) => schedule)])
+    await job.run(server.context);
+}
+
+async function findTablesWith(values) {
+  const tableNames = [];
+  for (const { tablename } of await server.runSql(
+    `SELECT tablename FROM pg_tables WHERE schemaname = 'public'`,
+  )) {
+    const rows = await server.runSql(`SELECT FROM ${tablename} AS item WHERE item::text ~* $1`, [
+      values.join('|'),
+    ]);
+    if (rows.length > 0) tableNames.push(tablename);
+  }
+  return tableNames;
+}
+
+test('has a purge step for every column that references an account', async () => {
+  const rows = await server.runSql(`
+    SELECT conrelid::regclass || '.' || attname AS name FROM pg_constraint
+    JOIN pg_attribute ON attrelid = conrelid AND attnum = ANY(conkey)
+    WHERE confrelid IN ('users'::regclass, 'accounts'::regclass)`);
+  expect(PURGE_STEPS.flatMap(step => step.references).sort()).toEqual(
+    rows.map(row => row.name).sort(),
+  );
+});
+
+test('ends the account at once, and removes its data on day 29 with counts intact', async () => {
+  const { reader, other, bookId, photo, post, otherPost, club, conversation, text } =
+    await createActiveReader('Eylül');
+  await reader.call(userRoutes.deleteAccount);
+  expect(await reader.getOutcome(userRoutes.getCurrentUser)).toMatchObject({ status: 401 });
+  await expect(server.signIn(reader.email)).rejects.toThrow('account_deleted');
+  expect(await other.getOutcome(userRoutes.getUser, { params: reader })).toMatchObject({
+    status: 404,
+  });
+  expect(await other.call(clubRoutes.getClub, { params: club })).toMatchObject({
+    memberCount: 1,
+    createdBy: null,
+    admins: [{ id: other.id }],
+  });
+  expect((await other.call(notificationRoutes.listNotifications)).items[0].type).toBe('club_admin');
+  await advanceDays(reader, 28);
+  expect(await other.call(postRoutes.getPost, { params: post })).toMatchObject({
+    text,
+    authorId: null,
+    author: { id: null, status: 'deleted' },
+  });
+
+  await advanceDays(reader, 1);
+  expect(await findTablesWith([reader.id, reader.email, reader.handle, text])).toEqual([]);
+  expect(
+    (await readdir(server.environment.MEDIA_DIRECTORY, { recursive: true })).join(),
+  ).not.toContain(photo.id);
+  expect(await other.call(bookRoutes.getBook, { params: { id: bookId } })).toMatchObject({
+    ratingCount: 1,
+    ratingAverage: 5,
+  });
+  expect(await other.call(postRoutes.getPost, { params: otherPost })).toMatchObject({
+    likeCount: 0,
+    commentCount: 1,
+  });
+  expect((await other.call(commentRoutes.listComments, { params: otherPost })).items).toHaveLength(
+    1,
+  );
+  expect(await other.call(userRoutes.getCurrentUser)).toMatchObject({
+    followerCount: 0,
+    followingCount: 0,
+  });
+  expect(
+    (
+      await other.call(messageRoutes.listMessageChanges, {
+        params: conversation,
+        query: { since: 2 },
+      })
+    ).items,
+  ).toMatchObject([{ status: 'deleted', senderId: null }]);
+  expect(
+    await (await server.signIn(reader.email)).getOutcome(userRoutes.getCurrentUser),
+  ).toMatchObject({ code: 'profile_required' });
+});
+
+test('refuses the address of an account suspended after its deletion, after the purge too', async () => {
+  const { reader, post } = await createActiveReader('Yaban');
+  await reader.call(userRoutes.deleteAccount);
+  await decideItem(await createModerator(server), post, { action: 'suspend' });
+  await advanceDays(reader, 29);
+  await expect(server.signIn(reader.email)).rejects.toThrow('account_deleted');
+  expect(await findTablesWith([reader.id, reader.email])).toEqual([]);
+});
+
+test('archives a sole admin’s club when no adult member remains', async () => {
+  const [admin, teen] = [
+    await server.createReader(),
+    await server.createReader({ ageBand: '15_17' }),
+  ];
+  const params = await createClub(admin, [teen]);
+  await admin.call(userRoutes.deleteAccount);
+  expect(await teen.call(clubRoutes.getClub, { params })).toMatchObject({
+    isArchived: true,
+    admins: [],
+  });
+});
+
+test('exports the reader’s own texts and photos, and none of another reader’s', async () => {
+  const { reader, other, photo, otherPost, text } = await createActiveReader('Huzur');
+  const { body, headers } = await reader.send(userRoutes.exportData);
+  expect(headers['content-type']).toBe('application/zip');
+  // One post, one alt text, two comments and one message. The archive is not compressed.
+  expect(body.split(text)).toHaveLength(6);
+  expect(body).toContain(`photos/${photo.id}.jpg`);
+  expect([other.email, otherPost.text].filter(value => body.includes(value))).toEqual([]);
+});

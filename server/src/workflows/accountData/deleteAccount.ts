@@ -1,0 +1,32 @@
+import { signalAccessChange } from '../../core/accessChanges';
+import type { ServerContext } from '../../core/context';
+import { enqueueJob, type Job } from '../../core/jobs';
+import { deleteAccountSessions } from '../../domains/auth/queries';
+import { revokeIdentities } from '../../domains/auth/social/identities';
+import {
+  endDeletedMembership,
+  selectCurrentMemberships,
+} from '../../domains/clubs/memberships/succession';
+import { markAccountDeleted } from '../../domains/users/standing';
+import { revokeClubAccess } from '../removeMember';
+
+export const revokeIdentitiesJob: Job<{ accountId: string }> = {
+  name: 'revoke_identities',
+  run: (context, { accountId }) => revokeIdentities(context, accountId),
+};
+
+/** Ends the profile, sessions, memberships and RSVPs at once. `purgeAccount` removes the rest. */
+export function deleteAccount(context: ServerContext, accountId: string): Promise<void> {
+  return context.database.runTransaction(async transaction => {
+    await markAccountDeleted(transaction, accountId);
+    for (const membership of await selectCurrentMemberships(transaction, { userId: accountId })) {
+      await endDeletedMembership(context, transaction, membership);
+      await revokeClubAccess(transaction, membership);
+    }
+    for (const { id } of await deleteAccountSessions(transaction, { accountId })) {
+      transaction.runAfterCommit(() => context.realtime.disconnectSession(id));
+    }
+    await enqueueJob(transaction, revokeIdentitiesJob, { accountId });
+    await signalAccessChange(transaction);
+  });
+}

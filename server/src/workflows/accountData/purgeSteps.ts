@@ -1,0 +1,138 @@
+// What the purge does with every column that references an account. `$1` is the account's id.
+
+/** The deleted reader to whom tombstones pass. */
+export const PLACEHOLDER_USER_ID = 0;
+
+export interface PurgeStep {
+  /** `table.column` of each reference that the step removes. A test compares them with the schema. */
+  references: string[];
+  statement: string;
+}
+
+function buildStep(
+  reference: string,
+  buildStatement: (table: string, column: string) => string,
+): PurgeStep {
+  const [table = '', column = ''] = reference.split('.');
+  return { references: [reference], statement: buildStatement(table, column) };
+}
+
+function deleteRows(reference: string): PurgeStep {
+  return buildStep(reference, (table, column) => `DELETE FROM ${table} WHERE ${column} = $1`);
+}
+
+function passToPlaceholder(reference: string, ...otherAssignments: string[]): PurgeStep {
+  return buildStep(
+    reference,
+    (table, column) =>
+      `UPDATE ${table} SET ${[`${column} = ${PLACEHOLDER_USER_ID}`, ...otherAssignments].join()} WHERE ${column} = $1`,
+  );
+}
+
+function runStatement(statement: string): PurgeStep {
+  return { references: [], statement };
+}
+
+const TOMBSTONE = `status = 'deleted', text = '', edited_at = NULL, idempotency_key = gen_random_uuid()`;
+
+export const PURGE_STEPS: PurgeStep[] = [
+  ...[
+    'notifications.recipient_id',
+    'notifications.actor_id',
+    'withdrawn_notifications.recipient_id',
+    'withdrawn_notifications.actor_id',
+    'notification_inboxes.user_id',
+    'email_summaries.user_id',
+    'blocks.user_id',
+    'blocks.target_id',
+    'mutes.user_id',
+    'mutes.target_id',
+    'shelf_items.user_id',
+    'rsvps.user_id',
+    'meeting_participants.user_id',
+    'message_reactions.user_id',
+    'sessions.account_id',
+    'identities.account_id',
+    'exchange_codes.account_id',
+  ].map(deleteRows),
+
+  runStatement(`UPDATE users SET following_count = following_count - 1
+    WHERE id IN (SELECT follower_id FROM follows WHERE followee_id = $1 AND state = 'active')`),
+  deleteRows('follows.followee_id'),
+  runStatement(`UPDATE users SET follower_count = follower_count - 1
+    WHERE id IN (SELECT followee_id FROM follows WHERE follower_id = $1 AND state = 'active')`),
+  deleteRows('follows.follower_id'),
+
+  runStatement(`UPDATE clubs SET member_count = member_count - 1
+    WHERE id IN (SELECT club_id FROM memberships WHERE user_id = $1 AND state = 'active')`),
+  deleteRows('memberships.user_id'),
+  passToPlaceholder('clubs.created_by', 'idempotency_key = gen_random_uuid()'),
+  passToPlaceholder('events.created_by', 'idempotency_key = gen_random_uuid()'),
+
+  runStatement(
+    `DELETE FROM message_reactions WHERE message_id IN (SELECT id FROM messages WHERE sender_id = $1)`,
+  ),
+  // Every message leaves a tombstone with a new sequence number, so that phones drop their copies.
+  runStatement(`WITH numbered AS (
+      SELECT id, conversation_id, row_number() OVER (PARTITION BY conversation_id ORDER BY id DESC) AS number
+      FROM messages WHERE sender_id = $1
+    ), advanced AS (
+      UPDATE conversations SET sequence = sequence + total.count
+      FROM (SELECT conversation_id, count(*) FROM numbered GROUP BY 1) AS total
+      WHERE conversations.id = total.conversation_id RETURNING id, sequence
+    )
+    UPDATE messages SET sequence = advanced.sequence - numbered.number + 1
+    FROM numbered JOIN advanced ON advanced.id = numbered.conversation_id WHERE messages.id = numbered.id`),
+  passToPlaceholder(
+    'messages.sender_id',
+    TOMBSTONE,
+    `search_vector = '', has_photo = false, is_pinned = false`,
+    'reply_to_id = NULL, shared_post_id = NULL, shared_book_id = NULL',
+  ),
+  runStatement(`UPDATE conversations SET direct_key = id::text
+    WHERE id IN (SELECT conversation_id FROM conversation_states WHERE user_id = $1 AND other_user_id IS NOT NULL)`),
+  passToPlaceholder('conversation_states.other_user_id'),
+  deleteRows('conversation_states.user_id'),
+
+  runStatement(
+    `UPDATE posts SET like_count = like_count - 1 WHERE id IN (SELECT post_id FROM likes WHERE user_id = $1)`,
+  ),
+  deleteRows('likes.user_id'),
+  runStatement(`UPDATE posts SET comment_count = comment_count - total.count
+    FROM (SELECT post_id, count(*) FROM comments WHERE author_id = $1 AND status = 'visible' GROUP BY 1) AS total
+    WHERE posts.id = total.post_id`),
+  runStatement(`DELETE FROM comments WHERE author_id = $1 AND NOT EXISTS (
+    SELECT FROM comments AS reply
+    WHERE reply.post_id = comments.post_id AND reply.parent_id = comments.id AND reply.author_id <> $1)`),
+  passToPlaceholder('comments.author_id', TOMBSTONE),
+  runStatement(`DELETE FROM likes WHERE post_id IN (SELECT id FROM posts WHERE author_id = $1)`),
+  // Comments, shares, pins and notifications can all refer to a post.
+  passToPlaceholder(
+    'posts.author_id',
+    TOMBSTONE,
+    `kind = 'text', book_id = NULL, club_id = NULL, like_count = 0`,
+  ),
+
+  // A case's count keeps a purged reporter, so that a hidden item still waits for a moderator.
+  deleteRows('reports.reporter_id'),
+  runStatement(`DELETE FROM moderation_cases WHERE author_id = $1 AND target_type <> 'club'`),
+  passToPlaceholder('moderation_cases.author_id', 'appeal_text = NULL, appeal_status = NULL'),
+  passToPlaceholder('moderation_cases.decided_by'),
+  passToPlaceholder('moderation_log.moderator_id'),
+
+  runStatement(
+    `UPDATE clubs SET cover_media_id = NULL WHERE cover_media_id IN (SELECT id FROM media WHERE uploader_id = $1)`,
+  ),
+  runStatement(
+    `DELETE FROM report_snapshots WHERE media_ids && ARRAY(SELECT id FROM media WHERE uploader_id = $1)`,
+  ),
+  // The photo purge then deletes the files and the rows.
+  passToPlaceholder(
+    'media.uploader_id',
+    `state = 'discarded', parent_type = NULL, parent_id = NULL, alt_text = NULL`,
+  ),
+
+  runStatement(`DELETE FROM rate_limits WHERE key LIKE '%:' || $1`),
+  deleteRows('users.id'),
+  runStatement('DELETE FROM accounts WHERE id = $1'),
+];

@@ -1,0 +1,18 @@
+import { userRoutes } from '@derkenar/contract';
+import type { ServerContext } from '../../core/context';
+import type { Router } from '../../core/http/router';
+import { deleteAccount } from './deleteAccount';
+import { exportData } from './exportData';
+
+export function registerAccountDataRoutes(router: Router, context: ServerContext): void {
+  router.handle(userRoutes.deleteAccount, ({ session }) =>
+    deleteAccount(context, session.accountId),
+  );
+  router.handle(userRoutes.exportData, async ({ viewer, reply }) => {
+    const archive = await exportData(context, viewer);
+    await reply
+      .type('application/zip')
+      .header('content-disposition', 'attachment; filename="derkenar.zip"')
+      .send(archive);
+  });
+}

@@ -10,7 +10,7 @@ export function getMediaUrl<Id extends string | null>(
   return sql`(current_setting(${PUBLIC_URL_SETTING}) || '/media/' || ${mediaId} || ${query})`;
 }
 
-/** The absolute URL of a public cover, which needs no token. Null when `mediaId` is null. */
+/** The absolute URL of a public cover, which needs no token. Null without `mediaId`, and in commands. */
 export function getCoverUrl(mediaId: Expression<string | null>): RawBuilder<string | null> {
-  return sql`(current_setting(${PUBLIC_URL_SETTING}) || '/covers/' || ${mediaId})`;
+  return sql`(current_setting(${PUBLIC_URL_SETTING}, true) || '/covers/' || ${mediaId})`;
 }

@@ -20,6 +20,11 @@ const PARENT_CONDITIONS = {
     where post.id = ${parentId} 
       and (${isPostVisible(viewerId, 'post', 'author')} or ${isPostManageable(viewerId, 'post')})
   )`,
+  book_cover: () => sql`true`,
+  book_suggestion: (viewerId, parentId) => sql`(
+    (select user_id = ${viewerId} from book_suggestions where id = ${parentId})
+    or (select role = 'moderator' and status = 'active' from users where id = ${viewerId})
+  )`,
   message: (viewerId, parentId) => isMessageVisible(viewerId, parentId, { includesManaged: true }),
   club_cover: (viewerId, parentId) =>
     sql`(select not ${isClubMasked(viewerId, 'clubs')} from clubs where clubs.id = ${parentId})`,
@@ -47,8 +52,9 @@ export function isMediaVisible(viewerId: IdExpression, mediaAlias: string): Cond
   ))`;
 }
 
-/** A listed club's cover can be fetched without a token. */
+/** A book's cover and a listed club's can be fetched without a token. */
 export function isMediaPublic(mediaAlias: string): Condition {
   const media = sql.table(mediaAlias);
+  return sql`(${media}.parent_type = 'book_cover' or ${media}.parent_type = 'club_cover' and (select clubs.is_listed from clubs where clubs.id = ${media}.parent_id))`;
   return sql`(${media}.parent_type = 'club_cover' and (select clubs.is_listed and not clubs.is_hidden from clubs where clubs.id = ${media}.parent_id))`;
 }

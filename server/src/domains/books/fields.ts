@@ -1,6 +1,7 @@
 import type { Book, BookSummary } from '@derkenar/contract';
 import { sql, type Expression, type RawBuilder } from 'kysely';
 import { jsonBuildObject } from 'kysely/helpers/postgres';
+import { getCoverUrl } from '../../core/mediaUrl';
 import { matchesWordVector } from '../../core/prefixSearch';
 import type { Fields } from '../../core/query';
 import { getShelfEntryFields } from '../../policy/shelfEntry';
@@ -11,7 +12,7 @@ export function getBookSummaryFields(bookAlias: string): Fields<BookSummary> {
   return {
     id: sql`${book}.id::text`,
     workId: sql`${book}.work_id::text`,
-    isbn13: sql`${book}.isbn13`,
+    isbn13: sql`coalesce(${book}.isbn13, ${book}.claimed_isbn13)`,
     title: sql`${book}.title`,
     subtitle: sql`${book}.subtitle`,
     authors: sql`${book}.author_names`,
@@ -19,7 +20,7 @@ export function getBookSummaryFields(bookAlias: string): Fields<BookSummary> {
     publisher: sql`${book}.publisher_name`,
     year: sql`${book}.year`,
     pageCount: sql`${book}.page_count`,
-    coverUrl: sql`null::text`,
+    coverUrl: getCoverUrl(sql`${book}.cover_media_id`),
   };
 }
 

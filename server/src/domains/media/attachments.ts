@@ -1,5 +1,5 @@
 import { sql } from 'kysely';
-import type { Transaction } from '../../core/database';
+import type { Executor, Transaction } from '../../core/database';
 import { RequestError } from '../../core/errors';
 import { db, defineQuery, type Params } from '../../core/query';
 import type { MediaParentType } from '../../policy/mediaVisibility';
@@ -61,4 +61,21 @@ export async function replacePhoto(
 ): Promise<void> {
   await discardPhotos(transaction, parent);
   await attachPhotos(transaction, { ...parent, mediaIds: mediaId ? [mediaId] : [] });
+}
+
+const markAsBookCover = defineQuery(
+  ({ bookId, mediaId }: Params<{ bookId: string; mediaId: string }>) =>
+    db
+      .updateTable('media')
+      .set({ state: 'attached', parent_type: 'book_cover', parent_id: bookId, uploader_id: null })
+      .where('id', '=', mediaId),
+);
+
+/** Makes a photo a book's only cover. It no longer belongs to its uploader. */
+export async function transferToCatalog(
+  transaction: Executor,
+  cover: { bookId: string; mediaId: string },
+): Promise<void> {
+  await discardPhotos(transaction, { parentType: 'book_cover', parentId: cover.bookId });
+  await markAsBookCover(transaction, cover);
 }

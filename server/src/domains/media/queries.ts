@@ -16,18 +16,19 @@ export const createMediaId = defineRowQuery(
 
 interface NewMedia {
   id: string;
-  uploaderId: string;
+  uploaderId: string | null;
   width: number;
   height: number;
   placeholder: string;
 }
 
-export const insertMedia = defineRowQuery(
+export const insertMedia = defineQuery(
   ({ id, uploaderId, width, height, placeholder }: Params<NewMedia>) =>
-    db
-      .insertInto('media')
-      .values({ id, uploader_id: uploaderId, width, height, placeholder })
-      .returning(selectFields(photoFields)),
+    db.insertInto('media').values({ id, uploader_id: uploaderId, width, height, placeholder }),
+);
+
+export const selectPhoto = defineRowQuery(({ id }: Params<{ id: string }>) =>
+  db.selectFrom('media').select(selectFields(photoFields)).where('id', '=', id),
 );
 
 export const findMedia = defineOptionalRowQuery(({ id }: Params<{ id: string }>) =>

@@ -1,5 +1,7 @@
 import { ERROR_STATUSES, type Photo } from '@derkenar/contract';
+import type { PhotoStorage } from '../../adapters/photoStorage';
 import type { ServerContext } from '../../core/context';
+import type { Executor } from '../../core/database';
 import { RequestError, requireFound } from '../../core/errors';
 import { enqueueJob } from '../../core/jobs';
 import type { Session, Viewer } from '../../core/session';
@@ -7,17 +9,18 @@ import { assertCanPublish } from '../../policy/authorization';
 import type { EncodedPhoto } from './encodePhoto';
 import { getFileKey, writePhotoFiles, type PhotoSize } from './files';
 import { deleteOrphanedFilesJob } from './jobs';
-import { createMediaId, findVisibleMedia, insertMedia } from './queries';
+import { createMediaId, findVisibleMedia, insertMedia, selectPhoto } from './queries';
 
 // Far longer than any write can take.
 const ORPHAN_CHECK_DELAY_SECONDS = 60 * 60;
 
 /** In this order, a failure at any step leaves no row without files and no untracked file. */
-async function storePhoto(
-  { database, photoStorage }: ServerContext,
-  uploaderId: string,
+export async function storePhoto(
+  database: Executor,
+  photoStorage: PhotoStorage,
+  uploaderId: string | null,
   { files, ...attributes }: EncodedPhoto,
-): Promise<Photo> {
+): Promise<string> {
   const { id } = await createMediaId(database);
   await enqueueJob(
     database,
@@ -26,7 +29,8 @@ async function storePhoto(
     { delaySeconds: ORPHAN_CHECK_DELAY_SECONDS },
   );
   await writePhotoFiles(photoStorage, id, files);
-  return insertMedia(database, { id, uploaderId, ...attributes });
+  await insertMedia(database, { id, uploaderId, ...attributes });
+  return id;
 }
 
 /** Stores a photo. `readPhoto` is called only if the account may upload one. */
@@ -41,7 +45,8 @@ export async function uploadPhoto(
     rateLimiter.consume(transaction, 'photos', accountId),
   );
   try {
-    return await storePhoto(context, accountId, await readPhoto());
+    const id = await storePhoto(database, context.photoStorage, accountId, await readPhoto());
+    return await selectPhoto(database, { id });
   } catch (cause) {
     // A refused file counts towards the limit, because it can cost a whole decode.
     if (cause instanceof RequestError && ERROR_STATUSES[cause.code] < 500) throw cause;

@@ -14,8 +14,8 @@ type ModerationAction =
 /** An admin's actions on one participant. Their effect arrives with the page's state. */
 export function useModerationMutation(eventId: string, userId: string): Mutation<ModerationAction> {
   const { apiClient, queryClient } = useAccount();
-  return useMutation({
-    mutationFn: (action: ModerationAction) =>
+  return useMutation<void, Error, ModerationAction>({
+    mutationFn: action =>
       apiClient.call(meetingRoutes[action], { params: { id: eventId, userId } }),
     onSuccess: () => refreshQueries(queryClient, [eventKeys.removedParticipants(eventId)]),
     onError: useErrorToast(),

@@ -14,3 +14,12 @@ test('converts calendar dates through local date fields in both directions', () 
   onValueChange({}, new Date(2026, 2, 9, 23, 59));
   expect(onChange.mock.calls).toEqual([['2026-03-09'], ['2026-03-09']]);
 });
+
+test('shows the time picker for a time of day, and reports in that form', () => {
+  const onChange = jest.fn();
+  render(<datePicker.Component value="20:30" onChange={onChange} />);
+  const [{ mode, value, onValueChange }] = jest.mocked(DateTimePicker).mock.lastCall;
+  expect([mode, value.getHours(), value.getMinutes()]).toEqual(['time', 20, 30]);
+  onValueChange({}, new Date(2026, 2, 9, 7, 5));
+  expect(onChange).toHaveBeenCalledWith('07:05');
+});

@@ -8,6 +8,13 @@ jest.mock('expo-notifications', () => {
   };
   return {
     AndroidImportance: { DEFAULT: 5 },
+    SchedulableTriggerInputTypes: { TIME_INTERVAL: 'timeInterval' },
+    getAllScheduledNotificationsAsync: async () => [
+      { identifier: 'overdue' },
+      { identifier: 'obsolete' },
+    ],
+    cancelScheduledNotificationAsync: jest.fn(),
+    scheduleNotificationAsync: jest.fn(),
     setNotificationHandler: jest.fn(),
     setNotificationChannelAsync: jest.fn(),
     requestPermissionsAsync: async () => ({ granted: false, canAskAgain: false }),
@@ -34,4 +41,18 @@ test('reports the tap that started the app to the first subscriber only', () => 
   subscribeToTaps(listener)();
   subscribeToTaps(listener)();
   expect(listener.mock.calls).toEqual([[{ accountId: '1' }]]);
+});
+
+test('cancels obsolete alerts, schedules future ones and leaves an overdue one to the system', async () => {
+  const alert = { channel: { id: 'events', name: 'Events' }, title: 'Event', body: null, data: {} };
+  await createLocalNotifications().setScheduledAlerts([
+    { ...alert, id: 'overdue', delayMs: -1 },
+    { ...alert, id: 'future', delayMs: 60_000 },
+  ]);
+  expect(jest.mocked(Notifications.cancelScheduledNotificationAsync).mock.calls).toEqual([
+    ['obsolete'],
+  ]);
+  expect(jest.mocked(Notifications.scheduleNotificationAsync).mock.calls).toMatchObject([
+    [{ identifier: 'future', trigger: { seconds: 60, channelId: 'events' } }],
+  ]);
 });

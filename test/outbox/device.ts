@@ -3,6 +3,9 @@ import { expect, vi } from 'vitest';
 import { createApiClient } from '../../app/src/services/api/client';
 import { Outbox } from '../../app/src/services/outbox/outbox';
 import { OutboxSender } from '../../app/src/services/outbox/outboxSender';
+import type { OutboxEntry } from '../../app/src/services/outbox/registry';
+import type { EntryOutcome } from '../../app/src/services/outbox/sendEntry';
+import type { RealtimeClient } from '../../app/src/services/realtime/realtimeClient';
 
 const FAST_TIMING = { baseRetryDelayMs: 1, maxRetryDelayMs: 4, staggerMs: 5 };
 
@@ -35,6 +38,8 @@ export function createDevice(baseUrl: string) {
   async function startProcess({
     accountId = '1',
     isOnline = true,
+    realtime = null as RealtimeClient | null,
+    onSettled = (_entry: OutboxEntry, _outcome: EntryOutcome): void => undefined,
     timing = {} as Partial<typeof FAST_TIMING>,
     /** Runs before each write to storage or files, and can throw to fail it. */
     beforeWrite = (): void => undefined,
@@ -70,8 +75,10 @@ export function createDevice(baseUrl: string) {
     const sender = new OutboxSender({
       outbox,
       apiClient: createApiClient({ baseUrl, token: `token-${accountId}`, getLocale: () => 'tr' }),
+      realtime,
       timing: { ...FAST_TIMING, ...timing },
-      onSettled: (_entry, outcome) => {
+      onSettled: (entry, outcome) => {
+        onSettled(entry, outcome);
         if (outcome.type === 'refused') refusals.push(outcome.error.code);
       },
     });

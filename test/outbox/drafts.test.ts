@@ -48,7 +48,7 @@ test('cancels an unsent or refused post without a request', async () => {
   expect([api.requests.length, rows.size, files.size]).toEqual([1, 0, 0]);
 });
 
-test('deletes a post that is cancelled while its request is in flight', async () => {
+test('retracts a post that is cancelled while its request is in flight', async () => {
   const { api, server, startProcess, listRequestLines } = await setUpScenario();
   const app = await startProcess({ isOnline: false });
   const entryId = await app.addPost('Merhaba');
@@ -58,7 +58,7 @@ test('deletes a post that is cancelled while its request is in flight', async ()
   });
   app.sender.setOnline(true);
   await app.waitUntilEmpty();
-  expect(listRequestLines().at(-1)).toBe('DELETE /posts/101');
+  expect(listRequestLines().at(-1)).toBe('POST /posts/retract');
   expect(server.listVisibleItems()).toEqual([]);
 });
 
@@ -93,7 +93,9 @@ describe.each([true, false])('after an unanswered attempt (stored by the server:
     await app.outbox.cancelEntry(entryId);
     await app.waitUntilEmpty();
     expect(server.listVisibleItems()).toEqual([]);
-    expect(JSON.stringify(api.requests)).not.toContain('İlk');
+    expect(api.requests.map(({ line, body }) => [line, body])).toEqual([
+      ['POST /posts/retract', { idempotencyKey: entryId }],
+    ]);
   });
 
   test('a text edit leaves one post with the new text', async () => {

@@ -45,6 +45,11 @@ export function createModelServer() {
       uploads.set(String((lastId += 1)), /photo-\w+/.exec(String(request.body))?.[0] ?? '');
       return { status: 200, body: { id: String(lastId) } };
     }
+    if (path.endsWith('/retract')) {
+      const item = items.find(candidate => candidate.idempotencyKey === body.idempotencyKey);
+      if (item) item.status = 'deleted';
+      return { status: 204 };
+    }
     if (method === 'POST') return createItem(path, body);
     if (action === 'like') {
       recordWrite(`post:${id}`, String(method === 'PUT'));
@@ -56,10 +61,7 @@ export function createModelServer() {
     }
     const item = items.find(candidate => candidate.id === id && candidate.status === 'visible');
     if (!item) return createErrorReply('not_found');
-    Object.assign(item, method === 'PATCH' ? body : { status: 'deleted' });
-    return method === 'DELETE' && resource === 'comments'
-      ? { status: 204 }
-      : { status: 200, body: item };
+    return { status: 200, body: Object.assign(item, body) };
   }
 
   return {

@@ -45,7 +45,7 @@ export const meetingEndReasonSchema = z.enum([
   'suspended',
   'joined_elsewhere',
   'invalid_token',
-  /** The page has no WebRTC, or is not in a secure context. */
+  /** The browser has no usable WebRTC. */
   'unsupported',
 ]);
 export type MeetingEndReason = z.infer<typeof meetingEndReasonSchema>;
@@ -66,7 +66,7 @@ export const meetingParticipantSchema = z.object({
 });
 export type MeetingParticipant = z.infer<typeof meetingParticipantSchema>;
 
-/** `unavailable` is a device that is absent or in use. Turning on a failed device tries again. */
+/** `unavailable`: absent, in use, or without HTTPS. Turning on a failed device tries again. */
 const meetingDeviceStateSchema = z.enum(['on', 'off', 'denied', 'unavailable']);
 export type MeetingDeviceState = z.infer<typeof meetingDeviceStateSchema>;
 

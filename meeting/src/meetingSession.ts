@@ -62,7 +62,7 @@ export class MeetingSession {
   }
 
   start(command: Extract<MeetingCommand, { type: 'join' }>): void {
-    if (!isSecureContext || !('RTCPeerConnection' in window)) return this.end('unsupported');
+    if (!('RTCPeerConnection' in window)) return this.end('unsupported');
     addEventListener('online', () => this.retryNow());
     for (const name of command.deniedDevices ?? []) this[name].failure = 'denied';
     this.connect();

@@ -34,7 +34,7 @@ const tr = {
     suspended: 'Hesabın askıya alındığı için buluşmaya katılamazsın.',
     joined_elsewhere: 'Buluşmaya başka bir yerden katıldın.',
     invalid_token: 'Bu bağlantı geçersiz ya da süresi dolmuş. Uygulamadan yeniden katıl.',
-    unsupported: 'Buluşma bu tarayıcıda açılamıyor. Güncel bir tarayıcı ve HTTPS gerekiyor.',
+    unsupported: 'Buluşma bu tarayıcıda açılamıyor. Güncel bir tarayıcıyla dene.',
   } satisfies Record<MeetingEndReason, string>,
 };
 
@@ -74,7 +74,7 @@ const en: Messages = {
     suspended: 'You cannot join a meeting while your account is suspended.',
     joined_elsewhere: 'You joined this meeting somewhere else.',
     invalid_token: 'This link is not valid or has expired. Join again from the app.',
-    unsupported: 'The meeting cannot open in this browser. It needs a current browser and HTTPS.',
+    unsupported: 'The meeting cannot open in this browser. Try a current browser.',
   },
 };
 

@@ -76,10 +76,11 @@
   place-items: center;
   overflow: hidden;
   background: rgb(var(--avatar) / 16%);
+  container-type: size;
 }
 
 .avatar-circle {
-  --size: clamp(44px, 14vh, 96px);
+  --size: 64px;
   position: relative;
   display: grid;
   place-items: center;
@@ -93,6 +94,12 @@
   font:
     700 calc(var(--size) * 0.38) / 1 'Playfair Display',
     serif;
+}
+
+@supports (width: 1cqmin) {
+  .avatar-circle {
+    --size: min(44cqmin, 120px);
+  }
 }
 
 .label {
@@ -128,12 +135,9 @@
   text-overflow: ellipsis;
 }
 
-.name {
-  min-width: 1.5em;
-}
-
+/* The role is shortened before the name. */
 .role {
-  flex-shrink: 0;
+  flex-shrink: 100000;
 }
 
 .badge {

@@ -5,7 +5,10 @@ export const AUDIO_LEVEL_URI = 'urn:ietf:params:rtp-hdrext:ssrc-audio-level';
  * authenticated ICE check, so a client cannot direct its packets at another host.
  */
 export function removeCandidates(sdp: string): string {
-  return sdp.replace(/^.*candidate.*(\r?\n)?/gim, '');
+  return sdp
+    .split('\n')
+    .filter(line => !/candidate/i.test(line))
+    .join('\n');
 }
 
 /** True for one audio section and then one video section. Routes would not govern any other. */

@@ -19,7 +19,8 @@ export interface SubscribedTrack {
 export type PeerEvent = { peerId: string } & (
   | { type: 'publishAnswer'; sdp: string }
   | { type: 'subscribeOffer'; sdp: string; tracks: SubscribedTrack[] }
-  | { type: 'failure'; reason: string }
+  /** `reason` is absent when the client closed or lost its connection. */
+  | { type: 'failure'; reason?: string }
 );
 
 export interface RoomListener {

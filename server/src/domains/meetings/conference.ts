@@ -129,7 +129,8 @@ export class Conference {
         return participant.socket.send({ type: event.type, sdp: event.sdp, tracks });
       }
       case 'failure':
-        this.context.logger.info({ reason: event.reason }, 'meeting media connection ended');
+        if (event.reason)
+          this.context.logger.warn({ reason: event.reason }, 'media connection failed');
         return this.removeParticipant(participant);
     }
   }

@@ -34,18 +34,16 @@ export class MeetingRoom {
   admitParticipant(socket: SignalSocket, claims: MeetingClaims, join: JoinSignal): Promise<void> {
     return this.runExclusively(async () => {
       const access = await this.reconcileParticipants(claims);
-      if (this.isClosed || !socket.isOpen) return socket.close();
       if (!access) return socket.close({ type: 'end', reason: 'access_lost' });
       const reason = access.refusal ?? this.findConflict(claims, join);
       if (reason) return socket.close({ type: 'end', reason });
+      await flagQueries.hasJoined(this.context.database, { ...claims, value: true });
+      if (this.isClosed || !socket.isOpen) return socket.close();
 
       const previous = this.conference.participants.find(({ userId }) => userId === claims.userId);
       if (previous) this.conference.removeParticipant(previous, 'joined_elsewhere');
       this.conference.addParticipant({ ...claims, socket, access, presence: join.presence });
-      await Promise.all([
-        flagQueries.hasJoined(this.context.database, { ...claims, value: true }),
-        this.extendLease(),
-      ]);
+      await this.extendLease();
     });
   }
 

@@ -143,7 +143,7 @@ class JanusRoom implements MediaRoom {
     );
     if (!peer) return;
     if (type === 'hangup' || type === 'detached') {
-      this.failPeer(peer, 'connection closed');
+      this.failPeer(peer);
     } else if (type === 'webrtcup' && sender === peer.publisherHandleId) {
       peer.isPublishing = true;
       this.enqueueUpdate();
@@ -169,7 +169,7 @@ class JanusRoom implements MediaRoom {
     }
   }
 
-  private failPeer(peer: JanusPeer, reason: string): void {
+  private failPeer(peer: JanusPeer, reason?: string): void {
     this.removePeer(peer.id);
     this.listener.onPeerEvent({ type: 'failure', peerId: peer.id, reason });
   }

@@ -30,7 +30,7 @@ export class SfuRoom implements MediaRoom {
     const peer: Peer = { transports: [] };
     this.peers.set(peerId, peer);
     const createTransport = (): Transport => {
-      const transport = new Transport(this.network, reason => this.failPeer(peerId, reason));
+      const transport = new Transport(this.network, () => this.failPeer(peerId));
       peer.transports.push(transport);
       return transport;
     };
@@ -86,7 +86,7 @@ export class SfuRoom implements MediaRoom {
     }
   }
 
-  private failPeer(peerId: string, reason: string): void {
+  private failPeer(peerId: string, reason?: string): void {
     this.closePeer(peerId);
     this.emitEvent({ type: 'failure', peerId, reason });
   }

@@ -63,12 +63,12 @@ export function buildSubscribeOffer(
   });
 }
 
-/** Reduces an answer to its first section, which describes the bundle's transport. */
-export function extractTransportAnswer(sdp: string): string {
-  const answer = parse(sdp);
+/** Reduces a description to its first section, which describes the bundle's transport. */
+export function extractTransportSection(sdp: string): string {
+  const description = parse(sdp);
   return write({
-    ...answer,
+    ...description,
     groups: [{ type: 'BUNDLE', mids: FIRST_MID }],
-    media: answer.media.slice(0, 1),
+    media: description.media.slice(0, 1),
   });
 }

@@ -6,7 +6,7 @@ import { OutboundStream } from './outboundStream';
 import type { PublishedStreams } from './publisher';
 import { isRtcp, parseRtcp } from './rtcp';
 import { MEDIA_KINDS, PAYLOAD_TYPES, type MediaKind } from './rtp';
-import { buildSubscribeOffer, extractTransportAnswer, FIRST_MID } from './subscribeDescription';
+import { buildSubscribeOffer, extractTransportSection, FIRST_MID } from './subscribeDescription';
 import type { Transport } from './transport';
 
 export interface Source extends Record<MediaKind, boolean> {
@@ -68,7 +68,7 @@ export class Subscriber {
   acceptAnswer(sdp: string): void {
     const { offered, answered } = this.versions;
     if (offered === answered) return;
-    if (answered === 0) this.transport.setRemoteDescription('answer', extractTransportAnswer(sdp));
+    if (answered === 0) this.transport.setRemoteDescription('answer', extractTransportSection(sdp));
     this.versions.answered = offered;
     this.updateForwarding();
     this.sendPendingOffer();

@@ -26,7 +26,7 @@ export class Transport {
 
   constructor(
     private readonly network: Network,
-    onFailure: (reason: string) => void,
+    onDisconnect: () => void,
   ) {
     this.connection = new PeerConnection('', {
       iceServers: [],
@@ -38,8 +38,7 @@ export class Transport {
       mtu: 1500,
     });
     this.connection.onStateChange(state => {
-      if (!this.isClosed && (state === 'failed' || state === 'closed'))
-        onFailure(`connection ${state}`);
+      if (!this.isClosed && (state === 'failed' || state === 'closed')) onDisconnect();
     });
   }
 

@@ -13,6 +13,7 @@ export * from './api/meetings';
 export * from './api/messages';
 export * from './api/moderation';
 export * from './api/notifications';
+export * from './api/postCheck';
 export * from './api/posts';
 export * from './api/prohibitedTerms';
 export * from './api/relationships';

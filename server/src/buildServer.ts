@@ -20,6 +20,7 @@ import { registerLinkRoutes } from './domains/links/routes';
 import { registerMediaRoutes } from './domains/media/routes';
 import { registerMeetingRoutes } from './domains/meetings/routes';
 import { registerMessageRoutes } from './domains/messages/routes';
+import { registerPostCheckRoute } from './domains/moderation/postCheckRoute';
 import { registerModerationRoutes } from './domains/moderation/routes';
 import { registerTermRoutes } from './domains/moderation/terms/routes';
 import { registerNotificationRoutes } from './domains/notifications/routes';
@@ -45,6 +46,7 @@ const ROUTE_REGISTRATIONS: ((router: Router, context: ServerContext) => void | P
   registerClubRoutes,
   registerPostRoutes,
   registerTermRoutes,
+  registerPostCheckRoute,
   registerMessageRoutes,
   registerEventRoutes,
   registerMeetingRoutes,

@@ -3,10 +3,12 @@ import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { QueryClientProvider } from '@tanstack/react-query';
 import { useEffect, useState, type ReactElement, type ReactNode } from 'react';
 import { useSession } from '../context/SessionContext';
+import { DeleteAccountScreen } from '../screens/account/DeleteAccountScreen';
 import { ProfileSetupScreen } from '../screens/auth/ProfileSetupScreen';
 import { SignInCodeScreen } from '../screens/auth/SignInCodeScreen';
 import { WelcomeScreen } from '../screens/auth/WelcomeScreen';
 import { CommunityRulesScreen } from '../screens/settings/CommunityRulesScreen';
+import { LegalDocumentScreen } from '../screens/settings/LegalDocumentScreen';
 import { trackDeviceState } from '../services/account/deviceState';
 import { createQueryClient } from '../services/cache/queryClient';
 import { AppNavigationContainer } from './AppNavigationContainer';
@@ -36,6 +38,8 @@ export function AuthNavigator({ welcomeFooter }: { welcomeFooter?: ReactNode }):
             </>
           )}
           <Stack.Screen name="CommunityRules" component={CommunityRulesScreen} />
+          <Stack.Screen name="LegalDocument" component={LegalDocumentScreen} />
+          <Stack.Screen name="DeleteAccount" component={DeleteAccountScreen} />
         </Stack.Navigator>
       </AppNavigationContainer>
     </QueryClientProvider>

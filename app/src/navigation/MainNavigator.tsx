@@ -1,7 +1,10 @@
 import { StackActions, useNavigationContainerRef } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { useEffect, useState, type ReactElement } from 'react';
+import { useAccountStatusSync } from '../hooks/account/useAccountStatus';
 import { useCurrentUserSync } from '../hooks/auth/useCurrentUserSync';
+import { AccountStatusScreen } from '../screens/account/AccountStatusScreen';
+import { DeleteAccountScreen } from '../screens/account/DeleteAccountScreen';
 import { BookDetailScreen } from '../screens/book/BookDetailScreen';
 import { ClubFormScreen } from '../screens/clubs/ClubFormScreen';
 import { ClubHomeScreen } from '../screens/clubs/ClubHomeScreen';
@@ -16,6 +19,8 @@ import { EventsScreen } from '../screens/events/EventsScreen';
 import { MeetingScreen } from '../screens/meeting/MeetingScreen';
 import { ConversationScreen } from '../screens/messages/ConversationScreen';
 import { NewConversationScreen } from '../screens/messages/NewConversationScreen';
+import { ModerationScreen } from '../screens/moderation/ModerationScreen';
+import { ReportScreen } from '../screens/moderation/ReportScreen';
 import { NotificationSettingsScreen } from '../screens/notifications/NotificationSettingsScreen';
 import { NotificationsScreen } from '../screens/notifications/NotificationsScreen';
 import { BlockedReadersScreen } from '../screens/people/BlockedReadersScreen';
@@ -30,6 +35,7 @@ import { EditProfileScreen } from '../screens/profile/EditProfileScreen';
 import { ProfileScreen } from '../screens/profile/ProfileScreen';
 import { CommunityRulesScreen } from '../screens/settings/CommunityRulesScreen';
 import { DevicesScreen } from '../screens/settings/DevicesScreen';
+import { LegalDocumentScreen } from '../screens/settings/LegalDocumentScreen';
 import { SettingsScreen } from '../screens/settings/SettingsScreen';
 import { MyLibraryScreen } from '../screens/shelf/MyLibraryScreen';
 import { UserShelvesScreen } from '../screens/shelf/UserShelvesScreen';
@@ -57,6 +63,7 @@ export function MainNavigator({ pendingLink, onLinkOpened }: MainNavigatorProps)
   const navigationRef = useNavigationContainerRef();
   const [isReady, setIsReady] = useState(false);
   useCurrentUserSync();
+  useAccountStatusSync();
 
   useEffect(() => {
     if (!isReady || !pendingLink) return;
@@ -99,6 +106,11 @@ export function MainNavigator({ pendingLink, onLinkOpened }: MainNavigatorProps)
         <Stack.Screen name="MutedReaders" component={MutedReadersScreen} />
         <Stack.Screen name="Devices" component={DevicesScreen} />
         <Stack.Screen name="CommunityRules" component={CommunityRulesScreen} />
+        <Stack.Screen name="LegalDocument" component={LegalDocumentScreen} />
+        <Stack.Screen name="DeleteAccount" component={DeleteAccountScreen} />
+        <Stack.Screen name="AccountStatus" component={AccountStatusScreen} />
+        <Stack.Screen name="Report" component={ReportScreen} />
+        <Stack.Screen name="Moderation" component={ModerationScreen} />
       </Stack.Navigator>
     </AppNavigationContainer>
   );

@@ -1,8 +1,14 @@
 import type { Shelf } from '@derkenar/contract';
+import type { LegalDocumentName, ReportTarget, UserSummary } from '@derkenar/contract';
 import type { BottomTabScreenProps } from '@react-navigation/bottom-tabs';
 import type { CompositeScreenProps, NavigatorScreenParams } from '@react-navigation/native';
 import type { NativeStackScreenProps } from '@react-navigation/native-stack';
 import type { CodeRequest } from '../services/session/signIn';
+
+export type ReportParams = ReportTarget & {
+  /** The reader whom the reporter is then offered to block. Omit one who is blocked already. */
+  author?: Pick<UserSummary, 'id' | 'displayName'>;
+};
 
 export type TabParamList = {
   Feed: undefined;
@@ -45,7 +51,12 @@ export type RootStackParamList = {
   BlockedReaders: undefined;
   MutedReaders: undefined;
   Devices: undefined;
+  Report: ReportParams;
+  Moderation: undefined;
+  AccountStatus: undefined;
   CommunityRules: undefined;
+  LegalDocument: { name: LegalDocumentName };
+  DeleteAccount: undefined;
 };
 
 /** The screens before the reader has a session and a profile. */
@@ -54,6 +65,8 @@ export type AuthStackParamList = {
   SignInCode: CodeRequest;
   ProfileSetup: undefined;
   CommunityRules: undefined;
+  LegalDocument: { name: LegalDocumentName };
+  DeleteAccount: undefined;
 };
 
 export type RootStackScreenProps<Name extends keyof RootStackParamList> = NativeStackScreenProps<

@@ -6,9 +6,10 @@ import VolumeX from 'lucide-react-native/icons/volume-x';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useConfirm } from '../../context/ConfirmDialogContext';
-import { useRemoveFollower } from '../../hooks/users/useRemoveFollower';
+import { useReport } from '../../hooks/moderation/useReport';
 import { useToast } from '../../hooks/ui/useToast';
 import { useBlockMutation, useMuteMutation } from '../../hooks/users/useRelationshipMutations';
+import { useRemoveFollower } from '../../hooks/users/useRemoveFollower';
 import { OptionsSheet, type SheetOption } from '../ui/OptionsSheet';
 
 interface ProfileOptionsSheetProps {
@@ -27,6 +28,7 @@ export function ProfileOptionsSheet({
   const { t } = useTranslation();
   const { showInfo } = useToast();
   const confirm = useConfirm();
+  const { getReportOption } = useReport();
   const removeFollower = useRemoveFollower();
   const { mutate: setMute } = useMuteMutation();
   const { mutate: setBlock } = useBlockMutation();
@@ -58,6 +60,7 @@ export function ProfileOptionsSheet({
       onPress: () => setMute({ userId, isMuted: !isMuted }),
     },
     ...(user.followerState === 'active' ? [removeOption] : []),
+    getReportOption({ targetType: 'user', targetId: userId, author: user }),
     {
       label: t('post.block.label'),
       icon: Ban,

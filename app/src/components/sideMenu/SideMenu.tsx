@@ -3,6 +3,7 @@ import Bell from 'lucide-react-native/icons/bell';
 import BookMarked from 'lucide-react-native/icons/book-marked';
 import Moon from 'lucide-react-native/icons/moon';
 import Settings from 'lucide-react-native/icons/settings';
+import ShieldCheck from 'lucide-react-native/icons/shield-check';
 import UserRoundSearch from 'lucide-react-native/icons/user-round-search';
 import X from 'lucide-react-native/icons/x';
 import type { ReactElement } from 'react';
@@ -12,6 +13,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { usePreferences } from '../../context/PreferencesContext';
 import { useSideMenu } from '../../context/SideMenuContext';
 import { useTheme } from '../../context/ThemeContext';
+import { useLegalTexts } from '../../hooks/account/useLegalTexts';
 import { useUnreadNotificationCount } from '../../hooks/notifications/useUnreadNotificationCount';
 import { createStyles } from '../../hooks/ui/createStyles';
 import { useFormatters } from '../../hooks/ui/useFormatters';
@@ -36,6 +38,8 @@ export function SideMenu(): ReactElement {
   const { closeSideMenu } = useSideMenu();
   const { setThemePreference } = usePreferences();
   const { read, reading, want } = useCurrentUser().shelfCounts;
+  const isModerator = useCurrentUser().role === 'moderator';
+  const legalTexts = useLegalTexts();
   const unreadCount = useUnreadNotificationCount();
 
   return (
@@ -74,6 +78,14 @@ export function SideMenu(): ReactElement {
           trailing={<CountBadge count={unreadCount} />}
           onPress={() => navigate('Notifications')}
         />
+        {isModerator && (
+          <ListRow
+            icon={ShieldCheck}
+            label={t('moderation.title')}
+            trailing={null}
+            onPress={() => navigate('Moderation')}
+          />
+        )}
         <ListRow
           icon={Settings}
           label={t('settings.title')}
@@ -93,7 +105,7 @@ export function SideMenu(): ReactElement {
         <View style={styles.footer}>
           <Wordmark size={18} />
           <Button
-            label={t('auth.rules.title')}
+            label={legalTexts.titles.rules}
             variant="plain"
             size="small"
             onPress={() => navigate('CommunityRules')}

@@ -39,7 +39,7 @@ export const auth: typeof turkish = {
     ageBandHint: 'Other readers don’t see your age range.',
     teenHint: 'Your account starts private: you decide who follows you.',
     ageBands: { under_15: 'Under 15', '15_17': '15–17', adult: '18+' },
-    acceptRules: 'I have read and accept the Community Rules.',
+    acceptRules: 'I have read and accept the Community Rules and the Terms of Use.',
     discard: {
       title: 'Discard changes?',
       message: 'You have not saved the changes to your profile.',
@@ -48,32 +48,6 @@ export const auth: typeof turkish = {
     },
   },
   rules: {
-    title: 'Community Rules',
-    summary:
-      'Be as hard on books as you like, and respectful to people. There is no room here for bullying, mobbing, racism, homophobia or misogyny.',
     readAll: 'Read all the rules',
-    enforcement: 'Content that breaks these rules may be hidden, and its account suspended.',
-    items: {
-      respect: {
-        title: 'Criticise the book, not the reader',
-        text: 'We don’t have to love the same books. Insults, threats, ridicule, bullying and ganging up on someone are not allowed.',
-      },
-      hate: {
-        title: 'No room for hate',
-        text: 'Racism, homophobia and misogyny are not allowed. Never demean anyone for their origin, faith, gender, orientation or disability.',
-      },
-      minors: {
-        title: 'Look out for young readers',
-        text: 'Derkenar is for ages 15 and up. Don’t post sexual content or approach anyone under 18 inappropriately.',
-      },
-      privacy: {
-        title: 'Respect privacy',
-        text: 'Don’t share anyone’s address, phone number, photo or private messages without their consent.',
-      },
-      authenticity: {
-        title: 'Be yourself, and credit others',
-        text: 'Don’t pose as someone else. No spam, fake ratings or links to pirated books. Name the source of a quotation.',
-      },
-    },
   },
 };

@@ -37,7 +37,7 @@ export const auth = {
     ageBandHint: 'Yaş aralığını diğer okurlar görmez.',
     teenHint: 'Hesabın gizli başlar: seni kimin takip edeceğine sen karar verirsin.',
     ageBands: { under_15: '15 altı', '15_17': '15–17', adult: '18 ve üzeri' },
-    acceptRules: 'Topluluk Kuralları’nı okudum, kabul ediyorum.',
+    acceptRules: 'Topluluk Kuralları’nı ve Kullanım Koşulları’nı okudum, kabul ediyorum.',
     discard: {
       title: 'Değişiklikler silinsin mi?',
       message: 'Profilinde yaptığın değişiklikleri henüz kaydetmedin.',
@@ -46,32 +46,6 @@ export const auth = {
     },
   },
   rules: {
-    title: 'Topluluk Kuralları',
-    summary:
-      'Kitapları dilediğin kadar eleştir, insanlara saygılı ol. Burada zorbalığa, mobbinge, ırkçılığa, homofobiye ve kadın düşmanlığına yer yok.',
     readAll: 'Kuralların tamamını oku',
-    enforcement: 'Bu kurallara uymayan içerik gizlenebilir, paylaşan hesap askıya alınabilir.',
-    items: {
-      respect: {
-        title: 'Kitabı eleştir, okuru değil',
-        text: 'Aynı kitabı sevmek zorunda değiliz. Hakaret, tehdit, alay, zorbalık ve birini topluca hedef almak yasak.',
-      },
-      hate: {
-        title: 'Nefrete yer yok',
-        text: 'Irkçılık, homofobi ve kadın düşmanlığı yasak. Kimseyi kökeni, inancı, cinsiyeti, yönelimi ya da engeli yüzünden aşağılama.',
-      },
-      minors: {
-        title: 'Genç okurları gözet',
-        text: 'Derkenar 15 yaş ve üzeri içindir. Cinsel içerik paylaşma; 18 yaşından küçüklere uygunsuz biçimde yaklaşma.',
-      },
-      privacy: {
-        title: 'Mahremiyete saygı göster',
-        text: 'Başkalarının adresini, telefonunu, fotoğrafını ya da özel yazışmalarını izinsiz paylaşma.',
-      },
-      authenticity: {
-        title: 'Kendin ol, emeğe saygı duy',
-        text: 'Başkası gibi davranma. Spam, sahte puan ve korsan kitap bağlantısı paylaşma. Alıntının kaynağını belirt.',
-      },
-    },
   },
 };

@@ -12,6 +12,7 @@ import { FieldError } from '../../components/ui/FieldError';
 import { IconButton } from '../../components/ui/IconButton';
 import { Text } from '../../components/ui/Text';
 import { useSession } from '../../context/SessionContext';
+import { useLegalTexts } from '../../hooks/account/useLegalTexts';
 import { useConfirmSignOut } from '../../hooks/auth/useConfirmSignOut';
 import { useProfileForm } from '../../hooks/auth/useProfileForm';
 import { createStyles } from '../../hooks/ui/createStyles';
@@ -23,6 +24,7 @@ export function ProfileSetupScreen({
   const { t } = useTranslation();
   const styles = useStyles();
   const { apiClient, saveUser } = useSession();
+  const { titles, rules } = useLegalTexts();
   const confirmSignOut = useConfirmSignOut();
   const form = useProfileForm(null, async body =>
     saveUser(await apiClient.call(userRoutes.saveProfile, { body })),
@@ -58,13 +60,19 @@ export function ProfileSetupScreen({
       <ProfileForm form={form} mode="setup" />
       <Card style={styles.rules}>
         <Text role="heading" variant="subheading">
-          {t('auth.rules.title')}
+          {titles.rules}
         </Text>
-        <Text tone="secondary">{t('auth.rules.summary')}</Text>
+        <Text tone="secondary">{rules.summary}</Text>
         <Button
           label={t('auth.rules.readAll')}
           variant="link"
           onPress={() => navigation.navigate('CommunityRules')}
+          style={styles.rulesLink}
+        />
+        <Button
+          label={titles.terms}
+          variant="link"
+          onPress={() => navigation.navigate('LegalDocument', { name: 'terms' })}
           style={styles.rulesLink}
         />
         <Checkbox
@@ -74,6 +82,11 @@ export function ProfileSetupScreen({
           onChange={isChecked => form.selectValue('acceptsRules', isChecked)}
         />
       </Card>
+      <Button
+        variant="plain"
+        label={t('account.deletion.title')}
+        onPress={() => navigation.navigate('DeleteAccount')}
+      />
     </FormScreenLayout>
   );
 }

@@ -7,6 +7,7 @@ import { KeyboardAwareScrollView } from 'react-native-keyboard-controller';
 import { SocialSignInButtons } from '../../components/auth/SocialSignInButtons';
 import { WelcomeHero } from '../../components/auth/WelcomeHero';
 import { Screen } from '../../components/layouts/Screen';
+import { LegalLinks } from '../../components/legal/LegalLinks';
 import { Button } from '../../components/ui/Button';
 import { Text } from '../../components/ui/Text';
 import { TextField } from '../../components/ui/TextField';
@@ -67,12 +68,7 @@ export function WelcomeScreen({ navigation, footer }: WelcomeScreenProps): React
           <Text variant="caption" tone="secondary" align="center">
             {t('auth.welcome.hint')}
           </Text>
-          <Button
-            label={t('auth.rules.title')}
-            variant="link"
-            size="small"
-            onPress={() => navigation.navigate('CommunityRules')}
-          />
+          <LegalLinks />
         </View>
       </KeyboardAwareScrollView>
     </Screen>

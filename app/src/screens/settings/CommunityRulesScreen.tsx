@@ -3,56 +3,22 @@ import Feather from 'lucide-react-native/icons/feather';
 import HeartHandshake from 'lucide-react-native/icons/heart-handshake';
 import Lock from 'lucide-react-native/icons/lock';
 import MessagesSquare from 'lucide-react-native/icons/messages-square';
+import Scale from 'lucide-react-native/icons/scale';
 import Sprout from 'lucide-react-native/icons/sprout';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
 import { FormScreenLayout } from '../../components/layouts/FormScreenLayout';
 import { ScreenHeader } from '../../components/layouts/ScreenHeader';
-import { Card } from '../../components/ui/Card';
-import { IconTile } from '../../components/ui/IconTile';
-import { Text } from '../../components/ui/Text';
-import { createStyles } from '../../hooks/ui/createStyles';
+import { LegalSections } from '../../components/legal/LegalSections';
+import { useLegalTexts } from '../../hooks/account/useLegalTexts';
 
-const RULES = [
-  { name: 'respect', icon: MessagesSquare },
-  { name: 'hate', icon: HeartHandshake },
-  { name: 'minors', icon: Sprout },
-  { name: 'privacy', icon: Lock },
-  { name: 'authenticity', icon: Feather },
-] as const;
+const RULE_ICONS = [MessagesSquare, HeartHandshake, Sprout, Lock, Feather, Scale];
 
 export function CommunityRulesScreen(): ReactElement {
-  const { t } = useTranslation();
-  const styles = useStyles();
   const navigation = useNavigation();
+  const { titles, rules } = useLegalTexts();
   return (
-    <FormScreenLayout
-      header={<ScreenHeader title={t('auth.rules.title')} onBack={navigation.goBack} />}
-    >
-      <Text variant="quote" tone="secondary">
-        {t('auth.rules.summary')}
-      </Text>
-      {RULES.map(({ name, icon }) => (
-        <Card key={name} accessible tabIndex={0} style={styles.rule}>
-          <View style={styles.ruleHeader}>
-            <IconTile icon={icon} />
-            <Text role="heading" variant="subheading" style={styles.ruleTitle}>
-              {t(`auth.rules.items.${name}.title`)}
-            </Text>
-          </View>
-          <Text tone="secondary">{t(`auth.rules.items.${name}.text`)}</Text>
-        </Card>
-      ))}
-      <Text variant="caption" tone="secondary" align="center">
-        {t('auth.rules.enforcement')}
-      </Text>
+    <FormScreenLayout header={<ScreenHeader title={titles.rules} onBack={navigation.goBack} />}>
+      <LegalSections document={rules} icons={RULE_ICONS} />
     </FormScreenLayout>
   );
 }
-
-const useStyles = createStyles(({ spacing }) => ({
-  rule: { gap: spacing.sm },
-  ruleHeader: { flexDirection: 'row', alignItems: 'center', gap: 12 },
-  ruleTitle: { flex: 1 },
-}));

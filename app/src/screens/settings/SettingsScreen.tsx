@@ -2,18 +2,21 @@ import { LOCALES } from '@derkenar/contract';
 import Constants from 'expo-constants';
 import Ban from 'lucide-react-native/icons/ban';
 import Bell from 'lucide-react-native/icons/bell';
-import HeartHandshake from 'lucide-react-native/icons/heart-handshake';
 import Languages from 'lucide-react-native/icons/languages';
 import Lock from 'lucide-react-native/icons/lock';
 import Moon from 'lucide-react-native/icons/moon';
+import ShieldCheck from 'lucide-react-native/icons/shield-check';
 import Smartphone from 'lucide-react-native/icons/smartphone';
 import UserRound from 'lucide-react-native/icons/user-round';
+import UserRoundX from 'lucide-react-native/icons/user-round-x';
 import VolumeX from 'lucide-react-native/icons/volume-x';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { ExportDataRow } from '../../components/account/ExportDataRow';
 import { SignOutRow } from '../../components/auth/SignOutRow';
 import { FormScreenLayout } from '../../components/layouts/FormScreenLayout';
 import { ScreenHeader } from '../../components/layouts/ScreenHeader';
+import { LegalRows } from '../../components/legal/LegalLinks';
 import { ChoiceRow } from '../../components/settings/ChoiceRow';
 import { ListGroup } from '../../components/ui/ListGroup';
 import { ListRow } from '../../components/ui/ListRow';
@@ -84,11 +87,21 @@ export function SettingsScreen({ navigation }: RootStackScreenProps<'Settings'>)
           onPress={() => navigate('MutedReaders')}
         />
         <ListRow
-          icon={HeartHandshake}
-          label={t('auth.rules.title')}
-          onPress={() => navigate('CommunityRules')}
+          icon={ShieldCheck}
+          label={t('account.status.title')}
+          onPress={() => navigate('AccountStatus')}
         />
       </ListGroup>
+      <ListGroup title={t('account.sections.data')}>
+        <ExportDataRow />
+        <ListRow
+          icon={UserRoundX}
+          destructive
+          label={t('account.deletion.title')}
+          onPress={() => navigate('DeleteAccount')}
+        />
+      </ListGroup>
+      <LegalRows />
       <ListGroup>
         <SignOutRow />
       </ListGroup>

@@ -20,13 +20,6 @@ function getKeyPrefix(accountId: string): string {
   return `outbox:${accountId}:`;
 }
 
-export async function listEntryKeys(
-  storage: KeyValueStorage,
-  accountId: string,
-): Promise<string[]> {
-  return (await storage.getAllKeys()).filter(key => key.startsWith(getKeyPrefix(accountId)));
-}
-
 async function readEntry(storage: KeyValueStorage, key: string): Promise<OutboxEntry> {
   const entry = entrySchema.parse(JSON.parse((await storage.getItem(key)) ?? ''));
   return { ...entry, payload: getOperation(entry.kind).payloadSchema.parse(entry.payload) };
@@ -37,7 +30,7 @@ export async function readEntries(
   storage: KeyValueStorage,
   accountId: string,
 ): Promise<{ entries: OutboxEntry[]; hasUnreadableRows: boolean }> {
-  const keys = await listEntryKeys(storage, accountId);
+  const keys = (await storage.getAllKeys()).filter(key => key.startsWith(getKeyPrefix(accountId)));
   const results = await Promise.allSettled(keys.map(key => readEntry(storage, key)));
   const entries = results.flatMap(result => (result.status === 'fulfilled' ? [result.value] : []));
   return { entries, hasUnreadableRows: entries.length < keys.length };

@@ -2,9 +2,14 @@ import { userRoutes } from '@derkenar/contract';
 import type { ServerContext } from '../../core/context';
 import type { Router } from '../../core/http/router';
 import { deleteAccount } from './deleteAccount';
+import { registerDeletionPage } from './deletionPage';
 import { exportData } from './exportData';
 
-export function registerAccountDataRoutes(router: Router, context: ServerContext): void {
+export async function registerAccountDataRoutes(
+  router: Router,
+  context: ServerContext,
+): Promise<void> {
+  await registerDeletionPage(router.app, context);
   router.handle(userRoutes.deleteAccount, ({ session }) =>
     deleteAccount(context, session.accountId),
   );

@@ -1,0 +1,55 @@
+import type { ReactElement } from 'react';
+import { ScrollView, StyleSheet, View } from 'react-native';
+import { Chip } from '../ui/Chip';
+import { FieldFrame } from '../ui/FieldFrame';
+import { layoutStyles } from './layoutStyles';
+
+interface ChipGroupProps<Value> {
+  label: string;
+  /** One row that scrolls sideways, without the visible label. */
+  scrollable?: boolean;
+  options: readonly Value[];
+  value: Value;
+  getOptionLabel: (option: Value) => string;
+  onChange: (option: NoInfer<Value>) => void;
+}
+
+/** A single choice among a few short options. */
+export function ChipGroup<Value>({
+  label,
+  scrollable,
+  options,
+  value,
+  getOptionLabel,
+  onChange,
+}: ChipGroupProps<Value>): ReactElement {
+  const group = (
+    <View role="radiogroup" aria-label={label} style={styles.group}>
+      {options.map(option => (
+        <Chip
+          key={String(option)}
+          role="radio"
+          label={getOptionLabel(option)}
+          selected={option === value}
+          onPress={() => onChange(option)}
+        />
+      ))}
+    </View>
+  );
+  return scrollable ? (
+    <ScrollView
+      horizontal
+      showsHorizontalScrollIndicator={false}
+      keyboardShouldPersistTaps="handled"
+      contentContainerStyle={layoutStyles.inset}
+    >
+      {group}
+    </ScrollView>
+  ) : (
+    <FieldFrame label={label}>{group}</FieldFrame>
+  );
+}
+
+const styles = StyleSheet.create({
+  group: { flexDirection: 'row', flexWrap: 'wrap', columnGap: 6 },
+});

@@ -1,0 +1,39 @@
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+import type { SchemaForm } from '../../hooks/forms/useSchemaForm';
+import { formatErrorMessage } from '../../services/api/errorMessage';
+import { Button } from '../ui/Button';
+import { FieldError } from '../ui/FieldError';
+import { Sheet, type SheetProps } from '../ui/Sheet';
+import { layoutStyles } from './layoutStyles';
+
+interface FormSheetProps extends SheetProps {
+  form: Pick<SchemaForm<object>, 'isSubmitting' | 'submitForm'>;
+  submitLabel: string;
+  /** A failed request. It shows here because the sheet covers toasts. */
+  error: Error | null;
+}
+
+/** A short form in a sheet. The caller holds the form, so closing the sheet keeps typed text. */
+export function FormSheet({
+  form,
+  submitLabel,
+  error,
+  children,
+  ...sheetProps
+}: FormSheetProps): ReactElement {
+  return (
+    <Sheet {...sheetProps}>
+      <View style={layoutStyles.card}>
+        {children}
+        <FieldError message={error ? formatErrorMessage(error) : undefined} />
+        <Button
+          size="large"
+          label={submitLabel}
+          loading={form.isSubmitting}
+          onPress={form.submitForm}
+        />
+      </View>
+    </Sheet>
+  );
+}

@@ -1,0 +1,9 @@
+import { toCalendarDate } from '../../services/events/localDateTime';
+import { useFormatters } from '../ui/useFormatters';
+
+/** Returns a function that formats an instant as "12 Ekim 2027, 20.00", in the device's time zone. */
+export function useFormatDateTime(): (instant: string) => string {
+  const { formatCalendarDate, formatClockTime } = useFormatters();
+  return instant =>
+    `${formatCalendarDate(toCalendarDate(new Date(instant)))}, ${formatClockTime(instant)}`;
+}

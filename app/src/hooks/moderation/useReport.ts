@@ -1,0 +1,32 @@
+import type { LucideIcon } from 'lucide-react-native';
+import Flag from 'lucide-react-native/icons/flag';
+import { useTranslation } from 'react-i18next';
+import type { ReportParams } from '../../navigation/types';
+import { usePushScreen } from '../feed/usePushScreen';
+
+interface ReportFlow {
+  openReport: (params: ReportParams) => void;
+  /** Returns the "Şikâyet et" row of an OptionsSheet. */
+  getReportOption: (params: ReportParams) => {
+    label: string;
+    icon: LucideIcon;
+    destructive: true;
+    onPress: () => void;
+  };
+}
+
+/** Opens the report flow over any screen. */
+export function useReport(): ReportFlow {
+  const { t } = useTranslation();
+  const pushScreen = usePushScreen();
+  const openReport = (params: ReportParams): void => pushScreen('Report', params);
+  return {
+    openReport,
+    getReportOption: params => ({
+      label: t('report.action'),
+      icon: Flag,
+      destructive: true,
+      onPress: () => openReport(params),
+    }),
+  };
+}

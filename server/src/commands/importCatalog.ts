@@ -1,14 +1,24 @@
 import { parseArgs } from 'node:util';
 import cliProgress from 'cli-progress';
-import { readDatabaseUrl } from '../core/config';
+import { createPhotoStorage } from '../adapters/photoStorage';
+import { readConfig, readDatabaseUrl } from '../core/config';
 import { OperatorError } from '../core/errors';
 import { runCommand } from '../core/runCommand';
 import { importCatalog } from './catalog/importCatalog';
-import type { ImportSummary } from './catalog/importRecords';
+import type { ImportSummary, PipelineOptions } from './catalog/importRecords';
 import { BOOK_FIELDS, type BookField, type ReaderOptions } from './catalog/record';
+import { openRejectionReport } from './catalog/rejectionReport';
 
-const USAGE =
-  'Usage: npm run catalog:import -- FILE [--encoding NAME] [--column HEADER=FIELD]... [--dry-run] [--json]';
+const USAGE = `Usage: npm run catalog:import -- FILE [--encoding NAME] [--column HEADER=FIELD]... [--turkey-only]
+       npm run catalog:import -- --covers DIRECTORY
+Both take [--report FILE] [--dry-run] [--json]`;
+
+interface CommandOptions extends ReaderOptions {
+  coverDirectory: string | undefined;
+  reportPath: string | undefined;
+  isDryRun: boolean;
+  isJson: boolean;
+}
 
 function parseColumnMapping(mapping: string): [string, BookField] {
   const [, header, fieldName] = /^(.+)=(\w+)$/.exec(mapping) ?? [];
@@ -19,22 +29,28 @@ function parseColumnMapping(mapping: string): [string, BookField] {
   );
 }
 
-function parseArguments(): ReaderOptions & { isDryRun: boolean; isJson: boolean } {
+function parseArguments(): CommandOptions {
   try {
     const { values, positionals } = parseArgs({
       allowPositionals: true,
       options: {
         encoding: { type: 'string' },
         column: { type: 'string', multiple: true, default: [] },
+        'turkey-only': { type: 'boolean', default: false },
+        covers: { type: 'string' },
+        report: { type: 'string' },
         'dry-run': { type: 'boolean', default: false },
         json: { type: 'boolean', default: false },
       },
     });
-    const [filePath] = positionals;
-    if (!filePath || positionals.length > 1)
-      throw new Error(`Expected one FILE, received ${positionals.length}`);
+    const pathCount = [...positionals, values.covers].filter(Boolean).length;
+    if (pathCount !== 1)
+      throw new Error(`Expected one FILE or --covers DIRECTORY, received ${pathCount} paths`);
     return {
-      filePath,
+      filePath: positionals[0] ?? '',
+      coverDirectory: values.covers,
+      reportPath: values.report,
+      isTurkeyOnly: values['turkey-only'],
       encoding: values.encoding,
       columns: Object.fromEntries(values.column.map(parseColumnMapping)),
       isDryRun: values['dry-run'],
@@ -52,8 +68,20 @@ function formatSummary(summary: ImportSummary, isDryRun: boolean): string {
   );
 }
 
+async function runCoverImport(
+  coverDirectory: string,
+  options: PipelineOptions,
+): Promise<ImportSummary> {
+  const photoStorage = createPhotoStorage(readConfig(process.env), process.env);
+  // Loaded here, so that an import of books holds no image library in memory.
+  const { importCovers } = await import('./catalog/importCovers');
+  return importCovers({ ...options, coverDirectory, photoStorage });
+}
+
 runCommand(async () => {
-  const { isJson, ...options } = parseArguments();
+  const { isJson, coverDirectory, reportPath, ...commandOptions } = parseArguments();
+  const databaseUrl = readDatabaseUrl(process.env);
+  const report = openRejectionReport(reportPath);
   // The bar draws only if stderr is a terminal.
   const progressBar = new cliProgress.SingleBar(
     {
@@ -65,15 +93,18 @@ runCommand(async () => {
     cliProgress.Presets.shades_classic,
   );
   progressBar.start(1, 0);
-  const summary = await importCatalog({
-    ...options,
-    databaseUrl: readDatabaseUrl(process.env),
-    onProgress: (readByteCount, totalByteCount) =>
-      progressBar.update(readByteCount / totalByteCount),
-    onRejection({ location, reason }) {
-      const clearLine = process.stderr.isTTY ? '\r\x1B[K' : '';
-      console.error(`${clearLine}Rejected ${location}: ${reason}`);
-    },
-  }).finally(() => progressBar.stop());
+  const options = {
+    ...commandOptions,
+    databaseUrl,
+    onRejection: report.addRejection,
+    onProgress: (count: number, totalCount: number) => progressBar.update(count / totalCount),
+  };
+  const importing = coverDirectory
+    ? runCoverImport(coverDirectory, options)
+    : importCatalog(options);
+  const summary = await importing.finally(() => {
+    progressBar.stop();
+    report.close();
+  });
   console.log(isJson ? JSON.stringify(summary) : formatSummary(summary, options.isDryRun));
 });

@@ -3,10 +3,21 @@ import { appendValue } from '../../domains/books/multimap';
 import { findMatchingWork, mergeWorkDetails } from '../../domains/books/works/identity';
 import { copyRows } from './copyRows';
 import type { Edition } from './matchEditions';
-import { assignIds, selectWorksByKeys, type StoredBook, type StoredWork } from './queries';
+import {
+  assignIds,
+  lockWorks,
+  selectWorksByKeys,
+  updateWorkDetails,
+  type StoredBook,
+  type StoredWork,
+} from './queries';
 
-/** Sets the `workId` of new editions, and inserts new works. Returns the stored works that they join. */
-export async function assignWorks(client: pg.Client, editions: Edition[]): Promise<StoredWork[]> {
+function getTargetId(work: StoredWork): string {
+  return work.mergedIntoId ?? work.id;
+}
+
+/** Sets the `workId` of new editions, and stores their works. Returns the ids of the older ones. */
+export async function assignWorks(client: pg.Client, editions: Edition[]): Promise<string[]> {
   const entries = editions.flatMap(({ book, records }) => {
     const record = records.find(({ workKey }) => workKey) ?? records[0];
     return record ? { book, record } : [];
@@ -17,14 +28,20 @@ export async function assignWorks(client: pg.Client, editions: Edition[]): Promi
     appendValue(worksByKey, work.matchKey, work);
 
   const booksByWork = new Map<StoredWork, StoredBook[]>();
+  const changedWorks = new Set<StoredWork>();
   for (const { book, record } of entries) {
     const { workKey, workIdentity } = record;
     let work = findMatchingWork(workIdentity, worksByKey.get(workKey) ?? []);
     if (work) {
-      Object.assign(work, mergeWorkDetails(work, workIdentity));
+      const details = mergeWorkDetails(work, workIdentity);
+      const isChanged =
+        details.givenNames !== work.givenNames || details.qualifier !== work.qualifier;
+      if (work.id && isChanged) changedWorks.add(work);
+      Object.assign(work, details);
     } else {
       work = {
         id: '',
+        mergedIntoId: null,
         matchKey: workKey,
         givenNames: workIdentity.givenNames,
         qualifier: workIdentity.qualifier,
@@ -35,10 +52,11 @@ export async function assignWorks(client: pg.Client, editions: Edition[]): Promi
   }
 
   const works = [...booksByWork.keys()];
-  const joinedWorks = works.filter(work => work.id);
+  const joinedWorkIds = works.filter(work => work.id).map(getTargetId);
   const newWorks = works.filter(work => !work.id);
   await assignIds(client, 'works', newWorks);
-  for (const [work, books] of booksByWork) for (const book of books) book.workId = work.id;
+  for (const [work, books] of booksByWork)
+    for (const book of books) book.workId = getTargetId(work);
   await copyRows(
     client,
     'works',
@@ -50,5 +68,9 @@ export async function assignWorks(client: pg.Client, editions: Edition[]): Promi
       edition_count: booksByWork.get(work)?.length,
     })),
   );
-  return joinedWorks;
+  if (changedWorks.size > 0) {
+    await lockWorks(client, { ids: Array.from(changedWorks, work => work.id) });
+    await updateWorkDetails(client, { works: JSON.stringify([...changedWorks]) });
+  }
+  return joinedWorkIds;
 }

@@ -8,6 +8,11 @@ import { nameUpserts, type StoredBook } from './queries';
 // Keeps a key within PostgreSQL's limit for a btree entry.
 const MAX_NAME_KEY_LENGTH = 300;
 
+export interface BookRows {
+  bookRows: CopyRow<'books'>[];
+  contributorRows: CopyRow<'book_contributors'>[];
+}
+
 /** Stores the `names` that `table` lacks, and returns the id of each name. */
 async function saveNames(
   executor: Executor,
@@ -30,7 +35,7 @@ export async function prepareBookRows(
   executor: Executor,
   books: StoredBook[],
   getSource: (book: StoredBook) => string | null,
-): Promise<{ bookRows: CopyRow<'books'>[]; contributorRows: CopyRow<'book_contributors'>[] }> {
+): Promise<BookRows> {
   const publisherIds = await saveNames(
     executor,
     'publishers',

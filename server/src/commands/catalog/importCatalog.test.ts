@@ -1,4 +1,5 @@
 import { execFile } from 'node:child_process';
+import { readFile } from 'node:fs/promises';
 import { fileURLToPath } from 'node:url';
 import { promisify } from 'node:util';
 import { bookRoutes, shelfRoutes } from '@derkenar/contract';
@@ -142,6 +143,36 @@ describe('importCatalog', () => {
     expect(await server.runSql(`SELECT FROM books WHERE title LIKE 'Bozuk%'`)).toEqual([]);
   });
 
+  it('matches a record with a book of the previous batch', async () => {
+    const rows = [...createRows('Ardışık', 4000), 'Ardışık 7,Ali Ak,9780007232833'];
+    expect(await importRows(rows)).toMatchObject({ insertedCount: 4000, updatedCount: 1 });
+  });
+
+  it('follows a merged work, contributor and publisher', async () => {
+    const [sourceId, targetId] = await createBooks(server, [
+      { title: 'Değişim', authors: ['F. Kafka'], publisher: 'Cem' },
+      { title: 'Dönüşüm', authors: ['Franz Kafka'], publisher: 'Cem Yayınevi' },
+    ]);
+    async function selectReferences(bookId: string) {
+      const [row] = await server.runSql(
+        `SELECT work_id AS works, publisher_id AS publishers, contributor_id AS contributors
+        FROM books JOIN book_contributors ON book_id = id WHERE id = $1`,
+        [bookId],
+      );
+      return row as Record<string, string>;
+    }
+    const targets = await selectReferences(targetId);
+    for (const [table, id] of Object.entries(await selectReferences(sourceId)))
+      await server.runSql(`UPDATE ${table} SET merged_into_id = $1 WHERE id = $2`, [
+        targets[table],
+        id,
+      ]);
+    const [id] = await createBooks(server, [
+      { title: 'Değişim', authors: ['F. Kafka'], publisher: 'Cem', year: 2001 },
+    ]);
+    expect(await selectReferences(id)).toEqual(targets);
+  });
+
   it('completes an interrupted import, its search index included', async () => {
     const rows = createRows('Kesinti', 4010);
     let savedCount = 0;
@@ -170,11 +201,27 @@ describe('catalog:import', () => {
     const database = await createTemporaryDatabase();
     onTestFinished(() => database.drop());
     const filePath = await writeTemporaryFile(`${HEADER}\nHuzur,Tanpınar\n,Tanpınar`);
-    const { stdout, stderr } = await runImport(database.url, filePath, '--json');
+    const reportPath = `${filePath}.rejected`;
+    const { stdout, stderr } = await runImport(
+      database.url,
+      filePath,
+      '--json',
+      '--report',
+      reportPath,
+    );
     expect(stdout).toBe(
       '{"recordCount":2,"insertedCount":1,"updatedCount":0,"unchangedCount":0,"rejectedCount":1}\n',
     );
     expect(stderr).toContain('Rejected line 3: title is empty');
+    expect(await readFile(reportPath, 'utf8')).toBe('line 3: title is empty\n');
+  });
+
+  it('refuses a --report file that exists', async () => {
+    const filePath = await writeTemporaryFile(HEADER);
+    await expect(runImport(databaseUrl, filePath, '--report', filePath)).rejects.toThrow(
+      '--report must name a new file',
+    );
+    expect(await readFile(filePath, 'utf8')).toBe(HEADER);
   });
 
   it('exits with 1 and the cause when the file is missing', async () => {

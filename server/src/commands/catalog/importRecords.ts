@@ -6,9 +6,10 @@ import {
   withCatalogLock,
 } from '../../domains/books/catalogSession';
 import { assignSearchTiers } from '../../domains/books/popularity';
-import { indexNextQueuedWorks, indexQueuedWorks } from '../../domains/books/search/indexing';
+import { runWithIndexing } from '../../domains/books/search/indexing';
 import { readBatches, type KeyedRecord } from './batches';
 import { copyMatchingBooks, createShadowTables } from './dryRun';
+import { dependsOnPlan, planBatch, type BatchPlan } from './planBatch';
 import type { Rejection, SourceRecord } from './record';
 import { saveBatch } from './saveBatch';
 
@@ -29,6 +30,10 @@ export interface PipelineOptions {
   onBookSaved?: (bookId: string) => void;
 }
 
+export function createEmptySummary(): ImportSummary {
+  return { recordCount: 0, insertedCount: 0, updatedCount: 0, unchangedCount: 0, rejectedCount: 0 };
+}
+
 /** Processes one batch at a time, while the next is being read. */
 async function processBatches(
   batches: AsyncIterator<KeyedRecord[]>,
@@ -45,27 +50,37 @@ async function analyzeCatalog(client: pg.Client): Promise<void> {
       edition_keys, book_contributors (book_id), work_search (work_id, tier)`);
 }
 
+/** Overlaps three stages: while one batch is saved, the next is planned and a third is read. */
+async function runStages(
+  batches: AsyncIterator<KeyedRecord[]>,
+  createPlan: (batch: KeyedRecord[]) => Promise<BatchPlan>,
+  savePlan: (plan: BatchPlan) => Promise<void>,
+): Promise<void> {
+  let unsavedPlan: BatchPlan | undefined;
+  await processBatches(batches, async batch => {
+    const saving = unsavedPlan && savePlan(unsavedPlan);
+    if (unsavedPlan && dependsOnPlan(batch, unsavedPlan)) await saving;
+    [unsavedPlan] = await Promise.all([createPlan(batch), saving]);
+  });
+  if (unsavedPlan) await savePlan(unsavedPlan);
+}
+
 /** The pipeline that every format feeds. Each batch commits by itself, so a rerun completes an import. */
 export async function importRecords(
   records: AsyncIterable<SourceRecord> | Iterable<SourceRecord>,
   source: Book['source'],
   { databaseUrl, isDryRun, onRejection, onBookSaved }: PipelineOptions,
 ): Promise<ImportSummary> {
-  const summary = {
-    recordCount: 0,
-    insertedCount: 0,
-    updatedCount: 0,
-    unchangedCount: 0,
-    rejectedCount: 0,
-  };
+  const summary = createEmptySummary();
   const batches = readBatches(records, rejection => {
     summary.recordCount += 1;
     summary.rejectedCount += 1;
     onRejection?.(rejection);
   });
 
-  async function saveAndCount(client: pg.Client, batch: KeyedRecord[]): Promise<void> {
-    for (const { book, status } of await saveBatch(client, batch, source)) {
+  async function saveAndCount(client: pg.Client, plan: BatchPlan): Promise<void> {
+    await saveBatch(client, plan);
+    for (const { book, status } of plan.outcomes) {
       summary.recordCount += 1;
       summary[`${status}Count`] += 1;
       onBookSaved?.(book.id);
@@ -77,24 +92,26 @@ export async function importRecords(
       await createShadowTables(client);
       await processBatches(batches, async batch => {
         await copyMatchingBooks(client, batch);
-        await saveAndCount(client, batch);
+        await saveAndCount(client, await planBatch(client, batch, source));
       });
       return;
     }
-    await withBulkClient(databaseUrl, async indexClient => {
-      let analyzedCount = 1000;
-      await processBatches(batches, async batch => {
-        await Promise.all([
-          runBulkTransaction(client, () => saveAndCount(client, batch)),
-          indexNextQueuedWorks(indexClient),
-        ]);
-        if (summary.insertedCount > analyzedCount * 8) {
-          analyzedCount = summary.insertedCount;
-          await analyzeCatalog(client);
-        }
-      });
-      await indexQueuedWorks(indexClient);
-    });
+    let analyzedCount = 1000;
+    await runWithIndexing(databaseUrl, () =>
+      withBulkClient(databaseUrl, saveClient =>
+        runStages(
+          batches,
+          async batch => {
+            if (summary.insertedCount > analyzedCount * 8) {
+              analyzedCount = summary.insertedCount;
+              await analyzeCatalog(client);
+            }
+            return runBulkTransaction(client, () => planBatch(client, batch, source));
+          },
+          plan => runBulkTransaction(saveClient, () => saveAndCount(saveClient, plan)),
+        ),
+      ),
+    );
     await analyzeCatalog(client);
     await assignSearchTiers(client);
   });

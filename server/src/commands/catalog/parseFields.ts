@@ -1,5 +1,13 @@
 import { MAX_PAGE_COUNT, normalizeText, parseIsbn } from '@derkenar/contract';
-import type { BookField, BookValues, RawFields } from './record';
+import { parseNameList, TRANSLATOR_PREFIX } from './contributors';
+import { convertHtmlToParagraphs } from './displayForm';
+import {
+  quoteValue,
+  type BookField,
+  type BookValues,
+  type Contributor,
+  type RawFields,
+} from './record';
 
 const MAX_TITLE_LENGTH = 1000;
 const MAX_NAME_LENGTH = 300;
@@ -9,6 +17,8 @@ const MAX_YEAR = new Date().getFullYear() + 5;
 
 // Short, single-spaced Latin text: nearly every value, and faster to test than to clean.
 const CLEAN_LINE = /^(?:[!-~À-ž](?: (?!$))?){0,300}$/;
+// No separator or abbreviation, as in nearly every cell.
+const SINGLE_NAME = /^[A-Za-zÀ-ž ]+$/;
 const EMPTY_MARKER =
   /^([-–—?]*|0|#?n\/a|na|nan|null|none|yok|bilinmiyor|\[?(t\.y|n\.d|y\.y)\.?\]?)$/i;
 const SCIENTIFIC_NOTATION = /^\d([.,]\d+)?e\+?\d+$/i;
@@ -17,10 +27,6 @@ const PAGE_COUNT =
 
 /** Its message is the reason for which a record is rejected. */
 export class InvalidRecordError extends Error {}
-
-function quoteValue(value: string): string {
-  return JSON.stringify(value.slice(0, 60));
-}
 
 function cleanText(text: string): string {
   return normalizeText(
@@ -38,6 +44,7 @@ function listValues(texts: string[] = []): string[] {
 
 /** Removes the `="…"` or `'` with which a spreadsheet keeps digits as text. */
 function listNumericValues(texts: string[] = []): string[] {
+  if (texts.every(text => /^[1-9]\d*$/.test(text))) return texts;
   return listValues(texts.map(text => text.normalize('NFKC').replace(/^\s*(?:="(.*)"|')/, '$1')));
 }
 
@@ -67,13 +74,17 @@ function parseIsbnField(values: string[]): string | null {
   );
 }
 
+export function isValidYear(year: number): boolean {
+  return year >= MIN_YEAR && year <= MAX_YEAR;
+}
+
 function parseYear([value]: string[]): number | null {
   if (value === undefined) return null;
   const match = /^(\d{4})[01]\d[0-3]\d$|^(\d[., ']\d{3})(?:[.,]0+)?$|(?<!\d)(\d{4})(?!\d)/.exec(
     value,
   );
   const year = Number(match?.slice(1).join('').replace(/\D/, ''));
-  if (year >= MIN_YEAR && year <= MAX_YEAR) return year;
+  if (isValidYear(year)) return year;
   throw new InvalidRecordError(
     `year ${quoteValue(value)} holds no four-digit year from ${MIN_YEAR} to ${MAX_YEAR}`,
   );
@@ -88,20 +99,18 @@ function parsePageCount([value]: string[]): number | null {
   );
 }
 
-/** A comma separates full names, or a surname from the given names and dates that follow it. */
-function splitAtCommas(text: string): string[] {
-  if (!text.includes(',') || /, ?[JS]r\.?$/.test(text)) return [text];
-  const parts = text.split(/ ?, ?/).filter(part => /\p{L}/u.test(part));
-  const isInverted =
-    parts.length === 2 &&
-    parts.some(part => !part.includes(' ') || /(^|[ .])\p{Lu}\.$/u.test(part));
-  return isInverted ? [parts.reverse().join(' ')] : parts;
+function splitNameLists(texts: string[] | undefined, role: Contributor['role']): Contributor[] {
+  if (!texts) return [];
+  const list = texts.join(';');
+  if (SINGLE_NAME.test(list) && !TRANSLATOR_PREFIX.test(list)) return [{ name: list, role }];
+  return listValues(list.split(/[;|\n]| \/ /)).flatMap(text => parseNameList(text, role));
 }
 
-function parseNames(field: BookField, texts: string[] = []): string[] {
-  const text = texts.join(';');
-  if (!text) return [];
-  const names = [...new Set(listValues(text.split(/[;|\n]| \/ /)).flatMap(splitAtCommas))];
+function selectNames(contributors: Contributor[], role: Contributor['role']): string[] {
+  const matches = contributors.filter(contributor => contributor.role === role);
+  if (matches.length === 0) return [];
+  const field = role === 'translator' ? 'translators' : 'authors';
+  const names = [...new Set(listValues(matches.map(({ name }) => name)))];
   if (names.length > MAX_NAME_COUNT) {
     throw new InvalidRecordError(
       `${field} has ${names.length} names; the limit is ${MAX_NAME_COUNT}`,
@@ -111,19 +120,35 @@ function parseNames(field: BookField, texts: string[] = []): string[] {
   return names;
 }
 
+/** A spreadsheet from a library system keeps the separator that followed a title. */
+function cleanTitle(text: string): string {
+  return cleanLine(text).replace(/ [/:;]$/, '');
+}
+
+function cleanBlurb(text: string): string {
+  return cleanText(convertHtmlToParagraphs(text));
+}
+
 /** Validates a record of any format. Throws `InvalidRecordError`. */
 export function parseFields(fields: RawFields): BookValues {
-  const title = checkLength('title', fields.title?.map(cleanLine).find(Boolean), MAX_TITLE_LENGTH);
+  const title = checkLength('title', fields.title?.map(cleanTitle).find(Boolean), MAX_TITLE_LENGTH);
   if (!title) throw new InvalidRecordError('title is empty');
+  const contributors = [
+    ...splitNameLists(fields.authors, 'author'),
+    ...splitNameLists(fields.translators, 'translator'),
+    ...(fields.contributors ?? []),
+  ];
+  const authors = selectNames(contributors, 'author');
   return {
     isbn13: parseIsbnField(listNumericValues(fields.isbn13)),
     title,
     subtitle: checkLength('subtitle', listValues(fields.subtitle)[0], MAX_TITLE_LENGTH),
-    authors: parseNames('authors', fields.authors),
-    translators: parseNames('translators', fields.translators),
+    // An anthology is known by its editors.
+    authors: authors.length > 0 ? authors : selectNames(contributors, 'editor'),
+    translators: selectNames(contributors, 'translator'),
     publisher: checkLength('publisher', listValues(fields.publisher)[0], MAX_NAME_LENGTH),
     year: parseYear(listNumericValues(fields.year)),
     pageCount: parsePageCount(listNumericValues(fields.pageCount)),
-    blurb: fields.blurb?.map(cleanText).find(text => !EMPTY_MARKER.test(text)) ?? null,
+    blurb: fields.blurb?.map(cleanBlurb).find(text => !EMPTY_MARKER.test(text)) ?? null,
   };
 }

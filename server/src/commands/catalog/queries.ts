@@ -21,14 +21,16 @@ export interface StoredBook extends BookValues {
 
 export interface StoredWork {
   id: string;
+  mergedIntoId: string | null;
   matchKey: string | null;
   givenNames: string;
   qualifier: string;
 }
 
+const { coverUrl: _coverUrl, ...bookFields } = getBookSummaryFields('books');
 const storedBooks = db.selectFrom('books').select(
   selectFields<StoredBook>({
-    ...getBookSummaryFields('books'),
+    ...bookFields,
     blurb: sql`blurb`,
     moderatedFields: sql`moderated_fields`,
     isPendingSuggestion: sql`(source = 'user_suggestion' and not is_listed and merged_into_id is null)`,
@@ -60,7 +62,13 @@ export const lockWorks = defineQuery(
 export const selectWorksByKeys = defineQuery(({ keys }: Params<{ keys: string[] }>) =>
   db
     .selectFrom('works')
-    .select(['id', 'match_key as matchKey', 'given_names as givenNames', 'qualifier'])
+    .select([
+      'id',
+      'merged_into_id as mergedIntoId',
+      'match_key as matchKey',
+      'given_names as givenNames',
+      'qualifier',
+    ])
     .where('match_key', '=', sql<string>`any(${keys})`),
 );
 
@@ -134,7 +142,7 @@ function defineNameUpsert(
   return defineQuery(
     ({ names }) => sql<{ key: string; id: string }>`
       with named as materialized (
-        select key, value, (select id from ${sql.table(table)} where name_key = key) as id
+        select key, value, (select coalesce(merged_into_id, id) from ${sql.table(table)} where name_key = key) as id
         from json_to_recordset(${names}) as entry (key text, value text)
       ), inserted as (
         insert into ${sql.table(table)} (name_key, name) select key, value from named where id is null

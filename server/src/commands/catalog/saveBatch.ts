@@ -1,39 +1,24 @@
 import type { Book } from '@derkenar/contract';
 import type pg from 'pg';
 import { enqueueWorksForIndexing } from '../../domains/books/search/indexing';
-import { assignWorks } from './assignWorks';
-import type { KeyedRecord } from './batches';
 import { prepareBookRows } from './bookRows';
 import { copyRows } from './copyRows';
-import { matchEditions, mergeValues, type Edition, type MatchedBatch } from './matchEditions';
+import { mergeValues, type Edition } from './matchEditions';
+import type { BatchPlan } from './planBatch';
 import {
-  assignIds,
   insertEditionKeys,
   lockBooks,
   lockWorks,
   updateBooks,
   updateEditionCounts,
-  updateWorkDetails,
 } from './queries';
 
 function listEditionKeyRows(editions: Edition[]): { edition_key: string; book_id: string }[] {
-  return editions.flatMap(({ book, editionKeys }) =>
-    [...editionKeys].map(key => ({ edition_key: key, book_id: book.id })),
-  );
-}
-
-async function insertEditions(
-  client: pg.Client,
-  editions: Edition[],
-  source: Book['source'],
-): Promise<void> {
-  if (editions.length === 0) return;
-  const books = editions.map(({ book }) => book);
-  await assignIds(client, 'books', books);
-  const { bookRows, contributorRows } = await prepareBookRows(client, books, () => source);
-  await copyRows(client, 'books', bookRows);
-  await copyRows(client, 'book_contributors', contributorRows);
-  await copyRows(client, 'edition_keys', listEditionKeyRows(editions));
+  const rows = [];
+  for (const { book, editionKeys } of editions) {
+    for (const key of editionKeys) rows.push({ edition_key: key, book_id: book.id });
+  }
+  return rows;
 }
 
 async function updateEditions(
@@ -61,30 +46,23 @@ async function updateEditions(
   });
 }
 
-/** Writes `records` in the caller's transaction, and returns the outcome of each. */
+/** Writes the books of a plan in the caller's transaction. */
 export async function saveBatch(
   client: pg.Client,
-  records: KeyedRecord[],
-  source: Book['source'],
-): Promise<MatchedBatch['outcomes']> {
-  const { newEditions, changedEditions, outcomes } = await matchEditions(client, records);
+  { newEditions, changedEditions, newRows, joinedWorkIds, source }: BatchPlan,
+): Promise<void> {
   const editions = [...newEditions, ...changedEditions];
-  if (editions.length === 0) return outcomes;
-
-  const joinedWorks = await assignWorks(client, newEditions);
-  await insertEditions(client, newEditions, source);
+  if (editions.length === 0) return;
+  await copyRows(client, 'books', newRows.bookRows);
+  await copyRows(client, 'book_contributors', newRows.contributorRows);
+  await copyRows(client, 'edition_keys', listEditionKeyRows(newEditions));
 
   // Stored rows are locked last, so that a rating waits briefly, and in its order: work, then book.
-  const ids = [
-    ...joinedWorks.map(work => work.id),
-    ...changedEditions.map(({ book }) => book.workId),
-  ];
+  const ids = [...joinedWorkIds, ...changedEditions.map(({ book }) => book.workId)];
   await lockWorks(client, { ids });
   await updateEditions(client, changedEditions, source);
-  await updateWorkDetails(client, { works: JSON.stringify(joinedWorks) });
   await updateEditionCounts(client, { ids });
   await enqueueWorksForIndexing(client, {
     workIds: [...new Set(editions.map(({ book }) => book.workId))],
   });
-  return outcomes;
 }

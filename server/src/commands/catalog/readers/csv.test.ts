@@ -1,26 +1,6 @@
 import { gzipSync } from 'node:zlib';
 import { describe, expect, it } from 'vitest';
-import { writeTemporaryFile } from '../../../../testing/books';
-import { readBatches } from '../batches';
-import type { BookValues, ReaderOptions, Rejection } from '../record';
-import { csvReader } from './csv';
-
-async function readFile(
-  content: string | Buffer,
-  options: Partial<ReaderOptions> = {},
-  fileName?: string,
-) {
-  const records = csvReader.readRecords({
-    filePath: await writeTemporaryFile(content, fileName),
-    ...options,
-  });
-  const books: BookValues[] = [];
-  const rejections: Rejection[] = [];
-  for await (const batch of readBatches(records, rejection => rejections.push(rejection))) {
-    books.push(...batch.map(record => record.values));
-  }
-  return { books, rejections };
-}
+import { readCatalogFile } from '../../../../testing/catalogFiles';
 
 const PLAIN_FILE =
   'isbn13,title,authors,year,page_count\n9789750719387,Hayvan Çiftliği,George Orwell,2019,1152\n';
@@ -54,17 +34,21 @@ describe('csvReader', () => {
         'Book Name,Author,Publication Date,Pages,ISBN-10,ISBN-13\nHayvan Çiftliği,George Orwell,2019-03-15,1152.0,="",="9789750719387"',
     }),
   )('reads %s', async (_name, content) => {
-    expect(await readFile(content)).toMatchObject(EXPECTED_RESULT);
+    expect(await readCatalogFile(content)).toMatchObject(EXPECTED_RESULT);
   });
 
   it('reads gzip, a named encoding and mapped columns', async () => {
     const windowsBytes = Buffer.from(PLAIN_FILE.replace('ğ', '\xF0'), 'latin1');
-    expect(await readFile(gzipSync(PLAIN_FILE), {}, 'books.csv.gz')).toMatchObject(EXPECTED_RESULT);
-    expect(await readFile(windowsBytes, { encoding: 'windows-1254' })).toMatchObject(
+    expect(await readCatalogFile(gzipSync(PLAIN_FILE), {}, 'books.csv.gz')).toMatchObject(
+      EXPECTED_RESULT,
+    );
+    expect(await readCatalogFile(windowsBytes, { encoding: 'windows-1254' })).toMatchObject(
       EXPECTED_RESULT,
     );
     expect(
-      await readFile(PLAIN_FILE.replace('title', 'Stok Adı'), { columns: { 'stok adi': 'title' } }),
+      await readCatalogFile(PLAIN_FILE.replace('title', 'Stok Adı'), {
+        columns: { 'stok adi': 'title' },
+      }),
     ).toMatchObject(EXPECTED_RESULT);
   });
 
@@ -84,7 +68,7 @@ describe('csvReader', () => {
       ';"Unclosed at the end;;;',
       ';"Third" title',
     ];
-    const { books, rejections } = await readFile(lines.join('\r\n'));
+    const { books, rejections } = await readCatalogFile(lines.join('\r\n'));
     expect(books).toMatchObject([
       { title: 'First', blurb: 'Two\nlines' },
       { title: 'Second' },
@@ -112,10 +96,12 @@ describe('csvReader', () => {
     ['Louis V. Gerstner, Jr.', ['Louis V. Gerstner, Jr.']],
     ['-', []],
   ])('reads the authors %s', async (cell, authors) => {
-    expect((await readFile(`title,authors\nA,"${cell}"`)).books).toMatchObject([{ authors }]);
+    expect((await readCatalogFile(`title,authors\nA,"${cell}"`)).books).toMatchObject([
+      { authors },
+    ]);
   });
 
   it.each(['', 'name,price\nA,1'])('names --column when %j has no header', async content => {
-    await expect(readFile(content)).rejects.toThrow('--column');
+    await expect(readCatalogFile(content)).rejects.toThrow('--column');
   });
 });

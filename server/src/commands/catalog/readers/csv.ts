@@ -1,18 +1,22 @@
 import { finished } from 'node:stream/promises';
 import { CsvError, parse, type Options } from 'csv-parse';
 import { parse as parseSync } from 'csv-parse/sync';
-import { OperatorError } from '../../../core/errors';
 import {
   MAX_RECORD_BYTES,
   type CatalogReader,
   type ReaderOptions,
   type SourceRecord,
 } from '../record';
-import { parseHeader, parseRow, type Header } from './spreadsheet';
+import {
+  createMissingHeaderError,
+  MAX_HEADER_ROW,
+  parseHeader,
+  parseRow,
+  type Header,
+} from './spreadsheet';
 import { readText, readTextFromLine } from './textFile';
 
 const DELIMITERS = [',', ';', '\t', '|'];
-const MAX_HEADER_LINE = 100;
 const HEADER_SAMPLE_LENGTH = 100_000;
 const PARSER_OPTIONS = {
   record_delimiter: '\n',
@@ -35,7 +39,7 @@ async function readLayout({ filePath, encoding, columns }: ReaderOptions): Promi
   for await (const text of readText({ filePath, encoding })) {
     if (sample.length < HEADER_SAMPLE_LENGTH) sample += text;
   }
-  for (const [index, text] of sample.split('\n', MAX_HEADER_LINE).entries()) {
+  for (const [index, text] of sample.split('\n', MAX_HEADER_ROW).entries()) {
     for (const delimiter of DELIMITERS) {
       const [cells = []] = parseSync(text, {
         ...PARSER_OPTIONS,
@@ -46,10 +50,7 @@ async function readLayout({ filePath, encoding, columns }: ReaderOptions): Promi
       if (header) return { delimiter, header, headerLine: index + 1 };
     }
   }
-  throw new OperatorError(
-    `${filePath} has no header row in its first ${MAX_HEADER_LINE} lines. A header needs a title column (Title, Kitap Adı), ` +
-      'one more known column, and each column of --column. Map other names with --column "HEADER=title", or check --encoding',
-  );
+  throw createMissingHeaderError(filePath);
 }
 
 /** Yields every row before a syntax error, which a parser's own iterator would discard. */

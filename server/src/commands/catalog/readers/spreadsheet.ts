@@ -1,5 +1,6 @@
 // Turns rows of cells into records, whichever file format held the rows.
 import { normalizeSearchText } from '@derkenar/contract';
+import { OperatorError } from '../../../core/errors';
 import {
   BOOK_FIELDS,
   MAX_RECORD_BYTES,
@@ -8,6 +9,8 @@ import {
   type ReaderOptions,
   type SourceRecord,
 } from '../record';
+
+export const MAX_HEADER_ROW = 100;
 
 // Matched against a header without case, diacritics, spaces and punctuation.
 const HEADER_PATTERNS: Record<BookField, RegExp> = {
@@ -56,6 +59,13 @@ export function parseHeader(
   return hasRequiredFields && fields.some(field => field && field !== 'title')
     ? { cells, fields }
     : undefined;
+}
+
+export function createMissingHeaderError(filePath: string): OperatorError {
+  return new OperatorError(
+    `${filePath} has no header row in its first ${MAX_HEADER_ROW} lines. A header needs a title column (Title, Kitap Adı), ` +
+      'one more known column, and each column of --column. Map other names with --column "HEADER=title", or check --encoding',
+  );
 }
 
 /** Returns undefined for an empty row or a repeated header. */

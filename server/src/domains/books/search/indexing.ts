@@ -1,10 +1,11 @@
+import { setTimeout } from 'node:timers/promises';
 import type { BookSummary } from '@derkenar/contract';
 import { sql } from 'kysely';
 import type pg from 'pg';
 import type { Executor } from '../../../core/database';
 import { joinWordPrefixes, splitSearchWords, truncateText } from '../../../core/prefixSearch';
-import { db, defineOptionalRowQuery, defineQuery, type Params } from '../../../core/query';
-import { runBulkTransaction } from '../catalogSession';
+import { defineOptionalRowQuery, defineQuery, type Params } from '../../../core/query';
+import { runBulkTransaction, withBulkClient } from '../catalogSession';
 import { getEditionOrder, isBookListed } from '../fields';
 import { appendValue } from '../multimap';
 import { normalizeCached } from '../normalizeCached';
@@ -13,6 +14,9 @@ import { parseTitle } from '../works/titles';
 // These keep a row within PostgreSQL's limits for a btree entry and a tsvector.
 const MAX_KEY_LENGTH = 200;
 const MAX_WORDS_PER_WORK = 5000;
+// The queue is partitioned by work id, so that concurrent indexers never write the same work.
+const QUEUE_PARTITIONS = [0, 1];
+const QUEUE_POLL_INTERVAL_MS = 50;
 
 interface Edition {
   id: string;
@@ -32,13 +36,16 @@ export function buildSearchWords(
 }
 
 /** Call it in the transaction that changes the works' books. */
-export const enqueueWorksForIndexing = defineQuery(({ workIds }: Params<{ workIds: string[] }>) =>
-  db.insertInto('work_search_queue').values({ work_ids: workIds }),
+export const enqueueWorksForIndexing = defineQuery(
+  ({ workIds }: Params<{ workIds: string[] }>) => sql`
+    insert into work_search_queue (work_ids)
+    select array_agg(id) from unnest(${workIds}::bigint[]) as id group by id % ${QUEUE_PARTITIONS.length}`,
 );
 
 const dequeueWorks = defineOptionalRowQuery(
-  () => sql<{ workIds: string[] }>`
-    delete from work_search_queue where id = (select min(id) from work_search_queue)
+  ({ partition }: Params<{ partition: number }>) => sql<{ workIds: string[] }>`
+    delete from work_search_queue
+    where id = (select min(id) from work_search_queue where work_ids[1] % ${QUEUE_PARTITIONS.length} = ${partition})
     returning to_json(work_ids::text[]) as "workIds"`,
 );
 
@@ -51,11 +58,9 @@ const selectListedEditions = defineQuery(
 );
 
 const saveSearchRows = defineQuery(
-  (params: Params<{ rows: string; words: string; unlistedWorkIds: string[] }>) => sql`
+  (params: Params<{ rows: string; unlistedWorkIds: string[] }>) => sql`
     with deleted as (
       delete from work_search where work_id = any(${params.unlistedWorkIds})
-    ), lexicon as (
-      insert into search_lexicon select unnest(string_to_array(${params.words}, ' ')) on conflict do nothing
     )
     insert into work_search (work_id, default_book_id, catalog_score, title, authors, search_vector)
     select work_id, default_book_id, catalog_score, title, authors, search_vector
@@ -63,6 +68,14 @@ const saveSearchRows = defineQuery(
     on conflict (work_id) do update
     set (default_book_id, catalog_score, title, authors, search_vector) =
       (excluded.default_book_id, excluded.catalog_score, excluded.title, excluded.authors, excluded.search_vector)`,
+);
+
+// Sorted, so that two transactions that add the same words cannot deadlock.
+const insertLexiconWords = defineQuery(
+  ({ words }: Params<{ words: string }>) => sql`
+    insert into search_lexicon
+    select word from unnest(string_to_array(${words}, ' ')) as word order by word collate "C"
+    on conflict do nothing`,
 );
 
 /** Estimates popularity without reader activity: by edition count, then by the newest year. */
@@ -97,20 +110,45 @@ async function indexWorks(executor: Executor, workIds: string[]): Promise<void> 
   });
   await saveSearchRows(executor, {
     rows: JSON.stringify(rows),
-    words: [...lexicon].join(' '),
     unlistedWorkIds: workIds.filter(workId => !editionsByWork.has(workId)),
   });
+  await insertLexiconWords(executor, { words: [...lexicon].join(' ') });
 }
 
-/** Rebuilds the search rows of the oldest queue entry. Returns false if the queue is empty. */
-export function indexNextQueuedWorks(client: pg.Client): Promise<boolean> {
+/** Rebuilds the search rows of a partition's oldest queue entry. Returns false if it has none. */
+function indexNextQueuedWorks(client: pg.Client, partition: number): Promise<boolean> {
   return runBulkTransaction(client, async () => {
-    const entry = await dequeueWorks(client);
+    const entry = await dequeueWorks(client, { partition });
     if (entry) await indexWorks(client, entry.workIds);
     return entry !== undefined;
   });
 }
 
-export async function indexQueuedWorks(client: pg.Client): Promise<void> {
-  while (await indexNextQueuedWorks(client));
+/** Empties the queue. */
+export async function indexQueuedWorks(
+  client: pg.Client,
+  partitions = QUEUE_PARTITIONS,
+): Promise<void> {
+  for (const partition of partitions) while (await indexNextQueuedWorks(client, partition));
+}
+
+/** Indexes works, on a connection for each partition, while `enqueueWorks` runs and until none is left. */
+export async function runWithIndexing(
+  databaseUrl: string,
+  enqueueWorks: () => Promise<void>,
+): Promise<void> {
+  const enqueueing = enqueueWorks();
+  const completion = Promise.allSettled([enqueueing]).then(() => true);
+  const indexers = QUEUE_PARTITIONS.map(partition =>
+    withBulkClient(databaseUrl, async client => {
+      for (let isComplete = false; !isComplete;) {
+        isComplete = await Promise.race([completion, setTimeout(QUEUE_POLL_INTERVAL_MS, false)]);
+        await indexQueuedWorks(client, [partition]);
+      }
+    }),
+  );
+  // Wait for all of them, so that none outlives the caller's catalogue lock.
+  for (const result of await Promise.allSettled([enqueueing, ...indexers])) {
+    if (result.status === 'rejected') throw result.reason;
+  }
 }

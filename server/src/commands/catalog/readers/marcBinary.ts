@@ -1,0 +1,128 @@
+// MARC 21 in ISO 2709. The record structure is read here because the MARC parsers on npm decode every
+// field as UTF-8, which destroys MARC-8.
+// eslint-disable-next-line @typescript-eslint/triple-slash-reference -- other workspaces compile this file
+/// <reference path="./marc8.d.ts" />
+import { isAscii, isUtf8 } from 'node:buffer';
+import { decodeXML } from 'entities';
+import convertMarc8 from 'marc8';
+import { OperatorError } from '../../../core/errors';
+import {
+  appendIdentifier,
+  MAX_RECORD_BYTES,
+  OVERSIZED_RECORD_REASON,
+  type CatalogReader,
+  type ReaderOptions,
+  type SourceRecord,
+} from '../record';
+import { mapMarcRecord, MAPPED_TAGS, type MarcRecord } from './marcRecord';
+import { drainIterable, readBytes, readText } from './textFile';
+
+const RECORD_TERMINATOR = '\x1D';
+const FIELD_TERMINATOR = '\x1E';
+const SUBFIELD_DELIMITER = '\x1F';
+const LEADER_LENGTH = 24;
+const DIRECTORY_ENTRY = /(.{3})(.{4})(.{5})/gs;
+// The converter drops these without an error: unassigned control bytes, and a final diacritic.
+const INVALID_MARC8 = /[\x81-\x87\x8A-\x8C\x8F-\x9F]|[\xE0-\xFE]$/;
+
+/** Yields each record without its terminator, as a string of one character for each byte. */
+async function* splitRecords(options: ReaderOptions): AsyncGenerator<string> {
+  let remainder = '';
+  let recordCount = 0;
+  for await (const chunk of readBytes(options)) {
+    const records = (remainder + chunk.toString('latin1')).split(RECORD_TERMINATOR);
+    remainder = (records.pop() ?? '').slice(0, MAX_RECORD_BYTES + 1);
+    recordCount += records.length;
+    // Some systems write a byte order mark, or a line break after each record.
+    for (const record of records) yield record.replace(/^(\xEF\xBB\xBF|[\r\n]+)/, '');
+  }
+  if (/\w/.test(remainder) || recordCount === 0) {
+    throw new OperatorError(
+      `${options.filePath} is truncated or is not binary MARC: record ${recordCount + 1} has no terminator`,
+    );
+  }
+}
+
+/** Returns the tag and undecoded content of each field, or undefined if the directory is wrong. */
+function splitFields(record: string): [string, string][] | undefined {
+  const baseAddress = Number(record.slice(12, 17));
+  if (record[baseAddress - 1] !== FIELD_TERMINATOR) return undefined;
+  const fields: [string, string][] = [];
+  const directory = record.slice(LEADER_LENGTH, baseAddress - 1);
+  for (const [, tag = '', length, offset] of directory.matchAll(DIRECTORY_ENTRY)) {
+    const start = baseAddress + Number(offset);
+    const end = start + Number(length) - 1;
+    if (record[end] !== FIELD_TERMINATOR) return undefined;
+    fields.push([tag, record.slice(start, end)]);
+  }
+  return fields;
+}
+
+function decodeMarc8(bytes: Buffer): string {
+  // UTF-8 under a MARC-8 leader would often convert to other characters without an error.
+  if (INVALID_MARC8.test(bytes.toString('latin1')) || (!isAscii(bytes) && isUtf8(bytes)))
+    throw new TypeError('bytes are not MARC-8');
+  // The converter's own expansion of character references truncates them to 16 bits.
+  return convertMarc8(bytes, { expandNCR: false }).replace(/&#x[\da-f]{4,6};/gi, reference =>
+    decodeXML(reference),
+  );
+}
+
+function parseRecord(
+  text: string,
+  position: string,
+  options: ReaderOptions,
+): SourceRecord | undefined {
+  if (text.length > MAX_RECORD_BYTES)
+    return { location: position, reason: OVERSIZED_RECORD_REASON };
+  const fields = splitFields(text);
+  if (!fields) {
+    return {
+      location: position,
+      reason: 'the directory does not match the fields; the record is truncated or was re-encoded',
+    };
+  }
+  const record: MarcRecord = {
+    leader: text.slice(0, LEADER_LENGTH),
+    controlFields: new Map(fields.filter(([tag]) => tag.startsWith('00'))),
+    dataFields: [],
+  };
+  const encoding = options.encoding ?? (record.leader[9] === 'a' ? 'utf-8' : undefined);
+  const decoder = encoding ? new TextDecoder(encoding, { fatal: true }) : { decode: decodeMarc8 };
+  for (const [tag, content] of fields) {
+    if (!MAPPED_TAGS.some(mappedTag => mappedTag === tag)) continue;
+    const [indicators = '', ...subfields] = content.split(SUBFIELD_DELIMITER);
+    try {
+      record.dataFields.push({
+        tag,
+        secondIndicator: indicators.charAt(1),
+        subfields: subfields.map(subfield => ({
+          code: subfield.charAt(0),
+          value: decoder.decode(Buffer.from(subfield.slice(1), 'latin1')),
+        })),
+      });
+    } catch {
+      return {
+        location: appendIdentifier(position, record.controlFields.get('001')),
+        reason: `field ${tag} holds bytes that are invalid in ${encoding ?? 'MARC-8'}; if the leader is wrong, name the encoding with --encoding`,
+      };
+    }
+  }
+  return mapMarcRecord(record, position, options);
+}
+
+export const marcBinaryReader: CatalogReader = {
+  extensions: ['.mrc', '.marc', '.iso', '.utf8'],
+  source: 'archive',
+  async *readRecords(options) {
+    const { filePath, encoding } = options;
+    if (encoding) await drainIterable(readText({ filePath, encoding }));
+    await drainIterable(splitRecords({ filePath }));
+    let recordNumber = 0;
+    for await (const text of splitRecords(options)) {
+      recordNumber += 1;
+      const record = parseRecord(text, `record ${recordNumber}`, options);
+      if (record) yield record;
+    }
+  },
+};

@@ -1,5 +1,7 @@
+import { conversationRoutes } from '@derkenar/contract';
 import { expect, onTestFinished } from 'vitest';
 import { createApiClient } from '../../app/src/services/api/client';
+import { chatKeys } from '../../app/src/services/cache/chatCache';
 import { createQueryClient } from '../../app/src/services/cache/queryClient';
 import { restoreCache, serializeCache } from '../../app/src/services/cache/serializeCache';
 import { startChatSync } from '../../app/src/services/chat/chatSync';
@@ -32,6 +34,10 @@ export async function setUpScenario() {
     const queryClient = createQueryClient();
     const context = { accountId: ACCOUNT_ID, queryClient };
     if (storedCache) restoreCache(queryClient, storedCache);
+    queryClient.setQueryData(
+      chatKeys.detail(CHANNEL_ID),
+      await apiClient.call(conversationRoutes.getConversation, { params: { id: CHANNEL_ID } }),
+    );
     const process = await device.startProcess({
       realtime,
       timing: LONG_BACKOFF,

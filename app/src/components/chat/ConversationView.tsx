@@ -9,6 +9,7 @@ import { useChangeMessageMutation } from '../../hooks/chat/useChatMutations';
 import { useConversationStore } from '../../hooks/chat/useConversationStore';
 import type { EditorTarget } from '../../hooks/chat/useMessageEditor';
 import { usePendingMessages } from '../../hooks/chat/usePendingMessages';
+import { useTypingNames } from '../../hooks/chat/useTyping';
 import { useToast } from '../../hooks/ui/useToast';
 import { useCurrentUser } from '../../hooks/users/useCurrentUser';
 import { getMessageKey, type ChatMessage } from '../../services/chat/messageRows';
@@ -21,6 +22,7 @@ import { ConversationHeader } from './ConversationHeader';
 import { HistoryStatus } from './HistoryStatus';
 import { MessageList } from './MessageList';
 import { MessageMenu } from './MessageMenu';
+import { TypingIndicator } from './TypingIndicator';
 
 // The header's surface extends under the status bar.
 const SCREEN_EDGES = ['left', 'right'] as const;
@@ -39,6 +41,7 @@ export function ConversationView({ conversation, messageId }: ConversationViewPr
   const user = useCurrentUser();
   const { store, history, ...state } = useConversationStore(conversation.id, messageId);
   const pendingMessages = usePendingMessages(conversation.id);
+  const typingNames = useTypingNames(conversation.id);
   const { mutate: changeMessage } = useChangeMessageMutation();
   const [editorTarget, setEditorTarget] = useState<EditorTarget | null>(null);
   const [menu, setMenu] = useState({ messageKey: '', isVisible: false });
@@ -93,6 +96,7 @@ export function ConversationView({ conversation, messageId }: ConversationViewPr
                 {...state}
                 store={store}
                 messages={messages}
+                typingNames={typingNames}
                 hasOlder={history?.hasOlder ?? true}
                 hasNewer={history?.hasNewer ?? false}
                 isComplete={
@@ -106,6 +110,9 @@ export function ConversationView({ conversation, messageId }: ConversationViewPr
                 hasError={state.hasError}
                 onRetry={() => void store.syncHistory()}
               />
+            )}
+            {messages.length === 0 && typingNames.length > 0 && (
+              <TypingIndicator names={typingNames} />
             )}
           </View>
           <ConversationFooter

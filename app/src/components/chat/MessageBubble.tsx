@@ -38,6 +38,7 @@ export function MessageBubble({
   const hasAttachment =
     isReadable && Boolean(message.photo ?? message.sharedBook ?? message.sharedPostId);
   const name = formatUserName(message.sender, t);
+  const meta = <MessageMeta message={message} isOwn={isOwn} onPress={onOpenMenu} />;
   return (
     <View
       style={[
@@ -51,14 +52,18 @@ export function MessageBubble({
       {/* An own bubble is dark in every theme. */}
       <ThemeProvider preference={isFilled ? 'dark' : theme.name}>
         {hasName && (
-          <Text
-            variant="captionStrong"
-            tone="link"
-            numberOfLines={1}
-            style={[styles.name, !theme.isDark && { color: getCoverColor(name) }]}
-          >
-            {name}
-          </Text>
+          <View style={styles.nameLine}>
+            {' '}
+            <Text
+              variant="captionStrong"
+              tone="link"
+              numberOfLines={1}
+              style={[styles.name, !theme.isDark && { color: getCoverColor(name) }]}
+            >
+              {name}
+            </Text>
+            {meta}
+          </View>
         )}
         {isReadable && message.replyToId !== null && (
           <MessageQuote
@@ -79,7 +84,7 @@ export function MessageBubble({
               <MessagePlaceholder key={message.id} message={message} />
             )}
           </View>
-          <MessageMeta message={message} isOwn={isOwn} onPress={onOpenMenu} />
+          {!hasName && meta}
         </View>
       </ThemeProvider>
     </View>
@@ -107,7 +112,8 @@ const useStyles = createStyles(({ colors, isDark, spacing }) => ({
   },
   ownQuote: { backgroundColor: isDark ? artworkColors.darkBrown : artworkColors.brown },
   wide: { width: 280 },
-  name: { marginBottom: -2 },
+  nameLine: { flexDirection: 'row', alignItems: 'center', gap: spacing.xs, marginBottom: -2 },
+  name: { flexShrink: 1 },
   inset: { marginHorizontal: -6 },
   body: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'flex-end', columnGap: spacing.sm },
   text: { maxWidth: '100%' },

@@ -3,11 +3,10 @@ import { FlashList, type FlashListRef } from '@shopify/flash-list';
 import ChevronsDown from 'lucide-react-native/icons/chevrons-down';
 import { useCallback, useEffect, useMemo, useRef, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Platform, StyleSheet, View } from 'react-native';
+import { Platform, StyleSheet } from 'react-native';
 import { useReducedMotion } from 'react-native-reanimated';
 import { useAccount } from '../../context/AccountContext';
 import { useMarkRead } from '../../hooks/chat/useMarkRead';
-import { useTypingNames } from '../../hooks/chat/useTyping';
 import type {
   ConversationState,
   ConversationStore,
@@ -27,7 +26,6 @@ import { TypingIndicator } from './TypingIndicator';
 
 /** The scroll distance from the end at which the button to the latest message appears. */
 const LATEST_BUTTON_OFFSET = 240;
-const END_PADDING = 10;
 const VIEWABILITY_CONFIG = { minimumViewTime: 150 };
 // react-native-web dismisses on every scroll event, including one caused by a new message.
 const KEYBOARD_DISMISS_MODE = Platform.OS === 'web' ? 'none' : 'on-drag';
@@ -37,6 +35,7 @@ type Row = MessageRowData | { message: null; typingNames: string[] };
 interface MessageListProps extends ConversationState {
   store: ConversationStore;
   messages: ChatMessage[];
+  typingNames: string[];
   hasOlder: boolean;
   hasNewer: boolean;
   /** False while a message within the range may be missing. */
@@ -63,6 +62,7 @@ function findTargetIndex(rows: MessageRowData[], target: ScrollTarget): number {
 export function MessageList({
   store,
   messages,
+  typingNames,
   position,
   unread,
   hasOlder,
@@ -74,7 +74,6 @@ export function MessageList({
   const { accountId } = useAccount();
   const { conversation } = useConversationContext();
   const animated = !useReducedMotion();
-  const typingNames = useTypingNames(conversation.id);
   const listRef = useRef<FlashListRef<Row>>(null);
   const appliedPositionRef = useRef(position);
   const [lastVisibleIndex, setLastVisibleIndex] = useState(-1);
@@ -106,7 +105,7 @@ export function MessageList({
     appliedPositionRef.current = position;
     void listRef.current?.scrollToIndex(
       targetIndex < 0
-        ? { index: rows.length - 1, viewPosition: 1, viewOffset: END_PADDING }
+        ? { index: rows.length - 1, viewPosition: 1 }
         : { index: targetIndex, viewPosition: 0.3, animated },
     );
   }, [animated, position, rows.length, targetIndex]);
@@ -148,7 +147,7 @@ export function MessageList({
         initialScrollIndex={targetIndex < 0 ? undefined : targetIndex}
         maintainVisibleContentPosition={scrollAnchoring}
         ListHeaderComponent={hasOlder ? pageStatus : null}
-        ListFooterComponent={hasNewer ? pageStatus : <View style={styles.end} />}
+        ListFooterComponent={hasNewer ? pageStatus : null}
         onStartReached={() => void store.loadPage('older')}
         onStartReachedThreshold={0.5}
         onEndReached={() => void store.loadPage('newer')}
@@ -179,6 +178,5 @@ export function MessageList({
 }
 
 const styles = StyleSheet.create({
-  end: { height: END_PADDING },
   latestButton: { position: 'absolute', right: 12, bottom: 12 },
 });

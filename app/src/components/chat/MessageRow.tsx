@@ -56,7 +56,7 @@ export const MessageRow = memo(function MessageRow({
     <>
       {isFirstOfDay && <DateSeparator timestamp={message.sentAt} />}
       {unreadCount > 0 && <UnreadMarker count={unreadCount} />}
-      <View testID="message" style={[styles.message, isFirstInGroup && styles.firstInGroup]}>
+      <View testID="message" style={[styles.message, isLastInGroup && styles.lastInGroup]}>
         {highlight && <RowHighlight highlight={highlight} />}
         <MessageGestures
           onReply={canReply ? () => startEditor({ mode: 'reply', message }) : undefined}
@@ -90,7 +90,7 @@ export const MessageRow = memo(function MessageRow({
 
 const useStyles = createStyles(({ colors, spacing }) => ({
   message: { paddingVertical: 1 },
-  firstInGroup: { marginTop: spacing.sm },
+  lastInGroup: { marginBottom: spacing.sm },
   highlight: { position: 'absolute', inset: 0, backgroundColor: colors.highlightSurface },
   line: { flexDirection: 'row', alignItems: 'flex-end', gap: spacing.sm, paddingHorizontal: 12 },
   ownLine: { justifyContent: 'flex-end' },

@@ -54,11 +54,11 @@ export function UnreadMarker({ count }: { count: number }): ReactElement {
 const useStyles = createStyles(({ colors, radii, spacing }) => ({
   date: {
     alignSelf: 'center',
-    marginTop: 14,
+    marginVertical: 10,
     paddingHorizontal: 12,
     paddingVertical: spacing.xs,
     borderRadius: radii.pill,
     backgroundColor: colors.muted,
   },
-  unread: { marginTop: 12, paddingVertical: 5 },
+  unread: { marginTop: spacing.xs, marginBottom: 10, paddingVertical: 5 },
 }));

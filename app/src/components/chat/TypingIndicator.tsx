@@ -53,7 +53,7 @@ const useStyles = createStyles(({ colors, spacing }) => ({
     alignItems: 'center',
     gap: spacing.sm,
     paddingHorizontal: 12,
-    paddingTop: 10,
+    paddingBottom: 10,
   },
   bubble: {
     flexDirection: 'row',

@@ -11,7 +11,6 @@ import {
 import { useQuery, type UseQueryResult } from '@tanstack/react-query';
 import { useAccount } from '../../context/AccountContext';
 import { chatKeys } from '../../services/cache/chatCache';
-import { getConversationQueryOptions } from '../../services/chat/conversationQuery';
 import { useOptimisticQuery } from '../network/useOptimisticQuery';
 import { usePagedQuery, type PagedQuery } from '../network/usePagedQuery';
 import {
@@ -41,8 +40,13 @@ export function useConversationsQuery(inbox: Inbox): PagedQuery<DirectConversati
   });
 }
 
-export function useConversationQuery(conversationId: string): UseQueryResult<ConversationDetail> {
-  return useOptimisticQuery(getConversationQueryOptions(useAccount().apiClient, conversationId));
+export function useConversationQuery(id: string): UseQueryResult<ConversationDetail> {
+  const { apiClient } = useAccount();
+  return useOptimisticQuery({
+    queryKey: chatKeys.detail(id),
+    queryFn: ({ signal }) =>
+      apiClient.call(conversationRoutes.getConversation, { params: { id } }, { signal }),
+  });
 }
 
 export function useUnreadMessageCounts(): UnreadMessageCounts | undefined {

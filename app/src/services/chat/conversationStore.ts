@@ -1,4 +1,5 @@
 import {
+  conversationRoutes,
   messageRoutes,
   type ConversationDetail,
   type HistoryQuery,
@@ -19,13 +20,10 @@ import { refreshQueries } from '../cache/cacheUpdate';
 import { chatKeys } from '../cache/chatCache';
 import { Subscribable } from '../cache/subscribable';
 import type { RealtimeClient } from '../realtime/realtimeClient';
-import { getConversationQueryOptions } from './conversationQuery';
 import { addPage, applyChanges, applyMessage, takeRecent, type History } from './history';
 
 const BASE_RETRY_DELAY_MS = 1000;
 const MAX_RETRY_DELAY_MS = 30_000;
-/** The screen has usually just fetched the conversation. */
-const DETAIL_STALE_TIME_MS = 1000;
 const EMPTY_PAGE: Page<Message> = { items: [], nextCursor: null };
 
 export type ScrollTarget = 'latest' | 'unread' | { messageId: string };
@@ -33,7 +31,7 @@ export type ScrollTarget = 'latest' | 'unread' | { messageId: string };
 export interface ConversationState {
   /** Replaced whenever the list must move. `rangeId` changes when the messages are replaced. */
   position: { rangeId: number; target: ScrollTarget };
-  /** What was unread when the screen opened. */
+  /** What was unread when the screen opened or the app returned to it. */
   unread: Pick<ConversationDetail, 'lastReadId' | 'unreadCount'> | null;
   /** False while the history is absent or is only the stored copy. */
   isLoaded: boolean;
@@ -98,7 +96,7 @@ export class ConversationStore extends Subscribable {
     return this.getHistory()?.messages.some(({ id }) => id === messageId) ?? false;
   }
 
-  /** Shows the stored copy and starts to follow the server. Returns the stop function. */
+  /** Shows the stored copy and follows the server. The conversation's detail must be cached. */
   start(): () => void {
     const { conversationId, queryClient, realtime } = this.options;
     const { queryKey } = this.queryOptions;
@@ -117,7 +115,12 @@ export class ConversationStore extends Subscribable {
       realtime?.subscribe('conversation:changed', ({ channelId }) => {
         if (channelId === conversationId) void this.syncHistory();
       }),
-      focusManager.subscribe(isFocused => isFocused && void this.syncHistory()),
+      focusManager.subscribe(isFocused => {
+        if (!isFocused) return;
+        // Messages that were missed in the background get a new marker.
+        this.requestedTarget ??= 'unread';
+        void this.syncHistory();
+      }),
     ];
     void this.syncHistory();
     return () => {
@@ -170,11 +173,13 @@ export class ConversationStore extends Subscribable {
   private async loadRequestedRange(): Promise<void> {
     const { requestedTarget } = this;
     if (!requestedTarget) return;
-    const { apiClient, conversationId, queryClient } = this.options;
-    const { club, otherUser, sequence, lastReadId, unreadCount } = await queryClient.fetchQuery({
-      ...getConversationQueryOptions(apiClient, conversationId),
-      staleTime: DETAIL_STALE_TIME_MS,
-    });
+    const { club, otherUser, sequence, lastReadId, unreadCount } = await this.fetchConversation();
+    const hasMissedMessages = unreadCount > 0 && sequence > (this.getHistory()?.sequence ?? 0);
+    const isResuming = this.state.isLoaded && this.getHistory() !== undefined;
+    if (this.requestedTarget === 'unread' && isResuming && !hasMissedMessages) {
+      this.requestedTarget = null;
+      return;
+    }
     const target = requestedTarget === 'unread' && unreadCount === 0 ? 'latest' : requestedTarget;
     const [older, newer] = await (target === 'latest'
       ? Promise.all([this.fetchPage({}), EMPTY_PAGE])
@@ -192,17 +197,33 @@ export class ConversationStore extends Subscribable {
       latestSequence: sequence,
     };
     // The stored copy is replaced, not merged: blocks and deleted accounts are not among the changes.
-    const receivedMeanwhile = this.getHistory()?.messages.filter(item => item.sequence > sequence);
+    const oldMessages = this.getHistory()?.messages ?? [];
+    const receivedMeanwhile = oldMessages.filter(message => message.sequence > sequence);
     const range = addPage(emptyRange, [...older.items, ...newer.items]);
-    this.setHistory((receivedMeanwhile ?? []).reduce(applyMessage, range));
+    this.setHistory(receivedMeanwhile.reduce(applyMessage, range));
 
     const { position, isLoaded } = this.state;
-    const keepsPosition = target === 'latest' && !isLoaded;
+    const keepsPosition =
+      target === 'latest' && !isLoaded && oldMessages.at(-1)?.id === older.items[0]?.id;
+    const hasMarker = unreadCount > 0 && (!isLoaded || target === 'unread');
     this.setState({
       isLoaded: true,
       position: keepsPosition ? position : { rangeId: position.rangeId + 1, target },
-      ...(!isLoaded && unreadCount > 0 && { unread: { lastReadId, unreadCount } }),
+      ...(hasMarker && { unread: { lastReadId, unreadCount } }),
     });
+  }
+
+  /** Bypasses the query, whose cancelled fetch would resolve with an old unread position. */
+  private async fetchConversation(): Promise<ConversationDetail> {
+    const { apiClient, conversationId: id, queryClient } = this.options;
+    const { signal } = this.controller;
+    const detail = await apiClient.call(
+      conversationRoutes.getConversation,
+      { params: { id } },
+      { signal },
+    );
+    queryClient.setQueryData<ConversationDetail>(chatKeys.detail(id), cached => cached && detail);
+    return detail;
   }
 
   /** Returns the page that ends with `messageId` and the page after it. */

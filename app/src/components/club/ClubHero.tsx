@@ -16,8 +16,10 @@ import { Text } from '../ui/Text';
 import { ClubCover } from './ClubCover';
 import { ClubFact } from './ClubFact';
 
-/** A longer name takes a smaller type size, and can reach above the illustration's ground. */
+/** A longer name takes a smaller type size. */
 const MAX_SHORT_NAME_LENGTH = 26;
+/** The tallest text that fits on an illustration's dark ground. */
+const MAX_UNSHADED_HEIGHT = 70;
 
 /** A club's cover with its name and place, and for a member the button of their membership. */
 export function ClubHero({
@@ -30,6 +32,9 @@ export function ClubHero({
   const { t } = useTranslation();
   const { colors } = useTheme();
   const styles = useStyles();
+  const [textHeight, setTextHeight] = useState(0);
+  const shade =
+    club.coverUrl || textHeight > MAX_UNSHADED_HEIGHT ? colors.heroControl : 'transparent';
   const details = joinDetails(
     club.city,
     t('clubs.memberCount', { count: club.memberCount }),
@@ -39,11 +44,14 @@ export function ClubHero({
     <FontScaleLimitContext value={MAX_BAR_FONT_SCALE}>
       <ClubCover club={club} hasGround style={StyleSheet.absoluteFill} />
       <LinearGradient
-        colors={['transparent', colors.heroControl, colors.heroControl]}
+        colors={['transparent', shade, shade]}
         locations={[0, 0.25, 1]}
         style={styles.caption}
       >
-        <View style={styles.labels}>
+        <View
+          style={styles.labels}
+          onLayout={event => setTextHeight(event.nativeEvent.layout.height)}
+        >
           <Text
             role="heading"
             variant={club.name.length > MAX_SHORT_NAME_LENGTH ? 'subheading' : 'title'}

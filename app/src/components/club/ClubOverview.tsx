@@ -76,8 +76,8 @@ export function ClubOverview({ club }: { club: ClubDetail }): ReactElement {
           }}
         />
       )}
-      <ClubEvents club={club} isPreview />
       <ClubChannels club={club} />
+      <ClubEvents club={club} isPreview />
       {club.pinnedPostId !== null && <PinnedPost postId={club.pinnedPostId} />}
       {about}
     </>

@@ -41,6 +41,7 @@ export function createNotification(
     club: null,
     channelId: null,
     messageId: null,
+    book: null,
     eventId: null,
     event: null,
     excerpt: null,

@@ -88,3 +88,5 @@ CREATE INDEX posts_author_id_id_idx ON posts (author_id, id DESC) INCLUDE (is_im
   WHERE status = 'visible' AND club_id IS NULL;
 CREATE INDEX posts_public_id_idx ON posts (id) INCLUDE (author_id, is_imported)
   WHERE status = 'visible' AND club_id IS NULL;
+CREATE INDEX posts_reviews_idx ON posts (book_id, id) INCLUDE (author_id)
+  WHERE kind = 'review' AND status = 'visible' AND club_id IS NULL;

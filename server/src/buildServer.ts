@@ -29,8 +29,10 @@ import { registerShelfRoutes } from './domains/shelves/routes';
 import { registerUserRoutes } from './domains/users/routes';
 import { loadProhibitedTerms, pollProhibitedTerms } from './policy/prohibitedTerms/termCache';
 import { registerAccountDataRoutes } from './workflows/accountData/routes';
+import { registerCatalogRoutes } from './workflows/catalog/routes';
 import { registerCreateClubRoute } from './workflows/createClub';
 import { registerMemberRemovalRoutes } from './workflows/removeMember';
+import { registerShelfImportRoutes } from './workflows/shelfImport/routes';
 
 const ROUTE_REGISTRATIONS: ((router: Router, context: ServerContext) => void | Promise<void>)[] = [
   registerSystemRoutes,
@@ -51,6 +53,8 @@ const ROUTE_REGISTRATIONS: ((router: Router, context: ServerContext) => void | P
   registerEventRoutes,
   registerMeetingRoutes,
   registerModerationRoutes,
+  registerCatalogRoutes,
+  registerShelfImportRoutes,
   registerCreateClubRoute,
   registerMemberRemovalRoutes,
   registerAccountDataRoutes,

@@ -13,6 +13,8 @@ import { moderationJobs } from './domains/moderation/jobs';
 import { notificationJobs } from './domains/notifications/jobs';
 import { revokeIdentitiesJob } from './workflows/accountData/deleteAccount';
 import { purgeAccountsJob } from './workflows/accountData/purgeAccount';
+import { absorbUnlistedBooksJob } from './workflows/catalog/absorbUnlistedBooks';
+import { maintainImportsJob, processImportJob } from './workflows/shelfImport/jobs';
 
 const JOBS: Job<never>[] = [
   ...authJobs,
@@ -24,6 +26,9 @@ const JOBS: Job<never>[] = [
   ...moderationJobs,
   revokeIdentitiesJob,
   purgeAccountsJob,
+  absorbUnlistedBooksJob,
+  processImportJob,
+  maintainImportsJob,
 ];
 
 export interface RunningServer extends Server {

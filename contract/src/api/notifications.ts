@@ -24,7 +24,7 @@ export const NOTIFICATION_TYPES = [
   'event_cancelled',
 ] as const;
 
-/** These have no actor and no item, and cannot be turned off. */
+/** These have no actor, and cannot be turned off. */
 const MODERATION_NOTICE_TYPES = [
   'report_actioned',
   'report_dismissed',
@@ -33,6 +33,8 @@ const MODERATION_NOTICE_TYPES = [
   'sanction_lifted',
   'appeal_rejected',
   'moderation_alert',
+  'suggestion_approved',
+  'suggestion_rejected',
 ] as const;
 export type ModerationNoticeType = (typeof MODERATION_NOTICE_TYPES)[number];
 
@@ -52,6 +54,8 @@ const notificationSchema = z.object({
   club: clubReferenceSchema.nullable(),
   channelId: z.string().nullable(),
   messageId: z.string().nullable(),
+  /** The book that a decided suggestion opens. */
+  book: z.object({ id: z.string(), title: z.string() }).nullable(),
   eventId: z.string().nullable(),
   event: z.object({ title: z.string(), startsAt: instantSchema }).nullable(),
 

@@ -33,10 +33,15 @@ function hasDateBegunAnywhere(date: string): boolean {
   return date <= new Date(Date.now() + MAX_UTC_OFFSET_MS).toISOString().slice(0, 10);
 }
 
+export const pastDateSchema = calendarDateSchema.refine(
+  hasDateBegunAnywhere,
+  withError('future_date'),
+);
+
 /** An omitted field keeps its value, and null clears it. */
 const shelfChangeSchema = z.object({
   shelf: shelfSchema,
-  dateRead: calendarDateSchema.refine(hasDateBegunAnywhere, withError('future_date')).nullish(),
+  dateRead: pastDateSchema.nullish(),
   currentPage: z.int().min(0).max(MAX_PAGE_COUNT).nullish(),
   isPrivate: z.boolean().optional(),
   note: createTextSchema('privateNote', { isRequired: false }).nullish(),

@@ -25,6 +25,8 @@ const RATE_LIMITS = {
   clubChanges: { maxHitCount: 300, windowSeconds: HOUR_SECONDS },
   reports: { maxHitCount: 50, windowSeconds: DAY_SECONDS },
   dataExports: { maxHitCount: 10, windowSeconds: DAY_SECONDS },
+  bookSuggestions: { maxHitCount: 100, windowSeconds: DAY_SECONDS },
+  shelfFiles: { maxHitCount: 100, windowSeconds: DAY_SECONDS },
   photos: { maxHitCount: 200, windowSeconds: DAY_SECONDS },
 };
 export type RateLimitName = keyof typeof RATE_LIMITS;

@@ -16,15 +16,22 @@ export function withBulkClient<Result>(
   });
 }
 
+/** The job that merges readers' unlisted books into the books that an import has added. */
+export const ABSORB_BOOKS_JOB_NAME = 'absorb_unlisted_books';
+
 /** Like `withBulkClient`, after any other import or popularity refresh has ended. */
-export function withCatalogLock<Result>(
+export async function withCatalogLock<Result>(
   databaseUrl: string,
   callback: (client: pg.Client) => Promise<Result>,
 ): Promise<Result> {
-  return withBulkClient(databaseUrl, async client => {
+  const result = await withBulkClient(databaseUrl, async client => {
     await client.query(`SELECT pg_advisory_lock(hashtext('catalog'))`);
     return callback(client);
   });
+  await withClient(databaseUrl, client =>
+    client.query('SELECT FROM graphile_worker.add_job($1, job_key => $1)', [ABSORB_BOOKS_JOB_NAME]),
+  );
+  return result;
 }
 
 /** If `callback` rejects, the transaction rolls back when the bulk client's connection closes. */

@@ -24,6 +24,16 @@ export function getBookSummaryFields(bookAlias: string): Fields<BookSummary> {
   };
 }
 
+/** The summary, and the other values that a suggestion can change. */
+export function getEditableFields(bookAlias: string): Fields<BookSummary & Pick<Book, 'blurb'>> {
+  return { ...getBookSummaryFields(bookAlias), blurb: sql`${sql.table(bookAlias)}.blurb` };
+}
+
+/** For a merged book, the id of the book that absorbed it. */
+export function resolveBookId(bookId: IdExpression): RawBuilder<string> {
+  return sql`(select coalesce(merged_into_id, id) from books as resolved where resolved.id = ${bookId})`;
+}
+
 /** The summary of the book that an item refers to. Null when `bookId` is null. */
 export function selectBookSummary(
   bookId: Expression<string | null>,
@@ -54,20 +64,28 @@ export function selectFromViewerEntry<Value>(
 /** For a query that joins `books` and `works`. */
 export function getBookFields(viewerId: IdExpression): Fields<Book> {
   return {
-    ...getBookSummaryFields('books'),
-    blurb: sql`books.blurb`,
+    ...getEditableFields('books'),
     ratingSum: sql`books.rating_sum`,
     ratingCount: sql`books.rating_count`,
     ratingAverage: getRatingAverage('books'),
     source: sql`books.source`,
     editionCount: sql`works.edition_count`,
-    viewerShelf: selectFromViewerEntry(viewerId, getShelfEntryFields('shelf_items').shelf),
+    viewerShelf: selectFromViewerEntry(
+      viewerId,
+      getShelfEntryFields(viewerId, 'shelf_items').shelf,
+    ),
   };
 }
 
 export function isBookListed(bookAlias: string): Condition {
   const book = sql.table(bookAlias);
   return sql`(${book}.is_listed and ${book}.merged_into_id is null)`;
+}
+
+/** The book is a reader's own: not approved and not absorbed. */
+export function isBookUnlisted(bookAlias: string): Condition {
+  const book = sql.table(bookAlias);
+  return sql`(not ${book}.is_listed and ${book}.merged_into_id is null)`;
 }
 
 /** An ORDER BY list that puts first the edition that best represents its work. */

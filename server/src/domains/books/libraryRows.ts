@@ -13,8 +13,9 @@ import { getBookSummaryFields, isBookListed } from './fields';
 
 type RowKind = LibraryRow['kind'];
 
-const ROW_KINDS: RowKind[] = ['popular', 'followed_readers', 'top_rated'];
+const ROW_KINDS: RowKind[] = ['popular', 'clubs', 'followed_readers', 'top_rated'];
 const ROW_LENGTH = 15;
+const CLUB_COUNT = 100;
 const FOLLOWEE_COUNT = 40;
 const ENTRIES_PER_FOLLOWEE = 5;
 
@@ -25,6 +26,16 @@ function getRowQueries(viewerId: IdExpression): Record<RowKind, RawBuilder<unkno
       select default_book_id as book_id, row_number() over (order by popularity desc, work_id) as position
       from work_search where tier = 0
       order by popularity desc, work_id`,
+    clubs: sql`
+      select book_id, row_number() over (order by count(*) desc, sum(member_count) desc, book_id) as position
+      from (
+        select current_book_id as book_id, member_count from clubs
+        where is_listed and not is_archived and not is_hidden
+          and (select ${isBookListed('books')} from books where id = current_book_id)
+        order by member_count desc, id desc limit ${CLUB_COUNT}
+      ) as largest_clubs
+      group by book_id
+      order by position`,
     followed_readers: sql`
       select entry.book_id, row_number() over (order by max(entry.updated_at) desc, entry.book_id) as position
       from (

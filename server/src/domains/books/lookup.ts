@@ -1,18 +1,68 @@
-import type { Executor } from '../../core/database';
-import { requireFound } from '../../core/errors';
-import { db, defineOptionalRowQuery, type Params } from '../../core/query';
+import { sql } from 'kysely';
+import type { Executor, Transaction } from '../../core/database';
+import { RequestError, requireFound } from '../../core/errors';
+import { defineQuery, type Params } from '../../core/query';
+import { resolveBookId } from './fields';
 
-const findBook = defineOptionalRowQuery(({ bookId }: Params<{ bookId: string }>) =>
-  db
-    .selectFrom('books')
-    .select(['work_id as workId', 'page_count as pageCount'])
-    .where('id', '=', bookId),
+/** What other domains need to know about an edition. */
+export interface Edition {
+  /** For a merged id, the id of the edition that absorbed it. */
+  id: string;
+  workId: string;
+  pageCount: number | null;
+  isListed: boolean;
+  /** The only reader who may see the book, if the slur check refuses its text. */
+  restrictedTo: string | null;
+}
+
+const selectEditions = defineQuery(
+  ({ bookIds }: Params<{ bookIds: string[] }>) => sql<Edition>`
+    select edition.* from unnest(${bookIds}::bigint[]) with ordinality as requested (id, position)
+    cross join lateral (
+      select id, work_id as "workId", page_count as "pageCount", is_listed as "isListed",
+        case when has_refused_text then created_by end as "restrictedTo"
+      from books where id = ${resolveBookId(sql`requested.id`)} limit 1
+    ) as edition
+    order by position`,
 );
 
-/** Returns what other domains need to know about an edition, or throws `not_found`. */
-export async function requireBook(
-  executor: Executor,
-  bookId: string,
-): Promise<{ workId: string; pageCount: number | null }> {
-  return requireFound(await findBook(executor, { bookId }));
+const lockWorksOfBooks = defineQuery(
+  ({ bookIds }: Params<{ bookIds: string[] }>) => sql<{ id: string }>`
+    select id from works where id = any(array(
+      select (select work_id from books where id = ${resolveBookId(sql`requested.id`)})
+      from unnest(${bookIds}::bigint[]) as requested (id)
+    ))
+    order by id for no key update`,
+);
+
+export async function resolveEdition(executor: Executor, bookId: string): Promise<Edition> {
+  const [edition] = await selectEditions(executor, { bookIds: [bookId] });
+  return requireFound(edition);
+}
+
+/** Like `resolveEdition`, for a book that is attached to something that other readers see. */
+export async function requireBook(executor: Executor, bookId: string): Promise<Edition> {
+  const edition = await resolveEdition(executor, bookId);
+  if (edition.restrictedTo) throw new RequestError('prohibited_term');
+  return edition;
+}
+
+/**
+ * Locks the works of `bookIds` and returns the editions in order. Every change to a shelf entry or
+ * an edition takes this lock first, so that totals equal their rows and no write races a merge.
+ */
+export async function lockEditions<Ids extends string[]>(
+  transaction: Transaction,
+  bookIds: [...Ids],
+): Promise<{ [Index in keyof Ids]: Edition }> {
+  const [works, editions] = await Promise.all([
+    lockWorksOfBooks(transaction, { bookIds }),
+    selectEditions(transaction, { bookIds }),
+  ]);
+  if (editions.length !== bookIds.length) throw new RequestError('not_found');
+  const lockedIds = new Set(works.map(work => work.id));
+  // An edition can move to another work while the lock is awaited.
+  if (editions.some(edition => !lockedIds.has(edition.workId)))
+    return lockEditions<Ids>(transaction, bookIds);
+  return editions as { [Index in keyof Ids]: Edition };
 }

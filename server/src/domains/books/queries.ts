@@ -1,4 +1,4 @@
-import { MAX_RATING, RATING_STEP, type BookDetail } from '@derkenar/contract';
+import { MAX_RATING, RATING_STEP, type BookDetail, type BookTranslation } from '@derkenar/contract';
 import { sql } from 'kysely';
 import { jsonBuildObject } from 'kysely/helpers/postgres';
 import { PAGE_QUERY_LIMIT } from '../../core/pagination';
@@ -10,7 +10,15 @@ import {
   type Params,
 } from '../../core/query';
 import { getShelfEntryFields } from '../../policy/shelfEntry';
-import { getBookFields, getRatingAverage, isBookListed, selectFromViewerEntry } from './fields';
+import {
+  getBookFields,
+  getEditionOrder,
+  getRatingAverage,
+  isBookListed,
+  resolveBookId,
+  selectBookSummary,
+  selectFromViewerEntry,
+} from './fields';
 
 const booksWithWorks = db.selectFrom('books').innerJoin('works', 'works.id', 'books.work_id');
 
@@ -22,26 +30,34 @@ export const findBookDetail = defineOptionalRowQuery(
         selectFields<BookDetail>({
           ...getBookFields(viewerId),
           ratingHistogram: sql`coalesce(books.rating_histogram, array_fill(0, array[${MAX_RATING / RATING_STEP}]))`,
+          isListed: sql`books.is_listed`,
+          publisherId: sql`books.publisher_id`,
+          contributors: sql`to_json(array(
+            select json_build_object('id', contributor_id::text, 'role', role,
+              'name', (case role when 'author' then books.author_names else books.translator_names end)[position + 1])
+            from book_contributors where book_id = books.id order by role, position
+          ))`,
           workRatingAverage: getRatingAverage('works'),
           workRatingCount: sql`works.rating_count`,
           shelfEntry: selectFromViewerEntry(
             viewerId,
-            jsonBuildObject(getShelfEntryFields('shelf_items')),
+            jsonBuildObject(getShelfEntryFields(viewerId, 'shelf_items')),
           ),
         }),
       )
-      .where(
-        'books.id',
-        '=',
-        sql<string>`(select coalesce(merged_into_id, id) from books where id = ${bookId})`,
-      ),
+      .where('books.id', '=', resolveBookId(bookId))
+      .where(sql<boolean>`(not books.has_refused_text or books.created_by = ${viewerId})`),
 );
 
 export const selectBooksByIsbn = defineQuery(
   ({ viewerId, isbn13 }: Params<{ viewerId: string; isbn13: string }>) =>
     booksWithWorks
       .select(selectFields(getBookFields(viewerId)))
-      .where('books.isbn13', '=', isbn13)
+      .where(
+        'books.id',
+        '=',
+        sql<string>`(select coalesce(merged_into_id, id) from books where isbn13 = ${isbn13})`,
+      )
       .where(isBookListed('books')),
 );
 
@@ -54,4 +70,24 @@ export const selectEditions = defineQuery(
       .orderBy(sql`books.year desc nulls last, books.id`)
       .limit(PAGE_QUERY_LIMIT)
       .offset(offset),
+);
+
+export const selectTranslations = defineQuery(
+  ({ workId }: Params<{ workId: string }>) => sql<BookTranslation>`
+    select edition_count as "editionCount", rating_count as "ratingCount", ${getRatingAverage('translation')} as "ratingAverage",
+      ${selectBookSummary(sql`translation.book_id`)} as book,
+      (
+        select json_agg(json_build_object('id', id::text, 'name', name) order by name)
+        from contributors where id = any(translator_ids)
+      ) as translators
+    from (
+      select array(
+          select contributor_id from book_contributors where book_id = books.id and role = 'translator' order by 1
+        ) as translator_ids,
+        count(*)::int as edition_count, sum(rating_sum) as rating_sum, sum(rating_count)::int as rating_count,
+        (array_agg(id order by ${getEditionOrder('books')}))[1] as book_id
+      from books where work_id = ${workId} and ${isBookListed('books')} group by 1
+    ) as translation
+    where translator_ids <> '{}'
+    order by rating_count desc, edition_count desc, book_id`,
 );

@@ -1,7 +1,7 @@
 import { MAX_RATING, RATING_STEP } from '@derkenar/contract';
 import { sql } from 'kysely';
 import type { Transaction } from '../../core/database';
-import { db, defineOptionalRowQuery, defineQuery, type Params } from '../../core/query';
+import { db, defineQuery, type Params } from '../../core/query';
 
 export interface RatingChange {
   previous: number | null;
@@ -13,15 +13,6 @@ interface TotalsDelta {
   sumDelta: number;
   countDelta: number;
 }
-
-/** Every change to a rating takes this lock first, so that totals always equal their rows. */
-export const lockWorkOfBook = defineOptionalRowQuery(({ bookId }: Params<{ bookId: string }>) =>
-  db
-    .selectFrom('works')
-    .select('id as workId')
-    .where('id', '=', db.selectFrom('books').select('work_id').where('id', '=', bookId))
-    .forNoKeyUpdate(),
-);
 
 const updateBookTotals = defineQuery(
   (params: Params<TotalsDelta & { histogramDeltas: number[] }>) =>
@@ -56,7 +47,7 @@ function computeTotalsDelta({ id, previous, next }: RatingChange & { id: string 
   };
 }
 
-/** Applies one reader's change to an edition's and its work's totals, under `lockWorkOfBook`. */
+/** Applies one reader's change to an edition's and its work's totals, under `lockEditions`. */
 export async function applyRatingChange(
   transaction: Transaction,
   book: RatingChange & { id: string },
@@ -70,4 +61,64 @@ export async function applyRatingChange(
     updateBookTotals(transaction, { ...computeTotalsDelta(book), histogramDeltas }),
     updateWorkTotals(transaction, computeTotalsDelta(work)),
   ]);
+}
+
+const addToTotals = defineQuery(
+  ({
+    workIds,
+    userIds,
+    sign,
+  }: Params<{ workIds: string[]; userIds: string[]; sign: number }>) => sql`
+    with rated as materialized (
+      select work_id, book_id, user_id, rating::float8, rated_at
+      from books join shelf_items on book_id = books.id
+      where work_id = any(${workIds}) and user_id = any(${userIds}) and rating is not null
+    ), updated_books as (
+      update books set
+        rating_count = rating_count + ${sign}::integer * cardinality(total.buckets),
+        rating_sum = rating_sum + ${sign} * total.sum,
+        rating_histogram = array(
+          select coalesce(rating_histogram[bucket], 0) + ${sign} * cardinality(array_positions(total.buckets, bucket))
+          from generate_series(1, ${MAX_RATING / RATING_STEP}) as bucket
+        )
+      from (
+        select book_id, sum(rating), array_agg((rating / ${RATING_STEP})::integer) as buckets from rated group by book_id
+      ) as total
+      where books.id = total.book_id
+    )
+    update works set rating_sum = rating_sum + ${sign} * total.sum, rating_count = rating_count + ${sign} * total.count
+    from (
+      select work_id, sum(rating), count(*) from (
+        select distinct on (work_id, user_id) work_id, rating from rated order by work_id, user_id, rated_at desc, book_id desc
+      ) as latest group by work_id
+    ) as total
+    where works.id = total.work_id`,
+);
+
+const selectRaters = defineQuery(({ bookIds }: Params<{ bookIds: string[] }>) =>
+  db
+    .selectFrom('shelf_items')
+    .select('user_id as id')
+    .distinct()
+    .where('book_id', '=', sql<string>`any(${bookIds})`)
+    .where('rating', 'is not', null),
+);
+
+/** Locked works, and whose ratings of them change: one reader's, or those of everyone who rated `bookIds`. */
+type RatingScope = { workIds: string[] } & ({ userId: string } | { bookIds: string[] });
+
+/** Takes the ratings in `scope` out of the totals, runs `change`, and counts them in again. */
+export async function withAdjustedTotals<Result>(
+  transaction: Transaction,
+  scope: RatingScope,
+  change: () => Promise<Result>,
+): Promise<Result> {
+  const userIds =
+    'userId' in scope
+      ? [scope.userId]
+      : (await selectRaters(transaction, scope)).map(rater => rater.id);
+  await addToTotals(transaction, { workIds: scope.workIds, userIds, sign: -1 });
+  const result = await change();
+  await addToTotals(transaction, { workIds: scope.workIds, userIds, sign: 1 });
+  return result;
 }

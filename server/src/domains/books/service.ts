@@ -1,10 +1,16 @@
-import { PAGE_SIZE, type Book, type BookDetail, type Page } from '@derkenar/contract';
+import {
+  PAGE_SIZE,
+  type Book,
+  type BookDetail,
+  type BookTranslation,
+  type Page,
+} from '@derkenar/contract';
 import type { ServerContext } from '../../core/context';
 import { requireFound } from '../../core/errors';
 import { createPage, decodeOffsetCursor } from '../../core/pagination';
 import type { Viewer } from '../../core/session';
-import { requireBook } from './lookup';
-import { findBookDetail, selectEditions } from './queries';
+import { resolveEdition } from './lookup';
+import { findBookDetail, selectEditions, selectTranslations } from './queries';
 
 export async function getBook(
   { database }: ServerContext,
@@ -26,7 +32,14 @@ export async function listEditions(
   cursor: string | undefined,
 ): Promise<Page<Book>> {
   const offset = decodeOffsetCursor(cursor);
-  const { workId } = await requireBook(database, bookId);
+  const { workId } = await resolveEdition(database, bookId);
   const editions = await selectEditions(database, { viewerId: viewer.id, workId, offset });
   return createPage(editions, () => offset + PAGE_SIZE);
+}
+
+export async function listTranslations(
+  { database }: ServerContext,
+  bookId: string,
+): Promise<BookTranslation[]> {
+  return selectTranslations(database, await resolveEdition(database, bookId));
 }

@@ -4,6 +4,7 @@ import type { FastifyReply } from 'fastify';
 import type { ServerContext } from '../../core/context';
 import { requireFound } from '../../core/errors';
 import type { Router } from '../../core/http/router';
+import { drainUpload } from '../../core/http/upload';
 import { PHOTO_FORMATS, type PhotoSize } from './files';
 import { findPublicMedia } from './queries';
 import { receivePhoto } from './receivePhoto';
@@ -32,8 +33,7 @@ export async function registerMediaRoutes(router: Router, context: ServerContext
     try {
       return await uploadPhoto(context, session, () => receivePhoto(request));
     } finally {
-      // Many clients read a refusal only after they have sent the whole body.
-      request.raw.unpipe().resume();
+      drainUpload(request);
     }
   });
 

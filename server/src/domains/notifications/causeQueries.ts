@@ -24,7 +24,7 @@ function matchesCause(alias: string, cause: Params<KeyedCause>): Condition {
 }
 
 type NewNotifications = Omit<KeyedCause, 'recipientId' | 'actorId'> &
-  Partial<Record<'actorId' | 'clubId' | 'messageId' | 'eventId', string>> & {
+  Partial<Record<'actorId' | 'clubId' | 'messageId' | 'eventId' | 'bookId', string>> & {
     recipientIds: string[];
   };
 
@@ -43,13 +43,13 @@ export const upsertNotifications = defineQuery((params: Params<NewNotifications>
   return sql<{ recipientId: string }>`
     insert into notifications (
       id, created_at, cause_key, type, recipient_id, actor_id,
-      post_id, comment_id, club_id, message_id, event_id
+      post_id, comment_id, club_id, message_id, event_id, book_id
     )
     select
       coalesce(withdrawn.notification_id, create_time_ordered_id()),
       coalesce(withdrawn.created_at, clock_timestamp()),
       ${cause.causeKey}, ${cause.type}::text, ${cause.recipientId}, ${cause.actorId},
-      ${cause.postId}, ${cause.commentId}, ${cause.clubId}, ${cause.messageId}, ${params.eventId}
+      ${cause.postId}, ${cause.commentId}, ${cause.clubId}, ${cause.messageId}, ${params.eventId}, ${params.bookId}
     from unnest(${params.recipientIds}::bigint[]) as candidate (id)
     left join lateral (
       select * from withdrawn_notifications as withdrawn where ${matchesCause('withdrawn', cause)} limit 1

@@ -14,6 +14,7 @@ export interface NotificationEvent {
   clubId?: string;
   messageId?: string;
   eventId?: string;
+  bookId?: string;
 }
 
 type NotificationCause = NotificationEvent & { recipientId: string };
@@ -27,10 +28,11 @@ function getCauseKey({
   clubId,
   messageId,
   eventId,
+  bookId,
 }: NotificationEvent): string {
   if (commentId) return `comment:${commentId}`;
   if (messageId) return `message:${messageId}`;
-  return [type, eventId ?? clubId, postId ?? actorId].filter(Boolean).join(':');
+  return [type, eventId ?? clubId ?? bookId, postId ?? actorId].filter(Boolean).join(':');
 }
 
 function emitChangeAfterCommit(

@@ -70,6 +70,7 @@ export const selectNotificationPage = defineQuery(
       club: getClubReference(sql`item.club_id`),
       messageId: sql`item.message_id`,
       channelId: sql`(select conversation_id from messages where messages.id = item.message_id)`,
+      book: sql`(select json_build_object('id', id::text, 'title', title) from books where books.id = item.book_id)`,
       eventId: sql`item.event_id`,
       event: sql`(select json_build_object('title', title, 'startsAt', starts_at) from events where events.id = item.event_id)`,
 

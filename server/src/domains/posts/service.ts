@@ -71,8 +71,8 @@ async function publishPost(
     ),
   );
 
+  if (bookId) await requireBook(transaction, bookId);
   if (bookId && rating) await changeRating(transaction, { userId: viewer.id, bookId }, rating);
-  else if (bookId) await requireBook(transaction, bookId);
   const [, { id }] = await Promise.all([
     context.rateLimiter.consume(transaction, 'posts', viewer.id),
     insertPost(transaction, {

@@ -12,8 +12,7 @@ import {
 } from '../../core/query';
 import { getShelfCounts } from '../../policy/shelfEntry';
 import { isShelfItemVisible, isUserContentVisible, isUserVisible } from '../../policy/visibility';
-import { matchesBookSearch } from '../books/fields';
-import { shelfItemFields } from './queries';
+import { getShelfItemFields } from './queries';
 
 type SortValue = string | number;
 
@@ -21,13 +20,17 @@ interface PageValues {
   viewerId: string;
   ownerId: string;
   shelves: readonly Shelf[];
-  prefixQuery: string | null;
+  /** A `tsquery` for `shelf_items.search_words`. */
+  wordQuery?: string;
   afterValue: SortValue;
   afterBookId: string;
 }
 
+type PageQuery = Query<PageValues, (ShelfItem & { sortValue: SortValue })[]>;
+
 interface ShelfOrder {
-  selectPage: Query<PageValues, (ShelfItem & { sortValue: SortValue })[]>;
+  selectPage: PageQuery;
+  selectMatchingPage: PageQuery;
   cursorSchema: z.ZodType<[SortValue, string]>;
   /** Sorts before every row. */
   firstCursor: [SortValue, string];
@@ -39,21 +42,24 @@ function defineShelfOrder(
   valueSchema: z.ZodType<SortValue>,
 ): ShelfOrder {
   const isAscending = direction === 'asc';
-  return {
-    cursorSchema: z.tuple([valueSchema, idSchema]),
-    firstCursor: [isAscending ? '' : 'infinity', '0'],
-    selectPage: defineQuery(params => {
+  const definePageQuery = (isSearch: boolean): PageQuery =>
+    defineQuery(params => {
+      // OFFSET 0 makes a search start from the index of words.
+      const entries = db
+        .selectFrom('shelf_items')
+        .selectAll()
+        .$if(isSearch, query =>
+          query.where(sql<boolean>`search_words @@ ${params.wordQuery}::tsquery`).offset(0),
+        );
       // The page is chosen first, so that only its rows are joined and built.
       const page = db
-        .selectFrom('shelf_items')
+        .selectFrom(entries.as('shelf_items'))
         .selectAll()
         .select(sql<SortValue>`${sortKey}`.as('sortValue'))
         .where('user_id', '=', params.ownerId)
         .where('shelf', '=', sql<string>`any(${params.shelves})`)
         .where(isShelfItemVisible(params.viewerId, 'shelf_items'))
-        .where(
-          sql<boolean>`(${params.prefixQuery}::tsquery is null or ${selectFromBook(matchesBookSearch('books', params.prefixQuery))})`,
-        )
+
         .where(
           sql`(${sortKey}, book_id)`,
           isAscending ? '>' : '<',
@@ -65,21 +71,22 @@ function defineShelfOrder(
       return db
         .selectFrom(page.as('shelf_items'))
         .innerJoin('books', 'books.id', 'shelf_items.book_id')
-        .select(selectFields(shelfItemFields))
+        .select(selectFields(getShelfItemFields(params.viewerId)))
         .select('sortValue')
         .orderBy('sortValue', direction)
         .orderBy('book_id', direction);
-    }),
+    });
+  return {
+    cursorSchema: z.tuple([valueSchema, idSchema]),
+    firstCursor: [isAscending ? '' : 'infinity', '0'],
+    selectPage: definePageQuery(false),
+    selectMatchingPage: definePageQuery(true),
   };
 }
 
-function selectFromBook<Value>(expression: Expression<Value>): Expression<Value> {
-  return sql`(select ${expression} from books where books.id = shelf_items.book_id)`;
-}
-
-function defineAlphabeticalOrder(text: Expression<string | null>): ShelfOrder {
+function defineAlphabeticalOrder(sortKey: Expression<string>): ShelfOrder {
   return defineShelfOrder(
-    sql`(${selectFromBook(sql`left(coalesce(${text}, ''), 100)`)} collate "tr-x-icu")`,
+    sortKey,
     'asc',
     z.string().refine(value => !value.includes('\0')),
   );
@@ -88,6 +95,7 @@ function defineAlphabeticalOrder(text: Expression<string | null>): ShelfOrder {
 // PostgreSQL has no year 0.
 const FOUR_DIGIT_YEAR = /^[1-9]/;
 
+/** Each sort key is that of an index. */
 export const shelfOrders: Record<ShelfSort, ShelfOrder> = {
   updatedAt: defineShelfOrder(
     sql`shelf_items.updated_at`,
@@ -95,13 +103,13 @@ export const shelfOrders: Record<ShelfSort, ShelfOrder> = {
     z.iso.datetime({ precision: 3 }).regex(FOUR_DIGIT_YEAR),
   ),
   dateRead: defineShelfOrder(
-    sql`coalesce(${shelfItemFields.dateRead}, '1000-01-01')`,
+    sql`coalesce(shelf_items.date_read, '1000-01-01')`,
     'desc',
     z.iso.date().regex(FOUR_DIGIT_YEAR),
   ),
   rating: defineShelfOrder(sql`coalesce(shelf_items.rating * 2, 0)`, 'desc', z.int()),
-  title: defineAlphabeticalOrder(sql`books.title`),
-  author: defineAlphabeticalOrder(sql`books.author_names[1]`),
+  title: defineAlphabeticalOrder(sql`shelf_items.sort_title`),
+  author: defineAlphabeticalOrder(sql`shelf_items.sort_author`),
 };
 
 export const findShelfOwner = defineOptionalRowQuery(

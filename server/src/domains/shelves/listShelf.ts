@@ -13,20 +13,22 @@ export async function listShelf(
   ownerId: string,
   query: ShelfQuery,
 ): Promise<ShelfPage> {
-  const { selectPage, cursorSchema, firstCursor } = shelfOrders[query.sort];
+  const { selectPage, selectMatchingPage, cursorSchema, firstCursor } = shelfOrders[query.sort];
   const [afterValue, afterBookId] = decodeCursor(query.cursor, cursorSchema) ?? firstCursor;
   const { counts, isContentVisible } = requireFound(
     await findShelfOwner(database, { viewerId: viewer.id, ownerId }),
   );
-  if (!isContentVisible) return { items: [], nextCursor: null, counts };
+  const totals = { counts, notFinishedCount: counts.not_finished };
+  if (!isContentVisible) return { items: [], nextCursor: null, ...totals };
 
-  const rows = await selectPage(database, {
+  const wordQuery = buildPrefixQuery(query.q ?? '')?.replace(/[^ &]+/g, `${ownerId}_$&:*`);
+  const rows = await (wordQuery ? selectMatchingPage : selectPage)(database, {
     viewerId: viewer.id,
     ownerId,
     shelves: query.shelf ? [query.shelf] : SHELVES,
-    prefixQuery: buildPrefixQuery(query.q ?? ''),
+    wordQuery,
     afterValue,
     afterBookId,
   });
-  return { ...createPage(rows, row => [row.sortValue, row.book.id]), counts };
+  return { ...createPage(rows, row => [row.sortValue, row.book.id]), ...totals };
 }

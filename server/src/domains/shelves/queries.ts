@@ -3,13 +3,14 @@ import { sql } from 'kysely';
 import { jsonBuildObject } from 'kysely/helpers/postgres';
 import {
   db,
+  defineOptionalRowQuery,
   defineQuery,
-  defineRowQuery,
   selectFields,
   type Fields,
   type Params,
 } from '../../core/query';
 import { getShelfEntryFields } from '../../policy/shelfEntry';
+import type { IdExpression } from '../../policy/visibility';
 import { getBookSummaryFields } from '../books/fields';
 
 export interface ShelfItemKey {
@@ -17,22 +18,26 @@ export interface ShelfItemKey {
   bookId: string;
 }
 
-export const shelfItemFields: Fields<ShelfItem> = {
-  ...getShelfEntryFields('shelf_items'),
-  book: jsonBuildObject(getBookSummaryFields('books')),
-};
+export function getShelfItemFields(viewerId: IdExpression): Fields<ShelfItem> {
+  return {
+    ...getShelfEntryFields(viewerId, 'shelf_items'),
+    book: jsonBuildObject(getBookSummaryFields('books')),
+  };
+}
 
-export const selectShelfItem = defineRowQuery(({ userId, bookId }: Params<ShelfItemKey>) =>
+export const findShelfItem = defineOptionalRowQuery(({ userId, bookId }: Params<ShelfItemKey>) =>
   db
     .selectFrom('shelf_items')
     .innerJoin('books', 'books.id', 'shelf_items.book_id')
-    .select(selectFields(shelfItemFields))
+    .select(selectFields(getShelfItemFields(userId)))
     .where('shelf_items.user_id', '=', userId)
     .where('shelf_items.book_id', '=', bookId),
 );
 
 export const upsertShelfItem = defineQuery(
-  (params: Params<ShelfItemKey & ShelfChange & { keepsCurrentPage: boolean }>) =>
+  (
+    params: Params<ShelfItemKey & ShelfChange & { keepsCurrentPage: boolean; keepsNote: boolean }>,
+  ) =>
     db
       .insertInto('shelf_items')
       .values({
@@ -40,12 +45,14 @@ export const upsertShelfItem = defineQuery(
         book_id: params.bookId,
         shelf: params.shelf,
         current_page: params.currentPage,
+        note: sql`nullif(${params.note}, '')`,
         is_private: sql`coalesce(${params.isPrivate}, false)`,
       })
       .onConflict(conflict =>
         conflict.columns(['user_id', 'book_id']).doUpdateSet({
           shelf: params.shelf,
           current_page: sql`case when ${params.keepsCurrentPage} then shelf_items.current_page else excluded.current_page end`,
+          note: sql`case when ${params.keepsNote} then shelf_items.note else excluded.note end`,
           is_private: sql`coalesce(${params.isPrivate}, shelf_items.is_private)`,
           updated_at: sql`now()`,
         }),
@@ -82,11 +89,18 @@ export const selectWorkRatings = defineQuery(
       .where('books.work_id', '=', workId)
       .where('shelf_items.user_id', '=', userId)
       .where('shelf_items.rating', 'is not', null)
-      .orderBy('shelf_items.rated_at', 'desc'),
+      .orderBy('shelf_items.rated_at', 'desc')
+      .orderBy('books.id', 'desc'),
 );
 
+/** `isPrivate` applies to a new entry only. */
 export const upsertRating = defineQuery(
-  ({ userId, bookId, rating }: Params<ShelfItemKey & { rating: number }>) => {
+  ({
+    userId,
+    bookId,
+    rating,
+    isPrivate,
+  }: Params<ShelfItemKey & { rating: number; isPrivate: boolean }>) => {
     // clock_timestamp() follows the order in which transactions took the work's lock; now() does not.
     const columns = {
       shelf: 'read',
@@ -96,7 +110,7 @@ export const upsertRating = defineQuery(
     };
     return db
       .insertInto('shelf_items')
-      .values({ ...columns, user_id: userId, book_id: bookId })
+      .values({ ...columns, user_id: userId, book_id: bookId, is_private: isPrivate })
       .onConflict(conflict => conflict.columns(['user_id', 'book_id']).doUpdateSet(columns));
   },
 );

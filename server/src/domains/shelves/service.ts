@@ -1,14 +1,14 @@
 import type { ShelfChange, ShelfItem } from '@derkenar/contract';
 import type { ServerContext } from '../../core/context';
 import type { Transaction } from '../../core/database';
-import { createFieldError, requireFound } from '../../core/errors';
+import { createFieldError, RequestError, requireFound } from '../../core/errors';
 import type { Viewer } from '../../core/session';
-import { requireBook } from '../books/lookup';
-import { applyRatingChange, lockWorkOfBook } from '../books/ratingTotals';
+import { lockEditions, type Edition } from '../books/lookup';
+import { applyRatingChange } from '../books/ratingTotals';
 import {
   clearRating,
   deleteShelfItem,
-  selectShelfItem,
+  findShelfItem,
   selectWorkRatings,
   upsertDateRead,
   upsertRating,
@@ -16,24 +16,40 @@ import {
   type ShelfItemKey,
 } from './queries';
 
-/** Sets a rating, which moves the book to Read, or removes it. The totals change with it. */
+async function lockEntryEdition(
+  transaction: Transaction,
+  { userId, bookId }: ShelfItemKey,
+): Promise<Edition> {
+  const [edition] = await lockEditions(transaction, [bookId]);
+  if (edition.restrictedTo && edition.restrictedTo !== userId) throw new RequestError('not_found');
+  return edition;
+}
+
+/**
+ * Sets a rating, which moves the book to Read, or removes it. The totals change with it. Returns the
+ * entry's key, which differs from `requestedKey` for a merged book.
+ */
 export async function changeRating(
   transaction: Transaction,
-  key: ShelfItemKey,
+  requestedKey: ShelfItemKey,
   rating: number | null,
-): Promise<void> {
-  const { workId } = requireFound(await lockWorkOfBook(transaction, key));
+): Promise<ShelfItemKey> {
+  const { id: bookId, workId, restrictedTo } = await lockEntryEdition(transaction, requestedKey);
+  const key = { userId: requestedKey.userId, bookId };
   const workRatings = await selectWorkRatings(transaction, { userId: key.userId, workId });
   const previousRating = workRatings.find(row => row.bookId === key.bookId)?.rating ?? null;
   const otherEditionRating = workRatings.find(row => row.bookId !== key.bookId)?.rating ?? null;
   await Promise.all([
-    rating === null ? clearRating(transaction, key) : upsertRating(transaction, { ...key, rating }),
+    rating === null
+      ? clearRating(transaction, key)
+      : upsertRating(transaction, { ...key, rating, isPrivate: restrictedTo !== null }),
     applyRatingChange(
       transaction,
       { id: key.bookId, previous: previousRating, next: rating },
       { id: workId, previous: workRatings[0]?.rating ?? null, next: rating ?? otherEditionRating },
     ),
   ]);
+  return key;
 }
 
 export function rateBook(
@@ -42,19 +58,18 @@ export function rateBook(
   bookId: string,
   rating: number,
 ): Promise<ShelfItem> {
-  const key = { userId: viewer.id, bookId };
   return database.runTransaction(async transaction => {
-    await changeRating(transaction, key, rating);
-    return selectShelfItem(transaction, key);
+    const key = await changeRating(transaction, { userId: viewer.id, bookId }, rating);
+    return requireFound(await findShelfItem(transaction, key));
   });
 }
 
-export function removeRating(
+export async function removeRating(
   { database }: ServerContext,
   viewer: Viewer,
   bookId: string,
 ): Promise<void> {
-  return database.runTransaction(transaction =>
+  await database.runTransaction(transaction =>
     changeRating(transaction, { userId: viewer.id, bookId }, null),
   );
 }
@@ -65,20 +80,26 @@ export function saveShelfItem(
   bookId: string,
   change: ShelfChange,
 ): Promise<ShelfItem> {
-  const key = { userId: viewer.id, bookId };
   const { dateRead, currentPage } = change;
   return database.runTransaction(async transaction => {
-    const { pageCount } = await requireBook(transaction, bookId);
+    const { id, pageCount, restrictedTo } = await lockEntryEdition(transaction, {
+      userId: viewer.id,
+      bookId,
+    });
+    const key = { userId: viewer.id, bookId: id };
+    if (restrictedTo && change.isPrivate === false) throw new RequestError('prohibited_term');
     if (pageCount && currentPage && currentPage > pageCount) {
       throw createFieldError('currentPage', { code: 'page_out_of_range', max: pageCount });
     }
     await upsertShelfItem(transaction, {
       ...key,
       ...change,
+      ...(restrictedTo && { isPrivate: true }),
       keepsCurrentPage: currentPage === undefined,
+      keepsNote: change.note === undefined,
     });
     if (dateRead !== undefined) await upsertDateRead(transaction, { ...key, dateRead });
-    return selectShelfItem(transaction, key);
+    return requireFound(await findShelfItem(transaction, key));
   });
 }
 
@@ -87,9 +108,8 @@ export function removeShelfItem(
   viewer: Viewer,
   bookId: string,
 ): Promise<void> {
-  const key = { userId: viewer.id, bookId };
   return database.runTransaction(async transaction => {
-    await changeRating(transaction, key, null);
+    const key = await changeRating(transaction, { userId: viewer.id, bookId }, null);
     await deleteShelfItem(transaction, key);
   });
 }

@@ -48,6 +48,8 @@ export const PURGE_STEPS: PurgeStep[] = [
     'mutes.user_id',
     'mutes.target_id',
     'shelf_items.user_id',
+    'shelf_imports.user_id',
+    'book_suggestions.user_id',
     'rsvps.user_id',
     'meeting_participants.user_id',
     'message_reactions.user_id',
@@ -66,6 +68,9 @@ export const PURGE_STEPS: PurgeStep[] = [
   runStatement(`UPDATE clubs SET member_count = member_count - 1
     WHERE id IN (SELECT club_id FROM memberships WHERE user_id = $1 AND state = 'active')`),
   deleteRows('memberships.user_id'),
+  // Other readers' shelves, posts and clubs can refer to an unlisted book, so its bibliographic facts stay.
+  runStatement('UPDATE books SET blurb = NULL WHERE created_by = $1 AND NOT is_listed'),
+  passToPlaceholder('books.created_by', 'origin_key = NULL, request_key = NULL'),
   passToPlaceholder('clubs.created_by', 'idempotency_key = gen_random_uuid()'),
   passToPlaceholder('events.created_by', 'idempotency_key = gen_random_uuid()'),
 

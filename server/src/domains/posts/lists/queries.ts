@@ -10,6 +10,7 @@ import {
   isPublicPost,
   isUnblocked,
   isUnmuted,
+  isUserContentVisible,
   selectJoinedClubIds,
   type Condition,
   type IdExpression,
@@ -35,7 +36,7 @@ function selectFeedAuthorIds(viewerId: IdExpression): RawBuilder<unknown> {
 /** Takes each author's newest post, keeps the authors who can fill the page, and merges them. */
 export const selectFeedPostIds = defineQuery(({ viewerId, beforeId }: Params<PageValues>) => {
   const authorPosts = sql`select id from posts
-    where posts.author_id = source.author_id and id < ${beforeId} and ${isPublicPost('posts')}`;
+    where posts.author_id = source.author_id and id < ${beforeId} and ${isPublicPost('posts')} and not is_imported`;
   return sql<{ id: string }>`
     with newest as materialized (
       select source.author_id, post.id from ${selectFeedAuthorIds(viewerId)} as source
@@ -55,7 +56,7 @@ export const selectFeedPostIds = defineQuery(({ viewerId, beforeId }: Params<Pag
 export const selectRecentFeedPostIds = defineQuery(
   ({ viewerId, beforeId }: Params<PageValues>) => sql<{ id: string }>`
     select id from (
-      select id, author_id from posts where id < ${beforeId} and ${isPublicPost('posts')}
+      select id, author_id from posts where id < ${beforeId} and ${isPublicPost('posts')} and not is_imported
       order by id desc limit ${RECENT_POST_COUNT}
     ) as recent
     where (author_id in ${selectFeedAuthorIds(viewerId)}) is true
@@ -79,7 +80,7 @@ function selectVisiblePostIds(
 export const selectExplorePostIds = defineQuery((params: Params<PageValues>) =>
   selectVisiblePostIds(
     params,
-    sql`not author.is_private and ${isUnmuted(params.viewerId, sql`posts.author_id`)}`,
+    sql`not posts.is_imported and not author.is_private and ${isUnmuted(params.viewerId, sql`posts.author_id`)}`,
   ),
 );
 
@@ -94,13 +95,31 @@ export const selectUserPostIds = defineQuery(
   },
 );
 
-export const selectReviewIds = defineQuery((params: Params<PageValues & { workId: string }>) => {
-  const editionIds = db.selectFrom('books').select('id').where('work_id', '=', params.workId);
-  return sql<{ id: string }>`
+/** Reviews by the viewer and the readers whom they follow, or with `isFollowed` false by all others. */
+export const selectReviewIds = defineQuery(
+  ({
+    viewerId,
+    beforeId,
+    workId,
+    isFollowed,
+  }: Params<PageValues & { workId: string; isFollowed: boolean }>) => {
+    const editionIds = db.selectFrom('books').select('id').where('work_id', '=', workId);
+    // OFFSET 0 has posts_reviews_idx alone filter the authors, before any other table is read.
+    return sql<{ id: string }>`
     select review.id from ${editionIds} as edition
-    cross join lateral ${selectVisiblePostIds(params, sql`posts.book_id = edition.id and posts.kind = 'review'`)} as review
+    cross join lateral (
+      select id from (
+        select id, author_id from posts
+        where book_id = edition.id and kind = 'review' and ${isPublicPost('posts')} and id < ${beforeId}
+          and (author_id in ${selectFeedAuthorIds(viewerId)}) = ${isFollowed}
+        order by id desc offset 0
+      ) as candidate
+      where (select ${isUserContentVisible(viewerId, 'users')} from users where users.id = candidate.author_id)
+      order by id desc limit ${PAGE_QUERY_LIMIT}
+    ) as review
     order by review.id desc limit ${PAGE_QUERY_LIMIT}`;
-});
+  },
+);
 
 function selectClubPosts(
   { beforeId }: Params<PageValues>,

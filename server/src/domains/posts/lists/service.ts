@@ -1,10 +1,17 @@
-import { compareIds, type Page, type Post, type PostKind } from '@derkenar/contract';
+import { compareIds, idSchema, type Page, type Post, type PostKind } from '@derkenar/contract';
+import { z } from 'zod';
 import type { ServerContext } from '../../../core/context';
 import type { Executor } from '../../../core/database';
-import { createPage, decodeIdCursor, PAGE_QUERY_LIMIT } from '../../../core/pagination';
+import {
+  createPage,
+  decodeCursor,
+  decodeIdCursor,
+  MAX_ID,
+  PAGE_QUERY_LIMIT,
+} from '../../../core/pagination';
 import type { Viewer } from '../../../core/session';
 import { assertClubMember } from '../../../policy/authorization';
-import { requireBook } from '../../books/lookup';
+import { resolveEdition } from '../../books/lookup';
 import { getClubState } from '../../clubs/access';
 import { assertUserVisible } from '../../users/profiles/service';
 import { toListedPost } from '../fields';
@@ -30,13 +37,25 @@ async function readPostPage(
   selectIds: (values: PageValues) => Promise<{ id: string }[]>,
 ): Promise<Page<Post>> {
   const idRows = await selectIds({ viewerId: viewer.id, beforeId: decodeIdCursor(cursor) });
-  if (idRows.length === 0) return { items: [], nextCursor: null };
-  const { items, nextCursor } = createPage(idRows, row => row.id);
+  return readPosts(
+    executor,
+    viewer,
+    createPage(idRows, row => row.id),
+  );
+}
+
+async function readPosts(
+  executor: Executor,
+  viewer: Viewer,
+  { items, nextCursor }: Page<{ id: string }>,
+): Promise<Page<Post>> {
+  if (items.length === 0) return { items: [], nextCursor };
   const rows = await selectVisiblePosts(executor, {
     viewerId: viewer.id,
     postIds: items.map(row => row.id),
   });
-  return { items: rows.map(toListedPost), nextCursor };
+  const orderedRows = items.flatMap(({ id }) => rows.find(row => row.id === id) ?? []);
+  return { items: orderedRows.map(toListedPost), nextCursor };
 }
 
 async function selectFollowedPostIds(
@@ -97,14 +116,26 @@ export async function listUserPosts(
   );
 }
 
+const reviewCursorSchema = z.tuple([z.boolean(), idSchema]);
+
+/** Own and followed readers' reviews come first. Each group is newest first. */
 export async function listBookReviews(
   { database }: ServerContext,
   viewer: Viewer,
   bookId: string,
   cursor: string | undefined,
 ): Promise<Page<Post>> {
-  const { workId } = await requireBook(database, bookId);
-  return readPostPage(database, viewer, cursor, values =>
-    selectReviewIds(database, { ...values, workId }),
-  );
+  const [isFollowed, beforeId] = decodeCursor(cursor, reviewCursorSchema) ?? [true, MAX_ID];
+  const { workId } = await resolveEdition(database, bookId);
+  const values = { viewerId: viewer.id, workId };
+  const idRows = await selectReviewIds(database, { ...values, isFollowed, beforeId });
+  const otherIdRows =
+    isFollowed && idRows.length < PAGE_QUERY_LIMIT
+      ? await selectReviewIds(database, { ...values, isFollowed: false, beforeId: MAX_ID })
+      : [];
+  const page = createPage([...idRows, ...otherIdRows], row => [
+    isFollowed && idRows.includes(row),
+    row.id,
+  ]);
+  return readPosts(database, viewer, page);
 }

@@ -1,0 +1,36 @@
+import { hash } from 'node:crypto';
+import type { BookFields } from '@derkenar/contract';
+import { normalizeCached } from './normalizeCached';
+import type { WorkIdentity } from './works/identity';
+
+export function hashToBigint(text: string): string {
+  return hash('sha1', text, 'buffer').readBigInt64BE().toString();
+}
+
+/** Identifies an edition where an ISBN is missing. */
+export function computeEditionKey(
+  book: Pick<BookFields, 'title' | 'authors' | 'publisher' | 'year'>,
+): string {
+  // Normalizing alone would make "C++" and "C#" equal.
+  const title = (normalizeCached(book.title) || book.title) + book.title.replace(/[^+#]+/g, '');
+  const authors = book.authors.map(normalizeCached).sort().join(';');
+  return hashToBigint([title, authors, normalizeCached(book.publisher ?? ''), book.year].join('|'));
+}
+
+/** Returns the value of `works.match_key`. */
+export function computeWorkKey({ titleAndSurname }: WorkIdentity): string | null {
+  return titleAndSurname && hashToBigint(titleAndSurname);
+}
+
+/** Returns the value of `books.origin_key`. */
+export function computeOriginKey(book: BookFields): string {
+  return hashToBigint(
+    JSON.stringify([
+      computeEditionKey(book),
+      book.isbn13,
+      book.subtitle,
+      book.translators,
+      book.pageCount,
+    ]),
+  );
+}

@@ -1,0 +1,115 @@
+import type { BookFields } from '@derkenar/contract';
+import { sql } from 'kysely';
+import { jsonBuildObject } from 'kysely/helpers/postgres';
+import type { Executor, Transaction } from '../../core/database';
+import { requireFound } from '../../core/errors';
+import { defineQuery, type Params } from '../../core/query';
+import { getEditableFields, isBookUnlisted } from './fields';
+import { computeEditionKey, computeOriginKey, computeWorkKey } from './keys';
+import { buildSearchWords } from './search/indexing';
+import { getWorkIdentity } from './works/identity';
+
+export const EMPTY_BOOK: BookFields = {
+  isbn13: null,
+  title: '',
+  subtitle: null,
+  authors: [],
+  translators: [],
+  publisher: null,
+  year: null,
+  pageCount: null,
+  blurb: null,
+};
+
+const UNLISTED_PAGE_SIZE = 500;
+
+const insertUnlistedBooks = defineQuery(
+  ({ userId, rows }: Params<{ userId: string; rows: string }>) => {
+    const columns = sql`claimed_isbn13, title, subtitle, author_names, translator_names, publisher_name, year,
+    page_count, blurb, search_words, origin_key, request_key, has_refused_text`;
+    return sql`
+    with missing as materialized (
+      select nextval(pg_get_serial_sequence('works', 'id')) as work_id, ${columns}
+      from json_populate_recordset(null::books, ${rows}) as entry
+      where (select id from books where created_by = ${userId} and origin_key = entry.origin_key) is null
+    ), new_works as (
+      insert into works (id) select work_id from missing
+    )
+    insert into books (source, is_listed, created_by, work_id, ${columns})
+    select 'user_suggestion', false, ${userId}, * from missing
+    on conflict (created_by, origin_key) where created_by is not null do nothing`;
+  },
+);
+
+const selectOwnBookIds = defineQuery(
+  ({ userId, keys }: Params<{ userId: string; keys: string[] }>) => sql<{ id: string | null }>`
+    select (select coalesce(merged_into_id, id) from books where created_by = ${userId} and origin_key = key) as id
+    from unnest(${keys}::bigint[]) with ordinality as entry (key, position) order by position`,
+);
+
+/** Returns for each of `books` the book that the reader once added with those values, as it is now. */
+export async function findOwnBookIds(
+  executor: Executor,
+  userId: string,
+  books: BookFields[],
+): Promise<(string | undefined)[]> {
+  const rows = await selectOwnBookIds(executor, { userId, keys: books.map(computeOriginKey) });
+  return rows.map(row => row.id ?? undefined);
+}
+
+/** Adds the books that the reader has not added before, and returns the id of each entry's book. */
+export async function saveUnlistedBooks(
+  transaction: Transaction,
+  userId: string,
+  entries: { book: BookFields; hasRefusedText: boolean }[],
+): Promise<string[]> {
+  const rows = entries.map(({ book, hasRefusedText }) => ({
+    ...book,
+    claimed_isbn13: book.isbn13,
+    author_names: book.authors,
+    translator_names: book.translators,
+    publisher_name: book.publisher,
+    page_count: book.pageCount,
+    search_words: buildSearchWords(book),
+    origin_key: computeOriginKey(book),
+    request_key: computeWorkKey(getWorkIdentity(book)) ?? computeEditionKey(book),
+    has_refused_text: hasRefusedText,
+  }));
+  await insertUnlistedBooks(transaction, { userId, rows: JSON.stringify(rows) });
+  const bookIds = await findOwnBookIds(
+    transaction,
+    userId,
+    entries.map(entry => entry.book),
+  );
+  return bookIds.map(id => requireFound(id));
+}
+
+export interface UnlistedBook {
+  id: string;
+  userId: string;
+  book: BookFields;
+  /** Its reader asked for it as a new edition, so another edition of its work is no match. */
+  isSuggested: boolean;
+  /** It has the original values of the book `listedId`. */
+  isCopy: boolean;
+}
+
+/** One page of unlisted books. With `listedId`, only those that readers added as that text or ISBN. */
+export const selectUnlistedBooks = defineQuery(
+  ({ afterId, listedId }: Params<{ afterId: string; listedId?: string }>) => sql<UnlistedBook>`
+    select books.id, books.created_by as "userId", ${jsonBuildObject(getEditableFields('books'))} as book,
+      exists (
+        select from book_suggestions where book_id = books.id and kind = 'missing_book' and status = 'pending'
+      ) as "isSuggested",
+      (books.origin_key = listed.origin_key) is true as "isCopy"
+    from books left join books as listed on listed.id = ${listedId}
+    where ${isBookUnlisted('books')} and books.id > ${afterId}
+      and (listed.id is null or books.request_key = listed.request_key or books.claimed_isbn13 = listed.isbn13)
+    order by books.id limit ${UNLISTED_PAGE_SIZE}`,
+);
+
+/** Takes a rejected book off the list of missing books. */
+export const withdrawRequest = defineQuery(
+  ({ bookId }: Params<{ bookId: string }>) =>
+    sql`update books set request_key = null where id = ${bookId}`,
+);

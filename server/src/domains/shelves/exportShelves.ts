@@ -1,0 +1,66 @@
+import { stringify } from 'csv-stringify/sync';
+import { sql } from 'kysely';
+import type { ServerContext } from '../../core/context';
+import { defineQuery, selectFields, type Params } from '../../core/query';
+import type { Viewer } from '../../core/session';
+import { isPublicPost } from '../../policy/visibility';
+import { escapeFormula } from './formulaEscape';
+
+const DATE_FORMAT = 'YYYY/MM/DD';
+
+/** Goodreads' columns, then ours. */
+const COLUMNS = {
+  'Book Id': sql`books.id`,
+  Title: sql`title`,
+  Author: sql`author_names[1]`,
+  'Additional Authors': sql`array_to_string(author_names[2:], '; ')`,
+  ISBN13: sql`coalesce(isbn13, claimed_isbn13)`,
+  'My Rating': sql`coalesce(rating, 0)`,
+  Publisher: sql`publisher_name`,
+  'Number of Pages': sql`page_count`,
+  'Year Published': sql`year`,
+  'Date Read': sql`to_char(date_read, ${DATE_FORMAT})`,
+  'Date Added': sql`to_char(item.created_at, ${DATE_FORMAT})`,
+  'Exclusive Shelf': sql`case shelf when 'want' then 'to-read' when 'reading' then 'currently-reading'
+    when 'not_finished' then 'did-not-finish' else shelf end`,
+  'My Review': sql`review.text`,
+  'Private Notes': sql`note`,
+  Subtitle: sql`subtitle`,
+  Translators: sql`array_to_string(translator_names, '; ')`,
+  'Dates Read': sql`(
+    select string_agg(concat_ws('-', to_char(started_on, ${DATE_FORMAT}), to_char(finished_on, ${DATE_FORMAT})), ', ' order by id)
+    from readings
+    where user_id = item.user_id and book_id = item.book_id and outcome = 'finished' and finished_on is not null
+  )`,
+  'Review Date': sql`to_char(review.published_at, ${DATE_FORMAT})`,
+  'Current Page': sql`current_page`,
+  'Derkenar Private': sql`is_private::text`,
+};
+
+/** Of a book's reviews only the newest public one, so that an import never publishes a club's. */
+const selectExportRows = defineQuery(
+  ({ userId }: Params<{ userId: string }>) => sql<object>`
+    select ${sql.join(selectFields(COLUMNS))}
+    from shelf_items as item join books on books.id = item.book_id
+    left join (
+      select distinct on (book_id) book_id, text, published_at from posts
+      where author_id = ${userId} and kind = 'review' and ${isPublicPost('posts')} order by book_id, id desc
+    ) as review on review.book_id = item.book_id
+    where item.user_id = ${userId} order by item.created_at desc, item.book_id`,
+);
+
+export async function exportShelves(
+  { database, rateLimiter }: ServerContext,
+  viewer: Viewer,
+): Promise<string> {
+  await rateLimiter.consume(database, 'shelfFiles', viewer.id);
+  return stringify(await selectExportRows(database, { userId: viewer.id }), {
+    // Without it, Excel does not read the file as UTF-8.
+    bom: true,
+    header: true,
+    columns: Object.keys(COLUMNS),
+    // Turkish Excel splits an unquoted cell at a semicolon.
+    quoted_match: /[;\t]/,
+    cast: { string: escapeFormula },
+  });
+}

@@ -1,6 +1,7 @@
 import { LOOPBACK_ADDRESS } from '@derkenar/dev-server/environment';
 import { loadEnvironmentFile } from '@derkenar/server/core/runCommand';
 import { defineConfig } from '@playwright/test';
+import { MEETING_CHROMIUM_ARGUMENTS } from './meetings/chromiumArguments';
 
 loadEnvironmentFile();
 // Each worker loads this file again, with the environment that the global set-up left.
@@ -25,7 +26,10 @@ export default defineConfig({
     screenshot: 'only-on-failure',
     launchOptions: {
       executablePath: process.env.CHROMIUM_PATH,
-      args: [`--host-resolver-rules=MAP * ~NOTFOUND, EXCLUDE ${LOOPBACK_ADDRESS}`],
+      args: [
+        `--host-resolver-rules=MAP * ~NOTFOUND, EXCLUDE ${LOOPBACK_ADDRESS}`,
+        ...MEETING_CHROMIUM_ARGUMENTS,
+      ],
     },
   },
 });

@@ -4,6 +4,7 @@ import { createServer } from 'node:http';
 import type { AddressInfo } from 'node:net';
 import { tmpdir } from 'node:os';
 import path from 'node:path';
+import { MEETING_PAGE_PATH } from '@derkenar/contract';
 import { LOOPBACK_ADDRESS } from '@derkenar/dev-server/environment';
 import { createTemporaryDatabase } from '@derkenar/dev-server/postgres/databases';
 import { startBackend } from '@derkenar/dev-server/startBackend';
@@ -14,7 +15,7 @@ import sirv from 'sirv';
 export const BLANK_PAGE_PATH = '/blank.html';
 
 /** The pages that the API renders. Every other navigation opens the app, as a phone does. */
-const API_PAGE_PREFIXES = ['/auth/', UNSUBSCRIBE_PATH];
+const API_PAGE_PREFIXES = ['/auth/', MEETING_PAGE_PATH, UNSUBSCRIBE_PATH];
 
 export type AppServer = Awaited<ReturnType<typeof startAppServer>>;
 
@@ -33,7 +34,8 @@ export async function startAppServer(exportDirectory: string, templateDatabaseNa
     host: LOOPBACK_ADDRESS,
     ports: { api: 0, smtp: 0, openId: 0 },
     publicUrl: url,
-    corsOrigins: [],
+    // Lets the app frame the meeting page.
+    corsOrigins: [url],
     redirectUris: [`${url}/auth`],
     environment: { MEDIA_DIRECTORY: mediaDirectory, DATABASE_POOL_SIZE: '4', LOG_LEVEL: 'error' },
   }).catch(async error => {

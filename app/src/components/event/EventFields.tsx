@@ -19,7 +19,7 @@ import { DateTimeField } from './DateTimeField';
 export function EventFields({ form }: { form: SchemaForm<EventFormValues> }): ReactElement {
   const { t } = useTranslation();
   const [isBookPickerOpen, setIsBookPickerOpen] = useState(false);
-  const { mode, times, book } = form.values;
+  const { mode, times, book, isPlaceShown } = form.values;
   const isPast = useServerClock(nowMs => Date.parse(times.endsAt) <= nowMs);
   return (
     <>
@@ -35,10 +35,13 @@ export function EventFields({ form }: { form: SchemaForm<EventFormValues> }): Re
         <PillTabs
           tabs={EVENT_MODES.map(value => ({ value, label: t(`events.modes.${value}`) }))}
           value={mode}
-          onChange={value => form.selectValue('mode', value)}
+          onChange={value => {
+            form.selectValue('mode', value);
+            form.selectValue('isPlaceShown', value === 'in_person');
+          }}
         />
       </FieldFrame>
-      {mode === 'in_person' && (
+      {isPlaceShown && (
         <TextField
           icon={MapPin}
           label={t('events.form.place')}

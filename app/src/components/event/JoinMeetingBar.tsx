@@ -6,6 +6,7 @@ import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useIsEventOpen, useIsMeetingOpen } from '../../hooks/events/useServerClock';
 import { usePushScreen } from '../../hooks/feed/usePushScreen';
+import { useIsOffline } from '../../hooks/network/useIsOffline';
 import { createStyles } from '../../hooks/ui/createStyles';
 import { Button } from '../ui/Button';
 import { Text } from '../ui/Text';
@@ -19,6 +20,7 @@ export function JoinMeetingBar({ event }: { event: ClubEvent }): ReactElement | 
   const pushScreen = usePushScreen();
   const paddingBottom = useSafeAreaInsets().bottom + VERTICAL_PADDING;
   const isMeetingOpen = useIsMeetingOpen(event);
+  const closedTextKey = useIsOffline() ? 'events.join.offline' : 'events.join.closed';
   if (!useIsEventOpen(event) || event.meetingRoomId === null) return null;
   return (
     <View style={[styles.bar, { paddingBottom }]}>
@@ -27,7 +29,7 @@ export function JoinMeetingBar({ event }: { event: ClubEvent }): ReactElement | 
         <Text variant="small" tone="secondary" align="center" style={styles.statusText}>
           {isMeetingOpen
             ? t('events.join.open')
-            : t('events.join.closed', { minutes: MEETING_OPENING_MINUTES })}
+            : t(closedTextKey, { minutes: MEETING_OPENING_MINUTES })}
         </Text>
       </View>
       <Button

@@ -76,7 +76,7 @@ const useStyles = createStyles(({ colors, radii, sizes, spacing }) => ({
   card: { paddingTop: spacing.sm },
   row: { flexDirection: 'row', alignItems: 'center', minHeight: sizes.touchTarget },
   title: { flex: 1, marginRight: spacing.sm },
-  avatar: { marginLeft: -7, padding: 2, borderRadius: radii.pill, backgroundColor: colors.surface },
+  avatar: { marginLeft: -5, padding: 2, borderRadius: radii.pill, backgroundColor: colors.surface },
   counts: { marginBottom: 12 },
   count: { flex: 1, alignItems: 'center' },
   divided: { borderLeftWidth: 1, borderLeftColor: colors.border },

@@ -3,7 +3,7 @@ import { NavigationContext } from '@react-navigation/native';
 import { use, useCallback, useMemo, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { SafeAreaInsetsContext } from 'react-native-safe-area-context';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useConversationQuery } from '../../hooks/chat/useChatQueries';
 import type { ListQuery } from '../../hooks/ui/useListPaging';
 import { ChannelIcon } from '../chat/ChannelIcon';
@@ -14,9 +14,6 @@ import { PagedListStatus } from '../layouts/PagedListStatus';
 import { EmptyState } from '../ui/EmptyState';
 import { ListRow } from '../ui/ListRow';
 import { Sheet, type SheetProps } from '../ui/Sheet';
-
-// The sheet already keeps its content inside the safe area.
-const NO_INSETS = { top: 0, right: 0, bottom: 0, left: 0 };
 
 interface MeetingChatSheetProps extends Pick<SheetProps, 'visible' | 'onClose'> {
   query: ListQuery;
@@ -32,6 +29,7 @@ function EmbeddedChannel({
   onBack: () => void;
 }): ReactElement {
   const query = useConversationQuery(channelId);
+  const insets = useSafeAreaInsets();
   const screenNavigation = use(NavigationContext);
   const navigation = useMemo(
     () => screenNavigation && { ...screenNavigation, goBack: onBack },
@@ -46,9 +44,12 @@ function EmbeddedChannel({
   }
   return (
     <NavigationContext value={navigation}>
-      <SafeAreaInsetsContext value={NO_INSETS}>
-        <ConversationView key={channelId} conversation={query.data} />
-      </SafeAreaInsetsContext>
+      <View style={styles.frame}>
+        {/* The margins cancel the view's safe-area padding, which the sheet already provides. */}
+        <View style={[styles.frame, { marginTop: -insets.top, marginBottom: -insets.bottom }]}>
+          <ConversationView key={channelId} conversation={query.data} />
+        </View>
+      </View>
     </NavigationContext>
   );
 }
@@ -95,4 +96,7 @@ export function MeetingChatSheet({
   );
 }
 
-const styles = StyleSheet.create({ status: { paddingHorizontal: 16 } });
+const styles = StyleSheet.create({
+  frame: { flex: 1, overflow: 'hidden' },
+  status: { paddingHorizontal: 16 },
+});

@@ -50,4 +50,4 @@ export function MeetingNotice({ state, settingsAction }: MeetingNoticeProps): Re
   return notice && <Banner {...notice} style={styles.banner} />;
 }
 
-const styles = StyleSheet.create({ banner: { marginHorizontal: 16, marginBottom: 4 } });
+const styles = StyleSheet.create({ banner: { marginHorizontal: 16, marginBottom: 6 } });

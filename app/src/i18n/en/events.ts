@@ -50,6 +50,7 @@ export const events: typeof turkish = {
   join: {
     label: 'Join meeting',
     open: 'The room is open.',
+    offline: 'You need a connection to join.',
     closed: 'The room opens {{minutes}} minutes before the start.',
   },
   create: 'Create event',

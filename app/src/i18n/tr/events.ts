@@ -48,6 +48,7 @@ export const events = {
   join: {
     label: 'Toplantıya katıl',
     open: 'Oda açık, seni bekliyor.',
+    offline: 'Katılmak için bağlantı gerekiyor.',
     closed: 'Oda, başlangıçtan {{minutes}} dakika önce açılır.',
   },
   create: 'Etkinlik oluştur',

@@ -12,18 +12,20 @@ type EventTimes = Pick<ClubEvent, 'startsAt' | 'endsAt'>;
 export interface EventFormValues extends Pick<ClubEvent, 'title' | 'mode' | 'description'> {
   /** One field, since a new start also moves the end and they are validated together. */
   times: EventTimes;
-  /** Kept while the event is online, but not sent. */
+  /** Kept while its field is hidden, but not sent. */
   place: string;
+  /** True in person, and for an online event that already has a place. */
+  isPlaceShown: boolean;
   book: BookSummary | null;
 }
 
 /** Applies the contract's rules to the form's values, and reports an invalid end on `times`. */
 export const eventFormSchema = z.transform(
-  ({ times, place, book, ...values }: EventFormValues, context) => {
+  ({ times, place, isPlaceShown, book, ...values }: EventFormValues, context) => {
     const { data, error } = eventInputSchema.safeParse({
       ...values,
       ...times,
-      place: values.mode === 'in_person' ? place : null,
+      place: isPlaceShown ? place : null,
       bookId: book?.id ?? null,
     });
     for (const issue of error?.issues ?? []) {
@@ -54,6 +56,7 @@ export function getDefaultValues(nowMs: number): EventFormValues {
       endsAt: new Date(start.getTime() + DEFAULT_DURATION_MS).toISOString(),
     },
     place: '',
+    isPlaceShown: false,
     description: '',
     book: null,
   };
@@ -61,7 +64,15 @@ export function getDefaultValues(nowMs: number): EventFormValues {
 
 export function getEventValues(event: ClubEvent): EventFormValues {
   const { title, mode, startsAt, endsAt, place, description, book } = event;
-  return { title, mode, times: { startsAt, endsAt }, place: place ?? '', description, book };
+  return {
+    title,
+    mode,
+    times: { startsAt, endsAt },
+    place: place ?? '',
+    isPlaceShown: mode === 'in_person' || place !== null,
+    description,
+    book,
+  };
 }
 
 /** A copy keeps the weekday and time, in the first later week that has not passed. */

@@ -1,8 +1,10 @@
 import { StackActions, useNavigationContainerRef } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { useEffect, useState, type ReactElement } from 'react';
+import { ConnectivityProvider } from '../components/network/ConnectivityProvider';
 import { useAccountStatusSync } from '../hooks/account/useAccountStatus';
 import { useCurrentUserSync } from '../hooks/auth/useCurrentUserSync';
+import { useShelfPrefetch } from '../hooks/shelves/useShelfPrefetch';
 import { AccountStatusScreen } from '../screens/account/AccountStatusScreen';
 import { DeleteAccountScreen } from '../screens/account/DeleteAccountScreen';
 import { BookDetailScreen } from '../screens/book/BookDetailScreen';
@@ -63,6 +65,7 @@ export function MainNavigator({ pendingLink, onLinkOpened }: MainNavigatorProps)
   const navigationRef = useNavigationContainerRef();
   const [isReady, setIsReady] = useState(false);
   useCurrentUserSync();
+  useShelfPrefetch();
   useAccountStatusSync();
 
   useEffect(() => {
@@ -73,7 +76,10 @@ export function MainNavigator({ pendingLink, onLinkOpened }: MainNavigatorProps)
 
   return (
     <AppNavigationContainer navigationRef={navigationRef} onReady={() => setIsReady(true)}>
-      <Stack.Navigator screenOptions={{ headerShown: false }}>
+      <Stack.Navigator
+        screenOptions={{ headerShown: false }}
+        layout={({ children }) => <ConnectivityProvider>{children}</ConnectivityProvider>}
+      >
         <Stack.Screen name="Tabs" component={TabNavigator} />
         <Stack.Screen name="Composer" component={ComposerScreen} options={MODAL_OPTIONS} />
         <Stack.Screen name="PostDetail" component={PostDetailScreen} />

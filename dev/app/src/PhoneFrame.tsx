@@ -1,14 +1,14 @@
-import type { ReactElement, ReactNode } from 'react';
+import { useEffect, type ReactElement, type ReactNode } from 'react';
+import { bindBrowserBack } from './browserBack';
 
+// useSafeAreaFrame reports the size of the html element.
 // The transform makes the body the containing block of modals, which are fixed-position portals.
 // A covered screen keeps its layout, or its list would lose the scroll position.
 const FRAME_CSS = `
 #root [aria-hidden="true"][style*="display: none"] { display: flex !important; visibility: hidden; }
 @media (min-width: 520px) {
-  html { background: #2b211a; }
+  html { width: 390px; margin: 0 auto; background: #2b211a; }
   body {
-    width: 390px;
-    margin: 0 auto;
     transform: translateZ(0);
     box-shadow: 0 0 48px rgba(0, 0, 0, 0.45);
   }
@@ -16,6 +16,7 @@ const FRAME_CSS = `
 
 /** Shows `children` at phone width in a wide browser window. */
 export function PhoneFrame({ children }: { children: ReactNode }): ReactElement {
+  useEffect(() => bindBrowserBack(), []);
   return (
     <>
       <style>{FRAME_CSS}</style>

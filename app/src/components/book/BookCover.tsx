@@ -2,6 +2,7 @@ import { Image } from 'expo-image';
 import { memo, type ReactElement } from 'react';
 import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 import { useTheme } from '../../context/ThemeContext';
+import { useImageRetry } from '../../hooks/network/useImageRetry';
 import { artworkColors } from '../../theme/colors';
 import { getCoverColor } from '../../utils/coverColor';
 import { fitCoverTitle } from '../../utils/coverTitle';
@@ -30,6 +31,7 @@ export const BookCover = memo(function BookCover({
   style,
 }: BookCoverProps): ReactElement {
   const { shadows } = useTheme();
+  const { retryCount, handleError } = useImageRetry();
   const unit = width / 100;
   const { fontSize, lines } = fitCoverTitle(title, TITLE_BOUNDS);
   const titleSize = { fontSize: fontSize * unit, lineHeight: fontSize * unit * TITLE_LINE_HEIGHT };
@@ -84,7 +86,8 @@ export const BookCover = memo(function BookCover({
         {coverUrl
           ? (['cover', 'contain'] as const).map(contentFit => (
               <Image
-                key={contentFit}
+                key={`${contentFit}:${retryCount}`}
+                onError={handleError}
                 source={coverUrl}
                 recyclingKey={coverUrl}
                 contentFit={contentFit}

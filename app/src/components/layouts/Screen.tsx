@@ -1,7 +1,8 @@
-import type { ReactElement, ReactNode } from 'react';
+import { useState, type ReactElement, type ReactNode } from 'react';
 import type { StyleProp, ViewStyle } from 'react-native';
 import { SafeAreaView, type Edge } from 'react-native-safe-area-context';
 import { createStyles } from '../../hooks/ui/createStyles';
+import { ErrorStateCountContext } from '../network/ErrorStateCountContext';
 
 // Lists, forms and the tab bar add the bottom inset themselves, so content scrolls under it.
 const DEFAULT_EDGES: readonly Edge[] = ['top', 'left', 'right'];
@@ -15,9 +16,10 @@ interface ScreenProps {
 /** A screen's root: the theme's background and safe-area padding on `edges`. */
 export function Screen({ edges = DEFAULT_EDGES, style, children }: ScreenProps): ReactElement {
   const styles = useStyles();
+  const errorStateCounter = useState(0);
   return (
     <SafeAreaView edges={edges} style={[styles.screen, style]}>
-      {children}
+      <ErrorStateCountContext value={errorStateCounter}>{children}</ErrorStateCountContext>
     </SafeAreaView>
   );
 }

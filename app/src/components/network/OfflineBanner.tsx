@@ -1,12 +1,14 @@
+import CloudOff from 'lucide-react-native/icons/cloud-off';
 import RotateCw from 'lucide-react-native/icons/rotate-cw';
 import WifiOff from 'lucide-react-native/icons/wifi-off';
-import type { ReactElement } from 'react';
+import { use, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { StyleProp, ViewStyle } from 'react-native';
-import { useIsOffline } from '../../hooks/network/useIsOffline';
+import { useOutage } from '../../hooks/network/useOutage';
 import { useReconnect } from '../../hooks/network/useReconnect';
 import { createStyles } from '../../hooks/ui/createStyles';
 import { Banner } from '../ui/Banner';
+import { ErrorStateCountContext } from './ErrorStateCountContext';
 
 interface OfflineBannerProps {
   /** Names what the screen still shows. */
@@ -19,11 +21,13 @@ export function OfflineBanner({ message, style }: OfflineBannerProps): ReactElem
   const { t } = useTranslation();
   const styles = useStyles();
   const reconnect = useReconnect();
-  if (!useIsOffline()) return null;
+  const outage = useOutage();
+  const [errorStateCount] = use(ErrorStateCountContext);
+  if (!outage || errorStateCount > 0) return null;
   return (
     <Banner
-      icon={WifiOff}
-      title={t('common.offline.title')}
+      icon={outage === 'offline' ? WifiOff : CloudOff}
+      title={t(outage === 'offline' ? 'common.offline.title' : 'network.unreachable.title')}
       message={message ?? t('common.offline.cachedMessage')}
       action={{ label: t('common.retry'), icon: RotateCw, onPress: () => void reconnect() }}
       style={[styles.banner, style]}

@@ -1,5 +1,6 @@
 import { Image, type ImageProps } from 'expo-image';
 import { useMemo, type ReactElement } from 'react';
+import { useImageRetry } from '../../hooks/network/useImageRetry';
 import { useImageSource } from '../../hooks/photos/useImageSource';
 
 interface AuthenticatedImageProps extends Omit<ImageProps, 'source' | 'placeholder'> {
@@ -20,8 +21,11 @@ export function AuthenticatedImage({
     () => (placeholder ? { thumbhash: placeholder } : undefined),
     [placeholder],
   );
+  const { retryCount, handleError } = useImageRetry();
   return (
     <Image
+      key={retryCount}
+      onError={handleError}
       source={useImageSource(url)}
       recyclingKey={url}
       cachePolicy="memory-disk"

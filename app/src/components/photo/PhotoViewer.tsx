@@ -5,9 +5,9 @@ import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import X from 'lucide-react-native/icons/x';
 import { useCallback, useRef, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ScrollView, useWindowDimensions, View } from 'react-native';
+import { ScrollView, View } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useSafeAreaFrame, useSafeAreaInsets } from 'react-native-safe-area-context';
 import { scheduleOnRN } from 'react-native-worklets';
 import { fitContainer, Gallery, type GalleryRefType } from 'react-native-zoom-toolkit';
 import { createStyles } from '../../hooks/ui/createStyles';
@@ -33,7 +33,7 @@ export function PhotoViewer({ photos, initialIndex, onClose }: PhotoViewerProps)
   const { t } = useTranslation();
   const styles = useStyles();
   const insets = useSafeAreaInsets();
-  const { width, height } = useWindowDimensions();
+  const [{ width, height }, setLayout] = useState(useSafeAreaFrame());
   const galleryRef = useRef<GalleryRefType>(null);
   const [activeIndex, setActiveIndex] = useState(initialIndex);
   const altText = photos[activeIndex]?.altText;
@@ -53,7 +53,10 @@ export function PhotoViewer({ photos, initialIndex, onClose }: PhotoViewerProps)
   return (
     <ModalOverlay label={t('post.photo.viewer')} onRequestClose={onClose}>
       <StatusBar style="light" />
-      <GestureHandlerRootView style={styles.backdrop}>
+      <GestureHandlerRootView
+        style={styles.backdrop}
+        onLayout={event => setLayout(event.nativeEvent.layout)}
+      >
         <Gallery
           ref={galleryRef}
           data={photos}

@@ -2,6 +2,7 @@ import { Image, type ImageSource } from 'expo-image';
 import UserRound from 'lucide-react-native/icons/user-round';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { useImageRetry } from '../../hooks/network/useImageRetry';
 import { artworkColors } from '../../theme/colors';
 import { getCoverColor } from '../../utils/coverColor';
 import { getInitials } from '../../utils/initials';
@@ -15,6 +16,7 @@ interface AvatarProps {
 
 /** A reader's photo, over initials that show while it is absent, loading or unavailable. */
 export function Avatar({ name, size = 40, source }: AvatarProps): ReactElement {
+  const { retryCount, handleError } = useImageRetry();
   const initials = getInitials(name);
   return (
     <View
@@ -37,6 +39,8 @@ export function Avatar({ name, size = 40, source }: AvatarProps): ReactElement {
       )}
       {source && (
         <Image
+          key={retryCount}
+          onError={handleError}
           source={source}
           recyclingKey={source.uri}
           accessibilityLabel=""

@@ -1,6 +1,8 @@
 import RotateCw from 'lucide-react-native/icons/rotate-cw';
-import type { ReactElement } from 'react';
+import { use, useLayoutEffect, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useOutage } from '../../hooks/network/useOutage';
+import { ErrorStateCountContext } from '../network/ErrorStateCountContext';
 import { EmptyState } from './EmptyState';
 
 interface ErrorStateProps {
@@ -14,14 +16,24 @@ interface ErrorStateProps {
 /** The state of a screen whose data could not be loaded. */
 export function ErrorState({ onRetry, offline, message }: ErrorStateProps): ReactElement {
   const { t } = useTranslation();
-  const kind = offline ? 'offline' : 'error';
+  const kind = useOutage() ?? (offline ? 'offline' : 'error');
+  const textKey = kind === 'unreachable' ? 'network.unreachable' : (`common.${kind}` as const);
+  const [, setErrorStateCount] = use(ErrorStateCountContext);
+
+  useLayoutEffect(() => {
+    setErrorStateCount(count => count + 1);
+    return () => setErrorStateCount(count => count - 1);
+  }, [setErrorStateCount]);
+
   return (
     <EmptyState
-      illustration={kind}
-      title={t(`common.${kind}.title`)}
-      message={message ?? t(`common.${kind}.message`)}
+      illustration={kind === 'offline' ? kind : 'error'}
+      title={t(`${textKey}.title`)}
+      message={message ?? t(`${textKey}.message`)}
       action={
-        offline ? undefined : { label: t('common.retry'), icon: RotateCw, onPress: () => onRetry() }
+        offline && kind === 'offline'
+          ? undefined
+          : { label: t('common.retry'), icon: RotateCw, onPress: () => onRetry() }
       }
     />
   );

@@ -5,7 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
-import { useSafeAreaFrame, useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useTheme } from '../../context/ThemeContext';
 import { createStyles } from '../../hooks/ui/createStyles';
 import { IconButton } from './IconButton';
@@ -40,7 +40,8 @@ export function Sheet({
   const { spacing } = useTheme();
   const styles = useStyles();
   const insets = useSafeAreaInsets();
-  const sideMargin = Math.max(useSafeAreaFrame().width - MAX_WIDTH, 0) / 2;
+  const [containerWidth, setContainerWidth] = useState(0);
+  const sideMargin = Math.max(containerWidth - MAX_WIDTH, 0) / 2;
   const sheetRef = useRef<BottomSheet>(null);
   const [isMounted, setIsMounted] = useState(visible);
   if (visible && !isMounted) setIsMounted(true);
@@ -71,7 +72,10 @@ export function Sheet({
   return (
     <ModalOverlay label={title} onRequestClose={onClose}>
       <KeyboardAvoidingView behavior="padding" style={[styles.fill, !visible && styles.closing]}>
-        <GestureHandlerRootView style={styles.fill}>
+        <GestureHandlerRootView
+          style={styles.fill}
+          onLayout={event => setContainerWidth(event.nativeEvent.layout.width)}
+        >
           <BottomSheet
             ref={sheetRef}
             // The default container is one accessible slider, which hides its children.

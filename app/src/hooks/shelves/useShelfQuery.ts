@@ -7,14 +7,16 @@ import {
 } from '@derkenar/contract';
 import { partialMatchKey } from '@tanstack/react-query';
 import { useAccount } from '../../context/AccountContext';
-import { shelfKeys } from '../../services/cache/shelfCache';
+import { listItems } from '../../services/cache/pagedData';
+import { shelfKeys, type ShelfData } from '../../services/cache/shelfCache';
 import type { ShelfFilter } from '../../services/cache/shelfFilter';
 import { deriveShelfData } from '../../services/cache/shelfLookup';
 import { userKeys } from '../../services/cache/userCache';
+import { useOptimisticSelect } from '../network/useOptimisticQuery';
 import { usePagedQuery, type PagedQuery } from '../network/usePagedQuery';
 import { TRANSIENT_QUERY_OPTIONS, useSearchText } from '../network/useSearchQuery';
 
-const PERSISTED_PAGE_COUNT = 10;
+export const PERSISTED_PAGE_COUNT = 10;
 
 interface ShelfQueryOptions extends Partial<ShelfFilter> {
   /** The signed-in reader by default. */
@@ -38,8 +40,16 @@ export function useShelfQuery({
   // Other orders can be derived from the default one, so they do not compete with the feed.
   const persistence = sort === 'updatedAt' ? 'priority' : undefined;
 
+  const queryKey = shelfKeys.list(id, filter);
+  const applyPendingWrites = useOptimisticSelect<ShelfData>(queryKey);
+
+  function deriveOwnData(): ShelfData | undefined {
+    const { shelfCounts } = queryClient.getQueryData<CurrentUser>(userKeys.current) ?? initialUser;
+    return deriveShelfData(account, filter, shelfCounts);
+  }
+
   const result = usePagedQuery<ShelfPage>({
-    queryKey: shelfKeys.list(id, filter),
+    queryKey,
     fetchPage: (page, options) => {
       const query = { ...filter, ...page };
       return isOwn
@@ -47,9 +57,7 @@ export function useShelfQuery({
         : apiClient.call(shelfRoutes.listUserShelf, { params: { id }, query }, options);
     },
     placeholderData: (previousData, previousQuery) => {
-      const { shelfCounts } =
-        queryClient.getQueryData<CurrentUser>(userKeys.current) ?? initialUser;
-      if (isOwn) return deriveShelfData(account, filter, shelfCounts);
+      if (isOwn) return deriveOwnData();
       const isSameShelf = partialMatchKey(
         previousQuery?.queryKey ?? [],
         shelfKeys.list(id, { shelf, sort }),
@@ -60,5 +68,12 @@ export function useShelfQuery({
     ...(isOwn && { meta: { persistence, persistedPageCount: PERSISTED_PAGE_COUNT } }),
     ...(filter.q && TRANSIENT_QUERY_OPTIONS),
   });
+
+  // React Query drops placeholder data when the request fails.
+  const derivedData = isOwn && result.isError && !result.data ? deriveOwnData() : undefined;
+  if (derivedData) {
+    const data = applyPendingWrites(derivedData);
+    return { ...result, items: listItems(data), counts: data.pages[0]?.counts };
+  }
   return { ...result, counts: result.data?.pages[0]?.counts };
 }

@@ -14,6 +14,7 @@ import { meeting } from './meeting';
 import { messages } from './messages';
 import { moderation } from './moderation';
 import { navigation } from './navigation';
+import { network } from './network';
 import { notifications } from './notifications';
 import { people } from './people';
 import { photos } from './photos';
@@ -40,6 +41,7 @@ export const englishTranslation: typeof turkishTranslation = {
   library,
   messages,
   navigation,
+  network,
   notifications,
   people,
   photos,

@@ -13,6 +13,7 @@ import { meeting } from './meeting';
 import { messages } from './messages';
 import { moderation } from './moderation';
 import { navigation } from './navigation';
+import { network } from './network';
 import { notifications } from './notifications';
 import { people } from './people';
 import { photos } from './photos';
@@ -39,6 +40,7 @@ export const turkishTranslation = {
   library,
   messages,
   navigation,
+  network,
   notifications,
   people,
   photos,

@@ -17,8 +17,12 @@ interface LookupContext extends CacheContext {
   optimisticUpdates: OptimisticUpdates;
 }
 
-function createShelfData(items: ShelfItem[], counts = { read: 0, reading: 0, want: 0 }): ShelfData {
-  return { pages: [{ items, counts, notFinishedCount: 0, nextCursor: null }], pageParams: [null] };
+function createShelfData(
+  items: ShelfItem[],
+  counts = { read: 0, reading: 0, want: 0 },
+  notFinishedCount = 0,
+): ShelfData {
+  return { pages: [{ items, counts, notFinishedCount, nextCursor: null }], pageParams: [null] };
 }
 
 function applyPendingEdits(
@@ -68,5 +72,6 @@ export function deriveShelfData(
     .filter(item => matchesShelfFilter(item, filter))
     .sort(SHELF_COMPARATORS[filter.sort]);
   if (applyPendingEdits(context, items, filter).length === 0) return undefined;
-  return createShelfData(items, lists[0]?.pages[0]?.counts ?? fallbackCounts);
+  const page = lists[0]?.pages[0];
+  return createShelfData(items, page?.counts ?? fallbackCounts, page?.notFinishedCount);
 }

@@ -55,6 +55,5 @@ export function isMediaVisible(viewerId: IdExpression, mediaAlias: string): Cond
 /** A book's cover and a listed club's can be fetched without a token. */
 export function isMediaPublic(mediaAlias: string): Condition {
   const media = sql.table(mediaAlias);
-  return sql`(${media}.parent_type = 'book_cover' or ${media}.parent_type = 'club_cover' and (select clubs.is_listed from clubs where clubs.id = ${media}.parent_id))`;
-  return sql`(${media}.parent_type = 'club_cover' and (select clubs.is_listed and not clubs.is_hidden from clubs where clubs.id = ${media}.parent_id))`;
+  return sql`(${media}.parent_type = 'book_cover' or ${media}.parent_type = 'club_cover' and  (select clubs.is_listed and not clubs.is_hidden from clubs where clubs.id = ${media}.parent_id))`;
 }

@@ -1,11 +1,10 @@
-import { hash } from 'node:crypto';
-import { normalizeCached } from '../../domains/books/normalizeCached';
+import { computeEditionKey, computeWorkKey } from '../../domains/books/keys';
 import { getWorkIdentity, type WorkIdentity } from '../../domains/books/works/identity';
 import { InvalidRecordError, parseFields } from './parseFields';
 import type { BookValues, Rejection, SourceRecord } from './record';
 
-const MAX_BATCH_RECORD_COUNT = 4000;
-const MAX_BATCH_TEXT_LENGTH = 2_000_000;
+const MAX_BATCH_RECORD_COUNT = 2000;
+const MAX_BATCH_TEXT_LENGTH = 1_000_000;
 
 export interface KeyedRecord {
   values: BookValues;
@@ -14,26 +13,9 @@ export interface KeyedRecord {
   workIdentity: WorkIdentity;
 }
 
-function hashToBigint(text: string): string {
-  return BigInt.asIntN(64, BigInt(`0x${hash('sha1', text).slice(0, 16)}`)).toString();
-}
-
-/** Identifies an edition where an ISBN is missing. */
-export function computeEditionKey({ title, authors, publisher, year }: BookValues): string {
-  return hashToBigint(
-    [
-      // Normalizing alone would make "C++" and "C#" equal.
-      (normalizeCached(title) || title) + title.replace(/[^+#]+/g, ''),
-      authors.map(normalizeCached).sort().join(';'),
-      normalizeCached(publisher ?? ''),
-      year,
-    ].join('|'),
-  );
-}
-
 function addKeys(values: BookValues): KeyedRecord {
   const workIdentity = getWorkIdentity(values);
-  const workKey = workIdentity.titleAndSurname && hashToBigint(workIdentity.titleAndSurname);
+  const workKey = computeWorkKey(workIdentity);
   return { values, editionKey: computeEditionKey(values), workKey, workIdentity };
 }
 

@@ -1,7 +1,8 @@
 import { normalizeSearchText } from '@derkenar/contract';
 import type { Executor } from '../../core/database';
+import { computeEditionKey } from '../../domains/books/keys';
 import { appendValue } from '../../domains/books/multimap';
-import { computeEditionKey, type KeyedRecord } from './batches';
+import type { KeyedRecord } from './batches';
 import { selectBooksByEditionKeys, selectBooksByIsbns, type StoredBook } from './queries';
 import { BOOK_FIELDS, type BookField, type BookValues } from './record';
 

@@ -1,5 +1,5 @@
-// MARC 21 in ISO 2709. The record structure is read here because the MARC parsers on npm decode every
-// field as UTF-8, which destroys MARC-8.
+// MARC 21 in ISO 2709. The directory is read here because marcjs decodes every field as UTF-8, which
+// destroys MARC-8.
 // eslint-disable-next-line @typescript-eslint/triple-slash-reference -- other workspaces compile this file
 /// <reference path="./marc8.d.ts" />
 import { isAscii, isUtf8 } from 'node:buffer';

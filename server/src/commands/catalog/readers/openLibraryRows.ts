@@ -68,7 +68,7 @@ const editionSchema = z.object({
 type Edition = z.output<typeof editionSchema>;
 const NON_BOOK_FORMAT = /audio|\b(cd|dvd|mp3|vhs|cassette|calendar|map|cards|video\w*|sound)\b/i;
 
-export interface EditionRow {
+interface EditionRow {
   location: string;
   edition: Edition;
 }

@@ -71,9 +71,9 @@ export async function readRootName({ filePath, encoding }: ReaderOptions): Promi
   parser.on('opentagstart', ({ name }) => names.push(getLocalName(name)));
   for await (const text of readXmlText({ filePath, encoding })) {
     parser.write(text);
-    if (names.length > 0) break;
+    if (names[0]) return names[0];
   }
-  return names[0] ?? '';
+  throw new OperatorError(`${filePath} is empty or truncated: it has no root element`);
 }
 
 async function assertWellFormed({ filePath, encoding }: ReaderOptions): Promise<void> {

@@ -42,6 +42,12 @@ export const enqueueWorksForIndexing = defineQuery(
     select array_agg(id) from unnest(${workIds}::bigint[]) as id group by id % ${QUEUE_PARTITIONS.length}`,
 );
 
+// A server's job and an import can both be indexing.
+const lockPartition = defineQuery(
+  ({ partition }: Params<{ partition: number }>) =>
+    sql`select pg_advisory_xact_lock(hashtext('work_search_queue'), ${partition})`,
+);
+
 const dequeueWorks = defineOptionalRowQuery(
   ({ partition }: Params<{ partition: number }>) => sql<{ workIds: string[] }>`
     delete from work_search_queue
@@ -89,7 +95,7 @@ async function indexWorks(executor: Executor, workIds: string[]): Promise<void> 
   for (const edition of await selectListedEditions(executor, { workIds })) {
     appendValue(editionsByWork, edition.workId, edition);
   }
-  const lexicon = new Set<string>();
+  const prefixesByWord = new Map<string, string>();
   const rows = Array.from(editionsByWork.values(), editions => {
     const defaultEdition = editions[0] as Edition;
     const allWords = editions
@@ -98,26 +104,29 @@ async function indexWorks(executor: Executor, workIds: string[]): Promise<void> 
       .split(' ');
     const words = [...new Set(allWords)].slice(0, MAX_WORDS_PER_WORK);
     const authorSpellings = new Set(editions.map(edition => normalizeCached(edition.authors)));
-    for (const word of words) lexicon.add(word);
+    for (const word of words) {
+      if (!prefixesByWord.has(word)) prefixesByWord.set(word, joinWordPrefixes([word]));
+    }
     return {
       work_id: defaultEdition.workId,
       default_book_id: defaultEdition.id,
       catalog_score: computeCatalogScore(editions),
       title: truncateText(parseTitle(defaultEdition.title).mainTitle, MAX_KEY_LENGTH),
       authors: truncateText([...authorSpellings].join(' '), MAX_KEY_LENGTH),
-      search_vector: joinWordPrefixes(words),
+      search_vector: words.map(word => prefixesByWord.get(word)).join(' '),
     };
   });
   await saveSearchRows(executor, {
     rows: JSON.stringify(rows),
     unlistedWorkIds: workIds.filter(workId => !editionsByWork.has(workId)),
   });
-  await insertLexiconWords(executor, { words: [...lexicon].join(' ') });
+  await insertLexiconWords(executor, { words: [...prefixesByWord.keys()].join(' ') });
 }
 
 /** Rebuilds the search rows of a partition's oldest queue entry. Returns false if it has none. */
 function indexNextQueuedWorks(client: pg.Client, partition: number): Promise<boolean> {
   return runBulkTransaction(client, async () => {
+    await lockPartition(client, { partition });
     const entry = await dequeueWorks(client, { partition });
     if (entry) await indexWorks(client, entry.workIds);
     return entry !== undefined;

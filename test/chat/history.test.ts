@@ -1,4 +1,5 @@
 import { createErrorReply } from '@derkenar/dev-server/fakeApi/startFakeApi';
+import { focusManager } from '@tanstack/react-query';
 import { expect, test } from 'vitest';
 import { waitUntil } from '../outbox/device';
 import { CHANNEL_ID, CLUB_ID } from './fakeSocketServer';
@@ -70,6 +71,21 @@ test.each(['unread', 'message'])(
     await app.waitUntilSynced();
   },
 );
+
+test('moves to a new unread marker when the app returns to missed messages', async () => {
+  const { server, startApp } = await setUpScenario();
+  const { id } = server.addMessage('bir');
+  const app = await startApp();
+  focusManager.setFocused(false);
+  Object.assign(server.state, { isDelivering: false, lastReadId: id, unreadCount: 5 });
+  server.addMessages(5);
+  focusManager.setFocused(undefined);
+  await app.waitUntilSynced();
+  expect(app.store.getState()).toMatchObject({
+    position: { target: 'unread' },
+    unread: { lastReadId: id, unreadCount: 5 },
+  });
+});
 
 test('shows the stored recent messages before any response, then replaces them', async () => {
   const { server, startApp } = await setUpScenario();

@@ -3,7 +3,7 @@ import { useAccount } from '../../context/AccountContext';
 import type { Quote } from '../../services/chat/history';
 import type { LocalPhoto } from '../../services/photos/preparePhoto';
 
-export interface MessageContent {
+interface MessageContent {
   text?: string;
   photo?: LocalPhoto;
   postId?: string;

@@ -1,0 +1,104 @@
+import {
+  conversationRoutes,
+  messageRoutes,
+  type ConversationDetail,
+  type Message,
+} from '@derkenar/contract';
+import { act, screen, waitFor } from '@testing-library/react-native';
+import { AppState } from 'react-native';
+import { createPage } from '../../../testing/contentFixtures';
+import { createCurrentUser } from '../../../testing/currentUser';
+import { getFakeSocket } from '../../../testing/fakeSocket';
+import { pressControl } from '../../../testing/interactions';
+import { renderApp } from '../../../testing/renderApp';
+import { createScriptedApi } from '../../../testing/scriptedApi';
+
+const sender = createCurrentUser({ id: '2', displayName: 'Ada' });
+const message: Message = {
+  id: '10',
+  conversationId: '4',
+  clubId: '3',
+  sequence: 1,
+  sender,
+  senderId: sender.id,
+  text: 'Cumartesi buluşuyoruz',
+  status: 'visible',
+  sentAt: '2025-03-01T10:00:00.000Z',
+  attachment: null,
+  photo: null,
+  photoUrl: null,
+  sharedPostId: null,
+  sharedBook: null,
+  replyToId: null,
+  replyTo: null,
+  reactions: [],
+  isPinned: false,
+  isBlocked: false,
+  editedAt: null,
+  idempotencyKey: null,
+};
+
+/** Opens a channel by a tap on its alert. */
+async function openChannel(fields: Partial<ConversationDetail>, listedMessage = message) {
+  const api = createScriptedApi();
+  api.reply(conversationRoutes.getConversation, {
+    id: '4',
+    name: 'duyurular',
+    club: { id: '3', name: 'Moda', memberCount: 2 },
+    otherUser: null,
+    request: null,
+    writeRestriction: null,
+    isAdmin: false,
+    isMuted: false,
+    unreadCount: 0,
+    lastReadId: '9',
+    otherLastReadId: null,
+    sequence: 1,
+    ...fields,
+  });
+  api.reply(messageRoutes.listMessages, createPage([listedMessage]));
+  api.reply(messageRoutes.listMessageChanges, { items: [], sequence: 1, hasMore: false });
+  api.reply(messageRoutes.getMessage, message);
+  const user = createCurrentUser();
+  const { platform } = await renderApp({ api, user });
+  const subscribeToTaps = jest.mocked(platform.localNotifications.subscribeToTaps);
+  await waitFor(() => expect(subscribeToTaps).toHaveBeenCalled());
+  const emitWithAck = jest.fn(async () => ({ ok: true }));
+  Object.assign(getFakeSocket(), { connected: true, timeout: () => ({ emitWithAck }) });
+  const target = { name: 'Conversation', params: { conversationId: '4' } };
+  await act(async () => subscribeToTaps.mock.lastCall?.[0]({ accountId: user.id, target }));
+  await screen.findByTestId('message');
+  return { emitWithAck };
+}
+
+test('shows a notice in place of the input in an announcement channel, and reports it read', async () => {
+  AppState.currentState = 'active';
+  const { emitWithAck } = await openChannel({ writeRestriction: 'announcement' });
+  expect(screen.getByText('Bu duyuru kanalına yalnızca yöneticiler yazabilir.')).toBeOnTheScreen();
+  expect(screen.queryByPlaceholderText('Mesaj yaz…')).toBeNull();
+  await waitFor(() =>
+    expect(emitWithAck).toHaveBeenCalledWith('read', { channelId: '4', messageId: '10' }),
+  );
+});
+
+test('reports nothing read until the app is active', async () => {
+  AppState.currentState = 'background';
+  const addEventListener = jest.mocked(AppState.addEventListener);
+  const { emitWithAck } = await openChannel({});
+  // Exceeds the list's minimum view time.
+  await act(() => new Promise(resolve => setTimeout(resolve, 400)));
+  expect(emitWithAck).not.toHaveBeenCalled();
+
+  AppState.currentState = 'active';
+  await act(async () => addEventListener.mock.lastCall?.[1]('active'));
+  await waitFor(() =>
+    expect(emitWithAck).toHaveBeenCalledWith('read', { channelId: '4', messageId: '10' }),
+  );
+});
+
+test("lets an admin open a blocked member's message", async () => {
+  await openChannel({ isAdmin: true }, { ...message, text: '', isBlocked: true });
+  expect(screen.queryByText(message.text)).toBeNull();
+  await pressControl('Göster');
+  expect(await screen.findByText(message.text)).toBeOnTheScreen();
+});

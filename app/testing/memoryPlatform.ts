@@ -45,6 +45,8 @@ export function createMemoryPlatform(): PlatformServices {
       openSystemSettings: jest.fn(async () => undefined),
     },
     MeetingView: MemoryMeetingView,
+    documentPicker: { pickDocument: jest.fn(async () => null) },
+    BarcodeScanner: () => null,
     sharing: { shareLink: jest.fn(async () => undefined) },
     authBrowser: { redirectUri: 'derkenar://auth', openAuthSession: jest.fn(async () => null) },
   };

@@ -8,6 +8,11 @@ import { useShelfPrefetch } from '../hooks/shelves/useShelfPrefetch';
 import { AccountStatusScreen } from '../screens/account/AccountStatusScreen';
 import { DeleteAccountScreen } from '../screens/account/DeleteAccountScreen';
 import { BookDetailScreen } from '../screens/book/BookDetailScreen';
+import { SuggestBookScreen } from '../screens/book/SuggestBookScreen';
+import { SuggestEditScreen } from '../screens/book/SuggestEditScreen';
+import { CorrectBookScreen } from '../screens/catalogModeration/CorrectBookScreen';
+import { MergeDuplicateScreen } from '../screens/catalogModeration/MergeDuplicateScreen';
+import { SplitWorkScreen } from '../screens/catalogModeration/SplitWorkScreen';
 import { ClubFormScreen } from '../screens/clubs/ClubFormScreen';
 import { ClubHomeScreen } from '../screens/clubs/ClubHomeScreen';
 import { ClubInviteLinksScreen } from '../screens/clubs/ClubInviteLinksScreen';
@@ -18,6 +23,9 @@ import { ComposerScreen } from '../screens/composer/ComposerScreen';
 import { EventFormScreen } from '../screens/events/EventFormScreen';
 import { EventScreen } from '../screens/events/EventScreen';
 import { EventsScreen } from '../screens/events/EventsScreen';
+import { ContributorScreen } from '../screens/library/ContributorScreen';
+import { PublisherScreen } from '../screens/library/PublisherScreen';
+import { ScannerScreen } from '../screens/library/ScannerScreen';
 import { MeetingScreen } from '../screens/meeting/MeetingScreen';
 import { ConversationScreen } from '../screens/messages/ConversationScreen';
 import { NewConversationScreen } from '../screens/messages/NewConversationScreen';
@@ -39,7 +47,10 @@ import { CommunityRulesScreen } from '../screens/settings/CommunityRulesScreen';
 import { DevicesScreen } from '../screens/settings/DevicesScreen';
 import { LegalDocumentScreen } from '../screens/settings/LegalDocumentScreen';
 import { SettingsScreen } from '../screens/settings/SettingsScreen';
+import { ChangeEditionScreen } from '../screens/shelf/ChangeEditionScreen';
 import { MyLibraryScreen } from '../screens/shelf/MyLibraryScreen';
+import { ShelfImportScreen } from '../screens/shelf/ShelfImportScreen';
+import { ShelfNoteScreen } from '../screens/shelf/ShelfNoteScreen';
 import { UserShelvesScreen } from '../screens/shelf/UserShelvesScreen';
 import type { LinkTarget } from '../services/deepLinks';
 import { AppNavigationContainer } from './AppNavigationContainer';
@@ -85,6 +96,17 @@ export function MainNavigator({ pendingLink, onLinkOpened }: MainNavigatorProps)
         <Stack.Screen name="PostDetail" component={PostDetailScreen} />
         <Stack.Screen name="PostLikes" component={PostLikesScreen} />
         <Stack.Screen name="BookDetail" component={BookDetailScreen} />
+        <Stack.Screen name="Contributor" component={ContributorScreen} />
+        <Stack.Screen name="Publisher" component={PublisherScreen} />
+        <Stack.Screen name="Scanner" component={ScannerScreen} />
+        <Stack.Screen name="SuggestBook" component={SuggestBookScreen} />
+        <Stack.Screen name="SuggestEdit" component={SuggestEditScreen} />
+        <Stack.Screen name="ChangeEdition" component={ChangeEditionScreen} />
+        <Stack.Screen name="ShelfNote" component={ShelfNoteScreen} />
+        <Stack.Screen name="ShelfImport" component={ShelfImportScreen} />
+        <Stack.Screen name="CorrectBook" component={CorrectBookScreen} />
+        <Stack.Screen name="MergeDuplicate" component={MergeDuplicateScreen} />
+        <Stack.Screen name="SplitWork" component={SplitWorkScreen} />
         <Stack.Screen name="MyLibrary" component={MyLibraryScreen} />
         <Stack.Screen name="UserShelves" component={UserShelvesScreen} />
         <Stack.Screen name="Profile" component={ProfileScreen} />

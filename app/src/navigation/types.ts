@@ -1,5 +1,14 @@
-import type { Shelf } from '@derkenar/contract';
-import type { LegalDocumentName, ReportTarget, UserSummary } from '@derkenar/contract';
+import type {
+  Book,
+  BookFields,
+  BookSummary,
+  ContributorRole,
+  LegalDocumentName,
+  ReportTarget,
+  Shelf,
+  ShelfEntry,
+  UserSummary,
+} from '@derkenar/contract';
 import type { BottomTabScreenProps } from '@react-navigation/bottom-tabs';
 import type { CompositeScreenProps, NavigatorScreenParams } from '@react-navigation/native';
 import type { NativeStackScreenProps } from '@react-navigation/native-stack';
@@ -25,6 +34,24 @@ export type RootStackParamList = {
   PostDetail: { postId: string; commentId?: string; focusComposer?: boolean };
   PostLikes: { postId: string };
   BookDetail: { bookId: string };
+  Contributor: { contributorId: string; role: ContributorRole };
+  Publisher: { publisherId: string };
+  /** With `shelf`, it starts by shelving each scanned book. */
+  Scanner: { shelf?: Shelf } | undefined;
+  SuggestBook: { query: string; pickerId?: string };
+  SuggestEdit: { book: Book };
+  ChangeEdition: { book: BookSummary };
+  ShelfNote: { book: BookSummary; entry: ShelfEntry };
+  ShelfImport: undefined;
+  CorrectBook: {
+    bookId: string;
+    fields: Partial<BookFields>;
+    suggestion?: { id: string; acceptsCover: boolean };
+  };
+  MergeDuplicate:
+    | { kind: 'work' | 'edition'; book: BookSummary }
+    | { kind: 'contributor' | 'publisher'; id: string; name: string };
+  SplitWork: { bookId: string; workId: string };
   MyLibrary: { shelf?: Shelf } | undefined;
   UserShelves: { userId: string; shelf?: Shelf };
   Profile: { handle: string };

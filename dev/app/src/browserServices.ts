@@ -5,8 +5,10 @@ import type {
 } from '@derkenar/app/src/services/platform/types';
 import { createBrowserAuthPopup } from './browserAuthPopup';
 import { createBrowserBackgroundSync } from './browserBackgroundSync';
+import { BrowserBarcodeScanner } from './BrowserBarcodeScanner';
 import { browserCalendar } from './browserCalendar';
 import { BrowserDatePicker } from './BrowserDatePicker';
+import { browserDocumentPicker } from './browserDocumentPicker';
 import { browserFiles } from './browserFiles';
 import { createBrowserFileStore } from './browserFileStore';
 import { browserMediaPermissions } from './browserMediaPermissions';
@@ -31,6 +33,8 @@ export function createBrowserServices(): PlatformServices {
     secureStorage,
     fileStore: createBrowserFileStore(),
     files: browserFiles,
+    documentPicker: browserDocumentPicker,
+    BarcodeScanner: BrowserBarcodeScanner,
     datePicker: { presentation: 'inline', Component: BrowserDatePicker },
     sharing,
     authBrowser: createBrowserAuthPopup(),

@@ -1,4 +1,5 @@
 import type { BookDetail } from '@derkenar/contract';
+import BookX from 'lucide-react-native/icons/book-x';
 import CalendarCheck from 'lucide-react-native/icons/calendar-check';
 import Lock from 'lucide-react-native/icons/lock';
 import PenLine from 'lucide-react-native/icons/pen-line';
@@ -8,6 +9,7 @@ import { StyleSheet, View } from 'react-native';
 import type { ShelfEditor } from '../../hooks/library/useShelfEditor';
 import { useShelfActions } from '../../hooks/shelves/useShelfActions';
 import { useFormatters } from '../../hooks/ui/useFormatters';
+import { ShelfNoteCard } from '../shelf/ShelfNoteCard';
 import { ShelfSelector } from '../shelf/ShelfSelector';
 import { Button } from '../ui/Button';
 import { RatingInput } from '../ui/RatingInput';
@@ -76,7 +78,11 @@ export function BookActions({ book, editor, onWriteReview }: BookActionsProps): 
           style={styles.button}
         />
       </View>
+      {entry?.shelf === 'not_finished' && (
+        <Tag tone="warning" icon={BookX} label={t('shelf.own.not_finished')} />
+      )}
       {entry?.isPrivate && <Tag icon={Lock} label={t('shelf.privacy.notice')} />}
+      {entry?.note ? <ShelfNoteCard book={book} entry={entry} /> : null}
     </View>
   );
 }

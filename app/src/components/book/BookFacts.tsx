@@ -1,12 +1,13 @@
-import type { BookSummary } from '@derkenar/contract';
-import type { ReactElement } from 'react';
+import type { BookDetail } from '@derkenar/contract';
+import { Fragment, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { Text as NativeText, StyleSheet, View } from 'react-native';
+import { useBookCredits } from '../../hooks/books/useBookCredits';
 import { Text } from '../ui/Text';
 import { joinDetails } from './joinDetails';
 
 /** An edition's title, contributors and imprint, without the fields that it lacks. */
-export function BookFacts({ book }: { book: BookSummary }): ReactElement {
+export function BookFacts({ book }: { book: BookDetail }): ReactElement {
   const { t } = useTranslation();
   const { authors, translators, pageCount, isbn13 } = book;
   const imprint = joinDetails(
@@ -14,6 +15,26 @@ export function BookFacts({ book }: { book: BookSummary }): ReactElement {
     book.year,
     pageCount && t('book.pageCount', { count: pageCount }),
   );
+  const credits = useBookCredits(book);
+
+  function renderNames(names: string[]): ReactElement[] {
+    return names.map((name, index) => {
+      const credit = credits.find(candidate => candidate.name === name);
+      return (
+        <Fragment key={index}>
+          {index > 0 && ', '}
+          {credit ? (
+            <NativeText role="link" onPress={credit.openPage} style={styles.link}>
+              {name}
+            </NativeText>
+          ) : (
+            name
+          )}
+        </Fragment>
+      );
+    });
+  }
+
   return (
     <View style={styles.facts}>
       <Text role="heading" variant="title">
@@ -21,10 +42,10 @@ export function BookFacts({ book }: { book: BookSummary }): ReactElement {
       </Text>
       {book.subtitle ? <Text tone="secondary">{book.subtitle}</Text> : null}
       <View style={styles.contributors}>
-        {authors.length > 0 && <Text variant="bodyStrong">{authors.join(', ')}</Text>}
+        {authors.length > 0 && <Text variant="bodyStrong">{renderNames(authors)}</Text>}
         {translators.length > 0 && (
           <Text variant="caption" tone="secondary">
-            {t('book.translatedBy')} <Text variant="captionStrong">{translators.join(', ')}</Text>
+            {t('book.translatedBy')} <Text variant="captionStrong">{renderNames(translators)}</Text>
           </Text>
         )}
       </View>
@@ -44,5 +65,6 @@ export function BookFacts({ book }: { book: BookSummary }): ReactElement {
 
 const styles = StyleSheet.create({
   facts: { gap: 1 },
+  link: { textDecorationLine: 'underline' },
   contributors: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'baseline', columnGap: 8 },
 });

@@ -10,12 +10,14 @@ import { SearchField } from '../ui/SearchField';
 import { SectionHeader } from '../ui/SectionHeader';
 import { Sheet, type SheetProps } from '../ui/Sheet';
 import { AttachedBook } from './AttachedBook';
+import { SuggestBookPrompt } from './SuggestBookPrompt';
 
 interface BookPickerProps {
+  onClose: () => void;
   onSelect: (book: BookSummary) => void;
 }
 
-function BookPicker({ onSelect }: BookPickerProps): ReactElement {
+function BookPicker({ onClose, onSelect }: BookPickerProps): ReactElement {
   const { t } = useTranslation();
   const [text, setText] = useState('');
   const search = useBookSearchQuery(text);
@@ -43,6 +45,11 @@ function BookPicker({ onSelect }: BookPickerProps): ReactElement {
             <SectionHeader title={t('composer.book.fromShelves')} style={styles.inset} />
           ) : null
         }
+        footer={
+          isSearching && (
+            <SuggestBookPrompt query={search.searchText} picker={{ onClose, onSelect }} />
+          )
+        }
         empty={
           <EmptyState
             illustration="search"
@@ -60,11 +67,12 @@ export function BookPickerSheet({
   visible,
   onClose,
   onSelect,
-}: BookPickerProps & Pick<SheetProps, 'visible' | 'onClose'>): ReactElement {
+}: BookPickerProps & Pick<SheetProps, 'visible'>): ReactElement {
   const { t } = useTranslation();
   return (
     <Sheet fullHeight title={t('composer.book.pickerTitle')} visible={visible} onClose={onClose}>
       <BookPicker
+        onClose={onClose}
         onSelect={book => {
           onClose();
           onSelect(book);

@@ -15,13 +15,21 @@ import { HighlightedText } from './HighlightedText';
 interface BookResultRowProps {
   book: Book;
   query: string;
+  /** The row stands for this edition and not for its work: it shows the ISBN and no edition count. */
+  isEdition?: boolean;
   onPress: (book: Book) => void;
 }
 
-export function BookResultRow({ book, query, onPress }: BookResultRowProps): ReactElement {
+export function BookResultRow({
+  book,
+  query,
+  isEdition,
+  onPress,
+}: BookResultRowProps): ReactElement {
   const { t } = useTranslation();
   const { editionCount, viewerShelf } = book;
-  const imprint = joinDetails(book.publisher, book.year);
+  const imprint = joinDetails(book.publisher, book.year, isEdition ? book.isbn13 : null);
+  const hasEditionTag = !isEdition && editionCount > 1;
   return (
     <BookRow
       book={book}
@@ -40,9 +48,9 @@ export function BookResultRow({ book, query, onPress }: BookResultRowProps): Rea
           {imprint}
         </Text>
       )}
-      {(editionCount > 1 || viewerShelf) && (
+      {(hasEditionTag || viewerShelf) && (
         <View style={styles.tags}>
-          {editionCount > 1 && (
+          {hasEditionTag && (
             <Tag icon={Layers} label={t('library.editionCount', { count: editionCount })} />
           )}
           {viewerShelf && (

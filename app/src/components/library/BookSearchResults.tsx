@@ -5,6 +5,7 @@ import { useCallback, useEffect, useRef, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { SearchQuery } from '../../hooks/network/useSearchQuery';
 import { createStyles } from '../../hooks/ui/createStyles';
+import { SuggestBookPrompt } from '../book/SuggestBookPrompt';
 import { PagedList } from '../layouts/PagedList';
 import { EmptyState } from '../ui/EmptyState';
 import { Text } from '../ui/Text';
@@ -68,6 +69,7 @@ export function BookSearchResults({
           </Text>
         ) : null
       }
+      footer={<SuggestBookPrompt query={query} />}
       empty={
         <EmptyState
           illustration="search"

@@ -8,6 +8,7 @@ import {
 } from '@derkenar/contract';
 import { useNavigation } from '@react-navigation/native';
 import type { ListRenderItem } from '@shopify/flash-list';
+import BookX from 'lucide-react-native/icons/book-x';
 import { useCallback, useState, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -15,10 +16,12 @@ import { useAccount } from '../../context/AccountContext';
 import { useSearchText } from '../../hooks/network/useSearchQuery';
 import { useShelfQuery } from '../../hooks/shelves/useShelfQuery';
 import { createStyles } from '../../hooks/ui/createStyles';
+import { joinDetails } from '../book/joinDetails';
 import { PagedList } from '../layouts/PagedList';
 import { Screen } from '../layouts/Screen';
 import { ScreenHeader } from '../layouts/ScreenHeader';
 import { OfflineBanner } from '../network/OfflineBanner';
+import { Chip } from '../ui/Chip';
 import { EmptyState } from '../ui/EmptyState';
 import { PillTabs } from '../ui/PillTabs';
 import { SearchField } from '../ui/SearchField';
@@ -89,6 +92,15 @@ export function ShelfBrowser({
           value={shelf}
           onChange={setShelf}
         />
+        {(shelf === 'not_finished' || query.notFinishedCount > 0) && (
+          <Chip
+            icon={BookX}
+            label={joinDetails(t(`shelf.${owner}.not_finished`), query.notFinishedCount)}
+            selected={shelf === 'not_finished'}
+            onPress={() => setShelf(shelf === 'not_finished' ? 'read' : 'not_finished')}
+            style={styles.chip}
+          />
+        )}
         {(shelf === 'not_finished' || counts?.[shelf] !== 0 || text !== '') && (
           <SearchField
             label={t('shelf.search')}
@@ -125,5 +137,6 @@ export function ShelfBrowser({
 }
 
 const useStyles = createStyles(({ spacing }) => ({
+  chip: { alignSelf: 'flex-start', marginVertical: -4 },
   filters: { gap: 10, paddingHorizontal: spacing.md, paddingBottom: 12 },
 }));

@@ -2,6 +2,7 @@ import type { ShelfItem } from '@derkenar/contract';
 import CalendarCheck from 'lucide-react-native/icons/calendar-check';
 import Ellipsis from 'lucide-react-native/icons/ellipsis';
 import Lock from 'lucide-react-native/icons/lock';
+import NotebookPen from 'lucide-react-native/icons/notebook-pen';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
@@ -43,6 +44,14 @@ export function ShelfItemRow({ item, query, onOptionsPress }: ShelfItemRowProps)
               {dateRead ? formatCalendarDate(dateRead) : joinDetails(book.publisher, book.year)}
             </Text>
           </View>
+          {item.note ? (
+            <View style={styles.line}>
+              <Icon icon={NotebookPen} size={14} tone="secondary" />
+              <Text variant="caption" tone="secondary" numberOfLines={1} style={styles.fill}>
+                {item.note}
+              </Text>
+            </View>
+          ) : null}
           {item.isPrivate && <Tag icon={Lock} label={t('shelf.privacy.tag')} />}
         </View>
       </BookRow>

@@ -6,7 +6,8 @@ import { useErrorToast } from '../network/useErrorToast';
 
 /** Each is queued, shows everywhere at once, and reports its own failure in a toast. */
 interface ShelfActions {
-  shelveBook: (book: BookSummary, change: ShelfChange) => void;
+  /** Calls `onQueued` once the change is stored on the device. */
+  shelveBook: (book: BookSummary, change: ShelfChange, onQueued?: () => void) => void;
   /** Also removes the rating. */
   removeBook: (book: BookSummary) => void;
   /** A rating moves the book to Read. Null removes the rating and keeps the shelf. */
@@ -17,9 +18,11 @@ export function useShelfActions(): ShelfActions {
   const account = useAccount();
   const showError = useErrorToast();
   return useMemo(() => {
-    function setShelf(book: BookSummary, change: ShelfChange | null): void {
+    function setShelf(book: BookSummary, change: ShelfChange | null, onQueued?: () => void): void {
       const previousEntry = findShelfEntry(account, book);
-      account.outbox.addEntry('setShelf', { book, previousEntry, change }).catch(showError);
+      account.outbox
+        .addEntry('setShelf', { book, previousEntry, change })
+        .then(onQueued, showError);
     }
     return {
       shelveBook: setShelf,

@@ -31,7 +31,10 @@ export function useShelfQuery({
   q = '',
   sort = 'updatedAt',
   enabled,
-}: ShelfQueryOptions): PagedQuery<ShelfItem, ShelfPage> & { counts: ShelfCounts | undefined } {
+}: ShelfQueryOptions): PagedQuery<ShelfItem, ShelfPage> & {
+  counts: ShelfCounts | undefined;
+  notFinishedCount: number;
+} {
   const account = useAccount();
   const { accountId, apiClient, initialUser, queryClient } = account;
   const id = userId ?? accountId;
@@ -71,9 +74,12 @@ export function useShelfQuery({
 
   // React Query drops placeholder data when the request fails.
   const derivedData = isOwn && result.isError && !result.data ? deriveOwnData() : undefined;
-  if (derivedData) {
-    const data = applyPendingWrites(derivedData);
-    return { ...result, items: listItems(data), counts: data.pages[0]?.counts };
-  }
-  return { ...result, counts: result.data?.pages[0]?.counts };
+  const data = derivedData ? applyPendingWrites(derivedData) : result.data;
+  const page = data?.pages[0];
+  return {
+    ...result,
+    items: derivedData ? listItems(data) : result.items,
+    counts: page?.counts,
+    notFinishedCount: page?.notFinishedCount ?? 0,
+  };
 }

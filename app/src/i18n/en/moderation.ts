@@ -3,7 +3,7 @@ import type { moderation as turkish } from '../tr/moderation';
 export const moderation: typeof turkish = {
   title: 'Moderation',
   badge: 'Moderator',
-  tabs: { queue: 'Queue', terms: 'Terms', auditLog: 'Audit log' },
+  tabs: { queue: 'Queue', books: 'Books', terms: 'Terms', auditLog: 'Audit log' },
   targetTypes: {
     post: 'Post',
     comment: 'Comment',

@@ -26,6 +26,12 @@ export const shelf: typeof turkish = {
     skip: 'Add without a date',
     clear: 'Remove the date',
   },
+  note: {
+    title: 'Private note',
+    add: 'Add a private note',
+    edit: 'Edit private note',
+    hint: 'Only you can see this note.',
+  },
   privacy: {
     tag: 'Private',
     notice: 'Only you see it on your shelf',

@@ -2,6 +2,9 @@ import type { turkishTranslation } from '../tr/translation';
 import { account } from './account';
 import { auth } from './auth';
 import { book } from './book';
+import { bookForm } from './bookForm';
+import { catalog } from './catalog';
+import { catalogModeration } from './catalogModeration';
 import { chat } from './chat';
 import { clubs } from './clubs';
 import { comments } from './comments';
@@ -21,8 +24,10 @@ import { photos } from './photos';
 import { post } from './post';
 import { profile } from './profile';
 import { report } from './report';
+import { scanner } from './scanner';
 import { settings } from './settings';
 import { shelf } from './shelf';
+import { shelfImport } from './shelfImport';
 
 export const englishTranslation: typeof turkishTranslation = {
   account,
@@ -49,4 +54,9 @@ export const englishTranslation: typeof turkishTranslation = {
   profile,
   settings,
   shelf,
+  shelfImport,
+  scanner,
+  catalogModeration,
+  catalog,
+  bookForm,
 };

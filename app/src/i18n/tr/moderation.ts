@@ -1,7 +1,7 @@
 export const moderation = {
   title: 'Moderasyon',
   badge: 'Moderatör',
-  tabs: { queue: 'Kuyruk', terms: 'Kelimeler', auditLog: 'Kayıtlar' },
+  tabs: { queue: 'Kuyruk', books: 'Kitaplar', terms: 'Kelimeler', auditLog: 'Kayıtlar' },
   targetTypes: {
     post: 'Gönderi',
     comment: 'Yorum',

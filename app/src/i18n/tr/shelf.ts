@@ -24,6 +24,12 @@ export const shelf = {
     skip: 'Tarih belirtmeden ekle',
     clear: 'Tarihi kaldır',
   },
+  note: {
+    title: 'Özel not',
+    add: 'Özel not ekle',
+    edit: 'Özel notu düzenle',
+    hint: 'Bu notu yalnızca sen görürsün.',
+  },
   privacy: {
     tag: 'Gizli',
     notice: 'Rafında yalnızca sen görüyorsun',

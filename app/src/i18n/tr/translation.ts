@@ -1,6 +1,9 @@
 import { account } from './account';
 import { auth } from './auth';
 import { book } from './book';
+import { bookForm } from './bookForm';
+import { catalog } from './catalog';
+import { catalogModeration } from './catalogModeration';
 import { chat } from './chat';
 import { clubs } from './clubs';
 import { comments } from './comments';
@@ -20,8 +23,10 @@ import { photos } from './photos';
 import { post } from './post';
 import { profile } from './profile';
 import { report } from './report';
+import { scanner } from './scanner';
 import { settings } from './settings';
 import { shelf } from './shelf';
+import { shelfImport } from './shelfImport';
 
 export const turkishTranslation = {
   account,
@@ -48,4 +53,9 @@ export const turkishTranslation = {
   profile,
   settings,
   shelf,
+  shelfImport,
+  scanner,
+  catalogModeration,
+  catalog,
+  bookForm,
 };

@@ -1,27 +1,30 @@
 import Ellipsis from 'lucide-react-native/icons/ellipsis';
+import Info from 'lucide-react-native/icons/info';
 import Send from 'lucide-react-native/icons/send';
-import Share2 from 'lucide-react-native/icons/share-2';
-import { useState, type ReactElement } from 'react';
+import { useEffect, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { BookActions } from '../../components/book/BookActions';
+import { BookBlurb } from '../../components/book/BookBlurb';
+import { BookCredits } from '../../components/book/BookCredits';
 import { BookFacts } from '../../components/book/BookFacts';
 import { BookHero } from '../../components/book/BookHero';
+import { BookOptionsSheet } from '../../components/book/BookOptionsSheet';
 import { BookReviewList } from '../../components/book/BookReviewList';
 import { EditionList } from '../../components/book/EditionList';
 import { RatingSummary } from '../../components/book/RatingSummary';
+import { TranslationList } from '../../components/book/TranslationList';
 import { SendToChatSheet } from '../../components/chat/SendToChatSheet';
 import { DetailScreenFallback } from '../../components/layouts/DetailScreenFallback';
 import { DetailScreenLayout } from '../../components/layouts/DetailScreenLayout';
 import { OfflineBanner } from '../../components/network/OfflineBanner';
 import { ShelfEditorSheets } from '../../components/shelf/ShelfEditorSheets';
+import { Banner } from '../../components/ui/Banner';
 import { Divider } from '../../components/ui/Divider';
 import { EmptyState } from '../../components/ui/EmptyState';
-import { ExpandableText } from '../../components/ui/ExpandableText';
 import { SectionHeader } from '../../components/ui/SectionHeader';
 import { useBookQuery } from '../../hooks/books/useBookQueries';
 import { useShelfEditor } from '../../hooks/library/useShelfEditor';
-import { useShareLink } from '../../hooks/navigation/useShareLink';
 import type { RootStackScreenProps } from '../../navigation/types';
 
 export function BookDetailScreen({
@@ -32,9 +35,14 @@ export function BookDetailScreen({
   const { bookId } = route.params;
   const query = useBookQuery(bookId);
   const editor = useShelfEditor();
-  const shareLink = useShareLink();
+  const [isMenuVisible, setIsMenuVisible] = useState(false);
   const [isSendSheetVisible, setIsSendSheetVisible] = useState(false);
   const book = query.data;
+
+  // Shelf changes are cached under the id of the edition that absorbed a merged one.
+  useEffect(() => {
+    if (book && book.id !== bookId) navigation.setParams({ bookId: book.id });
+  }, [book, bookId, navigation]);
 
   if (!book) {
     return (
@@ -64,15 +72,10 @@ export function BookDetailScreen({
     label: t('chat.share.title'),
     onPress: () => setIsSendSheetVisible(true),
   };
-  const shareAction = {
-    icon: Share2,
-    label: t('book.share'),
-    onPress: () => shareLink({ name: 'BookDetail', params: { bookId } }, book.title),
-  };
-  const optionsAction = {
+  const menuAction = {
     icon: Ellipsis,
-    label: t('shelf.options'),
-    onPress: () => editor.openSheet('options', { book, entry: book.shelfEntry }),
+    label: t('catalog.options'),
+    onPress: () => setIsMenuVisible(true),
   };
 
   return (
@@ -80,7 +83,7 @@ export function BookDetailScreen({
       <DetailScreenLayout
         title={book.title}
         onBack={navigation.goBack}
-        actions={[sendAction, shareAction, ...(book.shelfEntry ? [optionsAction] : [])]}
+        actions={[sendAction, menuAction]}
         hero={<BookHero book={book} />}
         card={
           <>
@@ -101,14 +104,27 @@ export function BookDetailScreen({
       >
         <View style={styles.sections}>
           <OfflineBanner message={t('shelf.offline')} style={styles.banner} />
-          <View>
-            <SectionHeader title={t('book.blurb.title')} />
-            <ExpandableText tone="secondary" text={book.blurb ?? t('book.blurb.missing')} />
-          </View>
+          {!book.isListed && (
+            <Banner
+              icon={Info}
+              title={t('catalog.unlisted.title')}
+              message={t('catalog.unlisted.message')}
+              style={styles.banner}
+            />
+          )}
+          <BookBlurb book={book} />
           {book.editionCount > 1 && <EditionList book={book} />}
+          {book.editionCount > 1 && <TranslationList book={book} />}
+          <BookCredits book={book} />
           <SectionHeader title={t('book.reviews.title')} />
         </View>
       </DetailScreenLayout>
+      <BookOptionsSheet
+        book={book}
+        editor={editor}
+        visible={isMenuVisible}
+        onClose={() => setIsMenuVisible(false)}
+      />
       <ShelfEditorSheets editor={editor} />
       <SendToChatSheet
         book={book}

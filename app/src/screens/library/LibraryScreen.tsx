@@ -1,14 +1,16 @@
 import { TEXT_LIMITS, type Book } from '@derkenar/contract';
 import BookMarked from 'lucide-react-native/icons/book-marked';
+import ScanBarcode from 'lucide-react-native/icons/scan-barcode';
 import { useCallback, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Keyboard } from 'react-native';
+import { Keyboard, View } from 'react-native';
 import { Screen } from '../../components/layouts/Screen';
 import { ScreenHeader } from '../../components/layouts/ScreenHeader';
 import { BookSearchResults } from '../../components/library/BookSearchResults';
 import { LibraryOverview } from '../../components/library/LibraryOverview';
 import { OfflineBanner } from '../../components/network/OfflineBanner';
 import { Button } from '../../components/ui/Button';
+import { IconButton } from '../../components/ui/IconButton';
 import { SearchField } from '../../components/ui/SearchField';
 import { useBookSearchQuery } from '../../hooks/books/useBookQueries';
 import { useIsbnMatch } from '../../hooks/library/useIsbnMatch';
@@ -49,15 +51,23 @@ export function LibraryScreen({ navigation }: TabScreenProps<'Library'>): ReactE
         }
       />
       <OfflineBanner message={t('library.offline')} />
-      <SearchField
-        label={t('library.searchLabel')}
-        placeholder={t('library.searchPlaceholder')}
-        maxLength={TEXT_LIMITS.searchQuery}
-        value={text}
-        onChangeText={setText}
-        onSubmitEditing={() => addSearch(text)}
-        style={styles.searchField}
-      />
+      <View style={styles.searchRow}>
+        <SearchField
+          label={t('library.searchLabel')}
+          placeholder={t('library.searchPlaceholder')}
+          maxLength={TEXT_LIMITS.searchQuery}
+          value={text}
+          onChangeText={setText}
+          onSubmitEditing={() => addSearch(text)}
+          style={styles.searchField}
+        />
+        <IconButton
+          icon={ScanBarcode}
+          variant="filled"
+          label={t('scanner.title')}
+          onPress={() => navigation.navigate('Scanner')}
+        />
+      </View>
       {searchText ? (
         <BookSearchResults search={search} onBookPress={openResult} onClear={() => setText('')} />
       ) : (
@@ -68,5 +78,12 @@ export function LibraryScreen({ navigation }: TabScreenProps<'Library'>): ReactE
 }
 
 const useStyles = createStyles(({ spacing }) => ({
-  searchField: { marginHorizontal: spacing.md, marginBottom: spacing.sm },
+  searchField: { flex: 1 },
+  searchRow: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.sm,
+    marginHorizontal: spacing.md,
+    marginBottom: spacing.sm,
+  },
 }));

@@ -1,11 +1,11 @@
 import type { ShelfItem } from '@derkenar/contract';
-import Plus from 'lucide-react-native/icons/plus';
 import { useCallback, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { MyLibraryMenu } from '../../components/shelf/MyLibraryMenu';
 import { ShelfBrowser } from '../../components/shelf/ShelfBrowser';
 import { ShelfEditorSheets } from '../../components/shelf/ShelfEditorSheets';
+import { Button } from '../../components/ui/Button';
 import { EmptyState } from '../../components/ui/EmptyState';
-import { IconButton } from '../../components/ui/IconButton';
 import { useShelfEditor } from '../../hooks/library/useShelfEditor';
 import { useCurrentUser } from '../../hooks/users/useCurrentUser';
 import type { RootStackScreenProps } from '../../navigation/types';
@@ -31,22 +31,22 @@ export function MyLibraryScreen({
         userId={user.id}
         initialShelf={route.params?.shelf}
         fallbackCounts={user.shelfCounts}
-        headerAction={
-          <IconButton
-            icon={Plus}
-            variant="filled"
-            label={t('shelf.addBook')}
-            onPress={openLibrary}
-          />
-        }
+        headerAction={<MyLibraryMenu onSearch={openLibrary} />}
         onOptionsPress={openOptions}
         renderEmptyShelf={shelf => (
-          <EmptyState
-            illustration="shelf"
-            title={t('shelf.empty.title')}
-            message={t(`shelf.empty.${shelf}`)}
-            action={{ label: t('shelf.empty.action'), onPress: openLibrary }}
-          />
+          <>
+            <EmptyState
+              illustration="shelf"
+              title={t('shelf.empty.title')}
+              message={t(`shelf.empty.${shelf}`)}
+              action={{ label: t('shelf.empty.action'), onPress: openLibrary }}
+            />
+            <Button
+              variant="link"
+              label={t('shelfImport.action')}
+              onPress={() => navigation.navigate('ShelfImport')}
+            />
+          </>
         )}
       />
       <ShelfEditorSheets editor={editor} />

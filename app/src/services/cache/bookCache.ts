@@ -9,11 +9,16 @@ import { defineUpdate, type CacheUpdate } from './cacheUpdate';
 import { mapItems, type PagedData } from './pagedData';
 
 export const bookKeys = {
+  all: ['books'] as const,
+  contributor: (id: string) => ['books', 'contributor', id] as const,
+  publisher: (id: string) => ['books', 'publisher', id] as const,
+  translations: ['books', 'translations'] as const,
   detail: (bookId: string) => ['books', 'detail', bookId] as const,
   libraryRows: ['books', 'libraryRows'] as const,
   /** Every paged query of `Book`. */
   lists: ['books', 'list'] as const,
   search: (text: string) => ['books', 'list', 'search', text] as const,
+  credited: (role: string, id: string) => ['books', 'list', role, id] as const,
   editions: (bookId: string) => ['books', 'list', 'editions', bookId] as const,
 };
 

@@ -130,6 +130,7 @@ export function listShelfQueryKeys(accountId: string, bookId: string): QueryKey[
   return [
     shelfKeys.byUser(accountId),
     bookKeys.detail(bookId),
+    bookKeys.translations,
     userKeys.current,
     userKeys.profiles,
   ];

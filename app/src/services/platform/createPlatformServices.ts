@@ -1,7 +1,9 @@
 import { createAuthBrowser } from './authBrowser';
 import { backgroundSync } from './backgroundSync';
+import { BarcodeCamera } from './BarcodeCamera';
 import { calendar } from './calendar';
 import { datePicker } from './datePicker';
+import { documentPicker } from './documentPicker';
 import { files } from './files';
 import { createFileStore } from './fileStore';
 import { createLocalNotifications } from './localNotifications';
@@ -27,5 +29,7 @@ export function createPlatformServices(): PlatformServices {
     maps,
     mediaPermissions,
     MeetingView: MeetingWebView,
+    documentPicker,
+    BarcodeScanner: BarcodeCamera,
   };
 }

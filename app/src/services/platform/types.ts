@@ -1,11 +1,13 @@
 import type { Locale } from '@derkenar/contract';
 import type { ComponentType, Ref } from 'react';
-import type { BackgroundSync } from './backgroundSync';
+import { type BackgroundSync } from './backgroundSync';
+import type { BarcodeScannerProps } from './BarcodeCamera';
 import type { Calendar } from './calendar';
+import { type DocumentPicker } from './documentPicker';
 import type { FileStore } from './fileStore';
 import type { LocalNotifications } from './localNotifications';
 import type { Maps } from './maps';
-import type { MediaPermissions } from './mediaPermissions';
+import { type MediaPermissions } from './mediaPermissions';
 
 export interface SecureStorage {
   getItem: (key: string) => Promise<string | null>;
@@ -75,6 +77,8 @@ export interface PlatformServices {
   secureStorage: SecureStorage;
   fileStore: FileStore;
   files: Files;
+  documentPicker: DocumentPicker;
+  BarcodeScanner: ComponentType<BarcodeScannerProps>;
   datePicker: DatePicker;
   sharing: Sharing;
   authBrowser: AuthBrowser;

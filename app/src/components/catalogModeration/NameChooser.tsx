@@ -1,0 +1,65 @@
+import { TEXT_LIMITS } from '@derkenar/contract';
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import { useNameSearchQuery, type NameCandidate } from '../../hooks/books/useCatalogModeration';
+import { useFormatEditionCount } from '../../hooks/books/useFormatEditionCount';
+import { PagedList } from '../layouts/PagedList';
+import { getSearchListProps } from '../library/getSearchListProps';
+import { Avatar } from '../ui/Avatar';
+import { EmptyState } from '../ui/EmptyState';
+import { ListRow } from '../ui/ListRow';
+import { SearchField } from '../ui/SearchField';
+
+interface NameChooserProps {
+  kind: 'contributor' | 'publisher';
+  excludedId: string;
+  onSelect: (candidate: NameCandidate) => void;
+}
+
+/** Searches contributors or publishers by name. */
+export function NameChooser({ kind, excludedId, onSelect }: NameChooserProps): ReactElement {
+  const { t } = useTranslation();
+  const formatEditionCount = useFormatEditionCount();
+  const [text, setText] = useState('');
+  const search = useNameSearchQuery(kind, text);
+  const { query, items } = getSearchListProps(search);
+  return (
+    <>
+      <SearchField
+        autoFocus
+        label={t('catalogModeration.merge.search')}
+        maxLength={TEXT_LIMITS.searchQuery}
+        value={text}
+        onChangeText={setText}
+        style={styles.searchField}
+      />
+      {search.searchText !== '' && (
+        <PagedList
+          query={query}
+          items={items.filter(({ id }) => id !== excludedId)}
+          renderItem={({ item }) => (
+            <ListRow
+              leading={<Avatar name={item.name} />}
+              label={item.name}
+              description={formatEditionCount(item.editionCount)}
+              onPress={() => onSelect(item)}
+            />
+          )}
+          keyExtractor={({ id }) => id}
+          rowLayout="grouped"
+          skeleton="person"
+          empty={
+            <EmptyState
+              illustration="search"
+              title={t('catalog.noCandidates.title')}
+              message={t('catalog.noCandidates.search')}
+            />
+          }
+        />
+      )}
+    </>
+  );
+}
+
+const styles = StyleSheet.create({ searchField: { marginHorizontal: 16, marginBottom: 12 } });

@@ -1,0 +1,104 @@
+import { bookSuggestionRoutes, type BookSuggestion } from '@derkenar/contract';
+import BookPlus from 'lucide-react-native/icons/book-plus';
+import PenLine from 'lucide-react-native/icons/pen-line';
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { useConfirm } from '../../context/ConfirmDialogContext';
+import { useCatalogMutation } from '../../hooks/books/useCatalogModeration';
+import { usePushScreen } from '../../hooks/feed/usePushScreen';
+import { useFormatDateTime } from '../../hooks/moderation/useFormatDateTime';
+import { AttachedBook } from '../book/AttachedBook';
+import { joinDetails } from '../book/joinDetails';
+import { layoutStyles } from '../moderation/layoutStyles';
+import { Button } from '../ui/Button';
+import { Card } from '../ui/Card';
+import { Checkbox } from '../ui/Checkbox';
+import { Tag } from '../ui/Tag';
+import { Text } from '../ui/Text';
+import { SuggestionChanges } from './SuggestionChanges';
+
+/** A pending suggestion with its three answers. It holds state, so key it by the suggestion's id. */
+export function SuggestionCard({ suggestion }: { suggestion: BookSuggestion }): ReactElement {
+  const { t } = useTranslation();
+  const confirm = useConfirm();
+  const pushScreen = usePushScreen();
+  const formatDateTime = useFormatDateTime();
+  const [acceptsCover, setAcceptsCover] = useState(true);
+  const { id, kind, book, bookId, fields, user } = suggestion;
+  const { mutate, isPending, variables } = useCatalogMutation(
+    (isApproved: boolean, apiClient) =>
+      apiClient.call(bookSuggestionRoutes.decideSuggestion, {
+        params: { id },
+        body: { isApproved, acceptsCover },
+      }),
+    isApproved => t(isApproved ? 'catalogModeration.approved' : 'catalogModeration.rejected'),
+  );
+
+  async function confirmRejection(): Promise<void> {
+    const isConfirmed = await confirm({
+      title: t('catalogModeration.rejectQuestion'),
+      message: t('catalogModeration.rejectMessage'),
+      confirmLabel: t('catalogModeration.reject'),
+      destructive: true,
+    });
+    if (isConfirmed) mutate(false);
+  }
+
+  return (
+    <Card role="article" style={layoutStyles.card}>
+      <View style={layoutStyles.row}>
+        <Tag
+          tone={kind === 'edit' ? 'neutral' : 'warning'}
+          icon={kind === 'edit' ? PenLine : BookPlus}
+          label={t(`catalogModeration.kinds.${kind}`)}
+        />
+        <Text variant="small" tone="secondary" align="right" style={layoutStyles.fill}>
+          {joinDetails(user.displayName, formatDateTime(suggestion.createdAt))}
+        </Text>
+      </View>
+      <AttachedBook book={book} onPress={() => pushScreen('BookDetail', { bookId })} />
+      <SuggestionChanges suggestion={suggestion} />
+      {suggestion.cover && (
+        <Checkbox
+          label={t('catalogModeration.acceptCover')}
+          checked={acceptsCover}
+          onChange={setAcceptsCover}
+        />
+      )}
+      <View style={layoutStyles.row}>
+        <Button
+          variant="danger"
+          size="small"
+          label={t('catalogModeration.reject')}
+          disabled={isPending}
+          loading={isPending && !variables}
+          onPress={() => void confirmRejection()}
+          style={layoutStyles.grow}
+        />
+        <Button
+          variant="secondary"
+          size="small"
+          label={t('catalogModeration.correct')}
+          disabled={isPending}
+          onPress={() =>
+            pushScreen('CorrectBook', {
+              bookId,
+              fields: { ...book, ...fields },
+              suggestion: { id, acceptsCover },
+            })
+          }
+          style={layoutStyles.grow}
+        />
+        <Button
+          size="small"
+          label={t('catalogModeration.approve')}
+          disabled={isPending}
+          loading={isPending && variables}
+          onPress={() => mutate(true)}
+          style={layoutStyles.grow}
+        />
+      </View>
+    </Card>
+  );
+}

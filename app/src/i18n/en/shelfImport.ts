@@ -1,0 +1,77 @@
+import type { shelfImport as turkish } from '../tr/shelfImport';
+
+export const shelfImport: typeof turkish = {
+  title: 'Import',
+  menu: 'Add, import and export',
+  action: 'Import your books',
+  actionDescription: 'Goodreads, StoryGraph or your own spreadsheet',
+  export: 'Export as CSV',
+  exportDescription: 'Your shelves, ratings, reviews and notes',
+  intro: {
+    title: 'Bring your reading history along',
+    message:
+      'Shelves, ratings, dates and reviews come with you. Nothing changes until you confirm.',
+  },
+  instructions: {
+    title: 'How to get the file',
+    goodreads: 'Open goodreads.com in a browser: My Books › Import and export › Export Library.',
+    storygraph: 'Manage Account › Export StoryGraph Library › Generate export.',
+    spreadsheet: 'Save a sheet with “Title” and “Author” columns as CSV.',
+  },
+  formats: {
+    goodreads: 'Goodreads',
+    storygraph: 'StoryGraph',
+    derkenar: 'Derkenar',
+    spreadsheet: 'Your own spreadsheet',
+  },
+  pick: 'Choose a file',
+  pickAnother: 'Choose another file',
+  retryEncoding: 'Try as a Turkish Excel file',
+  retryUnicode: 'Try as Unicode text',
+  confirm: 'Import to my library',
+  parsing: {
+    title: 'Reading your file',
+    message: 'Matching your books with the Library.',
+  },
+  running: {
+    title: 'Shelving your books',
+    message: 'The import continues if you leave this screen.',
+  },
+  progress: '{{processedCount, number}} of {{rowCount, number}} rows',
+  completed: {
+    title: 'Your books are on your shelves',
+    message: 'Nothing you had saved here was overwritten.',
+  },
+  openLibrary: 'Go to my library',
+  failed: 'Couldn’t import the file',
+  rowCount_one: '{{count, number}} row',
+  rowCount_other: '{{count, number}} rows',
+  shelves: 'Shelves',
+  totals: {
+    matchedCount: 'Found in the Library',
+    unlistedCount: 'Unlisted',
+    alreadyShelvedCount: 'Already on your shelves',
+    ratingCount: 'Ratings',
+    reviewCount: 'Reviews',
+  },
+  totalsNote:
+    'Books the Library lacks are shelved too. Your reviews won’t appear in anyone’s feed.',
+  mapping: 'Where should these go?',
+  noShelf: 'No shelf given',
+  notableRows: 'Rows worth a look',
+  rowNumber: 'Row {{rowNumber}}',
+  moreRows_one: 'There is {{count, number}} more row.',
+  moreRows_other: 'There are {{count, number}} more rows.',
+  remarks: {
+    moved_to_read: 'It has a rating, so it goes on Read.',
+    rating_rounded: 'The rating of {{sourceRating, number}} is rounded to {{rating, number}}.',
+    review_as_note: 'The review can’t be published, and is kept as a private note.',
+    ambiguous_match: 'Several books match, so it is added as unlisted.',
+    kept_private: 'Only you will see it on your shelf.',
+    duplicate: 'An earlier row has the same book.',
+    invalid_rating: 'The rating is unreadable and left out.',
+    invalid_date: 'The date is unreadable and left out.',
+    invalid_isbn: 'The ISBN is invalid and left out.',
+    missing_title: 'It has no title or ISBN, and is skipped.',
+  },
+};

@@ -1,0 +1,38 @@
+export const catalog = {
+  roles: {
+    author: 'Yazar',
+    translator: 'Çevirmen',
+    publisher: 'Yayınevi',
+  },
+  books: {
+    author: 'Yazdıkları',
+    translator: 'Çevirdikleri',
+    publisher: 'Yayımladıkları',
+  },
+  manyEditions: '{{limit, number}}+ baskı',
+  credits: 'Künye',
+  translations: 'Çevirileri karşılaştır',
+  currentTranslation: 'Bu çeviri',
+  options: 'Kitap seçenekleri',
+  empty: {
+    title: 'Kitap bulunamadı',
+    message: 'Kütüphanede bu ada bağlı bir kitap yok.',
+  },
+  unlisted: {
+    title: 'Katalog dışı kitap',
+    message:
+      'Rafına koyabilir, hakkında yazabilirsin. Bir moderatör onaylayana dek aramada çıkmaz.',
+  },
+  changeEdition: {
+    title: 'Baskıyı değiştir',
+    intro: 'Okuduğun baskıyı seç. Puanın, tarihin, notun ve incelemelerin de taşınır.',
+    question: 'Bu baskıya taşınsın mı?',
+    confirm: 'Taşı',
+    done: 'Kitap, seçtiğin baskıya taşındı.',
+  },
+  noCandidates: {
+    title: 'Başka bir kayıt yok',
+    search: 'Diğer kaydı yukarıdan ara.',
+    editions: 'Kütüphanede bu kitabın tek baskısı var. Seninkini önerebilirsin.',
+  },
+};

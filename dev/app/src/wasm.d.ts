@@ -1,0 +1,4 @@
+declare module '*.wasm' {
+  const assetModule: number;
+  export default assetModule;
+}

@@ -28,7 +28,7 @@ function createEmailAddress() {
 
 /** Signs in to a new account, which has no profile yet. */
 export function createAccount(server: AppServer) {
-  return signInWithoutCode(server.context.database, createEmailAddress());
+  return signInWithoutCode(server.context, createEmailAddress());
 }
 
 export async function createReader(server: AppServer, profile: Partial<ProfileInput> = {}) {
@@ -44,6 +44,6 @@ export async function createReader(server: AppServer, profile: Partial<ProfileIn
 export async function signInSampleReader(server: AppServer, handle: string) {
   const email = readSampleReaders().find(reader => reader.handle === handle)?.email;
   if (!email) throw new Error(`readers.json has no handle "${handle}"`);
-  const { token, user } = await signInWithoutCode(server.context.database, email);
+  const { token, user } = await signInWithoutCode(server.context, email);
   return buildReader(server, token, user!);
 }

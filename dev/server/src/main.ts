@@ -59,9 +59,12 @@ runCommand(async () => {
     ],
     environment: process.env,
   });
-  const { database } = backend.context;
   const testLogins = await listTestLogins(database);
-  const devTools = await buildDevTools({ database, mails: backend.mails, appOrigins });
+  const devTools = await buildDevTools({
+    context: backend.context,
+    mails: backend.mails,
+    appOrigins,
+  });
   await devTools.listen({ host, port: ports.DEV_TOOLS_PORT });
 
   const stopSignal = waitForStopSignal();

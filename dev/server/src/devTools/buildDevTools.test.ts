@@ -12,7 +12,7 @@ const { id } = await server.createReader({ handle: login.handle, displayName: lo
 await server.runSql('UPDATE accounts SET email = $1 WHERE id = $2', [login.email, id]);
 const otherReader = await server.createReader();
 const devTools = await buildDevTools({
-  database: server.context.database,
+  context: server.context,
   mails: [
     {
       recipients: [MARKUP],

@@ -1,4 +1,4 @@
-import type { Database } from '@derkenar/server/core/database';
+import type { ServerContext } from '@derkenar/server/core/context';
 import { sendHtmlPage } from '@derkenar/server/core/http/htmlPage';
 import cors from '@fastify/cors';
 import Fastify, { type FastifyInstance } from 'fastify';
@@ -10,7 +10,7 @@ import { listTestLogins, signInWithoutCode } from './testLogins';
 const signInBodySchema = z.object({ email: z.string() });
 
 interface DevToolsOptions {
-  database: Database;
+  context: ServerContext;
   mails: ReceivedMail[];
   /** The origins of the app. Their hosts are also the only ones that this server answers to. */
   appOrigins: string[];
@@ -18,7 +18,7 @@ interface DevToolsOptions {
 
 /** Builds the server of the inbox page and the test logins. It does not listen. */
 export async function buildDevTools({
-  database,
+  context,
   mails,
   appOrigins,
 }: DevToolsOptions): Promise<FastifyInstance> {
@@ -38,12 +38,14 @@ export async function buildDevTools({
       body: renderInbox(mails),
     }),
   );
-  app.get('/test-logins', () => listTestLogins(database));
+  app.get('/test-logins', () => listTestLogins(context.database));
   app.post('/test-logins/sign-in', async (request, reply) => {
     const email = signInBodySchema.safeParse(request.body).data?.email;
-    const login = (await listTestLogins(database)).find(candidate => candidate.email === email);
+    const login = (await listTestLogins(context.database)).find(
+      candidate => candidate.email === email,
+    );
     if (!login) return reply.code(422).send({ message: 'email must be one of GET /test-logins' });
-    return signInWithoutCode(database, login.email);
+    return signInWithoutCode(context, login.email);
   });
   return app;
 }

@@ -1,4 +1,5 @@
 import type { SignInResult } from '@derkenar/contract';
+import type { ServerContext } from '@derkenar/server/core/context';
 import type { Database } from '@derkenar/server/core/database';
 import { createSession } from '@derkenar/server/domains/auth/sessions';
 import { readSampleReaders } from '../seed/sampleData';
@@ -22,8 +23,8 @@ export async function listTestLogins(database: Database): Promise<TestLogin[]> {
 }
 
 /** Starts a session without a mailed code. A new `email` gives an account without a profile. */
-export function signInWithoutCode(database: Database, email: string): Promise<SignInResult> {
-  return database.runTransaction(transaction =>
+export function signInWithoutCode(context: ServerContext, email: string): Promise<SignInResult> {
+  return context.database.runTransaction(transaction =>
     createSession(context, transaction, { email, locale: 'tr' }),
   );
 }

@@ -4,6 +4,9 @@ export const TEXT_LIMITS = {
   comment: 1000,
   message: 2000,
   description: 2000,
+  quotation: 2000,
+  pollQuestion: 200,
+  pollOption: 100,
   reportNote: 2000,
   clubName: 60,
   district: 60,
@@ -59,3 +62,7 @@ export const TYPING_INTERVAL_MS = 3000;
 export const MAX_EVENT_DAYS = 31;
 /** Minutes before an event's start. */
 export const EVENT_REMINDER_MINUTES = [24 * 60, 60];
+
+export const MIN_POLL_OPTIONS = 2;
+export const MAX_POLL_OPTIONS = 10;
+export const MAX_SCHEDULE_SECTIONS = 52;

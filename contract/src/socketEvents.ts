@@ -14,6 +14,7 @@ export interface ServerToClientEvents {
   'conversation:changed': (payload: { channelId: string }) => void;
   typing: (payload: { channelId: string; userId: string; displayName: string }) => void;
   read: (payload: { channelId: string; messageId: string; userId: string }) => void;
+  'poll:changed': (payload: { pollId: string; clubId: string }) => void;
   /** The club's profile, channels, events or requests changed. */
   'club:changed': (payload: { clubId: string }) => void;
   /** The reader's own role or state changed. Unless `isMember`, drop the club's content. */

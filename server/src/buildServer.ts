@@ -24,7 +24,9 @@ import { registerPostCheckRoute } from './domains/moderation/postCheckRoute';
 import { registerModerationRoutes } from './domains/moderation/routes';
 import { registerTermRoutes } from './domains/moderation/terms/routes';
 import { registerNotificationRoutes } from './domains/notifications/routes';
+import { registerPollRoutes } from './domains/polls/routes';
 import { registerPostRoutes } from './domains/posts/routes';
+import { registerScheduleRoutes } from './domains/schedules/routes';
 import { registerShelfRoutes } from './domains/shelves/routes';
 import { registerUserRoutes } from './domains/users/routes';
 import { loadProhibitedTerms, pollProhibitedTerms } from './policy/prohibitedTerms/termCache';
@@ -52,6 +54,8 @@ const ROUTE_REGISTRATIONS: ((router: Router, context: ServerContext) => void | P
   registerMessageRoutes,
   registerEventRoutes,
   registerMeetingRoutes,
+  registerPollRoutes,
+  registerScheduleRoutes,
   registerModerationRoutes,
   registerCatalogRoutes,
   registerShelfImportRoutes,

@@ -11,6 +11,7 @@ import { eventJobs } from './domains/events/jobs';
 import { mediaJobs } from './domains/media/jobs';
 import { moderationJobs } from './domains/moderation/jobs';
 import { notificationJobs } from './domains/notifications/jobs';
+import { scheduleJobs } from './domains/schedules/jobs';
 import { revokeIdentitiesJob } from './workflows/accountData/deleteAccount';
 import { purgeAccountsJob } from './workflows/accountData/purgeAccount';
 import { absorbUnlistedBooksJob } from './workflows/catalog/absorbUnlistedBooks';
@@ -23,6 +24,7 @@ const JOBS: Job<never>[] = [
   ...mediaJobs,
   ...notificationJobs,
   ...eventJobs,
+  ...scheduleJobs,
   ...moderationJobs,
   revokeIdentitiesJob,
   purgeAccountsJob,

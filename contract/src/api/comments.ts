@@ -10,6 +10,7 @@ import {
 } from './common';
 import { authoredItemSchema } from './posts';
 import { defineRoutes } from './route';
+import { spoilerInputSchema } from './spoilers';
 
 const commentSchema = authoredItemSchema.extend({
   postId: z.string(),
@@ -20,7 +21,7 @@ export type Comment = z.infer<typeof commentSchema>;
 
 export const commentTextSchema = createTextSchema('comment');
 
-const commentInputSchema = z.object({
+const commentInputSchema = spoilerInputSchema.extend({
   idempotencyKey: idempotencyKeySchema,
   text: commentTextSchema,
   /** The comment answered. A reply to a reply joins the same top-level comment. */

@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { TEXT_LIMITS, type TextKind } from '../limits';
+import { MAX_PAGE_COUNT, TEXT_LIMITS, type TextKind } from '../limits';
 import type { FieldErrorCode } from '../messages';
 import { findTextViolation, normalizeText } from '../text';
 
@@ -41,6 +41,8 @@ export const instantInputSchema = z.iso
 export const calendarDateSchema = z.iso
   .date(withError('invalid_date'))
   .refine(date => date >= '1900-01-01', withError('invalid_date'));
+
+export const pageNumberSchema = z.int().min(1).max(MAX_PAGE_COUNT);
 
 interface TextOptions {
   isRequired?: boolean;

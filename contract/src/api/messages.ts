@@ -13,6 +13,7 @@ import {
 } from './common';
 import { photoSchema } from './media';
 import { defineRoutes } from './route';
+import { spoilerFieldsSchema, spoilerInputSchema } from './spoilers';
 import { userSummarySchema } from './users';
 
 export const REACTIONS = ['❤️', '👍', '😂', '😮', '😢', '👏'] as const;
@@ -22,7 +23,9 @@ export const messagePreviewSchema = z.object({
   id: z.string(),
   senderId: z.string().nullable(),
   text: z.string(),
-  attachment: z.enum(['photo', 'post', 'book']).nullable(),
+  attachment: z.enum(['photo', 'post', 'book', 'poll']).nullable(),
+  /** A marked message's preview has no text. */
+  isSpoiler: z.boolean(),
   /** Only a `visible` message has content. */
   status: z.enum(['visible', 'hidden', 'deleted']),
   sentAt: instantSchema,
@@ -31,7 +34,9 @@ export type MessagePreview = z.infer<typeof messagePreviewSchema>;
 
 /** Ids are decimal integers that increase within a conversation: they give its one order. */
 export const messageSchema = messagePreviewSchema.extend({
+  ...spoilerFieldsSchema.shape,
   conversationId: z.string(),
+  pollId: z.string().nullable(),
   clubId: z.string().nullable(),
   sender: userSummarySchema,
   photoUrl: z.string().nullable(),
@@ -59,6 +64,7 @@ export const messageTextSchema = createTextSchema('message');
 
 export const messageInputSchema = z
   .object({
+    ...spoilerInputSchema.shape,
     channelId: idSchema,
     idempotencyKey: idempotencyKeySchema,
     /** Can be empty beside a photo, post or book. */

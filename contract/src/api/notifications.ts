@@ -17,6 +17,7 @@ export const NOTIFICATION_TYPES = [
   'club_admin',
   'club_announcement',
   'club_book',
+  'club_poll',
   'event_created',
   'meeting_started',
   'event_reminder',

@@ -9,6 +9,7 @@ import {
   idParamsSchema,
   idSchema,
   instantSchema,
+  pageNumberSchema,
   pageQuerySchema,
   retractionSchema,
   withError,
@@ -16,10 +17,11 @@ import {
 import { photoSchema } from './media';
 import { defineRoutes } from './route';
 import { ratingSchema } from './shelfEntry';
+import { spoilerFieldsSchema, spoilerInputSchema } from './spoilers';
 import { followStateSchema, userPageSchema, userSummarySchema } from './users';
 
 /** The fields that posts and comments share. */
-export const authoredItemSchema = z.object({
+export const authoredItemSchema = spoilerFieldsSchema.extend({
   id: z.string(),
   authorId: z.string().nullable(),
   author: userSummarySchema,
@@ -39,7 +41,7 @@ export const COMMENT_POLICIES = ['everyone', 'followed', 'closed'] as const;
 const commentPolicySchema = z.enum(COMMENT_POLICIES);
 export type CommentPolicy = z.infer<typeof commentPolicySchema>;
 
-const postKindSchema = z.enum(['text', 'review']);
+const postKindSchema = z.enum(['text', 'review', 'quotation']);
 export type PostKind = z.infer<typeof postKindSchema>;
 
 const postSchema = authoredItemSchema.extend({
@@ -59,6 +61,11 @@ const postSchema = authoredItemSchema.extend({
   likeCount: z.number(),
   commentCount: z.number(),
   isLiked: z.boolean(),
+  isSaved: z.boolean(),
+  quotation: z.object({ text: z.string(), page: z.number().nullable() }).nullable(),
+  /** It can be shared as an image: it is not club-only, and is the viewer's own or a public account's. */
+  isShareable: z.boolean(),
+  isAuthorPrivate: z.boolean(),
   commentPolicy: commentPolicySchema,
   /** The comment policy lets the viewer comment. */
   canComment: z.boolean(),
@@ -68,10 +75,31 @@ const postPageSchema = createPageSchema(postSchema);
 
 export const postTextSchema = createTextSchema('post');
 
-const postInputSchema = z
-  .object({
+const quotationInputSchema = z.object({
+  text: createTextSchema('quotation'),
+  page: pageNumberSchema.nullish(),
+});
+
+const postContentSchema = z.object({
+  /** Can be empty beside a quotation. */
+  text: createTextSchema('post', { isRequired: false }),
+  quotation: quotationInputSchema.nullish(),
+  ...spoilerInputSchema.shape,
+});
+
+function hasText({ text, quotation }: z.output<typeof postContentSchema>): boolean {
+  return Boolean(quotation) || postTextSchema.safeParse(text).success;
+}
+
+const TEXT_REQUIRED = { path: ['text'], ...withError('required') };
+
+/** An omitted quotation or spoiler mark stays as it is. */
+const postChangeSchema = postContentSchema.refine(hasText, TEXT_REQUIRED);
+export type PostChange = z.output<typeof postChangeSchema>;
+
+const postInputSchema = postContentSchema
+  .extend({
     idempotencyKey: idempotencyKeySchema,
-    text: postTextSchema,
     mediaIds: z.array(idSchema).max(MAX_PHOTOS_PER_POST, withError('too_many_photos')).optional(),
     /** Alt text for the photo at the same index of `mediaIds`; empty for none. */
     altTexts: z
@@ -84,6 +112,12 @@ const postInputSchema = z
     /** The audience: one joined club, or the public when omitted. */
     clubId: idSchema.nullish(),
   })
+  .refine(hasText, TEXT_REQUIRED)
+  .refine(post => !post.quotation || Boolean(post.bookId), {
+    path: ['bookId'],
+    ...withError('quotation_requires_book'),
+  })
+  .refine(post => !post.quotation || !post.rating, { path: ['rating'] })
   .refine(post => !post.rating || Boolean(post.bookId), {
     path: ['rating'],
     ...withError('rating_requires_book'),
@@ -110,7 +144,7 @@ export const postRoutes = defineRoutes({
     path: '/posts/:id',
     summary: 'Edit an own post’s text',
     params: idParamsSchema,
-    body: z.object({ text: postTextSchema }),
+    body: postChangeSchema,
     response: postSchema,
   },
   setCommentPolicy: {
@@ -172,6 +206,33 @@ export const postRoutes = defineRoutes({
     params: idParamsSchema,
     query: pageQuerySchema,
     response: postPageSchema,
+  },
+  listBookQuotations: {
+    method: 'GET',
+    path: '/books/:id/quotations',
+    summary: 'List the quotations of every edition of a book',
+    params: idParamsSchema,
+    query: pageQuerySchema,
+    response: postPageSchema,
+  },
+  listSavedPosts: {
+    method: 'GET',
+    path: '/me/saved-posts',
+    summary: 'List saved posts, latest saved first',
+    query: pageQuerySchema,
+    response: postPageSchema,
+  },
+  savePost: {
+    method: 'PUT',
+    path: '/me/saved-posts/:id',
+    summary: 'Save a post',
+    params: idParamsSchema,
+  },
+  unsavePost: {
+    method: 'DELETE',
+    path: '/me/saved-posts/:id',
+    summary: 'Remove a saved post',
+    params: idParamsSchema,
   },
   likePost: {
     method: 'PUT',

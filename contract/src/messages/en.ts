@@ -45,6 +45,8 @@ export const errorMessages: typeof turkishMessages.errorMessages = {
   prohibited_term: 'The text has a term that breaks the community rules.',
   already_decided: 'Another moderator has already acted on this case. Refresh the list.',
   appeal_unavailable: 'You can appeal each decision only once.',
+  poll_closed: 'This poll is closed.',
+  no_current_book: 'Choose the club’s current book first.',
   rate_limited: 'Too many tries. Wait a little and try again.',
   internal_error: 'Something went wrong on our side. Try again.',
   mail_unavailable: 'We cannot send email right now. Try again in a few minutes.',
@@ -81,5 +83,10 @@ export const fieldMessages: typeof turkishMessages.fieldMessages = {
   event_too_long: 'An event can last at most {max} days.',
   prohibited_term:
     'You cannot use “{word}”: the community rules allow no slurs or hate speech. Change the text and try again.',
+  invalid_option_count: 'A poll needs 2 to 10 options.',
+  past_time: 'Choose a time in the future.',
+  overlapping_section: 'This section overlaps the one before it.',
+  section_date_order: 'The date cannot be before the previous section’s.',
+  quotation_requires_book: 'Choose the book that you are quoting.',
   own_account: 'You cannot do this to your own account.',
 };

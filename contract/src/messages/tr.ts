@@ -45,6 +45,8 @@ export const errorMessages: Record<ErrorCode, string> = {
   prohibited_term: 'Metinde topluluk kurallarına aykırı bir ifade var.',
   already_decided: 'Bu kayıt için başka bir moderatör işlem yapmış. Listeyi yenile.',
   appeal_unavailable: 'Her karara yalnızca bir kez itiraz edebilirsin.',
+  poll_closed: 'Bu anket kapandı.',
+  no_current_book: 'Önce kulübün okuduğu kitabı seç.',
   rate_limited: 'Çok sık denedin. Biraz bekleyip yeniden dene.',
   internal_error: 'Bizden kaynaklanan bir sorun oldu. Yeniden dene.',
   mail_unavailable: 'Şu an e-posta gönderemiyoruz. Birkaç dakika sonra yeniden dene.',
@@ -82,5 +84,10 @@ export const fieldMessages = {
   event_too_long: 'Bir etkinlik en fazla {max} gün sürebilir.',
   prohibited_term:
     '“{word}” ifadesini kullanamazsın: topluluk kuralları hakaret ve nefret söylemine izin vermez. Metni düzeltip yeniden dene.',
+  invalid_option_count: 'Bir ankette 2 ile 10 arasında seçenek olmalı.',
+  past_time: 'İleri bir zaman seç.',
+  overlapping_section: 'Bu bölüm öncekiyle çakışıyor.',
+  section_date_order: 'Tarih, önceki bölümün tarihinden erken olamaz.',
+  quotation_requires_book: 'Alıntının hangi kitaptan olduğunu seç.',
   own_account: 'Bunu kendi hesabın için yapamazsın.',
 };

@@ -34,3 +34,12 @@ export function areAttendeesVisible(viewerId: IdExpression, eventAlias: string):
     else false
   end)`;
 }
+
+/** A member's progress shows in the club unless they hide it. A private account must choose to show it. */
+export function isProgressShared(userId: IdExpression, clubId: IdExpression): Condition {
+  return sql`(
+    select coalesce(sharing.shares_progress, not sharer.is_private)
+    from memberships as sharing join users as sharer on sharer.id = sharing.user_id
+    where sharing.user_id = ${userId} and sharing.club_id = ${clubId}
+  )`;
+}

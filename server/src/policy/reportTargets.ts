@@ -55,7 +55,7 @@ const CONTENT_QUERIES: Record<
 > = {
   post: defineOptionalRowQuery(
     ({ id, reporterId }) => sql`
-      select author.id as "authorId", ${selectContent(sql`posts.text`, 'post', id)},
+      select author.id as "authorId", ${selectContent(sql`posts.quotation_text, nullif(posts.text, '')`, 'post', id)},
         ${isPostPublic} as "isPublic", ${canOpenPost(reporterId)} as "isReportable"
       from posts join users as author on author.id = posts.author_id
       where posts.id = ${id}`,

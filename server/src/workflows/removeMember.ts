@@ -7,6 +7,7 @@ import type { MembershipKey } from '../domains/clubs/memberships/queries';
 import { changeMembership, endOwnMembership } from '../domains/clubs/memberships/service';
 import { deleteUpcomingRsvps } from '../domains/events/rsvpQueries';
 import { lockClubChannels } from '../domains/messages/access';
+import { deleteOpenVotes } from '../domains/polls/queries';
 
 /** Ends what depends on a membership. No message of the reader's commits after this transaction. */
 export async function revokeClubAccess(
@@ -15,6 +16,7 @@ export async function revokeClubAccess(
 ): Promise<void> {
   await lockClubChannels(transaction, key);
   await deleteUpcomingRsvps(transaction, key);
+  await deleteOpenVotes(transaction, key);
   await signalAccessChange(transaction);
 }
 

@@ -1,6 +1,6 @@
 import { sql } from 'kysely';
 import type { Executor, Transaction } from '../../core/database';
-import { RequestError, requireFound } from '../../core/errors';
+import { createFieldError, RequestError, requireFound } from '../../core/errors';
 import { defineQuery, type Params } from '../../core/query';
 import { resolveBookId } from './fields';
 
@@ -65,4 +65,14 @@ export async function lockEditions<Ids extends string[]>(
   if (editions.some(edition => !lockedIds.has(edition.workId)))
     return lockEditions<Ids>(transaction, bookIds);
   return editions as { [Index in keyof Ids]: Edition };
+}
+
+/** Throws an error for the field at `path` when `page` is past the end of the book. */
+export function assertPageInBook(
+  { pageCount }: Pick<Edition, 'pageCount'>,
+  page: number | null | undefined,
+  path: string,
+): void {
+  if (pageCount && page && page > pageCount)
+    throw createFieldError(path, { code: 'page_out_of_range', max: pageCount });
 }

@@ -116,3 +116,16 @@ export const updateClubHidden = defineQuery(
   ({ id, isHidden }: Params<{ id: string; isHidden: boolean }>) =>
     db.updateTable('clubs').set({ is_hidden: isHidden }).where('id', '=', id),
 );
+
+export const finishClubBook = defineQuery(({ clubId }: Params<{ clubId: string }>) =>
+  db
+    .updateTable('club_books')
+    .set({ finished_at: sql`now()` })
+    .where('club_id', '=', clubId)
+    .where('finished_at', 'is', null),
+);
+
+export const insertClubBook = defineQuery(
+  ({ clubId, bookId }: Params<{ clubId: string; bookId: string }>) =>
+    db.insertInto('club_books').values({ club_id: clubId, book_id: bookId }),
+);

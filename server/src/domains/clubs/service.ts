@@ -23,7 +23,9 @@ import { announceClubChange, lockClub, type ClubState } from './access';
 import { setMembership } from './memberships/transition';
 import {
   findClubDetail,
+  finishClubBook,
   insertClub,
+  insertClubBook,
   updateClubProfile,
   updateCover,
   updateCurrentBook,
@@ -90,8 +92,10 @@ async function applyClubChange(
 
   const memberIds = await announceClubChange(context, transaction, clubId);
   if (currentBookId === undefined || currentBookId === club.currentBookId) return;
+  await finishClubBook(transaction, { clubId });
   if (currentBookId) {
     await requireBook(transaction, currentBookId);
+    await insertClubBook(transaction, { clubId, bookId: currentBookId });
     await enqueueNotifications(
       context,
       transaction,

@@ -21,6 +21,7 @@ export interface ConversationAccess extends Pick<
 > {
   clubId: string | null;
   otherUserId: string | null;
+  currentBookId: string | null;
   isAnnouncement: boolean;
   /** The viewer sees only the messages after this id. */
   clearedId: string;
@@ -64,6 +65,7 @@ export function selectVisibleConversations(
 export const accessFields: Fields<ConversationAccess> = {
   id: sql`conversations.id`,
   clubId: sql`conversations.club_id`,
+  currentBookId: sql`(select current_book_id from clubs where clubs.id = conversations.club_id)`,
   otherUserId: sql`state.other_user_id`,
   sequence: sql`conversations.sequence`,
   isAdmin: sql`(memberships.role = 'admin') is true`,

@@ -6,6 +6,7 @@ import { isMessageContentVisible } from '../../policy/chatVisibility';
 import { getAuthorFields } from '../../policy/userSummary';
 import { isUnblocked, type Condition, type IdExpression } from '../../policy/visibility';
 import { selectBookSummary } from '../books/fields';
+import { getSpoilerFields } from '../books/spoilers';
 import { getAttachedPhotos } from '../media/fields';
 
 const PREVIEW_LENGTH = 200;
@@ -17,12 +18,15 @@ export function getPreviewContentFields(
   const message = sql.table(messageAlias);
   return {
     id: sql`${message}.id::text`,
-    text: sql`case when ${message}.status = 'visible' then left(${message}.text, ${PREVIEW_LENGTH}) else '' end`,
+    text: sql`case when ${message}.status = 'visible' and not ${message}.is_spoiler
+      then left(${message}.text, ${PREVIEW_LENGTH}) else '' end`,
     attachment: sql`case when ${message}.status <> 'visible' then null
+      when ${message}.poll_id is not null then 'poll'
       when ${message}.has_photo then 'photo'
       when ${message}.shared_post_id is not null then 'post'
       when ${message}.shared_book_id is not null then 'book' end`,
     status: sql`${message}.status`,
+    isSpoiler: sql`${message}.is_spoiler`,
     sentAt: sql`${message}.sent_at`,
   };
 }
@@ -61,7 +65,9 @@ export function getMessageFields({
   const { authorId, author } = getAuthorFields('sender');
   return {
     ...getPreviewContentFields('messages'),
+    ...getSpoilerFields('messages'),
     text: sql`messages.text`,
+    pollId: sql`messages.poll_id`,
     conversationId: sql`messages.conversation_id`,
     clubId: sql`${clubId}::text`,
     senderId: authorId,
@@ -92,6 +98,7 @@ const NO_CONTENT = {
   photo: null,
   photoUrl: null,
   sharedPostId: null,
+  pollId: null,
   sharedBook: null,
   replyToId: null,
   replyTo: null,

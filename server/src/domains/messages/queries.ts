@@ -10,9 +10,11 @@ import {
   type Params,
 } from '../../core/query';
 import type { ValidatedText } from '../../policy/textValidation';
+import { getSpoilerColumns, type SpoilerMark } from '../books/spoilers';
 import { getMessageFields } from './fields';
 
-interface MessageValues {
+interface MessageValues extends SpoilerMark {
+  pollId?: string;
   conversationId: string;
   senderId: string;
   idempotencyKey: string;
@@ -25,24 +27,36 @@ interface MessageValues {
 }
 
 /** The id exceeds the conversation's last one even if the clock steps back. */
-export const insertMessage = defineRowQuery(
-  (params: Params<MessageValues>) => sql<{ id: string }>`
-    with advanced as (
-      update conversations
-      set sequence = sequence + 1, last_message_at = clock_timestamp(),
-        last_message_id = greatest(create_time_ordered_id(), last_message_id + 1)
-      where id = ${params.conversationId}
-      returning sequence, last_message_id, last_message_at
+export const insertMessage = defineRowQuery((params: Params<MessageValues>) =>
+  db
+    .with('advanced', query =>
+      query
+        .updateTable('conversations')
+        .set({
+          sequence: sql`sequence + 1`,
+          last_message_at: sql`clock_timestamp()`,
+          last_message_id: sql`greatest(create_time_ordered_id(), last_message_id + 1)`,
+        })
+        .where('id', '=', params.conversationId)
+        .returning(['sequence', 'last_message_id']),
     )
-    insert into messages (
-      id, sequence, sent_at, conversation_id, sender_id, idempotency_key, text, search_vector,
-      has_photo, reply_to_id, shared_post_id, shared_book_id
-    )
-    select last_message_id, sequence, last_message_at, ${params.conversationId}, ${params.senderId},
-      ${params.idempotencyKey}, ${params.text}, ${params.searchVector}, ${params.hasPhoto},
-      ${params.replyToId}, ${params.sharedPostId}, ${params.sharedBookId}
-    from advanced
-    returning id`,
+    .insertInto('messages')
+    .values({
+      id: sql`(select last_message_id from advanced)`,
+      sequence: sql`(select sequence from advanced)`,
+      conversation_id: params.conversationId,
+      sender_id: params.senderId,
+      idempotency_key: params.idempotencyKey,
+      text: params.text,
+      search_vector: params.searchVector,
+      has_photo: params.hasPhoto,
+      reply_to_id: params.replyToId,
+      shared_post_id: params.sharedPostId,
+      shared_book_id: params.sharedBookId,
+      poll_id: params.pollId,
+      ...getSpoilerColumns(params),
+    })
+    .returning('id'),
 );
 
 /** Moves a direct conversation to the top of both inboxes. Answering accepts it and reads it. */

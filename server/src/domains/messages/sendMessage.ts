@@ -1,4 +1,5 @@
 import type { Message, MessageInput } from '@derkenar/contract';
+import { randomUUID } from 'node:crypto';
 import type { ServerContext } from '../../core/context';
 import type { Executor, Transaction } from '../../core/database';
 import { RequestError } from '../../core/errors';
@@ -8,8 +9,10 @@ import { assertCanWrite, assertFitsRequest } from '../../policy/chatAuthorizatio
 import { requireVisiblePost } from '../../policy/postAccess';
 import { createTextValidator } from '../../policy/textValidation';
 import { requireBook } from '../books/lookup';
+import { resolveSpoilerMark } from '../books/spoilers';
 import { attachPhotos } from '../media/attachments';
 import { lockConversation, type ConversationAccess } from './access';
+import { findOpenChannel } from './conversations/channelQueries';
 import { deliverMessage } from './delivery';
 import { toMessage } from './fields';
 import { getMessage, readMessage } from './history/service';
@@ -54,7 +57,7 @@ async function storeMessage(
   context: ServerContext,
   transaction: Transaction,
   viewer: Viewer,
-  input: MessageInput,
+  input: MessageInput & { pollId?: string },
 ): Promise<Message> {
   const { channelId: conversationId, mediaId } = input;
   const [access] = await Promise.all([
@@ -65,11 +68,18 @@ async function storeMessage(
   const { validate } = createTextValidator(context, transaction, input.sharedBookId);
   const text = await validate(input.text, 'message', 'text');
 
+  const spoilerMark = await resolveSpoilerMark(
+    transaction,
+    viewer,
+    input,
+    input.sharedBookId ?? access.currentBookId,
+  );
   const key = { conversationId, senderId: viewer.id };
   const [{ id }, , plainMessage] = await Promise.all([
     insertMessage(transaction, {
       ...input,
       ...key,
+      ...spoilerMark,
       text,
       searchVector: buildMessageVector(conversationId, text),
       hasPhoto: Boolean(mediaId),
@@ -121,4 +131,28 @@ export function sendMessage(
       ),
     findExisting: () => findSentMessage(context, viewer, input.idempotencyKey),
   });
+}
+
+interface ClubMessage {
+  clubId: string;
+  channelId?: string | null;
+  text: string;
+  pollId?: string;
+  sharedBookId?: string;
+}
+
+/** Posts a poll or a schedule's section as an admin. A club without an open channel gets nothing. */
+export async function postToClubChannel(
+  context: ServerContext,
+  transaction: Transaction,
+  admin: Viewer,
+  message: ClubMessage,
+): Promise<void> {
+  const channel = await findOpenChannel(transaction, message);
+  if (channel)
+    await storeMessage(context, transaction, admin, {
+      ...message,
+      channelId: channel.id,
+      idempotencyKey: randomUUID(),
+    });
 }

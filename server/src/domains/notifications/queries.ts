@@ -75,9 +75,9 @@ export const selectNotificationPage = defineQuery(
       event: sql`(select json_build_object('title', title, 'startsAt', starts_at) from events where events.id = item.event_id)`,
 
       excerpt: sql`nullif(left(coalesce(
-        (select messages.text from messages where messages.id = item.message_id),
-        (select comments.text from comments where comments.id = item.comment_id),
-        (select posts.text from posts where posts.id = item.post_id)
+        (select case when is_spoiler then '' else messages.text end from messages where messages.id = item.message_id),
+        (select case when is_spoiler then '' else comments.text end from comments where comments.id = item.comment_id),
+        (select case when is_spoiler then '' else coalesce(posts.quotation_text, posts.text) end from posts where posts.id = item.post_id)
       ), ${EXCERPT_LENGTH}), '')`,
       isRead: sql`least(item.id, named.id) <= ${getLastReadId(userId)}`,
       createdAt: sql`least(item.created_at, named.created_at)`,

@@ -7,11 +7,13 @@ import {
   getFollowState,
   isCommentAllowed,
   isPostManageable,
+  isPublicPost,
   isShelfItemVisible,
   isUnblocked,
   type IdExpression,
 } from '../../policy/visibility';
 import { selectBookSummary } from '../books/fields';
+import { getSpoilerFields } from '../books/spoilers';
 import { getAttachedPhotos } from '../media/fields';
 
 export type PostRow = Omit<Post, 'photoUrls'>;
@@ -24,6 +26,7 @@ export function getAuthoredItemFields(
   const item = sql.table(table);
   return {
     ...getAuthorFields('author', viewerId),
+    ...getSpoilerFields(table),
     id: sql`${item}.id`,
     text: sql`${item}.text`,
     status: sql`${item}.status`,
@@ -54,6 +57,11 @@ export function getPostFields(viewerId: IdExpression): Fields<PostRow> {
     isClubAdmin: isPostManageable(viewerId, 'posts'),
     commentPolicy: sql`posts.comment_policy`,
     canComment: isCommentAllowed(viewerId, 'posts'),
+    quotation: sql`case when posts.kind = 'quotation'
+      then json_build_object('text', posts.quotation_text, 'page', posts.quotation_page) end`,
+    isShareable: sql`${isPublicPost('posts')} and (not author.is_private or author.id = ${viewerId})`,
+    isAuthorPrivate: sql`author.is_private`,
+    isSaved: sql`(select true from saved_posts where user_id = ${viewerId} and post_id = posts.id) is true`,
     likeCount: sql`posts.like_count`,
     commentCount: sql`posts.comment_count`,
     // EXISTS could be planned as a hash of all the viewer's likes.
@@ -70,6 +78,8 @@ export function toPost(row: PostRow): Post {
 /** In a list, a blocked member's post is a placeholder. */
 export function toListedPost(row: PostRow): Post {
   return toPost(
-    row.isBlocked ? { ...row, text: '', photos: [], bookId: null, book: null, rating: null } : row,
+    row.isBlocked
+      ? { ...row, text: '', photos: [], bookId: null, book: null, rating: null, quotation: null }
+      : row,
   );
 }

@@ -10,6 +10,7 @@ import {
 } from '../../core/query';
 import type { ValidatedText } from '../../policy/textValidation';
 import { isOwnHiddenItem, isPostManageable, isPostVisible } from '../../policy/visibility';
+import { getSpoilerColumns, type SpoilerMark } from '../books/spoilers';
 import { getPostFields } from './fields';
 
 export const postsWithAuthor = db
@@ -44,11 +45,16 @@ export const selectChangedPost = defineRowQuery(
     postsWithAuthor.select(selectFields(getPostFields(viewerId))).where('posts.id', '=', postId),
 );
 
-interface PostValues {
+export interface PostTexts {
+  text: ValidatedText;
+  quotationText?: ValidatedText;
+  quotationPage?: number | null;
+}
+
+interface PostValues extends PostTexts, SpoilerMark {
   authorId: string;
   idempotencyKey: string;
   kind: PostKind;
-  text: ValidatedText;
   bookId?: string | null;
   clubId?: string | null;
 }
@@ -61,6 +67,9 @@ export const insertPost = defineRowQuery((params: Params<PostValues>) =>
       idempotency_key: params.idempotencyKey,
       kind: params.kind,
       text: params.text,
+      quotation_text: params.quotationText,
+      quotation_page: params.quotationPage,
+      ...getSpoilerColumns(params),
       book_id: params.bookId,
       club_id: params.clubId,
     })
@@ -69,21 +78,37 @@ export const insertPost = defineRowQuery((params: Params<PostValues>) =>
 
 /** Returns no row when the text is unchanged or the post is deleted. */
 export const updatePostText = defineOptionalRowQuery(
-  ({ postId, text }: Params<{ postId: string; text: ValidatedText }>) =>
-    db
+  (params: Params<PostTexts & { postId: string }>) => {
+    const quotationText = sql<string>`coalesce(${params.quotationText}, quotation_text)`;
+    const quotationPage = sql<number>`case when ${params.quotationText}::text is null then quotation_page else ${params.quotationPage} end`;
+    return db
       .updateTable('posts')
-      .set({ text, edited_at: sql`now()` })
-      .where('id', '=', postId)
+      .set({
+        text: params.text,
+        quotation_text: quotationText,
+        quotation_page: quotationPage,
+        edited_at: sql`now()`,
+      })
+      .where('id', '=', params.postId)
       .where('status', '<>', 'deleted')
-      .where('text', '<>', text)
-      .returning('id'),
+      .where(
+        sql`(text, quotation_text, quotation_page)`,
+        'is distinct from',
+        sql`(${params.text}, ${quotationText}, ${quotationPage})`,
+      )
+      .returning('kind');
+  },
+);
+
+export const updatePostSpoiler = defineQuery((params: Params<SpoilerMark & { postId: string }>) =>
+  db.updateTable('posts').set(getSpoilerColumns(params)).where('id', '=', params.postId),
 );
 
 /** The row stays, without its text, so that a late replay of its key publishes nothing. */
 export const markPostDeleted = defineQuery(({ postId }: Params<{ postId: string }>) =>
   db
     .updateTable('posts')
-    .set({ status: 'deleted', text: '', kind: 'text', book_id: null })
+    .set({ status: 'deleted', text: '', kind: 'text', book_id: null, quotation_text: null })
     .where('id', '=', postId),
 );
 

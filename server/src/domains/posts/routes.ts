@@ -13,10 +13,12 @@ import { likePost, listPostLikes, unlikePost } from './likes/service';
 import {
   getExplorePage,
   getFeedPage,
+  listBookQuotations,
   listBookReviews,
   listClubPosts,
   listUserPosts,
 } from './lists/service';
+import { listSavedPosts, savePost, unsavePost } from './saved/service';
 import {
   createPost,
   deletePost,
@@ -56,6 +58,18 @@ export function registerPostRoutes(router: Router, context: ServerContext): void
   );
   router.handle(postRoutes.listBookReviews, ({ viewer, params, query }) =>
     listBookReviews(context, viewer, params.id, query.cursor),
+  );
+
+  router.handle(postRoutes.listBookQuotations, ({ viewer, params, query }) =>
+    listBookQuotations(context, viewer, params.id, query.cursor),
+  );
+
+  router.handle(postRoutes.listSavedPosts, ({ viewer, query }) =>
+    listSavedPosts(context, viewer, query.cursor),
+  );
+  router.handle(postRoutes.savePost, ({ viewer, params }) => savePost(context, viewer, params.id));
+  router.handle(postRoutes.unsavePost, ({ viewer, params }) =>
+    unsavePost(context, viewer, params.id),
   );
 
   router.handle(postRoutes.likePost, ({ viewer, params }) => likePost(context, viewer, params.id));

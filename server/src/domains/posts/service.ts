@@ -1,7 +1,7 @@
-import type { CommentPolicy, Post, PostInput } from '@derkenar/contract';
+import type { CommentPolicy, Post, PostChange, PostInput } from '@derkenar/contract';
 import type { ServerContext } from '../../core/context';
 import type { Executor, Transaction } from '../../core/database';
-import { requireFound } from '../../core/errors';
+import { createFieldError, requireFound } from '../../core/errors';
 import { runIdempotentWrite } from '../../core/idempotency';
 import type { Viewer } from '../../core/session';
 import {
@@ -12,8 +12,9 @@ import {
   assertIsAuthor,
 } from '../../policy/authorization';
 import { requirePostAccess } from '../../policy/postAccess';
-import { createTextValidator } from '../../policy/textValidation';
+import { createTextValidator, type TextValidator } from '../../policy/textValidation';
 import { requireBook } from '../books/lookup';
+import { resolveSpoilerMark } from '../books/spoilers';
 import { getClubState } from '../clubs/access';
 import { attachPhotos, discardPhotos } from '../media/attachments';
 import { enqueueNotifications } from '../notifications/enqueue';
@@ -28,7 +29,9 @@ import {
   selectChangedPost,
   selectVisiblePosts,
   updateCommentPolicy,
+  updatePostSpoiler,
   updatePostText,
+  type PostTexts,
 } from './queries';
 
 async function readOwnPost(
@@ -54,6 +57,19 @@ async function notifyMentionedUsers(
   });
 }
 
+async function validatePostTexts(
+  validate: TextValidator['validate'],
+  { text, quotation }: PostChange,
+): Promise<PostTexts> {
+  return {
+    text: await validate(text, 'post', 'text'),
+    quotationText: quotation
+      ? await validate(quotation.text, 'quotation', 'quotation.text')
+      : undefined,
+    quotationPage: quotation?.page,
+  };
+}
+
 async function publishPost(
   context: ServerContext,
   transaction: Transaction,
@@ -64,7 +80,7 @@ async function publishPost(
   const { idempotencyKey, bookId, rating, clubId, mediaIds = [] } = input;
   if (clubId) assertCanWriteInClub(viewer, await getClubState(transaction, viewer, clubId));
   const { validate, recordFlag } = createTextValidator(context, transaction, bookId);
-  const text = await validate(input.text, 'post', 'text');
+  const texts = await validatePostTexts(validate, input);
   const altTexts = await Promise.all(
     (input.altTexts ?? []).map((altText, index) =>
       validate(altText, 'altText', `altTexts.${index}`),
@@ -73,13 +89,15 @@ async function publishPost(
 
   if (bookId) await requireBook(transaction, bookId);
   if (bookId && rating) await changeRating(transaction, { userId: viewer.id, bookId }, rating);
+  const spoilerMark = await resolveSpoilerMark(transaction, viewer, input, bookId);
   const [, { id }] = await Promise.all([
     context.rateLimiter.consume(transaction, 'posts', viewer.id),
     insertPost(transaction, {
       authorId: viewer.id,
       idempotencyKey,
-      kind: rating ? 'review' : 'text',
-      text,
+      kind: rating ? 'review' : input.quotation ? 'quotation' : 'text',
+      ...texts,
+      ...spoilerMark,
       bookId,
       clubId,
     }),
@@ -92,7 +110,7 @@ async function publishPost(
     altTexts,
   });
   await recordFlag({ targetType: 'post', targetId: id });
-  await notifyMentionedUsers(context, transaction, viewer, { id, text });
+  await notifyMentionedUsers(context, transaction, viewer, { id, ...texts });
   return requireFound(await readOwnPost(transaction, viewer, idempotencyKey));
 }
 
@@ -122,7 +140,7 @@ export function editPost(
   context: ServerContext,
   viewer: Viewer,
   postId: string,
-  input: { text: string },
+  input: PostChange,
 ): Promise<Post> {
   assertCanPublish(viewer);
   return context.database.runTransaction(async transaction => {
@@ -130,11 +148,20 @@ export function editPost(
     assertIsAuthor(viewer, post);
     assertClubOpen(post);
     const { validate, recordFlag } = createTextValidator(context, transaction, post.bookId);
-    const text = await validate(input.text, 'post', 'text');
+    const texts = await validatePostTexts(validate, input);
     await context.rateLimiter.consume(transaction, 'edits', viewer.id);
-    if (await updatePostText(transaction, { postId, text })) {
+    if (input.isSpoiler !== undefined || input.spoilerPage !== undefined) {
+      await updatePostSpoiler(transaction, {
+        postId,
+        ...(await resolveSpoilerMark(transaction, viewer, input, post.bookId)),
+      });
+    }
+    const editedPost = await updatePostText(transaction, { postId, ...texts });
+    if (editedPost) {
+      if (input.quotation && editedPost.kind !== 'quotation')
+        throw createFieldError('quotation', { code: 'invalid_value' });
       await recordFlag({ targetType: 'post', targetId: postId });
-      await notifyMentionedUsers(context, transaction, viewer, { id: postId, text });
+      await notifyMentionedUsers(context, transaction, viewer, { id: postId, ...texts });
     }
     return toPost(await selectChangedPost(transaction, { viewerId: viewer.id, postId }));
   });

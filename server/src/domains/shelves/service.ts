@@ -1,9 +1,9 @@
 import type { ShelfChange, ShelfItem } from '@derkenar/contract';
 import type { ServerContext } from '../../core/context';
 import type { Transaction } from '../../core/database';
-import { createFieldError, RequestError, requireFound } from '../../core/errors';
+import { RequestError, requireFound } from '../../core/errors';
 import type { Viewer } from '../../core/session';
-import { lockEditions, type Edition } from '../books/lookup';
+import { assertPageInBook, lockEditions, type Edition } from '../books/lookup';
 import { applyRatingChange } from '../books/ratingTotals';
 import {
   clearRating,
@@ -88,9 +88,7 @@ export function saveShelfItem(
     });
     const key = { userId: viewer.id, bookId: id };
     if (restrictedTo && change.isPrivate === false) throw new RequestError('prohibited_term');
-    if (pageCount && currentPage && currentPage > pageCount) {
-      throw createFieldError('currentPage', { code: 'page_out_of_range', max: pageCount });
-    }
+    assertPageInBook({ pageCount }, currentPage, 'currentPage');
     await upsertShelfItem(transaction, {
       ...key,
       ...change,

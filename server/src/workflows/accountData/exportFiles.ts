@@ -15,7 +15,7 @@ export const EXPORT_FILES = {
     created_at, updated_at FROM shelf_items WHERE user_id = $1`,
   readings: `SELECT id, ${selectBook('book_id')}, started_on, finished_on, outcome FROM readings WHERE user_id = $1`,
   bookSuggestions: `SELECT id, kind, ${selectBook('book_id')}, fields, status, created_at FROM book_suggestions WHERE user_id = $1`,
-  posts: `SELECT id, kind, text, ${selectBook('book_id')}, club_id, status, published_at, edited_at
+  posts: `SELECT id, kind, text, quotation_text, quotation_page, ${selectBook('book_id')}, club_id, status, published_at, edited_at
     FROM posts WHERE author_id = $1 AND (
       (status = 'visible' AND club_id IS NULL) OR (status = 'visible' AND club_id IS NOT NULL) OR status = 'hidden')`,
   comments: `SELECT id, post_id, parent_id, text, status, created_at, edited_at
@@ -31,6 +31,11 @@ export const EXPORT_FILES = {
   clubs: `SELECT id, name, description, city, district, join_question, created_at FROM clubs WHERE created_by = $1`,
   events: `SELECT events.id, club_id, title, description, place, starts_at, ends_at FROM events
     JOIN memberships USING (club_id) WHERE created_by = $1 AND user_id = $1 AND state = 'active'`,
+  savedPosts: `SELECT post_id AS id FROM saved_posts WHERE user_id = $1`,
+  polls: `SELECT id, club_id, question, ARRAY(SELECT text FROM poll_options WHERE poll_id = polls.id ORDER BY id) AS options
+    FROM polls WHERE created_by = $1`,
+  votes: `SELECT poll_id AS id, option_id FROM poll_votes WHERE user_id = $1`,
+  nominations: `SELECT id, club_id, ${selectBook('book_id')} FROM nominations WHERE user_id = $1`,
   rsvps: `SELECT event_id AS id, answer FROM rsvps WHERE user_id = $1`,
   reports: `SELECT case_id AS id, reason, note, created_at FROM reports WHERE reporter_id = $1`,
   appeals: `SELECT id, appeal_text, appeal_status FROM moderation_cases WHERE author_id = $1 AND appeal_text IS NOT NULL`,

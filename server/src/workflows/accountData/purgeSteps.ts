@@ -33,7 +33,7 @@ function runStatement(statement: string): PurgeStep {
   return { references: [], statement };
 }
 
-const TOMBSTONE = `status = 'deleted', text = '', edited_at = NULL, idempotency_key = gen_random_uuid()`;
+const TOMBSTONE = `status = 'deleted', text = '', edited_at = NULL, spoiler_book_id = NULL, idempotency_key = gen_random_uuid()`;
 
 export const PURGE_STEPS: PurgeStep[] = [
   ...[
@@ -51,6 +51,9 @@ export const PURGE_STEPS: PurgeStep[] = [
     'shelf_imports.user_id',
     'book_suggestions.user_id',
     'rsvps.user_id',
+    'saved_posts.user_id',
+    'poll_votes.user_id',
+    'nominations.user_id',
     'meeting_participants.user_id',
     'message_reactions.user_id',
     'sessions.account_id',
@@ -72,6 +75,7 @@ export const PURGE_STEPS: PurgeStep[] = [
   runStatement('UPDATE books SET blurb = NULL WHERE created_by = $1 AND NOT is_listed'),
   passToPlaceholder('books.created_by', 'origin_key = NULL, request_key = NULL'),
   passToPlaceholder('clubs.created_by', 'idempotency_key = gen_random_uuid()'),
+  passToPlaceholder('polls.created_by', 'idempotency_key = gen_random_uuid()'),
   passToPlaceholder('events.created_by', 'idempotency_key = gen_random_uuid()'),
 
   runStatement(
@@ -115,7 +119,7 @@ export const PURGE_STEPS: PurgeStep[] = [
   passToPlaceholder(
     'posts.author_id',
     TOMBSTONE,
-    `kind = 'text', book_id = NULL, club_id = NULL, like_count = 0`,
+    `kind = 'text', quotation_text = NULL, book_id = NULL, club_id = NULL, like_count = 0`,
   ),
 
   // A case's count keeps a purged reporter, so that a hidden item still waits for a moderator.

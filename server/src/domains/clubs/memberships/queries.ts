@@ -80,3 +80,12 @@ export const selectMemberPage = defineQuery(
       .$narrowType<Membership>();
   },
 );
+
+export const updateProgressSharing = defineQuery(
+  ({ clubId, userId, sharesProgress }: Params<MembershipKey & { sharesProgress: boolean }>) =>
+    db
+      .updateTable('memberships')
+      .set({ shares_progress: sharesProgress })
+      .where('club_id', '=', clubId)
+      .where('user_id', '=', userId),
+);

@@ -2,6 +2,7 @@ import type { Channel } from '@derkenar/contract';
 import { sql } from 'kysely';
 import {
   db,
+  defineOptionalRowQuery,
   defineQuery,
   defineRowQuery,
   selectFields,
@@ -68,4 +69,18 @@ export const updateChannelRow = defineQuery((params: Params<ChannelValues>) =>
       is_archived: sql`coalesce(${params.isArchived}, is_archived)`,
     })
     .where('id', '=', params.id),
+);
+
+/** Prefers `channelId`, and otherwise gives the club's first channel that can be written to. */
+export const findOpenChannel = defineOptionalRowQuery(
+  ({ clubId, channelId }: Params<{ clubId: string; channelId?: string | null }>) =>
+    db
+      .selectFrom('conversations')
+      .innerJoin('clubs', 'clubs.id', 'conversations.club_id')
+      .select('conversations.id')
+      .where('clubs.id', '=', clubId)
+      .where(sql<boolean>`not clubs.is_archived and not conversations.is_archived`)
+      .orderBy(sql`conversations.id = ${channelId}`, 'desc')
+      .orderBy('conversations.id')
+      .limit(1),
 );

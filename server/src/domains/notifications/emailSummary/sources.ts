@@ -49,6 +49,7 @@ const CLUB_NOTIFICATION_TYPES: NotificationType[] = [
   'club_admin',
   'club_announcement',
   'club_book',
+  'club_poll',
   'event_created',
   'event_reminder',
 ];

@@ -13,6 +13,7 @@ import {
 } from '../../../core/query';
 import type { ValidatedText } from '../../../policy/textValidation';
 import { isCommentVisible, isOwnHiddenItem, type IdExpression } from '../../../policy/visibility';
+import { getSpoilerColumns, type SpoilerMark } from '../../books/spoilers';
 import { getAuthoredItemFields } from '../fields';
 
 const commentsWithAuthor = db
@@ -84,7 +85,7 @@ interface CommentValues {
 }
 
 /** Stores a comment and counts it. */
-export const insertComment = defineRowQuery((params: Params<CommentValues>) =>
+export const insertComment = defineRowQuery((params: Params<CommentValues & SpoilerMark>) =>
   db
     .with('counted', query =>
       query
@@ -99,6 +100,7 @@ export const insertComment = defineRowQuery((params: Params<CommentValues>) =>
       parent_id: params.parentId,
       idempotency_key: params.idempotencyKey,
       text: params.text,
+      ...getSpoilerColumns(params),
     })
     .returning('id'),
 );

@@ -15,6 +15,7 @@ import type { Viewer } from '../../../core/session';
 import { assertCanComment, assertCanDelete, assertIsAuthor } from '../../../policy/authorization';
 import { requirePostAccess, requireVisiblePost, type PostAccess } from '../../../policy/postAccess';
 import { createTextValidator } from '../../../policy/textValidation';
+import { resolveSpoilerMark } from '../../books/spoilers';
 import { enqueueNotifications } from '../../notifications/enqueue';
 import { findMentionedUserIds } from '../../users/mentions';
 import {
@@ -88,6 +89,7 @@ async function publishComment(
 
   await context.rateLimiter.consume(transaction, 'comments', viewer.id);
   const { id } = await insertComment(transaction, {
+    ...(await resolveSpoilerMark(transaction, viewer, input, post.bookId)),
     postId,
     authorId: viewer.id,
     parentId: parent?.parentId ?? parent?.id,

@@ -148,3 +148,11 @@ export const selectJoinedClubPostIds = defineQuery((params: Params<PageValues>) 
     cross join lateral (${selectClubPosts(params, sql`joined.club_id`, isAuthorShown)}) as post
     order by post.id desc limit ${PAGE_QUERY_LIMIT}`;
 });
+
+export const selectQuotationIds = defineQuery(
+  (params: Params<PageValues & { workId: string }>) => sql<{ id: string }>`
+    select quotation.id from books as edition
+    cross join lateral ${selectVisiblePostIds(params, sql`posts.book_id = edition.id and posts.kind = 'quotation'`)} as quotation
+    where edition.work_id = ${params.workId}
+    order by quotation.id desc limit ${PAGE_QUERY_LIMIT}`,
+);

@@ -21,6 +21,7 @@ import {
   selectExplorePostIds,
   selectFeedPostIds,
   selectJoinedClubPostIds,
+  selectQuotationIds,
   selectRecentFeedPostIds,
   selectReviewIds,
   selectUserPostIds,
@@ -138,4 +139,16 @@ export async function listBookReviews(
     row.id,
   ]);
   return readPosts(database, viewer, page);
+}
+
+export async function listBookQuotations(
+  { database }: ServerContext,
+  viewer: Viewer,
+  bookId: string,
+  cursor: string | undefined,
+): Promise<Page<Post>> {
+  const { workId } = await resolveEdition(database, bookId);
+  return readPostPage(database, viewer, cursor, values =>
+    selectQuotationIds(database, { ...values, workId }),
+  );
 }

@@ -1,0 +1,143 @@
+import type { Poll } from '@derkenar/contract';
+import { sql, type SelectQueryBuilder } from 'kysely';
+import type { DB } from '../../core/databaseTypes.generated';
+import { PAGE_QUERY_LIMIT } from '../../core/pagination';
+import {
+  db,
+  defineOptionalRowQuery,
+  defineQuery,
+  defineRowQuery,
+  selectFields,
+  type Fields,
+  type Params,
+} from '../../core/query';
+import type { ValidatedText } from '../../policy/textValidation';
+import { isClubAdmin, isClubMember, type IdExpression } from '../../policy/visibility';
+import { selectBookSummary } from '../books/fields';
+
+const isClosed = sql<boolean>`(polls.closes_at <= statement_timestamp()) is true`;
+
+function selectVisiblePolls(viewerId: IdExpression): SelectQueryBuilder<DB, 'polls', Poll> {
+  const fields: Fields<Poll> = {
+    id: sql`polls.id`,
+    clubId: sql`polls.club_id`,
+    question: sql`polls.question`,
+    options: sql`to_json(array(
+      select json_build_object(
+        'id', choice.id::text, 'text', choice.text, 'startsAt', choice.starts_at,
+        'book', ${selectBookSummary(sql`choice.book_id`)},
+        'voteCount', (select count(*) from poll_votes where option_id = choice.id)
+      )
+      from poll_options as choice where choice.poll_id = polls.id order by choice.id
+    ))`,
+    closesAt: sql`polls.closes_at`,
+    isClosed,
+    viewerOptionId: sql`(select option_id from poll_votes where user_id = ${viewerId} and poll_id = polls.id)`,
+    isClubAdmin: isClubAdmin(viewerId, sql`polls.club_id`),
+    createdAt: sql`polls.created_at`,
+  };
+  return db
+    .selectFrom('polls')
+    .select(selectFields(fields))
+    .where(isClubMember(viewerId, sql`polls.club_id`));
+}
+
+export const findPoll = defineOptionalRowQuery(
+  ({ viewerId, pollId }: Params<{ viewerId: string; pollId: string }>) =>
+    selectVisiblePolls(viewerId).where('polls.id', '=', pollId),
+);
+
+export const findCreatedPoll = defineOptionalRowQuery(
+  ({ viewerId, idempotencyKey }: Params<{ viewerId: string; idempotencyKey: string }>) =>
+    selectVisiblePolls(viewerId)
+      .where('created_by', '=', viewerId)
+      .where('idempotency_key', '=', idempotencyKey),
+);
+
+export const selectPollPage = defineQuery(
+  ({
+    viewerId,
+    clubId,
+    beforeId,
+  }: Params<{ viewerId: string; clubId: string; beforeId: string }>) =>
+    selectVisiblePolls(viewerId)
+      .select('polls.id as cursorId')
+      .where('club_id', '=', clubId)
+      .where('polls.id', '<', beforeId)
+      .orderBy('polls.id', 'desc')
+      .limit(PAGE_QUERY_LIMIT),
+);
+
+interface PollValues {
+  clubId: string;
+  createdBy: string;
+  idempotencyKey: string;
+  question: ValidatedText;
+  closesAt?: string | null;
+}
+
+export const insertPoll = defineRowQuery((params: Params<PollValues>) =>
+  db
+    .insertInto('polls')
+    .values({
+      club_id: params.clubId,
+      created_by: params.createdBy,
+      idempotency_key: params.idempotencyKey,
+      question: params.question,
+      closes_at: params.closesAt,
+    })
+    .returning(['id', isClosed.as('isClosed')]),
+);
+
+export const insertOption = defineQuery(
+  (
+    params: Params<{
+      pollId: string;
+      text: ValidatedText;
+      bookId?: string;
+      startsAt?: string | null;
+    }>,
+  ) =>
+    db
+      .insertInto('poll_options')
+      .values({
+        poll_id: params.pollId,
+        text: sql`nullif(${params.text}, '')`,
+        book_id: params.bookId,
+        starts_at: params.startsAt,
+      }),
+);
+
+export const upsertVote = defineQuery(
+  ({ userId, pollId, optionId }: Params<{ userId: string; pollId: string; optionId: string }>) =>
+    db
+      .insertInto('poll_votes')
+      .values({ user_id: userId, poll_id: pollId, option_id: optionId })
+      .onConflict(conflict =>
+        conflict.columns(['user_id', 'poll_id']).doUpdateSet({ option_id: optionId }),
+      ),
+);
+
+export const markPollClosed = defineQuery(({ pollId }: Params<{ pollId: string }>) =>
+  db
+    .updateTable('polls')
+    .set({ closes_at: sql`least(closes_at, now())` })
+    .where('id', '=', pollId),
+);
+
+/** For a reader whose membership ends. A closed poll keeps its result. */
+export const deleteOpenVotes = defineQuery(
+  ({ clubId, userId }: Params<{ clubId: string; userId: string }>) =>
+    db
+      .deleteFrom('poll_votes')
+      .where('user_id', '=', userId)
+      .where(
+        'poll_id',
+        'in',
+        db
+          .selectFrom('polls')
+          .select('id')
+          .where('club_id', '=', clubId)
+          .where(sql<boolean>`not ${isClosed}`),
+      ),
+);

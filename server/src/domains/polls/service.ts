@@ -1,0 +1,144 @@
+import type { Page, Poll, PollInput } from '@derkenar/contract';
+import { randomUUID } from 'node:crypto';
+import type { ServerContext } from '../../core/context';
+import type { Executor, Transaction } from '../../core/database';
+import { createFieldError, RequestError, requireFound } from '../../core/errors';
+import { runIdempotentWrite } from '../../core/idempotency';
+import { readPage } from '../../core/pagination';
+import type { Viewer } from '../../core/session';
+import {
+  assertCanWriteInClub,
+  assertClubAdmin,
+  assertClubMember,
+  type ClubAccess,
+} from '../../policy/authorization';
+import { listClubMemberIds } from '../../policy/recipients';
+import { createTextValidator } from '../../policy/textValidation';
+import { requireBook } from '../books/lookup';
+import { announceClubChange, getClubState, lockClub, lockManagedClub } from '../clubs/access';
+import { postToClubChannel } from '../messages/sendMessage';
+import { enqueueNotifications } from '../notifications/enqueue';
+import {
+  findCreatedPoll,
+  findPoll,
+  insertOption,
+  insertPoll,
+  markPollClosed,
+  selectPollPage,
+  upsertVote,
+} from './queries';
+
+export async function getPoll(executor: Executor, viewer: Viewer, pollId: string): Promise<Poll> {
+  return requireFound(await findPoll(executor, { viewerId: viewer.id, pollId }));
+}
+
+export async function listPolls(
+  { database }: ServerContext,
+  viewer: Viewer,
+  clubId: string,
+  cursor: string | undefined,
+): Promise<Page<Poll>> {
+  assertClubMember(await getClubState(database, viewer, clubId));
+  return readPage(cursor, beforeId =>
+    selectPollPage(database, { viewerId: viewer.id, clubId, beforeId }),
+  );
+}
+
+export function createPoll(
+  context: ServerContext,
+  viewer: Viewer,
+  clubId: string,
+  input: PollInput,
+): Promise<Poll> {
+  const { database, rateLimiter } = context;
+  const idempotencyKey = input.idempotencyKey ?? randomUUID();
+
+  async function storePoll(transaction: Transaction): Promise<Poll> {
+    await lockManagedClub(transaction, viewer, clubId);
+    await rateLimiter.consume(transaction, 'clubChanges', viewer.id);
+    const { validate } = createTextValidator(context, transaction);
+    const question = await validate(input.question, 'pollQuestion', 'question');
+    const { id: pollId, isClosed } = await insertPoll(transaction, {
+      ...input,
+      clubId,
+      createdBy: viewer.id,
+      idempotencyKey,
+      question,
+    });
+    if (isClosed) throw createFieldError('closesAt', { code: 'past_time' });
+    for (const [index, { text, bookId, startsAt }] of input.options.entries()) {
+      await insertOption(transaction, {
+        pollId,
+        startsAt,
+        text: await validate(text ?? '', 'pollOption', `options.${index}.text`),
+        bookId: bookId ? (await requireBook(transaction, bookId)).id : undefined,
+      });
+    }
+
+    await postToClubChannel(context, transaction, viewer, {
+      clubId,
+      channelId: input.channelId,
+      text: question,
+      pollId,
+    });
+    const memberIds = await announceClubChange(context, transaction, clubId);
+    await enqueueNotifications(
+      context,
+      transaction,
+      memberIds.filter(id => id !== viewer.id),
+      { type: 'club_poll', clubId },
+    );
+    return getPoll(transaction, viewer, pollId);
+  }
+
+  return runIdempotentWrite({
+    write: () => database.runTransaction(storePoll),
+    findExisting: () => findCreatedPoll(database, { viewerId: viewer.id, idempotencyKey }),
+  });
+}
+
+/** Applies a member's `change` under the club's lock, and tells the members. */
+function changePoll(
+  { database, rateLimiter, realtime }: ServerContext,
+  viewer: Viewer,
+  pollId: string,
+  change: (transaction: Transaction, poll: Poll, club: ClubAccess) => Promise<unknown>,
+): Promise<Poll> {
+  return database.runTransaction(async transaction => {
+    const { clubId } = await getPoll(transaction, viewer, pollId);
+    const club = await lockClub(transaction, viewer, clubId);
+    assertCanWriteInClub(viewer, club);
+    await rateLimiter.consume(transaction, 'edits', viewer.id);
+    await change(transaction, await getPoll(transaction, viewer, pollId), club);
+    transaction.runAfterCommit(() =>
+      realtime.deliverInOrder(pollId, async () =>
+        realtime.emitToUsers(await listClubMemberIds(database, clubId), 'poll:changed', {
+          pollId,
+          clubId,
+        }),
+      ),
+    );
+    return getPoll(transaction, viewer, pollId);
+  });
+}
+
+export function castVote(
+  context: ServerContext,
+  viewer: Viewer,
+  pollId: string,
+  optionId: string,
+): Promise<Poll> {
+  return changePoll(context, viewer, pollId, (transaction, poll) => {
+    if (poll.isClosed) throw new RequestError('poll_closed');
+    if (!poll.options.some(option => option.id === optionId))
+      throw createFieldError('optionId', { code: 'invalid_value' });
+    return upsertVote(transaction, { userId: viewer.id, pollId, optionId });
+  });
+}
+
+export function closePoll(context: ServerContext, viewer: Viewer, pollId: string): Promise<Poll> {
+  return changePoll(context, viewer, pollId, (transaction, _poll, club) => {
+    assertClubAdmin(club);
+    return markPollClosed(transaction, { pollId });
+  });
+}

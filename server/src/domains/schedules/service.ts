@@ -1,0 +1,62 @@
+import type { ClubReading, Page, PastClubBook, ScheduleInput } from '@derkenar/contract';
+import type { ServerContext } from '../../core/context';
+import { RequestError } from '../../core/errors';
+import { readPage } from '../../core/pagination';
+import type { Viewer } from '../../core/session';
+import { assertClubMember } from '../../policy/authorization';
+import { assertPageInBook, requireBook } from '../books/lookup';
+import { announceClubChange, getClubState, lockManagedClub } from '../clubs/access';
+import { updateProgressSharing } from '../clubs/memberships/queries';
+import { deleteSections, insertSection, selectClubReading, selectPastBookPage } from './queries';
+
+export async function getClubReading(
+  { database }: ServerContext,
+  viewer: Viewer,
+  clubId: string,
+): Promise<ClubReading> {
+  assertClubMember(await getClubState(database, viewer, clubId));
+  return selectClubReading(database, { viewerId: viewer.id, clubId });
+}
+
+export async function setProgressSharing(
+  context: ServerContext,
+  viewer: Viewer,
+  clubId: string,
+  sharesProgress: boolean,
+): Promise<ClubReading> {
+  await updateProgressSharing(context.database, { clubId, userId: viewer.id, sharesProgress });
+  return getClubReading(context, viewer, clubId);
+}
+
+export function saveSchedule(
+  context: ServerContext,
+  viewer: Viewer,
+  clubId: string,
+  { sections, channelId }: ScheduleInput,
+): Promise<ClubReading> {
+  return context.database.runTransaction(async transaction => {
+    const { currentBookId } = await lockManagedClub(transaction, viewer, clubId);
+    if (!currentBookId) throw new RequestError('no_current_book');
+    await context.rateLimiter.consume(transaction, 'clubChanges', viewer.id);
+    const book = await requireBook(transaction, currentBookId);
+    await deleteSections(transaction, { clubId });
+    for (const [index, section] of sections.entries()) {
+      assertPageInBook(book, section.lastPage, `sections.${index}.lastPage`);
+      await insertSection(transaction, { ...section, clubId, channelId });
+    }
+    await announceClubChange(context, transaction, clubId);
+    return selectClubReading(transaction, { viewerId: viewer.id, clubId });
+  });
+}
+
+export async function listPastClubBooks(
+  { database }: ServerContext,
+  viewer: Viewer,
+  clubId: string,
+  cursor: string | undefined,
+): Promise<Page<PastClubBook>> {
+  assertClubMember(await getClubState(database, viewer, clubId));
+  return readPage(cursor, beforeId =>
+    selectPastBookPage(database, { viewerId: viewer.id, clubId, beforeId }),
+  );
+}

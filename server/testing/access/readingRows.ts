@@ -1,0 +1,92 @@
+import {
+  clubReadingRoutes,
+  clubRoutes,
+  pollRoutes,
+  postRoutes,
+  spoilerRoutes,
+} from '@derkenar/contract';
+import { createPost } from '../content';
+import {
+  forAdmins,
+  forMembers,
+  whenContentHidden,
+  type AccessRow,
+  type Scenario,
+} from './scenario';
+
+const POLL = { question: 'Hangisi?', options: [{ text: 'Bu' }, { text: 'Şu' }] };
+
+function nameClub(body?: object) {
+  return async ({ owner, getClub, bookId }: Scenario) => {
+    const params = { id: (await getClub()).id, bookId };
+    await owner.call(clubRoutes.updateClub, { params, body: { currentBookId: bookId } });
+    await owner.call(pollRoutes.nominateBook, { params });
+    return { params, body };
+  };
+}
+
+async function createPoll({ owner, getClub }: Scenario) {
+  return {
+    params: await owner.call(pollRoutes.createPoll, { params: await getClub(), body: POLL }),
+  };
+}
+
+async function createSavedQuotation({ owner, viewer, bookId }: Scenario) {
+  const post = await createPost(owner, { bookId, quotation: { text: 'Bir satır' } });
+  await viewer.call(postRoutes.savePost, { params: post });
+  return { params: { id: bookId }, marker: post.id };
+}
+
+const namePost = async ({ owner }: Scenario) => ({ params: await createPost(owner) });
+const refusesMembers = { member: 403, blockedMember: 403, suspendedAdmin: 403 };
+
+export const rows: AccessRow[] = [
+  { route: pollRoutes.createPoll, prepare: nameClub(POLL), ...forAdmins() },
+  { route: pollRoutes.listPolls, prepare: nameClub(), ...forMembers(403) },
+  { route: pollRoutes.getPoll, prepare: createPoll, ...forMembers(404) },
+  {
+    route: pollRoutes.castVote,
+    async prepare(scenario) {
+      const { params } = await createPoll(scenario);
+      return { params, body: { optionId: params.options[0].id } };
+    },
+    ...forMembers(404, { suspendedAdmin: 403 }),
+  },
+  { route: pollRoutes.closePoll, prepare: createPoll, ...forMembers(404, refusesMembers) },
+  {
+    route: pollRoutes.listNominations,
+    prepare: async scenario => ({ ...(await nameClub()(scenario)), marker: scenario.owner.id }),
+    ...forMembers(403, { blockedMember: 'filtered' }),
+  },
+  {
+    route: pollRoutes.nominateBook,
+    prepare: nameClub(),
+    ...forMembers(403, { suspendedAdmin: 403 }),
+  },
+  {
+    route: pollRoutes.withdrawNomination,
+    prepare: nameClub(),
+    ...forAdmins({ blockedMember: 'ok' }),
+  },
+  { route: clubReadingRoutes.getClubReading, prepare: nameClub(), ...forMembers(403) },
+  { route: clubReadingRoutes.listPastClubBooks, prepare: nameClub(), ...forMembers(403) },
+  {
+    route: clubReadingRoutes.setProgressSharing,
+    prepare: nameClub({ sharesProgress: false }),
+    ...forMembers(403),
+  },
+  { route: clubReadingRoutes.saveSchedule, prepare: nameClub({ sections: [] }), ...forAdmins() },
+  { route: spoilerRoutes.getWorkProgress, prepare: async () => ({ params: { id: '1' } }) },
+  {
+    route: postRoutes.listBookQuotations,
+    prepare: createSavedQuotation,
+    outcomes: whenContentHidden('filtered'),
+  },
+  {
+    route: postRoutes.listSavedPosts,
+    prepare: createSavedQuotation,
+    outcomes: whenContentHidden('filtered'),
+  },
+  { route: postRoutes.savePost, prepare: namePost, outcomes: whenContentHidden(404) },
+  { route: postRoutes.unsavePost, prepare: namePost },
+];

@@ -1,4 +1,4 @@
-import { type NotificationSettings, type NotificationType } from '@derkenar/contract';
+import { type NotificationSettings } from '@derkenar/contract';
 import Mail from 'lucide-react-native/icons/mail';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -36,7 +36,7 @@ export function NotificationSwitches({
   const { t } = useTranslation();
   const { mutate: updateSettings } = useUpdateNotificationSettingsMutation();
 
-  function setTypesEnabled(types: readonly NotificationType[], isEnabled: boolean): void {
+  function setTypesEnabled(types: Readonly<typeof disabledTypes>, isEnabled: boolean): void {
     const otherTypes = disabledTypes.filter(type => !types.includes(type));
     updateSettings({ disabledTypes: isEnabled ? otherTypes : [...otherTypes, ...types] });
   }

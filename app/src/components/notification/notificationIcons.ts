@@ -11,6 +11,7 @@ import Heart from 'lucide-react-native/icons/heart';
 import Megaphone from 'lucide-react-native/icons/megaphone';
 import MessageCircle from 'lucide-react-native/icons/message-circle';
 import Reply from 'lucide-react-native/icons/reply';
+import ShieldAlert from 'lucide-react-native/icons/shield-alert';
 import ShieldCheck from 'lucide-react-native/icons/shield-check';
 import UserLock from 'lucide-react-native/icons/user-lock';
 import UserRoundCheck from 'lucide-react-native/icons/user-round-check';
@@ -36,4 +37,13 @@ export const NOTIFICATION_ICONS: Record<NotificationType, LucideIcon> = {
   event_reminder: AlarmClock,
   event_moved: CalendarClock,
   event_cancelled: CalendarX,
+  report_actioned: ShieldCheck,
+  report_dismissed: ShieldCheck,
+  content_hidden: ShieldAlert,
+  account_suspended: ShieldAlert,
+  sanction_lifted: ShieldCheck,
+  appeal_rejected: ShieldAlert,
+  moderation_alert: ShieldAlert,
+  suggestion_approved: BookOpen,
+  suggestion_rejected: BookOpen,
 };

@@ -1,4 +1,4 @@
-import type { Notification } from '@derkenar/contract';
+import { NOTIFICATION_TYPES, type Notification } from '@derkenar/contract';
 import type { TFunction } from 'i18next';
 
 /** Returns "Ada", "Ada ve Can" or "Ada, Can ve 3 kişi daha". */
@@ -12,7 +12,7 @@ function formatActors({ actors, actorCount }: Notification, t: TFunction): strin
 }
 
 interface NotificationText {
-  /** The actors, or the club when the notice is its own. */
+  /** The actors, or the club or the app when the notice is its own. */
   subject: string;
   /** Completes the sentence that `subject` starts. */
   action: string;
@@ -24,7 +24,9 @@ export function formatNotification(notification: Notification, t: TFunction): No
   const actionKey = type === 'mention' && notification.messageId ? 'messageMention' : type;
   const clubName = club?.name ?? '';
   return {
-    subject: formatActors(notification, t) || clubName,
+    subject: NOTIFICATION_TYPES.some(readerType => readerType === type)
+      ? formatActors(notification, t) || clubName
+      : t('common.appName'),
     action: t(`notifications.actions.${actionKey}`, { clubName }),
     detail: event?.title ?? excerpt?.replace(/\s+/g, ' ') ?? null,
   };

@@ -59,7 +59,7 @@ runCommand(async () => {
     ],
     environment: process.env,
   });
-  const testLogins = await listTestLogins(database);
+  const testLogins = await listTestLogins(backend.context.database);
   const devTools = await buildDevTools({
     context: backend.context,
     mails: backend.mails,

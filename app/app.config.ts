@@ -11,14 +11,15 @@ const LOOPBACK_HOSTNAME = /^(localhost|127(\.\d+){3}|\[::1\])$/;
 const PERMISSION_TEXTS = {
   tr: {
     NSCameraUsageDescription:
-      'Fotoğraf çekebilmen ve kulüp toplantılarında görünebilmen için kamera gerekir.',
+      'Fotoğraf çekebilmen, barkod okutabilmen ve kulüp toplantılarında görünebilmen için kamera gerekir.',
     NSMicrophoneUsageDescription: 'Kulüp toplantılarında konuşabilmen için mikrofon gerekir.',
     NSCalendarsUsageDescription: 'Kulüp etkinliklerini takvimine ekleyebilmen için erişim gerekir.',
     NSPhotoLibraryUsageDescription:
       'Gönderilerine ve profiline galerinden fotoğraf ekleyebilmen için erişim gerekir.',
   },
   en: {
-    NSCameraUsageDescription: 'The camera lets you take photos and be seen in club meetings.',
+    NSCameraUsageDescription:
+      'The camera lets you take photos, scan barcodes and be seen in club meetings.',
     NSMicrophoneUsageDescription: 'The microphone lets you speak in club meetings.',
     NSCalendarsUsageDescription: 'Access lets you add club events to your calendar.',
     NSPhotoLibraryUsageDescription: 'Access lets you add your photos to your posts and profile.',

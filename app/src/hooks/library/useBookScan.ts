@@ -35,8 +35,7 @@ export function useBookScan(shelf: Shelf | undefined, onFound: (book: Book) => v
 
   async function findBook(code: string): Promise<void> {
     const { items } = await account.apiClient.call(bookRoutes.searchBooks, { query: { q: code } });
-    // The ISBN of a merged edition gives the edition that absorbed it.
-    const book = items.find(({ isbn13 }) => isbn13 === code) ?? items[0];
+    const [book] = items;
     if (!book) setResult({ code, status: 'absent' });
     else if (!shelf) onFound(book);
     else if (book.viewerShelf ?? findShelfEntry(account, book))

@@ -7,6 +7,7 @@ export const notificationTargetSchema = z.discriminatedUnion('name', [
     name: z.literal('PostDetail'),
     params: z.object({ postId: z.string(), commentId: z.string().optional() }),
   }),
+  z.object({ name: z.literal('BookDetail'), params: z.object({ bookId: z.string() }) }),
   z.object({ name: z.literal('Profile'), params: z.object({ handle: z.string() }) }),
   z.object({ name: z.literal('Event'), params: z.object({ eventId: z.string() }) }),
   z.object({
@@ -27,6 +28,7 @@ export function getNotificationTarget(notification: Notification): NotificationT
   const { type, postId, commentId, clubId, channelId, messageId, eventId } = notification;
   const [actor] = notification.actors;
   if (postId) return { name: 'PostDetail', params: commentId ? { postId, commentId } : { postId } };
+  if (notification.book) return { name: 'BookDetail', params: { bookId: notification.book.id } };
   if (eventId) return { name: 'Event', params: { eventId } };
   if (channelId && messageId)
     return { name: 'Conversation', params: { conversationId: channelId, messageId } };

@@ -20,7 +20,7 @@ interface NotificationText {
 }
 
 export function formatNotification(notification: Notification, t: TFunction): NotificationText {
-  const { type, club, event, excerpt } = notification;
+  const { type, book, club, event, excerpt } = notification;
   const actionKey = type === 'mention' && notification.messageId ? 'messageMention' : type;
   const clubName = club?.name ?? '';
   return {
@@ -28,6 +28,6 @@ export function formatNotification(notification: Notification, t: TFunction): No
       ? formatActors(notification, t) || clubName
       : t('common.appName'),
     action: t(`notifications.actions.${actionKey}`, { clubName }),
-    detail: event?.title ?? excerpt?.replace(/\s+/g, ' ') ?? null,
+    detail: event?.title ?? book?.title ?? excerpt?.replace(/\s+/g, ' ') ?? null,
   };
 }

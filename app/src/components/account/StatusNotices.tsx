@@ -11,7 +11,8 @@ interface NoticeProps {
   style?: StyleProp<ViewStyle>;
 }
 
-function useStatusLink(): { label: string; onPress: () => void } {
+/** Returns the link to the screen that explains a sanction. */
+export function useStatusLink(): { label: string; onPress: () => void } {
   const { t } = useTranslation();
   const pushScreen = usePushScreen();
   return { label: t('account.why'), onPress: () => pushScreen('AccountStatus', undefined) };
@@ -35,7 +36,7 @@ export function SuspensionNotice({ style }: NoticeProps): ReactElement {
 export function HiddenNotice({
   targetType,
   style,
-}: NoticeProps & { targetType: 'post' | 'comment' | 'message' }): ReactElement {
+}: NoticeProps & { targetType: 'post' | 'comment' }): ReactElement {
   const { t } = useTranslation();
   return (
     <Banner

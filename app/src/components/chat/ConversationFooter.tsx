@@ -3,11 +3,13 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useIsSuspended } from '../../hooks/account/useAccountStatus';
 import { useAcceptRequestMutation } from '../../hooks/chat/useChatMutations';
 import { useConversationRemoval } from '../../hooks/chat/useConversationRemoval';
 import type { MessageEditorOptions } from '../../hooks/chat/useMessageEditor';
 import { createStyles } from '../../hooks/ui/createStyles';
 import type { WriteRestriction } from '../../services/chat/permissions';
+import { SuspensionNotice } from '../account/StatusNotices';
 import { Button } from '../ui/Button';
 import { Icon } from '../ui/Icon';
 import { Text } from '../ui/Text';
@@ -61,11 +63,13 @@ export function ConversationFooter({
 }: MessageEditorOptions & { restriction: WriteRestriction }): ReactElement {
   const { t } = useTranslation();
   const styles = useStyles();
+  const isSuspended = useIsSuspended();
   const insets = useSafeAreaInsets();
   const { request } = useConversationContext().conversation;
 
   function renderContent(): ReactElement {
     if (request === 'received') return <RequestActions />;
+    if (isSuspended) return <SuspensionNotice />;
     const isEditingRequest =
       restriction === 'requestLimit' && editorOptions.target?.mode === 'edit';
     if (!restriction || isEditingRequest)

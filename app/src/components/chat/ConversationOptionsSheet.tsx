@@ -9,6 +9,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useMuteConversationMutation } from '../../hooks/chat/useChatMutations';
 import { useConversationRemoval } from '../../hooks/chat/useConversationRemoval';
+import { useReport } from '../../hooks/moderation/useReport';
 import { OptionsSheet, type SheetOption } from '../ui/OptionsSheet';
 import type { SheetProps } from '../ui/Sheet';
 import { useConversationContext } from './ConversationContext';
@@ -22,6 +23,7 @@ export function ConversationOptionsSheet(
   const { id, club, otherUser, isMuted } = conversation;
   const { mutate: setMuted } = useMuteConversationMutation(id);
   const { confirmBlock, confirmDeletion } = useConversationRemoval(conversation);
+  const { getReportOption } = useReport();
   const reader = otherUser?.status === 'deleted' ? null : otherUser;
 
   const options: (SheetOption | null)[] = [
@@ -47,6 +49,7 @@ export function ConversationOptionsSheet(
       destructive: true,
       onPress: () => void confirmDeletion(),
     },
+    reader && getReportOption({ targetType: 'user', targetId: reader.id, author: reader }),
     reader && {
       icon: Ban,
       label: t('post.block.label'),

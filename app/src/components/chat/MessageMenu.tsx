@@ -1,6 +1,7 @@
 import { REACTIONS } from '@derkenar/contract';
 import type { LucideIcon } from 'lucide-react-native';
 import Copy from 'lucide-react-native/icons/copy';
+import Flag from 'lucide-react-native/icons/flag';
 import PenLine from 'lucide-react-native/icons/pen-line';
 import Pin from 'lucide-react-native/icons/pin';
 import PinOff from 'lucide-react-native/icons/pin-off';
@@ -14,6 +15,7 @@ import { useAccount } from '../../context/AccountContext';
 import { useCopyText } from '../../hooks/chat/useCopyText';
 import { useRemoveMessage } from '../../hooks/chat/useRemoveMessage';
 import { usePushScreen } from '../../hooks/feed/usePushScreen';
+import { useReport } from '../../hooks/moderation/useReport';
 import { createStyles } from '../../hooks/ui/createStyles';
 import type { ChatMessage } from '../../services/chat/messageRows';
 import { Icon } from '../ui/Icon';
@@ -33,6 +35,7 @@ export function MessageMenu({ message, visible, onClose }: MessageMenuProps): Re
   const styles = useStyles();
   const { accountId } = useAccount();
   const pushScreen = usePushScreen();
+  const { openReport } = useReport();
   const copyText = useCopyText();
   const removeMessage = useRemoveMessage();
   const { changeMessage, getPermissions, startEditor } = useConversationContext();
@@ -105,6 +108,19 @@ export function MessageMenu({ message, visible, onClose }: MessageMenuProps): Re
         !message.isBlocked &&
         renderAction(UserRound, t('chat.options.viewProfile'), () =>
           pushScreen('Profile', { handle: sender.handle }),
+        )}
+      {sender.id !== accountId &&
+        message.status === 'visible' &&
+        renderAction(
+          Flag,
+          t('report.action'),
+          () =>
+            openReport({
+              targetType: 'message',
+              targetId: message.id,
+              author: message.isBlocked ? undefined : sender,
+            }),
+          true,
         )}
       {removal &&
         renderAction(

@@ -4,8 +4,10 @@ import EyeOff from 'lucide-react-native/icons/eye-off';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+import { useAccount } from '../../context/AccountContext';
 import { useBlockedMessageQuery } from '../../hooks/chat/useChatQueries';
 import { formatErrorMessage } from '../../services/api/errorMessage';
+import { useStatusLink } from '../account/StatusNotices';
 import { Button } from '../ui/Button';
 import { Icon } from '../ui/Icon';
 import { Text } from '../ui/Text';
@@ -28,6 +30,8 @@ function BlockedContent({ message }: { message: Message }): ReactElement {
 export function MessagePlaceholder({ message }: { message: Message }): ReactElement {
   const { t } = useTranslation();
   const [isRevealed, setIsRevealed] = useState(false);
+  const statusLink = useStatusLink();
+  const isOwn = message.senderId === useAccount().accountId;
   const reason = message.status === 'visible' ? 'blocked' : message.status;
   return (
     <>
@@ -37,6 +41,9 @@ export function MessagePlaceholder({ message }: { message: Message }): ReactElem
           {t(`chat.placeholder.${reason}`)}
         </Text>
       </View>
+      {reason === 'hidden' && isOwn && (
+        <Button variant="link" size="small" {...statusLink} style={styles.button} />
+      )}
       {reason === 'blocked' && (
         <>
           {isRevealed && <BlockedContent message={message} />}

@@ -19,7 +19,7 @@ export const account: typeof turkish = {
   hidden: {
     post: 'This post is hidden',
     comment: 'This comment is hidden',
-    message: 'This message is hidden',
+
     club: 'This club is hidden',
     itemMessage: 'Other readers can’t see it.',
     clubMessage: 'It is left out of search, and only its members see its name and description.',

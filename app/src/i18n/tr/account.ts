@@ -18,7 +18,7 @@ export const account = {
   hidden: {
     post: 'Bu gönderi gizlendi',
     comment: 'Bu yorum gizlendi',
-    message: 'Bu mesaj gizlendi',
+
     club: 'Bu kulüp gizlendi',
     itemMessage: 'Diğer okurlar göremiyor.',
     clubMessage: 'Aramada çıkmıyor; adını ve tanıtımını yalnızca üyeleri görüyor.',

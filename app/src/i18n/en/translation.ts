@@ -23,6 +23,9 @@ import { people } from './people';
 import { photos } from './photos';
 import { post } from './post';
 import { profile } from './profile';
+import { poll } from './poll';
+import { reading } from './reading';
+import { statistics } from './statistics';
 import { report } from './report';
 import { scanner } from './scanner';
 import { settings } from './settings';
@@ -52,6 +55,9 @@ export const englishTranslation: typeof turkishTranslation = {
   photos,
   post,
   profile,
+  statistics,
+  reading,
+  poll,
   settings,
   shelf,
   shelfImport,

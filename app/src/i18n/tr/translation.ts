@@ -22,6 +22,9 @@ import { people } from './people';
 import { photos } from './photos';
 import { post } from './post';
 import { profile } from './profile';
+import { poll } from './poll';
+import { reading } from './reading';
+import { statistics } from './statistics';
 import { report } from './report';
 import { scanner } from './scanner';
 import { settings } from './settings';
@@ -51,6 +54,9 @@ export const turkishTranslation = {
   photos,
   post,
   profile,
+  statistics,
+  reading,
+  poll,
   settings,
   shelf,
   shelfImport,

@@ -1,0 +1,111 @@
+import type { reading as turkish } from '../tr/reading';
+
+export const reading: typeof turkish = {
+  page: 'p. {{page, number}}',
+  pageRange: 'pp. {{firstPage, number}}–{{lastPage, number}}',
+  progress: {
+    label: 'Reading progress',
+    update: 'Update',
+    updateLabel: 'Update progress',
+    title: 'How far are you?',
+    pages: '{{page, number}} / {{pageCount, number}} pages',
+    notStarted: 'No page entered yet',
+    units: {
+      page: 'Page',
+      percent: 'Percent',
+    },
+    fields: {
+      page: 'Your page',
+      percent: 'Percent read',
+    },
+    errors: {
+      invalidPage: 'Enter a valid page number.',
+      invalidPercent: 'Enter a whole number from 0 to 100.',
+      pastEnd: 'This book has {{pageCount, number}} pages.',
+    },
+  },
+  finish: {
+    offer: 'I’ve finished it',
+    title: 'You’ve reached the end!',
+    message: 'It goes on your Read shelf with today’s date. How was it?',
+    action: 'Finish',
+    review: 'Finish and write a review',
+    done: 'Another book finished. Well done!',
+  },
+  reread: {
+    action: 'Read it again',
+    hint: 'You start over, and your earlier reading is kept.',
+  },
+  history: {
+    title: 'Reading history',
+    outcomes: {
+      in_progress: 'Reading now',
+      finished: 'Finished',
+      not_finished: 'Not finished',
+    },
+    startedOn: 'Started',
+    finishedOn: 'Ended',
+    noDate: 'Add a date',
+    remove: 'Delete this reading',
+    removeTitle: 'Delete this reading?',
+    removeMessage:
+      'Its dates are deleted and it leaves your statistics. The book stays on its shelf.',
+    emptyTitle: 'No readings recorded',
+    emptyMessage: 'A reading appears here when you start the book or add the date you finished it.',
+  },
+  club: {
+    title: 'Reading plan',
+    together: 'Reading together',
+    group: 'Group',
+    own: 'You',
+    groupProgress: 'The group’s progress',
+    average_one: '{{count, number}} reader',
+    average_other: 'Average of {{count, number}} readers',
+    noReaders: 'Nobody has shared their progress yet.',
+    share: 'Share my progress with the club',
+    shareHint: 'When off, you’re left out of the list and the average.',
+    noBookMessage:
+      'When the club starts a book, its schedule and the group’s progress appear here.',
+    finish: 'Finish the book as a club',
+    finishTitle: 'Has the club finished this book?',
+    finishMessage: 'It moves to the club’s past books, and its schedule ends.',
+  },
+  schedule: {
+    title: 'Reading schedule',
+    create: 'Create a schedule',
+    none: 'This book has no schedule yet.',
+    states: {
+      past: 'Past',
+      current: 'Up next',
+      future: 'Later',
+    },
+    finishDate: 'Finish date',
+    proposalHint:
+      'Changing the finish date or the number of sections splits the book evenly again.',
+    noPageCount:
+      'This edition’s page count is unknown. Enter the book’s last page first, then add sections.',
+    sectionCount_one: '{{count, number}} section',
+    sectionCount_other: '{{count, number}} sections',
+    addSection: 'More sections',
+    removeSection: 'Fewer sections',
+    section: 'Section {{number}}',
+    firstPage: 'First page',
+    lastPage: 'Last page',
+    dueOn: 'Due',
+    channel: 'Announce in',
+    channelHint: 'Each section is announced there on the day it is due.',
+    saved: 'Schedule saved.',
+    remove: 'Remove the schedule',
+    removeTitle: 'Remove the schedule?',
+    removeMessage: 'The remaining sections won’t be announced.',
+  },
+  pastBooks: {
+    title: 'Past books',
+    ratingCount_one: '{{count, number}} member’s rating',
+    ratingCount_other: '{{count, number}} members’ ratings',
+    unrated: 'No ratings yet',
+    emptyTitle: 'No finished books yet',
+    emptyMessage:
+      'The books the club finishes collect here, with their dates and the members’ rating.',
+  },
+};

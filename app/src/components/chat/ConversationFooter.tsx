@@ -3,7 +3,6 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { useIsSuspended } from '../../hooks/account/useAccountStatus';
 import { useAcceptRequestMutation } from '../../hooks/chat/useChatMutations';
 import { useConversationRemoval } from '../../hooks/chat/useConversationRemoval';
 import type { MessageEditorOptions } from '../../hooks/chat/useMessageEditor';
@@ -63,13 +62,12 @@ export function ConversationFooter({
 }: MessageEditorOptions & { restriction: WriteRestriction }): ReactElement {
   const { t } = useTranslation();
   const styles = useStyles();
-  const isSuspended = useIsSuspended();
   const insets = useSafeAreaInsets();
   const { request } = useConversationContext().conversation;
 
   function renderContent(): ReactElement {
     if (request === 'received') return <RequestActions />;
-    if (isSuspended) return <SuspensionNotice />;
+    if (restriction === 'suspended') return <SuspensionNotice />;
     const isEditingRequest =
       restriction === 'requestLimit' && editorOptions.target?.mode === 'edit';
     if (!restriction || isEditingRequest)

@@ -10,6 +10,7 @@ import { useClubStateMutation, useLeaveClubMutation } from '../../hooks/clubs/us
 import { useConfirmClubAction } from '../../hooks/clubs/useConfirmClubAction';
 import { useCopyLink } from '../../hooks/clubs/useCopyLink';
 import { usePushScreen } from '../../hooks/feed/usePushScreen';
+import { useReport } from '../../hooks/moderation/useReport';
 import { useErrorToast } from '../../hooks/network/useErrorToast';
 import { ApiError } from '../../services/api/errors';
 import { isClubAdmin, isClubMember } from '../../services/cache/clubCache';
@@ -24,6 +25,7 @@ interface ClubOptionsSheetProps extends Pick<SheetProps, 'visible' | 'onClose'> 
 export function ClubOptionsSheet({ club, ...sheetProps }: ClubOptionsSheetProps): ReactElement {
   const { t } = useTranslation();
   const pushScreen = usePushScreen();
+  const { getReportOption } = useReport();
   const copyLink = useCopyLink();
   const showError = useErrorToast();
   const confirmAction = useConfirmClubAction();
@@ -56,6 +58,7 @@ export function ClubOptionsSheet({ club, ...sheetProps }: ClubOptionsSheetProps)
       onPress: () => pushScreen('ClubSettings', { clubId }),
     });
   }
+  if (!isClubAdmin(club)) options.push(getReportOption({ targetType: 'club', targetId: clubId }));
   if (isClubMember(club)) {
     options.push({
       label: t('clubs.confirm.leave.label'),

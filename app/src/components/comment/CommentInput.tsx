@@ -1,5 +1,6 @@
-import { commentTextSchema, countCharacters, TEXT_LIMITS } from '@derkenar/contract';
+import { commentTextSchema, countCharacters, TEXT_LIMITS, type Post } from '@derkenar/contract';
 import Check from 'lucide-react-native/icons/check';
+import MessageCircleOff from 'lucide-react-native/icons/message-circle-off';
 import PenLine from 'lucide-react-native/icons/pen-line';
 import Reply from 'lucide-react-native/icons/reply';
 import SendHorizontal from 'lucide-react-native/icons/send-horizontal';
@@ -8,12 +9,15 @@ import type { ReactElement, RefObject } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View, type TextInput } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useIsSuspended } from '../../hooks/account/useAccountStatus';
 import type { CommentEditor } from '../../hooks/composer/useCommentEditor';
 import { useMentionInput } from '../../hooks/composer/useMentionInput';
 import { validateText } from '../../hooks/composer/validateText';
 import { createStyles } from '../../hooks/ui/createStyles';
+import { SuspensionNotice } from '../account/StatusNotices';
 import { GrowingTextInput } from '../text/GrowingTextInput';
 import { MentionSuggestions } from '../text/MentionSuggestions';
+import { Banner } from '../ui/Banner';
 import { CharacterCounter } from '../ui/CharacterCounter';
 import { FieldError } from '../ui/FieldError';
 import { Icon } from '../ui/Icon';
@@ -23,24 +27,50 @@ import { Text } from '../ui/Text';
 const COUNTER_THRESHOLD = TEXT_LIMITS.comment * 0.8;
 
 interface CommentInputProps {
+  post: Post | undefined;
   editor: CommentEditor;
   inputRef: RefObject<TextInput | null>;
   autoFocus?: boolean;
 }
 
 /** The bar at the bottom of a post, for a new comment, a reply or an edit. */
-export function CommentInput({ editor, inputRef, autoFocus }: CommentInputProps): ReactElement {
+export function CommentInput({
+  post,
+  editor,
+  inputRef,
+  autoFocus,
+}: CommentInputProps): ReactElement | null {
   const { t } = useTranslation();
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   const { text, replyTarget, isEditing } = editor;
   const mentions = useMentionInput(inputRef, text, editor.setText);
   const { isValid, errorMessage } = validateText(commentTextSchema, text);
+  const isSuspended = useIsSuspended();
   const characterCount = countCharacters(text);
   const name = replyTarget?.author.displayName ?? t('post.deletedAuthor');
 
+  const barStyle = [styles.bar, { paddingBottom: insets.bottom + 8 }];
+  // The author can still edit an earlier comment, and text that is being typed stays reachable.
+  const canReplaceInput = !isEditing && text === '';
+  const policyNotice = post && !post.canComment && post.commentPolicy !== 'everyone' && (
+    <Banner
+      icon={MessageCircleOff}
+      title={t(`account.commentPolicy.limits.${post.commentPolicy}`)}
+    />
+  );
+
+  if (isSuspended)
+    return (
+      <View style={barStyle}>
+        <SuspensionNotice />
+      </View>
+    );
+  if (canReplaceInput && post?.status === 'hidden') return null;
+  if (canReplaceInput && policyNotice) return <View style={barStyle}>{policyNotice}</View>;
   return (
-    <View style={[styles.bar, { paddingBottom: insets.bottom + 8 }]}>
+    <View style={barStyle}>
+      {policyNotice}
       <MentionSuggestions users={mentions.suggestions} onSelect={mentions.insertMention} />
       {(isEditing || replyTarget) && (
         <View style={styles.target}>

@@ -6,7 +6,9 @@ import { useAccount } from '../../context/AccountContext';
 import { useConfirm } from '../../context/ConfirmDialogContext';
 import { useDeleteCommentMutation } from '../../hooks/comments/useCommentMutations';
 import type { ThreadComment } from '../../hooks/comments/useCommentsQuery';
+import { useReport } from '../../hooks/moderation/useReport';
 import { createStyles } from '../../hooks/ui/createStyles';
+import { HiddenNotice } from '../account/StatusNotices';
 import { AuthorHeader } from '../post/AuthorHeader';
 import { DraftFooter } from '../post/DraftFooter';
 import { EditedMark } from '../post/EditedMark';
@@ -25,6 +27,7 @@ interface CommentRowProps {
   comment: ThreadComment;
   /** True for the post's author and its club's admins. */
   canModerate: boolean;
+  canReply: boolean;
   isHighlighted: boolean;
   onReply: (comment: ThreadComment) => void;
   onEdit: (comment: ThreadComment) => void;
@@ -34,6 +37,7 @@ interface CommentRowProps {
 export const CommentRow = memo(function CommentRow({
   comment,
   canModerate,
+  canReply,
   isHighlighted,
   onReply,
   onEdit,
@@ -43,6 +47,8 @@ export const CommentRow = memo(function CommentRow({
   const { mutate: deleteComment } = useDeleteCommentMutation();
   const confirm = useConfirm();
   const styles = useStyles();
+  const { openReport } = useReport();
+  const isHidden = comment.status === 'hidden';
   const isReply = comment.parentId !== null;
   const isOwnComment = comment.authorId === accountId;
   const avatarSize = isReply ? REPLY_AVATAR_SIZE : AVATAR_SIZE;
@@ -59,7 +65,7 @@ export const CommentRow = memo(function CommentRow({
 
   const actions = (
     <View style={styles.actions}>
-      {!comment.isBlocked && (
+      {canReply && !comment.isBlocked && !isHidden && (
         <TextAction label={t('comments.reply')} onPress={() => onReply(comment)} />
       )}
       {isOwnComment && (
@@ -70,6 +76,19 @@ export const CommentRow = memo(function CommentRow({
           label={t('common.delete')}
           tone="secondary"
           onPress={() => void confirmDeletion()}
+        />
+      )}
+      {!isOwnComment && (
+        <TextAction
+          label={t('report.action')}
+          tone="secondary"
+          onPress={() =>
+            openReport({
+              targetType: 'comment',
+              targetId: comment.id,
+              author: comment.isBlocked ? undefined : comment.author,
+            })
+          }
         />
       )}
     </View>
@@ -90,6 +109,7 @@ export const CommentRow = memo(function CommentRow({
         <View style={{ marginLeft: avatarSize + AVATAR_GAP }}>
           <RichText text={comment.text} lineCount={COLLAPSED_LINE_COUNT} />
           {comment.editedAt !== null && <EditedMark />}
+          {isHidden && <HiddenNotice targetType="comment" style={styles.notice} />}
           {comment.draft ? (
             <DraftFooter draft={comment.draft} onEdit={() => onEdit(comment)} />
           ) : (
@@ -133,5 +153,6 @@ const useStyles = createStyles(({ colors, radii, spacing }) => ({
     marginHorizontal: spacing.md,
     marginVertical: spacing.xs,
   },
+  notice: { marginTop: spacing.sm },
   missingText: { flex: 1 },
 }));

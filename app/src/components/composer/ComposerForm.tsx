@@ -8,6 +8,7 @@ import { useMentionInput } from '../../hooks/composer/useMentionInput';
 import { usePhotoPicker } from '../../hooks/photos/usePhotoPicker';
 import type { PostDraft } from '../../hooks/posts/usePendingPosts';
 import { useCurrentUser } from '../../hooks/users/useCurrentUser';
+import { SuspensionNotice } from '../account/StatusNotices';
 import { AttachedBook } from '../book/AttachedBook';
 import { BookPickerSheet } from '../book/BookPickerSheet';
 import { AudiencePicker } from '../club/AudiencePicker';
@@ -22,6 +23,7 @@ import { MentionSuggestions } from '../text/MentionSuggestions';
 import { Button } from '../ui/Button';
 import { FieldError } from '../ui/FieldError';
 import { RatingStars } from '../ui/RatingStars';
+import { Text } from '../ui/Text';
 import { ComposerBookCard } from './ComposerBookCard';
 import { ComposerPhotos } from './ComposerPhotos';
 import { ComposerToolbar } from './ComposerToolbar';
@@ -64,6 +66,15 @@ export function ComposerForm({
     />
   );
 
+  // The form stays mounted, so its draft outlasts a suspension that is undone.
+  if (author.status === 'suspended') {
+    return (
+      <FormScreenLayout header={<ScreenHeader title={title} onCancel={onCancel} />}>
+        <SuspensionNotice />
+        {draft.text !== '' && <Text selectable>{draft.text}</Text>}
+      </FormScreenLayout>
+    );
+  }
   return (
     <FormScreenLayout
       header={<ScreenHeader title={title} onCancel={onCancel} actions={submitButton} />}

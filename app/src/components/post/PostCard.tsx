@@ -6,6 +6,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { useAccount } from '../../context/AccountContext';
 import { usePushScreen } from '../../hooks/feed/usePushScreen';
+import { HiddenNotice } from '../account/StatusNotices';
 import { BlockedContentNotice } from '../club/BlockedContentNotice';
 import { PostClubLink } from '../club/PostClubLink';
 import { Card } from '../ui/Card';
@@ -84,7 +85,8 @@ export const PostCard = memo(function PostCard({
         ratingCaption={isLabelledReview && hasFollowButton ? t('post.review') : undefined}
         onTextPress={detailHandlers ? undefined : () => pushScreen('PostDetail', { postId })}
       />
-      {!post.isBlocked && (
+      {post.status === 'hidden' && <HiddenNotice targetType="post" style={styles.notice} />}
+      {!post.isBlocked && post.status !== 'hidden' && (
         <>
           <Divider />
           <PostActions
@@ -106,5 +108,6 @@ export const PostCard = memo(function PostCard({
 
 const styles = StyleSheet.create({
   card: { paddingTop: 14, paddingBottom: 2 },
+  notice: { marginBottom: 14 },
   optionsButton: { marginRight: -12 },
 });

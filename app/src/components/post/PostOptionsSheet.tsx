@@ -1,5 +1,6 @@
 import type { Post } from '@derkenar/contract';
 import Ban from 'lucide-react-native/icons/ban';
+import MessageCircleOff from 'lucide-react-native/icons/message-circle-off';
 import PenLine from 'lucide-react-native/icons/pen-line';
 import Send from 'lucide-react-native/icons/send';
 import Trash from 'lucide-react-native/icons/trash';
@@ -12,6 +13,7 @@ import { useTranslation } from 'react-i18next';
 import { useAccount } from '../../context/AccountContext';
 import { useConfirm } from '../../context/ConfirmDialogContext';
 import { usePushScreen } from '../../hooks/feed/usePushScreen';
+import { useReport } from '../../hooks/moderation/useReport';
 import { useDeletePostMutation } from '../../hooks/posts/usePostMutations';
 import { useToast } from '../../hooks/ui/useToast';
 import {
@@ -22,6 +24,7 @@ import {
 import { SendToChatSheet } from '../chat/SendToChatSheet';
 import { useClubPostOptions } from '../club/useClubPostOptions';
 import { OptionsSheet, type SheetOption } from '../ui/OptionsSheet';
+import { CommentPolicySheet } from './CommentPolicySheet';
 
 interface PostOptionsSheetProps {
   post: Post;
@@ -46,6 +49,8 @@ export function PostOptionsSheet({
   const { mutate: setMute } = useMuteMutation();
   const { mutate: setBlock } = useBlockMutation();
   const [isSendSheetVisible, setIsSendSheetVisible] = useState(false);
+  const [isPolicySheetVisible, setIsPolicySheetVisible] = useState(false);
+  const { getReportOption } = useReport();
   const adminOptions = useClubPostOptions(post, onRemoved);
   const name = post.author.displayName ?? t('post.deletedAuthor');
   const isOwnPost = useAccount().accountId === post.authorId;
@@ -80,6 +85,11 @@ export function PostOptionsSheet({
           onPress: () => pushScreen('Composer', { postId: post.id }),
         },
         {
+          label: t('account.commentPolicy.title'),
+          icon: MessageCircleOff,
+          onPress: () => setIsPolicySheetVisible(true),
+        },
+        {
           label: t('post.delete.label'),
           icon: Trash,
           destructive: true,
@@ -112,9 +122,20 @@ export function PostOptionsSheet({
     { label: t('clubs.posts.sendToChat'), icon: Send, onPress: () => setIsSendSheetVisible(true) },
     ...(post.authorId ? listAuthorOptions(post.authorId) : []),
   ];
-  const options = [...(post.isBlocked ? [] : readerOptions), ...adminOptions].sort(
-    (left, right) => Number(!!left.destructive) - Number(!!right.destructive),
-  );
+  const reportOptions = isOwnPost
+    ? []
+    : [
+        getReportOption({
+          targetType: 'post',
+          targetId: post.id,
+          author: post.isBlocked ? undefined : post.author,
+        }),
+      ];
+  const options = [
+    ...(post.isBlocked ? [] : readerOptions),
+    ...adminOptions,
+    ...reportOptions,
+  ].sort((left, right) => Number(!!left.destructive) - Number(!!right.destructive));
 
   return (
     <>
@@ -122,6 +143,11 @@ export function PostOptionsSheet({
         title={isOwnPost ? t('post.ownPost') : name}
         options={options}
         {...sheetProps}
+      />
+      <CommentPolicySheet
+        post={post}
+        visible={isPolicySheetVisible}
+        onClose={() => setIsPolicySheetVisible(false)}
       />
       <SendToChatSheet
         postId={post.id}

@@ -3,6 +3,8 @@ import { useNavigation } from '@react-navigation/native';
 import { useFormik } from 'formik';
 import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useAccount } from '../../context/AccountContext';
+import { findPostRefusal } from '../../services/api/findPostRefusal';
 import { useErrorToast } from '../network/useErrorToast';
 import { useIsOffline } from '../network/useIsOffline';
 import { useDraftPause } from '../outbox/useDraftActions';
@@ -35,7 +37,9 @@ export function useComposerForm(
   const isOffline = useIsOffline();
   const submitPost = useSubmitPost();
   const { mutateAsync: editPost } = useEditPostMutation();
+  const { apiClient } = useAccount();
   const [isStored, setIsStored] = useState(false);
+  const [refusal, setRefusal] = useState<string>();
 
   const { values, dirty, isSubmitting, setValues, submitForm } = useFormik({
     initialValues: initialDraft,
@@ -44,6 +48,11 @@ export function useComposerForm(
         if (postId) {
           await editPost({ postId, text: normalizeText(draft.text) });
         } else {
+          const message = isOffline
+            ? undefined
+            : await findPostRefusal(apiClient, { text: draft.text, bookId: draft.book?.id });
+          setRefusal(message);
+          if (message) return;
           await submitPost(draft, outboxEntryId);
           showInfo(t(isOffline ? 'composer.queuedOffline' : 'composer.queued'));
         }
@@ -68,7 +77,7 @@ export function useComposerForm(
   return {
     draft: values,
     updateDraft: fields => void setValues({ ...values, ...fields }, false),
-    errorMessage: errorMessage ?? (hasValidAltTexts ? undefined : t('composer.altText.invalid')),
+    errorMessage: errorMessage ?? (hasValidAltTexts ? refusal : t('composer.altText.invalid')),
     canSubmit: isValid && hasValidAltTexts && (dirty || !postId),
     isSubmitting: isSubmitting || isStored,
     submitDraft: () => void submitForm(),

@@ -1,4 +1,4 @@
-import { postRoutes, type Post } from '@derkenar/contract';
+import { postRoutes, type CommentPolicy, type Post } from '@derkenar/contract';
 import { useCallback } from 'react';
 import { useAccount } from '../../context/AccountContext';
 import { updatePost } from '../../services/cache/postCache';
@@ -33,5 +33,23 @@ export function useDeletePostMutation(): Mutation<{ postId: string }, Post> {
     send: ({ postId }, apiClient) =>
       apiClient.call(postRoutes.deletePost, { params: { id: postId } }),
     getOptimisticUpdates: ({ postId }) => updatePost(postId, () => null),
+  });
+}
+
+export function useCommentPolicyMutation(): Mutation<
+  { postId: string; commentPolicy: CommentPolicy },
+  Post
+> {
+  return useOptimisticMutation({
+    scope: 'posts',
+    send: ({ postId, commentPolicy }, apiClient) =>
+      apiClient.call(postRoutes.setCommentPolicy, {
+        params: { id: postId },
+        body: { commentPolicy },
+      }),
+    getOptimisticUpdates: ({ postId, commentPolicy }) =>
+      updatePost(postId, post => ({ ...post, commentPolicy })),
+    getResultUpdates: ({ id, commentPolicy, canComment }) =>
+      updatePost(id, post => ({ ...post, commentPolicy, canComment })),
   });
 }

@@ -56,6 +56,7 @@ export const account: typeof turkish = {
   commentPolicy: {
     title: 'Who can comment?',
     options: { everyone: 'Everyone', followed: 'People I follow', closed: 'Nobody' },
+    saved: 'Comment setting saved.',
     limits: {
       followed: 'Only people the author follows can comment',
       closed: 'Comments on this post are closed',

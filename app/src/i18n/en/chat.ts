@@ -64,7 +64,6 @@ export const chat: typeof turkish = {
     announcement: 'Only admins can write in this announcement channel.',
     archived: 'This channel is archived. You can still read it.',
     deleted_user: 'This reader deleted their account. You can’t message them.',
-    suspended: 'You can’t send messages while your account is suspended.',
     requestLimit: 'Your request was sent. You can write more once it’s accepted.',
   },
   request: {

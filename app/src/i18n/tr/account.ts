@@ -54,6 +54,7 @@ export const account = {
   commentPolicy: {
     title: 'Kimler yorum yapabilir?',
     options: { everyone: 'Herkes', followed: 'Takip ettiklerim', closed: 'Hiç kimse' },
+    saved: 'Yorum ayarı kaydedildi.',
     limits: {
       followed: 'Yalnızca yazarın takip ettikleri yorum yapabilir',
       closed: 'Bu gönderi yorumlara kapalı',

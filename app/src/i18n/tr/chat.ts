@@ -62,7 +62,6 @@ export const chat = {
     announcement: 'Bu duyuru kanalına yalnızca yöneticiler yazabilir.',
     archived: 'Bu kanal arşivlendi. Eski mesajları okuyabilirsin.',
     deleted_user: 'Bu okur hesabını sildi. Ona mesaj gönderemezsin.',
-    suspended: 'Hesabın askıdayken mesaj gönderemezsin.',
     requestLimit: 'İsteğin gönderildi. Kabul edilince yazmaya devam edebilirsin.',
   },
   request: {

@@ -6,6 +6,7 @@ import UserRoundCog from 'lucide-react-native/icons/user-round-cog';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
+import { HiddenClubNotice } from '../../components/account/StatusNotices';
 import { ClubHero } from '../../components/club/ClubHero';
 import { CLUB_TABS, ClubHomeList, type ClubTab } from '../../components/club/ClubHomeList';
 import { ClubLoader } from '../../components/club/ClubLoader';
@@ -60,6 +61,7 @@ function ClubHome({
         )}
       >
         <OfflineBanner style={styles.banner} />
+        {club.isHidden && <HiddenClubNotice clubId={clubId} />}
         <MembershipNotice club={club} inviteToken={route.params.inviteToken} />
         {isMember && (
           <PillTabs

@@ -15,6 +15,7 @@ import { PostLoadState } from '../../components/post/PostLoadState';
 import { EmptyState } from '../../components/ui/EmptyState';
 import { SectionHeader } from '../../components/ui/SectionHeader';
 import { useAccount } from '../../context/AccountContext';
+import { useIsSuspended } from '../../hooks/account/useAccountStatus';
 import { useCommentEditor } from '../../hooks/composer/useCommentEditor';
 import { usePostThread, type ThreadRow } from '../../hooks/feed/usePostThread';
 import { useThreadScroll } from '../../hooks/feed/useThreadScroll';
@@ -34,6 +35,7 @@ export function PostDetailScreen({
   const { startReply, startEdit } = editor;
   const { data: post } = postQuery;
   const { accountId } = useAccount();
+  const canReply = !useIsSuspended() && !!post?.canComment && post.status === 'visible';
   const canModerate = !!post && (post.authorId === accountId || post.isClubAdmin);
 
   const detailHandlers = useMemo(
@@ -50,13 +52,14 @@ export function PostDetailScreen({
           key={comment.isBlocked ? comment.id : undefined}
           comment={comment}
           canModerate={canModerate}
+          canReply={canReply}
           isHighlighted={comment.id === commentId}
           onReply={startReply}
           onEdit={startEdit}
         />
       );
     },
-    [commentId, canModerate, startEdit, startReply],
+    [commentId, canModerate, canReply, startEdit, startReply],
   );
 
   const likesAction = {
@@ -105,7 +108,7 @@ export function PostDetailScreen({
           }
         />
         {((post && !post.isBlocked) || editor.text !== '') && (
-          <CommentInput editor={editor} inputRef={inputRef} autoFocus={focusComposer} />
+          <CommentInput post={post} editor={editor} inputRef={inputRef} autoFocus={focusComposer} />
         )}
       </KeyboardAvoidingView>
     </Screen>

@@ -1,4 +1,5 @@
 import type { Notification } from '@derkenar/contract';
+import type { NotificationType } from '@derkenar/contract';
 import { z } from 'zod';
 
 // An alert can outlive the app version that showed it, so a tap's target is validated.
@@ -19,14 +20,35 @@ export const notificationTargetSchema = z.discriminatedUnion('name', [
     name: z.literal('ClubMembers'),
     params: z.object({ clubId: z.string(), state: z.literal('requested') }),
   }),
-  z.object({ name: z.enum(['FollowRequests', 'Notifications']), params: z.undefined().optional() }),
+  z.object({
+    name: z.enum([
+      'FollowRequests',
+      'Notifications',
+      'AccountStatus',
+      'CommunityRules',
+      'Moderation',
+    ]),
+    params: z.undefined().optional(),
+  }),
 ]);
 export type NotificationTarget = z.infer<typeof notificationTargetSchema>;
+
+const NOTICE_TARGETS: Partial<Record<NotificationType, NotificationTarget>> = {
+  report_actioned: { name: 'CommunityRules' },
+  report_dismissed: { name: 'CommunityRules' },
+  content_hidden: { name: 'AccountStatus' },
+  account_suspended: { name: 'AccountStatus' },
+  sanction_lifted: { name: 'AccountStatus' },
+  appeal_rejected: { name: 'AccountStatus' },
+  moderation_alert: { name: 'Moderation' },
+};
 
 /** Returns the screen that shows a notification's item. */
 export function getNotificationTarget(notification: Notification): NotificationTarget {
   const { type, postId, commentId, clubId, channelId, messageId, eventId } = notification;
   const [actor] = notification.actors;
+  const noticeTarget = NOTICE_TARGETS[type];
+  if (noticeTarget) return noticeTarget;
   if (postId) return { name: 'PostDetail', params: commentId ? { postId, commentId } : { postId } };
   if (notification.book) return { name: 'BookDetail', params: { bookId: notification.book.id } };
   if (eventId) return { name: 'Event', params: { eventId } };

@@ -4,8 +4,13 @@ import { DownloadError } from './downloadError';
 import type { Files } from './types';
 
 const DOWNLOAD_DIRECTORY = 'downloads';
-// expo-image-picker and expo-image-manipulator never delete their copies of a reader's photos.
-const TEMPORARY_DIRECTORIES = [DOWNLOAD_DIRECTORY, 'ImagePicker', 'ImageManipulator'];
+// Expo's pickers and image manipulator never delete their copies of a reader's files.
+const TEMPORARY_DIRECTORIES = [
+  DOWNLOAD_DIRECTORY,
+  'ImagePicker',
+  'ImageManipulator',
+  'DocumentPicker',
+];
 
 function deleteCacheDirectory(name: string): void {
   const directory = new Directory(Paths.cache, name);

@@ -16,6 +16,7 @@ import {
 import { listClubEvents } from './seedClubs';
 import { listConversationEvents } from './seedMessages';
 import { listReaderEvents } from './seedReaders';
+import { listReportEvents } from './seedReports';
 import { createSeedState } from './seedState';
 import { replayTimeline } from './timeline';
 
@@ -33,6 +34,7 @@ async function loadSampleData(databaseUrl: string): Promise<void> {
         ...readSampleReaders().flatMap(reader => listReaderEvents(state, reader)),
         ...clubs.flatMap(club => listClubEvents(state, club)),
         ...conversations.flatMap(conversation => listConversationEvents(state, conversation)),
+        ...listReportEvents(state),
       ]);
     });
   } finally {

@@ -21,6 +21,9 @@ const BACKDATED_COLUMNS = {
   memberships: ['updated_at'],
   conversations: ['created_at', 'last_message_at'],
   messages: ['sent_at'],
+  moderation_cases: ['created_at'],
+  reports: ['created_at'],
+  report_snapshots: ['created_at'],
 } satisfies { [Table in keyof DB]?: (keyof DB[Table])[] };
 
 // now() is the start of the transaction, and the columns round it to a millisecond.

@@ -3,7 +3,7 @@ import { createServer } from 'node:http';
 import { meetingPageMessageSchema, meetingRoutes, userRoutes } from '@derkenar/contract';
 import { LOOPBACK_ADDRESS } from '@derkenar/dev-server/environment';
 import { uploadPhoto } from '@derkenar/server/testing/photos';
-import { afterAll, expect, test } from 'vitest';
+import { afterAll, expect, test, vi } from 'vitest';
 import { expectMedia, MEDIA_TEST_OPTIONS } from './conformance';
 import {
   findTile,
@@ -40,22 +40,27 @@ test('only CORS_ORIGINS may frame the page', async () => {
 test('obeys the app’s commands and reports its state', MEDIA_TEST_OPTIONS, async () => {
   const { readers, createToken, callAsAdmin } = await createMeeting(server, ['Zeynep', 'Mert']);
   const adminClient = await joinBySocket(server, (await createToken(readers[0])).token);
-  const { url } = await createToken(readers[1]);
-  const page = await openPage(`${parentOrigin}/#${encodeURIComponent(url)}`);
+  vi.setSystemTime(Date.now() - 6 * 60_000);
+  const { url: expiredUrl } = await createToken(readers[1]).finally(vi.useRealTimers);
+  const page = await openPage(`${parentOrigin}/#${encodeURIComponent(expiredUrl)}`);
   const expectMessage = (expected: object) =>
     waitForAssertion(async () => {
       const message = await page.evaluate(() => window.messages.at(-1));
       expect(meetingPageMessageSchema.parse(message)).toMatchObject(expected);
     }, 50);
+  const sendCommand = (command: object) =>
+    page.evaluate(json => frames[0].postMessage(json, '*'), JSON.stringify(command));
   async function runCommand(command: object, expectedState: object) {
-    await page.evaluate(json => frames[0].postMessage(json, '*'), JSON.stringify(command));
+    await sendCommand(command);
     await expectMessage({ state: expectedState });
   }
   const expectPresence = (expected: object) => adminClient.expectParticipants([{}, expected]);
 
   await expectMessage({ type: 'ready' });
+  await sendCommand({ type: 'join', locale: 'en', isMicrophoneOn: true, isCameraOn: false });
+  await page.waitForFunction(() => window.messages.some(({ type }) => type === 'tokenExpired'));
   await runCommand(
-    { type: 'join', locale: 'en', isMicrophoneOn: true, isCameraOn: false },
+    { type: 'setToken', token: (await createToken(readers[1])).token },
     { status: 'connected', microphone: 'on', camera: 'off', listenOnlyReason: null },
   );
   const frame = page.frameLocator('iframe');

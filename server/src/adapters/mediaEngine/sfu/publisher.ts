@@ -2,6 +2,7 @@ import { Audio, Video } from 'node-datachannel';
 import { parse, write, type MediaDescription } from 'sdp-transform';
 import { AUDIO_LEVEL_URI } from '../clientDescription';
 import { InboundStream } from './inboundStream';
+import type { LoadShedder } from './loadShedder';
 import type { MediaKind } from './rtp';
 import { TransportError, type Transport } from './transport';
 
@@ -28,15 +29,16 @@ function acceptStream(
   transport: Transport,
   kind: MediaKind,
   offered: MediaDescription | undefined,
+  loadShedder: LoadShedder,
 ): InboundStream {
   const codec = offered?.rtp.find(rtp => String(rtp.codec).toLowerCase() === CODEC_NAMES[kind]);
   const ssrc = offered?.ssrcs?.[0]?.id;
   if (!offered || !codec || ssrc === undefined)
     throw new TransportError(`The offer's ${kind} section lacks ${CODEC_NAMES[kind]} or an SSRC`);
   const createSection = kind === 'audio' ? createAudioSection : createVideoSection;
-  const sendFeedback = transport.addTrack(createSection(offered, codec.payload), packet =>
-    stream.receivePacket(packet),
-  );
+  const sendFeedback = transport.addTrack(createSection(offered, codec.payload), packet => {
+    if (!loadShedder.shouldDropPacket(kind)) stream.receivePacket(packet);
+  });
   const stream: InboundStream = new InboundStream(kind, Number(ssrc), sendFeedback);
   return stream;
 }
@@ -45,11 +47,12 @@ function acceptStream(
 export function acceptPublishOffer(
   transport: Transport,
   offer: string,
+  loadShedder: LoadShedder,
 ): { streams: PublishedStreams; answer: string } {
   const [audio, video] = parse(offer).media;
   const streams = {
-    audio: acceptStream(transport, 'audio', audio),
-    video: acceptStream(transport, 'video', video),
+    audio: acceptStream(transport, 'audio', audio, loadShedder),
+    video: acceptStream(transport, 'video', video, loadShedder),
   };
   transport.setRemoteDescription('offer', offer);
   return { streams, answer: write(transport.createDescription('answer')) };

@@ -1,6 +1,7 @@
 import type { MediaRoom, PeerEvent, PeerRoute } from '../mediaEngine';
 import { selectSources } from '../selectSources';
 import { REPORT_INTERVAL_MS } from './inboundStream';
+import { LoadShedder } from './loadShedder';
 import { acceptPublishOffer, type PublishedStreams } from './publisher';
 import { MEDIA_KINDS } from './rtp';
 import { Subscriber, type Source } from './subscriber';
@@ -15,6 +16,7 @@ interface Peer {
 /** A room of the default engine, inside the media process. */
 export class SfuRoom implements MediaRoom {
   private readonly peers = new Map<string, Peer>();
+  private readonly loadShedder = new LoadShedder();
   private routes: PeerRoute[] = [];
   private readonly reportTimer = setInterval(() => {
     for (const { streams } of this.peers.values())
@@ -35,7 +37,11 @@ export class SfuRoom implements MediaRoom {
       return transport;
     };
     this.runForPeer(peerId, () => {
-      const { streams, answer } = acceptPublishOffer(createTransport(), publishOffer);
+      const { streams, answer } = acceptPublishOffer(
+        createTransport(),
+        publishOffer,
+        this.loadShedder,
+      );
       peer.streams = streams;
       this.emitEvent({ type: 'publishAnswer', peerId, sdp: answer });
       peer.subscriber = new Subscriber(createTransport(), (sdp, tracks) =>
@@ -63,6 +69,7 @@ export class SfuRoom implements MediaRoom {
 
   close(): void {
     clearInterval(this.reportTimer);
+    this.loadShedder.close();
     for (const peerId of this.peers.keys()) this.closePeer(peerId);
   }
 

@@ -13,17 +13,24 @@ export default {
       ignoreDependencies: ['sharp', '@expo-google-fonts/playfair-display'],
     },
     contract: { entry: [TEST_FILES] },
-    server: { entry: ['src/mediaProcess.ts', 'src/commands/*.ts', TEST_FILES] },
+    server: { entry: ['src/commands/*.ts', TEST_FILES] },
     // style.css imports the font.
-    meeting: { entry: [TEST_FILES], ignoreDependencies: ['@fontsource/playfair-display'] },
+    meeting: {
+      entry: ['src/main.ts', TEST_FILES],
+      ignoreDependencies: ['@fontsource/playfair-display'],
+    },
     // These must be the copies that jest-expo, expo and @sentry/react-native install.
     app: {
       entry: [TEST_FILES],
       ignoreDependencies: ['babel-jest', 'babel-preset-expo', '@sentry/react'],
     },
     'dev/app': { ignoreDependencies: ['expo-system-ui'] },
-    'dev/server': { entry: [TEST_FILES] },
-    test: { entry: [TEST_FILES], playwright: { config: ['*.config.ts'] } },
-    bench: { entry: ['src/prohibitedTerms/measureRates.ts', TEST_FILES] },
+    'dev/server': { entry: [TEST_FILES], ignoreBinaries: ['dpkg'] },
+    test: {
+      entry: [TEST_FILES],
+      playwright: { config: ['*.config.ts'] },
+      vitest: { config: ['infrastructure/vitest.config.ts'] },
+    },
+    bench: { entry: ['src/meetings/main.ts', 'src/prohibitedTerms/measureRates.ts', TEST_FILES] },
   },
 };

@@ -1,9 +1,11 @@
 import { defineConfig } from 'vitest/config';
 import baseConfig from '../../vitest.config.ts';
+import { REPOSITORY_DIRECTORY } from '../support/paths.ts';
 
 export default defineConfig({
   test: {
     ...baseConfig.test,
+    root: REPOSITORY_DIRECTORY,
     include: ['test/infrastructure/*.infrastructure.ts'],
     // The files share one network namespace, and one of them changes its addresses.
     fileParallelism: false,

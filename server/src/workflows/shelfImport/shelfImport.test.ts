@@ -204,7 +204,7 @@ test('reads StoryGraph rereads, Turkish spreadsheets and workbooks', async () =>
   await importShelfFile(
     server,
     reader,
-    'Kitaplarım;;\n\nKİTAP ADI;Yazar;Puanım;Okuma Tarihi\nBiz;Zamyatin, Yevgeni;;09.03.2024\nBiz;Yevgeni Zamyatin;4,5;\n;;;\n',
+    'Kitaplarım;;\n\nKİTAP ADI;Yazar;Puanım;Okuma Tarihi\nBiz;Zamyatin, Yevgeni;;09.03.2024\nBiz;Yevgeni Zamyatin;4,5;\n;;;\nToplam;;4,5;\n',
   );
   expect(await listEntries(reader)).toMatchObject([
     { book: { id: weId }, rating: 4.5, dateRead: '2024-03-09' },
@@ -248,6 +248,7 @@ test.each([
   ['3/9/24', ['12/25/23'], '2024-03-09'],
   ['9 Ağustos 2024', [], '2024-08-09'],
   ['Mar 9, 2024', [], '2024-03-09'],
+  ['45360', [], '2024-03-09'],
   ['2024/02/30', [], null],
   ['2999/01/01', [], null],
 ])('parses the date %s beside %j as %s', (text, otherTexts, expectedDate) => {

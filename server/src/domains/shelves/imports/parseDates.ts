@@ -39,6 +39,11 @@ export function createDateParser(texts: (string | undefined)[]): DateParser {
   const hasMonthFirst = yearLastDates.some(([, , , second]) => Number(second) > 12);
   return text => {
     if (!text) return null;
+    // A spreadsheet cell without a date format holds the days since 30 December 1899.
+    if (/^[3-6]\d{4}$/.test(text))
+      return formatDate(
+        ...new Date(Date.UTC(1899, 11, 30 + Number(text))).toISOString().split(/\D/, 3),
+      );
     const [, first, separator, second, third] = NUMERIC_DATE.exec(text) ?? [];
     if (!first) return parseWrittenDate(text);
     if (first.length === 4) return formatDate(first, second, third);

@@ -66,7 +66,7 @@ function parseLine(text = '', kind: 'bookTitle' | 'catalogName' = 'catalogName')
 }
 
 function parseInteger(text: string | undefined, max: number): number | null {
-  const value = Number(text?.replace(/[.,]0{1,2}$|[.,\s'](?=\d{3})/g, ''));
+  const value = Number(text?.normalize('NFKC').replace(/[.,]0{1,2}$|[.,\s'](?=\d{3})/g, ''));
   return Number.isInteger(value) && value > 0 && value <= max ? value : null;
 }
 
@@ -89,7 +89,12 @@ function parseBook(cells: TableRow['cells'], format: FileFormat): BookFields {
   // Goodreads lists translators and editors among the additional authors.
   const authors = [cells.authors, format === 'derkenar' ? cells.additionalAuthors : ''].join(';');
   const isbns = [cells.isbn13, cells.isbn, cells.isbnOrUid].map((text = '') =>
-    parseIsbn(text.slice(0, 40).replace(/^'|[.,]0+$/g, '')),
+    parseIsbn(
+      text
+        .slice(0, 40)
+        .normalize('NFKC')
+        .replace(/^'|[.,]0{1,2}$|[.,](?=\d{3})/g, ''),
+    ),
   );
   return {
     isbn13: isbns.find(Boolean) ?? null,
@@ -144,7 +149,12 @@ export function parseRow(
   parseDate: DateParser,
 ): ParsedRow {
   const book = parseBook(cells, format);
-  const sourceRating = Number(cells.rating?.replace(',', '.').replace(/ ?\/ ?5$/, '') ?? 0);
+  const sourceRating = Number(
+    cells.rating
+      ?.normalize('NFKC')
+      .replace(',', '.')
+      .replace(/ ?\/ ?5$/, '') ?? 0,
+  );
   const isRated = sourceRating > 0 && sourceRating <= MAX_RATING;
   const rating = isRated ? Math.max(1, Math.round(sourceRating / RATING_STEP)) * RATING_STEP : null;
   const named = parseShelfName(cells.shelf ?? (isRated || cells.dateRead ? 'read' : ''));

@@ -86,6 +86,10 @@ function nameCells({ names }: Header, texts: string[]): TableRow['cells'] {
   return cells;
 }
 
+function isTotalRow({ title = '', authors }: TableRow['cells']): boolean {
+  return !authors && /^(genel |grand )?(toplam|total):?$/i.test(title);
+}
+
 /** Reads the rows below the header of a CSV or xlsx file. Throws `ShelfFileError`. */
 export async function readTable(file: Buffer, encoding: string): Promise<Table> {
   const records = isWorkbook(file) ? await readWorkbook(file) : readCsv(decodeFile(file, encoding));
@@ -107,7 +111,8 @@ export async function readTable(file: Buffer, encoding: string): Promise<Table> 
       } else if (texts.some(Boolean) && texts.join() !== headerLine) {
         if (isMisaligned(header, texts))
           throw new ShelfFileError('shelf_file_malformed', rowNumber);
-        rows.push({ rowNumber, cells: nameCells(header, texts) });
+        const cells = nameCells(header, texts);
+        if (header.format !== 'spreadsheet' || !isTotalRow(cells)) rows.push({ rowNumber, cells });
       }
       if (rows.length > MAX_SHELF_FILE_ROWS || rowNumber > MAX_SHEET_ROW)
         throw new ShelfFileError('shelf_file_too_many_rows');

@@ -30,6 +30,11 @@ import { scanner } from './scanner';
 import { settings } from './settings';
 import { shelf } from './shelf';
 import { shelfImport } from './shelfImport';
+import { spoiler } from './spoiler';
+import { quotation } from './quotation';
+import { drafts } from './drafts';
+import { savedPosts } from './savedPosts';
+import { shareImage } from './shareImage';
 
 export const turkishTranslation = {
   account,
@@ -53,6 +58,11 @@ export const turkishTranslation = {
   people,
   photos,
   post,
+  spoiler,
+  quotation,
+  drafts,
+  savedPosts,
+  shareImage,
   profile,
   statistics,
   reading,

@@ -3,8 +3,8 @@ import Constants from 'expo-constants';
 import { createElement } from 'react';
 import { z } from 'zod';
 import { App } from './src/App';
+import { runBackgroundTask } from './src/services/backgroundTask';
 import { initializeErrorReporting } from './src/services/errorReporting';
-import { syncAlerts } from './src/services/notifications/alertSync';
 import { createPlatformServices } from './src/services/platform/createPlatformServices';
 
 const { apiUrl, sentryDsn } = z
@@ -13,6 +13,6 @@ const { apiUrl, sentryDsn } = z
 
 initializeErrorReporting(sentryDsn);
 const platform = createPlatformServices();
-platform.backgroundSync.defineTask(() => syncAlerts(apiUrl, platform));
+platform.backgroundSync.defineTask(() => runBackgroundTask(apiUrl, platform));
 
 registerRootComponent(() => createElement(App, { apiUrl, platform }));

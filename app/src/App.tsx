@@ -2,6 +2,7 @@ import { ErrorBoundary } from '@sentry/react-native';
 import * as SplashScreen from 'expo-splash-screen';
 import type { ReactElement, ReactNode } from 'react';
 import { SystemAppearance } from './components/app/SystemAppearance';
+import { ReminderSync } from './components/event/ReminderSync';
 import { AlertSync } from './components/notification/AlertSync';
 import { AppProviders } from './context/AppProviders';
 import { RealtimeProvider } from './context/RealtimeContext';
@@ -35,6 +36,7 @@ export function App({ apiUrl, platform, welcomeFooter }: AppProps): ReactElement
       <ErrorBoundary fallback={CrashScreen} onError={() => SplashScreen.hide()}>
         <RealtimeProvider>
           <AlertSync />
+          <ReminderSync />
           <RootNavigator welcomeFooter={welcomeFooter} />
         </RealtimeProvider>
       </ErrorBoundary>

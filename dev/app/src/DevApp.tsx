@@ -1,5 +1,5 @@
 import { App } from '@derkenar/app/src/App';
-import { syncAlerts } from '@derkenar/app/src/services/notifications/alertSync';
+import { runBackgroundTask } from '@derkenar/app/src/services/backgroundTask';
 import { createPlatformServices } from '@derkenar/app/src/services/platform/createPlatformServices';
 import Constants from 'expo-constants';
 import type { ReactElement } from 'react';
@@ -20,7 +20,7 @@ function getApiUrl(): string {
 
 const apiUrl = getApiUrl();
 const platform = isBrowser ? createBrowserServices() : createPlatformServices();
-platform.backgroundSync.defineTask(() => syncAlerts(apiUrl, platform));
+platform.backgroundSync.defineTask(() => runBackgroundTask(apiUrl, platform));
 
 /** The app with test logins and, in a browser, stand-ins for the phone's services. */
 export function DevApp(): ReactElement {

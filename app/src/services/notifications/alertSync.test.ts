@@ -147,3 +147,10 @@ test.each(['sign-out', 'revocation'])('clears alerts and the badge after %s', as
   expect(dismissAlerts.mock.lastCall?.[0]('inbox:10')).toBe(true);
   expect(setBadgeCount).toHaveBeenLastCalledWith(0);
 });
+
+test('counts an event_reminder in the badge without a second alert', async () => {
+  const { syncInbox, showAlert, setBadgeCount } = await createDevice();
+  await syncInbox([createNotification({ type: 'event_reminder', postId: null, eventId: '5' }, [])]);
+  expect(showAlert).not.toHaveBeenCalled();
+  expect(setBadgeCount).toHaveBeenLastCalledWith(1);
+});

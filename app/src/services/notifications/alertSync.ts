@@ -102,7 +102,10 @@ async function updateAlerts(apiUrl: string, platform: PlatformServices): Promise
     }
   }
   if (isInboxVisible) return;
-  const alertedItems = newItems.filter(item => !item.isRead).slice(0, MAX_ALERTS_PER_SYNC);
+  // `syncReminders` schedules the alert of an `event_reminder` on the device.
+  const alertedItems = newItems
+    .filter(item => !item.isRead && item.type !== 'event_reminder')
+    .slice(0, MAX_ALERTS_PER_SYNC);
   for (const item of alertedItems.reverse()) {
     await localNotifications.showAlert(buildAlert(item, user.id, i18n.getFixedT(locale)));
   }

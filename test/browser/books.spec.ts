@@ -1,24 +1,10 @@
-import { bookRoutes, shelfRoutes } from '@derkenar/contract';
-import type { Page } from '@playwright/test';
+import { bookRoutes, relationshipRoutes, shelfRoutes } from '@derkenar/contract';
 import { expect, test } from '../harness/fixtures';
 import type { Reader } from '../harness/readers';
-import { getArticle, getButton } from './postSteps';
+import { getVisibleText, openLibrary, openMyLibrary, selectMenuOption } from './catalogueSteps';
+import { createPost, followReader, getArticle, getButton } from './postSteps';
 
 const ISBN = '9789750719387';
-
-function getVisibleText(page: Page, text: string) {
-  return page.getByText(text).filter({ visible: true });
-}
-
-async function openLibrary(page: Page) {
-  await page.getByRole('tab', { name: 'Kütüphane' }).click();
-  return page.getByRole('searchbox', { name: 'Kitap ara' });
-}
-
-async function openMyLibrary(page: Page) {
-  await openLibrary(page);
-  await getButton(page, 'Kitaplığım').click();
-}
 
 async function listShelfItems(reader: Reader) {
   return (await reader.call(shelfRoutes.listShelf)).items;
@@ -168,7 +154,7 @@ test('applies an offline shelve, move and removal in that order', async ({
   await expect(
     getVisibleText(page, 'Değişikliklerin bağlantı gelince kaydedilecek.'),
   ).toBeVisible();
-  await getButton(page, 'Raf seçenekleri').click();
+  await selectMenuOption(page, 'Kitap seçenekleri', 'Raf seçenekleri');
   await getButton(page, 'Raflarımdan kaldır').click();
   await getButton(page, 'Kaldır').click();
   await expect(page.getByRole('radio', { checked: true })).toHaveCount(0);
@@ -232,4 +218,37 @@ test('shows an offline review as pending on the book, then published once', asyn
   await page.context().setOffline(false);
   await expect(review.getByRole('button', { name: /^Beğen/ })).toBeVisible();
   await expect(review).toHaveCount(1);
+});
+
+test('names an outage once, and tells a stopped server from a lost network', async ({
+  openApp,
+  createReader,
+}) => {
+  const page = await openApp(await createReader());
+  await expect(page.getByRole('tab', { name: 'Kütüphane' })).toBeVisible();
+  await page.route('**', route => route.abort());
+  await openLibrary(page);
+  await expect(page.getByRole('heading', { name: 'Derkenar’a ulaşılamıyor' })).toBeVisible();
+  await expect(page.getByRole('status')).toHaveCount(0);
+  await page.context().setOffline(true);
+  await expect(page.getByRole('heading', { name: 'Çevrim dışısın' })).toBeVisible();
+  await expect(page.getByRole('status')).toHaveCount(0);
+});
+
+test('drops the cached posts of a reader whose profile answers 404', async ({
+  openApp,
+  createReader,
+}) => {
+  const [reader, author] = await Promise.all([createReader(), createReader()]);
+  await followReader(reader, author);
+  await createPost(author, 'Yakında görünmeyecek.');
+  const page = await openApp(reader);
+  const post = getArticle(page, 'Yakında görünmeyecek.');
+  await expect(post).toBeVisible();
+  await author.call(relationshipRoutes.blockUser, { params: { id: reader.id } });
+  await post.getByText(author.displayName).click();
+  await expect(page.getByRole('heading', { name: 'Bu profil görüntülenemiyor' })).toBeVisible();
+  await getButton(page, 'Geri').click();
+  await expect(page.getByRole('tab', { name: 'Takip' })).toBeVisible();
+  await expect(post).toBeHidden();
 });

@@ -1,6 +1,6 @@
 import { userRoutes, type ProfileInput } from '@derkenar/contract';
 import { createTemporaryDatabase } from '@derkenar/dev-server/postgres/databases';
-import { randomBytes } from 'node:crypto';
+import { randomBytes, randomInt } from 'node:crypto';
 import { mkdtemp, rm } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import path from 'node:path';
@@ -76,7 +76,8 @@ export async function createTestServer(options: TestServerOptions = {}) {
     const client = await signIn();
     const { id, handle, email } = await client.call(userRoutes.saveProfile, {
       body: {
-        handle: `okur_${randomBytes(6).toString('hex')}`,
+        // Random letters could spell a prohibited term.
+        handle: `okur_${randomInt(1e11, 1e12)}`,
         displayName: 'Okur',
         city: 'İstanbul',
         ageBand: 'adult',

@@ -1,4 +1,4 @@
-import { randomBytes } from 'node:crypto';
+import { randomBytes, randomInt } from 'node:crypto';
 import { bookRoutes, userRoutes, type CurrentUser, type ProfileInput } from '@derkenar/contract';
 import { signInWithoutCode } from '@derkenar/dev-server/devTools/testLogins';
 import { readSampleReaders } from '@derkenar/dev-server/seed/sampleData';
@@ -33,7 +33,8 @@ export function createAccount(server: AppServer) {
 
 export async function createReader(server: AppServer, profile: Partial<ProfileInput> = {}) {
   const { token } = await createAccount(server);
-  const suffix = randomBytes(4).toString('hex');
+  // Random letters could spell a prohibited term.
+  const suffix = randomInt(1e7, 1e8);
   const defaults = { handle: `okur_${suffix}`, displayName: `Okur ${suffix}`, city: 'İstanbul' };
   const user = await createApiClient(server.app, token).call(userRoutes.saveProfile, {
     body: { ...defaults, ageBand: 'adult', acceptsRules: true, ...profile },

@@ -20,7 +20,8 @@ export const SAMPLE_BOOKS_PATH = fileURLToPath(new URL('books.csv', SEED_DIRECTO
 const replySchema = z.object({ handle: z.string(), text: commentTextSchema });
 
 const postSchema = z.object({
-  text: postTextSchema,
+  text: postTextSchema.or(z.literal('')),
+  quotation: z.object({ text: z.string(), page: z.number() }).optional(),
   isbn13: z.string().optional(),
   rating: ratingSchema.optional(),
   minutesAgo: z.number().min(1),

@@ -67,7 +67,7 @@ function listShelfEvents(
 export function listPostEvents(
   { context, viewersByHandle, bookIdsByIsbn }: SeedState,
   authorHandle: string,
-  { text, isbn13, rating, minutesAgo, likedBy, comments }: SamplePost,
+  { text, quotation, isbn13, rating, minutesAgo, likedBy, comments }: SamplePost,
   clubOptions?: { getClubId(): string; onCreated(postId: string): Promise<unknown> },
 ): TimelineEvent[] {
   let postId: string;
@@ -78,6 +78,7 @@ export function listPostEvents(
         clubId: clubOptions?.getClubId(),
         idempotencyKey: randomUUID(),
         text,
+        quotation,
         bookId: isbn13 && getRequired(bookIdsByIsbn, isbn13),
         rating,
       });

@@ -5,7 +5,7 @@ const DOMAIN_LAYERS = [
   ['media', 'notifications', 'links'],
   ['users', 'books'],
   ['auth', 'shelves', 'clubs'],
-  ['posts', 'messages', 'events'],
+  ['posts', 'messages', 'events', 'statistics'],
   ['polls', 'schedules', 'moderation', 'meetings'],
 ];
 

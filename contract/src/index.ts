@@ -25,6 +25,7 @@ export * from './api/shelfImports';
 export * from './api/shelves';
 export * from './api/socialAuth';
 export * from './api/spoilers';
+export * from './api/statistics';
 export * from './api/system';
 export * from './api/users';
 export * from './errors';

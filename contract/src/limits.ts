@@ -47,6 +47,7 @@ export const MAX_PHOTO_PIXELS = 50_000_000;
 export const MAX_PHOTO_EDGE_PIXELS = 2048;
 
 export const MAX_PAGE_COUNT = 50_000;
+export const MAX_GOAL_BOOK_COUNT = 10_000;
 
 export const MAX_SHELF_FILE_BYTES = 20 * 1024 * 1024;
 export const MAX_SHELF_FILE_ROWS = 20_000;

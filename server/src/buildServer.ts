@@ -28,6 +28,7 @@ import { registerPollRoutes } from './domains/polls/routes';
 import { registerPostRoutes } from './domains/posts/routes';
 import { registerScheduleRoutes } from './domains/schedules/routes';
 import { registerShelfRoutes } from './domains/shelves/routes';
+import { registerStatisticsRoutes } from './domains/statistics/routes';
 import { registerUserRoutes } from './domains/users/routes';
 import { loadProhibitedTerms, pollProhibitedTerms } from './policy/prohibitedTerms/termCache';
 import { registerAccountDataRoutes } from './workflows/accountData/routes';
@@ -56,6 +57,7 @@ const ROUTE_REGISTRATIONS: ((router: Router, context: ServerContext) => void | P
   registerMeetingRoutes,
   registerPollRoutes,
   registerScheduleRoutes,
+  registerStatisticsRoutes,
   registerModerationRoutes,
   registerCatalogRoutes,
   registerShelfImportRoutes,

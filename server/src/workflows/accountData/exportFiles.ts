@@ -31,6 +31,7 @@ export const EXPORT_FILES = {
   clubs: `SELECT id, name, description, city, district, join_question, created_at FROM clubs WHERE created_by = $1`,
   events: `SELECT events.id, club_id, title, description, place, starts_at, ends_at FROM events
     JOIN memberships USING (club_id) WHERE created_by = $1 AND user_id = $1 AND state = 'active'`,
+  goals: `SELECT year::bigint AS id, book_count FROM reading_goals WHERE user_id = $1`,
   savedPosts: `SELECT post_id AS id FROM saved_posts WHERE user_id = $1`,
   polls: `SELECT id, club_id, question, ARRAY(SELECT text FROM poll_options WHERE poll_id = polls.id ORDER BY id) AS options
     FROM polls WHERE created_by = $1`,

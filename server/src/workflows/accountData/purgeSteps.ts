@@ -49,6 +49,7 @@ export const PURGE_STEPS: PurgeStep[] = [
     'mutes.target_id',
     'shelf_items.user_id',
     'shelf_imports.user_id',
+    'reading_goals.user_id',
     'book_suggestions.user_id',
     'rsvps.user_id',
     'saved_posts.user_id',

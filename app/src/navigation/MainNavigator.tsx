@@ -43,6 +43,13 @@ import { PostDetailScreen } from '../screens/post/PostDetailScreen';
 import { PostLikesScreen } from '../screens/post/PostLikesScreen';
 import { EditProfileScreen } from '../screens/profile/EditProfileScreen';
 import { ProfileScreen } from '../screens/profile/ProfileScreen';
+import { ClubPollsScreen } from '../screens/reading/ClubPollsScreen';
+import { ClubReadingScreen } from '../screens/reading/ClubReadingScreen';
+import { NominationsScreen } from '../screens/reading/NominationsScreen';
+import { PastClubBooksScreen } from '../screens/reading/PastClubBooksScreen';
+import { PollFormScreen } from '../screens/reading/PollFormScreen';
+import { ScheduleFormScreen } from '../screens/reading/ScheduleFormScreen';
+import { StatisticsScreen } from '../screens/reading/StatisticsScreen';
 import { CommunityRulesScreen } from '../screens/settings/CommunityRulesScreen';
 import { DevicesScreen } from '../screens/settings/DevicesScreen';
 import { LegalDocumentScreen } from '../screens/settings/LegalDocumentScreen';
@@ -121,6 +128,13 @@ export function MainNavigator({ pendingLink, onLinkOpened }: MainNavigatorProps)
         <Stack.Screen name="ClubSettings" component={ClubSettingsScreen} />
         <Stack.Screen name="ClubMembers" component={ClubMembersScreen} />
         <Stack.Screen name="ClubInviteLinks" component={ClubInviteLinksScreen} />
+        <Stack.Screen name="ClubPolls" component={ClubPollsScreen} />
+        <Stack.Screen name="ClubReading" component={ClubReadingScreen} />
+        <Stack.Screen name="Nominations" component={NominationsScreen} />
+        <Stack.Screen name="PastClubBooks" component={PastClubBooksScreen} />
+        <Stack.Screen name="PollForm" component={PollFormScreen} options={MODAL_OPTIONS} />
+        <Stack.Screen name="ScheduleForm" component={ScheduleFormScreen} options={MODAL_OPTIONS} />
+        <Stack.Screen name="Statistics" component={StatisticsScreen} />
         <Stack.Screen name="Conversation" component={ConversationScreen} />
         <Stack.Screen name="NewConversation" component={NewConversationScreen} />
         <Stack.Screen name="Event" component={EventScreen} />

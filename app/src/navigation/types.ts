@@ -12,6 +12,7 @@ import type {
 import type { BottomTabScreenProps } from '@react-navigation/bottom-tabs';
 import type { CompositeScreenProps, NavigatorScreenParams } from '@react-navigation/native';
 import type { NativeStackScreenProps } from '@react-navigation/native-stack';
+import type { ScheduleFormParams } from '../services/reading/scheduleForm';
 import type { CodeRequest } from '../services/session/signIn';
 
 export type ReportParams = ReportTarget & {
@@ -66,6 +67,13 @@ export type RootStackParamList = {
   ClubSettings: { clubId: string };
   ClubMembers: { clubId: string; state?: 'active' | 'requested' | 'removed' };
   ClubInviteLinks: { clubId: string };
+  ClubReading: { clubId: string };
+  ScheduleForm: ScheduleFormParams;
+  Nominations: { clubId: string };
+  ClubPolls: { clubId: string };
+  PollForm: { clubId: string; books?: BookSummary[] };
+  PastClubBooks: { clubId: string };
+  Statistics: undefined;
   Conversation: { conversationId: string; messageId?: string };
   NewConversation: undefined;
   Event: { eventId: string };

@@ -40,7 +40,7 @@ export function PollWinnerAction({
         onPress={() =>
           pushScreen('EventForm', {
             clubId,
-            proposal: { startsAt, book: book ?? club.currentBook },
+            proposal: { title: t('poll.eventTitle'), startsAt, book: book ?? club.currentBook },
           })
         }
       />

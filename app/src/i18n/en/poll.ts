@@ -18,6 +18,7 @@ export const poll: typeof turkish = {
   loadFailed: 'The poll couldn’t be loaded.',
   startBook: 'Make it the club’s book',
   isCurrentBook: 'The club is reading it',
+  eventTitle: 'Club meeting',
   createEvent: 'Turn into an event',
   close: {
     action: 'Close poll',

@@ -64,8 +64,6 @@ export const reading: typeof turkish = {
     noReaders: 'Nobody has shared their progress yet.',
     share: 'Share my progress with the club',
     shareHint: 'When off, you’re left out of the list and the average.',
-    noBookMessage:
-      'When the club starts a book, its schedule and the group’s progress appear here.',
     finish: 'Finish the book as a club',
     finishTitle: 'Has the club finished this book?',
     finishMessage: 'It moves to the club’s past books, and its schedule ends.',

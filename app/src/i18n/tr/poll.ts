@@ -16,6 +16,7 @@ export const poll = {
   loadFailed: 'Anket yüklenemedi.',
   startBook: 'Kulübün kitabı yap',
   isCurrentBook: 'Kulüp bu kitabı okuyor',
+  eventTitle: 'Kulüp buluşması',
   createEvent: 'Etkinliğe dönüştür',
   close: {
     action: 'Anketi kapat',

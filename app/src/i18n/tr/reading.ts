@@ -61,7 +61,6 @@ export const reading = {
     noReaders: 'Henüz ilerlemesini paylaşan yok.',
     share: 'İlerlememi kulüple paylaş',
     shareHint: 'Kapatırsan listede görünmez, ortalamaya katılmazsın.',
-    noBookMessage: 'Kulüp bir kitaba başlayınca takvimi ve grubun ilerlemesi burada görünür.',
     finish: 'Kitabı kulüpçe bitir',
     finishTitle: 'Kulüp bu kitabı bitirdi mi?',
     finishMessage: 'Kitap “Okuduklarımız” listesine geçer, takvimi sona erer.',

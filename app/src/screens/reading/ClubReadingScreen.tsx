@@ -1,0 +1,80 @@
+import type { Club } from '@derkenar/contract';
+import BookCheck from 'lucide-react-native/icons/book-check';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ClubLoader } from '../../components/club/ClubLoader';
+import { CurrentBook } from '../../components/club/CurrentBook';
+import { ClubSchedule } from '../../components/reading/ClubSchedule';
+import { GroupProgress } from '../../components/reading/GroupProgress';
+import { QueryScreenLayout } from '../../components/reading/QueryScreenLayout';
+import { Button } from '../../components/ui/Button';
+import { Card } from '../../components/ui/Card';
+import { useConfirm } from '../../context/ConfirmDialogContext';
+import { useClubReadingQuery, useCurrentBookMutation } from '../../hooks/reading/useClubReading';
+import type { RootStackScreenProps } from '../../navigation/types';
+import { isClubAdmin } from '../../services/cache/clubCache';
+
+type ClubReadingProps = RootStackScreenProps<'ClubReading'>;
+
+function ClubReadingPlan({ club, navigation }: ClubReadingProps & { club: Club }): ReactElement {
+  const { t } = useTranslation();
+  const confirm = useConfirm();
+  const { id: clubId, currentBook: book } = club;
+  const query = useClubReadingQuery(clubId);
+  const bookMutation = useCurrentBookMutation();
+  const reading = query.data;
+  const canManage = isClubAdmin(club) && !club.isArchived;
+
+  function editSchedule(): void {
+    if (!reading || !book) return;
+    const { sections, channelId } = reading;
+    navigation.push('ScheduleForm', { clubId, sections, channelId, pageCount: book.pageCount });
+  }
+
+  async function confirmFinishing(): Promise<void> {
+    const isConfirmed = await confirm({
+      title: t('reading.club.finishTitle'),
+      message: t('reading.club.finishMessage'),
+      confirmLabel: t('reading.finish.action'),
+    });
+    if (!isConfirmed) return;
+    bookMutation.mutate(
+      { clubId, book: null },
+      { onSuccess: () => navigation.replace('PastClubBooks', { clubId }) },
+    );
+  }
+
+  return (
+    <QueryScreenLayout
+      title={t('reading.club.title')}
+      query={{ ...query, isError: query.isError && !reading }}
+    >
+      <Card>
+        <CurrentBook club={club} />
+      </Card>
+      {reading && book && (
+        <>
+          <ClubSchedule sections={reading.sections} onEdit={canManage ? editSchedule : undefined} />
+          <GroupProgress clubId={clubId} reading={reading} />
+          {canManage && (
+            <Button
+              variant="secondary"
+              icon={BookCheck}
+              label={t('reading.club.finish')}
+              loading={bookMutation.isPending}
+              onPress={() => void confirmFinishing()}
+            />
+          )}
+        </>
+      )}
+    </QueryScreenLayout>
+  );
+}
+
+export function ClubReadingScreen(props: ClubReadingProps): ReactElement {
+  return (
+    <ClubLoader clubId={props.route.params.clubId}>
+      {club => <ClubReadingPlan {...props} club={club} />}
+    </ClubLoader>
+  );
+}

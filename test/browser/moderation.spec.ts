@@ -1,7 +1,9 @@
+import { createClub } from '@derkenar/server/testing/clubs';
 import { readFile } from 'node:fs/promises';
 import { expect, test } from '../harness/fixtures';
 import { openSideMenu, requestSignInCode, selectSideMenuItem, typeSignInCode } from './authSteps';
-import { openSetting, reportPost, submitReport, submitSheet } from './moderationSteps';
+import { createMessage, openChannel, openMessageMenu } from './chatSteps';
+import { createReport, openSetting, submitReport, submitSheet } from './moderationSteps';
 import {
   createComment,
   createPost,
@@ -21,8 +23,8 @@ test('acceptance 9: a third report hides a post and queues it', async ({
   const text = `İndirim kuponu: ${author.handle}`;
   const post = await createPost(author, text);
   await followReader(reporter, author);
-  await reportPost(await createReader(), post.id);
-  await reportPost(await createReader(), post.id);
+  await createReport(await createReader(), post.id);
+  await createReport(await createReader(), post.id);
 
   const page = await openApp(reporter);
   await getButton(getArticle(page, text), 'Gönderi seçenekleri').click();
@@ -55,7 +57,7 @@ test('acceptance 9: a third report hides a post and queues it', async ({
   await getButton(card, 'Yok say').click();
   await expect(authorPage.getByText('Her şey yolunda')).toBeVisible();
   await menu.getByRole('button', { name: 'Bildirimler' }).click();
-  await expect(page.getByText('kurallara aykırı bir durum bulmadı').first()).toBeVisible();
+  await expect(page.getByText('kural ihlali bulmadı').first()).toBeVisible();
 });
 
 test('acceptance 11: refuses a listed slur, and a term that a moderator adds', async ({
@@ -208,4 +210,40 @@ test('deletes an account before profile setup, and another on the public page', 
   expect(await server.runSql('SELECT status FROM users WHERE id = $1', [id])).toEqual([
     { status: 'deleted' },
   ]);
+});
+
+test('reports a message, a club and a blocked reader', async ({
+  openApp,
+  createReader,
+  server,
+}) => {
+  const [admin, member] = [await createReader(), await createReader()];
+  const club = await createClub(admin, [member]);
+  await createMessage(server, admin, club.channelId, 'Seni burada istemiyoruz.');
+  const page = await openApp(member, { path: `/open/clubs/${club.id}` });
+  for (const reporter of [await createReader(), await createReader()])
+    await createReport(reporter, club.id, { targetType: 'club' });
+  await getButton(page, 'Kulüp seçenekleri').click();
+  await getButton(page, 'Şikâyet et').click();
+  await submitReport(page, 'Diğer');
+  await getButton(page, 'Bitti').click();
+  await expect(page.getByText('Bu kulüp gizlendi')).toBeVisible();
+
+  await openChannel(page);
+  await openMessageMenu(page, 'Seni burada istemiyoruz.');
+  await getButton(page, 'Şikâyet et').click();
+  await submitReport(page, 'Taciz');
+  await getButton(page, 'Engelle').click();
+  await expect(getButton(page, 'Engelle')).toBeHidden();
+
+  await page.goto('/');
+  await openSetting(page, 'Engellenen okurlar');
+  await getButton(page, `Şikâyet et: ${admin.displayName}`).click();
+  await submitReport(page, 'Taciz');
+  await expect(getButton(page, 'Engelle')).toBeHidden();
+  const rows = await server.runSql(
+    'SELECT target_type FROM moderation_cases WHERE author_id = $1 ORDER BY id',
+    [admin.id],
+  );
+  expect(rows.map(row => row.target_type)).toEqual(['club', 'message', 'user']);
 });

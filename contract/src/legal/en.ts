@@ -42,7 +42,7 @@ const deletion = {
     ),
     createSection(
       'Within 30 days',
-      'Your posts, comments, messages, shelves, ratings and photos are erased. Clubs and events that you created stay, without your name.',
+      'Your posts, comments, messages, shelves, ratings and photos are erased. Clubs, events and polls that you created, and what you added to the catalogue, stay without your name.',
     ),
     createSection(
       'Your email address',
@@ -103,7 +103,7 @@ export const englishLegalTexts: LegalTexts = {
         createSection(
           'What we process',
           'Account: your email address, handle, display name, city, age range and settings, and your photo and bio if you add them. If you sign in with another account, your identifier at that provider.',
-          'Activity: posts, comments, messages, photos, shelves, ratings, likes, follows, blocks, club memberships, RSVPs, meeting attendance, reports and appeals.',
+          'Activity: posts, comments, messages, photos, shelves, notes, ratings, likes, follows, blocks, club memberships, RSVPs, votes, meeting attendance, book suggestions, reports and appeals.',
           'Security: your device’s name, session times, and your IP address, to limit sign-in attempts. We do not read your location or contacts, and we remove location data from photos.',
         ),
         createSection(
@@ -123,7 +123,7 @@ export const englishLegalTexts: LegalTexts = {
         ),
         createSection(
           'How long we keep it',
-          'We keep your data while your account exists, and erase it within 30 days after you delete the account. Clubs and events that you created stay, without your name.',
+          'We keep your data while your account exists, and erase it within 30 days after you delete the account. Clubs, events and polls that you created, and what you added to the catalogue, stay without your name.',
           'The copy of a reported item is erased 90 days after the decision, or with its author’s account. Of a deleted account that was suspended we keep only a keyed hash of the email address, to stop it signing up again.',
         ),
         createSection(

@@ -42,7 +42,7 @@ const deletion = {
     ),
     createSection(
       '30 gün içinde',
-      'Gönderilerin, yorumların, mesajların, rafların, puanların ve fotoğrafların silinir. Kurduğun kulüpler ve etkinlikler adın olmadan kalır.',
+      'Gönderilerin, yorumların, mesajların, rafların, puanların ve fotoğrafların silinir. Oluşturduğun kulüpler, etkinlikler ve oylamalar ile kataloğa katkıların adın olmadan kalır.',
     ),
     createSection(
       'E-posta adresin',
@@ -79,7 +79,7 @@ export const turkishLegalTexts: LegalTexts = {
         createSection(
           'Kulüpler ve etkinlikler',
           'Kulüpleri ve etkinlikleri okurlar düzenler. Kulüp yöneticileri üyeleri ve kulüpteki içeriği kaldırabilir. Yüz yüze buluşmaları biz denetlemeyiz.',
-          'Görüntülü buluşmaları katılanların izni olmadan kaydetme.',
+          'Görüntülü toplantıları katılanların izni olmadan kaydetme.',
         ),
         createSection(
           'Moderasyon',
@@ -103,7 +103,7 @@ export const turkishLegalTexts: LegalTexts = {
         createSection(
           'İşlediğimiz veriler',
           'Hesap: e-posta adresin, kullanıcı adın, görünen adın, şehrin, yaş aralığın, ayarların ve eklersen fotoğrafınla tanıtım yazın. Başka bir hesapla giriş yaparsan o sağlayıcıdaki kimliğin.',
-          'Yaptıkların: gönderiler, yorumlar, mesajlar, fotoğraflar, raflar, puanlar, beğeniler, takipler, engellemeler, kulüp üyelikleri, etkinlik yanıtları, buluşmalara katılım, şikâyetler ve itirazlar.',
+          'Yaptıkların: gönderiler, yorumlar, mesajlar, fotoğraflar, raflar, notlar, puanlar, beğeniler, takipler, engellemeler, kulüp üyelikleri, etkinlik yanıtları, oylar, toplantılara katılım, kitap önerileri, şikâyetler ve itirazlar.',
           'Güvenlik: cihazının adı, oturum zamanları ve giriş denemelerini sınırlamak için IP adresin. Konumunu ve rehberini okumayız; fotoğraflardaki konum bilgisini sileriz.',
         ),
         createSection(
@@ -114,7 +114,7 @@ export const turkishLegalTexts: LegalTexts = {
           'Kim neyi görür?',
           'Profilini diğer okurlar görür; e-posta adresini ve yaş aralığını görmez. Hesabın gizliyse gönderilerini ve raflarını yalnızca onayladığın takipçiler görür. Kulüpte paylaştıklarını kulübün üyeleri görür.',
           'Mesajlar sunucumuzda saklanır, uçtan uca şifreli değildir. Moderatörler özel ya da kulüp içi bir içeriği, öncesindeki yazışmayla birlikte, yalnızca şikâyet edilirse görür.',
-          'Buluşmalardaki ses ve görüntü sunucumuz üzerinden iletilir, kaydedilmez.',
+          'Toplantılardaki ses ve görüntü sunucumuz üzerinden iletilir, kaydedilmez.',
         ),
         createSection(
           'Kimlere aktarılır?',
@@ -123,7 +123,7 @@ export const turkishLegalTexts: LegalTexts = {
         ),
         createSection(
           'Ne kadar saklanır?',
-          'Verilerin hesabın açık kaldıkça saklanır, hesabını sildikten sonra 30 gün içinde silinir. Kurduğun kulüpler ve etkinlikler adın olmadan kalır.',
+          'Verilerin hesabın açık kaldıkça saklanır, hesabını sildikten sonra 30 gün içinde silinir. Oluşturduğun kulüpler, etkinlikler ve oylamalar ile kataloğa katkıların adın olmadan kalır.',
           'Şikâyet edilen içeriğin kopyası karardan 90 gün sonra ya da yazarının hesabıyla birlikte silinir. Askıdayken silinen bir hesaptan, yeniden kaydı önlemek için yalnızca e-posta adresinin anahtarlı özeti kalır.',
         ),
         createSection(
@@ -149,7 +149,7 @@ export const turkishLegalTexts: LegalTexts = {
         ),
         createSection(
           'Bize haber ver',
-          `Gönderide, yorumda, mesajda, profilde, kulüpte ya da buluşmada “Şikâyet et”i kullan. Hesabın olmasa da yazabilirsin: ${childSafetyEmail}`,
+          `Gönderide, yorumda, mesajda, profilde, kulüpte ya da toplantıda “Şikâyet et”i kullan. Hesabın olmasa da yazabilirsin: ${childSafetyEmail}`,
           'Bir çocuk tehlikedeyse hemen 112’yi ara. Destek için ALO 183’e, yasa dışı içerik için ihbarweb.org.tr adresine başvurabilirsin. Görüntüleri kopyalama ve kimseye iletme.',
         ),
         createSection(

@@ -4,6 +4,7 @@ import Video from 'lucide-react-native/icons/video';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+import { useIsSuspended } from '../../hooks/account/useAccountStatus';
 import { useEventFormatters } from '../../hooks/events/useEventFormatters';
 import {
   useIsEventOpen,
@@ -11,6 +12,7 @@ import {
   useServerClock,
 } from '../../hooks/events/useServerClock';
 import { usePushScreen } from '../../hooks/feed/usePushScreen';
+import { SuspensionNotice } from '../account/StatusNotices';
 import { joinDetails } from '../book/joinDetails';
 import { Button } from '../ui/Button';
 import { Card } from '../ui/Card';
@@ -35,6 +37,7 @@ export function EventCard({ event, showsClub = false }: EventCardProps): ReactEl
   const isOpen = useIsEventOpen(event);
   const isMeetingOpen = useIsMeetingOpen(event);
   const weekday = useServerClock(nowMs => formatWeekday(event.startsAt, nowMs));
+  const isSuspended = useIsSuspended();
   const isMember = event.viewerRole !== null;
   const attendeeCount = event.status === 'cancelled' ? 0 : event.rsvpCounts.going;
 
@@ -75,7 +78,9 @@ export function EventCard({ event, showsClub = false }: EventCardProps): ReactEl
       ) : (
         <View style={styles.summary}>{summary}</View>
       )}
-      {isMeetingOpen ? (
+      {isMeetingOpen && isSuspended ? (
+        <SuspensionNotice />
+      ) : isMeetingOpen ? (
         <Button
           icon={Video}
           label={t('events.join.label')}

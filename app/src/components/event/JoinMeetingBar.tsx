@@ -4,10 +4,12 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useIsSuspended } from '../../hooks/account/useAccountStatus';
 import { useIsEventOpen, useIsMeetingOpen } from '../../hooks/events/useServerClock';
 import { usePushScreen } from '../../hooks/feed/usePushScreen';
 import { useIsOffline } from '../../hooks/network/useIsOffline';
 import { createStyles } from '../../hooks/ui/createStyles';
+import { SuspensionNotice } from '../account/StatusNotices';
 import { Button } from '../ui/Button';
 import { Text } from '../ui/Text';
 
@@ -19,9 +21,16 @@ export function JoinMeetingBar({ event }: { event: ClubEvent }): ReactElement | 
   const styles = useStyles();
   const pushScreen = usePushScreen();
   const paddingBottom = useSafeAreaInsets().bottom + VERTICAL_PADDING;
+  const isSuspended = useIsSuspended();
   const isMeetingOpen = useIsMeetingOpen(event);
   const closedTextKey = useIsOffline() ? 'events.join.offline' : 'events.join.closed';
   if (!useIsEventOpen(event) || event.meetingRoomId === null) return null;
+  if (isSuspended)
+    return (
+      <View style={[styles.bar, { paddingBottom }]}>
+        <SuspensionNotice />
+      </View>
+    );
   return (
     <View style={[styles.bar, { paddingBottom }]}>
       <View aria-live="polite" style={styles.status}>

@@ -1,4 +1,5 @@
 import type { MeetingParticipant } from '@derkenar/contract';
+import Flag from 'lucide-react-native/icons/flag';
 import Hand from 'lucide-react-native/icons/hand';
 import UserX from 'lucide-react-native/icons/user-x';
 import type { ReactElement } from 'react';
@@ -6,11 +7,13 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useConfirm } from '../../context/ConfirmDialogContext';
 import { useModerationMutation } from '../../hooks/meeting/useMeetingModeration';
+import { useReport } from '../../hooks/moderation/useReport';
 import { useImageSource } from '../../hooks/photos/useImageSource';
 import { joinDetails } from '../book/joinDetails';
 import { Avatar } from '../ui/Avatar';
 import { Button } from '../ui/Button';
 import { Icon } from '../ui/Icon';
+import { IconButton } from '../ui/IconButton';
 import { ListRow } from '../ui/ListRow';
 import { getDeviceIcon } from './deviceIcons';
 
@@ -64,6 +67,7 @@ export function ParticipantRow({
 }: ParticipantProps & { canModerate: boolean }): ReactElement {
   const { t } = useTranslation();
   const {
+    id,
     displayName,
     avatarUrl,
     role,
@@ -73,6 +77,7 @@ export function ParticipantRow({
     isHandRaised,
     isMicrophoneOn,
   } = props.participant;
+  const { openReport } = useReport();
   const avatarSource = useImageSource(avatarUrl);
   const labelKeys = [
     isSelf && 'self',
@@ -104,6 +109,16 @@ export function ParticipantRow({
                 tone={isMicrophoneOn ? 'secondary' : 'error'}
               />
             </View>
+            {!isSelf && (
+              <IconButton
+                icon={Flag}
+                tone="secondary"
+                label={t('report.action')}
+                onPress={() =>
+                  openReport({ targetType: 'user', targetId: id, author: { id, displayName } })
+                }
+              />
+            )}
           </>
         }
       />

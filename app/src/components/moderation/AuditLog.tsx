@@ -19,11 +19,12 @@ function AuditEntryRow({ entry }: { entry: AuditEntry }): ReactElement {
       leading={<UserAvatar user={moderator} size={36} />}
       label={joinDetails(
         t(`moderation.outcomes.${action}`),
-        targetType ? `${t(`moderation.targetTypes.${targetType}`)} #${caseId}` : `“${subject}”`,
+        targetType ? t(`moderation.targetTypes.${targetType}`) : `“${subject}”`,
       )}
       description={joinDetails(
         moderator.displayName ?? t('post.deletedAuthor'),
         formatInstant(createdAt),
+        caseId && `#${caseId}`,
       )}
     />
   );

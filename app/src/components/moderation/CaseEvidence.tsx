@@ -4,7 +4,7 @@ import ChevronUp from 'lucide-react-native/icons/chevron-up';
 import Flag from 'lucide-react-native/icons/flag';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { joinDetails } from '../book/joinDetails';
 import { AuthorHeader } from '../post/AuthorHeader';
 import { Button } from '../ui/Button';
@@ -99,7 +99,7 @@ export function CaseEvidence({ moderationCase }: { moderationCase: ModerationCas
           trailingIcon={isExpanded ? ChevronUp : ChevronDown}
           aria-expanded={isExpanded}
           onPress={() => setIsExpanded(!isExpanded)}
-          style={layoutStyles.trailing}
+          style={[layoutStyles.trailing, styles.toggle]}
         />
       </View>
       {isExpanded && (
@@ -122,3 +122,5 @@ export function CaseEvidence({ moderationCase }: { moderationCase: ModerationCas
     </View>
   );
 }
+
+const styles = StyleSheet.create({ toggle: { marginVertical: -8 } });

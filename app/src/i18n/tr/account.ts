@@ -12,7 +12,7 @@ export const account = {
   },
   suspended: {
     title: 'Hesabın askıya alındı',
-    message: 'Şu an paylaşım yapamaz, yorum ya da mesaj yazamaz, buluşmalara katılamazsın.',
+    message: 'Şu an paylaşım yapamaz, yorum ya da mesaj yazamaz, toplantılara katılamazsın.',
     allowed: 'Okumaya ve raflarını düzenlemeye devam edebilirsin.',
   },
   hidden: {

@@ -28,7 +28,7 @@ export function BookResultRow({
 }: BookResultRowProps): ReactElement {
   const { t } = useTranslation();
   const { editionCount, viewerShelf } = book;
-  const imprint = joinDetails(book.publisher, book.year, isEdition ? book.isbn13 : null);
+  const imprint = joinDetails(book.publisher, book.year);
   const hasEditionTag = !isEdition && editionCount > 1;
   return (
     <BookRow
@@ -46,6 +46,11 @@ export function BookResultRow({
       {imprint !== '' && (
         <Text variant="caption" tone="secondary" numberOfLines={2}>
           {imprint}
+        </Text>
+      )}
+      {isEdition && book.isbn13 !== null && (
+        <Text variant="small" tone="secondary">
+          {t('book.isbn', { isbn: book.isbn13 })}
         </Text>
       )}
       {(hasEditionTag || viewerShelf) && (

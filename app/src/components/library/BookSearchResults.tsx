@@ -1,8 +1,10 @@
 import { isMalformedIsbn, parseIsbn, type Book } from '@derkenar/contract';
 import { useScrollToTop } from '@react-navigation/native';
 import type { FlashListRef, ListRenderItem } from '@shopify/flash-list';
+import BookPlus from 'lucide-react-native/icons/book-plus';
 import { useCallback, useEffect, useRef, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { usePushScreen } from '../../hooks/feed/usePushScreen';
 import type { SearchQuery } from '../../hooks/network/useSearchQuery';
 import { createStyles } from '../../hooks/ui/createStyles';
 import { SuggestBookPrompt } from '../book/SuggestBookPrompt';
@@ -15,7 +17,6 @@ import { getSearchListProps } from './getSearchListProps';
 interface BookSearchResultsProps {
   search: SearchQuery<Book>;
   onBookPress: (book: Book) => void;
-  onClear: () => void;
 }
 
 function getEmptyReason(searchText: string): 'malformedIsbn' | 'absentIsbn' | 'noMatch' {
@@ -23,13 +24,10 @@ function getEmptyReason(searchText: string): 'malformedIsbn' | 'absentIsbn' | 'n
   return parseIsbn(searchText) ? 'absentIsbn' : 'noMatch';
 }
 
-export function BookSearchResults({
-  search,
-  onBookPress,
-  onClear,
-}: BookSearchResultsProps): ReactElement {
+export function BookSearchResults({ search, onBookPress }: BookSearchResultsProps): ReactElement {
   const { t } = useTranslation();
   const styles = useStyles();
+  const pushScreen = usePushScreen();
   const { searchText: query } = search;
   const listProps = getSearchListProps(search);
   const count = listProps.items.length;
@@ -69,13 +67,17 @@ export function BookSearchResults({
           </Text>
         ) : null
       }
-      footer={<SuggestBookPrompt query={query} />}
+      footer={count > 0 && <SuggestBookPrompt query={query} />}
       empty={
         <EmptyState
           illustration="search"
           title={t(`library.${emptyReason}.title`)}
           message={t(`library.${emptyReason}.message`)}
-          action={{ label: t('common.clearSearch'), onPress: onClear }}
+          action={{
+            label: t('bookForm.missing.action'),
+            icon: BookPlus,
+            onPress: () => pushScreen('SuggestBook', { query }),
+          }}
         />
       }
     />

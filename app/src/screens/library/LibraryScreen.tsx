@@ -69,7 +69,7 @@ export function LibraryScreen({ navigation }: TabScreenProps<'Library'>): ReactE
         />
       </View>
       {searchText ? (
-        <BookSearchResults search={search} onBookPress={openResult} onClear={() => setText('')} />
+        <BookSearchResults search={search} onBookPress={openResult} />
       ) : (
         <LibraryOverview onSearch={setText} />
       )}

@@ -4,9 +4,11 @@ import { useTranslation } from 'react-i18next';
 import { EditionChooser } from '../../components/book/EditionChooser';
 import { describeEdition } from '../../components/book/joinDetails';
 import { ChoiceScreenLayout } from '../../components/layouts/ChoiceScreenLayout';
+import { OfflineBanner } from '../../components/network/OfflineBanner';
 import { useConfirm } from '../../context/ConfirmDialogContext';
 import { useBookQuery } from '../../hooks/books/useBookQueries';
 import { useCatalogMutation } from '../../hooks/books/useCatalogModeration';
+import { useDrafts } from '../../hooks/outbox/useDrafts';
 import type { RootStackScreenProps } from '../../navigation/types';
 
 export function ChangeEditionScreen({
@@ -17,6 +19,10 @@ export function ChangeEditionScreen({
   const confirm = useConfirm();
   const { book } = route.params;
   const isUnlisted = useBookQuery(book.id).data?.isListed === false;
+  // A queued write that is sent after the move would shelve the old edition again.
+  const hasQueuedWrite = [...useDrafts('setShelf'), ...useDrafts('setRating')].some(
+    ({ payload }) => payload.book.id === book.id,
+  );
   const { mutate, isPending } = useCatalogMutation(
     (editionId: string, apiClient) =>
       apiClient.call(shelfRoutes.changeEdition, {
@@ -45,8 +51,9 @@ export function ChangeEditionScreen({
     <ChoiceScreenLayout
       title={t('catalog.changeEdition.title')}
       intro={t('catalog.changeEdition.intro')}
-      isSaving={isPending}
+      isSaving={isPending || hasQueuedWrite}
     >
+      <OfflineBanner message="" />
       <EditionChooser
         book={book}
         scope={isUnlisted ? 'books' : 'editions'}

@@ -39,6 +39,7 @@ export function ShelfNoteScreen({
       <AttachedBook book={book} />
       <TextField
         multiline
+        numberOfLines={10}
         labelHidden
         label={t('shelf.note.title')}
         hint={t('shelf.note.hint')}

@@ -98,3 +98,7 @@ test.each(['s', 's ', 's*', '$!', '1l|', '\u200B'])(
     expect(findMatches(`${unit.repeat(10_000)} orospu`).at(-1).word).toBe('orospu');
   },
 );
+
+testLevels('allow', {
+  identifiers: ['https://example.com/a41444c3-fa46-410a-b255-c128cce2a4b8', 'okur_7efa6c01'],
+});

@@ -18,6 +18,24 @@ interface Occurrence {
 const ASTERISK = getCharacter(0x2a);
 const LEVEL_PRECEDENCE = { allow: 0, refuse: 1, flag: 2 };
 
+// A term with more letters does not arise by chance.
+const MAX_CHANCE_LETTER_COUNT = 4;
+const IDENTIFIER_WINDOW_LENGTH = 20;
+
+/** True for a short match inside a longer mix of letters and digits, such as an id in a link. */
+function isInsideIdentifier(text: string, { start, end }: Occurrence): boolean {
+  const word = text.slice(start, end);
+  if (word.replace(/\P{L}/gu, '').length > MAX_CHANCE_LETTER_COUNT) return false;
+  const prefix = /[a-z\d-]*$/i.exec(
+    text.slice(Math.max(0, start - IDENTIFIER_WINDOW_LENGTH), start),
+  );
+  const suffix = /^[a-z\d-]*/i.exec(text.slice(end, end + IDENTIFIER_WINDOW_LENGTH));
+  const surroundings = `${prefix?.[0]}${suffix?.[0]}`;
+  const hasDigit = /\d/.test(surroundings);
+  const hasLetter = /[a-z]/i.test(surroundings);
+  return /\d/.test(word) ? hasDigit || hasLetter : hasDigit && hasLetter;
+}
+
 /** Drops each occurrence inside an exception, or inside a match of at least its own level. */
 function selectMatches(text: string, occurrences: Occurrence[]): TermMatch[] {
   occurrences.sort(
@@ -64,11 +82,12 @@ export function createMatcher(terms: ProhibitedTerm[]): FindMatches {
     function addOccurrence(term: CompiledTerm, startIndex: number, stemEnd: number): void {
       const endIndex = findMatchEnd(term, runs, startIndex, stemEnd);
       if (endIndex === undefined) return;
-      occurrences.push({
+      const occurrence = {
         term,
         start: (runs[startIndex] as Run).start,
         end: (runs[endIndex - 1] as Run).end,
-      });
+      };
+      if (!isInsideIdentifier(text, occurrence)) occurrences.push(occurrence);
     }
     for (let index = 0; index < runs.length; index += 1) {
       // A leading asterisk is emphasis, not a masked vowel.

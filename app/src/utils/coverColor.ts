@@ -1,5 +1,5 @@
 import { coverColors } from '../theme/colors';
-import { selectByHash } from './hash';
+import { selectByHash } from '@derkenar/contract';
 
 /** Returns the background of the typographic cover or initials avatar for a title or name. */
 export function getCoverColor(text: string): string {

@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Svg, { Circle, G, Path, Rect } from 'react-native-svg';
 import { artworkColors as colors } from '../../theme/colors';
-import { selectByHash } from '../../utils/hash';
+import { selectByHash } from '@derkenar/contract';
 import { nightSkyScene, towerScene } from './outdoorScenes';
 import {
   drawCat,

@@ -5,7 +5,7 @@ import { StyleSheet, View } from 'react-native';
 import { useImageRetry } from '../../hooks/network/useImageRetry';
 import { artworkColors } from '../../theme/colors';
 import { getCoverColor } from '../../utils/coverColor';
-import { getInitials } from '../../utils/initials';
+import { getInitials } from '@derkenar/contract';
 import { Text } from './Text';
 
 interface AvatarProps {

@@ -18,6 +18,7 @@ export * from './api/polls';
 export * from './api/postCheck';
 export * from './api/posts';
 export * from './api/prohibitedTerms';
+export * from './api/readings';
 export * from './api/relationships';
 export * from './api/route';
 export * from './api/shelfEntry';

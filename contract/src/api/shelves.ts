@@ -41,7 +41,10 @@ export const pastDateSchema = calendarDateSchema.refine(
 /** An omitted field keeps its value, and null clears it. */
 const shelfChangeSchema = z.object({
   shelf: shelfSchema,
+  /** Dates the reading that this change finishes, or else the newest finished one. */
   dateRead: pastDateSchema.nullish(),
+  /** With `reading`, the first day of a reading that is not in progress yet. From Read, it starts a reread. */
+  startedOn: pastDateSchema.optional(),
   currentPage: z.int().min(0).max(MAX_PAGE_COUNT).nullish(),
   isPrivate: z.boolean().optional(),
   note: createTextSchema('privateNote', { isRequired: false }).nullish(),

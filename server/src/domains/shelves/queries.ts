@@ -59,22 +59,6 @@ export const upsertShelfItem = defineQuery(
       ),
 );
 
-/** Dates the newest finished reading, or records a first one. Needs the shelf item's row lock. */
-export const upsertDateRead = defineQuery(
-  ({ userId, bookId, dateRead }: Params<ShelfItemKey & { dateRead: string | null }>) => sql`
-    with updated as (
-      update readings set finished_on = ${dateRead}::date
-      where id = (
-        select max(id) from readings
-        where user_id = ${userId} and book_id = ${bookId} and outcome = 'finished'
-      )
-      returning id
-    )
-    insert into readings (user_id, book_id, finished_on, outcome)
-    select ${userId}, ${bookId}, ${dateRead}, 'finished'
-    where ${dateRead} is not null and not exists (select from updated)`,
-);
-
 export const deleteShelfItem = defineQuery(({ userId, bookId }: Params<ShelfItemKey>) =>
   db.deleteFrom('shelf_items').where('user_id', '=', userId).where('book_id', '=', bookId),
 );

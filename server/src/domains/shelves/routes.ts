@@ -1,7 +1,8 @@
-import { shelfRoutes } from '@derkenar/contract';
+import { readingRoutes, shelfRoutes } from '@derkenar/contract';
 import type { ServerContext } from '../../core/context';
 import type { Router } from '../../core/http/router';
 import { listShelf } from './listShelf';
+import { listReadings, removeReading, updateReading } from './readings/service';
 import { rateBook, removeRating, removeShelfItem, saveShelfItem } from './service';
 
 export function registerShelfRoutes(router: Router, context: ServerContext): void {
@@ -22,5 +23,14 @@ export function registerShelfRoutes(router: Router, context: ServerContext): voi
   );
   router.handle(shelfRoutes.removeRating, ({ viewer, params }) =>
     removeRating(context, viewer, params.id),
+  );
+  router.handle(readingRoutes.listReadings, ({ viewer, params, query }) =>
+    listReadings(context, viewer, params.bookId, query.cursor),
+  );
+  router.handle(readingRoutes.updateReading, ({ viewer, params, body }) =>
+    updateReading(context, viewer, params, body),
+  );
+  router.handle(readingRoutes.removeReading, ({ viewer, params }) =>
+    removeReading(context, viewer, params),
   );
 }

@@ -10,11 +10,11 @@ import {
   deleteShelfItem,
   findShelfItem,
   selectWorkRatings,
-  upsertDateRead,
   upsertRating,
   upsertShelfItem,
   type ShelfItemKey,
 } from './queries';
+import { recordReading } from './readings/service';
 
 async function lockEntryEdition(
   transaction: Transaction,
@@ -80,7 +80,7 @@ export function saveShelfItem(
   bookId: string,
   change: ShelfChange,
 ): Promise<ShelfItem> {
-  const { dateRead, currentPage } = change;
+  const { currentPage } = change;
   return database.runTransaction(async transaction => {
     const { id, pageCount, restrictedTo } = await lockEntryEdition(transaction, {
       userId: viewer.id,
@@ -89,14 +89,15 @@ export function saveShelfItem(
     const key = { userId: viewer.id, bookId: id };
     if (restrictedTo && change.isPrivate === false) throw new RequestError('prohibited_term');
     assertPageInBook({ pageCount }, currentPage, 'currentPage');
-    await upsertShelfItem(transaction, {
-      ...key,
-      ...change,
-      ...(restrictedTo && { isPrivate: true }),
-      keepsCurrentPage: currentPage === undefined,
-      keepsNote: change.note === undefined,
-    });
-    if (dateRead !== undefined) await upsertDateRead(transaction, { ...key, dateRead });
+    await recordReading(transaction, key, change, () =>
+      upsertShelfItem(transaction, {
+        ...key,
+        ...change,
+        ...(restrictedTo && { isPrivate: true }),
+        keepsCurrentPage: currentPage === undefined,
+        keepsNote: change.note === undefined,
+      }),
+    );
     return requireFound(await findShelfItem(transaction, key));
   });
 }

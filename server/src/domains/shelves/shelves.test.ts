@@ -113,7 +113,7 @@ describe('shelf changes', () => {
       ...fields,
     });
     expect(
-      await shelveBook(reader, { shelf: 'read', dateRead: null, currentPage: null }),
+      await shelveBook(reader, { shelf: 'reading', dateRead: null, currentPage: null }),
     ).toMatchObject({ dateRead: null, currentPage: null, isPrivate: true });
   });
 

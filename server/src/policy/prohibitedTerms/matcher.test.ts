@@ -100,5 +100,5 @@ test.each(['s', 's ', 's*', '$!', '1l|', '\u200B'])(
 );
 
 testLevels('allow', {
-  identifiers: ['https://example.com/a41444c3-fa46-410a-b255-c128cce2a4b8', 'okur_7efa6c01'],
+  identifiers: 'https://example.com/a41444c3-fa46-410a-b255-c128cce2a4b8; okur_7efa6c01',
 });

@@ -17,6 +17,7 @@ const INPUT_PATHS = [
   'app/src',
   'dev/app/app.config.ts',
   'dev/app/index.ts',
+  'dev/app/metro.config.js',
   'dev/app/package.json',
   'dev/app/src',
 ];

@@ -7,18 +7,21 @@ import {
 } from '@derkenar/contract';
 import { skipToken, useMutation, useQuery, type QueryKey } from '@tanstack/react-query';
 import { useEffect, useState } from 'react';
+import type { z } from 'zod';
 import { useAccount } from '../../context/AccountContext';
 import { usePlatform } from '../../context/PlatformContext';
+import type { UploadFile } from '../../services/api/client';
 import { type PickedDocument } from '../../services/platform/documentPicker';
 import { useRefreshCatalog } from '../books/useCatalogModeration';
 import { useErrorToast } from '../network/useErrorToast';
 import { useToast } from '../ui/useToast';
-import { useUploadShelfFile, type ShelfFileEncoding } from './useUploadShelfFile';
 
 const POLL_INTERVAL_MS = 700;
 const ACTIVE_ID_KEY = ['shelfImports', 'activeId'];
 
 const getImportKey = (id: string | null | undefined): QueryKey => ['shelfImports', 'detail', id];
+
+type ShelfFileEncoding = z.output<typeof shelfImportRoutes.createImport.query>['encoding'];
 
 export interface ShelfImportFlow {
   /** Undefined until a file is uploaded. */
@@ -37,7 +40,6 @@ export function useShelfImport(): ShelfImportFlow {
   const platform = usePlatform();
   const { showError } = useToast();
   const onError = useErrorToast();
-  const uploadFile = useUploadShelfFile();
   const refreshCatalog = useRefreshCatalog();
   const [pickedDocument, setPickedDocument] = useState<PickedDocument>();
   const { data: id } = useQuery<string | null>({ queryKey: ACTIVE_ID_KEY, queryFn: skipToken });
@@ -58,7 +60,8 @@ export function useShelfImport(): ShelfImportFlow {
   }
 
   const upload = useMutation({
-    mutationFn: (input: Parameters<typeof uploadFile>) => uploadFile(...input),
+    mutationFn: ([file, encoding]: [UploadFile, ShelfFileEncoding]) =>
+      apiClient.upload(shelfImportRoutes.createImport, file, { query: { encoding } }),
     onSuccess,
     onError,
   });

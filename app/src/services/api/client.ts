@@ -34,6 +34,7 @@ interface CallOptions {
 }
 
 interface UploadOptions extends CallOptions {
+  query?: object;
   /** Receives the fraction sent, from 0 to 1. */
   onProgress?: (fraction: number) => void;
 }
@@ -49,6 +50,11 @@ export interface ApiClient {
   call: <Route extends RouteDefinition>(
     route: Route,
     ...callArguments: CallArguments<Route>
+  ) => Promise<RouteResponse<Route>>;
+  upload: <Route extends RouteDefinition>(
+    route: Route,
+    file: UploadFile,
+    options?: UploadOptions,
   ) => Promise<RouteResponse<Route>>;
   uploadPhoto: (file: UploadFile, options?: UploadOptions) => Promise<Photo>;
   getLocale: () => Locale;
@@ -108,10 +114,11 @@ export function createApiClient({
     return (route.response ? data : undefined) as RouteResponse<Route>;
   }
 
-  async function uploadPhoto(
+  async function upload<Route extends RouteDefinition>(
+    route: Route,
     file: UploadFile,
-    { signal, onProgress }: UploadOptions = {},
-  ): Promise<Photo> {
+    { query, signal, onProgress }: UploadOptions = {},
+  ): Promise<RouteResponse<Route>> {
     const data = new FormData();
     data.append('file', file as Blob);
     const controller = new AbortController();
@@ -120,8 +127,8 @@ export function createApiClient({
     signal?.addEventListener('abort', abortUpload);
     if (signal?.aborted) abortUpload();
     try {
-      return await sendRequest(mediaRoutes.uploadPhoto, {
-        url: mediaRoutes.uploadPhoto.path,
+      return await sendRequest(route, {
+        url: buildRouteUrl(route, { query }),
         data,
         headers: { 'Content-Type': 'multipart/form-data' },
         timeout: 0,
@@ -153,7 +160,8 @@ export function createApiClient({
         signal: options?.signal,
       });
     },
-    uploadPhoto,
+    upload,
+    uploadPhoto: (file, options) => upload(mediaRoutes.uploadPhoto, file, options),
     getLocale,
     getAuthHeaders: url => (url.startsWith(urlPrefix) ? authHeaders : undefined),
     subscribeToReachability: listener => {

@@ -81,7 +81,14 @@ export async function buildServer(
   const database = createDatabase(config, logger);
   const prohibitedTerms = await loadProhibitedTerms(database);
   const authenticate: Authenticate = token => authenticateToken(database, token);
-  const realtime = await createRealtime({ httpServer: app.server, config, logger, authenticate });
+  const { assertCapacity } = database;
+  const realtime = await createRealtime({
+    httpServer: app.server,
+    config,
+    logger,
+    authenticate,
+    assertCapacity,
+  });
   const rateLimiter = createRateLimiter(config.rateLimitMultiplier);
   const context: ServerContext = {
     ...adapters,
@@ -93,11 +100,11 @@ export async function buildServer(
     realtime,
   };
 
-  const router = createRouter(app, authenticate);
+  const router = createRouter(app, authenticate, assertCapacity);
   for (const registerRoutes of ROUTE_REGISTRATIONS) await registerRoutes(router, context);
 
-  app.addHook('preClose', () => realtime.close());
+  app.addHook('preClose', () => realtime.drain());
   app.addHook('preClose', pollProhibitedTerms(prohibitedTerms, logger));
-  app.addHook('onClose', () => database.close());
+  app.addHook('onClose', () => realtime.close().then(() => database.close()));
   return { app, context };
 }

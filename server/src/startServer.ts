@@ -34,7 +34,7 @@ const JOBS: Job<never>[] = [
 ];
 
 export interface RunningServer extends Server {
-  /** Finishes running requests and jobs, then releases every connection. */
+  /** Finishes running requests, socket events and jobs, then releases every connection. */
   stop(): Promise<void>;
 }
 
@@ -42,14 +42,18 @@ export interface RunningServer extends Server {
 export async function startServer(config: Config, adapters: Adapters): Promise<RunningServer> {
   await migrateDatabase(config.databaseUrl);
   const { app, context } = await buildServer(config, adapters, createLogger(config.logLevel));
+  let jobShutdown: Promise<void> | undefined;
+  // Hooks run in reverse order, so the database closes after the jobs.
+  app.addHook('onClose', async () => jobShutdown);
   try {
+    if (config.metricsPort) await (await import('./core/metrics')).serveMetrics(app, context);
     await app.listen({ host: config.host, port: config.port });
     const stopJobRunner = await startJobRunner(context, JOBS);
     return {
       app,
       context,
       async stop() {
-        await stopJobRunner();
+        jobShutdown = stopJobRunner();
         await app.close();
       },
     };

@@ -5,6 +5,7 @@ import {
   type ClientEventDefinition,
   type ClientEventResult,
 } from '@derkenar/contract';
+import { setImmediate } from 'node:timers/promises';
 import type { Socket } from 'socket.io';
 import type { z } from 'zod';
 import { RequestError } from './errors';
@@ -22,6 +23,8 @@ export type ClientEventHandler<Event extends ClientEventDefinition> = (
   payload: z.output<Event['payload']>,
 ) => Promise<ClientEventResult<Event>>;
 
+type EventObserver = (name: string, statusCode: number, durationMs: number) => void;
+
 export interface ClientEventRouter {
   /** Serves a client event. The session and the payload are checked before `handler` runs. */
   handle<Event extends ClientEventDefinition>(
@@ -31,16 +34,30 @@ export interface ClientEventRouter {
   ): void;
   /** Answers a socket's events one at a time, so that its messages are stored in the order sent. */
   attach(socket: Socket): void;
+  /** Calls `observer` for each answered event, with the HTTP status of its outcome. */
+  observeEvents(this: void, observer: EventObserver): void;
+  /** Resolves once the events admitted so far are acknowledged. */
+  drain(): Promise<void>;
 }
 
 export function createClientEventRouter(
   authenticate: Authenticate,
+  admitWork: () => void,
   logger: Logger,
 ): ClientEventRouter {
   const routes = new Map<unknown, (payload: unknown) => (viewer: Viewer) => Promise<unknown>>();
   const runInOrder = createKeyedQueue();
+  const observers: EventObserver[] = [];
 
   return {
+    observeEvents: observer => void observers.push(observer),
+
+    async drain() {
+      await runInOrder.drain();
+      // An acknowledgement is written some microtasks after its handler settles.
+      await setImmediate();
+    },
+
     handle(event, handler) {
       routes.set(event.name, payload => {
         const { data, error } = event.payload.safeParse(payload);
@@ -57,6 +74,7 @@ export function createClientEventRouter(
       let pendingCount = 0;
 
       async function runEvent(name: unknown, payload: unknown): Promise<unknown> {
+        admitWork();
         const run = routes.get(name)?.(payload);
         if (!run) throw new RequestError('not_found');
         if (pendingCount >= MAX_PENDING_EVENTS)
@@ -70,11 +88,11 @@ export function createClientEventRouter(
         });
       }
 
-      function toRefusal(error: unknown): Acknowledgement<never> {
+      function toRefusal(error: unknown): [number, Acknowledgement<never>] {
         const locale =
           LOCALES.find(value => value === auth.locale) ?? getRequestLocale(socket.handshake);
-        const { body, retryAfterSeconds } = describeError(error, locale, logger);
-        return { ok: false, ...body, retryAfterSeconds };
+        const { statusCode, body, retryAfterSeconds } = describeError(error, locale, logger);
+        return [statusCode, { ok: false, ...body, retryAfterSeconds }];
       }
 
       socket.onAny((name: unknown, ...parameters: unknown[]) => {
@@ -82,12 +100,16 @@ export function createClientEventRouter(
           typeof parameters.at(-1) === 'function'
             ? (parameters.pop() as (reply: Acknowledgement<unknown>) => void)
             : undefined;
+        const startTime = performance.now();
+        function sendReply(statusCode: number, reply: Acknowledgement<unknown>): void {
+          acknowledge?.(reply);
+          const knownName = routes.has(name) ? String(name) : 'unknown';
+          for (const observer of observers)
+            observer(knownName, statusCode, performance.now() - startTime);
+        }
         runEvent(name, parameters[0]).then(
-          data => acknowledge?.({ ok: true, data }),
-          (error: unknown) => {
-            const refusal = toRefusal(error);
-            acknowledge?.(refusal);
-          },
+          data => sendReply(200, { ok: true, data }),
+          (error: unknown) => sendReply(...toRefusal(error)),
         );
       });
     },

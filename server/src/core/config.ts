@@ -7,6 +7,8 @@ export type Environment = Record<string, string | undefined>;
 export interface Config {
   databaseUrl: string;
   databasePoolSize: number;
+  /** Carries socket events between instances. Without it, PostgreSQL does. */
+  redisUrl: string | undefined;
   secretKey: string;
   smtpUrl: string;
   mailFrom: string;
@@ -15,6 +17,9 @@ export interface Config {
   operator: Operator;
   host: string;
   port: number;
+  metricsHost: string;
+  /** Without it, no metrics are collected. */
+  metricsPort: number | undefined;
   /** Where other instances reach this one. By default, the listen address. */
   instanceUrl: string | undefined;
   mediaDirectory: string;
@@ -101,6 +106,9 @@ export const secureUrlSchema = createUrlSchema(['https:', 'http:'])
 
 const environmentSchema = databaseEnvironmentSchema.extend({
   DATABASE_POOL_SIZE: createIntegerSchema(1, 1000).default(10),
+  REDIS_URL: createUrlSchema(['redis:', 'rediss:'])
+    .refine(url => URL.canParse(url), INVALID_URL)
+    .optional(),
   SECRET_KEY: z.string().min(32, 'must have at least 32 characters'),
   SMTP_URL: createUrlSchema(['smtp:', 'smtps:']).refine(url => URL.canParse(url), INVALID_URL),
   MAIL_FROM: z.string().includes('@', 'must hold an email address'),
@@ -111,6 +119,8 @@ const environmentSchema = databaseEnvironmentSchema.extend({
   OPERATOR_ADDRESS: z.string().optional(),
   HOST: z.string().default('127.0.0.1'),
   PORT: createIntegerSchema(0, 65535).default(3000),
+  METRICS_HOST: z.string().default('127.0.0.1'),
+  METRICS_PORT: createIntegerSchema(1, 65535).optional(),
   INSTANCE_URL: z.url({ protocol: /^https?$/, error: 'must be an http: or https: URL' }).optional(),
   MEDIA_DIRECTORY: z.string().default('.data/media'),
   RATE_LIMIT_MULTIPLIER: z.coerce.number('must be a positive number').positive().default(1),
@@ -158,6 +168,7 @@ export function readConfig(environment: Environment): Config {
   return {
     databaseUrl: variables.DATABASE_URL,
     databasePoolSize: variables.DATABASE_POOL_SIZE,
+    redisUrl: variables.REDIS_URL,
     secretKey: variables.SECRET_KEY,
     smtpUrl: variables.SMTP_URL,
     mailFrom: variables.MAIL_FROM,
@@ -170,6 +181,8 @@ export function readConfig(environment: Environment): Config {
     },
     host: variables.HOST,
     port: variables.PORT,
+    metricsHost: variables.METRICS_HOST,
+    metricsPort: variables.METRICS_PORT,
     instanceUrl: variables.INSTANCE_URL,
     mediaDirectory: variables.MEDIA_DIRECTORY,
     rateLimitMultiplier: variables.RATE_LIMIT_MULTIPLIER,

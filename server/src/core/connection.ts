@@ -3,6 +3,16 @@ import pg from 'pg';
 import { parseIntoClientConfig } from 'pg-connection-string';
 import { OperatorError } from './errors';
 
+export const STATEMENT_TIMEOUT_MS = 10_000;
+/** How long after its statement timeout a connection that has not answered counts as lost. */
+export const RESPONSE_MARGIN_MS = 2000;
+
+/** Pool options that destroy a hung connection. Without `pipeline`, pg returns it to the pool. */
+export const RESPONSE_TIMEOUT_OPTIONS = {
+  query_timeout: STATEMENT_TIMEOUT_MS + RESPONSE_MARGIN_MS,
+  pipeline: true,
+};
+
 // Instants are ISO 8601 strings and dates are `YYYY-MM-DD`, as in the API.
 const types = new pg.TypeOverrides();
 types.setTypeParser(pg.types.builtins.DATE, value => value);
@@ -33,7 +43,10 @@ export function getConnectionConfig(
     // pg falls back to the USER variable, which can be unset.
     user: config.user || process.env.PGUSER || userInfo().username,
     options: [config.options ?? '', ...options].join(' '),
+    // In a pool, this also bounds the wait for a free connection.
     connectionTimeoutMillis: 5000,
+    keepAlive: true,
+    keepAliveInitialDelayMillis: 10_000,
     types,
   };
 }

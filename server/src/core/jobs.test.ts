@@ -1,6 +1,7 @@
 import { expect, it, onTestFinished, vi } from 'vitest';
 import { createTestServer } from '../../testing/testServer';
 import { withClient } from './connection';
+import { LEASE_RENEWAL_INTERVAL_MS } from './jobLeases';
 import { enqueueJob, startJobRunner } from './jobs';
 import { createLogger } from './logger';
 
@@ -37,4 +38,40 @@ it('runs a job again when the connection is lost while its result is stored', as
 
   await expect.poll(listJobs, { timeout: 20_000 }).toEqual([]);
   expect(job.run).toHaveBeenCalledTimes(2);
+});
+
+it('unlocks the job of a pool without a lease, and keeps a long job of a live pool locked', async () => {
+  vi.useFakeTimers({ toFake: ['setInterval', 'clearInterval'] });
+  onTestFinished(() => void vi.useRealTimers());
+  let finishLongJob = () => {};
+  const longJob = {
+    name: 'long',
+    run: vi.fn(() => new Promise<void>(resolve => (finishLongJob = resolve))),
+  };
+  const abandonedJob = { name: 'abandoned', run: vi.fn(async () => undefined) };
+  onTestFinished(await startJobRunner(context, [longJob, abandonedJob]));
+  onTestFinished(() => finishLongJob());
+  await enqueueJob(context.database, longJob, undefined);
+  await vi.waitUntil(() => longJob.run.mock.calls.length, 20_000);
+  await context.database.runTransaction(async transaction => {
+    await enqueueJob(transaction, abandonedJob, undefined);
+    await transaction.query({
+      text: `update graphile_worker._private_jobs
+             set locked_by = coalesce(locked_by, 'killed'), locked_at = now() - interval '61 seconds'`,
+    });
+  });
+
+  await vi.waitUntil(() => {
+    vi.advanceTimersByTime(LEASE_RENEWAL_INTERVAL_MS);
+    return abandonedJob.run.mock.calls.length;
+  }, 20_000);
+  await expect
+    .poll(
+      () =>
+        runSql(
+          'select task_identifier, attempts from graphile_worker.jobs where locked_at is not null',
+        ),
+      { timeout: 20_000 },
+    )
+    .toEqual([{ task_identifier: 'long', attempts: 1 }]);
 });

@@ -8,9 +8,10 @@ import {
 } from 'graphile-worker';
 import { sql } from 'kysely';
 import { setTimeout as sleep } from 'node:timers/promises';
-import { createPool, getConnectionConfig } from './connection';
+import { createPool, getConnectionConfig, RESPONSE_TIMEOUT_OPTIONS } from './connection';
 import type { ServerContext } from './context';
 import type { Executor } from './database';
+import { maintainJobLeases } from './jobLeases';
 import { defineQuery, type Params } from './query';
 
 const JOB_CONCURRENCY = 2;
@@ -73,18 +74,26 @@ export async function startJobRunner(
 ): Promise<() => Promise<void>> {
   const { config, logger } = context;
   const pgPool = createPool(
-    { ...getConnectionConfig(config.databaseUrl), max: JOB_CONCURRENCY + 1 },
+    {
+      ...getConnectionConfig(config.databaseUrl),
+      ...RESPONSE_TIMEOUT_OPTIONS,
+      max: JOB_CONCURRENCY + 1,
+    },
     error => logger.warn({ err: error }, 'job queue connection lost'),
   );
+  const poolIdsByRunningJob = new Map<unknown, string>();
 
   function createTask(job: Job<never>): Task {
-    return async payload => {
+    return async (payload, { job: queuedJob }) => {
+      poolIdsByRunningJob.set(queuedJob, String(queuedJob.locked_by));
       try {
         await job.run(context, payload as never);
       } catch (error) {
         logger.error({ err: error, job: job.name }, 'job failed');
         // The queue stores and logs this message, so it omits the cause, which can quote user data.
         throw new Error(`Job ${job.name} failed`);
+      } finally {
+        poolIdsByRunningJob.delete(queuedJob);
       }
     };
   }
@@ -131,10 +140,12 @@ export async function startJobRunner(
 
   await startRunner();
   const supervision = superviseRunner();
+  const stopLeases = maintainJobLeases(pgPool, logger, () => [...poolIdsByRunningJob.values()]);
   return async () => {
     isStopping = true;
     // stop() rejects when the runner is already exiting.
     await Promise.allSettled([activeRunner?.stop(), supervision]);
+    await stopLeases();
     await pgPool.end();
   };
 }

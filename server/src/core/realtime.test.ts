@@ -37,8 +37,10 @@ async function startInstance(authenticate: Authenticate) {
     config: server.context.config,
     logger,
     authenticate,
+    assertCapacity: server.context.database.assertCapacity,
   });
-  app.addHook('preClose', () => realtime.close());
+  app.addHook('preClose', () => realtime.drain());
+  app.addHook('onClose', () => realtime.close());
   onTestFinished(() => app.close());
   return { app, url: await listenOnLoopback({ app }) };
 }

@@ -1,4 +1,5 @@
 import { MAX_JSON_BODY_BYTES, type ErrorCode, type ServerToClientEvents } from '@derkenar/contract';
+import { once } from 'node:events';
 import type { Server as HttpServer } from 'node:http';
 import { Server, type DefaultEventsMap, type Socket } from 'socket.io';
 import { createClientEventRouter, type ClientEventRouter } from './clientEvents';
@@ -6,14 +7,19 @@ import type { Config } from './config';
 import { RequestError } from './errors';
 import { createKeyedQueue } from './keyedQueue';
 import type { Logger } from './logger';
-import { createRealtimeAdapter } from './realtimeAdapter';
+import {
+  createPostgresAdapter,
+  type RealtimeAdapter,
+  type RealtimeAdapterOptions,
+} from './realtimeAdapter';
 import type { Authenticate, Session } from './session';
 
 /** How long a revoked session's socket can stay open if `disconnectSession`'s message is lost. */
 export const SESSION_CHECK_INTERVAL_MS = 30_000;
 const HANDSHAKE_TIMEOUT_MS = 15_000;
+const CLOSE_TIMEOUT_MS = 1000;
 
-export interface Realtime extends Pick<ClientEventRouter, 'handle'> {
+export interface Realtime extends Pick<ClientEventRouter, 'handle' | 'observeEvents'> {
   /** Runs `deliver`, which reads recipients and emits, after earlier deliveries with this key. */
   deliverInOrder(key: string, deliver: () => Promise<void>): void;
   /** Emits to every socket of each reader, on every instance. Call it after commit. */
@@ -24,6 +30,10 @@ export interface Realtime extends Pick<ClientEventRouter, 'handle'> {
   ): void;
   /** Closes the sockets of a revoked session, on every instance. */
   disconnectSession(sessionId: string): void;
+  getSocketCount(): number;
+  /** Refuses new sockets and events, acknowledges the admitted events, and closes every socket. */
+  drain(): Promise<void>;
+  /** Publishes the pending deliveries and releases the adapter. Call it after `drain`. */
   close(): Promise<void>;
 }
 
@@ -32,6 +42,8 @@ interface RealtimeOptions {
   config: Config;
   logger: Logger;
   authenticate: Authenticate;
+  /** Throws while the server takes no new work. */
+  assertCapacity(this: void): void;
 }
 
 interface SocketData {
@@ -48,13 +60,30 @@ function getSessionRoom(sessionId: string): string {
   return `session:${sessionId}`;
 }
 
+async function createRealtimeAdapter(options: RealtimeAdapterOptions): Promise<RealtimeAdapter> {
+  const { redisUrl } = options.config;
+  if (!redisUrl) return createPostgresAdapter(options);
+  return (await import('./redisAdapter')).createRedisAdapter(redisUrl, options);
+}
+
+/** Sends the buffered packets first. A phone that lost its network never answers the close frame. */
+async function closeTransport(socket: ReaderSocket): Promise<void> {
+  const connection = socket.request.socket;
+  socket.conn.close();
+  await once(connection, 'close', { signal: AbortSignal.timeout(CLOSE_TIMEOUT_MS) }).catch(() =>
+    connection.destroy(),
+  );
+}
+
 /** Serves Socket.IO on `httpServer`. Resolves once other instances' events arrive here. */
 export async function createRealtime({
   httpServer,
   config,
   logger,
   authenticate,
+  assertCapacity,
 }: RealtimeOptions): Promise<Realtime> {
+  let isDraining = false;
   let isClosed = false;
   const io = new Server<DefaultEventsMap, DefaultEventsMap, DefaultEventsMap, SocketData>(
     httpServer,
@@ -63,12 +92,17 @@ export async function createRealtime({
       serveClient: false,
       maxHttpBufferSize: MAX_JSON_BODY_BYTES,
       connectTimeout: HANDSHAKE_TIMEOUT_MS,
-      allowRequest: (_request, callback) => callback(null, !isClosed),
+      allowRequest: (_request, callback) => callback(null, !isDraining),
     },
   );
   const localSockets = io.sockets.sockets;
-  const clientEventRouter = createClientEventRouter(authenticate, logger);
+  const clientEventRouter = createClientEventRouter(authenticate, admitWork, logger);
   const runInOrder = createKeyedQueue();
+
+  function admitWork(): void {
+    if (isDraining) throw new RequestError('service_unavailable', { retryAfterSeconds: 1 });
+    assertCapacity();
+  }
 
   /** Refreshes `socket.data.session`. Returns the reason when the token is not accepted. */
   async function authenticateSocket(socket: ReaderSocket): Promise<ErrorCode | undefined> {
@@ -94,6 +128,11 @@ export async function createRealtime({
   }
 
   io.use((socket, next) => {
+    try {
+      admitWork();
+    } catch (error) {
+      return next(error as RequestError);
+    }
     void authenticateSocket(socket).then(errorCode => next(errorCode && new Error(errorCode)));
   });
   io.on('connection', socket => {
@@ -104,22 +143,25 @@ export async function createRealtime({
     void disconnectIfRevoked(socket);
   });
 
-  const closeAdapter = await new Promise<() => Promise<void>>(resolve => {
-    const adapter = createRealtimeAdapter({
-      databaseUrl: config.databaseUrl,
-      logger,
-      onSubscribed() {
-        // Open sockets missed events while nothing listened. Clients catch up when they reconnect.
-        for (const socket of localSockets.values()) socket.conn.close();
-        resolve(() => adapter.close());
-      },
-    });
-    io.adapter(adapter.createNamespaceAdapter);
+  let confirmSubscription: () => void;
+  const subscription = new Promise<void>(resolve => (confirmSubscription = resolve));
+  const adapter = await createRealtimeAdapter({
+    config,
+    logger,
+    onSubscribed() {
+      // Open sockets missed events while nothing listened. Clients catch up when they reconnect.
+      for (const socket of localSockets.values()) socket.conn.close();
+      confirmSubscription();
+    },
   });
+  io.adapter(adapter.createNamespaceAdapter);
+  await subscription;
   const sessionCheckTimer = setInterval(() => void checkSessions(), SESSION_CHECK_INTERVAL_MS);
 
   return {
     handle: clientEventRouter.handle,
+    observeEvents: clientEventRouter.observeEvents,
+    getSocketCount: () => localSockets.size,
     deliverInOrder(key, deliver) {
       runInOrder(key, deliver).catch((error: unknown) =>
         logger.warn({ err: error }, 'delivery failed'),
@@ -137,14 +179,18 @@ export async function createRealtime({
       io.in(getSessionRoom(sessionId)).disconnectSockets(true);
     },
     // io.close() would also close httpServer, which its owner does.
-    async close() {
-      isClosed = true;
+    async drain() {
+      isDraining = true;
       clearInterval(sessionCheckTimer);
-      // A phone that lost its network never answers a close frame, and would delay the shutdown.
-      for (const socket of localSockets.values()) socket.request.socket.destroy();
+      await clientEventRouter.drain();
+      await Promise.all([...localSockets.values()].map(closeTransport));
       io.engine.close();
+    },
+    async close() {
+      await runInOrder.drain();
+      isClosed = true;
       await io.sockets.adapter.close();
-      await closeAdapter();
+      await adapter.close();
     },
   };
 }

@@ -1,27 +1,31 @@
 import { createAdapter } from '@socket.io/postgres-adapter';
 import type pg from 'pg';
-import { createPool, getConnectionConfig } from './connection';
+import type { Namespace } from 'socket.io';
+import type { Config } from './config';
+import { createPool, getConnectionConfig, RESPONSE_TIMEOUT_OPTIONS } from './connection';
 import type { Logger } from './logger';
 
 // NOTIFY refuses a payload of 8,000 bytes or more; the adapter's default lets exactly 8,000 through.
 const MAX_NOTIFY_PAYLOAD_BYTES = 7999;
+/** A subscribed connection sends nothing else, so only a heartbeat shows that it hangs. */
+export const HEARTBEAT_INTERVAL_MS = 5000;
 
-interface RealtimeAdapterOptions {
-  databaseUrl: string;
+export interface RealtimeAdapterOptions {
+  config: Config;
   logger: Logger;
   /** Runs each time this instance starts to receive other instances' events. */
   onSubscribed(): void;
 }
 
-interface RealtimeAdapter {
-  createNamespaceAdapter: ReturnType<typeof createAdapter>;
+export interface RealtimeAdapter {
+  createNamespaceAdapter: (namespace: Namespace) => Namespace['adapter'];
   /** Releases the connections. Close the namespace's adapter first. */
   close(): Promise<void>;
 }
 
 /** Links instances through PostgreSQL's LISTEN and NOTIFY. */
-export function createRealtimeAdapter({
-  databaseUrl,
+export function createPostgresAdapter({
+  config,
   logger,
   onSubscribed,
 }: RealtimeAdapterOptions): RealtimeAdapter {
@@ -31,7 +35,7 @@ export function createRealtimeAdapter({
 
   // One connection listens and one publishes. A second publisher would reorder events.
   const pool = createPool(
-    { ...getConnectionConfig(databaseUrl), max: 2, keepAlive: true },
+    { ...getConnectionConfig(config.databaseUrl), ...RESPONSE_TIMEOUT_OPTIONS, max: 2 },
     logError,
   );
   let listener: pg.PoolClient | undefined;
@@ -59,6 +63,10 @@ export function createRealtimeAdapter({
     return client;
   }
 
+  const heartbeatTimer = setInterval(
+    () => void listener?.query('SELECT').catch(logError),
+    HEARTBEAT_INTERVAL_MS,
+  );
   const adapterPool = {
     connect: connectListener,
     query: (text: string, values?: unknown[]): Promise<unknown> =>
@@ -71,6 +79,7 @@ export function createRealtimeAdapter({
     }),
     async close() {
       isClosed = true;
+      clearInterval(heartbeatTimer);
       // pool.end() would drop the events that still wait for the publishing connection.
       await Promise.allSettled([lastQuery]);
       listener?.release(true);

@@ -10,6 +10,8 @@ import type { Config } from '../config';
 import { RequestError } from '../errors';
 import { sendError } from './errorHandler';
 
+const IDLE_CHECK_INTERVAL_MS = 100;
+
 function configureBodyParsing(app: FastifyInstance): void {
   // Many clients send the JSON content type with requests that have no body.
   const parseJson = app.getDefaultJsonParser('error', 'error');
@@ -40,6 +42,15 @@ function configureSchemas(app: FastifyInstance): void {
   });
 }
 
+// Node closes idle connections once, so one whose request finishes later would delay the shutdown.
+function closeIdleConnectionsOnShutdown(app: FastifyInstance): void {
+  let timer: NodeJS.Timeout | undefined;
+  app.addHook('preClose', async () => {
+    timer = setInterval(() => app.server.closeIdleConnections(), IDLE_CHECK_INTERVAL_MS);
+  });
+  app.addHook('onClose', async () => clearInterval(timer));
+}
+
 /** Creates Fastify with the conventions that every route shares. */
 export async function createHttpServer(
   config: Config,
@@ -53,11 +64,16 @@ export async function createHttpServer(
     requestTimeout: 5 * 60 * 1000,
     trustProxy: config.trustedProxies.length > 0 && config.trustedProxies,
     frameworkErrors: sendError,
+    // A request that arrives during shutdown is served, with `Connection: close`.
+    return503OnClosing: false,
+    // The default of 10 s also applies to the hooks that drain the server.
+    pluginTimeout: 0,
     // The schemas judge parameters, so that an overlong id gets 404 like any other malformed one.
     routerOptions: { maxParamLength: maxHeaderSize },
   });
   configureBodyParsing(app);
   configureSchemas(app);
+  closeIdleConnectionsOnShutdown(app);
   app.setErrorHandler(sendError);
   app.setNotFoundHandler((request, reply) =>
     sendError(new RequestError('not_found'), request, reply),

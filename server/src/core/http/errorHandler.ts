@@ -30,7 +30,8 @@ export function describeError(
 ): { statusCode: number; body: ErrorResponse; retryAfterSeconds?: number } {
   const { code, fields, retryAfterSeconds, cause } = toRequestError(error);
   const statusCode = ERROR_STATUSES[code];
-  if (statusCode >= 500) logger.error({ err: cause, code }, 'request failed');
+  // A refusal past capacity or during shutdown has `retryAfterSeconds`, and is no fault.
+  if (statusCode >= 500 && !retryAfterSeconds) logger.error({ err: cause, code }, 'request failed');
   const fieldMessages = fields && formatFieldErrors(fields, locale);
   const [firstMessage, ...otherMessages] = Object.values(fieldMessages ?? {});
   const message =

@@ -8,6 +8,9 @@ import type { FastifyInstance, FastifyReply, FastifyRequest, FastifySchema } fro
 import { RequestError } from '../errors';
 import type { Authenticate, Session, Viewer } from '../session';
 
+/** Answered even past capacity, so that a supervisor does not restart a busy instance. */
+export const LIVENESS_PATH = '/health/live';
+
 type Caller<Route extends RouteDefinition> = Route extends { access: 'public' }
   ? unknown
   : Route extends { access: 'session' }
@@ -42,7 +45,15 @@ function buildSchema(route: RouteDefinition): FastifySchema {
   };
 }
 
-export function createRouter(app: FastifyInstance, authenticate: Authenticate): Router {
+export function createRouter(
+  app: FastifyInstance,
+  authenticate: Authenticate,
+  assertCapacity: () => void,
+): Router {
+  app.addHook('onRequest', (request, _reply, done) => {
+    if (request.url !== LIVENESS_PATH) assertCapacity();
+    done();
+  });
   app.decorateRequest('session', null);
   return {
     app,

@@ -1,8 +1,9 @@
 import { systemRoutes } from '@derkenar/contract';
 import type { ServerContext } from '../context';
-import type { Router } from './router';
+import { LIVENESS_PATH, type Router } from './router';
 
 export function registerSystemRoutes(router: Router, context: ServerContext): void {
+  router.app.get(LIVENESS_PATH, { schema: { hide: true } }, async () => ({ status: 'ok' }));
   router.handle(systemRoutes.getHealth, async () => {
     await context.database.query({ text: 'SELECT 1' });
     return { status: 'ok' as const };

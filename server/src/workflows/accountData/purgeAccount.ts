@@ -54,7 +54,7 @@ async function purgeAccount({ config, database }: ServerContext, id: string): Pr
   }
   await insertPlaceholderUser(database);
   await database.runTransaction(async transaction => {
-    await transaction.query({ text: `SET LOCAL statement_timeout = '10min'` });
+    await transaction.setStatementTimeout(10 * 60 * 1000);
     const account = await lockDeletedAccount(transaction, { id });
     if (account?.wasSuspended) await refuseAddress(config, transaction, account.email);
     for (const { statement } of PURGE_STEPS)

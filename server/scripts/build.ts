@@ -9,6 +9,7 @@ await build({
     'src/mediaProcess.ts',
     'src/commands/importCatalog.ts',
     'src/commands/grantModerator.ts',
+    'src/commands/copyPhotos.ts',
     'src/commands/checkProhibitedTerms.ts',
   ],
   outdir: 'dist',

@@ -23,7 +23,8 @@ async function syncDirectory(directory: string): Promise<void> {
 }
 
 // flydrive's file system driver does not fsync.
-function createDiskStorage(rootDirectory: string): PhotoStorage {
+export function createDiskStorage(mediaDirectory: string): PhotoStorage {
+  const rootDirectory = path.resolve(mediaDirectory);
   return {
     async writeFile(key, bytes) {
       const filePath = path.join(rootDirectory, key);
@@ -75,7 +76,8 @@ async function loadS3Disk(variables: S3Variables): Promise<Disk> {
   );
 }
 
-function createS3Storage(variables: S3Variables): PhotoStorage {
+export function createS3Storage(environment: Environment): PhotoStorage {
+  const variables = parseEnvironment(s3EnvironmentSchema, environment);
   let disk: Promise<Disk> | undefined;
   const getDisk = (): Promise<Disk> => (disk ??= loadS3Disk(variables));
   return {
@@ -88,6 +90,6 @@ function createS3Storage(variables: S3Variables): PhotoStorage {
 /** Any of the `S3_*` variables selects an S3-compatible store instead of `MEDIA_DIRECTORY`. */
 export function createPhotoStorage(config: Config, environment: Environment): PhotoStorage {
   return Object.keys(s3EnvironmentSchema.shape).some(name => environment[name])
-    ? createS3Storage(parseEnvironment(s3EnvironmentSchema, environment))
-    : createDiskStorage(path.resolve(config.mediaDirectory));
+    ? createS3Storage(environment)
+    : createDiskStorage(config.mediaDirectory);
 }

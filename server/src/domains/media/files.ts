@@ -12,6 +12,10 @@ export function getFileKey(mediaId: string, size: PhotoSize): string {
   return `${hash('sha256', mediaId).slice(0, 2)}/${mediaId}-${size}.${PHOTO_FORMATS[size]}`;
 }
 
+export function listFileKeys(mediaId: string): string[] {
+  return PHOTO_SIZES.map(size => getFileKey(mediaId, size));
+}
+
 export async function writePhotoFiles(
   storage: PhotoStorage,
   mediaId: string,
@@ -23,5 +27,5 @@ export async function writePhotoFiles(
 }
 
 export async function deletePhotoFiles(storage: PhotoStorage, mediaId: string): Promise<void> {
-  await Promise.all(PHOTO_SIZES.map(size => storage.deleteFile(getFileKey(mediaId, size))));
+  await Promise.all(listFileKeys(mediaId).map(key => storage.deleteFile(key)));
 }

@@ -25,7 +25,8 @@ const IDENTIFIER_WINDOW_LENGTH = 20;
 /** True for a short match inside a longer mix of letters and digits, such as an id in a link. */
 function isInsideIdentifier(text: string, { start, end }: Occurrence): boolean {
   const word = text.slice(start, end);
-  if (word.replace(/\P{L}/gu, '').length > MAX_CHANCE_LETTER_COUNT) return false;
+  const letterCount = word.replace(/\P{L}/gu, '').length;
+  if (letterCount > MAX_CHANCE_LETTER_COUNT) return false;
   const prefix = /[a-z\d-]*$/i.exec(
     text.slice(Math.max(0, start - IDENTIFIER_WINDOW_LENGTH), start),
   );
@@ -33,7 +34,8 @@ function isInsideIdentifier(text: string, { start, end }: Occurrence): boolean {
   const surroundings = `${prefix?.[0]}${suffix?.[0]}`;
   const hasDigit = /\d/.test(surroundings);
   const hasLetter = /[a-z]/i.test(surroundings);
-  return /\d/.test(word) ? hasDigit || hasLetter : hasDigit && hasLetter;
+  const isWeakMatch = /\d/.test(word) && letterCount < MAX_CHANCE_LETTER_COUNT;
+  return isWeakMatch ? hasDigit || hasLetter : hasDigit && hasLetter;
 }
 
 /** Drops each occurrence inside an exception, or inside a match of at least its own level. */

@@ -9,6 +9,8 @@ import { StyleSheet, View } from 'react-native';
 import type { ShelfEditor } from '../../hooks/library/useShelfEditor';
 import { useShelfActions } from '../../hooks/shelves/useShelfActions';
 import { useFormatters } from '../../hooks/ui/useFormatters';
+import { ProgressSummary } from '../reading/ProgressSummary';
+import { UpdateProgressButton } from '../reading/UpdateProgressButton';
 import { ShelfNoteCard } from '../shelf/ShelfNoteCard';
 import { ShelfSelector } from '../shelf/ShelfSelector';
 import { Button } from '../ui/Button';
@@ -41,6 +43,19 @@ export function BookActions({ book, editor, onWriteReview }: BookActionsProps): 
             : editor.moveBook(target, shelf)
         }
       />
+      {entry?.shelf === 'reading' && (
+        <View style={styles.progress}>
+          <ProgressSummary
+            page={entry.currentPage ?? 0}
+            pageCount={book.pageCount}
+            style={styles.summary}
+          />
+          <UpdateProgressButton
+            title={book.title}
+            onPress={() => editor.openSheet('progress', target)}
+          />
+        </View>
+      )}
       <View style={styles.row}>
         <Text variant="label" tone="secondary" style={styles.ratingLabel}>
           {t('book.rating.own')}
@@ -90,6 +105,8 @@ export function BookActions({ book, editor, onWriteReview }: BookActionsProps): 
 const styles = StyleSheet.create({
   actions: { gap: 4, marginTop: 12 },
   row: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: 8 },
+  progress: { flexDirection: 'row', alignItems: 'center', gap: 8, marginTop: 8 },
+  summary: { flex: 1 },
   ratingLabel: { paddingVertical: 4 },
   ratingInput: { flex: 1, minWidth: 240, marginRight: -12 },
   button: { flexGrow: 1 },

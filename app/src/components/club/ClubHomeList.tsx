@@ -8,6 +8,8 @@ import { usePendingPosts } from '../../hooks/posts/usePendingPosts';
 import { refreshQueries } from '../../services/cache/cacheUpdate';
 import { chatKeys } from '../../services/cache/chatCache';
 import { eventKeys } from '../../services/cache/eventCache';
+import { pollKeys } from '../../services/cache/pollCache';
+import { readingKeys } from '../../services/cache/readingCache';
 import type { DetailListProps } from '../book/DetailPostList';
 import { PagedList } from '../layouts/PagedList';
 import { PendingPostList } from '../post/PendingPostList';
@@ -51,7 +53,12 @@ export function ClubHomeList({
   );
 
   function refetch(): Promise<{ isError: boolean }> {
-    refreshQueries(queryClient, [chatKeys.channels(club.id), eventKeys.lists]);
+    refreshQueries(queryClient, [
+      chatKeys.channels(club.id),
+      eventKeys.lists,
+      pollKeys.byClub(club.id),
+      readingKeys.club(club.id),
+    ]);
     const headerResult = headerQuery.refetch();
     return query?.refetch() ?? headerResult;
   }

@@ -12,7 +12,9 @@ import { usePostQuery } from '../../hooks/posts/usePostQueries';
 import { isClubMember } from '../../services/cache/clubCache';
 import { joinDetails } from '../book/joinDetails';
 import { ClubEvents } from '../event/ClubEvents';
+import { RecentPolls } from '../poll/RecentPolls';
 import { PostCard } from '../post/PostCard';
+import { ClubReadingLinks } from '../reading/ClubReadingLinks';
 import { Banner } from '../ui/Banner';
 import { ExpandableText } from '../ui/ExpandableText';
 import { ListGroup } from '../ui/ListGroup';
@@ -78,6 +80,8 @@ export function ClubOverview({ club }: { club: ClubDetail }): ReactElement {
       )}
       <ClubChannels club={club} />
       <ClubEvents club={club} isPreview />
+      <RecentPolls clubId={club.id} />
+      <ClubReadingLinks clubId={club.id} />
       {club.pinnedPostId !== null && <PinnedPost postId={club.pinnedPostId} />}
       {about}
     </>

@@ -1,4 +1,4 @@
-import type { Club } from '@derkenar/contract';
+import type { BookSummary, Club } from '@derkenar/contract';
 import BookOpen from 'lucide-react-native/icons/book-open';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import type { ReactElement } from 'react';
@@ -13,11 +13,19 @@ import { ListRow } from '../ui/ListRow';
 import { Pressable } from '../ui/Pressable';
 import { Text } from '../ui/Text';
 
+interface CurrentBookProps {
+  club: Club;
+  /** The reader's edition of the same work, shown instead of the club's. */
+  ownEdition?: BookSummary;
+  /** Replaces the authors. It must not hold a control. */
+  progress?: ReactElement;
+}
+
 /** The book that a club is reading. Without one, an admin can choose it. */
-export function CurrentBook({ club }: { club: Club }): ReactElement {
+export function CurrentBook({ club, ownEdition, progress }: CurrentBookProps): ReactElement {
   const { t } = useTranslation();
   const pushScreen = usePushScreen();
-  const book = club.currentBook;
+  const book = ownEdition ?? club.currentBook;
   if (!book) {
     const canChoose = isClubAdmin(club) && !club.isArchived;
     return (
@@ -36,18 +44,20 @@ export function CurrentBook({ club }: { club: Club }): ReactElement {
       <View style={styles.labels}>
         <Text variant="caption" tone="secondary">
           {joinDetails(
-            t('clubs.book.current'),
+            t(book.id === club.currentBookId ? 'clubs.book.current' : 'reading.club.ownEdition'),
             book.pageCount && t('clubs.book.pageCount', { count: book.pageCount }),
           )}
         </Text>
         <Text variant="subheading" numberOfLines={2}>
           {book.title}
         </Text>
-        <Text variant="captionStrong" numberOfLines={1}>
-          {book.authors.join(', ')}
-        </Text>
+        {progress ?? (
+          <Text variant="captionStrong" numberOfLines={1}>
+            {book.authors.join(', ')}
+          </Text>
+        )}
       </View>
-      <Icon icon={ChevronRight} size={18} tone="secondary" />
+      {!progress && <Icon icon={ChevronRight} size={18} tone="secondary" />}
     </Pressable>
   );
 }

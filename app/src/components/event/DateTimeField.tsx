@@ -1,3 +1,5 @@
+import CalendarDays from 'lucide-react-native/icons/calendar-days';
+import Clock from 'lucide-react-native/icons/clock';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
@@ -6,18 +8,17 @@ import { useServerClock } from '../../hooks/events/useServerClock';
 import { toCalendarDate, toLocalDate, toTimeOfDay } from '../../services/events/localDateTime';
 import { DatePickerSheet } from '../forms/DatePickerSheet';
 import { FieldFrame, useFieldStyles, type FieldProps } from '../ui/FieldFrame';
-import { Pressable } from '../ui/Pressable';
 import { Icon } from '../ui/Icon';
+import { Pressable } from '../ui/Pressable';
 import { Text } from '../ui/Text';
-import CalendarDays from 'lucide-react-native/icons/calendar-days';
-import Clock from 'lucide-react-native/icons/clock';
 
 const PARTS = ['date', 'time'] as const;
 /** The years that the API accepts. */
 const DATE_RANGE = { minimumDate: '2000-01-02', maximumDate: '2999-12-30' };
 
 interface DateTimeFieldProps extends Pick<FieldProps, 'error' | 'hint'> {
-  name: 'startsAt' | 'endsAt';
+  /** The names of the field and of its two parts. */
+  labels: Record<'label' | 'date' | 'time', string>;
   /** An instant, which is shown and chosen in the device's time zone. */
   value: string;
   onChange: (date: Date) => void;
@@ -25,7 +26,7 @@ interface DateTimeFieldProps extends Pick<FieldProps, 'error' | 'hint'> {
 
 /** A day and a time side by side, each opening the platform's picker, above one error. */
 export function DateTimeField({
-  name,
+  labels,
   value,
   onChange,
   ...fieldProps
@@ -42,13 +43,13 @@ export function DateTimeField({
   const time = toTimeOfDay(new Date(value));
   return (
     <View>
-      <FieldFrame label={t(`events.form.${name}.label`)} {...fieldProps}>
+      <FieldFrame label={labels.label} {...fieldProps}>
         <View style={styles.row}>
           {PARTS.map(part => (
             <Pressable
               key={part}
               aria-label={t('common.labelWithValue', {
-                label: t(`events.form.${name}.${part}`),
+                label: labels[part],
                 value: texts[part],
               })}
               accessibilityHint={fieldProps.error}
@@ -69,14 +70,14 @@ export function DateTimeField({
       <DatePickerSheet
         {...DATE_RANGE}
         visible={openPart === 'date'}
-        title={t(`events.form.${name}.date`)}
+        title={labels.date}
         value={date}
         onChange={nextDate => onChange(toLocalDate(nextDate, time))}
         onClose={() => setOpenPart(null)}
       />
       <DatePickerSheet
         visible={openPart === 'time'}
-        title={t(`events.form.${name}.time`)}
+        title={labels.time}
         value={time}
         onChange={nextTime => onChange(toLocalDate(date, nextTime))}
         onClose={() => setOpenPart(null)}

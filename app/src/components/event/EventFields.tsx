@@ -51,12 +51,12 @@ export function EventFields({ form }: { form: SchemaForm<EventFormValues> }): Re
         />
       )}
       <DateTimeField
-        name="startsAt"
+        labels={t('events.form.startsAt', { returnObjects: true })}
         value={times.startsAt}
         onChange={start => form.selectValue('times', moveEvent(times, start))}
       />
       <DateTimeField
-        name="endsAt"
+        labels={t('events.form.endsAt', { returnObjects: true })}
         value={times.endsAt}
         error={form.getError('times')}
         hint={isPast ? t('events.form.pastHint') : undefined}

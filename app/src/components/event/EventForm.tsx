@@ -5,11 +5,13 @@ import { useTranslation } from 'react-i18next';
 import { useDiscardGuard } from '../../hooks/composer/useDiscardGuard';
 import { useSaveEvent } from '../../hooks/events/useSaveEvent';
 import { useSchemaForm } from '../../hooks/forms/useSchemaForm';
+import { useToast } from '../../hooks/ui/useToast';
 import {
   eventFormSchema,
   getDefaultValues,
   getDuplicateValues,
   getEventValues,
+  type EventProposal,
 } from '../../services/events/eventForm';
 import { getServerTime } from '../../services/events/serverClock';
 import { FormScreenLayout } from '../layouts/FormScreenLayout';
@@ -17,7 +19,6 @@ import { ScreenHeader } from '../layouts/ScreenHeader';
 import { Button } from '../ui/Button';
 import { FieldError } from '../ui/FieldError';
 import { Text } from '../ui/Text';
-import { useToast } from '../../hooks/ui/useToast';
 import { EventFields } from './EventFields';
 
 interface EventFormProps {
@@ -25,9 +26,10 @@ interface EventFormProps {
   /** The event to edit or, with `isDuplicate`, to copy. */
   event?: ClubEvent;
   isDuplicate?: boolean;
+  proposal?: EventProposal;
 }
 
-export function EventForm({ clubId, event, isDuplicate }: EventFormProps): ReactElement {
+export function EventForm({ clubId, event, isDuplicate, proposal }: EventFormProps): ReactElement {
   const { t } = useTranslation();
   const { showSuccess } = useToast();
   const navigation = useNavigation();
@@ -35,7 +37,7 @@ export function EventForm({ clubId, event, isDuplicate }: EventFormProps): React
   const saveEvent = useSaveEvent(clubId, editedId);
   const [savedId, setSavedId] = useState<string>();
   const [initialValues] = useState(() => {
-    if (!event) return getDefaultValues(getServerTime());
+    if (!event) return getDefaultValues(getServerTime(), proposal);
     return isDuplicate ? getDuplicateValues(event, getServerTime()) : getEventValues(event);
   });
   const form = useSchemaForm({

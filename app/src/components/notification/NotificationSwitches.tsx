@@ -14,7 +14,7 @@ const SECTIONS = [
   {
     name: 'clubs',
     switches: [
-      ['club_announcement', 'club_book'],
+      ['club_announcement', 'club_book', 'club_poll'],
       ['club_request', 'club_approved', 'club_admin'],
     ],
   },

@@ -18,6 +18,7 @@ import UserRoundCheck from 'lucide-react-native/icons/user-round-check';
 import UserRoundPlus from 'lucide-react-native/icons/user-round-plus';
 import UsersRound from 'lucide-react-native/icons/users-round';
 import Video from 'lucide-react-native/icons/video';
+import Vote from 'lucide-react-native/icons/vote';
 
 export const NOTIFICATION_ICONS: Record<NotificationType, LucideIcon> = {
   like: Heart,
@@ -32,6 +33,7 @@ export const NOTIFICATION_ICONS: Record<NotificationType, LucideIcon> = {
   club_admin: ShieldCheck,
   club_announcement: Megaphone,
   club_book: BookOpen,
+  club_poll: Vote,
   event_created: CalendarPlus,
   meeting_started: Video,
   event_reminder: AlarmClock,

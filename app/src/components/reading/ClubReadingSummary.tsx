@@ -8,6 +8,7 @@ import { StyleSheet, View } from 'react-native';
 import { usePushScreen } from '../../hooks/feed/usePushScreen';
 import { useClubReadingQuery } from '../../hooks/reading/useClubReading';
 import { useOwnEdition } from '../../hooks/reading/useOwnEdition';
+import { convertSections } from '../../services/reading/convertSections';
 import { CurrentBook } from '../club/CurrentBook';
 import { Button } from '../ui/Button';
 import { ProgressComparison } from './ProgressComparison';
@@ -32,12 +33,16 @@ export function ClubReadingSummary({
     <View style={styles.summary}>
       <CurrentBook
         club={club}
+        ownEdition={target.book}
         progress={
           <ProgressComparison {...target} groupFraction={reading?.averageFraction ?? null} />
         }
       />
       {reading && reading.sections.length > 0 && (
-        <ScheduleTiles sections={reading.sections} isPreview />
+        <ScheduleTiles
+          sections={convertSections(reading.sections, book.pageCount, target.book.pageCount)}
+          isPreview
+        />
       )}
       <View style={styles.actions}>
         <Button

@@ -76,12 +76,14 @@ export function ProgressForm({
       />
       {pageCount ? <ProgressSummary page={page} pageCount={pageCount} /> : null}
       <Button size="large" label={t('common.save')} onPress={submitPage} />
-      <Button
-        variant="plain"
-        icon={CircleCheck}
-        label={t('reading.finish.offer')}
-        onPress={onFinish}
-      />
+      {entry?.shelf !== 'read' && (
+        <Button
+          variant="plain"
+          icon={CircleCheck}
+          label={t('reading.finish.offer')}
+          onPress={onFinish}
+        />
+      )}
     </>
   );
 }

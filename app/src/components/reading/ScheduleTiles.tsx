@@ -41,7 +41,7 @@ export function ScheduleTiles({ sections, isPreview }: ScheduleTilesProps): Reac
     const pages = t('reading.pageRange', { firstPage, lastPage });
     return (
       <View
-        key={firstPage}
+        key={index}
         accessible
         role="listitem"
         aria-label={joinDetails(date, pages, t(`reading.schedule.states.${state}`))}

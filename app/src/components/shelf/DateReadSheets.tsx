@@ -6,18 +6,11 @@ import { useTranslation } from 'react-i18next';
 import type { ShelfEditor, ShelfTarget } from '../../hooks/library/useShelfEditor';
 import { useShelfActions } from '../../hooks/shelves/useShelfActions';
 import { useFormatters } from '../../hooks/ui/useFormatters';
+import { toCalendarDate } from '../../services/events/localDateTime';
 import { DatePickerSheet } from '../forms/DatePickerSheet';
 import { OptionsSheet, type SheetOption } from '../ui/OptionsSheet';
 
 const MINIMUM_DATE = '1900-01-01';
-
-/** Returns the date on the device's calendar, which can differ from the UTC date. */
-function getLocalToday(): string {
-  const now = new Date();
-  return new Date(Date.UTC(now.getFullYear(), now.getMonth(), now.getDate()))
-    .toISOString()
-    .slice(0, 10);
-}
 
 /** Asks when a book was finished, and puts it on Read with the answer. */
 export function DateReadSheets({
@@ -31,10 +24,10 @@ export function DateReadSheets({
   const { formatCalendarDate } = useFormatters();
   const { shelveBook } = useShelfActions();
   const { book, entry } = target;
-  const today = getLocalToday();
+  const today = toCalendarDate(new Date());
 
   function saveDate(dateRead: string | null): void {
-    shelveBook(book, { shelf: 'read', dateRead });
+    shelveBook(book, { shelf: 'read', dateRead, currentPage: null });
   }
 
   const options: SheetOption[] = [
@@ -52,7 +45,7 @@ export function DateReadSheets({
   ];
   if (entry?.shelf !== 'read') {
     // Omits dateRead, since null would clear the date of an earlier reading.
-    const onPress = (): void => shelveBook(book, { shelf: 'read' });
+    const onPress = (): void => shelveBook(book, { shelf: 'read', currentPage: null });
     options.push({ label: t('shelf.dateRead.skip'), icon: CalendarOff, onPress });
   } else if (entry.dateRead) {
     options.push({
@@ -73,7 +66,7 @@ export function DateReadSheets({
       <DatePickerSheet
         visible={editor.activeSheet === 'datePicker'}
         title={t('shelf.dateRead.title')}
-        value={entry?.dateRead ?? today}
+        value={(entry?.shelf === 'read' && entry.dateRead) || today}
         minimumDate={MINIMUM_DATE}
         maximumDate={today}
         onChange={saveDate}

@@ -38,7 +38,7 @@ interface ShelfBrowserProps {
   headerAction?: ReactNode;
   renderEmptyShelf: (shelf: Shelf) => ReactElement;
   /** Without it the list is read-only. Keep it stable. */
-  onOptionsPress?: (item: ShelfItem) => void;
+  onOpenSheet?: (sheet: 'options' | 'progress', item: ShelfItem) => void;
 }
 
 /** A screen of one reader's shelves, with counts, search and sorting. */
@@ -49,7 +49,7 @@ export function ShelfBrowser({
   fallbackCounts,
   headerAction,
   renderEmptyShelf,
-  onOptionsPress,
+  onOpenSheet,
 }: ShelfBrowserProps): ReactElement {
   const { t } = useTranslation();
   const styles = useStyles();
@@ -65,8 +65,8 @@ export function ShelfBrowser({
   const counts = query.counts ?? fallbackCounts;
 
   const renderItem = useCallback<ListRenderItem<ShelfItem>>(
-    ({ item }) => <ShelfItemRow item={item} query={searchText} onOptionsPress={onOptionsPress} />,
-    [searchText, onOptionsPress],
+    ({ item }) => <ShelfItemRow item={item} query={searchText} onOpenSheet={onOpenSheet} />,
+    [searchText, onOpenSheet],
   );
 
   return (
@@ -81,7 +81,7 @@ export function ShelfBrowser({
           </>
         }
       />
-      <OfflineBanner message={onOptionsPress && t('shelf.offline')} />
+      <OfflineBanner message={onOpenSheet && t('shelf.offline')} />
       <View style={styles.filters}>
         <PillTabs
           tabs={SHELVES.map(value => ({

@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 import type { ShelfEditor } from '../../hooks/library/useShelfEditor';
+import { ProgressSheet } from '../reading/ProgressSheet';
 import { DateReadSheets } from './DateReadSheets';
 import { ShelfOptionsSheet } from './ShelfOptionsSheet';
 
@@ -13,6 +14,11 @@ export function ShelfEditorSheets({ editor }: { editor: ShelfEditor }): ReactEle
         <ShelfOptionsSheet editor={editor} book={target.book} entry={target.entry} />
       )}
       <DateReadSheets editor={editor} target={target} />
+      <ProgressSheet
+        target={target}
+        visible={editor.activeSheet === 'progress'}
+        onClose={editor.closeSheet}
+      />
     </>
   );
 }

@@ -10,6 +10,8 @@ import { usePushScreen } from '../../hooks/feed/usePushScreen';
 import { useFormatters } from '../../hooks/ui/useFormatters';
 import { BookRow } from '../book/BookRow';
 import { joinDetails } from '../book/joinDetails';
+import { ProgressSummary } from '../reading/ProgressSummary';
+import { UpdateProgressButton } from '../reading/UpdateProgressButton';
 import { Icon } from '../ui/Icon';
 import { IconButton } from '../ui/IconButton';
 import { RatingStars } from '../ui/RatingStars';
@@ -20,14 +22,15 @@ interface ShelfItemRowProps {
   item: ShelfItem;
   query: string;
   /** Without it the row is read-only. */
-  onOptionsPress?: (item: ShelfItem) => void;
+  onOpenSheet?: (sheet: 'options' | 'progress', item: ShelfItem) => void;
 }
 
-export function ShelfItemRow({ item, query, onOptionsPress }: ShelfItemRowProps): ReactElement {
+export function ShelfItemRow({ item, query, onOpenSheet }: ShelfItemRowProps): ReactElement {
   const { t } = useTranslation();
   const { formatCalendarDate } = useFormatters();
   const pushScreen = usePushScreen();
   const { book, rating, dateRead } = item;
+  const isReading = item.shelf === 'reading';
   return (
     <View style={styles.row}>
       <BookRow
@@ -38,12 +41,20 @@ export function ShelfItemRow({ item, query, onOptionsPress }: ShelfItemRowProps)
       >
         <View style={styles.details}>
           {rating !== null && <RatingStars rating={rating} />}
-          <View style={styles.line}>
-            {dateRead !== null && <Icon icon={CalendarCheck} size={14} tone="success" />}
-            <Text variant="caption" tone="secondary" numberOfLines={2} style={styles.fill}>
-              {dateRead ? formatCalendarDate(dateRead) : joinDetails(book.publisher, book.year)}
-            </Text>
-          </View>
+          {isReading && onOpenSheet ? (
+            <ProgressSummary
+              page={item.currentPage ?? 0}
+              pageCount={book.pageCount}
+              style={styles.progress}
+            />
+          ) : (
+            <View style={styles.line}>
+              {dateRead !== null && <Icon icon={CalendarCheck} size={14} tone="success" />}
+              <Text variant="caption" tone="secondary" numberOfLines={2} style={styles.fill}>
+                {dateRead ? formatCalendarDate(dateRead) : joinDetails(book.publisher, book.year)}
+              </Text>
+            </View>
+          )}
           {item.note ? (
             <View style={styles.line}>
               <Icon icon={NotebookPen} size={14} tone="secondary" />
@@ -55,14 +66,22 @@ export function ShelfItemRow({ item, query, onOptionsPress }: ShelfItemRowProps)
           {item.isPrivate && <Tag icon={Lock} label={t('shelf.privacy.tag')} />}
         </View>
       </BookRow>
-      {onOptionsPress && (
-        <IconButton
-          icon={Ellipsis}
-          tone="secondary"
-          label={t('common.labelWithValue', { label: t('shelf.options'), value: book.title })}
-          onPress={() => onOptionsPress(item)}
-          style={styles.optionsButton}
-        />
+      {onOpenSheet && (
+        <View style={styles.buttons}>
+          <IconButton
+            icon={Ellipsis}
+            tone="secondary"
+            label={t('common.labelWithValue', { label: t('shelf.options'), value: book.title })}
+            onPress={() => onOpenSheet('options', item)}
+            style={styles.optionsButton}
+          />
+          {isReading && (
+            <UpdateProgressButton
+              title={book.title}
+              onPress={() => onOpenSheet('progress', item)}
+            />
+          )}
+        </View>
       )}
     </View>
   );
@@ -73,5 +92,7 @@ const styles = StyleSheet.create({
   fill: { flex: 1 },
   details: { gap: 3, marginTop: 3 },
   line: { flexDirection: 'row', alignItems: 'center', gap: 5 },
+  progress: { marginTop: 6 },
+  buttons: { alignItems: 'flex-end' },
   optionsButton: { marginRight: -12 },
 });

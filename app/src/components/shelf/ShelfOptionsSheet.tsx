@@ -1,15 +1,17 @@
 import { shelfSchema, type BookSummary, type ShelfEntry } from '@derkenar/contract';
 import CalendarDays from 'lucide-react-native/icons/calendar-days';
+import CalendarRange from 'lucide-react-native/icons/calendar-range';
 import Eye from 'lucide-react-native/icons/eye';
 import Layers from 'lucide-react-native/icons/layers';
 import Lock from 'lucide-react-native/icons/lock';
 import NotebookPen from 'lucide-react-native/icons/notebook-pen';
+import RotateCcw from 'lucide-react-native/icons/rotate-ccw';
 import Trash from 'lucide-react-native/icons/trash';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useConfirm } from '../../context/ConfirmDialogContext';
 import { usePushScreen } from '../../hooks/feed/usePushScreen';
-import type { ShelfEditor } from '../../hooks/library/useShelfEditor';
+import { isFinished, type ShelfEditor } from '../../hooks/library/useShelfEditor';
 import { useShelfActions } from '../../hooks/shelves/useShelfActions';
 import { useFormatters } from '../../hooks/ui/useFormatters';
 import { useToast } from '../../hooks/ui/useToast';
@@ -27,7 +29,7 @@ export function ShelfOptionsSheet({ editor, book, entry }: ShelfOptionsSheetProp
   const { t } = useTranslation();
   const { formatCalendarDate } = useFormatters();
   const { showSuccess } = useToast();
-  const { shelveBook, removeBook } = useShelfActions();
+  const { shelveBook, markReading, removeBook } = useShelfActions();
   const confirm = useConfirm();
   const pushScreen = usePushScreen();
   const privacyAction = entry.isPrivate ? 'show' : 'hide';
@@ -50,9 +52,21 @@ export function ShelfOptionsSheet({ editor, book, entry }: ShelfOptionsSheetProp
     icon: CalendarDays,
     onPress: () => editor.openSheet('dateOptions', { book, entry }),
   };
+  const rereadOption: SheetOption = {
+    label: t('reading.reread.action'),
+    description: t('reading.reread.hint'),
+    icon: RotateCcw,
+    onPress: () => markReading(book, 0),
+  };
+  const historyOption: SheetOption = {
+    label: t('reading.history.title'),
+    icon: CalendarRange,
+    onPress: () => pushScreen('ReadingHistory', { book }),
+  };
   const options: SheetOption[] = [
+    ...(entry.shelf === 'read' ? [rereadOption] : []),
     ...shelfSchema.options
-      .filter(shelf => shelf !== entry.shelf)
+      .filter(shelf => shelf !== entry.shelf && !(shelf === 'reading' && isFinished(entry)))
       .map(shelf => ({
         label:
           shelf === 'not_finished'
@@ -62,6 +76,7 @@ export function ShelfOptionsSheet({ editor, book, entry }: ShelfOptionsSheetProp
         onPress: () => editor.moveBook({ book, entry }, shelf),
       })),
     ...(entry.shelf === 'read' ? [dateOption] : []),
+    ...(entry.shelf !== 'want' || entry.dateRead ? [historyOption] : []),
     {
       label: t(entry.note ? 'shelf.note.edit' : 'shelf.note.add'),
       icon: NotebookPen,

@@ -7,7 +7,9 @@ import { clubKeys, isClubMember, updateClub } from '../../services/cache/clubCac
 import { commentKeys } from '../../services/cache/commentCache';
 import { eventKeys, removeClubEvents } from '../../services/cache/eventCache';
 import { listCachedData, listCachedItems } from '../../services/cache/pagedData';
+import { removeClubPolls } from '../../services/cache/pollCache';
 import { postKeys, updatePosts } from '../../services/cache/postCache';
+import { readingKeys } from '../../services/cache/readingCache';
 import { userKeys } from '../../services/cache/userCache';
 
 function listCachedPosts(queryClient: QueryClient): Post[] {
@@ -49,6 +51,8 @@ export function evictClubContent(queryClient: QueryClient, clubId: string): void
       ]),
     ...updatePosts(post => (post.clubId === clubId ? null : post)),
     evictQueries(clubKeys.restricted(clubId)),
+    evictQueries(readingKeys.club(clubId)),
+    removeClubPolls(clubId),
     ...removeClubChat(clubId),
     ...removeClubEvents(clubId),
   ]);

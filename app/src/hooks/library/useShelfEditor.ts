@@ -2,7 +2,7 @@ import type { BookSummary, Shelf, ShelfEntry } from '@derkenar/contract';
 import { useCallback, useState } from 'react';
 import { useShelfActions } from '../shelves/useShelfActions';
 
-type ShelfSheet = 'options' | 'dateOptions' | 'datePicker';
+type ShelfSheet = 'options' | 'dateOptions' | 'datePicker' | 'progress';
 
 export interface ShelfTarget {
   book: BookSummary;
@@ -19,9 +19,14 @@ export interface ShelfEditor {
   moveBook: (target: ShelfTarget, shelf: Shelf) => void;
 }
 
+/** False for an entry that only a rating may have moved to Read, whose reading can be resumed. */
+export function isFinished(entry: ShelfEntry | null): boolean {
+  return entry?.shelf === 'read' && entry.dateRead !== null && entry.currentPage === null;
+}
+
 /** The state of one screen's shelf actions. Render `ShelfEditorSheets` with the result. */
 export function useShelfEditor(): ShelfEditor {
-  const { shelveBook } = useShelfActions();
+  const { shelveBook, markReading } = useShelfActions();
   const [target, setTarget] = useState<ShelfTarget | null>(null);
   const [activeSheet, setActiveSheet] = useState<ShelfSheet | null>(null);
 
@@ -36,8 +41,11 @@ export function useShelfEditor(): ShelfEditor {
     openSheet,
     closeSheet: () => setActiveSheet(null),
     moveBook: (movedTarget, shelf) => {
+      const { book, entry } = movedTarget;
       if (shelf === 'read') openSheet('dateOptions', movedTarget);
-      else shelveBook(movedTarget.book, { shelf });
+      else if (shelf === 'reading' && isFinished(entry)) markReading(book, 0);
+      else if (shelf === 'reading' && entry?.shelf !== 'read') markReading(book);
+      else shelveBook(book, { shelf });
     },
   };
 }

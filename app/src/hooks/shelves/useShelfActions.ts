@@ -2,16 +2,19 @@ import type { BookSummary, ShelfChange } from '@derkenar/contract';
 import { useMemo } from 'react';
 import { useAccount } from '../../context/AccountContext';
 import { findShelfEntry } from '../../services/cache/shelfLookup';
+import { toCalendarDate } from '../../services/events/localDateTime';
 import { useErrorToast } from '../network/useErrorToast';
 
 /** Each is queued, shows everywhere at once, and reports its own failure in a toast. */
 interface ShelfActions {
   /** Calls `onQueued` once the change is stored on the device. */
   shelveBook: (book: BookSummary, change: ShelfChange, onQueued?: () => void) => void;
+  /** Puts the book on Reading. A reading, or a reread, starts today unless one is in progress. */
+  markReading: (book: BookSummary, currentPage?: number) => void;
   /** Also removes the rating. */
   removeBook: (book: BookSummary) => void;
   /** A rating moves the book to Read. Null removes the rating and keeps the shelf. */
-  rateBook: (book: BookSummary, rating: number | null) => void;
+  rateBook: (book: BookSummary, rating: number | null, onQueued?: () => void) => void;
 }
 
 export function useShelfActions(): ShelfActions {
@@ -26,10 +29,18 @@ export function useShelfActions(): ShelfActions {
     }
     return {
       shelveBook: setShelf,
+      markReading: (book, currentPage) =>
+        setShelf(book, {
+          shelf: 'reading',
+          startedOn: toCalendarDate(new Date()),
+          ...(currentPage !== undefined && { currentPage }),
+        }),
       removeBook: book => setShelf(book, null),
-      rateBook: (book, rating) => {
+      rateBook: (book, rating, onQueued) => {
         const previousEntry = findShelfEntry(account, book);
-        account.outbox.addEntry('setRating', { book, previousEntry, rating }).catch(showError);
+        account.outbox
+          .addEntry('setRating', { book, previousEntry, rating })
+          .then(onQueued, showError);
       },
     };
   }, [account, showError]);

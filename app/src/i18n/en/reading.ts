@@ -58,6 +58,7 @@ export const reading: typeof turkish = {
     together: 'Reading together',
     group: 'Group',
     own: 'You',
+    ownEdition: 'Your edition',
     groupProgress: 'The group’s progress',
     average_one: '{{count, number}} reader',
     average_other: 'Average of {{count, number}} readers',

@@ -17,6 +17,7 @@ import { MembershipNotice } from '../../components/club/MembershipNotice';
 import { ClubEvents } from '../../components/event/ClubEvents';
 import { DetailScreenLayout } from '../../components/layouts/DetailScreenLayout';
 import { OfflineBanner } from '../../components/network/OfflineBanner';
+import { ClubReadingSummary } from '../../components/reading/ClubReadingSummary';
 import { Button } from '../../components/ui/Button';
 import { PillTabs } from '../../components/ui/PillTabs';
 import { useShareLink } from '../../hooks/navigation/useShareLink';
@@ -55,7 +56,13 @@ function ClubHome({
           { icon: Ellipsis, label: t('clubs.home.options'), onPress: openSheet },
         ]}
         hero={<ClubHero club={club} onMembershipPress={openSheet} />}
-        card={<CurrentBook club={club} />}
+        card={
+          isMember && club.currentBook ? (
+            <ClubReadingSummary club={club} book={club.currentBook} />
+          ) : (
+            <CurrentBook club={club} />
+          )
+        }
         renderList={listProps => (
           <ClubHomeList {...listProps} club={club} tab={tab} headerQuery={query} />
         )}

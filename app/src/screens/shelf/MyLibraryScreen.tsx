@@ -18,8 +18,9 @@ export function MyLibraryScreen({
   const user = useCurrentUser();
   const editor = useShelfEditor();
   const { openSheet } = editor;
-  const openOptions = useCallback(
-    ({ book, ...entry }: ShelfItem) => openSheet('options', { book, entry }),
+  const openItemSheet = useCallback(
+    (sheet: 'options' | 'progress', { book, ...entry }: ShelfItem) =>
+      openSheet(sheet, { book, entry }),
     [openSheet],
   );
   const openLibrary = (): void => navigation.popTo('Tabs', { screen: 'Library' });
@@ -32,7 +33,7 @@ export function MyLibraryScreen({
         initialShelf={route.params?.shelf}
         fallbackCounts={user.shelfCounts}
         headerAction={<MyLibraryMenu onSearch={openLibrary} />}
-        onOptionsPress={openOptions}
+        onOpenSheet={openItemSheet}
         renderEmptyShelf={shelf => (
           <>
             <EmptyState

@@ -12,6 +12,7 @@ import { bookKeys, replaceShelfEntry, updateBookRows } from './bookCache';
 import { defineUpdate, type CacheContext, type CacheUpdate } from './cacheUpdate';
 import { listItems } from './pagedData';
 import { updatePosts } from './postCache';
+import { readingKeys, updateWorkProgress } from './readingCache';
 import { matchesShelfFilter, SHELF_COMPARATORS, type ShelfFilter } from './shelfFilter';
 import { updateCurrentUser, updateProfile, userKeys } from './userCache';
 
@@ -122,6 +123,7 @@ export function updateShelfEntry(context: CacheContext, edit: ShelfEdit): CacheU
       shelfCounts: updateCounts(user.shelfCounts),
     })),
     ...updateRating(context, edit),
+    updateWorkProgress(book, patch),
   ];
 }
 
@@ -131,6 +133,7 @@ export function listShelfQueryKeys(accountId: string, bookId: string): QueryKey[
     shelfKeys.byUser(accountId),
     bookKeys.detail(bookId),
     bookKeys.translations,
+    readingKeys.all,
     userKeys.current,
     userKeys.profiles,
   ];

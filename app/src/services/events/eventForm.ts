@@ -46,10 +46,15 @@ export function moveEvent({ startsAt, endsAt }: EventTimes, start: Date): EventT
   };
 }
 
-export function getDefaultValues(nowMs: number): EventFormValues {
-  const start = toLocalDate(toCalendarDate(addDays(nowMs, 1)), DEFAULT_START_TIME);
+/** What a poll decided about a new event. */
+export type EventProposal = Pick<ClubEvent, 'title' | 'startsAt' | 'book'>;
+
+export function getDefaultValues(nowMs: number, proposal?: EventProposal): EventFormValues {
+  const start = proposal
+    ? new Date(proposal.startsAt)
+    : toLocalDate(toCalendarDate(addDays(nowMs, 1)), DEFAULT_START_TIME);
   return {
-    title: '',
+    title: proposal?.title ?? '',
     mode: 'online',
     times: {
       startsAt: start.toISOString(),
@@ -58,7 +63,7 @@ export function getDefaultValues(nowMs: number): EventFormValues {
     place: '',
     isPlaceShown: false,
     description: '',
-    book: null,
+    book: proposal?.book ?? null,
   };
 }
 

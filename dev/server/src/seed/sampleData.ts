@@ -87,6 +87,28 @@ const conversationSchema = z.object({
 });
 export type SampleConversation = z.infer<typeof conversationSchema>;
 
+const readingSchema = z.object({
+  /** This year's goals, keyed by handle. */
+  goals: z.record(z.string(), z.number()),
+  /** The month of the club that `admin` founded. */
+  club: z.object({
+    admin: z.string(),
+    channel: z.string(),
+    /** Oldest first. */
+    pastIsbns: z.array(z.string()),
+    sections: z.array(
+      z.object({ firstPage: z.number(), lastPage: z.number(), daysFromNow: z.number() }),
+    ),
+    progress: z.array(
+      z.object({ handle: z.string(), isbn13: z.string(), currentPage: z.number() }),
+    ),
+    question: z.string(),
+    nominations: z.array(
+      z.object({ handle: z.string(), isbn13: z.string(), voters: z.array(z.string()) }),
+    ),
+  }),
+});
+
 function readSeedFile(fileName: string): unknown {
   return JSON.parse(readFileSync(new URL(fileName, SEED_DIRECTORY), 'utf8'));
 }
@@ -104,4 +126,8 @@ export function readSampleClubs(): { clubs: SampleClub[]; conversations: SampleC
 export function readSampleIsbns(): string[] {
   const rows = parse<{ isbn13: string }>(readFileSync(SAMPLE_BOOKS_PATH), { columns: true });
   return rows.map(row => row.isbn13);
+}
+
+export function readSampleReading(): z.infer<typeof readingSchema> {
+  return readingSchema.parse(readSeedFile('reading.json'));
 }

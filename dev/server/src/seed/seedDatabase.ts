@@ -16,6 +16,7 @@ import {
 import { listClubEvents } from './seedClubs';
 import { listConversationEvents } from './seedMessages';
 import { listReaderEvents } from './seedReaders';
+import { listReadingEvents } from './seedReading';
 import { listReportEvents } from './seedReports';
 import { createSeedState } from './seedState';
 import { replayTimeline } from './timeline';
@@ -35,6 +36,7 @@ async function loadSampleData(databaseUrl: string): Promise<void> {
         ...clubs.flatMap(club => listClubEvents(state, club)),
         ...conversations.flatMap(conversation => listConversationEvents(state, conversation)),
         ...listReportEvents(state),
+        ...listReadingEvents(state),
       ]);
     });
   } finally {

@@ -54,6 +54,8 @@ const AUTHORED_FIELDS = {
   editedAt: null,
   isBlocked: false,
   idempotencyKey: null,
+  spoiler: null,
+  spoilerPage: null,
 } as const;
 
 /** A text post by another reader. */
@@ -74,6 +76,12 @@ export function createPost(overrides: Partial<Post> = {}): Post {
     likeCount: 0,
     commentCount: 0,
     isLiked: false,
+    commentPolicy: 'everyone',
+    canComment: true,
+    isSaved: false,
+    quotation: null,
+    isShareable: true,
+    isAuthorPrivate: false,
     ...overrides,
   };
 }

@@ -34,6 +34,7 @@ export function createMemoryPlatform(): PlatformServices {
     fileStore: createMemoryFileStore(),
     files: {
       shareDownload: jest.fn(async () => undefined),
+      shareImage: jest.fn(async () => undefined),
       deleteTemporaryFiles: jest.fn(async () => undefined),
     },
     datePicker: { presentation: 'inline', Component: TextDatePicker },

@@ -20,6 +20,7 @@ import { ClubInviteScreen } from '../screens/clubs/ClubInviteScreen';
 import { ClubMembersScreen } from '../screens/clubs/ClubMembersScreen';
 import { ClubSettingsScreen } from '../screens/clubs/ClubSettingsScreen';
 import { ComposerScreen } from '../screens/composer/ComposerScreen';
+import { DraftsScreen } from '../screens/composer/DraftsScreen';
 import { EventFormScreen } from '../screens/events/EventFormScreen';
 import { EventScreen } from '../screens/events/EventScreen';
 import { EventsScreen } from '../screens/events/EventsScreen';
@@ -41,6 +42,8 @@ import { PrivacySettingsScreen } from '../screens/people/PrivacySettingsScreen';
 import { ReaderSearchScreen } from '../screens/people/ReaderSearchScreen';
 import { PostDetailScreen } from '../screens/post/PostDetailScreen';
 import { PostLikesScreen } from '../screens/post/PostLikesScreen';
+import { SavedPostsScreen } from '../screens/post/SavedPostsScreen';
+import { ShareImageScreen } from '../screens/post/ShareImageScreen';
 import { EditProfileScreen } from '../screens/profile/EditProfileScreen';
 import { ProfileScreen } from '../screens/profile/ProfileScreen';
 import { ClubPollsScreen } from '../screens/reading/ClubPollsScreen';
@@ -48,6 +51,7 @@ import { ClubReadingScreen } from '../screens/reading/ClubReadingScreen';
 import { NominationsScreen } from '../screens/reading/NominationsScreen';
 import { PastClubBooksScreen } from '../screens/reading/PastClubBooksScreen';
 import { PollFormScreen } from '../screens/reading/PollFormScreen';
+import { ReadingHistoryScreen } from '../screens/reading/ReadingHistoryScreen';
 import { ScheduleFormScreen } from '../screens/reading/ScheduleFormScreen';
 import { StatisticsScreen } from '../screens/reading/StatisticsScreen';
 import { CommunityRulesScreen } from '../screens/settings/CommunityRulesScreen';
@@ -102,6 +106,9 @@ export function MainNavigator({ pendingLink, onLinkOpened }: MainNavigatorProps)
         <Stack.Screen name="Composer" component={ComposerScreen} options={MODAL_OPTIONS} />
         <Stack.Screen name="PostDetail" component={PostDetailScreen} />
         <Stack.Screen name="PostLikes" component={PostLikesScreen} />
+        <Stack.Screen name="SavedPosts" component={SavedPostsScreen} />
+        <Stack.Screen name="Drafts" component={DraftsScreen} />
+        <Stack.Screen name="ShareImage" component={ShareImageScreen} />
         <Stack.Screen name="BookDetail" component={BookDetailScreen} />
         <Stack.Screen name="Contributor" component={ContributorScreen} />
         <Stack.Screen name="Publisher" component={PublisherScreen} />
@@ -134,6 +141,7 @@ export function MainNavigator({ pendingLink, onLinkOpened }: MainNavigatorProps)
         <Stack.Screen name="PastClubBooks" component={PastClubBooksScreen} />
         <Stack.Screen name="PollForm" component={PollFormScreen} options={MODAL_OPTIONS} />
         <Stack.Screen name="ScheduleForm" component={ScheduleFormScreen} options={MODAL_OPTIONS} />
+        <Stack.Screen name="ReadingHistory" component={ReadingHistoryScreen} />
         <Stack.Screen name="Statistics" component={StatisticsScreen} />
         <Stack.Screen name="Conversation" component={ConversationScreen} />
         <Stack.Screen name="NewConversation" component={NewConversationScreen} />

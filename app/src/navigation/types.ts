@@ -4,6 +4,7 @@ import type {
   BookSummary,
   ContributorRole,
   LegalDocumentName,
+  PostKind,
   ReportTarget,
   Shelf,
   ShelfEntry,
@@ -12,6 +13,7 @@ import type {
 import type { BottomTabScreenProps } from '@react-navigation/bottom-tabs';
 import type { CompositeScreenProps, NavigatorScreenParams } from '@react-navigation/native';
 import type { NativeStackScreenProps } from '@react-navigation/native-stack';
+import type { EventProposal } from '../services/events/eventForm';
 import type { ScheduleFormParams } from '../services/reading/scheduleForm';
 import type { CodeRequest } from '../services/session/signIn';
 
@@ -31,9 +33,21 @@ export type TabParamList = {
 export type RootStackParamList = {
   Tabs: NavigatorScreenParams<TabParamList> | undefined;
   Composer:
-    { bookId?: string; clubId?: string; postId?: string; outboxEntryId?: string } | undefined;
+    | {
+        bookId?: string;
+        clubId?: string;
+        postId?: string;
+        outboxEntryId?: string;
+        draftId?: string;
+        /** What a new post starts as: by default a review with `bookId`, and otherwise text. */
+        kind?: PostKind;
+      }
+    | undefined;
   PostDetail: { postId: string; commentId?: string; focusComposer?: boolean };
   PostLikes: { postId: string };
+  SavedPosts: undefined;
+  Drafts: undefined;
+  ShareImage: { postId: string };
   BookDetail: { bookId: string };
   Contributor: { contributorId: string; role: ContributorRole };
   Publisher: { publisherId: string };
@@ -74,10 +88,11 @@ export type RootStackParamList = {
   PollForm: { clubId: string; books?: BookSummary[] };
   PastClubBooks: { clubId: string };
   Statistics: undefined;
+  ReadingHistory: { book: BookSummary };
   Conversation: { conversationId: string; messageId?: string };
   NewConversation: undefined;
   Event: { eventId: string };
-  EventForm: { clubId: string; eventId?: string; isDuplicate?: boolean };
+  EventForm: { clubId: string; eventId?: string; isDuplicate?: boolean; proposal?: EventProposal };
   Events: { clubId?: string } | undefined;
   Meeting: { eventId: string };
   Settings: undefined;

@@ -16,6 +16,8 @@ export interface Formatters {
   formatPercent: (fraction: number) => string;
   /** "şimdi", "12 dk", "1 sa", "Dün", "6 Eki" or "6 Eki 2025" */
   formatRelativeTime: (timestamp: Timestamp, now?: Date) => string;
+  /** For a sentence: "az önce", "12 dakika önce", "1 saat önce", "dün" or a date */
+  formatTimeAgo: (timestamp: Timestamp, now?: Date) => string;
   /** "2027-10-12" → "12 Ekim 2027", in every time zone */
   formatCalendarDate: (isoDate: string) => string;
   /** "20.00", in the device's time zone */
@@ -46,17 +48,21 @@ export function createFormatters(language: string, t: TFunction): Formatters {
     timeZone: 'UTC',
   });
 
-  function formatRelativeTime(timestamp: Timestamp, now = new Date()): string {
+  function formatElapsedTime(
+    keyPrefix: 'common.time' | 'common.timeAgo',
+    timestamp: Timestamp,
+    now = new Date(),
+  ): string {
     const date = new Date(timestamp);
     const elapsedMs = now.getTime() - date.getTime();
-    if (elapsedMs < MINUTE_MS) return t('common.time.now');
+    if (elapsedMs < MINUTE_MS) return t(`${keyPrefix}.now`);
     if (elapsedMs < HOUR_MS) {
-      return t('common.time.minutes', { count: Math.floor(elapsedMs / MINUTE_MS) });
+      return t(`${keyPrefix}.minutes`, { count: Math.floor(elapsedMs / MINUTE_MS) });
     }
     if (elapsedMs < DAY_MS) {
-      return t('common.time.hours', { count: Math.floor(elapsedMs / HOUR_MS) });
+      return t(`${keyPrefix}.hours`, { count: Math.floor(elapsedMs / HOUR_MS) });
     }
-    if (isPreviousDay(date, now)) return t('common.time.yesterday');
+    if (isPreviousDay(date, now)) return t(`${keyPrefix}.yesterday`);
     const isCurrentYear = date.getFullYear() === now.getFullYear();
     return (isCurrentYear ? dayMonthFormat : shortDateFormat).format(date);
   }
@@ -74,7 +80,8 @@ export function createFormatters(language: string, t: TFunction): Formatters {
     // Round before formatting: Intl implementations differ in how they round a half.
     formatRating: rating => ratingFormat.format(Math.round(rating * 10) / 10),
     formatPercent: fraction => percentFormat.format(fraction),
-    formatRelativeTime,
+    formatRelativeTime: (timestamp, now) => formatElapsedTime('common.time', timestamp, now),
+    formatTimeAgo: (timestamp, now) => formatElapsedTime('common.timeAgo', timestamp, now),
     formatCalendarDate: isoDate => calendarDateFormat.format(new Date(`${isoDate}T00:00:00Z`)),
     formatClockTime,
   };

@@ -19,6 +19,7 @@ interface DetailPostListProps extends DetailListProps {
   query: (ListQuery & { items: Post[] }) | null;
   pendingPosts: readonly PendingPost[];
   hidesBook?: boolean;
+  hidesFollow?: boolean;
   empty: ReactElement;
 }
 
@@ -29,12 +30,13 @@ export function DetailPostList({
   header,
   pendingPosts,
   hidesBook,
+  hidesFollow,
   empty,
   onScroll,
 }: DetailPostListProps): ReactElement {
   const renderPost = useCallback<ListRenderItem<Post>>(
-    ({ item }) => <PostCard post={item} hidesBook={hidesBook} />,
-    [hidesBook],
+    ({ item }) => <PostCard post={item} hidesBook={hidesBook} hidesFollow={hidesFollow} />,
+    [hidesBook, hidesFollow],
   );
 
   async function refetch(): Promise<{ isError: boolean }> {

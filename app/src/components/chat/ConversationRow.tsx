@@ -1,5 +1,6 @@
 import type { DirectConversation } from '@derkenar/contract';
 import BookOpen from 'lucide-react-native/icons/book-open';
+import ChartBar from 'lucide-react-native/icons/chart-bar';
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import ImageIcon from 'lucide-react-native/icons/image';
 import Newspaper from 'lucide-react-native/icons/newspaper';
@@ -19,7 +20,7 @@ import { UserAvatar } from '../user/UserAvatar';
 import { formatPreview, formatUserName } from './messageText';
 import { UnreadIndicator } from './UnreadIndicator';
 
-const ATTACHMENT_ICONS = { photo: ImageIcon, post: Newspaper, book: BookOpen };
+const ATTACHMENT_ICONS = { poll: ChartBar, photo: ImageIcon, post: Newspaper, book: BookOpen };
 
 export const ConversationRow = memo(function ConversationRow({
   conversation,

@@ -1,16 +1,31 @@
-import type { Message } from '@derkenar/contract';
+import type { Message, Post } from '@derkenar/contract';
+import EyeOff from 'lucide-react-native/icons/eye-off';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 import { usePushScreen } from '../../hooks/feed/usePushScreen';
 import { usePostQuery } from '../../hooks/posts/usePostQueries';
+import { useSpoilerMask } from '../../hooks/spoiler/useSpoilerMask';
 import { isNotFoundError } from '../../services/api/errors';
 import { AttachedBook } from '../book/AttachedBook';
 import { PhotoGrid } from '../photo/PhotoGrid';
+import { PollCard } from '../poll/PollCard';
 import { Card } from '../ui/Card';
+import { Tag } from '../ui/Tag';
 import { Text } from '../ui/Text';
 import { UserAvatar } from '../user/UserAvatar';
 import { formatUserName } from './messageText';
+
+function PostExcerpt({ post }: { post: Post }): ReactElement {
+  const { t } = useTranslation();
+  if (useSpoilerMask('post', post).isMasked)
+    return <Tag tone="warning" icon={EyeOff} label={t('spoiler.toggle')} />;
+  return (
+    <Text variant={post.quotation ? 'quote' : 'caption'} numberOfLines={4}>
+      {(post.quotation ?? post).text}
+    </Text>
+  );
+}
 
 function SharedPost({ postId }: { postId: string }): ReactElement {
   const { t } = useTranslation();
@@ -38,16 +53,14 @@ function SharedPost({ postId }: { postId: string }): ReactElement {
           {post.book.title}
         </Text>
       )}
-      <Text variant="caption" numberOfLines={4}>
-        {post?.text}
-      </Text>
+      {post && <PostExcerpt post={post} />}
     </Card>
   );
 }
 
-/** A message's photo, book and post. */
+/** A message's photo, book, post and poll. */
 export function MessageAttachments({
-  message: { photo, sharedBook, sharedPostId },
+  message: { photo, sharedBook, sharedPostId, pollId },
   style,
 }: {
   message: Message;
@@ -64,6 +77,7 @@ export function MessageAttachments({
         />
       )}
       {sharedPostId !== null && <SharedPost postId={sharedPostId} />}
+      {pollId ? <PollCard pollId={pollId} /> : null}
     </View>
   );
 }

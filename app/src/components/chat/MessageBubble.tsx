@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { ThemeProvider, useTheme } from '../../context/ThemeContext';
@@ -7,6 +7,7 @@ import { hasContent } from '../../services/chat/history';
 import type { ChatMessage } from '../../services/chat/messageRows';
 import { artworkColors } from '../../theme/colors';
 import { getCoverColor } from '../../utils/coverColor';
+import { SpoilerGate } from '../spoiler/SpoilerGate';
 import { RichText } from '../text/RichText';
 import { Text } from '../ui/Text';
 import { MessageAttachments } from './MessageAttachments';
@@ -36,9 +37,30 @@ export function MessageBubble({
   const isReadable = hasContent(message);
   const isFilled = isOwn && isReadable;
   const hasAttachment =
-    isReadable && Boolean(message.photo ?? message.sharedBook ?? message.sharedPostId);
+    isReadable &&
+    Boolean(message.photo ?? message.sharedBook ?? message.sharedPostId ?? message.pollId);
   const name = formatUserName(message.sender, t);
   const meta = <MessageMeta message={message} isOwn={isOwn} onPress={onOpenMenu} />;
+  // A poll's card shows the question, which is also the message's text.
+  const hasText = message.text !== '' && !message.pollId;
+
+  function renderAttachments(content: ChatMessage): ReactElement {
+    return (
+      <ThemeProvider preference={theme.name}>
+        <MessageAttachments message={content} style={styles.inset} />
+      </ThemeProvider>
+    );
+  }
+
+  function renderBody(content: ReactNode): ReactElement {
+    return (
+      <View style={styles.body}>
+        <View style={styles.text}>{content}</View>
+        {!hasName && meta}
+      </View>
+    );
+  }
+
   return (
     <View
       style={[
@@ -53,7 +75,6 @@ export function MessageBubble({
       <ThemeProvider preference={isFilled ? 'dark' : theme.name}>
         {hasName && (
           <View style={styles.nameLine}>
-            {' '}
             <Text
               variant="captionStrong"
               tone="link"
@@ -71,21 +92,25 @@ export function MessageBubble({
             style={[styles.inset, isFilled && styles.ownQuote]}
           />
         )}
-        {hasAttachment && (
-          <ThemeProvider preference={theme.name}>
-            <MessageAttachments message={message} style={styles.inset} />
-          </ThemeProvider>
+        {isReadable ? (
+          <SpoilerGate
+            kind="message"
+            item={message}
+            coverStyle={styles.inset}
+            fallback={
+              <>
+                {message.sharedBook &&
+                  renderAttachments({ ...message, photo: null, sharedPostId: null })}
+                {!hasName && renderBody(null)}
+              </>
+            }
+          >
+            {hasAttachment && renderAttachments(message)}
+            {(hasText || !hasName) && renderBody(hasText && <RichText text={message.text} />)}
+          </SpoilerGate>
+        ) : (
+          renderBody(<MessagePlaceholder key={message.id} message={message} />)
         )}
-        <View style={styles.body}>
-          <View style={styles.text}>
-            {isReadable ? (
-              message.text !== '' && <RichText text={message.text} />
-            ) : (
-              <MessagePlaceholder key={message.id} message={message} />
-            )}
-          </View>
-          {!hasName && meta}
-        </View>
       </ThemeProvider>
     </View>
   );

@@ -8,12 +8,16 @@ import { useEffect, useRef, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View, type TextInput } from 'react-native';
 import { useMessageEditor, type MessageEditorOptions } from '../../hooks/chat/useMessageEditor';
+import { useClubQuery } from '../../hooks/clubs/useClubQueries';
 import { useMentionInput } from '../../hooks/composer/useMentionInput';
 import { usePhotoPicker } from '../../hooks/photos/usePhotoPicker';
 import { createStyles } from '../../hooks/ui/createStyles';
+import { useIsNarrow } from '../../hooks/ui/useIsNarrow';
 import { createQuote } from '../../services/chat/history';
 import { BookPickerSheet } from '../book/BookPickerSheet';
 import { PhotoSourceSheet } from '../photo/PhotoSourceSheet';
+import { SpoilerScope } from '../spoiler/SpoilerScope';
+import { SpoilerToggle } from '../spoiler/SpoilerToggle';
 import { GrowingTextInput } from '../text/GrowingTextInput';
 import { MentionSuggestions } from '../text/MentionSuggestions';
 import { CharacterCounter } from '../ui/CharacterCounter';
@@ -21,6 +25,7 @@ import { FieldError } from '../ui/FieldError';
 import { IconButton } from '../ui/IconButton';
 import { Text } from '../ui/Text';
 import { AttachmentList } from './AttachmentList';
+import { useConversationContext } from './ConversationContext';
 import { MessageQuote } from './MessageQuote';
 
 const COUNTER_THRESHOLD = TEXT_LIMITS.message * 0.9;
@@ -37,7 +42,13 @@ export function MessageInput({
   const styles = useStyles();
   const inputRef = useRef<TextInput>(null);
   const [isBookPickerVisible, setIsBookPickerVisible] = useState(false);
-  const { attachments, setAttachments, ...editor } = useMessageEditor(options);
+  const { data: club } = useClubQuery(useConversationContext().conversation.club?.id);
+  const { attachments, setAttachments, ...editor } = useMessageEditor(
+    options,
+    club?.currentBook ?? null,
+  );
+  // On a narrow screen, typed text takes the book button's space.
+  const hasBookButton = !useIsNarrow() || editor.text === '';
   const mentions = useMentionInput(inputRef, editor.text, editor.setText);
   const photoPicker = usePhotoPicker({
     maxCount: MAX_PICKED_PHOTOS,
@@ -85,6 +96,7 @@ export function MessageInput({
           onChange={setAttachments}
         />
       )}
+      {!isEditing && <SpoilerScope control={editor.spoiler} />}
       <FieldError message={editor.errorMessage} />
       {characterCount >= COUNTER_THRESHOLD && (
         <CharacterCounter count={characterCount} limit={TEXT_LIMITS.message} ringHidden />
@@ -102,16 +114,16 @@ export function MessageInput({
             ref={inputRef}
             aria-label={t('chat.input.label')}
             placeholder={t('chat.input.placeholder')}
-            style={styles.input}
+            style={[styles.input, isEditing && styles.soleInput]}
             {...mentions.inputProps}
           />
-          {!isEditing && (
+          {!isEditing && <SpoilerToggle control={editor.spoiler} />}
+          {!isEditing && hasBookButton && (
             <IconButton
               icon={BookOpen}
               tone="secondary"
               label={t('chat.input.addBook')}
               onPress={() => setIsBookPickerVisible(true)}
-              style={styles.bookButton}
             />
           )}
         </View>
@@ -148,8 +160,8 @@ const useStyles = createStyles(({ colors, sizes, spacing }) => ({
     flex: 1,
     minHeight: sizes.touchTarget,
     maxHeight: 136,
-    paddingHorizontal: spacing.md,
+    paddingLeft: spacing.md,
     paddingVertical: 10,
   },
-  bookButton: { marginLeft: -spacing.md },
+  soleInput: { paddingRight: spacing.md },
 }));

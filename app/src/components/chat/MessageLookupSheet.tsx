@@ -3,6 +3,7 @@ import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useMessageSearchQuery, usePinnedMessagesQuery } from '../../hooks/chat/useChatQueries';
+import { useSpoilerMask } from '../../hooks/spoiler/useSpoilerMask';
 import { useFormatters } from '../../hooks/ui/useFormatters';
 import type { ListQuery } from '../../hooks/ui/useListPaging';
 import { PagedList } from '../layouts/PagedList';
@@ -29,6 +30,17 @@ interface ResultListProps extends Pick<LookupProps, 'onSelect'> {
   empty: ReactElement;
 }
 
+function Excerpt({ message, searchText }: { message: Message; searchText: string }): ReactElement {
+  const { t } = useTranslation();
+  const { isMasked } = useSpoilerMask('message', message);
+  return (
+    <HighlightedText
+      text={formatPreview({ ...message, isSpoiler: isMasked }, t)}
+      query={searchText}
+    />
+  );
+}
+
 function ResultList({ searchText = '', onSelect, ...listProps }: ResultListProps): ReactElement {
   const { t } = useTranslation();
   const { formatRelativeTime } = useFormatters();
@@ -51,7 +63,7 @@ function ResultList({ searchText = '', onSelect, ...listProps }: ResultListProps
               </Text>
             </View>
             <Text variant="caption" tone="secondary" numberOfLines={3}>
-              <HighlightedText text={formatPreview(item, t)} query={searchText} />
+              <Excerpt message={item} searchText={searchText} />
             </Text>
           </View>
         </Pressable>

@@ -16,6 +16,7 @@ import { useCopyText } from '../../hooks/chat/useCopyText';
 import { useRemoveMessage } from '../../hooks/chat/useRemoveMessage';
 import { usePushScreen } from '../../hooks/feed/usePushScreen';
 import { useReport } from '../../hooks/moderation/useReport';
+import { useSpoilerMask } from '../../hooks/spoiler/useSpoilerMask';
 import { createStyles } from '../../hooks/ui/createStyles';
 import type { ChatMessage } from '../../services/chat/messageRows';
 import { Icon } from '../ui/Icon';
@@ -40,7 +41,8 @@ export function MessageMenu({ message, visible, onClose }: MessageMenuProps): Re
   const removeMessage = useRemoveMessage();
   const { changeMessage, getPermissions, startEditor } = useConversationContext();
   const { canReact, canReply, canEdit, canPin, removal } = getPermissions(message);
-  const { text, isPinned, sender } = message;
+  const { isPinned, sender } = message;
+  const text = useSpoilerMask('message', message).isMasked ? '' : message.text;
   const ownEmoji = message.reactions.find(({ isOwn }) => isOwn)?.emoji;
 
   function renderAction(

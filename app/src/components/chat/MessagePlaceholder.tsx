@@ -8,6 +8,7 @@ import { useAccount } from '../../context/AccountContext';
 import { useBlockedMessageQuery } from '../../hooks/chat/useChatQueries';
 import { formatErrorMessage } from '../../services/api/errorMessage';
 import { useStatusLink } from '../account/StatusNotices';
+import { SpoilerGate } from '../spoiler/SpoilerGate';
 import { Button } from '../ui/Button';
 import { Icon } from '../ui/Icon';
 import { Text } from '../ui/Text';
@@ -19,10 +20,10 @@ function BlockedContent({ message }: { message: Message }): ReactElement {
   if (!data)
     return <Text tone="secondary">{error ? formatErrorMessage(error) : t('common.loading')}</Text>;
   return (
-    <>
+    <SpoilerGate kind="message" item={data}>
       <MessageAttachments message={data} />
       <Text>{data.text}</Text>
-    </>
+    </SpoilerGate>
   );
 }
 

@@ -36,7 +36,7 @@ export function UnavailableConversation({
           {messages.map(message => (
             <ListRow
               key={message.id}
-              label={formatPreview(message, t)}
+              label={formatPreview({ ...message, isSpoiler: false }, t)}
               description={message.pending?.errorMessage ?? undefined}
               trailing={
                 <>

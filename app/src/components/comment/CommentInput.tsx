@@ -15,6 +15,8 @@ import { useMentionInput } from '../../hooks/composer/useMentionInput';
 import { validateText } from '../../hooks/composer/validateText';
 import { createStyles } from '../../hooks/ui/createStyles';
 import { SuspensionNotice } from '../account/StatusNotices';
+import { SpoilerScope } from '../spoiler/SpoilerScope';
+import { SpoilerToggle } from '../spoiler/SpoilerToggle';
 import { GrowingTextInput } from '../text/GrowingTextInput';
 import { MentionSuggestions } from '../text/MentionSuggestions';
 import { Banner } from '../ui/Banner';
@@ -43,7 +45,7 @@ export function CommentInput({
   const { t } = useTranslation();
   const styles = useStyles();
   const insets = useSafeAreaInsets();
-  const { text, replyTarget, isEditing } = editor;
+  const { text, replyTarget, isEditing, spoiler } = editor;
   const mentions = useMentionInput(inputRef, text, editor.setText);
   const { isValid, errorMessage } = validateText(commentTextSchema, text);
   const isSuspended = useIsSuspended();
@@ -86,24 +88,28 @@ export function CommentInput({
           />
         </View>
       )}
+      {!isEditing && <SpoilerScope control={spoiler} />}
       <FieldError message={errorMessage} />
       {characterCount >= COUNTER_THRESHOLD && (
         <CharacterCounter count={characterCount} limit={TEXT_LIMITS.comment} ringHidden />
       )}
       <View style={styles.row}>
-        <GrowingTextInput
-          ref={inputRef}
-          autoFocus={autoFocus}
-          aria-label={t('comments.inputLabel')}
-          placeholder={t('comments.placeholder')}
-          style={styles.input}
-          {...mentions.inputProps}
-        />
+        <View style={styles.field}>
+          <GrowingTextInput
+            ref={inputRef}
+            autoFocus={autoFocus}
+            aria-label={t('comments.inputLabel')}
+            placeholder={t('comments.placeholder')}
+            style={styles.input}
+            {...mentions.inputProps}
+          />
+          {!isEditing && <SpoilerToggle control={spoiler} />}
+        </View>
         <IconButton
           icon={isEditing ? Check : SendHorizontal}
           variant="filled"
           label={t(isEditing ? 'common.save' : 'comments.send')}
-          disabled={!isValid || editor.isSubmitting}
+          disabled={!isValid || editor.isSubmitting || (!isEditing && !!spoiler.errorMessage)}
           onPress={() => void editor.submitText()}
         />
       </View>
@@ -123,13 +129,19 @@ const useStyles = createStyles(({ colors, sizes, spacing }) => ({
   target: { flexDirection: 'row', alignItems: 'center', gap: 6, marginVertical: -spacing.sm },
   targetLabel: { flex: 1 },
   row: { flexDirection: 'row', alignItems: 'flex-end', gap: spacing.sm },
+  field: {
+    flex: 1,
+    flexDirection: 'row',
+    alignItems: 'flex-end',
+    borderRadius: sizes.touchTarget / 2,
+    backgroundColor: colors.input,
+  },
   input: {
     flex: 1,
     minHeight: sizes.touchTarget,
     maxHeight: 136,
-    paddingHorizontal: spacing.md,
+    paddingLeft: spacing.md,
+    paddingRight: spacing.sm,
     paddingVertical: 10,
-    borderRadius: sizes.touchTarget / 2,
-    backgroundColor: colors.input,
   },
 }));

@@ -13,6 +13,7 @@ import { AuthorHeader } from '../post/AuthorHeader';
 import { DraftFooter } from '../post/DraftFooter';
 import { EditedMark } from '../post/EditedMark';
 import { TextAction } from '../post/TextAction';
+import { SpoilerGate } from '../spoiler/SpoilerGate';
 import { RichText } from '../text/RichText';
 import { Card } from '../ui/Card';
 import { Icon } from '../ui/Icon';
@@ -107,7 +108,9 @@ export const CommentRow = memo(function CommentRow({
           avatarSize={avatarSize}
         />
         <View style={{ marginLeft: avatarSize + AVATAR_GAP }}>
-          <RichText text={comment.text} lineCount={COLLAPSED_LINE_COUNT} />
+          <SpoilerGate kind="comment" item={comment}>
+            <RichText text={comment.text} lineCount={COLLAPSED_LINE_COUNT} />
+          </SpoilerGate>
           {comment.editedAt !== null && <EditedMark />}
           {isHidden && <HiddenNotice targetType="comment" style={styles.notice} />}
           {comment.draft ? (

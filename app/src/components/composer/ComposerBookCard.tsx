@@ -3,7 +3,7 @@ import X from 'lucide-react-native/icons/x';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import type { PostDraft } from '../../hooks/posts/usePendingPosts';
+import { replaceBook, type PostDraft } from '../../services/drafts/postDraft';
 import { AttachedBook } from '../book/AttachedBook';
 import { TextAction } from '../post/TextAction';
 import { Card } from '../ui/Card';
@@ -13,33 +13,38 @@ import { Text } from '../ui/Text';
 
 interface ComposerBookCardProps {
   book: BookSummary;
-  rating: number | null;
-  isClubPost: boolean;
+  draft: PostDraft;
   onChange: (fields: Partial<PostDraft>) => void;
 }
 
-/** The draft's book, and the rating that makes the post a review. */
-export function ComposerBookCard({
-  book,
-  rating,
-  isClubPost,
-  onChange,
-}: ComposerBookCardProps): ReactElement {
+/** The draft's book, and the rating that makes the post a review. A quotation has no rating. */
+export function ComposerBookCard({ book, draft, onChange }: ComposerBookCardProps): ReactElement {
   const { t } = useTranslation();
+  const { rating, club } = draft;
+  const attachedBook = (
+    <AttachedBook
+      book={book}
+      trailing={
+        <IconButton
+          icon={X}
+          tone="secondary"
+          label={t('composer.book.remove')}
+          onPress={() => onChange(replaceBook(draft, null))}
+          style={styles.removeButton}
+        />
+      }
+    />
+  );
+  const hint =
+    draft.requiresRating && rating === null
+      ? t('composer.rating.requiredHint')
+      : t(
+          `${club ? 'clubs.posts' : 'composer.rating'}.${rating === null ? 'unratedHint' : 'ratedHint'}`,
+        );
+  if (draft.quotation) return attachedBook;
   return (
     <Card style={styles.card}>
-      <AttachedBook
-        book={book}
-        trailing={
-          <IconButton
-            icon={X}
-            tone="secondary"
-            label={t('composer.book.remove')}
-            onPress={() => onChange({ book: null, rating: null })}
-            style={styles.removeButton}
-          />
-        }
-      />
+      {attachedBook}
       <View style={[styles.row, styles.ratingRow]}>
         <Text aria-hidden variant="bodyStrong">
           {t('composer.rating.label')}
@@ -52,9 +57,7 @@ export function ComposerBookCard({
       </View>
       <View style={styles.row}>
         <Text variant="small" tone="secondary" aria-live="polite" style={styles.hint}>
-          {t(
-            `${isClubPost ? 'clubs.posts' : 'composer.rating'}.${rating === null ? 'unratedHint' : 'ratedHint'}`,
-          )}
+          {hint}
         </Text>
         {rating !== null && (
           <TextAction label={t('common.rating.clear')} onPress={() => onChange({ rating: null })} />

@@ -1,13 +1,20 @@
 import { MAX_PHOTOS_PER_POST } from '@derkenar/contract';
+import BookOpen from 'lucide-react-native/icons/book-open';
 import { useRef, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, type TextInput } from 'react-native';
 import { useComposerForm } from '../../hooks/composer/useComposerForm';
 import type { ComposerParams } from '../../hooks/composer/useInitialDraft';
 import { useMentionInput } from '../../hooks/composer/useMentionInput';
+import { validatePage } from '../../hooks/composer/validatePage';
 import { usePhotoPicker } from '../../hooks/photos/usePhotoPicker';
-import type { PostDraft } from '../../hooks/posts/usePendingPosts';
 import { useCurrentUser } from '../../hooks/users/useCurrentUser';
+import {
+  EMPTY_QUOTATION,
+  getDraftKind,
+  replaceBook,
+  type PostDraft,
+} from '../../services/drafts/postDraft';
 import { SuspensionNotice } from '../account/StatusNotices';
 import { AttachedBook } from '../book/AttachedBook';
 import { BookPickerSheet } from '../book/BookPickerSheet';
@@ -18,6 +25,8 @@ import { OfflineBanner } from '../network/OfflineBanner';
 import { PhotoGrid } from '../photo/PhotoGrid';
 import { PhotoSourceSheet } from '../photo/PhotoSourceSheet';
 import { AuthorHeader } from '../post/AuthorHeader';
+import { QuotationEditor } from '../quotation/QuotationEditor';
+import { SpoilerSwitchCard } from '../spoiler/SpoilerSwitchCard';
 import { GrowingTextInput } from '../text/GrowingTextInput';
 import { MentionSuggestions } from '../text/MentionSuggestions';
 import { Button } from '../ui/Button';
@@ -28,25 +37,25 @@ import { ComposerBookCard } from './ComposerBookCard';
 import { ComposerPhotos } from './ComposerPhotos';
 import { ComposerToolbar } from './ComposerToolbar';
 
+const TITLE_KEYS = {
+  text: 'composer.title',
+  review: 'composer.reviewTitle',
+  quotation: 'quotation.composerTitle',
+} as const;
+
 interface ComposerFormProps {
-  title: string;
   initialDraft: PostDraft;
   params: ComposerParams;
   onCancel: () => void;
 }
 
-export function ComposerForm({
-  title,
-  initialDraft,
-  params,
-  onCancel,
-}: ComposerFormProps): ReactElement {
+export function ComposerForm({ initialDraft, params, onCancel }: ComposerFormProps): ReactElement {
   const { t } = useTranslation();
   const author = useCurrentUser();
   const inputRef = useRef<TextInput>(null);
   const [isBookPickerVisible, setIsBookPickerVisible] = useState(false);
   const { draft, updateDraft, ...form } = useComposerForm(initialDraft, params);
-  const { photos, book, rating } = draft;
+  const { photos, book, rating, quotation } = draft;
   const mentions = useMentionInput(inputRef, draft.text, text => updateDraft({ text }));
   const picker = usePhotoPicker({
     maxCount: MAX_PHOTOS_PER_POST - photos.length,
@@ -55,6 +64,20 @@ export function ComposerForm({
   });
   const isPublished = !!params.postId;
   const hasPhotos = photos.length > 0;
+
+  const kind = getDraftKind(draft);
+  const title = t(isPublished || params.outboxEntryId ? 'common.edit' : TITLE_KEYS[kind]);
+
+  function addQuotation(): void {
+    updateDraft({ text: '', quotation: { ...EMPTY_QUOTATION, text: draft.text } });
+  }
+
+  function removeQuotation(): void {
+    updateDraft({
+      quotation: null,
+      text: [quotation?.text, draft.text].filter(Boolean).join('\n\n'),
+    });
+  }
 
   const submitButton = (
     <Button
@@ -71,6 +94,11 @@ export function ComposerForm({
     return (
       <FormScreenLayout header={<ScreenHeader title={title} onCancel={onCancel} />}>
         <SuspensionNotice />
+        {quotation && (
+          <Text variant="quote" selectable>
+            {quotation.text}
+          </Text>
+        )}
         {draft.text !== '' && <Text selectable>{draft.text}</Text>}
       </FormScreenLayout>
     );
@@ -82,10 +110,16 @@ export function ComposerForm({
         <>
           <MentionSuggestions users={mentions.suggestions} onSelect={mentions.insertMention} />
           <FieldError message={form.errorMessage} />
+          {!form.errorMessage && form.requirement ? (
+            <Text variant="captionStrong" tone="warning" aria-live="polite">
+              {form.requirement}
+            </Text>
+          ) : null}
           <ComposerToolbar
             draft={draft}
             picker={picker}
             canAttach={!isPublished}
+            onAddQuotation={addQuotation}
             onAddBook={() => setIsBookPickerVisible(true)}
           />
         </>
@@ -101,13 +135,29 @@ export function ComposerForm({
           onChange={isPublished ? undefined : club => updateDraft({ club })}
         />
       </AuthorHeader>
+      {quotation && (
+        <QuotationEditor
+          quotation={quotation}
+          isPageInvalid={!!validatePage(quotation.page, book)}
+          onChange={nextQuotation => updateDraft({ quotation: nextQuotation })}
+          onRemove={isPublished ? undefined : removeQuotation}
+        />
+      )}
       <GrowingTextInput
         ref={inputRef}
-        autoFocus
+        autoFocus={!quotation}
         scrollEnabled={false}
         aria-label={t('composer.textLabel')}
-        placeholder={t(book ? 'composer.bookPlaceholder' : 'composer.placeholder')}
-        style={[styles.input, !book && !hasPhotos && styles.soleInput]}
+        placeholder={
+          quotation
+            ? t('quotation.notePlaceholder')
+            : t(book ? 'composer.bookPlaceholder' : 'composer.placeholder')
+        }
+        style={[
+          styles.input,
+          quotation && styles.note,
+          kind === 'text' && !book && !hasPhotos && styles.soleInput,
+        ]}
         {...mentions.inputProps}
       />
       {isPublished ? (
@@ -117,12 +167,14 @@ export function ComposerForm({
         </>
       ) : (
         <>
-          {book && (
-            <ComposerBookCard
-              book={book}
-              isClubPost={!!draft.club}
-              rating={rating}
-              onChange={updateDraft}
+          {book && <ComposerBookCard book={book} draft={draft} onChange={updateDraft} />}
+          {!book && kind !== 'text' && (
+            <Button
+              variant="secondary"
+              size="large"
+              icon={BookOpen}
+              label={t('composer.book.pickerTitle')}
+              onPress={() => setIsBookPickerVisible(true)}
             />
           )}
           {hasPhotos && (
@@ -133,13 +185,12 @@ export function ComposerForm({
           )}
         </>
       )}
+      <SpoilerSwitchCard control={form.spoiler} />
       <PhotoSourceSheet picker={picker} />
       <BookPickerSheet
         visible={isBookPickerVisible}
         onClose={() => setIsBookPickerVisible(false)}
-        onSelect={nextBook =>
-          updateDraft({ book: nextBook, rating: nextBook.id === book?.id ? rating : null })
-        }
+        onSelect={nextBook => updateDraft(replaceBook(draft, nextBook))}
       />
     </FormScreenLayout>
   );
@@ -148,5 +199,6 @@ export function ComposerForm({
 const styles = StyleSheet.create({
   banner: { marginHorizontal: 0, marginBottom: 0 },
   input: { minHeight: 92, flexShrink: 0 },
+  note: { minHeight: 44 },
   soleInput: { flexGrow: 1 },
 });

@@ -2,11 +2,12 @@ import { countCharacters, MAX_PHOTOS_PER_POST, TEXT_LIMITS } from '@derkenar/con
 import BookOpen from 'lucide-react-native/icons/book-open';
 import Camera from 'lucide-react-native/icons/camera';
 import ImageIcon from 'lucide-react-native/icons/image';
+import Quote from 'lucide-react-native/icons/quote';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import type { PhotoPicker } from '../../hooks/photos/usePhotoPicker';
-import type { PostDraft } from '../../hooks/posts/usePendingPosts';
+import type { PostDraft } from '../../services/drafts/postDraft';
 import { CharacterCounter } from '../ui/CharacterCounter';
 import { IconButton } from '../ui/IconButton';
 import { Text } from '../ui/Text';
@@ -19,17 +20,19 @@ const PHOTO_SOURCES = [
 interface ComposerToolbarProps {
   draft: PostDraft;
   picker: PhotoPicker;
-  /** False for a published post, whose text alone can change. */
+  /** False for a published post, whose photos and book cannot change. */
   canAttach: boolean;
   onAddBook: () => void;
+  onAddQuotation: () => void;
 }
 
-/** The buttons that attach photos and a book, and the draft's counters. */
+/** The buttons that add photos, a book and a quotation, and the draft's counters. */
 export function ComposerToolbar({
-  draft: { text, photos, book },
+  draft: { text, quotation, photos, book, rating, requiresRating },
   picker,
   canAttach,
   onAddBook,
+  onAddQuotation,
 }: ComposerToolbarProps): ReactElement {
   const { t } = useTranslation();
   return (
@@ -52,6 +55,14 @@ export function ComposerToolbar({
             label={t(book ? 'composer.book.change' : 'composer.book.add')}
             onPress={onAddBook}
           />
+          {!quotation && !requiresRating && rating === null && (
+            <IconButton
+              icon={Quote}
+              variant="tonal"
+              label={t('quotation.add')}
+              onPress={onAddQuotation}
+            />
+          )}
         </>
       ) : (
         <Text variant="small" tone="secondary" style={styles.note}>
@@ -59,7 +70,10 @@ export function ComposerToolbar({
         </Text>
       )}
       <View style={styles.counters}>
-        <CharacterCounter count={countCharacters(text)} limit={TEXT_LIMITS.post} />
+        <CharacterCounter
+          count={countCharacters(quotation?.text ?? text)}
+          limit={quotation ? TEXT_LIMITS.quotation : TEXT_LIMITS.post}
+        />
         {canAttach && (picker.isProcessing || photos.length > 0) && (
           <Text variant="small" tone="secondary" aria-live="polite">
             {picker.isProcessing

@@ -6,6 +6,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useSideMenu } from '../../context/SideMenuContext';
 import { createStyles } from '../../hooks/ui/createStyles';
+import { useIsNarrow } from '../../hooks/ui/useIsNarrow';
 import { NotificationBell } from '../notification/NotificationBell';
 import { IconButton } from '../ui/IconButton';
 import { Wordmark } from '../ui/Wordmark';
@@ -15,12 +16,13 @@ export function FeedHeader(): ReactElement {
   const { openSideMenu } = useSideMenu();
   const navigation = useNavigation();
   const styles = useStyles();
+  const isNarrow = useIsNarrow();
   return (
     <View style={styles.bar}>
-      <View style={styles.side}>
+      <View style={isNarrow ? styles.compactSide : styles.side}>
         <IconButton icon={Menu} label={t('navigation.openMenu')} onPress={openSideMenu} />
       </View>
-      <Wordmark />
+      <Wordmark size={isNarrow ? 24 : undefined} />
       <View style={[styles.side, styles.actions]}>
         <IconButton
           icon={UserRoundSearch}
@@ -36,5 +38,6 @@ export function FeedHeader(): ReactElement {
 const useStyles = createStyles(({ sizes }) => ({
   bar: { flexDirection: 'row', alignItems: 'center', height: sizes.header, paddingHorizontal: 10 },
   side: { flex: 1, flexDirection: 'row' },
+  compactSide: { marginRight: 4 },
   actions: { justifyContent: 'flex-end' },
 }));

@@ -7,9 +7,11 @@ import { createStyles } from '../../hooks/ui/createStyles';
 import { useFormatters } from '../../hooks/ui/useFormatters';
 import { getNotificationTarget } from '../../services/notifications/notificationTarget';
 import { formatNotification } from '../../services/notifications/notificationText';
+import { FollowRequestButtons } from '../profile/FollowRequestButtons';
 import { Avatar } from '../ui/Avatar';
 import { Card } from '../ui/Card';
 import { Icon } from '../ui/Icon';
+import { Pressable } from '../ui/Pressable';
 import { Text } from '../ui/Text';
 import { UserAvatar } from '../user/UserAvatar';
 import { NOTIFICATION_ICONS } from './notificationIcons';
@@ -25,48 +27,64 @@ export function NotificationRow({ notification }: { notification: Notification }
   const time = useFormatters().formatRelativeTime(createdAt);
 
   return (
-    <Card
-      variant={isRead ? 'raised' : 'unread'}
-      onPress={() => openTarget(getNotificationTarget(notification))}
-      style={styles.card}
-    >
-      <View aria-hidden style={styles.avatar}>
-        {actors[0] ? (
-          <UserAvatar user={actors[0]} size={48} />
-        ) : (
-          <Avatar name={subject} size={48} />
-        )}
-        <View style={[styles.typeBadge, isLike && styles.likeBadge, !isRead && styles.unreadBadge]}>
-          <Icon
-            icon={NOTIFICATION_ICONS[type]}
-            size={12}
-            tone={isLike ? 'onError' : 'onPrimary'}
-            filled={isLike}
-          />
+    <Card variant={isRead ? 'raised' : 'unread'} style={styles.card}>
+      <Pressable
+        onPress={() => openTarget(getNotificationTarget(notification))}
+        style={styles.summary}
+      >
+        <View aria-hidden style={styles.avatar}>
+          {actors[0] ? (
+            <UserAvatar user={actors[0]} size={48} />
+          ) : (
+            <Avatar name={subject} size={48} />
+          )}
+          <View
+            style={[styles.typeBadge, isLike && styles.likeBadge, !isRead && styles.unreadBadge]}
+          >
+            <Icon
+              icon={NOTIFICATION_ICONS[type]}
+              size={12}
+              tone={isLike ? 'onError' : 'onPrimary'}
+              filled={isLike}
+            />
+          </View>
         </View>
-      </View>
-      <View style={styles.content}>
-        <Text style={styles.sentence}>
-          <Text style={[styles.sentence, styles.subject]}>{subject}</Text> {action}
-        </Text>
-        {detail ? (
-          <Text variant="caption" tone="secondary" numberOfLines={isLike ? 1 : 2}>
-            {detail}
+        <View style={styles.content}>
+          <Text style={styles.sentence}>
+            <Text style={[styles.sentence, styles.subject]}>{subject}</Text> {action}
           </Text>
-        ) : null}
-        <Text variant="small" tone="secondary">
-          {time}
-        </Text>
-      </View>
-      {!isRead && (
-        <View role="img" aria-label={t('notifications.unread')} style={styles.unreadDot} />
+          {detail ? (
+            <Text variant="caption" tone="secondary" numberOfLines={isLike ? 1 : 2}>
+              {detail}
+            </Text>
+          ) : null}
+          <Text variant="small" tone="secondary">
+            {time}
+          </Text>
+        </View>
+        {!isRead && (
+          <View role="img" aria-label={t('notifications.unread')} style={styles.unreadDot} />
+        )}
+      </Pressable>
+      {type === 'follow_request' && actors[0] && (
+        <View style={styles.actions}>
+          <FollowRequestButtons user={actors[0]} />
+        </View>
       )}
     </Card>
   );
 }
 
 const useStyles = createStyles(({ colors, fonts, radii }) => ({
-  card: { flexDirection: 'row', alignItems: 'center', gap: 14, paddingVertical: 14 },
+  card: { padding: 0 },
+  summary: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: 14,
+    paddingHorizontal: 16,
+    paddingVertical: 14,
+  },
+  actions: { marginTop: -10, marginBottom: 10, marginLeft: 78, marginRight: 16 },
   avatar: { alignSelf: 'flex-start' },
   typeBadge: {
     position: 'absolute',

@@ -7,6 +7,8 @@ import { usePushScreen } from '../../hooks/feed/usePushScreen';
 import { usePendingPosts, type PendingPost } from '../../hooks/posts/usePendingPosts';
 import { createStyles } from '../../hooks/ui/createStyles';
 import { useCurrentUser } from '../../hooks/users/useCurrentUser';
+import { getDraftKind } from '../../services/drafts/postDraft';
+import { toSpoilerFields } from '../../services/spoilerMark';
 import { PostClubLink } from '../club/PostClubLink';
 import { Card } from '../ui/Card';
 import { Divider } from '../ui/Divider';
@@ -37,7 +39,17 @@ function PendingPostCard({ post, hidesBook }: PendingPostCardProps): ReactElemen
           <Tag tone="primary" icon={Clock} label={t('post.draft.pending')} />
         )}
       </AuthorHeader>
-      <PostBody post={{ ...post, photos, editedAt: null }} hidesBook={hidesBook} />
+      <PostBody
+        post={{
+          ...post,
+          ...toSpoilerFields(post.spoilerMark),
+          id: post.entryId,
+          authorId: author.id,
+          photos,
+          editedAt: null,
+        }}
+        hidesBook={hidesBook}
+      />
       <Divider />
       <DraftFooter
         draft={post}
@@ -57,10 +69,8 @@ export function useListPendingPosts({
   bookId?: string;
 }): PendingPost[] {
   return usePendingPosts().filter(
-    ({ book, rating, club }) =>
-      !club &&
-      (!kind || kind === (rating === null ? 'text' : 'review')) &&
-      (!bookId || bookId === book?.id),
+    post =>
+      !post.club && (!kind || kind === getDraftKind(post)) && (!bookId || bookId === post.book?.id),
   );
 }
 

@@ -2,7 +2,6 @@ import type { Post } from '@derkenar/contract';
 import { impactAsync, ImpactFeedbackStyle } from 'expo-haptics';
 import Heart from 'lucide-react-native/icons/heart';
 import MessageCircle from 'lucide-react-native/icons/message-circle';
-import Share2 from 'lucide-react-native/icons/share-2';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
@@ -13,13 +12,13 @@ import Animated, {
   withSpring,
   withTiming,
 } from 'react-native-reanimated';
-import { useShareLink } from '../../hooks/navigation/useShareLink';
 import { useSetLike } from '../../hooks/posts/usePostMutations';
 import { useFormatters } from '../../hooks/ui/useFormatters';
 import { Icon } from '../ui/Icon';
-import { IconButton } from '../ui/IconButton';
 import { Pressable } from '../ui/Pressable';
 import { Text } from '../ui/Text';
+import { SavePostButton } from './SavePostButton';
+import { SharePostButton } from './SharePostButton';
 
 interface PostActionsProps {
   post: Post;
@@ -36,11 +35,10 @@ function ActionCount({ count }: { count: number }): ReactElement | null {
   );
 }
 
-/** The like, comment and share buttons of a post. */
+/** The like, comment, save and share buttons of a post. */
 export function PostActions({ post, onCommentPress }: PostActionsProps): ReactElement {
   const { t } = useTranslation();
   const setLike = useSetLike();
-  const shareLink = useShareLink();
   const heartScale = useSharedValue(1);
   const heartStyle = useAnimatedStyle(() => ({ transform: [{ scale: heartScale.get() }] }));
   const { id: postId, isLiked, likeCount, commentCount } = post;
@@ -75,13 +73,10 @@ export function PostActions({ post, onCommentPress }: PostActionsProps): ReactEl
         <Icon icon={MessageCircle} tone="secondary" />
         <ActionCount count={commentCount} />
       </Pressable>
-      <IconButton
-        icon={Share2}
-        tone="secondary"
-        label={t('post.share')}
-        onPress={() => shareLink({ name: 'PostDetail', params: { postId } }, t('post.shareTitle'))}
-        style={styles.share}
-      />
+      <View style={styles.trailing}>
+        <SavePostButton post={post} />
+        <SharePostButton post={post} />
+      </View>
     </View>
   );
 }
@@ -89,5 +84,5 @@ export function PostActions({ post, onCommentPress }: PostActionsProps): ReactEl
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', flexWrap: 'wrap', columnGap: 12 },
   action: { flexDirection: 'row', alignItems: 'center', gap: 6, minWidth: 60 },
-  share: { marginLeft: 'auto', marginRight: -12 },
+  trailing: { flexDirection: 'row', marginLeft: 'auto', marginRight: -12 },
 });

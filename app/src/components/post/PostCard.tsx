@@ -1,22 +1,22 @@
 import type { Post } from '@derkenar/contract';
 import Ellipsis from 'lucide-react-native/icons/ellipsis';
-import PenLine from 'lucide-react-native/icons/pen-line';
 import { memo, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { useAccount } from '../../context/AccountContext';
 import { usePushScreen } from '../../hooks/feed/usePushScreen';
+import { useIsNarrow } from '../../hooks/ui/useIsNarrow';
 import { HiddenNotice } from '../account/StatusNotices';
 import { BlockedContentNotice } from '../club/BlockedContentNotice';
 import { PostClubLink } from '../club/PostClubLink';
 import { Card } from '../ui/Card';
 import { Divider } from '../ui/Divider';
 import { IconButton } from '../ui/IconButton';
-import { Tag } from '../ui/Tag';
 import { FollowButton } from '../user/FollowButton';
 import { AuthorHeader } from './AuthorHeader';
 import { PostActions } from './PostActions';
 import { PostBody } from './PostBody';
+import { PostKindTag } from './PostKindTag';
 import { PostOptionsSheet } from './PostOptionsSheet';
 
 interface PostCardProps {
@@ -25,6 +25,8 @@ interface PostCardProps {
   hidesBook?: boolean;
   /** On a club's page: omits the club's name. */
   hidesClub?: boolean;
+  /** On the author's profile, which has its own follow button. */
+  hidesFollow?: boolean;
   /** On the post's own screen: shows the whole text, and calls these instead of navigating. */
   detailHandlers?: { onCommentPress: () => void; onRemoved: () => void };
 }
@@ -34,11 +36,13 @@ export const PostCard = memo(function PostCard({
   post,
   hidesBook,
   hidesClub,
+  hidesFollow,
   detailHandlers,
 }: PostCardProps): ReactElement {
   const { t } = useTranslation();
   const { accountId } = useAccount();
   const pushScreen = usePushScreen();
+  const isNarrow = useIsNarrow();
   const { id: postId, author, authorFollowState: followState } = post;
   // The sheet keeps its own post, since a list can recycle this row while it is open.
   const [sheetProps, setSheetProps] = useState<{ post: Post; visible: boolean }>();
@@ -46,13 +50,15 @@ export const PostCard = memo(function PostCard({
   const [followablePostId, setFollowablePostId] = useState<string>();
   const hasFollowButton = followablePostId === postId;
   const canFollow =
+    !hidesFollow &&
     !post.isBlocked &&
     !post.club &&
     author.id !== null &&
     author.id !== accountId &&
     followState !== 'active';
   if (canFollow && !hasFollowButton) setFollowablePostId(postId);
-  const isLabelledReview = post.kind === 'review' && !hidesBook;
+  const hasKindLabel = post.kind !== 'text' && !hidesBook;
+  const hasKindTag = hasKindLabel && !hasFollowButton && !isNarrow;
 
   function openComments(): void {
     pushScreen('PostDetail', { postId, focusComposer: post.commentCount === 0 });
@@ -66,9 +72,13 @@ export const PostCard = memo(function PostCard({
     <Card role="article" style={styles.card}>
       {post.club && !hidesClub && <PostClubLink club={post.club} />}
       <AuthorHeader author={author} createdAt={post.createdAt}>
-        {isLabelledReview && !hasFollowButton && <Tag icon={PenLine} label={t('post.review')} />}
+        {hasKindTag && <PostKindTag kind={post.kind} />}
         {author.status !== 'deleted' && hasFollowButton && (
-          <FollowButton user={{ ...author, followState }} variant="tonal" />
+          <FollowButton
+            user={{ ...author, followState, isPrivate: post.isAuthorPrivate }}
+            variant="tonal"
+            isCompact={isNarrow}
+          />
         )}
         <IconButton
           icon={Ellipsis}
@@ -82,7 +92,7 @@ export const PostCard = memo(function PostCard({
         post={post}
         hidesBook={hidesBook}
         showsFullText={!!detailHandlers}
-        ratingCaption={isLabelledReview && hasFollowButton ? t('post.review') : undefined}
+        ratingCaption={hasKindLabel && !hasKindTag ? t('post.review') : undefined}
         onTextPress={detailHandlers ? undefined : () => pushScreen('PostDetail', { postId })}
       />
       {post.status === 'hidden' && <HiddenNotice targetType="post" style={styles.notice} />}

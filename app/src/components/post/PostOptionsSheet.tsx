@@ -16,11 +16,8 @@ import { usePushScreen } from '../../hooks/feed/usePushScreen';
 import { useReport } from '../../hooks/moderation/useReport';
 import { useDeletePostMutation } from '../../hooks/posts/usePostMutations';
 import { useToast } from '../../hooks/ui/useToast';
-import {
-  useBlockMutation,
-  useFollowMutation,
-  useMuteMutation,
-} from '../../hooks/users/useRelationshipMutations';
+import { useBlockMutation, useMuteMutation } from '../../hooks/users/useRelationshipMutations';
+import { useToggleFollow } from '../../hooks/users/useToggleFollow';
 import { SendToChatSheet } from '../chat/SendToChatSheet';
 import { useClubPostOptions } from '../club/useClubPostOptions';
 import { OptionsSheet, type SheetOption } from '../ui/OptionsSheet';
@@ -45,7 +42,7 @@ export function PostOptionsSheet({
   const confirm = useConfirm();
   const pushScreen = usePushScreen();
   const { mutate: deletePost } = useDeletePostMutation();
-  const { mutate: setFollowState } = useFollowMutation();
+  const toggleFollow = useToggleFollow();
   const { mutate: setMute } = useMuteMutation();
   const { mutate: setBlock } = useBlockMutation();
   const [isSendSheetVisible, setIsSendSheetVisible] = useState(false);
@@ -101,7 +98,13 @@ export function PostOptionsSheet({
       {
         label: t(isFollowed ? 'post.follow.unfollow' : 'post.follow.state.none'),
         icon: isFollowed ? UserRoundMinus : UserRoundPlus,
-        onPress: () => setFollowState({ userId, followState: isFollowed ? 'none' : 'active' }),
+        onPress: () =>
+          void toggleFollow({
+            id: userId,
+            displayName: name,
+            followState: post.authorFollowState,
+            isPrivate: post.isAuthorPrivate,
+          }),
       },
       {
         label: t('post.mute.label'),

@@ -26,7 +26,7 @@ export function ProfilePostList({
   const pendingPosts = useListPendingPosts({ kind });
   const writeAction = {
     label: t(`profile.empty.${kind}.action`),
-    onPress: () => pushScreen('Composer', undefined),
+    onPress: () => pushScreen('Composer', { kind }),
   };
 
   return (
@@ -34,6 +34,7 @@ export function ProfilePostList({
       {...listProps}
       query={user.isContentVisible ? query : null}
       pendingPosts={isOwn ? pendingPosts : []}
+      hidesFollow
       empty={
         user.isContentVisible ? (
           <EmptyState

@@ -14,13 +14,13 @@ import { Tag } from '../ui/Tag';
 export function DeviceCard({ session }: { session: DeviceSession }): ReactElement {
   const { t } = useTranslation();
   const styles = useStyles();
-  const { formatRelativeTime } = useFormatters();
+  const { formatTimeAgo } = useFormatters();
   const confirm = useConfirm();
   const revokeMutation = useRevokeSessionMutation();
   const device = session.deviceName || t('settings.devices.unknown');
   const activityLines = [
-    t('settings.devices.signedIn', { date: formatRelativeTime(session.createdAt) }),
-    t('settings.devices.lastUsed', { date: formatRelativeTime(session.lastUsedAt) }),
+    t('settings.devices.signedIn', { date: formatTimeAgo(session.createdAt) }),
+    t('settings.devices.lastUsed', { date: formatTimeAgo(session.lastUsedAt) }),
   ];
 
   async function confirmRevocation(): Promise<void> {

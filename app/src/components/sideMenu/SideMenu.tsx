@@ -1,6 +1,8 @@
 import { useNavigation } from '@react-navigation/native';
 import Bell from 'lucide-react-native/icons/bell';
 import BookMarked from 'lucide-react-native/icons/book-marked';
+import Bookmark from 'lucide-react-native/icons/bookmark';
+import FileText from 'lucide-react-native/icons/file-text';
 import Moon from 'lucide-react-native/icons/moon';
 import Settings from 'lucide-react-native/icons/settings';
 import ShieldCheck from 'lucide-react-native/icons/shield-check';
@@ -14,11 +16,13 @@ import { usePreferences } from '../../context/PreferencesContext';
 import { useSideMenu } from '../../context/SideMenuContext';
 import { useTheme } from '../../context/ThemeContext';
 import { useLegalTexts } from '../../hooks/account/useLegalTexts';
+import { useSavedDrafts } from '../../hooks/drafts/useSavedDrafts';
 import { useUnreadNotificationCount } from '../../hooks/notifications/useUnreadNotificationCount';
 import { createStyles } from '../../hooks/ui/createStyles';
 import { useFormatters } from '../../hooks/ui/useFormatters';
 import { useCurrentUser } from '../../hooks/users/useCurrentUser';
 import { SignOutRow } from '../auth/SignOutRow';
+import { GoalMenuRow } from '../statistics/GoalMenuRow';
 import { Button } from '../ui/Button';
 import { CountBadge } from '../ui/CountBadge';
 import { Divider } from '../ui/Divider';
@@ -40,6 +44,7 @@ export function SideMenu(): ReactElement {
   const { read, reading, want } = useCurrentUser().shelfCounts;
   const isModerator = useCurrentUser().role === 'moderator';
   const legalTexts = useLegalTexts();
+  const draftCount = useSavedDrafts().length;
   const unreadCount = useUnreadNotificationCount();
 
   return (
@@ -66,6 +71,20 @@ export function SideMenu(): ReactElement {
           trailing={null}
           onPress={() => navigate('MyLibrary')}
         />
+        <ListRow
+          icon={Bookmark}
+          label={t('savedPosts.title')}
+          trailing={null}
+          onPress={() => navigate('SavedPosts')}
+        />
+        <ListRow
+          icon={FileText}
+          label={t('drafts.title')}
+          value={draftCount > 0 ? formatNumber(draftCount) : undefined}
+          trailing={null}
+          onPress={() => navigate('Drafts')}
+        />
+        <GoalMenuRow />
         <ListRow
           icon={UserRoundSearch}
           label={t('navigation.menu.findReaders')}

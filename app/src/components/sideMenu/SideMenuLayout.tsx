@@ -54,6 +54,16 @@ export function SideMenuLayout({ children }: { children: ReactNode }): ReactElem
     return () => subscription.remove();
   }, [controls, isVisible]);
 
+  useEffect(() => {
+    if (!isVisible || Platform.OS !== 'web') return undefined;
+    // A dialog over the menu stops this event at the document, so it alone closes.
+    function handleKeyUp({ key }: KeyboardEvent): void {
+      if (key === 'Escape') controls.closeSideMenu();
+    }
+    window.addEventListener('keyup', handleKeyUp);
+    return () => window.removeEventListener('keyup', handleKeyUp);
+  }, [controls, isVisible]);
+
   return (
     <SideMenuContext value={controls}>
       <View

@@ -1,13 +1,11 @@
 import type { ReactElement } from 'react';
 import { ScrollView, View, type StyleProp, type ViewStyle } from 'react-native';
-import { useSafeAreaFrame } from 'react-native-safe-area-context';
 import { createStyles } from '../../hooks/ui/createStyles';
 import { useFormatters } from '../../hooks/ui/useFormatters';
+import { useIsNarrow } from '../../hooks/ui/useIsNarrow';
 import { CountBadge } from './CountBadge';
 import { Pressable } from './Pressable';
 import { Text } from './Text';
-
-const NARROW_WINDOW_WIDTH = 360;
 
 interface PillTabsProps<Value extends string> {
   tabs: readonly { value: Value; label: string; count?: number; badgeCount?: number }[];
@@ -25,7 +23,7 @@ export function PillTabs<Value extends string>({
 }: PillTabsProps<Value>): ReactElement {
   const { formatNumber } = useFormatters();
   const styles = useStyles();
-  const textVariant = useSafeAreaFrame().width < NARROW_WINDOW_WIDTH ? 'smallStrong' : 'label';
+  const textVariant = useIsNarrow() ? 'smallStrong' : 'label';
   return (
     <View style={[styles.track, style]}>
       <ScrollView

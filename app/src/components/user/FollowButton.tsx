@@ -1,14 +1,20 @@
-import type { UserListItem } from '@derkenar/contract';
+import Clock from 'lucide-react-native/icons/clock';
+import UserRoundCheck from 'lucide-react-native/icons/user-round-check';
+import UserRoundPlus from 'lucide-react-native/icons/user-round-plus';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { StyleProp, ViewStyle } from 'react-native';
-import { useConfirm } from '../../context/ConfirmDialogContext';
 import { useAccount } from '../../context/AccountContext';
-import { useFollowMutation } from '../../hooks/users/useRelationshipMutations';
+import { useToggleFollow, type FollowTarget } from '../../hooks/users/useToggleFollow';
 import { Button } from '../ui/Button';
+import { IconButton } from '../ui/IconButton';
+
+const STATE_ICONS = { none: UserRoundPlus, requested: Clock, active: UserRoundCheck };
 
 interface FollowButtonProps {
-  user: Pick<UserListItem, 'id' | 'displayName' | 'followState'> & { isPrivate?: boolean };
+  user: FollowTarget;
+  /** Shows an icon instead of the label. */
+  isCompact?: boolean;
   size?: 'small' | 'medium';
   /** The look before following. */
   variant?: 'primary' | 'tonal';
@@ -19,6 +25,7 @@ interface FollowButtonProps {
 /** Follows, requests, withdraws or unfollows. Renders nothing for the viewer's own account. */
 export function FollowButton({
   user,
+  isCompact,
   size = 'small',
   variant = 'primary',
   onFollow,
@@ -26,37 +33,35 @@ export function FollowButton({
 }: FollowButtonProps): ReactElement | null {
   const { t } = useTranslation();
   const { accountId } = useAccount();
-  const confirm = useConfirm();
-  const { mutate: setFollowState } = useFollowMutation();
-  const { id: userId, displayName: name, followState, isPrivate } = user;
-  if (userId === accountId) return null;
+  const toggleFollow = useToggleFollow();
+  const { displayName, followState } = user;
+  if (user.id === accountId) return null;
 
-  async function toggleFollow(): Promise<void> {
-    if (followState === 'none') {
-      onFollow?.();
-      setFollowState({ userId, followState: isPrivate ? 'requested' : 'active' });
-      return;
-    }
-    // Following a private account again needs its approval, so this cannot be undone.
-    const isConfirmed =
-      !(isPrivate && followState === 'active') ||
-      (await confirm({
-        title: t('post.follow.confirmTitle'),
-        message: t('post.follow.confirmMessage', { name }),
-        confirmLabel: t('post.follow.unfollow'),
-        destructive: true,
-      }));
-    if (isConfirmed) setFollowState({ userId, followState: 'none' });
+  function handlePress(): void {
+    if (followState === 'none') onFollow?.();
+    void toggleFollow(user);
   }
 
   const label = t(`post.follow.state.${followState}`);
+  const accessibleName = t('common.labelWithValue', { label, value: displayName });
+  if (isCompact) {
+    return (
+      <IconButton
+        icon={STATE_ICONS[followState]}
+        variant="tonal"
+        label={accessibleName}
+        onPress={handlePress}
+        style={style}
+      />
+    );
+  }
   return (
     <Button
       label={label}
-      aria-label={t('common.labelWithValue', { label, value: name })}
+      aria-label={accessibleName}
       size={size}
       variant={followState === 'none' ? variant : 'secondary'}
-      onPress={() => void toggleFollow()}
+      onPress={handlePress}
       style={style}
     />
   );

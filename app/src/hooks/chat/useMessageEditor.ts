@@ -4,9 +4,11 @@ import { useAccount } from '../../context/AccountContext';
 import { createQuote } from '../../services/chat/history';
 import type { ChatMessage } from '../../services/chat/messageRows';
 import type { LocalPhoto } from '../../services/photos/preparePhoto';
+import { WHOLE_BOOK_MARK, type SpoilerMark } from '../../services/spoilerMark';
 import { validateText } from '../composer/validateText';
 import { useErrorToast } from '../network/useErrorToast';
 import { useDraftPause } from '../outbox/useDraftActions';
+import { useSpoilerControl, type SpoilerControl } from '../spoiler/useSpoilerControl';
 import { useChangeMessageMutation } from './useChatMutations';
 import { useDraftText } from './useDraftText';
 import { useSendMessage } from './useSendMessage';
@@ -32,18 +34,21 @@ interface MessageEditor {
   setText: (text: string) => void;
   attachments: Attachment[];
   setAttachments: (attachments: Attachment[]) => void;
+  spoiler: SpoilerControl;
   errorMessage: string | undefined;
   canSubmit: boolean;
   submitMessage: () => Promise<void>;
 }
 
+function getSharedBook([attachment]: Attachment[]): BookSummary | undefined {
+  return attachment && 'book' in attachment ? attachment.book : undefined;
+}
+
 /** The state of the input bar. An edit has its own text, so the unsent draft returns after it. */
-export function useMessageEditor({
-  conversationId,
-  target,
-  onClearTarget,
-  onSent,
-}: MessageEditorOptions): MessageEditor {
+export function useMessageEditor(
+  { conversationId, target, onClearTarget, onSent }: MessageEditorOptions,
+  clubBook: BookSummary | null,
+): MessageEditor {
   const { outbox } = useAccount();
   const showError = useErrorToast();
   const sendMessage = useSendMessage();
@@ -52,6 +57,9 @@ export function useMessageEditor({
   const [draftText, setDraftText] = useDraftText(conversationId);
   const [attachments, setAttachments] = useState<Attachment[]>([]);
   const [edit, setEdit] = useState<{ target: EditorTarget | null; text: string }>();
+  const [spoilerMark, setSpoilerMark] = useState<SpoilerMark | null>(null);
+  const sharedBook = getSharedBook(attachments);
+  const spoiler = useSpoilerControl(sharedBook ?? clubBook, spoilerMark, setSpoilerMark);
   const editedMessage = target?.mode === 'edit' ? target.message : null;
   useDraftPause(editedMessage?.pending && editedMessage.id);
 
@@ -64,6 +72,13 @@ export function useMessageEditor({
     if (editedMessage) return setEdit({ target, text: nextText });
     setDraftText(nextText);
     emitTyping(nextText);
+  }
+
+  function changeAttachments(nextAttachments: Attachment[]): void {
+    // The marked page belongs to the previous book.
+    if (spoilerMark && getSharedBook(nextAttachments) !== sharedBook)
+      setSpoilerMark(WHOLE_BOOK_MARK);
+    setAttachments(nextAttachments);
   }
 
   async function saveEdit(message: ChatMessage): Promise<void> {
@@ -79,18 +94,29 @@ export function useMessageEditor({
   async function sendDraft(): Promise<void> {
     const [firstAttachment, ...otherAttachments] = attachments;
     const replyTo = target && createQuote(target.message);
+    const contents = [
+      { ...firstAttachment, text, replyTo, spoilerMark },
+      // Each photo is marked too, and names the same book.
+      ...otherAttachments.map(attachment =>
+        spoilerMark && 'photo' in attachment
+          ? { ...attachment, spoilerMark, book: sharedBook }
+          : attachment,
+      ),
+    ];
     setText('');
     setAttachments([]);
+    setSpoilerMark(null);
     onClearTarget();
     let queuedCount = 0;
     try {
-      for (const content of [{ ...firstAttachment, text, replyTo }, ...otherAttachments]) {
+      for (const content of contents) {
         await sendMessage(conversationId, content);
         queuedCount += 1;
       }
       onSent();
     } catch (error) {
       showError(error);
+      setSpoilerMark(current => current ?? spoilerMark);
       if (queuedCount === 0) setDraftText(typed => [text, typed].filter(Boolean).join('\n'));
       setAttachments(added => [...attachments.slice(queuedCount), ...added]);
     }
@@ -100,9 +126,13 @@ export function useMessageEditor({
     text,
     setText,
     attachments,
-    setAttachments,
+    setAttachments: changeAttachments,
+    spoiler,
     errorMessage,
-    canSubmit: (isValid || isAttachmentOnly) && !changeMessage.isPending,
+    canSubmit:
+      (isValid || isAttachmentOnly) &&
+      !changeMessage.isPending &&
+      (!!editedMessage || !spoiler.errorMessage),
     submitMessage: () => (editedMessage ? saveEdit(editedMessage) : sendDraft()),
   };
 }

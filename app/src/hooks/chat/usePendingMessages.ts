@@ -2,6 +2,7 @@ import type { Message } from '@derkenar/contract';
 import { useMemo, useSyncExternalStore } from 'react';
 import { useAccount } from '../../context/AccountContext';
 import type { ChatMessage } from '../../services/chat/messageRows';
+import { toSpoilerFields } from '../../services/spoilerMark';
 import { useIsOffline } from '../network/useIsOffline';
 import { useReconnect } from '../network/useReconnect';
 import { useDraftActions } from '../outbox/useDraftActions';
@@ -10,6 +11,7 @@ import { useCurrentUser } from '../users/useCurrentUser';
 
 const UNSENT_FIELDS = {
   clubId: null,
+  pollId: null,
   status: 'visible',
   photoUrl: null,
   reactions: [],
@@ -42,6 +44,7 @@ export function usePendingMessages(conversationId: string): ChatMessage[] {
             createdAt,
             payload: {
               photos: [photo],
+              spoilerMark,
               ...content
             },
           }) => {
@@ -49,6 +52,8 @@ export function usePendingMessages(conversationId: string): ChatMessage[] {
             return {
               ...UNSENT_FIELDS,
               ...content,
+              ...toSpoilerFields(spoilerMark),
+              isSpoiler: !!spoilerMark,
               id: entryId,
               attachment: photo ? 'photo' : getSharedKind(content),
               idempotencyKey: entryId,

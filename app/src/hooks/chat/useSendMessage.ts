@@ -2,6 +2,7 @@ import type { BookSummary } from '@derkenar/contract';
 import { useAccount } from '../../context/AccountContext';
 import type { Quote } from '../../services/chat/history';
 import type { LocalPhoto } from '../../services/photos/preparePhoto';
+import type { SpoilerMark } from '../../services/spoilerMark';
 
 interface MessageContent {
   text?: string;
@@ -9,6 +10,7 @@ interface MessageContent {
   postId?: string;
   book?: BookSummary | null;
   replyTo?: Quote | null;
+  spoilerMark?: SpoilerMark | null;
 }
 
 /** Returns a function that queues a message. It rejects if the device could not store it. */
@@ -17,7 +19,7 @@ export function useSendMessage(): (
   content: MessageContent,
 ) => Promise<void> {
   const { outbox } = useAccount();
-  return async (conversationId, { text = '', photo, postId, book, replyTo }) => {
+  return async (conversationId, { text = '', photo, postId, book, replyTo, spoilerMark }) => {
     const photos = photo
       ? [{ ...photo, path: await outbox.files.importFile(photo.uri), altText: '', mediaId: null }]
       : [];
@@ -28,6 +30,7 @@ export function useSendMessage(): (
       sharedPostId: postId ?? null,
       sharedBook: book ?? null,
       replyTo: replyTo ?? null,
+      spoilerMark,
     });
   };
 }

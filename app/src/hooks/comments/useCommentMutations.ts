@@ -5,6 +5,7 @@ import { useAccount } from '../../context/AccountContext';
 import type { CacheUpdate } from '../../services/cache/cacheUpdate';
 import { updateComments } from '../../services/cache/commentCache';
 import { postKeys, updateCommentCount } from '../../services/cache/postCache';
+import type { SpoilerMark } from '../../services/spoilerMark';
 import { useErrorToast } from '../network/useErrorToast';
 import { useOptimisticMutation, type Mutation } from '../network/useOptimisticMutation';
 
@@ -13,6 +14,7 @@ interface CommentDraft {
   text: string;
   /** The published comment or reply being answered. */
   replyTo?: Pick<Comment, 'id' | 'parentId'> | null;
+  spoilerMark?: SpoilerMark | null;
 }
 
 /**
@@ -22,10 +24,10 @@ interface CommentDraft {
 export function useSubmitComment(): (draft: CommentDraft, entryId?: string) => Promise<void> {
   const { outbox } = useAccount();
   return useCallback(
-    async ({ postId, text, replyTo }, entryId) => {
+    async ({ postId, text, replyTo, spoilerMark }, entryId) => {
       const parentId = replyTo?.parentId ?? replyTo?.id ?? null;
       if (entryId) await outbox.editEntry('createComment', entryId, old => ({ ...old, text }));
-      else await outbox.addEntry('createComment', { postId, parentId, text });
+      else await outbox.addEntry('createComment', { postId, parentId, text, spoilerMark });
     },
     [outbox],
   );

@@ -2,6 +2,7 @@ import { commentRoutes, type Comment, type Page } from '@derkenar/contract';
 import { useMemo } from 'react';
 import { useAccount } from '../../context/AccountContext';
 import { commentKeys, insertInThread } from '../../services/cache/commentCache';
+import { toSpoilerFields } from '../../services/spoilerMark';
 import { usePagedQuery, type PagedQuery } from '../network/usePagedQuery';
 import { useDrafts, type DraftState } from '../outbox/useDrafts';
 import { useCurrentUser } from '../users/useCurrentUser';
@@ -27,6 +28,7 @@ export function useCommentsQuery(postId: string): PagedQuery<ThreadComment, Page
         .filter(({ payload }) => payload.postId === postId)
         .map(({ payload, createdAt, ...draft }): ThreadComment => ({
           ...payload,
+          ...toSpoilerFields(payload.spoilerMark),
           id: draft.entryId,
           authorId: author.id,
           author,

@@ -1,16 +1,20 @@
-import { normalizeText } from '@derkenar/contract';
+import { normalizeText, type BookSummary } from '@derkenar/contract';
 import { useCallback, useState, type RefObject } from 'react';
 import type { TextInput } from 'react-native';
+import type { SpoilerMark } from '../../services/spoilerMark';
 import { useEditCommentMutation, useSubmitComment } from '../comments/useCommentMutations';
 import type { ThreadComment } from '../comments/useCommentsQuery';
 import { useErrorToast } from '../network/useErrorToast';
 import { useDraftPause } from '../outbox/useDraftActions';
+import { useSpoilerControl, type SpoilerControl } from '../spoiler/useSpoilerControl';
 import { useDiscardGuard } from './useDiscardGuard';
 
 export interface CommentEditor {
   text: string;
   setText: (text: string) => void;
   replyTarget: ThreadComment | null;
+  /** The mark of the new comment. An edit keeps its comment's mark. */
+  spoiler: SpoilerControl;
   isEditing: boolean;
   isSubmitting: boolean;
   startReply: (comment: ThreadComment) => void;
@@ -43,6 +47,7 @@ function setReplyTarget(comment: NewComment, replyTo: ThreadComment | null): New
 /** The state of the comment input. A new comment and each edit keep their own text. */
 export function useCommentEditor(
   postId: string,
+  book: BookSummary | null,
   inputRef: RefObject<TextInput | null>,
 ): CommentEditor {
   const showError = useErrorToast();
@@ -52,6 +57,8 @@ export function useCommentEditor(
   // The first edit is in the input. Starting another suspends it until that one ends.
   const [edits, setEdits] = useState<{ comment: ThreadComment; text: string }[]>([]);
   const [isSubmitting, setIsSubmitting] = useState(false);
+  const [spoilerMark, setSpoilerMark] = useState<SpoilerMark | null>(null);
+  const spoiler = useSpoilerControl(book, spoilerMark, setSpoilerMark);
   const [edit, ...suspendedEdits] = edits;
   const { text } = edit ?? newComment;
 
@@ -87,7 +94,8 @@ export function useCommentEditor(
   }
 
   async function queueComment(): Promise<void> {
-    await submitComment({ postId, ...newComment });
+    await submitComment({ postId, spoilerMark, ...newComment });
+    setSpoilerMark(null);
     // Anything typed while the comment was being stored stays in the input.
     setNewComment(current => ({ replyTo: null, text: current.text.replace(text, '') }));
   }
@@ -110,6 +118,7 @@ export function useCommentEditor(
         ? setEdits([{ ...edit, text: nextText }, ...suspendedEdits])
         : setNewComment({ ...newComment, text: nextText }),
     replyTarget: newComment.replyTo,
+    spoiler,
     isEditing: !!edit,
     isSubmitting,
     startReply,

@@ -1,25 +1,31 @@
-import { normalizeText, postTextSchema } from '@derkenar/contract';
+import { normalizeText } from '@derkenar/contract';
 import { useNavigation } from '@react-navigation/native';
 import { useFormik } from 'formik';
 import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useAccount } from '../../context/AccountContext';
 import { findPostRefusal } from '../../services/api/findPostRefusal';
+import type { PostDraft } from '../../services/drafts/postDraft';
+import { toSpoilerInput } from '../../services/spoilerMark';
+import { useDraftAutosave } from '../drafts/useDraftAutosave';
 import { useErrorToast } from '../network/useErrorToast';
 import { useIsOffline } from '../network/useIsOffline';
 import { useDraftPause } from '../outbox/useDraftActions';
-import { useSubmitPost, type PostDraft } from '../posts/usePendingPosts';
+import { useSubmitPost } from '../posts/usePendingPosts';
 import { useEditPostMutation } from '../posts/usePostMutations';
+import { useSpoilerControl, type SpoilerControl } from '../spoiler/useSpoilerControl';
 import { useToast } from '../ui/useToast';
 import { useDiscardGuard } from './useDiscardGuard';
 import type { ComposerParams } from './useInitialDraft';
-import { altTextSchema, validateText } from './validateText';
+import { validateDraft } from './validateDraft';
 
 interface ComposerForm {
   draft: PostDraft;
   updateDraft: (fields: Partial<PostDraft>) => void;
-  /** Why the draft cannot be shared, unless it is merely blank. */
+  spoiler: SpoilerControl;
   errorMessage: string | undefined;
+  /** What the draft still lacks, unless it is blank. */
+  requirement: string | undefined;
   canSubmit: boolean;
   isSubmitting: boolean;
   submitDraft: () => void;
@@ -28,7 +34,7 @@ interface ComposerForm {
 /** Holds the draft, queues or saves it, and closes the screen only once it is stored. */
 export function useComposerForm(
   initialDraft: PostDraft,
-  { postId, outboxEntryId }: ComposerParams,
+  { postId, outboxEntryId, draftId }: ComposerParams,
 ): ComposerForm {
   const { t } = useTranslation();
   const { showInfo } = useToast();
@@ -41,16 +47,29 @@ export function useComposerForm(
   const [isStored, setIsStored] = useState(false);
   const [refusal, setRefusal] = useState<string>();
 
+  async function findRefusal({ text, quotation, book }: PostDraft): Promise<string | undefined> {
+    const texts = [quotation?.text ?? '', text].filter(item => item.trim() !== '');
+    const messages = await Promise.all(
+      texts.map(item => findPostRefusal(apiClient, { text: item, bookId: book?.id })),
+    );
+    return messages.find(Boolean);
+  }
+
   const { values, dirty, isSubmitting, setValues, submitForm } = useFormik({
     initialValues: initialDraft,
     onSubmit: async draft => {
       try {
         if (postId) {
-          await editPost({ postId, text: normalizeText(draft.text) });
+          // An unchanged mark is omitted, so that it keeps its edition.
+          const isSameMark = draft.spoilerMark?.page === initialDraft.spoilerMark?.page;
+          await editPost({
+            postId,
+            text: normalizeText(draft.text),
+            quotation: draft.quotation ?? undefined,
+            ...(!isSameMark && { isSpoiler: false, ...toSpoilerInput(draft.spoilerMark) }),
+          });
         } else {
-          const message = isOffline
-            ? undefined
-            : await findPostRefusal(apiClient, { text: draft.text, bookId: draft.book?.id });
+          const message = isOffline ? undefined : await findRefusal(draft);
           setRefusal(message);
           if (message) return;
           await submitPost(draft, outboxEntryId);
@@ -64,21 +83,30 @@ export function useComposerForm(
     },
   });
 
+  function updateDraft(fields: Partial<PostDraft>): void {
+    void setValues({ ...values, ...fields }, false);
+  }
+
+  const spoiler = useSpoilerControl(values.book, values.spoilerMark, spoilerMark =>
+    updateDraft({ spoilerMark }),
+  );
+  // An edit of a published or queued post is not kept as a draft, so leaving it asks first.
+  const isEdit = !!(postId ?? outboxEntryId);
+  const autosave = useDraftAutosave(isEdit || isStored ? null : values, draftId);
   useDraftPause(outboxEntryId);
-  useDiscardGuard(dirty && !isStored);
+  useDiscardGuard(dirty && !isStored && (isEdit || autosave.hasFailed));
   useEffect(() => {
     if (isStored) navigation.goBack();
   }, [isStored, navigation]);
 
-  const { isValid, errorMessage } = validateText(postTextSchema, values.text);
-  const hasValidAltTexts = values.photos.every(
-    ({ altText }) => validateText(altTextSchema, altText).isValid,
-  );
+  const { isValid, errorMessage, requirement } = validateDraft(values, t);
   return {
     draft: values,
-    updateDraft: fields => void setValues({ ...values, ...fields }, false),
-    errorMessage: errorMessage ?? (hasValidAltTexts ? refusal : t('composer.altText.invalid')),
-    canSubmit: isValid && hasValidAltTexts && (dirty || !postId),
+    updateDraft,
+    spoiler,
+    errorMessage: errorMessage ?? refusal,
+    requirement,
+    canSubmit: isValid && !spoiler.errorMessage && (dirty || !postId),
     isSubmitting: isSubmitting || isStored,
     submitDraft: () => void submitForm(),
   };

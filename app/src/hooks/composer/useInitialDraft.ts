@@ -1,31 +1,44 @@
 import type { UseQueryResult } from '@tanstack/react-query';
 import { useState } from 'react';
+import { useAccount } from '../../context/AccountContext';
 import type { RootStackParamList } from '../../navigation/types';
 import { isNotFoundError } from '../../services/api/errors';
+import { EMPTY_QUOTATION, type PostDraft } from '../../services/drafts/postDraft';
 import { useBookQuery } from '../books/useBookQueries';
 import { useClubQuery } from '../clubs/useClubQueries';
-import { usePendingPosts, type PostDraft } from '../posts/usePendingPosts';
+import { usePendingPosts } from '../posts/usePendingPosts';
 import { usePostQuery } from '../posts/usePostQueries';
 
 export type ComposerParams = NonNullable<RootStackParamList['Composer']>;
 
-const EMPTY_DRAFT: PostDraft = { text: '', photos: [], book: null, rating: null, club: null };
+const EMPTY_DRAFT: PostDraft = {
+  text: '',
+  photos: [],
+  book: null,
+  rating: null,
+  club: null,
+  quotation: null,
+  spoilerMark: null,
+};
 
 interface InitialDraft {
   /** Undefined until its source has loaded, and constant from then on. */
   draft: PostDraft | undefined;
-  /** True when the post, queued post or book no longer exists. */
+  /** True when the post, queued post, draft or book no longer exists. */
   isMissing: boolean;
   sourceQuery: UseQueryResult;
 }
 
-/** Returns what the Composer starts with: a post, a queued post, a club, a rated book or nothing. */
+/** Returns what the Composer starts with: a post, a queued post, a draft, a club, a book or nothing. */
 export function useInitialDraft({
   bookId,
   clubId,
   postId,
   outboxEntryId,
+  draftId,
+  kind = bookId ? 'review' : 'text',
 }: ComposerParams): InitialDraft {
+  const { draftStore } = useAccount();
   const bookQuery = useBookQuery(bookId);
   const clubQuery = useClubQuery(clubId);
   const postQuery = usePostQuery(postId);
@@ -36,16 +49,34 @@ export function useInitialDraft({
     const { data: book } = bookQuery;
     const { data: club } = clubQuery;
     if (outboxEntryId) return pendingPosts.find(({ entryId }) => entryId === outboxEntryId);
+    if (draftId) return draftStore.getDrafts().find(({ id }) => id === draftId)?.draft;
     if (clubId) return club && { ...EMPTY_DRAFT, club: { id: club.id, name: club.name } };
-    if (book) return { ...EMPTY_DRAFT, book, rating: book.shelfEntry?.rating ?? null };
-    if (!post) return bookId || postId ? undefined : EMPTY_DRAFT;
+    if ((bookId && !book) || (postId && !post)) return undefined;
+    if (!post) {
+      const isReview = kind === 'review';
+      return {
+        ...EMPTY_DRAFT,
+        book: book ?? null,
+        rating: isReview ? (book?.shelfEntry?.rating ?? null) : null,
+        requiresRating: isReview,
+        quotation: kind === 'quotation' ? EMPTY_QUOTATION : null,
+      };
+    }
     const photos = post.photos.map(({ url, width, height, altText }) => ({
       uri: url,
       width,
       height,
       altText: altText ?? '',
     }));
-    return { text: post.text, photos, book: post.book, rating: post.rating, club: post.club };
+    return {
+      text: post.text,
+      photos,
+      book: post.book,
+      rating: post.rating,
+      club: post.club,
+      quotation: post.quotation,
+      spoilerMark: post.spoiler && { page: post.spoiler.page },
+    };
   }
 
   const [draft, setDraft] = useState(buildDraft);
@@ -53,6 +84,6 @@ export function useInitialDraft({
   if (loadedDraft !== draft) setDraft(loadedDraft);
 
   const sourceQuery = postId ? postQuery : clubId ? clubQuery : bookQuery;
-  const isMissing = !draft && (!!outboxEntryId || isNotFoundError(sourceQuery.error));
+  const isMissing = !draft && (!!(outboxEntryId ?? draftId) || isNotFoundError(sourceQuery.error));
   return { draft, isMissing, sourceQuery };
 }

@@ -1,8 +1,13 @@
 import type { Post } from '@derkenar/contract';
 import type { UseQueryResult } from '@tanstack/react-query';
-import { useEffect, useMemo } from 'react';
+import { useCallback, useEffect, useMemo } from 'react';
+import { useAccount } from '../../context/AccountContext';
 import { isNotFoundError } from '../../services/api/errors';
+import { refreshQueries } from '../../services/cache/cacheUpdate';
+import { commentKeys } from '../../services/cache/commentCache';
+import { postKeys } from '../../services/cache/postCache';
 import { useCommentsQuery, type ThreadComment } from '../comments/useCommentsQuery';
+import { useInboxChangeListener } from '../notifications/useInboxChangeListener';
 import { usePostQuery } from '../posts/usePostQueries';
 import type { ListQuery } from '../ui/useListPaging';
 
@@ -48,6 +53,15 @@ export function usePostThread(postId: string, linkedCommentId?: string): PostThr
   useEffect(() => {
     if (needsNextPage) void fetchNextPage();
   }, [needsNextPage, fetchNextPage, items.length]);
+
+  // The event does not name its post.
+  const { queryClient } = useAccount();
+  useInboxChangeListener(
+    useCallback(
+      () => refreshQueries(queryClient, [postKeys.detail(postId), commentKeys.byPost(postId)]),
+      [postId, queryClient],
+    ),
+  );
 
   function refetch(): Promise<{ isError: boolean }> {
     void postQuery.refetch();

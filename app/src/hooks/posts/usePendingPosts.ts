@@ -1,20 +1,9 @@
-import type { BookSummary, ClubReference } from '@derkenar/contract';
 import { useCallback, useMemo } from 'react';
 import { useAccount } from '../../context/AccountContext';
 import { findShelfEntry } from '../../services/cache/shelfLookup';
+import type { PostDraft } from '../../services/drafts/postDraft';
 import type { PayloadOf } from '../../services/outbox/registry';
-import type { LocalPhoto } from '../../services/photos/preparePhoto';
 import { useDrafts, type DraftState } from '../outbox/useDrafts';
-
-/** What the Composer submits. */
-export interface PostDraft {
-  text: string;
-  photos: (LocalPhoto & { altText: string })[];
-  book: BookSummary | null;
-  rating: number | null;
-  /** The audience; null for a public post. */
-  club: ClubReference | null;
-}
 
 /** A post in the outbox. Lists omit the server's copy of it, so the two never show together. */
 export type PendingPost = PostDraft & DraftState & { createdAt: string };
@@ -28,17 +17,29 @@ export function usePendingPosts(): PendingPost[] {
   return useMemo(
     () =>
       drafts
-        .map(({ payload: { text, photos, book, rating, club = null }, ...state }) => ({
-          ...state,
-          club,
-          text,
-          book,
-          rating,
-          photos: photos.flatMap(({ path, width, height, altText }) => {
-            const uri = outbox.files.getUri(path);
-            return uri ? [{ uri, width, height, altText }] : [];
+        .map(
+          ({
+            payload: {
+              text,
+              photos,
+              book,
+              rating,
+              club = null,
+              quotation = null,
+              spoilerMark = null,
+            },
+            ...state
+          }) => ({
+            ...state,
+            quotation,
+            spoilerMark,
+            club,
+            text,
+            book,
+            rating,
+            photos: outbox.files.resolvePhotos(photos),
           }),
-        }))
+        )
         .reverse(),
     [drafts, outbox],
   );
@@ -64,13 +65,11 @@ function mergePayloads(oldPayload: PostPayload, newPayload: PostPayload): PostPa
 export function useSubmitPost(): (draft: PostDraft, entryId?: string) => Promise<void> {
   const account = useAccount();
   return useCallback(
-    async ({ text, photos, book, rating, club }, entryId) => {
+    async ({ photos, book, ...fields }, entryId) => {
       const { outbox } = account;
       const payload: PostPayload = {
-        club,
-        text,
+        ...fields,
         book,
-        rating,
         previousEntry: book && findShelfEntry(account, book),
         photos: await Promise.all(
           photos.map(async ({ uri, ...photo }) => ({

@@ -1,4 +1,4 @@
-import { postRoutes, type CommentPolicy, type Post } from '@derkenar/contract';
+import { postRoutes, type CommentPolicy, type Post, type PostChange } from '@derkenar/contract';
 import { useCallback } from 'react';
 import { useAccount } from '../../context/AccountContext';
 import { updatePost } from '../../services/cache/postCache';
@@ -16,14 +16,14 @@ export function useSetLike(): (postId: string, isLiked: boolean) => void {
 }
 
 /** Edits a published post. Await `mutateAsync` to keep the text on screen if it fails. */
-export function useEditPostMutation(): Mutation<{ postId: string; text: string }, Post> {
+export function useEditPostMutation(): Mutation<PostChange & { postId: string }, Post> {
   return useOptimisticMutation({
     scope: 'posts',
-    send: ({ postId, text }, apiClient) =>
-      apiClient.call(postRoutes.editPost, { params: { id: postId }, body: { text } }),
+    send: ({ postId, ...body }, apiClient) =>
+      apiClient.call(postRoutes.editPost, { params: { id: postId }, body }),
     getOptimisticUpdates: ({ postId, text }) => updatePost(postId, post => ({ ...post, text })),
-    getResultUpdates: ({ id, text, editedAt }) =>
-      updatePost(id, post => ({ ...post, text, editedAt })),
+    getResultUpdates: ({ id, text, quotation, spoiler, spoilerPage, editedAt }) =>
+      updatePost(id, post => ({ ...post, text, quotation, spoiler, spoilerPage, editedAt })),
   });
 }
 

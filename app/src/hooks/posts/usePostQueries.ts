@@ -62,12 +62,29 @@ export function useUserPostsQuery(
   });
 }
 
-export function useBookReviewsQuery(bookId: string): PagedQuery<Post> {
+const BOOK_POST_LISTS = {
+  review: { getKey: postKeys.bookReviews, route: postRoutes.listBookReviews },
+  quotation: { getKey: postKeys.bookQuotations, route: postRoutes.listBookQuotations },
+};
+
+export function useBookPostsQuery(
+  bookId: string,
+  kind: keyof typeof BOOK_POST_LISTS,
+): PagedQuery<Post> {
+  const { apiClient } = useAccount();
+  const { getKey, route } = BOOK_POST_LISTS[kind];
+  return usePagedQuery({
+    queryKey: getKey(bookId),
+    fetchPage: (query, options) =>
+      apiClient.call(route, { params: { id: bookId }, query }, options),
+  });
+}
+
+export function useSavedPostsQuery(): PagedQuery<Post> {
   const { apiClient } = useAccount();
   return usePagedQuery({
-    queryKey: postKeys.bookReviews(bookId),
-    fetchPage: (query, options) =>
-      apiClient.call(postRoutes.listBookReviews, { params: { id: bookId }, query }, options),
+    queryKey: postKeys.saved,
+    fetchPage: (query, options) => apiClient.call(postRoutes.listSavedPosts, { query }, options),
   });
 }
 

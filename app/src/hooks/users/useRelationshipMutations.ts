@@ -1,6 +1,7 @@
 import { relationshipRoutes, type FollowState } from '@derkenar/contract';
 import { postKeys } from '../../services/cache/postCache';
 import {
+  removeFollowRequestNotification,
   removeFromFeeds,
   removeUserContent,
   updateFollowState,
@@ -47,6 +48,7 @@ export function useFollowerMutation(): Mutation<{ userId: string; isApproved: bo
       apiClient.call(isApproved ? approveFollower : removeFollower, { params: { id: userId } }),
     getOptimisticUpdates: ({ userId, isApproved }, { accountId }) => [
       removeUserRow(userKeys.followRequests, userId),
+      removeFollowRequestNotification(userId),
       updateProfile(userId, user => ({ ...user, followerState: isApproved ? 'active' : 'none' })),
       ...(isApproved ? [] : [removeUserRow(userKeys.followers(accountId), userId)]),
     ],

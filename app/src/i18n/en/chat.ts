@@ -26,7 +26,7 @@ export const chat: typeof turkish = {
     action: 'Go back',
     unsent: 'Your unsent messages',
   },
-  attachment: { photo: 'Photo', post: 'Post', book: 'Book' },
+  attachment: { poll: 'Poll', photo: 'Photo', post: 'Post', book: 'Book' },
   placeholder: {
     deleted: 'This message was deleted',
     hidden: 'This message was hidden',

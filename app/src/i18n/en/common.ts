@@ -40,6 +40,14 @@ export const common: typeof turkish = {
     none: 'Not rated',
     clear: 'Remove rating',
   },
+  timeAgo: {
+    now: 'just now',
+    minutes_one: '{{count}} minute ago',
+    minutes_other: '{{count}} minutes ago',
+    hours_one: '{{count}} hour ago',
+    hours_other: '{{count}} hours ago',
+    yesterday: 'yesterday',
+  },
   time: {
     now: 'now',
     minutes: '{{count}}m',

@@ -2,11 +2,18 @@ import type { composer as turkish } from '../tr/composer';
 
 export const composer: typeof turkish = {
   title: 'New post',
+  reviewTitle: 'New review',
   submit: 'Share',
   textLabel: 'Post text',
   placeholder: 'What are you reading? What stayed with you?',
   bookPlaceholder: 'What did this book leave you with?',
-  textOnly: 'You can edit the text only.',
+  textOnly: 'The book and photos can’t be changed.',
+  missing: {
+    text: 'Write a few words to share this.',
+    quotation: 'Write the quote to share it.',
+    book: 'Choose the book to share this.',
+    rating: 'Rate the book to share your review.',
+  },
   mentionHint: 'Mentions this reader',
   audience: { everyone: 'Everyone', followers: 'Your followers' },
   offline: 'Keep writing; we’ll send it once you’re online.',
@@ -26,6 +33,7 @@ export const composer: typeof turkish = {
   },
   rating: {
     label: 'Rating',
+    requiredHint: 'How many stars would you give this book?',
     unratedHint: 'Add a rating to make this a review, shown on the book’s page too.',
     ratedHint: 'Shown as a review on the book’s page; the book moves to your Read shelf.',
   },

@@ -8,7 +8,7 @@ export const profile: typeof turkish = {
   muted: 'Muted',
   request: 'Wants to follow you',
   blocked: '{{name}} is blocked.',
-  tabs: { review: 'Reviews', text: 'Posts' },
+  tabs: { review: 'Reviews', text: 'Posts', quotation: 'Quotes' },
   empty: {
     review: {
       title: 'No reviews yet',
@@ -21,6 +21,12 @@ export const profile: typeof turkish = {
       own: 'Share a line that stayed with you, or a photo.',
       other: 'When this reader posts something, it will appear here.',
       action: 'Write a post',
+    },
+    quotation: {
+      title: 'No quotes yet',
+      own: 'Collect the lines you underline here.',
+      other: 'When this reader shares a quote, it will appear here.',
+      action: 'Add a quote',
     },
   },
   locked: {

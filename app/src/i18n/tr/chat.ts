@@ -24,7 +24,7 @@ export const chat = {
     action: 'Geri dön',
     unsent: 'Gönderilmeyen mesajların',
   },
-  attachment: { photo: 'Fotoğraf', post: 'Gönderi', book: 'Kitap' },
+  attachment: { poll: 'Anket', photo: 'Fotoğraf', post: 'Gönderi', book: 'Kitap' },
   placeholder: {
     deleted: 'Bu mesaj silindi',
     hidden: 'Bu mesaj gizlendi',

@@ -38,6 +38,14 @@ export const common = {
     none: 'Puan verilmedi',
     clear: 'Puanı kaldır',
   },
+  timeAgo: {
+    now: 'az önce',
+    minutes_one: '{{count}} dakika önce',
+    minutes_other: '{{count}} dakika önce',
+    hours_one: '{{count}} saat önce',
+    hours_other: '{{count}} saat önce',
+    yesterday: 'dün',
+  },
   time: {
     now: 'şimdi',
     minutes: '{{count}} dk',

@@ -1,10 +1,17 @@
 export const composer = {
   title: 'Yeni gönderi',
+  reviewTitle: 'İnceleme yaz',
   submit: 'Paylaş',
   textLabel: 'Gönderi metni',
   placeholder: 'Ne okuyorsun, aklında ne kaldı?',
   bookPlaceholder: 'Bu kitap sende ne bıraktı?',
-  textOnly: 'Yalnızca metni düzenleyebilirsin.',
+  textOnly: 'Kitap ve fotoğraflar değiştirilemez.',
+  missing: {
+    text: 'Paylaşmak için birkaç kelime yaz.',
+    quotation: 'Paylaşmak için alıntıyı yaz.',
+    book: 'Paylaşmak için kitabı seç.',
+    rating: 'İncelemeni paylaşmak için kitaba puan ver.',
+  },
   mentionHint: 'Bu okurdan bahseder',
   audience: { everyone: 'Herkese açık', followers: 'Takipçilerine açık' },
   offline: 'Yazmaya devam et; bağlanınca göndeririz.',
@@ -24,6 +31,7 @@ export const composer = {
   },
   rating: {
     label: 'Puanın',
+    requiredHint: 'Bu kitaba kaç yıldız verirsin?',
     unratedHint: 'Puan verirsen gönderin inceleme olur ve kitabın sayfasında da görünür.',
     ratedHint: 'İnceleme olarak kitabın sayfasında görünür; kitap Okudum rafına geçer.',
   },

@@ -6,7 +6,7 @@ export const profile = {
   muted: 'Sessize alındı',
   request: 'Seni takip etmek istiyor',
   blocked: '{{name}} engellendi.',
-  tabs: { review: 'İncelemeler', text: 'Gönderiler' },
+  tabs: { review: 'İncelemeler', text: 'Gönderiler', quotation: 'Alıntılar' },
   empty: {
     review: {
       title: 'Henüz inceleme yok',
@@ -19,6 +19,12 @@ export const profile = {
       own: 'Aklında kalan bir cümleyi ya da bir fotoğrafı paylaş.',
       other: 'Bu okur bir şey paylaştığında burada görünecek.',
       action: 'Gönderi yaz',
+    },
+    quotation: {
+      title: 'Henüz alıntı yok',
+      own: 'Altını çizdiğin satırları burada biriktir.',
+      other: 'Bu okur bir alıntı paylaştığında burada görünecek.',
+      action: 'Alıntı ekle',
     },
   },
   locked: {

@@ -10,7 +10,7 @@ import { BookCredits } from '../../components/book/BookCredits';
 import { BookFacts } from '../../components/book/BookFacts';
 import { BookHero } from '../../components/book/BookHero';
 import { BookOptionsSheet } from '../../components/book/BookOptionsSheet';
-import { BookReviewList } from '../../components/book/BookReviewList';
+import { BookPostList } from '../../components/book/BookPostList';
 import { EditionList } from '../../components/book/EditionList';
 import { RatingSummary } from '../../components/book/RatingSummary';
 import { TranslationList } from '../../components/book/TranslationList';
@@ -22,7 +22,7 @@ import { ShelfEditorSheets } from '../../components/shelf/ShelfEditorSheets';
 import { Banner } from '../../components/ui/Banner';
 import { Divider } from '../../components/ui/Divider';
 import { EmptyState } from '../../components/ui/EmptyState';
-import { SectionHeader } from '../../components/ui/SectionHeader';
+import { PillTabs } from '../../components/ui/PillTabs';
 import { useBookQuery } from '../../hooks/books/useBookQueries';
 import { useShelfEditor } from '../../hooks/library/useShelfEditor';
 import type { RootStackScreenProps } from '../../navigation/types';
@@ -37,6 +37,7 @@ export function BookDetailScreen({
   const editor = useShelfEditor();
   const [isMenuVisible, setIsMenuVisible] = useState(false);
   const [isSendSheetVisible, setIsSendSheetVisible] = useState(false);
+  const [postKind, setPostKind] = useState<'review' | 'quotation'>('review');
   const book = query.data;
 
   // Shelf changes are cached under the id of the edition that absorbed a merged one.
@@ -94,12 +95,7 @@ export function BookDetailScreen({
           </>
         }
         renderList={listProps => (
-          <BookReviewList
-            {...listProps}
-            bookId={bookId}
-            headerQuery={query}
-            onWriteReview={writeReview}
-          />
+          <BookPostList {...listProps} kind={postKind} bookId={bookId} headerQuery={query} />
         )}
       >
         <View style={styles.sections}>
@@ -116,7 +112,15 @@ export function BookDetailScreen({
           {book.editionCount > 1 && <EditionList book={book} />}
           {book.editionCount > 1 && <TranslationList book={book} />}
           <BookCredits book={book} />
-          <SectionHeader title={t('book.reviews.title')} />
+          <PillTabs
+            tabs={[
+              { value: 'review', label: t('book.reviews.title') },
+              { value: 'quotation', label: t('quotation.listTitle') },
+            ]}
+            value={postKind}
+            onChange={setPostKind}
+            style={styles.tabs}
+          />
         </View>
       </DetailScreenLayout>
       <BookOptionsSheet
@@ -136,6 +140,7 @@ export function BookDetailScreen({
 }
 
 const styles = StyleSheet.create({
+  tabs: { marginVertical: 8 },
   divider: { marginVertical: 10 },
   // A SectionHeader brings its own vertical space.
   sections: { gap: 8, marginVertical: -8 },

@@ -13,14 +13,11 @@ export function ComposerScreen({
 }: RootStackScreenProps<'Composer'>): ReactElement {
   const { t } = useTranslation();
   const { draft, isMissing, sourceQuery } = useInitialDraft(params);
-  const headerProps = {
-    title: t(params.postId || params.outboxEntryId ? 'common.edit' : 'composer.title'),
-    onCancel: navigation.goBack,
-  };
-  if (draft) return <ComposerForm initialDraft={draft} params={params} {...headerProps} />;
+  if (draft)
+    return <ComposerForm initialDraft={draft} params={params} onCancel={navigation.goBack} />;
   return (
     <Screen>
-      <ScreenHeader {...headerProps} />
+      <ScreenHeader title={t('post.title')} onCancel={navigation.goBack} />
       <PostLoadState query={sourceQuery} isMissing={isMissing} />
     </Screen>
   );

@@ -6,7 +6,6 @@ import { FeedList, type FeedListHandle } from '../../components/feed/FeedList';
 import { Screen } from '../../components/layouts/Screen';
 import { OfflineBanner } from '../../components/network/OfflineBanner';
 import { PillTabs } from '../../components/ui/PillTabs';
-import { useClubSync } from '../../hooks/clubs/useClubSync';
 import { createStyles } from '../../hooks/ui/createStyles';
 import type { TabScreenProps } from '../../navigation/types';
 
@@ -19,8 +18,6 @@ export function FeedScreen({ navigation }: TabScreenProps<'Feed'>): ReactElement
   const activeListRef = useRef<FeedListHandle>(null);
   const [activeKind, setActiveKind] = useState<FeedTab>('following');
   const [mountedKinds, setMountedKinds] = useState([activeKind]);
-  // The first tab stays mounted for the whole session.
-  useClubSync();
 
   useEffect(
     () =>

@@ -31,7 +31,7 @@ export function PostDetailScreen({
   const { postQuery, isPostMissing, listQuery, rows } = usePostThread(postId, commentId);
   const listRef = useThreadScroll(rows, commentId);
   const inputRef = useRef<TextInput>(null);
-  const editor = useCommentEditor(postId, inputRef);
+  const editor = useCommentEditor(postId, postQuery.data?.book ?? null, inputRef);
   const { startReply, startEdit } = editor;
   const { data: post } = postQuery;
   const { accountId } = useAccount();

@@ -13,6 +13,7 @@ import { ProfileHeader } from '../../components/profile/ProfileHeader';
 import { ProfileOptionsSheet } from '../../components/profile/ProfileOptionsSheet';
 import { ProfilePostList } from '../../components/profile/ProfilePostList';
 import { ShelfCountCards } from '../../components/profile/ShelfCountCards';
+import { ProfileGoal } from '../../components/statistics/ProfileGoal';
 import { EmptyState } from '../../components/ui/EmptyState';
 import { PillTabs } from '../../components/ui/PillTabs';
 import { useShareLink } from '../../hooks/navigation/useShareLink';
@@ -21,7 +22,7 @@ import { useUserQuery } from '../../hooks/users/useUserQueries';
 import type { RootStackScreenProps } from '../../navigation/types';
 
 const BANNER_HEIGHT = 192;
-const TAB_KINDS = ['review', 'text'] as const;
+const TAB_KINDS = ['review', 'text', 'quotation'] as const;
 
 export function ProfileScreen({
   navigation,
@@ -97,6 +98,7 @@ export function ProfileScreen({
         {user.isContentVisible && (
           <>
             <ShelfCountCards user={user} isOwn={isOwn} />
+            {isOwn && <ProfileGoal />}
             <PillTabs
               tabs={TAB_KINDS.map(value => ({ value, label: t(`profile.tabs.${value}`) }))}
               value={kind}

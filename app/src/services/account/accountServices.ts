@@ -9,6 +9,7 @@ import { OptimisticUpdates } from '../cache/optimisticUpdates';
 import { startCachePersistence } from '../cache/persistence';
 import { createQueryClient } from '../cache/queryClient';
 import { startChatSync } from '../chat/chatSync';
+import { DraftStore } from '../drafts/draftStore';
 import { reportError } from '../errorReporting';
 import { commitOutcome, publishOptimisticUpdates } from '../outbox/cacheSync';
 import { Outbox } from '../outbox/outbox';
@@ -31,6 +32,7 @@ interface AccountServicesOptions {
 export interface AccountServices extends CacheContext {
   apiClient: ApiClient;
   connectivity: Connectivity;
+  draftStore: DraftStore;
   optimisticUpdates: OptimisticUpdates;
   outbox: Outbox;
   outboxSender: OutboxSender;
@@ -47,7 +49,9 @@ export function createAccountServices({
 }: AccountServicesOptions): AccountServices {
   const context = { accountId, queryClient: createQueryClient() };
   const optimisticUpdates = new OptimisticUpdates();
-  const outbox = new Outbox({ accountId, fileStore, storage: AsyncStorage, createId: randomUUID });
+  const storageOptions = { accountId, fileStore, storage: AsyncStorage, createId: randomUUID };
+  const outbox = new Outbox(storageOptions);
+  const draftStore = new DraftStore(storageOptions);
   publishOptimisticUpdates(outbox, optimisticUpdates, context);
   const outboxSender = new OutboxSender({
     outbox,
@@ -59,7 +63,16 @@ export function createAccountServices({
     },
   });
   const connectivity = new Connectivity(apiClient);
-  return { ...context, apiClient, connectivity, optimisticUpdates, outbox, outboxSender, realtime };
+  return {
+    ...context,
+    apiClient,
+    connectivity,
+    draftStore,
+    optimisticUpdates,
+    outbox,
+    outboxSender,
+    realtime,
+  };
 }
 
 /** Restores stored data, calls `onRestored` and starts sending. Returns the stop function. */
@@ -93,7 +106,12 @@ export function startAccountServices(
     realtime?.subscribe('connect', () => outboxSender.setOnline(onlineManager.isOnline())),
     realtime && startChatSync(services, realtime),
   ];
-  const startupTasks = [persistence.restored, outbox.loadEntries(), refreshNetworkState()];
+  const startupTasks = [
+    persistence.restored,
+    outbox.loadEntries(),
+    services.draftStore.loadDrafts(),
+    refreshNetworkState(),
+  ];
   void Promise.all(startupTasks.map(task => task.catch(reportError))).then(() => {
     if (isStopped) return;
     outboxSender.setOnline(onlineManager.isOnline());

@@ -1,7 +1,7 @@
 import type { Post, PostKind } from '@derkenar/contract';
 import type { QueryClient } from '@tanstack/react-query';
 import { defineUpdate, type CacheUpdate } from './cacheUpdate';
-import { listCachedItems, mapItems, updatePage, type PagedData } from './pagedData';
+import { listCachedItems, listItems, mapItems, updatePage, type PagedData } from './pagedData';
 
 export type FeedKind = 'following' | 'explore';
 
@@ -18,6 +18,9 @@ export const postKeys = {
   byClub: (clubId: string) => ['posts', 'list', 'club', clubId] as const,
   reviews: ['posts', 'list', 'reviews'] as const,
   bookReviews: (bookId: string) => ['posts', 'list', 'reviews', bookId] as const,
+  quotations: ['posts', 'list', 'quotations'] as const,
+  bookQuotations: (bookId: string) => ['posts', 'list', 'quotations', bookId] as const,
+  saved: ['posts', 'list', 'saved'] as const,
   newPostCount: (kind: FeedKind, since: string) => ['posts', 'newCount', kind, since] as const,
 };
 
@@ -53,6 +56,15 @@ export function insertPost(queryKey: readonly string[], post: Post): CacheUpdate
         ...items.filter(item => item.createdAt <= post.createdAt),
       ],
     ),
+  );
+}
+
+/** Puts `post` first in the saved list, unless it is there already. */
+export function insertSavedPost(post: Post): CacheUpdate {
+  return defineUpdate<PagedData<Post>>(postKeys.saved, data =>
+    listItems(data).some(({ id }) => id === post.id)
+      ? data
+      : updatePage(data, 0, items => [post, ...items]),
   );
 }
 

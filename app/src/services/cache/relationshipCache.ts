@@ -1,7 +1,9 @@
-import type { FollowState } from '@derkenar/contract';
-import { evictQueries, type CacheUpdate } from './cacheUpdate';
+import type { FollowState, Notification } from '@derkenar/contract';
+import { notificationKeys } from '../notifications/notificationKeys';
+import { defineUpdate, evictQueries, type CacheUpdate } from './cacheUpdate';
 import { removeUserChat } from './chatCache';
 import { updateComments } from './commentCache';
+import { mapItems, type PagedData } from './pagedData';
 import { postKeys, updatePostLists, updatePosts } from './postCache';
 import { shelfKeys } from './shelfCache';
 import { removeUserRow, updateProfile, updateUserRows, userKeys } from './userCache';
@@ -22,6 +24,14 @@ export function updateFollowState(userId: string, followState: FollowState): Cac
       isContentVisible: !user.isPrivate || followState === 'active',
     })),
   ];
+}
+
+export function removeFollowRequestNotification(userId: string): CacheUpdate {
+  return defineUpdate<PagedData<Notification>>(notificationKeys.list, data =>
+    mapItems(data, item =>
+      item.type === 'follow_request' && item.actors[0]?.id === userId ? null : item,
+    ),
+  );
 }
 
 export function removeFromFeeds(userId: string): CacheUpdate {

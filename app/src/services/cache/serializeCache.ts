@@ -2,7 +2,7 @@ import { dehydrate, hydrate, type DehydratedState, type QueryClient } from '@tan
 import { isPagedData, takePages } from './pagedData';
 
 /** Increase it when a query key or the shape of a cached response changes. */
-const CACHE_VERSION = 1;
+const CACHE_VERSION = 2;
 // Android's AsyncStorage holds 6 MB in all and cannot read a row above 2 MB.
 const MAX_CACHE_BYTES = 1_000_000;
 const MAX_QUERY_BYTES = 250_000;

@@ -22,9 +22,20 @@ export function hasContent(message: Message): boolean {
   return message.status === 'visible' && !message.isBlocked;
 }
 
+/** Like the server's, the quote of a marked message has no text. */
 export function createQuote(message: Message): Quote | null {
-  const { id, senderId, sender, text, attachment, status, sentAt } = message;
-  return hasContent(message) ? { id, senderId, sender, text, attachment, status, sentAt } : null;
+  if (!hasContent(message)) return null;
+  const { id, senderId, sender, text, attachment, isSpoiler, status, sentAt } = message;
+  return {
+    id,
+    senderId,
+    sender,
+    text: isSpoiler ? '' : text,
+    attachment,
+    isSpoiler,
+    status,
+    sentAt,
+  };
 }
 
 function isInRange({ messages, hasOlder, hasNewer }: History, id: string): boolean {

@@ -48,7 +48,7 @@ export function getMessagePermissions(
   return {
     canReply: isPublished && canWrite && !restriction,
     canReact: isPublished && (canWrite || restriction === 'announcement'),
-    canEdit: isOwn && canWrite && hasContent(message),
+    canEdit: isOwn && canWrite && hasContent(message) && !message.pollId,
     canPin: isPublished && canWrite && (isAdmin || !club),
     removal: message.status === 'deleted' ? null : removal,
   };

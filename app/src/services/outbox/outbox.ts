@@ -11,7 +11,7 @@ import {
   type PayloadOf,
 } from './registry';
 
-interface OutboxOptions {
+export interface OutboxOptions {
   accountId: string;
   storage: KeyValueStorage;
   fileStore: FileStore;

@@ -2,15 +2,22 @@ import type { UploadFile } from '../api/client';
 import type { FileStore } from '../platform/fileStore';
 import { OutboxError } from './errors';
 
-/** The copies of one account's queued photos. */
+interface PhotoFields {
+  width: number;
+  height: number;
+  altText: string;
+}
+
+/** The copies of one account's queued photos, or with another `rootDirectory` its drafts' photos. */
 export class OutboxFiles {
   private readonly urisByPath = new Map<string, string>();
   private readonly directory: string;
 
   constructor(
     private readonly options: { accountId: string; fileStore: FileStore; createId: () => string },
+    rootDirectory = 'outbox',
   ) {
-    this.directory = `outbox/${options.accountId}`;
+    this.directory = `${rootDirectory}/${options.accountId}`;
   }
 
   /** Resolves the URI of each file in use, and deletes those that a killed process left behind. */
@@ -37,6 +44,14 @@ export class OutboxFiles {
 
   getUri(path: string): string | undefined {
     return this.urisByPath.get(path);
+  }
+
+  /** Replaces each photo's `path` with its URI, and omits a photo whose file is gone. */
+  resolvePhotos(photos: (PhotoFields & { path: string })[]): (PhotoFields & { uri: string })[] {
+    return photos.flatMap(({ path, width, height, altText }) => {
+      const uri = this.getUri(path);
+      return uri ? [{ uri, width, height, altText }] : [];
+    });
   }
 
   /** Returns null when the file at `path` no longer exists. */

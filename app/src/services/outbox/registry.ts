@@ -5,10 +5,19 @@ import { createPost } from './operations/createPost';
 import { sendMessage } from './operations/sendMessage';
 import { setLike } from './operations/setLike';
 import { setRating } from './operations/setRating';
+import { setSaved } from './operations/setSaved';
 import { setShelf } from './operations/setShelf';
 
 /** The keys are stored with each entry, so they cannot be renamed. */
-const OPERATIONS = { createComment, createPost, sendMessage, setLike, setRating, setShelf };
+const OPERATIONS = {
+  createComment,
+  createPost,
+  sendMessage,
+  setLike,
+  setRating,
+  setSaved,
+  setShelf,
+};
 
 export type OperationKind = keyof typeof OPERATIONS;
 export type PayloadOf<Kind extends OperationKind> = z.output<

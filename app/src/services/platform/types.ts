@@ -1,13 +1,13 @@
 import type { Locale } from '@derkenar/contract';
 import type { ComponentType, Ref } from 'react';
-import { type BackgroundSync } from './backgroundSync';
+import type { BackgroundSync } from './backgroundSync';
 import type { BarcodeScannerProps } from './BarcodeCamera';
 import type { Calendar } from './calendar';
-import { type DocumentPicker } from './documentPicker';
+import type { DocumentPicker } from './documentPicker';
 import type { FileStore } from './fileStore';
 import type { LocalNotifications } from './localNotifications';
 import type { Maps } from './maps';
-import { type MediaPermissions } from './mediaPermissions';
+import type { MediaPermissions } from './mediaPermissions';
 
 export interface SecureStorage {
   getItem: (key: string) => Promise<string | null>;
@@ -47,6 +47,8 @@ export interface Files {
     fileName: string;
     mimeType: string;
   }) => Promise<void>;
+  /** Opens the share sheet with the temporary PNG file at `uri`, which it moves. */
+  shareImage: (image: { uri: string; fileName: string }) => Promise<void>;
   /** Deletes downloads and the copies of picked photos. */
   deleteTemporaryFiles: () => Promise<void>;
 }

@@ -2,6 +2,7 @@ import { commentRoutes, commentTextSchema } from '@derkenar/contract';
 import { z } from 'zod';
 import { insertComment, updateComments } from '../../cache/commentCache';
 import { postKeys, updateCommentCount, updatePost } from '../../cache/postCache';
+import { spoilerMarkSchema, toSpoilerInput } from '../../spoilerMark';
 import { defineOperation } from '../operation';
 
 export const createComment = defineOperation({
@@ -10,6 +11,7 @@ export const createComment = defineOperation({
     /** The top-level comment of a reply. */
     parentId: z.string().nullable(),
     text: commentTextSchema,
+    spoilerMark: spoilerMarkSchema.nullish(),
   }),
   getOrderingKey: ({ postId }) => `post:${postId}`,
   send: async ({ payload, idempotencyKey, isAmended }, { apiClient, markMayBeStored }) => {
@@ -17,7 +19,7 @@ export const createComment = defineOperation({
     await markMayBeStored();
     const comment = await apiClient.call(commentRoutes.createComment, {
       params: { id: postId },
-      body: { idempotencyKey, text, parentId },
+      body: { idempotencyKey, text, parentId, ...toSpoilerInput(payload.spoilerMark) },
     });
     if (!isAmended || comment.text === text) return comment;
     return apiClient.call(commentRoutes.editComment, {

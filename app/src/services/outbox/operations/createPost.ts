@@ -1,8 +1,9 @@
 import {
   bookSummarySchema,
   clubReferenceSchema,
+  createTextSchema,
+  pageNumberSchema,
   postRoutes,
-  postTextSchema,
   ratingSchema,
   shelfEntrySchema,
   type CurrentUser,
@@ -13,12 +14,18 @@ import type { CacheContext, CacheUpdate } from '../../cache/cacheUpdate';
 import { insertPost, postKeys, updatePostLists } from '../../cache/postCache';
 import { listShelfQueryKeys } from '../../cache/shelfCache';
 import { userKeys } from '../../cache/userCache';
+import { spoilerMarkSchema, toSpoilerInput } from '../../spoilerMark';
 import { defineOperation, type Entry, type SendContext } from '../operation';
 import { queuedPhotosSchema, sendWithPhotos } from './queuedPhotos';
 import { setRating } from './setRating';
 
 const payloadSchema = z.object({
-  text: postTextSchema,
+  /** Can be empty beside a quotation. */
+  text: createTextSchema('post', { isRequired: false }),
+  quotation: z
+    .object({ text: createTextSchema('quotation'), page: pageNumberSchema.nullable() })
+    .nullish(),
+  spoilerMark: spoilerMarkSchema.nullish(),
   photos: queuedPhotosSchema,
   book: bookSummarySchema.nullable(),
   rating: ratingSchema.nullable(),
@@ -42,17 +49,28 @@ function publishPost(entry: Entry<Payload>, context: SendContext<Payload>): Prom
         bookId: book?.id,
         rating,
         clubId: payload.club?.id,
+        quotation: payload.quotation ?? undefined,
+        ...toSpoilerInput(payload.spoilerMark),
       },
     }),
   );
 }
 
-/** Serializes what `PATCH /posts/:id` cannot change. */
-function serializeAttachments({ photos, book, rating, club }: Payload): string {
+/** Serializes everything but the text, which alone is amended in place. */
+function serializeAttachments({
+  photos,
+  book,
+  rating,
+  club,
+  quotation,
+  spoilerMark,
+}: Payload): string {
   return JSON.stringify([
     club?.id,
     book?.id,
     rating,
+    quotation,
+    spoilerMark,
     photos.map(photo => [photo.path, photo.altText]),
   ]);
 }
@@ -80,6 +98,7 @@ function insertOwnPost(post: Post, { queryClient, accountId }: CacheContext): Ca
     postKeys.byUserAndKind(accountId, 'all'),
     postKeys.byUserAndKind(accountId, post.kind),
     ...(post.kind === 'review' && post.bookId ? [postKeys.bookReviews(post.bookId)] : []),
+    ...(post.kind === 'quotation' && post.bookId ? [postKeys.bookQuotations(post.bookId)] : []),
   ].map(queryKey => insertPost(queryKey, post));
 }
 
@@ -106,6 +125,8 @@ export const createPost = defineOperation({
     ...insertOwnPost(post, context),
     ...getRatingUpdates(entry, context),
   ],
-  getStaleKeys: ({ book, rating }, { accountId }) =>
-    book && rating ? [postKeys.reviews, ...listShelfQueryKeys(accountId, book.id)] : [],
+  getStaleKeys: ({ book, rating, quotation }, { accountId }) => {
+    if (quotation) return [postKeys.quotations];
+    return book && rating ? [postKeys.reviews, ...listShelfQueryKeys(accountId, book.id)] : [];
+  },
 });

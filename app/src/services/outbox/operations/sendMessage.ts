@@ -1,12 +1,24 @@
 import { clientEvents, messageInputSchema, messageRoutes, messageSchema } from '@derkenar/contract';
+import { z } from 'zod';
 import { chatKeys, receiveMessage, removeSentMessage } from '../../cache/chatCache';
+import { spoilerMarkSchema, toSpoilerInput } from '../../spoilerMark';
 import { defineOperation } from '../operation';
 import { queuedPhotosSchema, sendWithPhotos } from './queuedPhotos';
 
+// An entry that was stored before spoiler marks has no `isSpoiler`.
+const quoteSchema = messageSchema.shape.replyTo
+  .unwrap()
+  .extend({ isSpoiler: z.boolean().default(false) });
+
 export const sendMessage = defineOperation({
   payloadSchema: messageSchema
-    .pick({ conversationId: true, sharedPostId: true, sharedBook: true, replyTo: true })
-    .extend({ text: messageInputSchema.shape.text, photos: queuedPhotosSchema.max(1) }),
+    .pick({ conversationId: true, sharedPostId: true, sharedBook: true })
+    .extend({
+      text: messageInputSchema.shape.text,
+      photos: queuedPhotosSchema.max(1),
+      replyTo: quoteSchema.nullable(),
+      spoilerMark: spoilerMarkSchema.nullish(),
+    }),
   getOrderingKey: ({ conversationId }) => `conversation:${conversationId}`,
   listFilePaths: ({ photos }) => photos.map(photo => photo.path),
   send: async ({ payload, idempotencyKey, isAmended }, context) => {
@@ -20,6 +32,7 @@ export const sendMessage = defineOperation({
         sharedPostId,
         sharedBookId: sharedBook?.id,
         replyToId: replyTo?.id,
+        ...toSpoilerInput(payload.spoilerMark),
       }),
     );
     if (!isAmended || message.text === text) return message;

@@ -29,7 +29,7 @@ export default {
     test: {
       entry: [TEST_FILES],
       playwright: { config: ['*.config.ts'] },
-      vitest: { config: ['infrastructure/vitest.config.ts'] },
+      vitest: { config: ['**/vitest.config.ts'] },
     },
     bench: { entry: ['src/meetings/main.ts', 'src/prohibitedTerms/measureRates.ts', TEST_FILES] },
   },

@@ -26,7 +26,8 @@ const IDENTIFIER_WINDOW_LENGTH = 20;
 function isInsideIdentifier(text: string, { start, end }: Occurrence): boolean {
   const word = text.slice(start, end);
   const letterCount = word.replace(/\P{L}/gu, '').length;
-  if (letterCount > MAX_CHANCE_LETTER_COUNT) return false;
+  const isHexadecimal = /^[\da-f-]+$/i.test(word);
+  if (!isHexadecimal && letterCount > MAX_CHANCE_LETTER_COUNT) return false;
   const prefix = /[a-z\d-]*$/i.exec(
     text.slice(Math.max(0, start - IDENTIFIER_WINDOW_LENGTH), start),
   );
@@ -34,7 +35,7 @@ function isInsideIdentifier(text: string, { start, end }: Occurrence): boolean {
   const surroundings = `${prefix?.[0]}${suffix?.[0]}`;
   const hasDigit = /\d/.test(surroundings);
   const hasLetter = /[a-z]/i.test(surroundings);
-  const isWeakMatch = /\d/.test(word) && letterCount < MAX_CHANCE_LETTER_COUNT;
+  const isWeakMatch = /\d/.test(word) && (isHexadecimal || letterCount < MAX_CHANCE_LETTER_COUNT);
   return isWeakMatch ? hasDigit || hasLetter : hasDigit && hasLetter;
 }
 

@@ -1,4 +1,6 @@
 @import '@fontsource/playfair-display/700.css';
+@import '@fontsource/roboto/400.css';
+@import '@fontsource/roboto/500.css';
 @import './view/grid.css';
 @import './view/controls.css';
 

@@ -32,10 +32,12 @@ import { registerStatisticsRoutes } from './domains/statistics/routes';
 import { registerUserRoutes } from './domains/users/routes';
 import { loadProhibitedTerms, pollProhibitedTerms } from './policy/prohibitedTerms/termCache';
 import { registerAccountDataRoutes } from './workflows/accountData/routes';
+import { registerBlockUserRoute } from './workflows/blockUser';
 import { registerCatalogRoutes } from './workflows/catalog/routes';
 import { registerCreateClubRoute } from './workflows/createClub';
 import { registerMemberRemovalRoutes } from './workflows/removeMember';
 import { registerShelfImportRoutes } from './workflows/shelfImport/routes';
+import { registerUpdateClubRoute } from './workflows/updateClub';
 
 const ROUTE_REGISTRATIONS: ((router: Router, context: ServerContext) => void | Promise<void>)[] = [
   registerSystemRoutes,
@@ -62,6 +64,8 @@ const ROUTE_REGISTRATIONS: ((router: Router, context: ServerContext) => void | P
   registerCatalogRoutes,
   registerShelfImportRoutes,
   registerCreateClubRoute,
+  registerUpdateClubRoute,
+  registerBlockUserRoute,
   registerMemberRemovalRoutes,
   registerAccountDataRoutes,
 ];

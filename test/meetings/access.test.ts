@@ -88,6 +88,19 @@ test.each([
     'cancelled',
     ({ admin, event }) => admin.call(eventRoutes.cancelEvent, { params: event }),
   ],
+  [
+    'ending the meeting',
+    'closed',
+    ({ admin, event }) => admin.call(meetingRoutes.endMeeting, { params: event }),
+  ],
+  [
+    'archiving the club during an overrun',
+    'closed',
+    async ({ admin, club, event }) => {
+      await setEndTime(event, 1);
+      await admin.call(clubRoutes.updateClub, { params: club, body: { isArchived: true } });
+    },
+  ],
   ['two hours of overrun', 'closed', ({ event }) => setEndTime(event, 121)],
   [
     'a suspension that sends no NOTIFY',
@@ -121,6 +134,11 @@ test('after the end, renews a token only for those who were in the running meeti
   const absentMember = await server.createReader();
   await absentMember.call(clubRoutes.joinClub, { params: club });
   await setEndTime(event, 119);
+  expect(
+    await Promise.all(
+      [member, absentMember].map(reader => reader.call(eventRoutes.getEvent, { params: event })),
+    ),
+  ).toMatchObject([{ canRejoin: true }, { canRejoin: false }]);
   expect(await getTokenOutcome(member)).toEqual({ status: 200 });
   expect((await joinBySocket(server, member.meetingToken)).outcome).toBe('joined');
   expect(await getTokenOutcome(absentMember)).toMatchObject({ code: 'meeting_not_open' });

@@ -98,7 +98,7 @@ export function defineConformanceTests({ server, openPage, crashEngine }: Engine
       await mert.page.getByRole('button', { name: 'Mikrofon', pressed: false }).click();
 
       await meeting.callAsAdmin(meetingRoutes.removeParticipant, selin);
-      const removalNotice = selin.page.getByText('Bir yönetici seni bu buluşmadan çıkardı.');
+      const removalNotice = selin.page.getByText('Bir yönetici seni bu toplantıdan çıkardı.');
       await removalNotice.waitFor();
       await selin.page.reload();
       await removalNotice.waitFor();

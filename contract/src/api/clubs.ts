@@ -118,6 +118,8 @@ const clubQuerySchema = pageQuerySchema.extend({
   district: searchQuerySchema.optional(),
   joinMode: joinModeSchema.or(z.literal('')).optional(),
   meetsOnline: z.stringbool().optional(),
+  /** Omits the clubs in which the viewer is an active member. */
+  excludesJoined: z.stringbool().optional(),
 });
 export type ClubQuery = z.output<typeof clubQuerySchema>;
 
@@ -129,14 +131,17 @@ const joinInputSchema = z.object({
 export type JoinInput = z.output<typeof joinInputSchema>;
 
 const memberQuerySchema = pageQuerySchema.extend({
-  /** Only admins can list `requested` and `removed`. */
-  state: z.enum(['active', 'requested', 'removed']).default('active'),
+  /** Only admins can list a state other than `active`. */
+  state: z.enum(['active', 'requested', 'removed', 'left']).default('active'),
   q: searchQuerySchema.optional(),
 });
 export type MemberQuery = z.output<typeof memberQuerySchema>;
 
 const memberChangeSchema = z.object({
-  /** `active` approves or readmits, `removed` removes, and `left` declines a request. */
+  /**
+   * `active` approves or readmits, `removed` removes or bars, and `left` declines a request.
+   * Readmitting a reader who was barred after leaving results in `left`.
+   */
   state: z.enum(['active', 'removed', 'left']).optional(),
   role: membershipSchema.shape.role.optional(),
 });

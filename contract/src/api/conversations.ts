@@ -7,6 +7,7 @@ import {
   idSchema,
   instantSchema,
   pageQuerySchema,
+  searchQuerySchema,
 } from './common';
 import { messagePreviewSchema } from './messages';
 import { defineRoutes } from './route';
@@ -141,7 +142,11 @@ export const conversationRoutes = defineRoutes({
     method: 'GET',
     path: '/conversations',
     summary: 'List direct conversations by their latest message',
-    query: pageQuerySchema.extend({ inbox: z.enum(INBOXES).default('primary') }),
+    query: pageQuerySchema.extend({
+      inbox: z.enum(INBOXES).default('primary'),
+      /** Matches the other reader's name or handle. */
+      q: searchQuerySchema.optional(),
+    }),
     response: createPageSchema(directConversationSchema),
   },
   acceptConversation: {

@@ -24,7 +24,7 @@ const rsvpAnswerSchema = z.enum(RSVP_ANSWERS);
 export type RsvpAnswer = z.infer<typeof rsvpAnswerSchema>;
 
 /** For a reader outside the club only the title, time, mode and status are filled. */
-const clubEventSchema = z.object({
+export const clubEventSchema = z.object({
   id: z.string(),
   clubId: z.string(),
   club: clubReferenceSchema,
@@ -37,6 +37,8 @@ const clubEventSchema = z.object({
   description: z.string(),
   book: bookSummarySchema.nullable(),
   meetingRoomId: z.string().nullable(),
+  /** The meeting is running past `endsAt`, and the viewer can return to it. */
+  canRejoin: z.boolean(),
   rsvpCounts: z.object({ going: z.number(), maybe: z.number(), no: z.number() }),
   viewerAnswer: rsvpAnswerSchema.nullable(),
   /** Null for a reader who is not an active member. */

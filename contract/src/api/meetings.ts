@@ -1,5 +1,6 @@
 import { z } from 'zod';
 import { createPageSchema, idParamsSchema, idSchema, pageQuerySchema } from './common';
+import { clubEventSchema } from './events';
 import { defineRoutes } from './route';
 import { existingUserSummarySchema } from './users';
 
@@ -27,6 +28,13 @@ export const meetingRoutes = defineRoutes({
     summary: 'Get a short-lived token for an online event’s meeting',
     params: idParamsSchema,
     response: meetingTokenSchema,
+  },
+  endMeeting: {
+    method: 'POST',
+    path: '/events/:id/meeting/end',
+    summary: 'Close an open meeting for everyone and end its event',
+    params: idParamsSchema,
+    response: clubEventSchema,
   },
   muteParticipant: {
     method: 'PUT',

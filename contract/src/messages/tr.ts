@@ -4,9 +4,10 @@ export const errorMessages: Record<ErrorCode, string> = {
   malformed_request: 'İstek okunamadı.',
   unauthorized: 'Oturumun sona ermiş. Yeniden giriş yap.',
   forbidden: 'Bunu yapmaya yetkin yok.',
-  meeting_not_open: 'Buluşma şu an açık değil. Başlamasına 15 dakika kala açılır, bitince kapanır.',
-  meeting_full: 'Buluşma dolu: en fazla 40 kişi katılabilir. Biri ayrılınca katılabilirsin.',
-  removed_from_meeting: 'Bir yönetici seni bu buluşmadan çıkardı.',
+  meeting_not_open:
+    'Toplantı şu an açık değil. Başlamasına 15 dakika kala açılır, bitince kapanır.',
+  meeting_full: 'Toplantı dolu: en fazla 40 kişi katılabilir. Biri ayrılınca katılabilirsin.',
+  removed_from_meeting: 'Bir yönetici seni bu toplantıdan çıkardı.',
   profile_required: 'Önce profilini oluşturmalısın.',
   account_suspended: 'Hesabın askıya alındığı için şu an bunu yapamazsın.',
   account_deleted: 'Bu hesap silinmiş.',

@@ -1,6 +1,8 @@
 import type { ErrorCode, FieldError, FieldErrors } from '@derkenar/contract';
 
 interface RequestErrorOptions extends ErrorOptions {
+  /** The code whose message the user sees, where it is more exact than that of `code`. */
+  messageCode?: ErrorCode;
   fields?: FieldErrors;
   retryAfterSeconds?: number;
 }
@@ -8,6 +10,7 @@ interface RequestErrorOptions extends ErrorOptions {
 /** A refusal that reaches the client with the status and message of its code. */
 export class RequestError extends Error {
   override readonly name = 'RequestError';
+  readonly messageCode: ErrorCode;
   readonly fields?: FieldErrors;
   readonly retryAfterSeconds?: number;
 
@@ -16,6 +19,7 @@ export class RequestError extends Error {
     options: RequestErrorOptions = {},
   ) {
     super(code, options);
+    this.messageCode = options.messageCode ?? code;
     this.fields = options.fields;
     this.retryAfterSeconds = options.retryAfterSeconds;
   }

@@ -23,6 +23,7 @@ const RATE_LIMITS = {
   clubs: { maxHitCount: 20, windowSeconds: DAY_SECONDS },
   clubJoins: { maxHitCount: 100, windowSeconds: DAY_SECONDS },
   clubChanges: { maxHitCount: 300, windowSeconds: HOUR_SECONDS },
+  meetingTokens: { maxHitCount: 300, windowSeconds: HOUR_SECONDS },
   reports: { maxHitCount: 50, windowSeconds: DAY_SECONDS },
   dataExports: { maxHitCount: 10, windowSeconds: DAY_SECONDS },
   bookSuggestions: { maxHitCount: 100, windowSeconds: DAY_SECONDS },

@@ -40,13 +40,24 @@ export function getMeetingRefusal(
       then 'access_lost'
     when ${user}.status = 'suspended' then 'suspended'
     when ${event}.is_cancelled then 'cancelled'
-    when ${event}.mode <> 'online'
+    when ${event}.mode <> 'online' or ${event}.is_meeting_ended
+      or (select host.is_archived from clubs as host where host.id = ${event}.club_id)
       or now() < ${event}.starts_at - make_interval(mins => ${MEETING_OPENING_MINUTES})
       or now() >= ${event}.ends_at + make_interval(mins => ${MAX_OVERRUN_MINUTES})
       or (now() >= ${event}.ends_at and not (${hasFlag('has_joined')} and ${isRunning}))
       then 'closed'
     when ${hasFlag('is_removed')} then 'removed'
   end)`;
+}
+
+/** The event has ended, and its meeting still admits the user. */
+export function canRejoinMeeting(userId: IdExpression, eventAlias: string): Condition {
+  const endsAt = sql.ref(`${eventAlias}.ends_at`);
+  return sql`(case when ${endsAt} between now() - make_interval(mins => ${MAX_OVERRUN_MINUTES}) and now()
+    then exists (
+      select from users as applicant
+      where applicant.id = ${userId} and ${getMeetingRefusal('applicant', eventAlias)} is null
+    ) else false end)`;
 }
 
 /** A block hides two participants from each other, except that an admin receives everyone. */

@@ -22,6 +22,11 @@ export const rows: AccessRow[] = [
     prepare: nameMeeting,
     ...forMembers(404, { suspendedAdmin: 403 }),
   },
+  {
+    route: meetingRoutes.endMeeting,
+    prepare: nameMeeting,
+    ...forMembers(404, { ...NON_ADMINS, suspendedAdmin: 403 }),
+  },
   ...[
     meetingRoutes.muteParticipant,
     meetingRoutes.allowParticipantMicrophone,

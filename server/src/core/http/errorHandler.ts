@@ -28,14 +28,16 @@ export function describeError(
   locale: Locale,
   logger: FastifyBaseLogger,
 ): { statusCode: number; body: ErrorResponse; retryAfterSeconds?: number } {
-  const { code, fields, retryAfterSeconds, cause } = toRequestError(error);
+  const { code, messageCode, fields, retryAfterSeconds, cause } = toRequestError(error);
   const statusCode = ERROR_STATUSES[code];
   // A refusal past capacity or during shutdown has `retryAfterSeconds`, and is no fault.
   if (statusCode >= 500 && !retryAfterSeconds) logger.error({ err: cause, code }, 'request failed');
   const fieldMessages = fields && formatFieldErrors(fields, locale);
   const [firstMessage, ...otherMessages] = Object.values(fieldMessages ?? {});
   const message =
-    firstMessage && otherMessages.length === 0 ? firstMessage : getErrorMessage(code, locale);
+    firstMessage && otherMessages.length === 0
+      ? firstMessage
+      : getErrorMessage(messageCode, locale);
   return { statusCode, body: { code, message, fields: fieldMessages }, retryAfterSeconds };
 }
 

@@ -3,6 +3,7 @@ import { PAGE_QUERY_LIMIT } from '../../core/pagination';
 import { db, defineQuery, selectFields, type Params } from '../../core/query';
 import { countUnreadMessages, selectUnreadChannels } from '../../policy/chatVisibility';
 import { isClubDiscoverable } from '../../policy/clubVisibility';
+import { selectJoinedClubIds } from '../../policy/visibility';
 import { getClubFields } from './fields';
 
 /** A null filter matches every club. */
@@ -13,6 +14,7 @@ interface ClubFilter {
   districtKey: string | null;
   joinMode: string | null;
   meetsOnline: boolean | null;
+  excludesJoined: boolean;
   offset: number;
 }
 
@@ -21,6 +23,7 @@ export const selectClubPage = defineQuery((filter: Params<ClubFilter>) => {
   const firstCity = sql`coalesce(${filter.city}, ${viewerCity})`;
   const candidates = sql`select id from clubs
     where ${isClubDiscoverable('clubs')}
+      and (not ${filter.excludesJoined}::boolean or id <> all(array${selectJoinedClubIds(filter.viewerId)}))
       and (${filter.districtKey}::text is null or starts_with(district_key, ${filter.districtKey}))
       and (join_mode = ${filter.joinMode} and meets_online = ${filter.meetsOnline}
         and search_vector @@ ${filter.prefixQuery}::tsquery) is not false`;

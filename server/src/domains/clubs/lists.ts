@@ -27,13 +27,14 @@ export async function listClubs(
     districtKey: normalizeSearchText(query.district ?? '') || null,
     joinMode: query.joinMode || null,
     meetsOnline: query.meetsOnline ?? null,
+    excludesJoined: query.excludesJoined ?? false,
     offset,
   });
   return createPage(clubs, () => offset + PAGE_SIZE);
 }
 
 export async function listSuggestedClubs(context: ServerContext, viewer: Viewer): Promise<Club[]> {
-  const { items } = await listClubs(context, viewer, {});
+  const { items } = await listClubs(context, viewer, { excludesJoined: true });
   return items.filter(club => club.membership === null).slice(0, SUGGESTION_COUNT);
 }
 

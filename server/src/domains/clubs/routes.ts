@@ -10,7 +10,7 @@ import {
 } from './invites/service';
 import { listClubs, listJoinedClubs, listSuggestedClubs } from './lists';
 import { joinClub, listClubMembers } from './memberships/service';
-import { getClub, updateClub } from './service';
+import { getClub } from './service';
 
 export function registerClubRoutes(router: Router, context: ServerContext): void {
   router.handle(clubRoutes.listClubs, ({ viewer, query }) => listClubs(context, viewer, query));
@@ -26,9 +26,6 @@ export function registerClubRoutes(router: Router, context: ServerContext): void
   });
   router.handle(clubRoutes.getClub, ({ viewer, params }) =>
     getClub(context.database, viewer, params.id),
-  );
-  router.handle(clubRoutes.updateClub, ({ viewer, params, body }) =>
-    updateClub(context, viewer, params.id, body),
   );
 
   router.handle(clubRoutes.joinClub, ({ viewer, params, body }) =>

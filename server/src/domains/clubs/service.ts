@@ -136,20 +136,18 @@ export async function addClub(
   return id;
 }
 
-export function updateClub(
+export async function changeClub(
   context: ServerContext,
+  transaction: Transaction,
   viewer: Viewer,
   clubId: string,
   change: ClubChange,
-): Promise<ClubDetail> {
-  return context.database.runTransaction(async transaction => {
-    const club = await lockClub(transaction, viewer, clubId);
-    assertCanManageClub(viewer, {
-      ...club,
-      isArchived: club.isArchived && change.isArchived !== false,
-    });
-    await context.rateLimiter.consume(transaction, 'clubChanges', viewer.id);
-    await applyClubChange(context, transaction, viewer, { ...club, id: clubId }, change);
-    return getClub(transaction, viewer, clubId);
+): Promise<void> {
+  const club = await lockClub(transaction, viewer, clubId);
+  assertCanManageClub(viewer, {
+    ...club,
+    isArchived: club.isArchived && change.isArchived !== false,
   });
+  await context.rateLimiter.consume(transaction, 'clubChanges', viewer.id);
+  await applyClubChange(context, transaction, viewer, { ...club, id: clubId }, change);
 }

@@ -2,6 +2,7 @@ import type { ClubEvent } from '@derkenar/contract';
 import { sql, type Expression, type RawBuilder } from 'kysely';
 import type { Fields } from '../../core/query';
 import { areAttendeesVisible, getClubReference } from '../../policy/clubVisibility';
+import { canRejoinMeeting } from '../../policy/meetingAccess';
 import { getClubRole, isClubMember, type IdExpression } from '../../policy/visibility';
 import { selectBookSummary } from '../books/fields';
 
@@ -27,6 +28,7 @@ export function getEventFields(viewerId: IdExpression): Fields<ClubEvent> {
     description: sql`coalesce(${limitToMembers(sql`events.description`)}, '')`,
     book: limitToMembers(selectBookSummary(sql`events.book_id`)),
     meetingRoomId: limitToMembers(sql`case when events.mode = 'online' then events.id end`),
+    canRejoin: canRejoinMeeting(viewerId, 'events'),
     rsvpCounts: sql`(
       select json_build_object(
         'going', count(*) filter (where answer = 'going'),

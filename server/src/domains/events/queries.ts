@@ -89,6 +89,34 @@ export const markEventCancelled = defineQuery(({ eventId }: Params<{ eventId: st
     .where('id', '=', eventId),
 );
 
+/** Changes no row unless the club is archived. */
+export const markArchivedClubEventsCancelled = defineQuery(
+  ({ clubId }: Params<{ clubId: string }>) =>
+    db
+      .updateTable('events')
+      .set({ is_cancelled: true, next_reminder_at: null })
+      .where(
+        'club_id',
+        '=',
+        sql<string>`(select id from clubs where id = ${clubId} and is_archived)`,
+      )
+      .where(sql<boolean>`ends_at > now() and not is_cancelled`)
+      .returning(['id', 'club_id as clubId']),
+);
+
+export const markMeetingEnded = defineQuery(({ eventId }: Params<{ eventId: string }>) =>
+  db
+    .updateTable('events')
+    .set({
+      is_meeting_ended: true,
+      next_reminder_at: null,
+      // A meeting opens before starts_at, which must stay before ends_at.
+      starts_at: sql`least(starts_at, now() - interval '1 second')`,
+      ends_at: sql`least(ends_at, now())`,
+    })
+    .where('id', '=', eventId),
+);
+
 /** Takes one event whose reminder is due, and moves it on to its next reminder. */
 export const claimDueReminder = defineOptionalRowQuery(() =>
   db

@@ -15,6 +15,7 @@ import {
   findCreatedEvent,
   findEvent,
   insertEvent,
+  markArchivedClubEventsCancelled,
   markEventCancelled,
   selectServerTime,
   updateEventRow,
@@ -107,7 +108,7 @@ export async function startMeetingNow(
 }
 
 /** Runs an admin's change under the club's lock, which orders all changes to its events. */
-function changeEvent(
+export function changeEvent(
   context: ServerContext,
   viewer: Viewer,
   eventId: string,
@@ -152,4 +153,16 @@ export function cancelEvent(
     await markEventCancelled(transaction, { eventId });
     await notifyAttendees(context, transaction, event, 'event_cancelled', viewer.id);
   });
+}
+
+/** Cancels the open events of a locked club and closes its meetings, if the club is archived. */
+export async function cancelArchivedClubEvents(
+  context: ServerContext,
+  transaction: Transaction,
+  clubId: string,
+  actorId: string,
+): Promise<void> {
+  for (const event of await markArchivedClubEventsCancelled(transaction, { clubId }))
+    await notifyAttendees(context, transaction, event, 'event_cancelled', actorId);
+  await signalAccessChange(transaction);
 }

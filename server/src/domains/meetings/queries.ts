@@ -28,6 +28,7 @@ export const findAdmission = defineOptionalRowQuery(({ eventId, userId }: Params
         select from meetings where meetings.event_id = events.id and lease_expires_at > now()
           and cardinality(array_remove(connected_user_ids, users.id)) >= ${MAX_MEETING_PARTICIPANTS}
       )`.as('isFull'),
+      sql<boolean>`events.is_cancelled or events.ends_at <= now()`.as('isEventClosed'),
     ])
     .where('events.id', '=', eventId)
     .where('users.id', '=', userId),

@@ -2,12 +2,15 @@ import { meetingRoutes } from '@derkenar/contract';
 import type { ServerContext } from '../../core/context';
 import type { Router } from '../../core/http/router';
 import { registerMeetingPage } from './pageRoutes';
-import { createMeetingToken, listRemovedParticipants, setRestriction } from './service';
+import { createMeetingToken, endMeeting, listRemovedParticipants, setRestriction } from './service';
 import { serveSignalling } from './signalling';
 
 export async function registerMeetingRoutes(router: Router, context: ServerContext): Promise<void> {
   router.handle(meetingRoutes.createMeetingToken, ({ session, params }) =>
     createMeetingToken(context, session, params.id),
+  );
+  router.handle(meetingRoutes.endMeeting, ({ viewer, params }) =>
+    endMeeting(context, viewer, params.id),
   );
   for (const [route, restriction, value] of [
     [meetingRoutes.muteParticipant, 'isMuted', true],

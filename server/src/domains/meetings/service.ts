@@ -1,5 +1,6 @@
 import {
   MEETING_PAGE_PATH,
+  type ClubEvent,
   type ErrorCode,
   type ExistingUserSummary,
   type MeetingToken,
@@ -13,7 +14,8 @@ import type { Session, Viewer } from '../../core/session';
 import { assertClubAdmin, assertIsOtherUser } from '../../policy/authorization';
 import type { MeetingRefusal } from '../../policy/meetingAccess';
 import { getClubState, lockManagedClub } from '../clubs/access';
-import { getEvent } from '../events/service';
+import { markMeetingEnded } from '../events/queries';
+import { changeEvent, getEvent } from '../events/service';
 import { readPhotoFile } from '../media/service';
 import {
   findAdmission,
@@ -33,17 +35,38 @@ const REFUSAL_CODES: Record<MeetingRefusal, ErrorCode> = {
 };
 
 export async function createMeetingToken(
-  { database, config }: ServerContext,
+  { database, config, rateLimiter }: ServerContext,
   session: Session,
   eventId: string,
 ): Promise<MeetingToken> {
   const claims = { eventId, userId: session.accountId, sessionId: session.id };
-  const { refusal, isFull } = requireFound(await findAdmission(database, claims));
-  if (refusal) throw new RequestError(REFUSAL_CODES[refusal]);
+  await rateLimiter.consume(database, 'meetingTokens', session.accountId);
+  const { refusal, isFull, isEventClosed } = requireFound(await findAdmission(database, claims));
+  if (refusal) {
+    const code = REFUSAL_CODES[refusal];
+    const messageCode = code === 'meeting_not_open' && isEventClosed ? 'event_closed' : code;
+    throw new RequestError(code, { messageCode });
+  }
   if (isFull) throw new RequestError('meeting_full');
   const token = await signMeetingToken(config, claims);
   // A browser sends no fragment, so the token reaches no proxy's log.
   return { token, url: `${config.publicUrl}${MEETING_PAGE_PATH}#token=${token}` };
+}
+
+/** Ends the event now. The meeting's host disconnects everyone after commit. */
+export function endMeeting(
+  context: ServerContext,
+  viewer: Viewer,
+  eventId: string,
+): Promise<ClubEvent> {
+  return changeEvent(context, viewer, eventId, async transaction => {
+    const { refusal, isEventClosed } = requireFound(
+      await findAdmission(transaction, { eventId, userId: viewer.id }),
+    );
+    if (refusal === 'cancelled') throw new RequestError('event_closed');
+    if (refusal === 'closed' && !isEventClosed) throw new RequestError('meeting_not_open');
+    await markMeetingEnded(transaction, { eventId });
+  });
 }
 
 /** Sets or lifts an admin's mute or removal. The meeting's host applies it after commit. */

@@ -10,12 +10,7 @@ import {
   updateSettings,
 } from './profiles/service';
 import { approveFollower, followUser, listFollows, removeFollow } from './relationships/follows';
-import {
-  blockUser,
-  listRestrictedUsers,
-  muteUser,
-  removeRestriction,
-} from './relationships/restrictions';
+import { listRestrictedUsers, muteUser, removeRestriction } from './relationships/restrictions';
 
 export function registerUserRoutes(router: Router, context: ServerContext): void {
   router.handle(userRoutes.getCurrentUser, ({ viewer }) =>
@@ -53,9 +48,6 @@ export function registerUserRoutes(router: Router, context: ServerContext): void
     listFollows(context, viewer, 'requests', viewer.id, query.cursor),
   );
 
-  router.handle(relationshipRoutes.blockUser, ({ viewer, params }) =>
-    blockUser(context, viewer, params.id),
-  );
   router.handle(relationshipRoutes.unblockUser, ({ viewer, params }) =>
     removeRestriction(context, viewer, 'block', params.id),
   );

@@ -7,6 +7,7 @@ import {
   endDeletedMembership,
   selectCurrentMemberships,
 } from '../../domains/clubs/memberships/succession';
+import { cancelArchivedClubEvents } from '../../domains/events/service';
 import { markAccountDeleted } from '../../domains/users/standing';
 import { revokeClubAccess } from '../removeMember';
 
@@ -22,6 +23,7 @@ export function deleteAccount(context: ServerContext, accountId: string): Promis
     for (const membership of await selectCurrentMemberships(transaction, { userId: accountId })) {
       await endDeletedMembership(context, transaction, membership);
       await revokeClubAccess(transaction, membership);
+      await cancelArchivedClubEvents(context, transaction, membership.clubId, accountId);
     }
     for (const { id } of await deleteAccountSessions(transaction, { accountId })) {
       transaction.runAfterCommit(() => context.realtime.disconnectSession(id));

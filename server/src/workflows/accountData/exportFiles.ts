@@ -29,6 +29,7 @@ export const EXPORT_FILES = {
   mutes: `SELECT id, ${selectHandle('target_id')}, created_at FROM mutes WHERE user_id = $1`,
   memberships: `SELECT club_id AS id, role, state, join_answer, updated_at FROM memberships WHERE user_id = $1`,
   clubs: `SELECT id, name, description, city, district, join_question, created_at FROM clubs WHERE created_by = $1`,
+  clubInvites: `SELECT id, club_id, use_count, created_at FROM club_invites WHERE created_by = $1`,
   events: `SELECT events.id, club_id, title, description, place, starts_at, ends_at FROM events
     JOIN memberships USING (club_id) WHERE created_by = $1 AND user_id = $1 AND state = 'active'`,
   goals: `SELECT year::bigint AS id, book_count FROM reading_goals WHERE user_id = $1`,

@@ -52,6 +52,7 @@ export const PURGE_STEPS: PurgeStep[] = [
     'reading_goals.user_id',
     'book_suggestions.user_id',
     'rsvps.user_id',
+    'club_invites.created_by',
     'saved_posts.user_id',
     'poll_votes.user_id',
     'nominations.user_id',

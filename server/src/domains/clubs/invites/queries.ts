@@ -21,10 +21,10 @@ const inviteFields: Fields<ClubInvite> = {
 };
 
 export const insertInvite = defineRowQuery(
-  ({ clubId, token }: Params<{ clubId: string; token: string }>) =>
+  ({ clubId, createdBy, token }: Params<{ clubId: string; createdBy: string; token: string }>) =>
     db
       .insertInto('club_invites')
-      .values({ club_id: clubId, token })
+      .values({ club_id: clubId, created_by: createdBy, token })
       .returning(selectFields(inviteFields)),
 );
 
@@ -58,4 +58,13 @@ export const countInviteUse = defineOptionalRowQuery(
 export const deleteInvite = defineQuery(
   ({ clubId, inviteId }: Params<{ clubId: string; inviteId: string }>) =>
     db.deleteFrom('club_invites').where('club_id', '=', clubId).where('id', '=', inviteId),
+);
+
+/** An invite without a stored creator can be this admin's, so it is deleted too. */
+export const deleteAdminInvites = defineQuery(
+  ({ clubId, userId }: Params<{ clubId: string; userId: string }>) =>
+    db
+      .deleteFrom('club_invites')
+      .where('club_id', '=', clubId)
+      .where(sql<boolean>`(created_by = ${userId} or created_by is null)`),
 );

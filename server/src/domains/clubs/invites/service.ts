@@ -17,7 +17,7 @@ export function createClubInvite(
   return database.runTransaction(async transaction => {
     await lockManagedClub(transaction, viewer, clubId);
     await rateLimiter.consume(transaction, 'clubChanges', viewer.id);
-    return insertInvite(transaction, { clubId, token: createToken() });
+    return insertInvite(transaction, { clubId, createdBy: viewer.id, token: createToken() });
   });
 }
 

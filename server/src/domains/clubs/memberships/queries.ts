@@ -16,6 +16,14 @@ export const selectMembership = defineRowQuery(({ clubId, userId }: Params<Membe
   db.selectNoFrom(getMembership(userId, clubId).as('membership')),
 );
 
+export const selectRemoval = defineRowQuery(({ clubId, userId }: Params<MembershipKey>) =>
+  db
+    .selectFrom('memberships')
+    .select('is_removed_after_leaving as isRemovedAfterLeaving')
+    .where('club_id', '=', clubId)
+    .where('user_id', '=', userId),
+);
+
 export const upsertMembership = defineQuery(
   (params: Params<MembershipKey & Membership & { joinAnswer?: ValidatedText }>) => {
     const columns = {
@@ -31,6 +39,8 @@ export const upsertMembership = defineQuery(
         conflict.columns(['user_id', 'club_id']).doUpdateSet({
           ...columns,
           id: sql`case when ${isSameState} then memberships.id else excluded.id end`,
+          is_removed_after_leaving: sql`excluded.state = 'removed'
+            and (memberships.state = 'left' or memberships.is_removed_after_leaving)`,
           updated_at: sql`now()`,
         }),
       );

@@ -24,13 +24,13 @@ import { createTextValidator } from '../../../policy/textValidation';
 import { enqueueNotification } from '../../notifications/enqueue';
 import { getClubState, lockClub } from '../access';
 import { countInviteUse } from '../invites/queries';
-import { selectMemberPage, selectMembership, type MembershipKey } from './queries';
+import { selectMemberPage, selectMembership, selectRemoval, type MembershipKey } from './queries';
 import { setMembership } from './transition';
 
 /** The states from which an admin can set each state. Only the reader can undo leaving. */
 const ADMIN_TRANSITIONS: Record<NonNullable<MemberChange['state']>, Membership['state'][]> = {
   active: ['active', 'requested', 'removed'],
-  removed: ['removed', 'active', 'requested'],
+  removed: ['removed', 'active', 'requested', 'left'],
   left: ['left', 'requested'],
 };
 
@@ -109,7 +109,9 @@ export async function changeMembership(
   const previous = requireFound((await selectMembership(transaction, key)).membership ?? undefined);
   if (change.state && !ADMIN_TRANSITIONS[change.state].includes(previous.state))
     throw new RequestError('membership_changed');
-  const state = change.state ?? previous.state;
+  const { isRemovedAfterLeaving } = await selectRemoval(transaction, key);
+  const state =
+    change.state === 'active' && isRemovedAfterLeaving ? 'left' : (change.state ?? previous.state);
   if (change.role === 'admin' && state !== 'active')
     throw createFieldError('role', { code: 'invalid_value' });
   const next: Membership = {

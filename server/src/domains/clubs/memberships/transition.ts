@@ -4,6 +4,7 @@ import type { Transaction } from '../../../core/database';
 import { listClubAdminIds } from '../../../policy/recipients';
 import type { ValidatedText } from '../../../policy/textValidation';
 import { enqueueNotifications } from '../../notifications/enqueue';
+import { deleteAdminInvites } from '../invites/queries';
 import { updateMemberCount, upsertMembership, type MembershipKey } from './queries';
 
 export interface MembershipTransition extends MembershipKey {
@@ -23,6 +24,8 @@ export async function setMembership(
   await upsertMembership(transaction, { clubId, userId, ...next, joinAnswer });
   const delta = Number(isMember) - Number(previous?.state === 'active');
   if (delta !== 0) await updateMemberCount(transaction, { clubId, delta });
+  if (previous?.role === 'admin' && next.role !== 'admin')
+    await deleteAdminInvites(transaction, { clubId, userId });
 
   const adminIds = await listClubAdminIds(transaction, clubId);
   if (next.state === 'requested') {

@@ -1,7 +1,9 @@
 import type { ConversationDetail, DirectConversation, Inbox, Page } from '@derkenar/contract';
 import type { ServerContext } from '../../../core/context';
+import type { Transaction } from '../../../core/database';
 import { RequestError, requireFound } from '../../../core/errors';
 import { createPage, decodeIdCursor } from '../../../core/pagination';
+import { buildPrefixQuery } from '../../../core/prefixSearch';
 import type { Viewer } from '../../../core/session';
 import { assertCanPublish, assertIsOtherUser } from '../../../policy/authorization';
 import { assertUserVisible } from '../../users/profiles/service';
@@ -16,6 +18,25 @@ import {
 } from './directQueries';
 import { getConversation } from './state';
 
+function getDirectKey(userIds: [string, string]): string {
+  return [...userIds].sort().join(':');
+}
+
+/** Emits `conversation:changed` to both readers after commit, if they have a conversation. */
+export async function announceDirectConversationChange(
+  { realtime }: ServerContext,
+  transaction: Transaction,
+  userIds: [string, string],
+): Promise<void> {
+  const conversation = await findDirectConversation(transaction, {
+    directKey: getDirectKey(userIds),
+  });
+  if (!conversation) return;
+  transaction.runAfterCommit(() =>
+    realtime.emitToUsers(userIds, 'conversation:changed', { channelId: conversation.id }),
+  );
+}
+
 /** A new conversation appears in neither inbox until it holds a message. */
 export async function openConversation(
   context: ServerContext,
@@ -25,7 +46,7 @@ export async function openConversation(
   const { database, rateLimiter } = context;
   assertIsOtherUser(viewer, userId);
   await assertUserVisible(database, viewer, userId);
-  const directKey = [viewer.id, userId].sort().join(':');
+  const directKey = getDirectKey([viewer.id, userId]);
   const conversation =
     (await findDirectConversation(database, { directKey })) ??
     (await database.runTransaction(async transaction => {
@@ -44,11 +65,12 @@ export async function openConversation(
 export async function listConversations(
   { database }: ServerContext,
   viewer: Viewer,
-  { inbox, cursor }: { inbox: Inbox; cursor?: string },
+  { inbox, q = '', cursor }: { inbox: Inbox; q?: string; cursor?: string },
 ): Promise<Page<DirectConversation>> {
   const rows = await selectInboxPage(database, {
     viewerId: viewer.id,
     isPrimary: inbox === 'primary',
+    prefixQuery: buildPrefixQuery(q),
     beforeId: decodeIdCursor(cursor),
   });
   const conversations = rows.map(

@@ -37,8 +37,14 @@ export const selectInboxPage = defineQuery(
   ({
     viewerId,
     isPrimary,
+    prefixQuery,
     beforeId,
-  }: Params<{ viewerId: string; isPrimary: boolean; beforeId: string }>) => {
+  }: Params<{
+    viewerId: string;
+    isPrimary: boolean;
+    prefixQuery: string | null;
+    beforeId: string;
+  }>) => {
     const page = db
       .selectFrom('conversation_states as state')
       .selectAll()
@@ -46,6 +52,12 @@ export const selectInboxPage = defineQuery(
       .where('last_message_id', '<', beforeId)
       .where(isUnblocked(viewerId, sql`state.other_user_id`))
       .where(isInPrimaryInbox('state'), '=', isPrimary)
+      .where(
+        sql<boolean>`(${prefixQuery}::tsquery is null or (
+          select other.search_vector @@ ${prefixQuery}::tsquery from users as other
+          where other.id = state.other_user_id and other.status <> 'deleted' and not other.is_hidden
+        ))`,
+      )
       .orderBy('last_message_id', 'desc')
       .limit(PAGE_QUERY_LIMIT);
     return db

@@ -1,6 +1,7 @@
 import type { ExistingUserSummary, Page } from '@derkenar/contract';
 import { signalAccessChange } from '../../../core/accessChanges';
 import type { ServerContext } from '../../../core/context';
+import type { Transaction } from '../../../core/database';
 import { requireFound } from '../../../core/errors';
 import { readPage } from '../../../core/pagination';
 import type { Viewer } from '../../../core/session';
@@ -11,17 +12,20 @@ import { lockUsers, restrictionQueries } from './queries';
 
 type Restriction = keyof typeof restrictionQueries;
 
-export function blockUser(context: ServerContext, viewer: Viewer, targetId: string): Promise<void> {
+export async function addBlock(
+  context: ServerContext,
+  transaction: Transaction,
+  viewer: Viewer,
+  targetId: string,
+): Promise<void> {
   assertIsOtherUser(viewer, targetId);
-  return context.database.runTransaction(async transaction => {
-    // The target need not be visible: a blocked reader can block in return.
-    const users = await lockUsers(transaction, { userIds: [viewer.id, targetId] });
-    requireFound(users.find(user => user.id === targetId && user.status !== 'deleted'));
-    await restrictionQueries.block.insert(transaction, { userId: viewer.id, targetId });
-    await signalAccessChange(transaction);
-    await endFollow(context, transaction, { followerId: viewer.id, followeeId: targetId });
-    await endFollow(context, transaction, { followerId: targetId, followeeId: viewer.id });
-  });
+  // The target need not be visible: a blocked reader can block in return.
+  const users = await lockUsers(transaction, { userIds: [viewer.id, targetId] });
+  requireFound(users.find(user => user.id === targetId && user.status !== 'deleted'));
+  await restrictionQueries.block.insert(transaction, { userId: viewer.id, targetId });
+  await signalAccessChange(transaction);
+  await endFollow(context, transaction, { followerId: viewer.id, followeeId: targetId });
+  await endFollow(context, transaction, { followerId: targetId, followeeId: viewer.id });
 }
 
 export async function muteUser(

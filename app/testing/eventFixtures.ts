@@ -16,6 +16,7 @@ export function createEvent(overrides: Partial<ClubEvent> = {}): ClubEvent {
     description: '',
     book: null,
     meetingRoomId: '5',
+    canRejoin: false,
     rsvpCounts: { going: 2, maybe: 0, no: 0 },
     viewerAnswer: null,
     viewerRole: 'member',

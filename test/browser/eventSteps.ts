@@ -50,10 +50,14 @@ export async function pickValue(page: Page, label: string, value: string) {
   await expect(page.getByRole('dialog')).toHaveCount(0);
 }
 
-/** Goes from the Event page through the entry step, with its default choices. */
+/** Goes from the Event page through the entry step, with the camera on unless a device is denied. */
 export async function enterMeeting(page: Page) {
   await getButton(page, 'Toplantıya katıl').click();
-  await getButton(page, /^(Şimdi|Dinleyici olarak) katıl$/).click();
+  const joinButton = getButton(page, /^(Şimdi|Dinleyici olarak) katıl$/);
+  await expect(joinButton).toBeEnabled();
+  if (await getButton(page, 'Şimdi katıl').isVisible())
+    await page.getByRole('switch', { name: 'Kamera' }).click();
+  await joinButton.click();
 }
 
 export function getTile(page: Page, name: string) {

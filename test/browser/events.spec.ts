@@ -146,10 +146,11 @@ test('check 8: a member joins with video ten minutes early, and an admin moderat
   await expectPlayingVideo(adminPage, member.displayName);
 
   await getButton(page, 'Sohbet').click();
-  await page.getByRole('dialog').getByRole('textbox').fill('Sesim geliyor mu?');
+  await page.getByRole('dialog').getByRole('textbox').fill(`@${admin.handle} sesim geliyor mu?`);
   await getButton(page, 'Gönder').click();
   await expect(getButton(adminPage, 'Sohbet, 1 yeni')).toBeVisible();
-  await pressDialogButton(page, 'Kulüp sohbeti', 'Geri');
+  await expect(page.getByRole('dialog').getByRole('link')).toHaveCount(0);
+  await pressDialogButton(page, '# genel', 'Geri');
   await expect(getButton(page, 'genel')).toBeVisible();
   await pressDialogButton(page, 'Kulüp sohbeti', 'Kapat');
 
@@ -209,7 +210,10 @@ test('check 8: a member who denies the camera joins listen-only with a notice', 
   await expect(page.getByRole('heading', { name: 'Etkinlik iptal edildi' })).toBeVisible();
 });
 
-test('an admin starts a meeting now', async ({ createReader, openApp }) => {
+test('an admin starts a meeting now, returns to it and ends it', async ({
+  createReader,
+  openApp,
+}) => {
   const admin = await createReader();
   const club = await createClub(admin, []);
   const page = await openApp(admin, {
@@ -219,11 +223,18 @@ test('an admin starts a meeting now', async ({ createReader, openApp }) => {
   await page.getByRole('tab', { name: 'Etkinlikler' }).click();
   await getButton(page, 'Şimdi toplantı başlat').click();
   await getButton(page, 'Toplantıyı başlat').click();
-  await page.getByRole('switch', { name: 'Kamera' }).click();
   await getButton(page, 'Şimdi katıl').click();
   await expect(getVisibleText(page, 'Canlı')).toBeVisible();
   await expect(page.getByRole('switch', { name: 'Mikrofon' })).toBeChecked();
   await expect(page.getByRole('switch', { name: 'Kamera' })).not.toBeChecked();
   await getButton(page, 'Ayrıl').click();
   await expect(page.getByRole('article', { name: 'Kulüp sohbeti' })).toContainText('Şu an sürüyor');
+
+  await enterMeeting(page);
+  await getButton(page, 'Katılımcılar: 1').click();
+  await getButton(page, 'Toplantıyı bitir').click();
+  await pressDialogButton(page, 'Toplantı herkes için bitirilsin mi?', 'Bitir');
+  await expect(page.getByRole('heading', { name: 'Toplantı sona erdi' })).toBeVisible();
+  await getButton(page, 'Kapat').click();
+  await expect(getButton(page, 'Toplantıya katıl')).toBeHidden();
 });

@@ -82,6 +82,7 @@ test('meeting', async ({ openApp, createReader }) => {
   await getButton(page, 'Toplantıya katıl').click();
   await expect(getButton(page, 'Dinleyici olarak katıl')).toBeEnabled();
   await captureScreen(page, 'meeting-entry-denied');
+  await adminPage.getByRole('switch', { name: 'Kamera' }).click();
   await getButton(adminPage, 'Şimdi katıl').click();
   await getButton(page, 'Dinleyici olarak katıl').click();
   await expectPlayingVideo(page, admin.displayName);

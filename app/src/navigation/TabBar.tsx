@@ -11,6 +11,7 @@ import { Icon } from '../components/ui/Icon';
 import { Pressable } from '../components/ui/Pressable';
 import { Text } from '../components/ui/Text';
 import { useUnreadMessageCounts } from '../hooks/chat/useChatQueries';
+import { useConversationPrefetch } from '../hooks/chat/useConversationPrefetch';
 import { useMessageAlerts } from '../hooks/chat/useMessageAlerts';
 import { createStyles } from '../hooks/ui/createStyles';
 import { COMPOSE_BUTTON_SIZE, ComposeButton } from './ComposeButton';
@@ -27,6 +28,7 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactE
     Messages: unreadCounts?.direct,
   };
   useMessageAlerts(unreadCounts);
+  useConversationPrefetch();
 
   const tabs = state.routes.map((route, index) => {
     const name = route.name as keyof TabParamList;

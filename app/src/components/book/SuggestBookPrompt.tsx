@@ -1,10 +1,11 @@
 import type { BookSummary } from '@derkenar/contract';
 import { randomUUID } from 'expo-crypto';
 import BookPlus from 'lucide-react-native/icons/book-plus';
-import type { ReactElement } from 'react';
+import { use, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { pickerCallbacks } from '../../hooks/books/pickerCallbacks';
+import { NavigationLockContext } from '../../context/NavigationLockContext';
 import { usePushScreen } from '../../hooks/feed/usePushScreen';
 import { Card } from '../ui/Card';
 import { ListRow } from '../ui/ListRow';
@@ -17,9 +18,10 @@ interface SuggestBookPromptProps {
 }
 
 /** The last row of a book search. */
-export function SuggestBookPrompt({ query, picker }: SuggestBookPromptProps): ReactElement {
+export function SuggestBookPrompt({ query, picker }: SuggestBookPromptProps): ReactElement | null {
   const { t } = useTranslation();
   const pushScreen = usePushScreen();
+  if (use(NavigationLockContext)) return null;
 
   function openForm(): void {
     if (!picker) return pushScreen('SuggestBook', { query });

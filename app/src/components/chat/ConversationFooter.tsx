@@ -57,9 +57,10 @@ function RequestActions(): ReactElement {
 
 /** The input, or in its place a request's actions or the reason why the viewer cannot write. */
 export function ConversationFooter({
+  isEmbedded,
   restriction,
   ...editorOptions
-}: MessageEditorOptions & { restriction: WriteRestriction }): ReactElement {
+}: MessageEditorOptions & { isEmbedded: boolean; restriction: WriteRestriction }): ReactElement {
   const { t } = useTranslation();
   const styles = useStyles();
   const insets = useSafeAreaInsets();
@@ -82,7 +83,11 @@ export function ConversationFooter({
     );
   }
 
-  return <View style={[styles.bar, { paddingBottom: insets.bottom + 8 }]}>{renderContent()}</View>;
+  return (
+    <View style={[styles.bar, { paddingBottom: (isEmbedded ? 0 : insets.bottom) + 8 }]}>
+      {renderContent()}
+    </View>
+  );
 }
 
 const useStyles = createStyles(({ colors, spacing }) => ({

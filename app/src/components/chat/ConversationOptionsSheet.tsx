@@ -10,6 +10,7 @@ import { useTranslation } from 'react-i18next';
 import { useMuteConversationMutation } from '../../hooks/chat/useChatMutations';
 import { useConversationRemoval } from '../../hooks/chat/useConversationRemoval';
 import { useReport } from '../../hooks/moderation/useReport';
+import { useShowScreen } from '../../hooks/navigation/useShowScreen';
 import { OptionsSheet, type SheetOption } from '../ui/OptionsSheet';
 import type { SheetProps } from '../ui/Sheet';
 import { useConversationContext } from './ConversationContext';
@@ -19,6 +20,7 @@ export function ConversationOptionsSheet(
 ): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
+  const showScreen = useShowScreen();
   const { conversation } = useConversationContext();
   const { id, club, otherUser, isMuted } = conversation;
   const { mutate: setMuted } = useMuteConversationMutation(id);
@@ -30,7 +32,7 @@ export function ConversationOptionsSheet(
     club && {
       icon: UsersRound,
       label: t('chat.options.viewClub'),
-      onPress: () => navigation.navigate('ClubHome', { clubId: club.id }),
+      onPress: () => showScreen('ClubHome', { clubId: club.id }),
     },
     reader && {
       icon: UserRound,
@@ -40,7 +42,9 @@ export function ConversationOptionsSheet(
     {
       icon: isMuted ? Bell : BellOff,
       label: t(isMuted ? 'chat.options.unmute' : 'chat.options.mute'),
-      description: isMuted ? undefined : t('chat.options.muteDescription'),
+      description: isMuted
+        ? undefined
+        : t(club ? 'chat.options.muteChannelDescription' : 'chat.options.muteDescription'),
       onPress: () => setMuted(!isMuted),
     },
     otherUser && {

@@ -2,9 +2,8 @@ import type { ConversationDetail } from '@derkenar/contract';
 import { useEffect, useEffectEvent, useMemo, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useAccount } from '../../context/AccountContext';
+import { NavigationLockContext } from '../../context/NavigationLockContext';
 import { useChangeMessageMutation } from '../../hooks/chat/useChatMutations';
 import { useConversationStore } from '../../hooks/chat/useConversationStore';
 import type { EditorTarget } from '../../hooks/chat/useMessageEditor';
@@ -14,30 +13,31 @@ import { useToast } from '../../hooks/ui/useToast';
 import { useCurrentUser } from '../../hooks/users/useCurrentUser';
 import { getMessageKey, type ChatMessage } from '../../services/chat/messageRows';
 import { getMessagePermissions, getWriteRestriction } from '../../services/chat/permissions';
-import { Screen } from '../layouts/Screen';
 import { OfflineBanner } from '../network/OfflineBanner';
 import { ConversationContext, type ConversationContextValue } from './ConversationContext';
 import { ConversationFooter } from './ConversationFooter';
-import { ConversationHeader } from './ConversationHeader';
+import { ConversationFrame } from './ConversationFrame';
 import { HistoryStatus } from './HistoryStatus';
 import { MessageList } from './MessageList';
 import { MessageMenu } from './MessageMenu';
 import { TypingIndicator } from './TypingIndicator';
 
-// The header's surface extends under the status bar.
-const SCREEN_EDGES = ['left', 'right'] as const;
-
 interface ConversationViewProps {
   conversation: ConversationDetail;
   messageId?: string;
+  /** For a sheet: it has no header of its own and opens no other screen. */
+  isEmbedded?: boolean;
 }
 
 /** A channel or a direct conversation that the viewer can open. */
-export function ConversationView({ conversation, messageId }: ConversationViewProps): ReactElement {
+export function ConversationView({
+  conversation,
+  messageId,
+  isEmbedded = false,
+}: ConversationViewProps): ReactElement {
   const { t } = useTranslation();
   const { showInfo } = useToast();
   const { connectivity } = useAccount();
-  const insets = useSafeAreaInsets();
   const user = useCurrentUser();
   const { store, history, ...state } = useConversationStore(conversation.id, messageId);
   const pendingMessages = usePendingMessages(conversation.id);
@@ -80,14 +80,8 @@ export function ConversationView({ conversation, messageId }: ConversationViewPr
 
   return (
     <ConversationContext value={context}>
-      <Screen edges={SCREEN_EDGES}>
-        {/* The keyboard covers the bottom inset that the footer adds. */}
-        <KeyboardAvoidingView
-          behavior="padding"
-          keyboardVerticalOffset={-insets.bottom}
-          style={styles.fill}
-        >
-          <ConversationHeader />
+      <NavigationLockContext value={isEmbedded}>
+        <ConversationFrame isEmbedded={isEmbedded}>
           <OfflineBanner message={t('chat.offline')} style={styles.banner} />
           <View style={styles.fill}>
             {messages.length > 0 ? (
@@ -116,21 +110,22 @@ export function ConversationView({ conversation, messageId }: ConversationViewPr
             )}
           </View>
           <ConversationFooter
+            isEmbedded={isEmbedded}
             restriction={restriction}
             conversationId={conversation.id}
             target={editorTarget}
             onClearTarget={() => setEditorTarget(null)}
             onSent={() => void store.showTarget('latest')}
           />
-        </KeyboardAvoidingView>
-      </Screen>
-      {menuMessage && (
-        <MessageMenu
-          message={menuMessage}
-          visible={menu.isVisible}
-          onClose={() => setMenu({ ...menu, isVisible: false })}
-        />
-      )}
+        </ConversationFrame>
+        {menuMessage && (
+          <MessageMenu
+            message={menuMessage}
+            visible={menu.isVisible}
+            onClose={() => setMenu({ ...menu, isVisible: false })}
+          />
+        )}
+      </NavigationLockContext>
     </ConversationContext>
   );
 }

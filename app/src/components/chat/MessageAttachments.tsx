@@ -1,8 +1,9 @@
 import type { Message, Post } from '@derkenar/contract';
 import EyeOff from 'lucide-react-native/icons/eye-off';
-import type { ReactElement } from 'react';
+import { use, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
+import { NavigationLockContext } from '../../context/NavigationLockContext';
 import { usePushScreen } from '../../hooks/feed/usePushScreen';
 import { usePostQuery } from '../../hooks/posts/usePostQueries';
 import { useSpoilerMask } from '../../hooks/spoiler/useSpoilerMask';
@@ -30,6 +31,7 @@ function PostExcerpt({ post }: { post: Post }): ReactElement {
 function SharedPost({ postId }: { postId: string }): ReactElement {
   const { t } = useTranslation();
   const pushScreen = usePushScreen();
+  const isNavigationLocked = use(NavigationLockContext);
   const { data: post, error } = usePostQuery(postId);
   if (isNotFoundError(error) || (post && post.status !== 'visible')) {
     return (
@@ -41,7 +43,11 @@ function SharedPost({ postId }: { postId: string }): ReactElement {
     );
   }
   return (
-    <Card variant="inset" onPress={() => pushScreen('PostDetail', { postId })} style={styles.post}>
+    <Card
+      variant="inset"
+      onPress={isNavigationLocked ? undefined : () => pushScreen('PostDetail', { postId })}
+      style={styles.post}
+    >
       <View style={styles.author}>
         {post && <UserAvatar user={post.author} size={24} />}
         <Text variant="captionStrong" numberOfLines={1} style={styles.name}>
@@ -67,13 +73,18 @@ export function MessageAttachments({
   style?: StyleProp<ViewStyle>;
 }): ReactElement {
   const pushScreen = usePushScreen();
+  const isNavigationLocked = use(NavigationLockContext);
   return (
     <View style={[styles.attachments, style]}>
       {photo && <PhotoGrid photos={[photo]} />}
       {sharedBook && (
         <AttachedBook
           book={sharedBook}
-          onPress={() => pushScreen('BookDetail', { bookId: sharedBook.id })}
+          onPress={
+            isNavigationLocked
+              ? undefined
+              : () => pushScreen('BookDetail', { bookId: sharedBook.id })
+          }
         />
       )}
       {sharedPostId !== null && <SharedPost postId={sharedPostId} />}

@@ -42,14 +42,15 @@ export function MessageInput({
   const styles = useStyles();
   const inputRef = useRef<TextInput>(null);
   const [isBookPickerVisible, setIsBookPickerVisible] = useState(false);
-  const { data: club } = useClubQuery(useConversationContext().conversation.club?.id);
+  const clubId = useConversationContext().conversation.club?.id;
+  const { data: club } = useClubQuery(clubId);
   const { attachments, setAttachments, ...editor } = useMessageEditor(
     options,
     club?.currentBook ?? null,
   );
   // On a narrow screen, typed text takes the book button's space.
   const hasBookButton = !useIsNarrow() || editor.text === '';
-  const mentions = useMentionInput(inputRef, editor.text, editor.setText);
+  const mentions = useMentionInput(inputRef, editor.text, editor.setText, clubId);
   const photoPicker = usePhotoPicker({
     maxCount: MAX_PICKED_PHOTOS,
     onPicked: photos => setAttachments([...attachments, ...photos.map(photo => ({ photo }))]),

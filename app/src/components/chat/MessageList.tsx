@@ -26,6 +26,8 @@ import { TypingIndicator } from './TypingIndicator';
 
 /** The scroll distance from the end at which the button to the latest message appears. */
 const LATEST_BUTTON_OFFSET = 240;
+/** The list follows new messages within this fraction of its height from the end. */
+const AUTOSCROLL_THRESHOLD = 0.15;
 const VIEWABILITY_CONFIG = { minimumViewTime: 150 };
 // react-native-web dismisses on every scroll event, including one caused by a new message.
 const KEYBOARD_DISMISS_MODE = Platform.OS === 'web' ? 'none' : 'on-drag';
@@ -78,6 +80,7 @@ export function MessageList({
   const appliedPositionRef = useRef(position);
   const [lastVisibleIndex, setLastVisibleIndex] = useState(-1);
   const [isFarFromEnd, setIsFarFromEnd] = useState(false);
+  const [isAutoscrolling, setIsAutoscrolling] = useState(true);
 
   const messageRows = useMemo(
     () => buildMessageRows(messages, { accountId, hasOlder, unread }),
@@ -127,13 +130,19 @@ export function MessageList({
   const scrollAnchoring = useMemo(
     () => ({
       startRenderingFromBottom: true,
-      autoscrollToBottomThreshold: hasNewer ? undefined : 0.15,
+      autoscrollToBottomThreshold: hasNewer ? undefined : AUTOSCROLL_THRESHOLD,
       // An animation that a burst of messages interrupts ends too far from the end to continue.
       animateAutoScrollToBottom: false,
     }),
     [hasNewer],
   );
   const pageStatus = <PageStatus hasError={hasError} onRetry={() => void store.syncHistory()} />;
+
+  function updateEndDistance(contentHeight: number, offset: number, viewportHeight: number): void {
+    const distance = contentHeight - offset - viewportHeight;
+    setIsFarFromEnd(distance > LATEST_BUTTON_OFFSET);
+    setIsAutoscrolling(distance <= viewportHeight * AUTOSCROLL_THRESHOLD);
+  }
 
   return (
     <>
@@ -156,14 +165,22 @@ export function MessageList({
           setLastVisibleIndex(Math.max(-1, ...viewableItems.map(({ index }) => index ?? -1)))
         }
         onScroll={({ nativeEvent: { contentSize, contentOffset, layoutMeasurement } }) =>
-          setIsFarFromEnd(
-            contentSize.height - contentOffset.y - layoutMeasurement.height > LATEST_BUTTON_OFFSET,
-          )
+          updateEndDistance(contentSize.height, contentOffset.y, layoutMeasurement.height)
         }
+        onContentSizeChange={(_width, contentHeight) => {
+          const list = listRef.current;
+          // The list has no offset or window size before its first rows are visible.
+          if (list && lastVisibleIndex >= 0)
+            updateEndDistance(
+              contentHeight,
+              list.getAbsoluteLastScrollOffset(),
+              list.getWindowSize().height,
+            );
+        }}
         keyboardShouldPersistTaps="handled"
         keyboardDismissMode={KEYBOARD_DISMISS_MODE}
       />
-      {(isFarFromEnd || hasNewer) && (
+      {(isFarFromEnd || hasNewer || (unseenCount > 0 && !isAutoscrolling)) && (
         <IconButton
           icon={ChevronsDown}
           variant="outlined"

@@ -8,10 +8,11 @@ import PinOff from 'lucide-react-native/icons/pin-off';
 import Reply from 'lucide-react-native/icons/reply';
 import Trash from 'lucide-react-native/icons/trash';
 import UserRound from 'lucide-react-native/icons/user-round';
-import type { ReactElement } from 'react';
+import { use, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useAccount } from '../../context/AccountContext';
+import { NavigationLockContext } from '../../context/NavigationLockContext';
 import { useCopyText } from '../../hooks/chat/useCopyText';
 import { useRemoveMessage } from '../../hooks/chat/useRemoveMessage';
 import { usePushScreen } from '../../hooks/feed/usePushScreen';
@@ -36,6 +37,7 @@ export function MessageMenu({ message, visible, onClose }: MessageMenuProps): Re
   const styles = useStyles();
   const { accountId } = useAccount();
   const pushScreen = usePushScreen();
+  const isNavigationLocked = use(NavigationLockContext);
   const { openReport } = useReport();
   const copyText = useCopyText();
   const removeMessage = useRemoveMessage();
@@ -105,13 +107,15 @@ export function MessageMenu({ message, visible, onClose }: MessageMenuProps): Re
           t(isPinned ? 'chat.menu.unpin' : 'chat.menu.pin'),
           () => changeMessage({ type: 'pin', message, isPinned: !isPinned }),
         )}
-      {sender.status !== 'deleted' &&
+      {!isNavigationLocked &&
+        sender.status !== 'deleted' &&
         sender.id !== accountId &&
         !message.isBlocked &&
         renderAction(UserRound, t('chat.options.viewProfile'), () =>
           pushScreen('Profile', { handle: sender.handle }),
         )}
-      {sender.id !== accountId &&
+      {!isNavigationLocked &&
+        sender.id !== accountId &&
         message.status === 'visible' &&
         renderAction(
           Flag,

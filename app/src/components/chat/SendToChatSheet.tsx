@@ -1,5 +1,5 @@
 import type { BookSummary } from '@derkenar/contract';
-import { useState, type ReactElement } from 'react';
+import { useEffect, useRef, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { useSendMessage } from '../../hooks/chat/useSendMessage';
@@ -17,7 +17,12 @@ const TABS = ['readers', 'clubs'] as const;
 type SendToChatSheetProps = Pick<SheetProps, 'visible' | 'onClose'> &
   ({ postId: string; book?: undefined } | { book: BookSummary; postId?: undefined });
 
-function ConversationPicker({ onClose, postId, book }: SendToChatSheetProps): ReactElement {
+function ConversationPicker({
+  visible,
+  onClose,
+  postId,
+  book,
+}: SendToChatSheetProps): ReactElement {
   const { t } = useTranslation();
   const { showSuccess } = useToast();
   const showError = useErrorToast();
@@ -26,8 +31,15 @@ function ConversationPicker({ onClose, postId, book }: SendToChatSheetProps): Re
   const sendMessage = useSendMessage();
   const [tab, setTab] = useState<(typeof TABS)[number]>('readers');
   const Picker = tab === 'readers' ? RecipientPicker : ChannelPicker;
+  // A second press can arrive before the render that closes the sheet.
+  const hasSentRef = useRef(false);
+  useEffect(() => {
+    if (visible) hasSentRef.current = false;
+  }, [visible]);
 
   function sendItem(conversationId: string): void {
+    if (hasSentRef.current) return;
+    hasSentRef.current = true;
     onClose();
     sendMessage(conversationId, { postId, book }).then(
       () =>

@@ -83,7 +83,8 @@ const useStyles = createStyles(({ sizes, spacing }) => ({
     alignItems: 'center',
     gap: spacing.xs,
     paddingHorizontal: spacing.md,
-    paddingTop: spacing.lg,
+    // The gradient reaches its full shade above the name's first line.
+    paddingTop: 2 * spacing.xl,
     paddingBottom: sizes.heroOverlap + 14,
   },
   labels: { flex: 1, gap: 2 },

@@ -55,6 +55,22 @@ export function MemberRow({ club, member }: { club: Club; member: ClubMember }):
       </View>
     );
   }
+  if (member.state === 'left') {
+    return (
+      <UserRow
+        user={member}
+        trailing={
+          <ReaderActionButton
+            user={member}
+            label={t('clubs.confirm.barMember.label')}
+            onPress={() =>
+              confirmAction('barMember', () => changeMember({ state: 'removed' }), name)
+            }
+          />
+        }
+      />
+    );
+  }
   if (member.state === 'removed') {
     return (
       <UserRow

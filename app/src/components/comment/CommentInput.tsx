@@ -46,7 +46,7 @@ export function CommentInput({
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   const { text, replyTarget, isEditing, spoiler } = editor;
-  const mentions = useMentionInput(inputRef, text, editor.setText);
+  const mentions = useMentionInput(inputRef, text, editor.setText, post?.club?.id);
   const { isValid, errorMessage } = validateText(commentTextSchema, text);
   const isSuspended = useIsSuspended();
   const characterCount = countCharacters(text);

@@ -56,7 +56,12 @@ export function ComposerForm({ initialDraft, params, onCancel }: ComposerFormPro
   const [isBookPickerVisible, setIsBookPickerVisible] = useState(false);
   const { draft, updateDraft, ...form } = useComposerForm(initialDraft, params);
   const { photos, book, rating, quotation } = draft;
-  const mentions = useMentionInput(inputRef, draft.text, text => updateDraft({ text }));
+  const mentions = useMentionInput(
+    inputRef,
+    draft.text,
+    text => updateDraft({ text }),
+    draft.club?.id,
+  );
   const picker = usePhotoPicker({
     maxCount: MAX_PHOTOS_PER_POST - photos.length,
     onPicked: newPhotos =>

@@ -12,6 +12,7 @@ import {
   useServerClock,
 } from '../../hooks/events/useServerClock';
 import { usePushScreen } from '../../hooks/feed/usePushScreen';
+import { useShowScreen } from '../../hooks/navigation/useShowScreen';
 import { SuspensionNotice } from '../account/StatusNotices';
 import { joinDetails } from '../book/joinDetails';
 import { Button } from '../ui/Button';
@@ -34,6 +35,7 @@ export function EventCard({ event, showsClub = false }: EventCardProps): ReactEl
   const { t } = useTranslation();
   const { formatWeekday, formatClockTime } = useEventFormatters();
   const pushScreen = usePushScreen();
+  const showScreen = useShowScreen();
   const isOpen = useIsEventOpen(event);
   const isMeetingOpen = useIsMeetingOpen(event);
   const weekday = useServerClock(nowMs => formatWeekday(event.startsAt, nowMs));
@@ -84,7 +86,7 @@ export function EventCard({ event, showsClub = false }: EventCardProps): ReactEl
         <Button
           icon={Video}
           label={t('events.join.label')}
-          onPress={() => pushScreen('Meeting', { eventId: event.id })}
+          onPress={() => showScreen('Meeting', { eventId: event.id })}
         />
       ) : (
         isMember && isOpen && <RsvpButtons event={event} />

@@ -5,8 +5,9 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useIsSuspended } from '../../hooks/account/useAccountStatus';
+import { useRejoinRefresh } from '../../hooks/events/useRejoinRefresh';
 import { useIsEventOpen, useIsMeetingOpen } from '../../hooks/events/useServerClock';
-import { usePushScreen } from '../../hooks/feed/usePushScreen';
+import { useShowScreen } from '../../hooks/navigation/useShowScreen';
 import { useIsOffline } from '../../hooks/network/useIsOffline';
 import { createStyles } from '../../hooks/ui/createStyles';
 import { SuspensionNotice } from '../account/StatusNotices';
@@ -15,16 +16,18 @@ import { Text } from '../ui/Text';
 
 const VERTICAL_PADDING = 10;
 
-/** The footer of an online event, until it ends. Its button turns active when the room opens. */
+/** The footer of an online event, until its meeting ends. Its button turns active when the room opens. */
 export function JoinMeetingBar({ event }: { event: ClubEvent }): ReactElement | null {
   const { t } = useTranslation();
   const styles = useStyles();
-  const pushScreen = usePushScreen();
+  const showScreen = useShowScreen();
   const paddingBottom = useSafeAreaInsets().bottom + VERTICAL_PADDING;
   const isSuspended = useIsSuspended();
   const isMeetingOpen = useIsMeetingOpen(event);
   const closedTextKey = useIsOffline() ? 'events.join.offline' : 'events.join.closed';
-  if (!useIsEventOpen(event) || event.meetingRoomId === null) return null;
+  const isEventOpen = useIsEventOpen(event);
+  useRejoinRefresh(event);
+  if (!(isEventOpen || event.canRejoin) || event.meetingRoomId === null) return null;
   if (isSuspended)
     return (
       <View style={[styles.bar, { paddingBottom }]}>
@@ -37,7 +40,7 @@ export function JoinMeetingBar({ event }: { event: ClubEvent }): ReactElement | 
         {isMeetingOpen && <View style={styles.dot} />}
         <Text variant="small" tone="secondary" align="center" style={styles.statusText}>
           {isMeetingOpen
-            ? t('events.join.open')
+            ? t(event.canRejoin ? 'meeting.overrun' : 'events.join.open')
             : t(closedTextKey, { minutes: MEETING_OPENING_MINUTES })}
         </Text>
       </View>
@@ -46,7 +49,7 @@ export function JoinMeetingBar({ event }: { event: ClubEvent }): ReactElement | 
         icon={Video}
         label={t('events.join.label')}
         disabled={!isMeetingOpen}
-        onPress={() => pushScreen('Meeting', { eventId: event.id })}
+        onPress={() => showScreen('Meeting', { eventId: event.id })}
       />
     </View>
   );

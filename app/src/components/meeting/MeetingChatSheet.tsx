@@ -1,9 +1,8 @@
 import type { Channel } from '@derkenar/contract';
-import { NavigationContext } from '@react-navigation/native';
-import { use, useCallback, useMemo, useState, type ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useKeyboardState } from 'react-native-keyboard-controller';
 import { useConversationQuery } from '../../hooks/chat/useChatQueries';
 import type { ListQuery } from '../../hooks/ui/useListPaging';
 import { ChannelIcon } from '../chat/ChannelIcon';
@@ -15,42 +14,21 @@ import { EmptyState } from '../ui/EmptyState';
 import { ListRow } from '../ui/ListRow';
 import { Sheet, type SheetProps } from '../ui/Sheet';
 
+/** Leaves the first tiles visible. With the keyboard open, the chat needs all the remaining height. */
+const HEIGHT_PERCENT = 62;
+
 interface MeetingChatSheetProps extends Pick<SheetProps, 'visible' | 'onClose'> {
   query: ListQuery;
   channels: Channel[];
 }
 
-/** A channel whose back button calls `onBack` instead of leaving the meeting. */
-function EmbeddedChannel({
-  channelId,
-  onBack,
-}: {
-  channelId: string;
-  onBack: () => void;
-}): ReactElement {
+function EmbeddedChannel({ channelId }: { channelId: string }): ReactElement {
   const query = useConversationQuery(channelId);
-  const insets = useSafeAreaInsets();
-  const screenNavigation = use(NavigationContext);
-  const navigation = useMemo(
-    () => screenNavigation && { ...screenNavigation, goBack: onBack },
-    [onBack, screenNavigation],
-  );
-  if (!query.data) {
-    return (
-      <View style={styles.status}>
-        <PagedListStatus query={query} skeleton="person" empty={null} hasItems={false} />
-      </View>
-    );
-  }
+  if (query.data) return <ConversationView key={channelId} conversation={query.data} isEmbedded />;
   return (
-    <NavigationContext value={navigation}>
-      <View style={styles.frame}>
-        {/* The margins cancel the view's safe-area padding, which the sheet already provides. */}
-        <View style={[styles.frame, { marginTop: -insets.top, marginBottom: -insets.bottom }]}>
-          <ConversationView key={channelId} conversation={query.data} />
-        </View>
-      </View>
-    </NavigationContext>
+    <View style={styles.status}>
+      <PagedListStatus query={query} skeleton="person" empty={null} hasItems={false} />
+    </View>
   );
 }
 
@@ -62,12 +40,20 @@ export function MeetingChatSheet({
 }: MeetingChatSheetProps): ReactElement {
   const { t } = useTranslation();
   const [selection, setSelection] = useState<{ id?: string }>();
-  const showChannelList = useCallback(() => setSelection({}), []);
-  const channelId = (selection ?? channels.find(channel => !channel.isAnnouncement))?.id;
+  const isKeyboardVisible = useKeyboardState(state => state.isVisible);
+  const openChannel = channels.find(({ id, isAnnouncement }) =>
+    selection ? id === selection.id : !isAnnouncement,
+  );
   return (
-    <Sheet {...sheetProps} fullHeight title={t('meeting.chat.title')}>
-      {channelId ? (
-        <EmbeddedChannel channelId={channelId} onBack={showChannelList} />
+    <Sheet
+      {...sheetProps}
+      fullHeight
+      heightPercent={isKeyboardVisible ? 100 : HEIGHT_PERCENT}
+      title={openChannel ? `# ${openChannel.name}` : t('meeting.chat.title')}
+      onBack={openChannel ? () => setSelection({}) : undefined}
+    >
+      {openChannel ? (
+        <EmbeddedChannel channelId={openChannel.id} />
       ) : (
         <PagedList
           query={query}
@@ -97,6 +83,5 @@ export function MeetingChatSheet({
 }
 
 const styles = StyleSheet.create({
-  frame: { flex: 1, overflow: 'hidden' },
   status: { paddingHorizontal: 16 },
 });

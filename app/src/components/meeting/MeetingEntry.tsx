@@ -45,9 +45,10 @@ export function MeetingEntry({
   const deniedDevices = permissions.deniedDevices ?? [];
   const denialText = formatDeviceFailure('denied', deniedDevices, t);
 
-  /** After any refusal, the other device also starts off. */
+  /** The camera has no preview, so it starts off. After any refusal, so does the microphone. */
   function isSelected(device: MediaDevice): boolean {
-    return !deniedDevices.includes(device) && (selection[device] ?? deniedDevices.length === 0);
+    const isOnByDefault = device === 'microphone' && deniedDevices.length === 0;
+    return !deniedDevices.includes(device) && (selection[device] ?? isOnByDefault);
   }
 
   async function selectDevice(device: MediaDevice, isOn: boolean): Promise<void> {

@@ -9,6 +9,7 @@ import { Button } from '../ui/Button';
 import { SectionHeader } from '../ui/SectionHeader';
 import { Sheet, type SheetProps } from '../ui/Sheet';
 import { UserRow } from '../user/UserRow';
+import { EndMeetingButton } from './EndMeetingButton';
 import { ParticipantRow } from './ParticipantRow';
 
 interface ParticipantsSheetProps extends Pick<SheetProps, 'visible' | 'onClose'> {
@@ -74,6 +75,7 @@ export function ParticipantsSheet({
   const canModerate = participants.some(({ isSelf, role }) => isSelf && role === 'admin');
   return (
     <Sheet {...sheetProps} title={t('meeting.participants.title')}>
+      {canModerate && <EndMeetingButton eventId={eventId} />}
       {participants.map(participant => (
         <ParticipantRow
           key={participant.id}

@@ -1,7 +1,8 @@
 import BookOpen from 'lucide-react-native/icons/book-open';
 import CalendarPlus from 'lucide-react-native/icons/calendar-plus';
-import type { ReactElement } from 'react';
+import { use, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { NavigationLockContext } from '../../context/NavigationLockContext';
 import { useClubQuery } from '../../hooks/clubs/useClubQueries';
 import { usePushScreen } from '../../hooks/feed/usePushScreen';
 import { useFormatPollOption, type PollOption } from '../../hooks/poll/useFormatPollOption';
@@ -25,6 +26,7 @@ export function PollWinnerAction({
 }: PollWinnerActionProps): ReactElement | null {
   const { t } = useTranslation();
   const pushScreen = usePushScreen();
+  const isNavigationLocked = use(NavigationLockContext);
   const formatOption = useFormatPollOption();
   const { data: club } = useClubQuery(clubId);
   const mutation = useCurrentBookMutation();
@@ -33,6 +35,7 @@ export function PollWinnerAction({
 
   if (!club || club.isArchived) return null;
   if (startsAt) {
+    if (isNavigationLocked) return null;
     return (
       <Button
         icon={CalendarPlus}

@@ -1,4 +1,4 @@
-import type { UserListItem } from '@derkenar/contract';
+import type { ExistingUserSummary } from '@derkenar/contract';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, View } from 'react-native';
@@ -10,7 +10,7 @@ import { UserAvatar } from '../user/UserAvatar';
 const MAX_SUGGESTION_COUNT = 8;
 
 interface MentionSuggestionsProps {
-  users: readonly UserListItem[];
+  users: readonly ExistingUserSummary[];
   onSelect: (handle: string) => void;
 }
 

@@ -1,9 +1,12 @@
-import { useMemo, useState, type ReactElement } from 'react';
+import { use, useMemo, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Linking, View } from 'react-native';
+import { NavigationLockContext } from '../../context/NavigationLockContext';
+import { useSession } from '../../context/SessionContext';
 import { usePushScreen } from '../../hooks/feed/usePushScreen';
 import { createStyles } from '../../hooks/ui/createStyles';
 import { useToast } from '../../hooks/ui/useToast';
+import { parseDeepLink } from '../../services/deepLinks';
 import { ExpandableText } from '../ui/ExpandableText';
 import { Text } from '../ui/Text';
 import { splitTextSegments, type SegmentTarget } from './textSegments';
@@ -16,23 +19,27 @@ interface RichTextProps {
   onPress?: () => void;
 }
 
-/** A reader's text, with links that open the browser and mentions that open the profile. */
+/** A reader's text, whose mentions and own links open a screen. Other links open the browser. */
 export function RichText({ text, lineCount, onPress }: RichTextProps): ReactElement {
   const { t } = useTranslation();
   const { showError } = useToast();
+  const { apiUrl } = useSession();
   const pushScreen = usePushScreen();
+  const isNavigationLocked = use(NavigationLockContext);
   const styles = useStyles();
   const segments = useMemo(() => splitTextSegments(text), [text]);
   // A browser lays out a covered screen's rows at width 0, where any text overflows.
   const [hasWidth, setHasWidth] = useState(true);
 
   function openTarget(target: SegmentTarget): void {
-    if ('handle' in target) pushScreen('Profile', target);
+    if ('handle' in target) return pushScreen('Profile', target);
+    const link = target.url.startsWith(`${apiUrl}/open/`) ? parseDeepLink(target.url) : null;
+    if (link) pushScreen(link.name, link.params);
     else Linking.openURL(target.url).catch(() => showError(t('post.linkFailed')));
   }
 
   const content = segments.map(({ text: segmentText, target }, index) =>
-    target ? (
+    target && !isNavigationLocked ? (
       <Text
         key={index}
         role="link"

@@ -1,6 +1,7 @@
 import BottomSheet, { BottomSheetScrollView } from '@gorhom/bottom-sheet';
+import ArrowLeft from 'lucide-react-native/icons/arrow-left';
 import X from 'lucide-react-native/icons/x';
-import { useEffect, useRef, useState, type ReactElement, type ReactNode } from 'react';
+import { useEffect, useMemo, useRef, useState, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
@@ -16,7 +17,6 @@ import { Text } from './Text';
 
 const ANIMATION_CONFIG = { duration: 220 };
 const MAX_WIDTH = 480;
-const FULL_HEIGHT_SNAP_POINTS = ['100%'];
 
 export interface SheetProps {
   visible: boolean;
@@ -25,6 +25,10 @@ export interface SheetProps {
   title: string;
   /** Fills the screen, for children with their own list; otherwise it fits, pads and scrolls them. */
   fullHeight?: boolean;
+  /** The share of the available height that a `fullHeight` sheet fills. */
+  heightPercent?: number;
+  /** Adds a back button before the title. */
+  onBack?: () => void;
   children: ReactNode;
 }
 
@@ -34,6 +38,8 @@ export function Sheet({
   onClose,
   title,
   fullHeight = false,
+  heightPercent = 100,
+  onBack,
   children,
 }: SheetProps): ReactElement | null {
   const { t } = useTranslation();
@@ -42,6 +48,7 @@ export function Sheet({
   const insets = useSafeAreaInsets();
   const [containerWidth, setContainerWidth] = useState(0);
   const sideMargin = Math.max(containerWidth - MAX_WIDTH, 0) / 2;
+  const snapPoints = useMemo(() => [`${heightPercent}%`], [heightPercent]);
   const sheetRef = useRef<BottomSheet>(null);
   const [isMounted, setIsMounted] = useState(visible);
   if (visible && !isMounted) setIsMounted(true);
@@ -60,8 +67,18 @@ export function Sheet({
 
   if (!isMounted) return null;
 
+  // The content needs it too: in a browser, BottomSheet's `box-none` views enable presses again.
+  const closingStyle = !visible && styles.closing;
   const header = (
     <View style={styles.header}>
+      {onBack && (
+        <IconButton
+          icon={ArrowLeft}
+          label={t('common.back')}
+          onPress={onBack}
+          style={styles.backButton}
+        />
+      )}
       <Text role="heading" variant="heading" numberOfLines={2} style={styles.fill}>
         {title}
       </Text>
@@ -71,7 +88,7 @@ export function Sheet({
 
   return (
     <ModalOverlay label={title} onRequestClose={onClose}>
-      <KeyboardAvoidingView behavior="padding" style={[styles.fill, !visible && styles.closing]}>
+      <KeyboardAvoidingView behavior="padding" style={[styles.fill, closingStyle]}>
         <GestureHandlerRootView
           style={styles.fill}
           onLayout={event => setContainerWidth(event.nativeEvent.layout.width)}
@@ -86,7 +103,7 @@ export function Sheet({
             backdropComponent={SheetBackdrop}
             handleComponent={SheetHandle}
             animationConfigs={ANIMATION_CONFIG}
-            snapPoints={fullHeight ? FULL_HEIGHT_SNAP_POINTS : undefined}
+            snapPoints={fullHeight ? snapPoints : undefined}
             enableDynamicSizing={!fullHeight}
             enableContentPanningGesture={!fullHeight}
             enablePanDownToClose
@@ -98,14 +115,20 @@ export function Sheet({
             style={[styles.sheet, { marginHorizontal: sideMargin }]}
           >
             {fullHeight ? (
-              <View style={[styles.fill, { paddingBottom: insets.bottom }]}>
+              <View style={[styles.fill, closingStyle, { paddingBottom: insets.bottom }]}>
                 {header}
                 {children}
               </View>
             ) : (
               <BottomSheetScrollView keyboardShouldPersistTaps="handled">
                 {header}
-                <View style={[styles.content, { paddingBottom: insets.bottom + spacing.md }]}>
+                <View
+                  style={[
+                    styles.content,
+                    closingStyle,
+                    { paddingBottom: insets.bottom + spacing.md },
+                  ]}
+                >
                   {children}
                 </View>
               </BottomSheetScrollView>
@@ -134,5 +157,6 @@ const useStyles = createStyles(({ colors, radii, spacing }) => ({
     paddingRight: 12,
     paddingBottom: spacing.xs,
   },
+  backButton: { marginLeft: -12 },
   content: { paddingHorizontal: spacing.lg },
 }));

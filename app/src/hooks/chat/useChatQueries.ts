@@ -16,6 +16,7 @@ import { usePagedQuery, type PagedQuery } from '../network/usePagedQuery';
 import {
   TRANSIENT_QUERY_OPTIONS,
   useSearchQuery,
+  useSearchText,
   type SearchQuery,
 } from '../network/useSearchQuery';
 
@@ -30,13 +31,20 @@ export function useChannelsQuery(clubId: string, enabled = true): PagedQuery<Cha
   });
 }
 
-export function useConversationsQuery(inbox: Inbox): PagedQuery<DirectConversation> {
+/** Takes the other reader's name as it is typed. */
+export function useConversationsQuery(inbox: Inbox, text = ''): PagedQuery<DirectConversation> {
   const { apiClient } = useAccount();
+  const searchText = useSearchText(text) || undefined;
   return usePagedQuery({
-    queryKey: chatKeys.inbox(inbox),
+    queryKey: searchText ? [...chatKeys.inbox(inbox), searchText] : chatKeys.inbox(inbox),
     fetchPage: (page, options) =>
-      apiClient.call(conversationRoutes.listConversations, { query: { ...page, inbox } }, options),
+      apiClient.call(
+        conversationRoutes.listConversations,
+        { query: { ...page, inbox, q: searchText } },
+        options,
+      ),
     meta: { persistence: 'priority' },
+    ...(searchText !== undefined && TRANSIENT_QUERY_OPTIONS),
   });
 }
 

@@ -15,7 +15,12 @@ import { clubKeys, type ClubFilters, type MemberListState } from '../../services
 import { postKeys } from '../../services/cache/postCache';
 import { useOptimisticQuery } from '../network/useOptimisticQuery';
 import { usePagedQuery, type PagedQuery } from '../network/usePagedQuery';
-import { TRANSIENT_QUERY_OPTIONS, useSearchText } from '../network/useSearchQuery';
+import {
+  TRANSIENT_QUERY_OPTIONS,
+  useSearchQuery,
+  useSearchText,
+  type SearchQuery,
+} from '../network/useSearchQuery';
 import { evictFormerClubs } from './evictClubContent';
 
 /** Fetches nothing without `clubId`. */
@@ -65,7 +70,7 @@ export function useJoinedClubsQuery(): UseQueryResult<JoinedClub[]> {
   });
 }
 
-/** Takes the name and the district as they are typed. */
+/** Takes the name and the district as they are typed. Only a name finds the reader's own clubs. */
 export function useClubBrowseQuery(text: string, filters: ClubFilters): PagedQuery<Club> {
   const { apiClient } = useAccount();
   const query = {
@@ -79,7 +84,11 @@ export function useClubBrowseQuery(text: string, filters: ClubFilters): PagedQue
     ...(Object.values(query).some(Boolean) && TRANSIENT_QUERY_OPTIONS),
     queryKey: clubKeys.list(query),
     fetchPage: (page, options) =>
-      apiClient.call(clubRoutes.listClubs, { query: { ...query, ...page } }, options),
+      apiClient.call(
+        clubRoutes.listClubs,
+        { query: { ...query, ...page, excludesJoined: String(!query.q) } },
+        options,
+      ),
   });
 }
 
@@ -103,6 +112,17 @@ export function useClubMembersQuery(
     staleTime: 0,
     enabled,
   });
+}
+
+/** Searches active members. Fetches nothing without `text` or `clubId`. */
+export function useClubMemberSearchQuery(text: string, clubId = ''): SearchQuery<ClubMember> {
+  const { apiClient } = useAccount();
+  return useSearchQuery(
+    clubId ? text : '',
+    searchText => [...clubKeys.members(clubId), 'search', searchText],
+    (query, options) =>
+      apiClient.call(clubRoutes.listClubMembers, { params: { id: clubId }, query }, options),
+  );
 }
 
 export function useClubPostsQuery(clubId: string, enabled: boolean): PagedQuery<Post> {

@@ -7,6 +7,7 @@ type ConfirmedAction =
   | 'withdraw'
   | 'archive'
   | 'removeMember'
+  | 'barMember'
   | 'promote'
   | 'resign'
   | 'revokeInvite'

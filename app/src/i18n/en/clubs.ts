@@ -157,7 +157,7 @@ export const clubs: typeof turkish = {
   },
   members: {
     manage: 'Manage members',
-    tabs: { active: 'Members', requested: 'Requests', removed: 'Removed' },
+    tabs: { active: 'Members', requested: 'Requests', removed: 'Removed', left: 'Left' },
     search: 'Search by name',
     question: 'Join question: {{question}}',
     admin: 'Admin',
@@ -172,13 +172,17 @@ export const clubs: typeof turkish = {
         title: 'No waiting requests',
         message: 'We will tell you when someone asks to join.',
       },
+      left: {
+        title: 'Nobody has left',
+        message: 'Former members and closed requests appear here.',
+      },
       removed: { title: 'Nobody was removed', message: 'You can readmit removed members here.' },
     },
   },
   invites: {
     title: 'Invite links',
     explanation:
-      'Anyone with an invite link joins without approval. You can revoke a link at any time.',
+      'Anyone with an invite link joins without approval. You can revoke a link at any time. It also stops working when its creator is no longer an admin.',
     create: 'Create a link',
     copy: 'Copy',
     share: 'Share',
@@ -215,7 +219,8 @@ export const clubs: typeof turkish = {
     },
     archive: {
       title: 'Archive this club?',
-      message: 'Members can still read it, but nobody can write or join. You can restore it later.',
+      message:
+        'Members can still read it, but nobody can write or join. Upcoming and live events are cancelled for good. You can restore the club later.',
       label: 'Archive club',
     },
     removeMember: {
@@ -223,6 +228,11 @@ export const clubs: typeof turkish = {
       message:
         'They lose its channels and posts at once, and cannot rejoin unless an admin readmits them.',
       label: 'Remove from club',
+    },
+    barMember: {
+      title: 'Ban {{name}}?',
+      message: 'They cannot join the club until an admin readmits them.',
+      label: 'Ban',
     },
     promote: {
       title: 'Make {{name}} an admin?',

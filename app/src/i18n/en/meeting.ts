@@ -31,6 +31,13 @@ export const meeting: typeof turkish = {
   },
   controls: { flipCamera: 'Flip camera', hand: 'Raise hand', chat: 'Chat', leave: 'Leave' },
   leaveQuestion: 'Leave the meeting?',
+  overrun: 'The meeting is still going on.',
+  end: {
+    label: 'End meeting',
+    title: 'End the meeting for everyone?',
+    message: 'Everyone is disconnected and the event ends. This meeting can’t be reopened.',
+    confirm: 'End',
+  },
   participants: {
     title: 'Participants',
     self: 'You',
@@ -72,7 +79,7 @@ export const meeting: typeof turkish = {
     },
     closed: {
       title: 'The meeting has ended',
-      message: 'Its time ran out, or the event’s time or place changed.',
+      message: 'An admin ended it, its time ran out, or the event’s time or place changed.',
     },
     access_lost: {
       title: 'You no longer have access',

@@ -6,6 +6,11 @@ export const messages: typeof turkish = {
   inbox: { primary: 'Chats', requests: 'Requests' },
   requestsNotice:
     'Messages from readers you don’t follow wait here. They won’t see that you’ve read them until you accept.',
+  search: 'Search chats',
+  noResults: {
+    title: 'No chat found',
+    message: 'Type the name or handle of the reader you chatted with.',
+  },
   noRequests: {
     title: 'No message requests',
     message: 'When a reader you don’t follow writes to you, the message waits here.',

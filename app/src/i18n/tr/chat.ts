@@ -104,6 +104,8 @@ export const chat = {
     title: 'Sohbet seçenekleri',
     mute: 'Sessize al',
     muteDescription: 'Bildirim gelmez, sekmedeki sayıya eklenmez.',
+    muteChannelDescription:
+      'Yalnızca senden bahsedilince bildirim gelir; sekmedeki sayıya eklenmez.',
     unmute: 'Sesi aç',
     viewProfile: 'Profili gör',
     viewClub: 'Kulübe git',
@@ -128,7 +130,7 @@ export const chat = {
     title: 'Sohbette gönder',
     readers: 'Okurlar',
     clubs: 'Kulüpler',
-    sent: 'Sohbete eklendi.',
+    sent: 'Gönderildi.',
     queued: 'Bağlantı gelince gönderilecek.',
     open: 'Sohbeti aç',
     noClubsTitle: 'Henüz bir kulübün yok',

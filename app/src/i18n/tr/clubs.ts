@@ -152,7 +152,7 @@ export const clubs = {
   },
   members: {
     manage: 'Üyeleri yönet',
-    tabs: { active: 'Üyeler', requested: 'İstekler', removed: 'Çıkarılanlar' },
+    tabs: { active: 'Üyeler', requested: 'İstekler', removed: 'Çıkarılanlar', left: 'Ayrılanlar' },
     search: 'Adıyla ara',
     question: 'Katılım sorusu: {{question}}',
     admin: 'Yönetici',
@@ -167,6 +167,10 @@ export const clubs = {
         title: 'Bekleyen istek yok',
         message: 'Biri katılmak isteyince sana haber veririz.',
       },
+      left: {
+        title: 'Ayrılan kimse yok',
+        message: 'Kulüpten ayrılanlar ve isteği sonuçsuz kalanlar burada görünür.',
+      },
       removed: {
         title: 'Çıkarılan kimse yok',
         message: 'Kulüpten çıkarılanları buradan yeniden alabilirsin.',
@@ -176,7 +180,7 @@ export const clubs = {
   invites: {
     title: 'Davet bağlantıları',
     explanation:
-      'Davet bağlantısı olan herkes onay beklemeden katılır. Bir bağlantıyı istediğin an iptal edebilirsin.',
+      'Davet bağlantısı olan herkes onay beklemeden katılır. Bir bağlantıyı istediğin an iptal edebilirsin. Oluşturanın yöneticiliği bitince bağlantı da kapanır.',
     create: 'Bağlantı oluştur',
     copy: 'Kopyala',
     share: 'Paylaş',
@@ -214,7 +218,7 @@ export const clubs = {
     archive: {
       title: 'Kulüp arşivlensin mi?',
       message:
-        'Üyeler yazılanları okuyabilir; kimse yazamaz ya da katılamaz. İstediğinde arşivden çıkarabilirsin.',
+        'Üyeler yazılanları okuyabilir; kimse yazamaz ya da katılamaz. Yaklaşan ve süren etkinlikler kalıcı olarak iptal edilir. Kulübü istediğinde arşivden çıkarabilirsin.',
       label: 'Kulübü arşivle',
     },
     removeMember: {
@@ -222,6 +226,11 @@ export const clubs = {
       message:
         'Kanallara ve gönderilere erişimi hemen kapanır. Bir yönetici yeniden almadıkça katılamaz.',
       label: 'Kulüpten çıkar',
+    },
+    barMember: {
+      title: '{{name}} yasaklansın mı?',
+      message: 'Bir yönetici yeniden alana kadar kulübe katılamaz.',
+      label: 'Yasakla',
     },
     promote: {
       title: '{{name}} yönetici olsun mu?',

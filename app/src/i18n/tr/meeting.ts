@@ -40,6 +40,13 @@ export const meeting = {
     leave: 'Ayrıl',
   },
   leaveQuestion: 'Toplantıdan ayrılmak istiyor musun?',
+  overrun: 'Toplantı hâlâ sürüyor.',
+  end: {
+    label: 'Toplantıyı bitir',
+    title: 'Toplantı herkes için bitirilsin mi?',
+    message: 'Herkesin bağlantısı kesilir ve etkinlik sona erer. Bu toplantı yeniden açılamaz.',
+    confirm: 'Bitir',
+  },
   participants: {
     title: 'Katılımcılar',
     self: 'Sen',
@@ -81,7 +88,7 @@ export const meeting = {
     },
     closed: {
       title: 'Toplantı sona erdi',
-      message: 'Süre doldu ya da etkinliğin zamanı veya yeri değişti.',
+      message: 'Bir yönetici bitirdi, süre doldu ya da etkinliğin zamanı veya yeri değişti.',
     },
     access_lost: {
       title: 'Artık erişimin yok',

@@ -4,6 +4,11 @@ export const messages = {
   inbox: { primary: 'Sohbetler', requests: 'İstekler' },
   requestsNotice:
     'Takip etmediğin okurların mesajları burada bekler. Kabul edene kadar okuduğunu görmezler.',
+  search: 'Sohbetlerde ara',
+  noResults: {
+    title: 'Sohbet bulunamadı',
+    message: 'Yazıştığın okurun adını ya da kullanıcı adını yaz.',
+  },
   noRequests: {
     title: 'Mesaj isteğin yok',
     message: 'Takip etmediğin bir okur sana yazarsa mesajı burada bekler.',

@@ -15,13 +15,13 @@ import { Text } from '../../components/ui/Text';
 import { useClubMembersQuery } from '../../hooks/clubs/useClubQueries';
 import type { RootStackScreenProps } from '../../navigation/types';
 
-const STATES = ['active', 'requested', 'removed'] as const;
+const STATES = ['active', 'requested', 'removed', 'left'] as const;
 
 type ClubMembersProps = RootStackScreenProps<'ClubMembers'>;
 
 function ClubMembers({ club, navigation, route }: ClubMembersProps & { club: Club }): ReactElement {
   const { t } = useTranslation();
-  const [state, setState] = useState(route.params.state ?? 'active');
+  const [state, setState] = useState<(typeof STATES)[number]>(route.params.state ?? 'active');
   const [searchText, setSearchText] = useState('');
   const query = useClubMembersQuery(club.id, state, searchText);
   const emptyKind = state === 'active' || searchText.trim() ? 'search' : state;

@@ -6,6 +6,8 @@ import { fillField, pressControl } from '../../../testing/interactions';
 import { renderApp } from '../../../testing/renderApp';
 import { createScriptedApi } from '../../../testing/scriptedApi';
 
+const ENDED_FIELDS = { status: 'ended', serverTime: '2040-10-11T18:30:00.000Z' } as const;
+
 function openEvent(event: ClubEvent) {
   const api = createScriptedApi();
   api.reply(eventRoutes.getEvent, event);
@@ -14,15 +16,23 @@ function openEvent(event: ClubEvent) {
 
 test("activates Join by the server's clock, whatever the phone's clock says", async () => {
   const monotonicClock = jest.spyOn(performance, 'now').mockReturnValue(0);
-  await openEvent(createEvent({ serverTime: '2040-10-11T16:44:59.000Z' }));
+  const { api } = await openEvent(createEvent({ serverTime: '2040-10-11T16:44:59.000Z' }));
   const button = await screen.findByRole('button', { name: 'Toplantıya katıl' });
   expect(button).toBeDisabled();
   monotonicClock.mockReturnValue(1000);
   await waitFor(() => expect(button).toBeEnabled());
+  api.reply(eventRoutes.getEvent, createEvent(ENDED_FIELDS));
   monotonicClock.mockReturnValue(1000 + 105 * 60_000);
   await screen.findByText('Sona erdi');
   expect(screen.queryByText('Toplantıya katıl')).toBeNull();
   monotonicClock.mockRestore();
+});
+
+test('offers Join after the end when canRejoin is set', async () => {
+  await openEvent(createEvent({ ...ENDED_FIELDS, canRejoin: true }));
+  await waitFor(() =>
+    expect(screen.getByRole('button', { name: 'Toplantıya katıl' })).toBeEnabled(),
+  );
 });
 
 test('rolls back a refused answer', async () => {

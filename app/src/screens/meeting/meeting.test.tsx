@@ -8,7 +8,7 @@ import { onMeetingCommand, postPageMessage } from '../../../testing/memoryMeetin
 import { renderApp } from '../../../testing/renderApp';
 import { createScriptedApi } from '../../../testing/scriptedApi';
 
-/** Joins with both devices on. The page then reports a lost connection and a muted microphone. */
+/** Joins. The page then reports a lost connection, the camera on and the microphone off. */
 async function joinMeeting() {
   const api = createScriptedApi();
   api.reply(eventRoutes.getEvent, createEvent());

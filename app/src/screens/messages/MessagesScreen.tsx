@@ -1,7 +1,9 @@
-import { INBOXES, type DirectConversation, type Inbox } from '@derkenar/contract';
+import { INBOXES, TEXT_LIMITS, type DirectConversation, type Inbox } from '@derkenar/contract';
 import { useScrollToTop } from '@react-navigation/native';
 import type { FlashListRef } from '@shopify/flash-list';
+import Search from 'lucide-react-native/icons/search';
 import SquarePen from 'lucide-react-native/icons/square-pen';
+import X from 'lucide-react-native/icons/x';
 import { useEffect, useRef, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
@@ -13,6 +15,7 @@ import { OfflineBanner } from '../../components/network/OfflineBanner';
 import { EmptyState } from '../../components/ui/EmptyState';
 import { IconButton } from '../../components/ui/IconButton';
 import { PillTabs } from '../../components/ui/PillTabs';
+import { SearchField } from '../../components/ui/SearchField';
 import { Text } from '../../components/ui/Text';
 import { useConversationsQuery, useUnreadMessageCounts } from '../../hooks/chat/useChatQueries';
 import type { TabScreenProps } from '../../navigation/types';
@@ -24,13 +27,16 @@ function renderRow({ item }: { item: DirectConversation }): ReactElement {
 export function MessagesScreen({ navigation }: TabScreenProps<'Messages'>): ReactElement {
   const { t } = useTranslation();
   const [inbox, setInbox] = useState<Inbox>('primary');
-  const query = useConversationsQuery(inbox);
+  /** Null while the search field is closed. */
+  const [searchText, setSearchText] = useState<string | null>(null);
+  const isSearching = searchText !== null;
+  const query = useConversationsQuery(inbox, searchText ?? '');
   const requestCount = useUnreadMessageCounts()?.requests;
   const listRef = useRef<FlashListRef<DirectConversation>>(null);
   const startConversation = (): void => navigation.navigate('NewConversation');
   const { refetch } = query;
   const isRequests = inbox === 'requests';
-  const emptyKind = isRequests ? 'noRequests' : 'empty';
+  const emptyKind = searchText?.trim() ? 'noResults' : isRequests ? 'noRequests' : 'empty';
 
   useScrollToTop(listRef);
   useEffect(
@@ -46,14 +52,32 @@ export function MessagesScreen({ navigation }: TabScreenProps<'Messages'>): Reac
       <ScreenHeader
         title={t('navigation.tabs.Messages')}
         actions={
-          <IconButton
-            icon={SquarePen}
-            variant="filled"
-            label={t('messages.newMessage')}
-            onPress={startConversation}
-          />
+          <>
+            <IconButton
+              variant="outlined"
+              icon={isSearching ? X : Search}
+              label={t(isSearching ? 'clubs.browse.closeSearch' : 'messages.search')}
+              onPress={() => setSearchText(isSearching ? null : '')}
+            />
+            <IconButton
+              icon={SquarePen}
+              variant="filled"
+              label={t('messages.newMessage')}
+              onPress={startConversation}
+            />
+          </>
         }
       />
+      {isSearching && (
+        <SearchField
+          autoFocus
+          label={t('messages.search')}
+          maxLength={TEXT_LIMITS.searchQuery}
+          value={searchText}
+          onChangeText={setSearchText}
+          style={styles.section}
+        />
+      )}
       <PillTabs
         tabs={INBOXES.map(value => ({
           value,
@@ -86,7 +110,7 @@ export function MessagesScreen({ navigation }: TabScreenProps<'Messages'>): Reac
             title={t(`messages.${emptyKind}.title`)}
             message={t(`messages.${emptyKind}.message`)}
             action={
-              isRequests
+              emptyKind !== 'empty'
                 ? undefined
                 : { label: t('messages.empty.action'), onPress: startConversation }
             }

@@ -20,6 +20,7 @@ export function getMinutesUntilStart(event: ClubEvent, nowMs: number): number {
 }
 
 export function isMeetingOpen(event: ClubEvent, nowMs: number): boolean {
+  if (event.canRejoin) return true;
   return (
     event.meetingRoomId !== null &&
     isEventOpen(event, nowMs) &&

@@ -1,0 +1,42 @@
+import { compareIds, conversationRoutes, messageRoutes } from '@derkenar/contract';
+import type { QueryClient } from '@tanstack/react-query';
+import type { ApiClient } from '../api/client';
+import { chatKeys } from '../cache/chatCache';
+import { addPage, takeRecent, type History } from './history';
+
+/** Caches a conversation's detail and newest page, unless its stored copy reaches `newestMessageId`. */
+export async function prefetchConversation(
+  { apiClient, queryClient }: { apiClient: ApiClient; queryClient: QueryClient },
+  id: string,
+  newestMessageId: string,
+): Promise<void> {
+  const getStoredHistory = (): History | undefined =>
+    queryClient.getQueryData(chatKeys.recentHistory(id));
+  const hasDetail = (): boolean => queryClient.getQueryData(chatKeys.detail(id)) !== undefined;
+  const storedId = getStoredHistory()?.messages.at(-1)?.id;
+  if (storedId && compareIds(storedId, newestMessageId) >= 0 && hasDetail()) return;
+
+  const params = { id };
+  const { club, otherUser, sequence } = await queryClient.fetchQuery({
+    queryKey: chatKeys.detail(id),
+    queryFn: ({ signal }) =>
+      apiClient.call(conversationRoutes.getConversation, { params }, { signal }),
+    staleTime: 0,
+  });
+  const { items, nextCursor } = await apiClient.call(messageRoutes.listMessages, {
+    params,
+    query: {},
+  });
+  // During the request the viewer can lose access, or an open screen can store a newer copy.
+  if (!hasDetail() || (getStoredHistory()?.sequence ?? -1) > sequence) return;
+  const emptyRange: History = {
+    clubId: club?.id ?? null,
+    otherUserId: otherUser?.id ?? null,
+    messages: [],
+    hasOlder: nextCursor !== null,
+    hasNewer: false,
+    sequence,
+    latestSequence: sequence,
+  };
+  queryClient.setQueryData(chatKeys.recentHistory(id), takeRecent(addPage(emptyRange, items)));
+}

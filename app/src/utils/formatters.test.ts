@@ -31,3 +31,13 @@ it.each([
   expect(turkish.formatRelativeTime(localTime, now)).toBe(expectedTurkish);
   expect(english.formatRelativeTime(localTime, now)).toBe(expectedEnglish);
 });
+
+it.each([
+  ['2027-10-14T11:55:00', '5 dakika önce', '5 minutes ago'],
+  ['2027-10-14T11:00:00', '1 saat önce', '1 hour ago'],
+])('formatTimeAgo formats %s as %p and %p', (localTime, ...expectedTexts) => {
+  const now = new Date('2027-10-14T12:00:00');
+  expect([turkish, english].map(({ formatTimeAgo }) => formatTimeAgo(localTime, now))).toEqual(
+    expectedTexts,
+  );
+});

@@ -2,6 +2,7 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 import { useEffect, useState, type Dispatch, type SetStateAction } from 'react';
 import { useAccount } from '../../context/AccountContext';
 import { reportError } from '../../services/errorReporting';
+import type { SpoilerMark } from '../../services/spoilerMark';
 
 /** The unsent text of a conversation, kept on the device. It is null until it has been read. */
 export function useDraftText(
@@ -21,4 +22,15 @@ export function useDraftText(
   }, [key, text]);
 
   return [text, setText];
+}
+
+/** The mark of a conversation's unsent text, kept with it so that the text never returns unmarked. */
+export function useDraftMark(
+  conversationId: string,
+): [SpoilerMark | null, (mark: SpoilerMark | null) => void] {
+  const [value, setValue] = useDraftText(`${conversationId}:spoiler`);
+  return [
+    value ? { page: Number(value) || null } : null,
+    mark => setValue(mark ? String(mark.page ?? 'book') : ''),
+  ];
 }

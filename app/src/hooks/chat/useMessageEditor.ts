@@ -4,13 +4,13 @@ import { useAccount } from '../../context/AccountContext';
 import { createQuote } from '../../services/chat/history';
 import type { ChatMessage } from '../../services/chat/messageRows';
 import type { LocalPhoto } from '../../services/photos/preparePhoto';
-import { WHOLE_BOOK_MARK, type SpoilerMark } from '../../services/spoilerMark';
+import { WHOLE_BOOK_MARK } from '../../services/spoilerMark';
 import { validateText } from '../composer/validateText';
 import { useErrorToast } from '../network/useErrorToast';
 import { useDraftPause } from '../outbox/useDraftActions';
 import { useSpoilerControl, type SpoilerControl } from '../spoiler/useSpoilerControl';
 import { useChangeMessageMutation } from './useChatMutations';
-import { useDraftText } from './useDraftText';
+import { useDraftMark, useDraftText } from './useDraftText';
 import { useSendMessage } from './useSendMessage';
 import { useTypingEmitter } from './useTyping';
 
@@ -57,7 +57,7 @@ export function useMessageEditor(
   const [draftText, setDraftText] = useDraftText(conversationId);
   const [attachments, setAttachments] = useState<Attachment[]>([]);
   const [edit, setEdit] = useState<{ target: EditorTarget | null; text: string }>();
-  const [spoilerMark, setSpoilerMark] = useState<SpoilerMark | null>(null);
+  const [spoilerMark, setSpoilerMark] = useDraftMark(conversationId);
   const sharedBook = getSharedBook(attachments);
   const spoiler = useSpoilerControl(sharedBook ?? clubBook, spoilerMark, setSpoilerMark);
   const editedMessage = target?.mode === 'edit' ? target.message : null;
@@ -116,7 +116,7 @@ export function useMessageEditor(
       onSent();
     } catch (error) {
       showError(error);
-      setSpoilerMark(current => current ?? spoilerMark);
+      if (spoilerMark) setSpoilerMark(spoilerMark);
       if (queuedCount === 0) setDraftText(typed => [text, typed].filter(Boolean).join('\n'));
       setAttachments(added => [...attachments.slice(queuedCount), ...added]);
     }

@@ -3,7 +3,7 @@ import PenLine from 'lucide-react-native/icons/pen-line';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { usePushScreen } from '../../hooks/feed/usePushScreen';
+import { usePushScreen } from '../../hooks/navigation/usePushScreen';
 import { Button } from '../ui/Button';
 import { ExpandableText } from '../ui/ExpandableText';
 import { SectionHeader } from '../ui/SectionHeader';

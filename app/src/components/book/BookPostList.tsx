@@ -2,7 +2,7 @@ import Quote from 'lucide-react-native/icons/quote';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
-import { usePushScreen } from '../../hooks/feed/usePushScreen';
+import { usePushScreen } from '../../hooks/navigation/usePushScreen';
 import { useBookPostsQuery } from '../../hooks/posts/usePostQueries';
 import { useListPendingPosts } from '../post/PendingPostList';
 import { Button } from '../ui/Button';

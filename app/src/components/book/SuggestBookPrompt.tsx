@@ -4,9 +4,9 @@ import BookPlus from 'lucide-react-native/icons/book-plus';
 import { use, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
-import { pickerCallbacks } from '../../hooks/books/pickerCallbacks';
 import { NavigationLockContext } from '../../context/NavigationLockContext';
-import { usePushScreen } from '../../hooks/feed/usePushScreen';
+import { pickerCallbacks } from '../../hooks/books/pickerCallbacks';
+import { usePushScreen } from '../../hooks/navigation/usePushScreen';
 import { Card } from '../ui/Card';
 import { ListRow } from '../ui/ListRow';
 

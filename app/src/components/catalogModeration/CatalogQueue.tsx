@@ -7,7 +7,7 @@ import {
   useMissingBooksQuery,
   usePendingSuggestionsQuery,
 } from '../../hooks/books/useCatalogModeration';
-import { usePushScreen } from '../../hooks/feed/usePushScreen';
+import { usePushScreen } from '../../hooks/navigation/usePushScreen';
 import { AttachedBook } from '../book/AttachedBook';
 import { PagedList } from '../layouts/PagedList';
 import { ChipGroup } from '../moderation/ChipGroup';

@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useAccount } from '../../context/AccountContext';
-import { usePushScreen } from '../../hooks/feed/usePushScreen';
+import { usePushScreen } from '../../hooks/navigation/usePushScreen';
 import { Pressable } from '../ui/Pressable';
 import { Text } from '../ui/Text';
 import { ChannelIcon } from './ChannelIcon';

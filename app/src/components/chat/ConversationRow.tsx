@@ -10,7 +10,7 @@ import { StyleSheet, View } from 'react-native';
 import { useAccount } from '../../context/AccountContext';
 import { useHasSendFailed, usePendingMessages } from '../../hooks/chat/usePendingMessages';
 import { useTypingNames } from '../../hooks/chat/useTyping';
-import { usePushScreen } from '../../hooks/feed/usePushScreen';
+import { usePushScreen } from '../../hooks/navigation/usePushScreen';
 import { useFormatters } from '../../hooks/ui/useFormatters';
 import { isSameDay } from '../../services/chat/messageRows';
 import { Card } from '../ui/Card';

@@ -4,7 +4,7 @@ import { use, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 import { NavigationLockContext } from '../../context/NavigationLockContext';
-import { usePushScreen } from '../../hooks/feed/usePushScreen';
+import { usePushScreen } from '../../hooks/navigation/usePushScreen';
 import { usePostQuery } from '../../hooks/posts/usePostQueries';
 import { useSpoilerMask } from '../../hooks/spoiler/useSpoilerMask';
 import { isNotFoundError } from '../../services/api/errors';

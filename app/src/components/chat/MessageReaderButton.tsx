@@ -2,7 +2,7 @@ import Mail from 'lucide-react-native/icons/mail';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useOpenConversation } from '../../hooks/chat/useOpenConversation';
-import { usePushScreen } from '../../hooks/feed/usePushScreen';
+import { usePushScreen } from '../../hooks/navigation/usePushScreen';
 import { IconButton } from '../ui/IconButton';
 
 /** Opens the direct conversation with a reader. */

@@ -3,7 +3,7 @@ import { useEffect, useRef, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { useSendMessage } from '../../hooks/chat/useSendMessage';
-import { usePushScreen } from '../../hooks/feed/usePushScreen';
+import { usePushScreen } from '../../hooks/navigation/usePushScreen';
 import { useErrorToast } from '../../hooks/network/useErrorToast';
 import { useIsOffline } from '../../hooks/network/useIsOffline';
 import { useToast } from '../../hooks/ui/useToast';

@@ -6,7 +6,7 @@ import MapPin from 'lucide-react-native/icons/map-pin';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { usePushScreen } from '../../hooks/feed/usePushScreen';
+import { usePushScreen } from '../../hooks/navigation/usePushScreen';
 import { joinDetails } from '../book/joinDetails';
 import { Button } from '../ui/Button';
 import { Card } from '../ui/Card';

@@ -7,7 +7,7 @@ import Video from 'lucide-react-native/icons/video';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { usePushScreen } from '../../hooks/feed/usePushScreen';
+import { usePushScreen } from '../../hooks/navigation/usePushScreen';
 import { usePostQuery } from '../../hooks/posts/usePostQueries';
 import { isClubMember } from '../../services/cache/clubCache';
 import { joinDetails } from '../book/joinDetails';

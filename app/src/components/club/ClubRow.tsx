@@ -6,7 +6,7 @@ import UserRoundPlus from 'lucide-react-native/icons/user-round-plus';
 import type { ComponentProps, ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { usePushScreen } from '../../hooks/feed/usePushScreen';
+import { usePushScreen } from '../../hooks/navigation/usePushScreen';
 import { joinDetails } from '../book/joinDetails';
 import { CountBadge } from '../ui/CountBadge';
 import { Pressable } from '../ui/Pressable';

@@ -10,7 +10,7 @@ import { useTranslation } from 'react-i18next';
 import { View, type TextInput } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useIsSuspended } from '../../hooks/account/useAccountStatus';
-import type { CommentEditor } from '../../hooks/composer/useCommentEditor';
+import type { CommentEditor } from '../../hooks/comments/useCommentEditor';
 import { useMentionInput } from '../../hooks/composer/useMentionInput';
 import { validateText } from '../../hooks/composer/validateText';
 import { createStyles } from '../../hooks/ui/createStyles';

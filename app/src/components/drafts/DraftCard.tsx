@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useDeleteDraft } from '../../hooks/drafts/useSavedDrafts';
-import { usePushScreen } from '../../hooks/feed/usePushScreen';
+import { usePushScreen } from '../../hooks/navigation/usePushScreen';
 import { useFormatters } from '../../hooks/ui/useFormatters';
 import type { SavedDraft } from '../../services/drafts/draftStore';
 import { getDraftKind } from '../../services/drafts/postDraft';

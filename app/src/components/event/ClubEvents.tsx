@@ -5,7 +5,7 @@ import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useEventsQuery } from '../../hooks/events/useEventQueries';
-import { usePushScreen } from '../../hooks/feed/usePushScreen';
+import { usePushScreen } from '../../hooks/navigation/usePushScreen';
 import type { EventPeriod } from '../../services/cache/eventCache';
 import { PagedListStatus } from '../layouts/PagedListStatus';
 import { Button } from '../ui/Button';

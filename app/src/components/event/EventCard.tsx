@@ -11,7 +11,7 @@ import {
   useIsMeetingOpen,
   useServerClock,
 } from '../../hooks/events/useServerClock';
-import { usePushScreen } from '../../hooks/feed/usePushScreen';
+import { usePushScreen } from '../../hooks/navigation/usePushScreen';
 import { useShowScreen } from '../../hooks/navigation/useShowScreen';
 import { SuspensionNotice } from '../account/StatusNotices';
 import { joinDetails } from '../book/joinDetails';

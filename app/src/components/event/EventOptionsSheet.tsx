@@ -6,7 +6,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useCancelEvent } from '../../hooks/events/useEventMutations';
 import { useIsEventOpen } from '../../hooks/events/useServerClock';
-import { usePushScreen } from '../../hooks/feed/usePushScreen';
+import { usePushScreen } from '../../hooks/navigation/usePushScreen';
 import { OptionsSheet } from '../ui/OptionsSheet';
 import type { SheetProps } from '../ui/Sheet';
 

@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useEventsQuery } from '../../hooks/events/useEventQueries';
-import { usePushScreen } from '../../hooks/feed/usePushScreen';
+import { usePushScreen } from '../../hooks/navigation/usePushScreen';
 import { SectionHeader } from '../ui/SectionHeader';
 import { EventCard } from './EventCard';
 

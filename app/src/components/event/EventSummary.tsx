@@ -10,7 +10,7 @@ import { usePlatform } from '../../context/PlatformContext';
 import { useAddToCalendar } from '../../hooks/events/useAddToCalendar';
 import { useEventFormatters } from '../../hooks/events/useEventFormatters';
 import { useIsEventOpen, useServerClock } from '../../hooks/events/useServerClock';
-import { usePushScreen } from '../../hooks/feed/usePushScreen';
+import { usePushScreen } from '../../hooks/navigation/usePushScreen';
 import { useToast } from '../../hooks/ui/useToast';
 import { RichText } from '../text/RichText';
 import { Button } from '../ui/Button';

@@ -4,7 +4,7 @@ import type { FlashListRef, ListRenderItem } from '@shopify/flash-list';
 import BookPlus from 'lucide-react-native/icons/book-plus';
 import { useCallback, useEffect, useRef, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { usePushScreen } from '../../hooks/feed/usePushScreen';
+import { usePushScreen } from '../../hooks/navigation/usePushScreen';
 import type { SearchQuery } from '../../hooks/network/useSearchQuery';
 import { createStyles } from '../../hooks/ui/createStyles';
 import { SuggestBookPrompt } from '../book/SuggestBookPrompt';

@@ -7,7 +7,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import type { CreditRole } from '../../hooks/books/useBookCredits';
 import { useCreditedBooksQuery } from '../../hooks/books/useCatalogQueries';
 import { useFormatEditionCount } from '../../hooks/books/useFormatEditionCount';
-import { usePushScreen } from '../../hooks/feed/usePushScreen';
+import { usePushScreen } from '../../hooks/navigation/usePushScreen';
 import { createStyles } from '../../hooks/ui/createStyles';
 import { useCurrentUser } from '../../hooks/users/useCurrentUser';
 import { artworkColors } from '../../theme/colors';

@@ -4,7 +4,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useConfirm } from '../../context/ConfirmDialogContext';
-import { usePushScreen } from '../../hooks/feed/usePushScreen';
+import { usePushScreen } from '../../hooks/navigation/usePushScreen';
 import { useNominationMutation } from '../../hooks/poll/usePollMutations';
 import { BookRow } from '../book/BookRow';
 import { IconButton } from '../ui/IconButton';

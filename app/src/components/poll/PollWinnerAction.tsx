@@ -4,7 +4,7 @@ import { use, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { NavigationLockContext } from '../../context/NavigationLockContext';
 import { useClubQuery } from '../../hooks/clubs/useClubQueries';
-import { usePushScreen } from '../../hooks/feed/usePushScreen';
+import { usePushScreen } from '../../hooks/navigation/usePushScreen';
 import { useFormatPollOption, type PollOption } from '../../hooks/poll/useFormatPollOption';
 import { useCurrentBookMutation } from '../../hooks/reading/useClubReading';
 import { joinDetails } from '../book/joinDetails';

@@ -2,7 +2,7 @@ import type { UserSummary } from '@derkenar/contract';
 import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { usePushScreen } from '../../hooks/feed/usePushScreen';
+import { usePushScreen } from '../../hooks/navigation/usePushScreen';
 import { useFormatters } from '../../hooks/ui/useFormatters';
 import { Pressable } from '../ui/Pressable';
 import { Text } from '../ui/Text';

@@ -3,7 +3,7 @@ import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import Clock from 'lucide-react-native/icons/clock';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { usePushScreen } from '../../hooks/feed/usePushScreen';
+import { usePushScreen } from '../../hooks/navigation/usePushScreen';
 import { usePendingPosts, type PendingPost } from '../../hooks/posts/usePendingPosts';
 import { createStyles } from '../../hooks/ui/createStyles';
 import { useCurrentUser } from '../../hooks/users/useCurrentUser';

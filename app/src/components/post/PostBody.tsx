@@ -1,7 +1,7 @@
 import type { Post } from '@derkenar/contract';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { usePushScreen } from '../../hooks/feed/usePushScreen';
+import { usePushScreen } from '../../hooks/navigation/usePushScreen';
 import { AttachedBook } from '../book/AttachedBook';
 import { PhotoGrid } from '../photo/PhotoGrid';
 import type { ViewablePhoto } from '../photo/PhotoViewer';

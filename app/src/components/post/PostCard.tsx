@@ -4,7 +4,7 @@ import { memo, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { useAccount } from '../../context/AccountContext';
-import { usePushScreen } from '../../hooks/feed/usePushScreen';
+import { usePushScreen } from '../../hooks/navigation/usePushScreen';
 import { useIsNarrow } from '../../hooks/ui/useIsNarrow';
 import { HiddenNotice } from '../account/StatusNotices';
 import { BlockedContentNotice } from '../club/BlockedContentNotice';

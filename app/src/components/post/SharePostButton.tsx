@@ -4,7 +4,7 @@ import Link from 'lucide-react-native/icons/link';
 import Share2 from 'lucide-react-native/icons/share-2';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { usePushScreen } from '../../hooks/feed/usePushScreen';
+import { usePushScreen } from '../../hooks/navigation/usePushScreen';
 import { useShareLink } from '../../hooks/navigation/useShareLink';
 import { canShareAsImage } from '../shareImage/shareLayout';
 import { IconButton } from '../ui/IconButton';

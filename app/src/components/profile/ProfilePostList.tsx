@@ -1,7 +1,7 @@
 import type { PostKind, User } from '@derkenar/contract';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { usePushScreen } from '../../hooks/feed/usePushScreen';
+import { usePushScreen } from '../../hooks/navigation/usePushScreen';
 import { useUserPostsQuery } from '../../hooks/posts/usePostQueries';
 import { DetailPostList, type DetailListProps } from '../book/DetailPostList';
 import { useListPendingPosts } from '../post/PendingPostList';

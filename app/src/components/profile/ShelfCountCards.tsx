@@ -2,7 +2,7 @@ import { SHELVES, type Shelf, type User } from '@derkenar/contract';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useWindowDimensions, View } from 'react-native';
-import { usePushScreen } from '../../hooks/feed/usePushScreen';
+import { usePushScreen } from '../../hooks/navigation/usePushScreen';
 import { createStyles } from '../../hooks/ui/createStyles';
 import { useFormatters } from '../../hooks/ui/useFormatters';
 import { SHELF_ICONS } from '../shelf/shelfIcons';

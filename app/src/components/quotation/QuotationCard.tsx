@@ -2,7 +2,7 @@ import type { BookSummary } from '@derkenar/contract';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { usePushScreen } from '../../hooks/feed/usePushScreen';
+import { usePushScreen } from '../../hooks/navigation/usePushScreen';
 import type { Quotation } from '../../services/drafts/postDraft';
 import { ExpandableText } from '../ui/ExpandableText';
 import { Pressable } from '../ui/Pressable';

@@ -3,7 +3,7 @@ import BookPlus from 'lucide-react-native/icons/book-plus';
 import Vote from 'lucide-react-native/icons/vote';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { usePushScreen } from '../../hooks/feed/usePushScreen';
+import { usePushScreen } from '../../hooks/navigation/usePushScreen';
 import { ListGroup } from '../ui/ListGroup';
 import { ListRow } from '../ui/ListRow';
 

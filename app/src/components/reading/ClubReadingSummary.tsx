@@ -5,7 +5,7 @@ import RotateCcw from 'lucide-react-native/icons/rotate-ccw';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { usePushScreen } from '../../hooks/feed/usePushScreen';
+import { usePushScreen } from '../../hooks/navigation/usePushScreen';
 import { useClubReadingQuery } from '../../hooks/reading/useClubReading';
 import { useOwnEdition } from '../../hooks/reading/useOwnEdition';
 import { convertSections } from '../../services/reading/convertSections';

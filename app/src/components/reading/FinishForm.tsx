@@ -1,8 +1,8 @@
 import PenLine from 'lucide-react-native/icons/pen-line';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { usePushScreen } from '../../hooks/feed/usePushScreen';
 import type { ShelfTarget } from '../../hooks/library/useShelfEditor';
+import { usePushScreen } from '../../hooks/navigation/usePushScreen';
 import { useShelfActions } from '../../hooks/shelves/useShelfActions';
 import { useToast } from '../../hooks/ui/useToast';
 import { toCalendarDate } from '../../services/events/localDateTime';

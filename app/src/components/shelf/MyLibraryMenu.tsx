@@ -7,7 +7,7 @@ import Search from 'lucide-react-native/icons/search';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useDownloadMutation } from '../../hooks/account/useDownloadMutation';
-import { usePushScreen } from '../../hooks/feed/usePushScreen';
+import { usePushScreen } from '../../hooks/navigation/usePushScreen';
 import { IconButton } from '../ui/IconButton';
 import { OptionsSheet } from '../ui/OptionsSheet';
 

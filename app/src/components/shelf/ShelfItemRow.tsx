@@ -6,7 +6,7 @@ import NotebookPen from 'lucide-react-native/icons/notebook-pen';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { usePushScreen } from '../../hooks/feed/usePushScreen';
+import { usePushScreen } from '../../hooks/navigation/usePushScreen';
 import { useFormatters } from '../../hooks/ui/useFormatters';
 import { BookRow } from '../book/BookRow';
 import { joinDetails } from '../book/joinDetails';

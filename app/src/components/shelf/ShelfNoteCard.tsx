@@ -3,7 +3,7 @@ import Lock from 'lucide-react-native/icons/lock';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { usePushScreen } from '../../hooks/feed/usePushScreen';
+import { usePushScreen } from '../../hooks/navigation/usePushScreen';
 import { Card } from '../ui/Card';
 import { Icon } from '../ui/Icon';
 import { Text } from '../ui/Text';

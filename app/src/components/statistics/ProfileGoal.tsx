@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { usePushScreen } from '../../hooks/feed/usePushScreen';
+import { usePushScreen } from '../../hooks/navigation/usePushScreen';
 import { useStatisticsQuery } from '../../hooks/statistics/useStatistics';
 import { YearlyGoalProgress } from './YearlyGoalProgress';
 

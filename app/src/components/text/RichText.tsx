@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { Linking, View } from 'react-native';
 import { NavigationLockContext } from '../../context/NavigationLockContext';
 import { useSession } from '../../context/SessionContext';
-import { usePushScreen } from '../../hooks/feed/usePushScreen';
+import { usePushScreen } from '../../hooks/navigation/usePushScreen';
 import { createStyles } from '../../hooks/ui/createStyles';
 import { useToast } from '../../hooks/ui/useToast';
 import { parseDeepLink } from '../../services/deepLinks';

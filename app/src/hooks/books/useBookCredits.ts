@@ -1,5 +1,5 @@
 import type { BookDetail, ContributorRole } from '@derkenar/contract';
-import { usePushScreen } from '../feed/usePushScreen';
+import { usePushScreen } from '../navigation/usePushScreen';
 
 export type CreditRole = ContributorRole | 'publisher';
 

@@ -2,7 +2,7 @@ import type { LucideIcon } from 'lucide-react-native';
 import Flag from 'lucide-react-native/icons/flag';
 import { useTranslation } from 'react-i18next';
 import type { ReportParams } from '../../navigation/types';
-import { usePushScreen } from '../feed/usePushScreen';
+import { usePushScreen } from '../navigation/usePushScreen';
 
 interface ReportFlow {
   openReport: (params: ReportParams) => void;

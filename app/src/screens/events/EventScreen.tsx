@@ -15,7 +15,7 @@ import { DetailScreenLayout } from '../../components/layouts/DetailScreenLayout'
 import { OfflineBanner } from '../../components/network/OfflineBanner';
 import { Card } from '../../components/ui/Card';
 import { Text } from '../../components/ui/Text';
-import { usePushScreen } from '../../hooks/feed/usePushScreen';
+import { usePushScreen } from '../../hooks/navigation/usePushScreen';
 import { useShareLink } from '../../hooks/navigation/useShareLink';
 import type { RootStackScreenProps } from '../../navigation/types';
 

@@ -16,9 +16,9 @@ import { EmptyState } from '../../components/ui/EmptyState';
 import { SectionHeader } from '../../components/ui/SectionHeader';
 import { useAccount } from '../../context/AccountContext';
 import { useIsSuspended } from '../../hooks/account/useAccountStatus';
-import { useCommentEditor } from '../../hooks/composer/useCommentEditor';
-import { usePostThread, type ThreadRow } from '../../hooks/feed/usePostThread';
-import { useThreadScroll } from '../../hooks/feed/useThreadScroll';
+import { useCommentEditor } from '../../hooks/comments/useCommentEditor';
+import { usePostThread, type ThreadRow } from '../../hooks/comments/usePostThread';
+import { useThreadScroll } from '../../hooks/comments/useThreadScroll';
 import type { RootStackScreenProps } from '../../navigation/types';
 
 export function PostDetailScreen({

@@ -8,7 +8,7 @@ import { QueryScreenLayout } from '../../components/reading/QueryScreenLayout';
 import { EmptyState } from '../../components/ui/EmptyState';
 import { RatingStars } from '../../components/ui/RatingStars';
 import { Text } from '../../components/ui/Text';
-import { usePushScreen } from '../../hooks/feed/usePushScreen';
+import { usePushScreen } from '../../hooks/navigation/usePushScreen';
 import { usePastClubBooksQuery } from '../../hooks/reading/useClubReading';
 import { useFormatters } from '../../hooks/ui/useFormatters';
 import type { RootStackScreenProps } from '../../navigation/types';

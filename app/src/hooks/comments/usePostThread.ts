@@ -6,10 +6,10 @@ import { isNotFoundError } from '../../services/api/errors';
 import { refreshQueries } from '../../services/cache/cacheUpdate';
 import { commentKeys } from '../../services/cache/commentCache';
 import { postKeys } from '../../services/cache/postCache';
-import { useCommentsQuery, type ThreadComment } from '../comments/useCommentsQuery';
 import { useInboxChangeListener } from '../notifications/useInboxChangeListener';
 import { usePostQuery } from '../posts/usePostQueries';
 import type { ListQuery } from '../ui/useListPaging';
+import { useCommentsQuery, type ThreadComment } from './useCommentsQuery';
 
 export interface ThreadRow {
   id: string;

@@ -2,12 +2,12 @@ import { normalizeText, type BookSummary } from '@derkenar/contract';
 import { useCallback, useState, type RefObject } from 'react';
 import type { TextInput } from 'react-native';
 import type { SpoilerMark } from '../../services/spoilerMark';
-import { useEditCommentMutation, useSubmitComment } from '../comments/useCommentMutations';
-import type { ThreadComment } from '../comments/useCommentsQuery';
+import { useDiscardGuard } from '../composer/useDiscardGuard';
 import { useErrorToast } from '../network/useErrorToast';
 import { useDraftPause } from '../outbox/useDraftActions';
 import { useSpoilerControl, type SpoilerControl } from '../spoiler/useSpoilerControl';
-import { useDiscardGuard } from './useDiscardGuard';
+import { useEditCommentMutation, useSubmitComment } from './useCommentMutations';
+import type { ThreadComment } from './useCommentsQuery';
 
 export interface CommentEditor {
   text: string;

@@ -1,17 +1,22 @@
 import type { Book } from '@derkenar/contract';
 import type pg from 'pg';
 import {
+  dropForeignKeys,
+  restoreForeignKeys,
   runBulkTransaction,
   withBulkClient,
   withCatalogLock,
 } from '../../domains/books/catalogSession';
-import { assignSearchTiers } from '../../domains/books/popularity';
-import { runWithIndexing } from '../../domains/books/search/indexing';
 import { readBatches, type KeyedRecord } from './batches';
 import { copyMatchingBooks, createShadowTables } from './dryRun';
 import { dependsOnPlan, planBatch, type BatchPlan } from './planBatch';
 import type { Rejection, SourceRecord } from './record';
+import { clearAbandonedEditionCounts } from './queries';
 import { saveBatch } from './saveBatch';
+import { updateSearchIndex } from './searchIndex';
+import { waitForAll } from './waitForAll';
+
+const MIN_BULK_BOOK_COUNT = 2000;
 
 export interface ImportSummary {
   recordCount: number;
@@ -40,14 +45,22 @@ async function processBatches(
   processBatch: (batch: KeyedRecord[]) => Promise<unknown>,
 ): Promise<void> {
   let next = await batches.next();
-  while (!next.done) [next] = await Promise.all([batches.next(), processBatch(next.value)]);
+  while (!next.done) [next] = await waitForAll([batches.next(), processBatch(next.value)]);
 }
 
 /** Also makes running servers replace the plans that they made for smaller tables. */
 async function analyzeCatalog(client: pg.Client): Promise<void> {
   await client.query(`
     ANALYZE books (id, work_id, isbn13, is_listed, merged_into_id), works (id, match_key, rating_count),
-      edition_keys, book_contributors (book_id), work_search (work_id, tier)`);
+      edition_keys, book_contributors (book_id)`);
+}
+
+/** Negative if the table was never analyzed. */
+async function estimateBookCount(client: pg.Client): Promise<number> {
+  const { rows } = await client.query<{ reltuples: number }>(
+    `SELECT reltuples FROM pg_class WHERE oid = 'books'::regclass`,
+  );
+  return rows[0]?.reltuples ?? 0;
 }
 
 /** Overlaps three stages: while one batch is saved, the next is planned and a third is read. */
@@ -60,9 +73,41 @@ async function runStages(
   await processBatches(batches, async batch => {
     const saving = unsavedPlan && savePlan(unsavedPlan);
     if (unsavedPlan && dependsOnPlan(batch, unsavedPlan)) await saving;
-    [unsavedPlan] = await Promise.all([createPlan(batch), saving]);
+    [unsavedPlan] = await waitForAll([createPlan(batch), saving]);
   });
   if (unsavedPlan) await savePlan(unsavedPlan);
+}
+
+/** Plans on `client` and saves on a second connection. The caller must restore the foreign keys. */
+async function writeBatches(
+  client: pg.Client,
+  databaseUrl: string,
+  batches: AsyncIterator<KeyedRecord[]>,
+  source: Book['source'],
+  savePlan: (client: pg.Client, plan: BatchPlan) => Promise<void>,
+): Promise<void> {
+  // An import that doubles the catalogue checks its foreign keys once, at the end.
+  let bulkThreshold = Math.max(MIN_BULK_BOOK_COUNT, await estimateBookCount(client));
+  let analyzeThreshold = 8000;
+  let insertedCount = 0;
+  await withBulkClient(databaseUrl, saveClient =>
+    runStages(
+      batches,
+      batch => runBulkTransaction(client, () => planBatch(client, batch, source)),
+      async plan => {
+        if (insertedCount >= bulkThreshold) {
+          bulkThreshold = Infinity;
+          await dropForeignKeys(saveClient);
+        }
+        if (insertedCount > analyzeThreshold) {
+          analyzeThreshold = insertedCount * 8;
+          await analyzeCatalog(saveClient);
+        }
+        await runBulkTransaction(saveClient, () => savePlan(saveClient, plan));
+        insertedCount += plan.newEditions.length;
+      },
+    ),
+  );
 }
 
 /** The pipeline that every format feeds. Each batch commits by itself, so a rerun completes an import. */
@@ -96,24 +141,17 @@ export async function importRecords(
       });
       return;
     }
-    let analyzedCount = 1000;
-    await runWithIndexing(databaseUrl, () =>
-      withBulkClient(databaseUrl, saveClient =>
-        runStages(
-          batches,
-          async batch => {
-            if (summary.insertedCount > analyzedCount * 8) {
-              analyzedCount = summary.insertedCount;
-              await analyzeCatalog(client);
-            }
-            return runBulkTransaction(client, () => planBatch(client, batch, source));
-          },
-          plan => runBulkTransaction(saveClient, () => saveAndCount(saveClient, plan)),
-        ),
-      ),
-    );
-    await analyzeCatalog(client);
-    await assignSearchTiers(client);
+    const writing = writeBatches(client, databaseUrl, batches, source, saveAndCount);
+    // These also run after a failure, for the batches that were committed.
+    await Promise.allSettled([writing]);
+    await waitForAll([
+      writing,
+      updateSearchIndex(client, databaseUrl),
+      withBulkClient(databaseUrl, async maintenanceClient => {
+        await analyzeCatalog(maintenanceClient);
+        await restoreForeignKeys(maintenanceClient);
+      }),
+    ]);
   });
   return summary;
 }

@@ -15,8 +15,6 @@ export interface StoredBook extends BookValues {
   id: string;
   workId: string;
   moderatedFields: string[];
-  /** A reader's book that no moderator has approved. */
-  isPendingSuggestion: boolean;
 }
 
 export interface StoredWork {
@@ -33,7 +31,6 @@ const storedBooks = db.selectFrom('books').select(
     ...bookFields,
     blurb: sql`blurb`,
     moderatedFields: sql`moderated_fields`,
-    isPendingSuggestion: sql`(source = 'user_suggestion' and not is_listed and merged_into_id is null)`,
   }),
 );
 
@@ -87,7 +84,15 @@ export const updateEditionCounts = defineQuery(
     where id = any(${ids})`,
 );
 
-/** `rows` is a JSON array of `books` rows. A row with a `source` also becomes listed. */
+/** A plan commits its works before their books. A rerun finds them again only by their match key. */
+export const clearAbandonedEditionCounts = defineQuery(
+  () => sql`
+    update works set edition_count = 0
+    where match_key is null and edition_count > 0
+      and not exists (select from books where work_id = works.id)`,
+);
+
+/** `rows` is a JSON array of `books` rows. */
 export const updateBooks = defineQuery(({ rows }: Params<{ rows: string }>) => {
   const assignments = [
     'isbn13',
@@ -104,8 +109,7 @@ export const updateBooks = defineQuery(({ rows }: Params<{ rows: string }>) => {
   ].map(column => sql`${sql.ref(column)} = merged.${sql.ref(column)}`);
   return sql`
     with updated as (
-      update books set ${sql.join(assignments)},
-        source = coalesce(merged.source, books.source), is_listed = books.is_listed or merged.source is not null
+      update books set ${sql.join(assignments)}
       from json_populate_recordset(null::books, ${rows}) as merged
       where books.id = merged.id returning books.id
     )

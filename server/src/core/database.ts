@@ -48,9 +48,9 @@ export function isUniqueViolation(error: unknown, constraint?: string): boolean 
   );
 }
 
-/** True for a lost connection, a shutdown, exhausted resources or a statement timeout. */
+/** True for a lost connection, a shutdown, exhausted resources or a timeout. */
 export function isDatabaseUnavailable(error: unknown): boolean {
-  if (error instanceof pg.DatabaseError) return /^(08|53|57)/.test(error.code ?? '');
+  if (error instanceof pg.DatabaseError) return /^(08|53|57|25P03)/.test(error.code ?? '');
   return (
     error instanceof Error &&
     /Connection terminated|not queryable|Query read timeout|ECONNRESET|EPIPE|ETIMEDOUT/.test(

@@ -110,7 +110,7 @@ export function enqueueImport(executor: Executor, id: string): Promise<void> {
   );
 }
 
-/** The queue keeps the job of a killed process locked for hours, so its import gets a new job. */
+/** The queue keeps the job of a killed process locked for a minute, so its import gets a new job. */
 export async function resumeStalledImports(executor: Executor): Promise<void> {
   for (const { id } of await claimStalledImports(executor)) await enqueueImport(executor, id);
 }

@@ -13,7 +13,18 @@ test('offline, progress comes from the cached shelves and follows queued changes
   const otherEdition = createBook({ id: '77', pageCount: 400 });
   await setConnected(true);
   createScriptedApi().reply(shelfRoutes.listShelf, {
-    ...createPage([{ book, shelf: 'reading', currentPage: 40, dateRead: null, updatedAt: '' }]),
+    ...createPage([
+      {
+        book,
+        shelf: 'reading',
+        currentPage: 40,
+        dateRead: null,
+        rating: null,
+        note: null,
+        isPrivate: false,
+        updatedAt: '',
+      },
+    ]),
     counts: { read: 0, reading: 1, want: 0 },
   });
   const { result } = await renderAccountHook(() => {

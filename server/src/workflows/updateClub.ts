@@ -1,16 +1,25 @@
-import { clubRoutes } from '@derkenar/contract';
+import { clubRoutes, type ClubChange, type ClubDetail } from '@derkenar/contract';
 import type { ServerContext } from '../core/context';
 import type { Router } from '../core/http/router';
+import type { Viewer } from '../core/session';
 import { changeClub, getClub } from '../domains/clubs/service';
 import { cancelArchivedClubEvents } from '../domains/events/service';
 
+export function updateClub(
+  context: ServerContext,
+  viewer: Viewer,
+  clubId: string,
+  change: ClubChange,
+): Promise<ClubDetail> {
+  return context.database.runTransaction(async transaction => {
+    await changeClub(context, transaction, viewer, clubId, change);
+    if (change.isArchived) await cancelArchivedClubEvents(context, transaction, clubId, viewer.id);
+    return getClub(transaction, viewer, clubId);
+  });
+}
+
 export function registerUpdateClubRoute(router: Router, context: ServerContext): void {
   router.handle(clubRoutes.updateClub, ({ viewer, params, body }) =>
-    context.database.runTransaction(async transaction => {
-      await changeClub(context, transaction, viewer, params.id, body);
-      if (body.isArchived)
-        await cancelArchivedClubEvents(context, transaction, params.id, viewer.id);
-      return getClub(transaction, viewer, params.id);
-    }),
+    updateClub(context, viewer, params.id, body),
   );
 }

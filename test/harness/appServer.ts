@@ -10,6 +10,7 @@ import { createTemporaryDatabase } from '@derkenar/dev-server/postgres/databases
 import { startBackend } from '@derkenar/dev-server/startBackend';
 import { UNSUBSCRIBE_PATH } from '@derkenar/server/domains/notifications/emailSummary/unsubscribeToken';
 import sirv from 'sirv';
+import type { Cluster } from '../cluster/startCluster';
 
 /** An empty page, for writing to the origin's storage before the app starts. */
 export const BLANK_PAGE_PATH = '/blank.html';
@@ -19,8 +20,15 @@ const API_PAGE_PREFIXES = ['/auth/', MEETING_PAGE_PATH, UNSUBSCRIBE_PATH];
 
 export type AppServer = Awaited<ReturnType<typeof startAppServer>>;
 
-/** Serves the web export and a real API, on its own seeded database, from one origin. */
-export async function startAppServer(exportDirectory: string, templateDatabaseName: string) {
+/**
+ * Serves the web export and a real API, on its own seeded database, from one origin. With
+ * `cluster`, its instances serve the pages' requests, and this process only sets data up.
+ */
+export async function startAppServer(
+  exportDirectory: string,
+  templateDatabaseName: string,
+  cluster?: Cluster,
+) {
   const indexPage = await readFile(path.join(exportDirectory, 'index.html'));
   const gateway = createServer().listen(0, LOOPBACK_ADDRESS);
   await once(gateway, 'listening');
@@ -37,22 +45,31 @@ export async function startAppServer(exportDirectory: string, templateDatabaseNa
     // Lets the app frame the meeting page.
     corsOrigins: [url],
     redirectUris: [`${url}/auth`],
-    environment: { MEDIA_DIRECTORY: mediaDirectory, DATABASE_POOL_SIZE: '4', LOG_LEVEL: 'error' },
+    environment: {
+      ...cluster?.environment,
+      MEDIA_DIRECTORY: mediaDirectory,
+      DATABASE_POOL_SIZE: '4',
+      LOG_LEVEL: 'error',
+    },
   }).catch(async error => {
     await removeData();
     throw error;
   });
 
-  const apiServer = backend.app.server;
+  await cluster?.startInstances({ ...backend.environment, PUBLIC_URL: url });
+  const { forwardRequest, forwardUpgrade } = cluster ?? {
+    forwardRequest: (...request) => backend.app.server.emit('request', ...request),
+    forwardUpgrade: (...upgrade) => backend.app.server.emit('upgrade', ...upgrade),
+  };
   const serveExport = sirv(exportDirectory, { maxAge: 3600, immutable: true });
-  gateway.on('upgrade', (...upgrade) => apiServer.emit('upgrade', ...upgrade));
+  gateway.on('upgrade', forwardUpgrade);
   gateway.on('request', (request, response) => {
     const isNavigation = request.headers['sec-fetch-mode'] === 'navigate';
     if (isNavigation && !API_PAGE_PREFIXES.some(prefix => request.url?.startsWith(prefix))) {
       response.writeHead(200, { 'content-type': 'text/html', 'cache-control': 'no-store' });
       response.end(request.url === BLANK_PAGE_PATH ? '<!doctype html>' : indexPage);
     } else {
-      serveExport(request, response, () => void apiServer.emit('request', request, response));
+      serveExport(request, response, () => void forwardRequest(request, response));
     }
   });
 

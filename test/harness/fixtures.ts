@@ -6,6 +6,7 @@ import {
   type BrowserContextOptions,
   type Page,
 } from '@playwright/test';
+import { startCluster } from '../cluster/startCluster';
 import { BLANK_PAGE_PATH, startAppServer, type AppServer } from './appServer';
 import { recordPageFaults } from './pageFaults';
 import { createAccount, createReader, signInSampleReader, type Reader } from './readers';
@@ -41,15 +42,20 @@ function storeSession({ token, user }: SignInResult) {
 
 export { expect };
 
-export const test = baseTest.extend<TestFixtures, { server: AppServer }>({
+export const test = baseTest.extend<TestFixtures, { hasCluster: boolean; server: AppServer }>({
+  hasCluster: [false, { option: true, scope: 'worker' }],
+
   server: [
-    async ({}, use) => {
+    async ({ hasCluster }, use) => {
       const { WEB_EXPORT_DIRECTORY, TEMPLATE_DATABASE_NAME } = process.env;
-      const server = await startAppServer(WEB_EXPORT_DIRECTORY!, TEMPLATE_DATABASE_NAME!);
+      const cluster = hasCluster ? await startCluster() : undefined;
+      const server = await startAppServer(WEB_EXPORT_DIRECTORY!, TEMPLATE_DATABASE_NAME!, cluster);
       await use(server);
+      await cluster?.stopInstances();
       await server.stop();
+      await cluster?.stopServices();
     },
-    { scope: 'worker' },
+    { scope: 'worker', timeout: 240_000 },
   ],
 
   baseURL: ({ server }, use) => use(server.url),

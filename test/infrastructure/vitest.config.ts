@@ -6,7 +6,9 @@ export default defineConfig({
   test: {
     ...baseConfig.test,
     root: REPOSITORY_DIRECTORY,
-    include: ['test/infrastructure/*.infrastructure.ts'],
+    include: ['test/**/*.infrastructure.ts'],
+    // A hung connection takes its real timeout to fail.
+    testTimeout: 240_000,
     // The files share one network namespace, and one of them changes its addresses.
     fileParallelism: false,
   },

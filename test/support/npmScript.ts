@@ -12,7 +12,12 @@ export function startScript(
   environment: Environment = {},
   cliArguments: string[] = [],
 ) {
-  const child = spawn('npm', ['run', '--silent', name, '--', ...cliArguments], {
+  return startProcess('npm', ['run', '--silent', name, '--', ...cliArguments], environment);
+}
+
+/** Starts `program` in the repository's root, and collects its output. */
+export function startProcess(program: string, cliArguments: string[], environment: Environment) {
+  const child = spawn(program, cliArguments, {
     cwd: REPOSITORY_DIRECTORY,
     stdio: ['ignore', 'pipe', 'pipe'],
     // Vitest sets NODE_ENV=test.
@@ -24,17 +29,19 @@ export function startScript(
   }
   const result = once(child, 'close').then(([exitCode]) => ({ exitCode, output: output.trim() }));
   return {
+    pid: child.pid,
     result,
     /** Returns the output once it holds `expectedText`, and throws if the script exits first. */
     async waitForOutput(expectedText: string) {
       while (!output.includes(expectedText)) {
         const exit = await Promise.race([result, setTimeout(POLL_INTERVAL_MS)]);
-        if (exit) throw new Error(`npm run ${name} exited with ${exit.exitCode}:\n${output}`);
+        if (exit)
+          throw new Error(`${child.spawnargs.join(' ')} exited with ${exit.exitCode}:\n${output}`);
       }
       return output;
     },
-    stop() {
-      child.kill('SIGTERM');
+    stop(signal: NodeJS.Signals = 'SIGTERM') {
+      child.kill(signal);
       return result;
     },
   };

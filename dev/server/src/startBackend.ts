@@ -22,6 +22,8 @@ interface BackendOptions {
 
 export interface Backend extends RunningServer {
   mails: ReceivedMail[];
+  /** The variables with which another instance shares this one's services. */
+  environment: Environment;
 }
 
 /** Starts the real server with a local SMTP server and a local OpenID provider. */
@@ -52,6 +54,7 @@ export async function startBackend(options: BackendOptions): Promise<Backend> {
   return {
     ...server,
     mails: smtpServer.mails,
+    environment,
     async stop() {
       await server.stop();
       await Promise.all([openIdProvider.stop(), smtpServer.stop()]);

@@ -1,7 +1,7 @@
 import { execFileSync, spawn } from 'node:child_process';
 import { once } from 'node:events';
 import { mkdir, mkdtemp, rm, symlink, writeFile } from 'node:fs/promises';
-import { connect } from 'node:net';
+import { connect, type TcpNetConnectOpts } from 'node:net';
 import { tmpdir } from 'node:os';
 import path from 'node:path';
 import { setTimeout } from 'node:timers/promises';
@@ -20,8 +20,8 @@ export interface MediaServer {
   stop(this: void): Promise<void>;
 }
 
-async function isListening(port: number): Promise<boolean> {
-  const socket = connect(port, MEDIA_ADDRESS);
+async function isListening(address: TcpNetConnectOpts): Promise<boolean> {
+  const socket = connect({ host: MEDIA_ADDRESS, ...address });
   return once(socket, 'connect')
     .then(
       () => true,
@@ -31,9 +31,9 @@ async function isListening(port: number): Promise<boolean> {
 }
 
 /** `configure` fills a temporary directory and returns the program's arguments. */
-async function startProgram(
+export async function startProgram(
   program: string,
-  port: number,
+  address: TcpNetConnectOpts,
   configure: (directory: string) => string[] | Promise<string[]>,
 ): Promise<Omit<MediaServer, 'environment'>> {
   assertIsolatedNetwork();
@@ -46,7 +46,7 @@ async function startProgram(
   await once(child, 'spawn');
   const exit = once(child, 'exit');
   process.once('exit', () => child.kill('SIGKILL'));
-  while (!(await isListening(port))) {
+  while (!(await isListening(address))) {
     if (child.exitCode !== null || child.signalCode)
       throw new Error(`${program} exited with ${child.exitCode ?? child.signalCode}:\n${output}`);
     await setTimeout(100);
@@ -76,7 +76,7 @@ async function linkJanusLibrary(parentDirectory: string, name: string): Promise<
 
 /** Starts Debian's Janus with the VideoRoom plugin and the WebSocket API alone. */
 export async function startJanus(): Promise<MediaServer> {
-  const program = await startProgram('janus', JANUS_PORT, async directory => {
+  const program = await startProgram('janus', { port: JANUS_PORT }, async directory => {
     const configurations = {
       janus: `general: {
           plugins_folder = "${await linkJanusLibrary(directory, 'videoroom')}"
@@ -102,7 +102,7 @@ export async function startJanus(): Promise<MediaServer> {
 
 /** Starts Debian's coturn without its configuration file. */
 export async function startCoturn(): Promise<MediaServer> {
-  const program = await startProgram('turnserver', TURN_PORT, directory => [
+  const program = await startProgram('turnserver', { port: TURN_PORT }, directory => [
     ...['-n', '--no-cli', '--no-tls', '--no-dtls', '--no-multicast-peers', '--log-file=stdout'],
     `--listening-ip=${MEDIA_ADDRESS}`,
     `--listening-port=${TURN_PORT}`,

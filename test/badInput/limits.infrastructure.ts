@@ -1,0 +1,82 @@
+import {
+  bookRoutes,
+  MAX_SHELF_FILE_BYTES,
+  mediaRoutes,
+  shelfImportRoutes,
+} from '@derkenar/contract';
+import { buildPhotoForm, createImage } from '@derkenar/server/testing/photos';
+import { connectSocket, waitForEvent } from '@derkenar/server/testing/sockets';
+import { createTestServer } from '@derkenar/server/testing/testServer';
+import { once } from 'node:events';
+import { readFile } from 'node:fs/promises';
+import { request } from 'node:http';
+import { afterAll, afterEach, expect, test } from 'vitest';
+import { startInstance } from '../cluster/instance';
+import { fetchRoute } from '../support/http';
+
+const MEGABYTE = 1024 * 1024;
+const MAX_RESIDENT_MEGABYTES = 600;
+const CONCURRENT_REQUEST_COUNT = 8;
+
+const server = await createTestServer();
+const instance = await startInstance({
+  ...server.environment,
+  NODE_OPTIONS: '--max-old-space-size=192',
+});
+afterAll(() => instance.stop('SIGKILL'));
+const reader = await server.createReader();
+
+afterEach(async () => {
+  const status = await readFile(`/proc/${instance.pid}/status`, 'utf8');
+  expect(Number(/VmHWM:\s*(\d+) kB/.exec(status)[1]) / 1024).toBeLessThan(MAX_RESIDENT_MEGABYTES);
+});
+
+async function sendRequest(route, input) {
+  return (await fetchRoute(instance.url, reader.token, route, input)).json();
+}
+
+const createUpload = (bytes: Buffer) => ({ body: buildPhotoForm(bytes) });
+
+test.each([
+  ['invalid_input', bookRoutes.searchBooks, () => ({ query: { q: 'a'.repeat(201) } })],
+  ['photo_too_large', mediaRoutes.uploadPhoto, () => createUpload(Buffer.alloc(60 * MEGABYTE))],
+  [
+    'photo_too_many_pixels',
+    mediaRoutes.uploadPhoto,
+    async () => createUpload(await createImage(8000, 7000).png().toBuffer()),
+  ],
+  [
+    'shelf_file_too_large',
+    shelfImportRoutes.createImport,
+    () => createUpload(Buffer.alloc(3 * MAX_SHELF_FILE_BYTES)),
+  ],
+])('refuses concurrent requests with %s', async (code, route, createInput) => {
+  const input = await createInput();
+  const requests = Array.from({ length: CONCURRENT_REQUEST_COUNT }, () =>
+    sendRequest(route, input),
+  );
+  expect(await Promise.all(requests)).toMatchObject(requests.map(() => ({ code })));
+});
+
+test('refuses an oversized JSON body before it is sent', async () => {
+  const headers = { 'content-type': 'application/json', 'content-length': 1000 * MEGABYTE };
+  const upload = request(`${instance.url}/auth/code`, { method: 'POST', headers });
+  upload.on('error', () => {}).flushHeaders();
+  const [{ statusCode }] = await once(upload, 'response');
+  upload.destroy();
+  expect(statusCode).toBe(413);
+});
+
+test('fails a shelf import of a million rows', async () => {
+  const file = Buffer.from(`Title,Author\n${'Kitap,Yazar\n'.repeat(1_000_000)}`);
+  const params = await sendRequest(shelfImportRoutes.createImport, createUpload(file));
+  await expect
+    .poll(() => sendRequest(shelfImportRoutes.getImport, { params }), { timeout: 60_000 })
+    .toMatchObject({ status: 'failed', error: { code: 'shelf_file_too_many_rows' } });
+});
+
+test('closes a socket that sends an oversized packet', async () => {
+  const socket = await connectSocket(instance.url, reader.token);
+  socket.emit('message:send', 'a'.repeat(30 * MEGABYTE));
+  expect(await waitForEvent(socket, 'disconnect')).toMatch(/^transport/);
+});

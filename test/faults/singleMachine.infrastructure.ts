@@ -1,0 +1,50 @@
+import { createLogger } from '@derkenar/server/core/logger';
+import { connectSocket, listenOnLoopback, waitForEvent } from '@derkenar/server/testing/sockets';
+import { createTestServer } from '@derkenar/server/testing/testServer';
+import { expect, onTestFinished, test, vi } from 'vitest';
+import { startInstance } from '../cluster/instance';
+import { startDatabaseProxy } from './tcpProxy';
+import { startWriteLoad, WAIT_OPTIONS } from './writeLoad';
+
+const server = await createTestServer({
+  environment: { RATE_LIMIT_MULTIPLIER: '1000' },
+  logger: createLogger('silent'),
+});
+const url = await listenOnLoopback(server);
+
+test('a full disk answers 503 and loses no photo', async () => {
+  const { photoStorage } = server.context;
+  const { writeFile } = photoStorage;
+  const load = await startWriteLoad(server, [url]);
+  const fullDisk = vi.spyOn(photoStorage, 'writeFile').mockImplementation(async (key, bytes) => {
+    await writeFile(key, bytes.subarray(0, 10));
+    throw Object.assign(new Error('ENOSPC: no space left on device, write'), { code: 'ENOSPC' });
+  });
+  await load.waitForFailure('service_unavailable');
+  fullDisk.mockRestore();
+  await load.expectNoLoss(['service_unavailable']);
+});
+
+test('an instance without Redis receives events again after its database connections hung', async () => {
+  const proxy = await startDatabaseProxy(server.context.config.databaseUrl);
+  onTestFinished(proxy.stop);
+  const instance = await startInstance({
+    ...server.environment,
+    DATABASE_URL: proxy.url,
+    DATABASE_POOL_SIZE: '1',
+  });
+  onTestFinished(() => instance.stop('SIGKILL'));
+  const reader = await server.createReader();
+  const disconnection = waitForEvent(await connectSocket(instance.url, reader.token), 'disconnect');
+  proxy.hangConnections();
+  proxy.restore();
+  expect(await disconnection).toBe('transport close');
+
+  let socket;
+  async function countDeliveries() {
+    if (!socket?.connected) socket = await connectSocket(instance.url, reader.token);
+    server.context.realtime.emitToUsers([reader.id], 'notifications:changed');
+    return socket.receivedEvents.length;
+  }
+  await expect.poll(countDeliveries, WAIT_OPTIONS).toBeGreaterThan(0);
+});

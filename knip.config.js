@@ -31,6 +31,12 @@ export default {
       playwright: { config: ['*.config.ts'] },
       vitest: { config: ['**/vitest.config.ts'] },
     },
-    bench: { entry: ['src/meetings/main.ts', 'src/prohibitedTerms/measureRates.ts', TEST_FILES] },
+    bench: {
+      entry: [
+        'src/meetings/main.ts',
+        'src/prohibitedTerms/measureRates.ts',
+        'src/baselineServer.ts',
+      ],
+    },
   },
 };

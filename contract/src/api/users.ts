@@ -17,7 +17,7 @@ import {
 import { defineRoutes } from './route';
 import { shelfCountsSchema } from './shelfEntry';
 
-export const AGE_BANDS = ['adult', '15_17'] as const;
+const AGE_BANDS = ['adult', '15_17'] as const;
 export type AgeBand = (typeof AGE_BANDS)[number];
 
 /** The viewer's follow of another reader. */

@@ -18,7 +18,7 @@ import type { Authenticate, Viewer } from './session';
 // Bounds the memory that one socket's waiting events can hold.
 const MAX_PENDING_EVENTS = 1000;
 
-export type ClientEventHandler<Event extends ClientEventDefinition> = (
+type ClientEventHandler<Event extends ClientEventDefinition> = (
   viewer: Viewer,
   payload: z.output<Event['payload']>,
 ) => Promise<ClientEventResult<Event>>;

@@ -82,7 +82,7 @@ export const VIEWER_KINDS = {
   suspended: suspendViewer,
 } satisfies Record<string, ViewerSetUp>;
 
-export type ViewerKind = keyof typeof VIEWER_KINDS | keyof typeof CLUB_VIEWER_KINDS;
+type ViewerKind = keyof typeof VIEWER_KINDS | keyof typeof CLUB_VIEWER_KINDS;
 
 /** A refusal's status; `ok` for success; `filtered` for success without the row's `marker`. */
 export type Outcome = number | 'ok' | 'filtered';

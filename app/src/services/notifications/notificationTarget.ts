@@ -1,5 +1,4 @@
-import type { Notification } from '@derkenar/contract';
-import type { NotificationType } from '@derkenar/contract';
+import type { Notification, NotificationType } from '@derkenar/contract';
 import { z } from 'zod';
 
 // An alert can outlive the app version that showed it, so a tap's target is validated.

@@ -26,7 +26,7 @@ export const entryStateSchema = z.object({
   /** Earlier idempotency keys whose items, if the server has them, must be deleted. */
   retiredKeys: z.array(z.string()),
 });
-export type EntryState = z.infer<typeof entryStateSchema>;
+type EntryState = z.infer<typeof entryStateSchema>;
 export type Entry<Payload> = EntryState & { payload: Payload };
 
 export interface SendContext<Payload> {

@@ -4,7 +4,7 @@ import { Platform } from 'react-native';
 /** From this version on, as on Android, the system's dialog needs no access to the calendar. */
 const PERMISSIONLESS_IOS_VERSION = 17;
 
-export interface CalendarEntry {
+interface CalendarEntry {
   title: string;
   startDate: Date;
   endDate: Date;

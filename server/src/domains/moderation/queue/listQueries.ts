@@ -19,7 +19,7 @@ const MAX_LISTED_REPORTS = 20;
 const MAX_LISTED_SANCTIONS = 10;
 const CONTEXT_MESSAGE_COUNT = 4;
 
-export type CaseRow = Omit<ModerationCase, 'snapshot' | 'laterSnapshots'> & {
+type CaseRow = Omit<ModerationCase, 'snapshot' | 'laterSnapshots'> & {
   snapshots: ModerationCase['laterSnapshots'];
 };
 

@@ -1,1 +1,0 @@
-export { userKeys } from '../../services/cache/userCache';

@@ -10,7 +10,7 @@ async function listShelfItems(reader: Reader) {
   return (await reader.call(shelfRoutes.listShelf)).items;
 }
 
-test('opens exactly the book of an ISBN, once, and explains an ISBN without a book', async ({
+test('opens exactly the book of an ISBN, once, and explains an ISBN without a book @acceptance', async ({
   openApp,
   createReader,
 }) => {
@@ -67,7 +67,7 @@ test('finds a book without Turkish letters, and keeps the search until it is cle
   await expect(getButton(page, 'kurk mantolu')).toBeHidden();
 });
 
-test('averages ratings 4, 5 and 3 to 4.0, and shelves the book as read without a date', async ({
+test('averages ratings 4, 5 and 3 to 4.0, and shelves the book as read without a date @acceptance', async ({
   openApp,
   createReader,
   server,

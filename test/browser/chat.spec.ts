@@ -116,7 +116,7 @@ test('a request holds three messages, and gets receipts once accepted', async ({
   await expect(getMessageInput(inboxPage)).toHaveValue('Yarım kalan');
 });
 
-test('a block stops messages both ways (acceptance check 10)', async ({
+test('a block stops messages both ways (acceptance check 10) @acceptance', async ({
   createReader,
   openApp,
   server,

@@ -57,7 +57,7 @@ function readStorage(page: Page) {
   return page.evaluate(() => JSON.stringify(localStorage));
 }
 
-test('an approved requester sees the channels and sends a message', async ({
+test('an approved requester sees the channels and sends a message @acceptance', async ({
   openApp,
   createReader,
 }) => {
@@ -104,7 +104,7 @@ test('an approved requester sees the channels and sends a message', async ({
   await expect(getButton(adminPage, /^genel/)).toContainText(MESSAGE_TEXT);
 });
 
-test('a removed member loses the channel and posts, also after being offline', async ({
+test('a removed member loses the channel and posts, also after being offline @acceptance', async ({
   openApp,
   createReader,
 }) => {

@@ -18,7 +18,7 @@ function pollOwnProfile(reader: Reader) {
   return expect.poll(() => reader.call(userRoutes.getCurrentUser));
 }
 
-test('hides the profile and posts from a blocked reader until the block ends', async ({
+test('hides the profile and posts from a blocked reader until the block ends @acceptance', async ({
   openApp,
   createReader,
 }) => {

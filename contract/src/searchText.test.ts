@@ -16,3 +16,10 @@ test.each([
 test('keeps the 81 provinces distinct', () => {
   expect(new Set(PROVINCES.map(normalizeSearchText)).size).toBe(81);
 });
+
+test('folds each Latin character alike with and without a character of another script', () => {
+  for (let code = 0; code < 0x250; code += 1) {
+    const text = '_a__b _ c_'.split('_').join(String.fromCharCode(code));
+    expect(`${normalizeSearchText(text)} ж`).toBe(normalizeSearchText(`${text} Ж`));
+  }
+});

@@ -57,7 +57,7 @@ export interface ReaderOptions {
   columns?: Record<string, BookField>;
   /** Skips the records of books that were published in other countries. */
   isTurkeyOnly?: boolean;
-  onProgress?: (readByteCount: number, totalByteCount: number) => void;
+  onProgress?: (completedCount: number, totalCount: number) => void;
 }
 
 /** A file format. `readRecords` throws before its first record if the file is not readable. */

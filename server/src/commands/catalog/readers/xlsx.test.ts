@@ -1,4 +1,5 @@
 import { downloadZip } from 'client-zip';
+import { zipSync } from 'fflate';
 import { describe, expect, it } from 'vitest';
 import { readCatalogFile } from '../../../../testing/catalogFiles';
 
@@ -65,6 +66,14 @@ describe('xlsxReader', () => {
         },
       ],
     });
+  });
+
+  it('refuses a workbook above 25 MB, before or after decompression', async () => {
+    const content = new Uint8Array(25_000_001);
+    for (const level of [0, 1] as const) {
+      const workbook = Buffer.from(zipSync({ 'xl/worksheets/sheet1.xml': content }, { level }));
+      await expect(readCatalogFile(workbook, {}, 'books.xlsx')).rejects.toThrow('Save it as CSV');
+    }
   });
 
   it('stops at a workbook that is truncated or has no header', async () => {

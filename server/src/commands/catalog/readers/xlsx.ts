@@ -1,4 +1,4 @@
-import { buffer } from 'node:stream/consumers';
+import { unzipSync } from 'fflate';
 import readWorkbook from 'read-excel-file/node';
 import { OperatorError } from '../../../core/errors';
 import { quoteValue, type CatalogReader } from '../record';
@@ -11,25 +11,62 @@ import {
 } from './spreadsheet';
 import { readBytes } from './textFile';
 
+// The library holds the file, its XML and every cell in memory. This keeps the process under 400 MB.
+const MAX_WORKBOOK_MEGABYTES = 25;
+
+function assertWorkbookSize(filePath: string, byteCount: number): void {
+  if (byteCount > MAX_WORKBOOK_MEGABYTES * 1e6) {
+    throw new OperatorError(
+      `${filePath} exceeds the limit of ${MAX_WORKBOOK_MEGABYTES} MB for an uncompressed xlsx workbook. Save it as CSV, which has no size limit`,
+    );
+  }
+}
+
+/** Sums the sizes in the archive's directory, and decompresses nothing. */
+function countUncompressedBytes(archive: Buffer): number {
+  let byteCount = 0;
+  unzipSync(archive, {
+    filter({ originalSize }) {
+      byteCount += originalSize;
+      return false;
+    },
+  });
+  return byteCount;
+}
+
+async function readSheets(filePath: string): Promise<{ sheet: string; data: unknown[][] }[]> {
+  const chunks: Buffer[] = [];
+  let byteCount = 0;
+  for await (const chunk of readBytes({ filePath })) {
+    byteCount += chunk.length;
+    assertWorkbookSize(filePath, byteCount);
+    chunks.push(chunk);
+  }
+  const archive = Buffer.concat(chunks);
+  try {
+    assertWorkbookSize(filePath, countUncompressedBytes(archive));
+    return await readWorkbook(archive);
+  } catch (cause) {
+    if (cause instanceof OperatorError) throw cause;
+    throw new OperatorError(
+      `${filePath} is truncated, protected by a password or not an xlsx workbook: ${(cause as Error).message}`,
+      { cause },
+    );
+  }
+}
+
 function formatCell(cell: unknown): string {
   // toJSON gives null for a date outside the range of Date.
   return String((cell instanceof Date ? cell.toJSON()?.slice(0, 10) : cell) ?? '');
 }
 
-/** Reads every sheet that has a header row. The library holds the whole workbook in memory. */
+/** Reads every sheet that has a header row. */
 export const xlsxReader: CatalogReader = {
   extensions: ['.xlsx'],
   source: 'import',
   async *readRecords({ filePath, columns, onProgress }) {
-    const bytes = await buffer(readBytes({ filePath }));
-    const sheets = await readWorkbook(bytes).catch((cause: Error) => {
-      throw new OperatorError(
-        `${filePath} is truncated, protected by a password or not an xlsx workbook: ${cause.message}`,
-        { cause },
-      );
-    });
     let hasHeader = false;
-    for (const { sheet, data } of sheets) {
+    for (const { sheet, data } of await readSheets(filePath)) {
       let header: Header | undefined;
       for (const [index, row] of data.entries()) {
         const cells = row.map(formatCell);
@@ -39,7 +76,7 @@ export const xlsxReader: CatalogReader = {
         } else if (index < MAX_HEADER_ROW) {
           header = parseHeader(cells, columns);
         }
-        if (index % 1000 === 0) onProgress?.((bytes.length * index) / data.length, bytes.length);
+        if (index % 1000 === 0) onProgress?.(index, data.length);
       }
       hasHeader ||= header !== undefined;
     }

@@ -1,6 +1,6 @@
+import { normalizeSearchText, type Book } from '@derkenar/contract';
 import type { Executor } from '../../core/database';
 import { truncateText } from '../../core/prefixSearch';
-import { normalizeCached } from '../../domains/books/normalizeCached';
 import { buildSearchWords } from '../../domains/books/search/indexing';
 import type { CopyRow } from './copyRows';
 import { nameUpserts, type StoredBook } from './queries';
@@ -21,7 +21,7 @@ async function saveNames(
 ): Promise<Map<string | null, string | undefined>> {
   const entries = Array.from(
     new Set(names),
-    name => [truncateText(normalizeCached(name) || name, MAX_NAME_KEY_LENGTH), name] as const,
+    name => [truncateText(normalizeSearchText(name) || name, MAX_NAME_KEY_LENGTH), name] as const,
   );
   const rows = await nameUpserts[table](executor, {
     names: JSON.stringify(Array.from(new Map(entries), ([key, value]) => ({ key, value }))),
@@ -34,7 +34,7 @@ async function saveNames(
 export async function prepareBookRows(
   executor: Executor,
   books: StoredBook[],
-  getSource: (book: StoredBook) => string | null,
+  source?: Book['source'],
 ): Promise<BookRows> {
   const publisherIds = await saveNames(
     executor,
@@ -76,7 +76,7 @@ export async function prepareBookRows(
     page_count: book.pageCount,
     blurb: book.blurb,
     search_words: buildSearchWords(book),
-    source: getSource(book),
+    source,
   }));
   return { bookRows, contributorRows };
 }

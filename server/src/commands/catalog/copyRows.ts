@@ -6,16 +6,20 @@ import type { DB } from '../../core/databaseTypes.generated';
 type CopyValue = string | number | string[] | null;
 export type CopyRow<Table extends keyof DB> = Partial<Record<keyof DB[Table], CopyValue>>;
 
+const SPECIAL_CHARACTER = /[\\\t\n\r]/;
 const ESCAPES: Record<string, string> = { '\\': '\\\\', '\t': '\\t', '\n': '\\n', '\r': '\\r' };
 
-function encodeValue(value: CopyValue | undefined): string {
+function encodeArray(items: string[]): string {
+  if (items.length === 0) return '{}';
+  return `{"${items.map(item => item.replace(/["\\]/g, '\\$&')).join('","')}"}`;
+}
+
+function encodeValue(value: CopyValue | undefined): string | number {
   if (value === null || value === undefined) return '\\N';
-  if (typeof value === 'number') return String(value);
-  const text = Array.isArray(value)
-    ? `{${value.map(item => `"${item.replace(/["\\]/g, '\\$&')}"`).join(',')}}`
-    : value;
-  if (!/[\\\t\n\r]/.test(text)) return text;
-  return text.replace(/[\\\t\n\r]/g, character => ESCAPES[character] ?? character);
+  if (typeof value === 'number') return value;
+  const text = typeof value === 'string' ? value : encodeArray(value);
+  if (!SPECIAL_CHARACTER.test(text)) return text;
+  return Array.from(text, character => ESCAPES[character] ?? character).join('');
 }
 
 /** Inserts `rows` with COPY. The keys of the first row name the columns. */
@@ -26,9 +30,15 @@ export async function copyRows<Table extends keyof DB>(
 ): Promise<void> {
   if (!rows[0]) return;
   const columns = Object.keys(rows[0]) as (keyof DB[Table])[];
-  const text = rows
-    .map(row => `${columns.map(column => encodeValue(row[column])).join('\t')}\n`)
-    .join('');
+  let text = '';
+  for (const row of rows) {
+    let separator = '';
+    for (const column of columns) {
+      text += separator + encodeValue(row[column]);
+      separator = '\t';
+    }
+    text += '\n';
+  }
   await pipeline(
     [text],
     client.query(copyFrom(`COPY ${table} (${columns.join(', ')}) FROM STDIN`)),

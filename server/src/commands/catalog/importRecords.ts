@@ -150,6 +150,7 @@ export async function importRecords(
       withBulkClient(databaseUrl, async maintenanceClient => {
         await analyzeCatalog(maintenanceClient);
         await restoreForeignKeys(maintenanceClient);
+        await clearAbandonedEditionCounts(maintenanceClient);
       }),
     ]);
   });

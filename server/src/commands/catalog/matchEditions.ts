@@ -25,18 +25,14 @@ function isEmpty(value: BookValues[BookField]): boolean {
   return value === null || (Array.isArray(value) && value.length === 0);
 }
 
-/** Fills the gaps of `book`, and replaces a reader's unapproved values. Returns whether it changed. */
+/** Fills the empty fields of `book`. Returns whether it changed. */
 export function mergeValues(book: StoredBook, values: BookValues): boolean {
-  const { isPendingSuggestion } = book;
   const fields = BOOK_FIELDS.filter(
     field =>
-      (isPendingSuggestion || isEmpty(book[field])) &&
-      !isEmpty(values[field]) &&
-      !book.moderatedFields.includes(field),
+      isEmpty(book[field]) && !isEmpty(values[field]) && !book.moderatedFields.includes(field),
   );
   for (const field of fields) Object.assign(book, { [field]: values[field] });
-  book.isPendingSuggestion = false;
-  return isPendingSuggestion || fields.length > 0;
+  return fields.length > 0;
 }
 
 /** Editions with one key still differ if both have an ISBN, subtitle or translators and those differ. */
@@ -89,7 +85,7 @@ export async function matchEditions(
       byKey.get(editionKey)?.find(({ book }) => !hasConflict(book, values));
     if (match && !mergeValues(match.book, values)) return { book: match.book, status: 'unchanged' };
     const edition: Edition = match ?? {
-      book: { id: '', workId: '', moderatedFields: [], isPendingSuggestion: false, ...values },
+      book: { id: '', workId: '', moderatedFields: [], ...values },
       records: [],
       editionKeys: new Set(),
     };

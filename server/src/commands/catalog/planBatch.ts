@@ -8,7 +8,6 @@ import { assignIds } from './queries';
 
 /** What `saveBatch` must write. */
 export interface BatchPlan extends MatchedBatch {
-  source: Book['source'];
   /** The rows of `newEditions`. */
   newRows: BookRows;
   /** The stored works that gain an edition. */
@@ -27,11 +26,11 @@ export async function planBatch(
   const batch = await matchEditions(client, records);
   const books = batch.newEditions.map(({ book }) => book);
   if (books.length === 0)
-    return { ...batch, source, newRows: { bookRows: [], contributorRows: [] }, joinedWorkIds: [] };
+    return { ...batch, newRows: { bookRows: [], contributorRows: [] }, joinedWorkIds: [] };
   await assignIds(client, 'books', books);
   const joinedWorkIds = await assignWorks(client, batch.newEditions);
-  const newRows = await prepareBookRows(client, books, () => source);
-  return { ...batch, source, newRows, joinedWorkIds };
+  const newRows = await prepareBookRows(client, books, source);
+  return { ...batch, newRows, joinedWorkIds };
 }
 
 /** True if `records` could match a book that `plan` writes, which must then be saved first. */

@@ -1,4 +1,3 @@
-import type { Book } from '@derkenar/contract';
 import type pg from 'pg';
 import { enqueueWorksForIndexing } from '../../domains/books/search/indexing';
 import { prepareBookRows } from './bookRows';
@@ -21,22 +20,15 @@ function listEditionKeyRows(editions: Edition[]): { edition_key: string; book_id
   return rows;
 }
 
-async function updateEditions(
-  client: pg.Client,
-  editions: Edition[],
-  source: Book['source'],
-): Promise<void> {
+async function updateEditions(client: pg.Client, editions: Edition[]): Promise<void> {
   if (editions.length === 0) return;
   // Merge again under the row lock: a moderator may have edited a book since it was matched.
   const recordsById = new Map(editions.map(({ book, records }) => [book.id, records]));
   const books = await lockBooks(client, { ids: [...recordsById.keys()] });
-  const suggestions = new Set(books.filter(book => book.isPendingSuggestion));
   for (const book of books) {
     for (const { values } of recordsById.get(book.id) ?? []) mergeValues(book, values);
   }
-  const { bookRows, contributorRows } = await prepareBookRows(client, books, book =>
-    suggestions.has(book) ? source : null,
-  );
+  const { bookRows, contributorRows } = await prepareBookRows(client, books);
   await updateBooks(client, { rows: JSON.stringify(bookRows) });
   await copyRows(client, 'book_contributors', contributorRows);
   const keyRows = listEditionKeyRows(editions);
@@ -49,7 +41,7 @@ async function updateEditions(
 /** Writes the books of a plan in the caller's transaction. */
 export async function saveBatch(
   client: pg.Client,
-  { newEditions, changedEditions, newRows, joinedWorkIds, source }: BatchPlan,
+  { newEditions, changedEditions, newRows, joinedWorkIds }: BatchPlan,
 ): Promise<void> {
   const editions = [...newEditions, ...changedEditions];
   if (editions.length === 0) return;
@@ -60,7 +52,7 @@ export async function saveBatch(
   // Stored rows are locked last, so that a rating waits briefly, and in its order: work, then book.
   const ids = [...joinedWorkIds, ...changedEditions.map(({ book }) => book.workId)];
   await lockWorks(client, { ids });
-  await updateEditions(client, changedEditions, source);
+  await updateEditions(client, changedEditions);
   await updateEditionCounts(client, { ids });
   await enqueueWorksForIndexing(client, {
     workIds: [...new Set(editions.map(({ book }) => book.workId))],

@@ -1,5 +1,4 @@
-import type { BookSummary } from '@derkenar/contract';
-import { normalizeCached } from '../normalizeCached';
+import { normalizeSearchText, type BookSummary } from '@derkenar/contract';
 import { parseTitle } from './titles';
 
 const NAME_AFFIXES = new Set(['sir', 'dr', 'prof', 'doc', 'yrd', 'uzm', 'jr', 'fils']);
@@ -36,14 +35,15 @@ function foldSpelling(name: string): string {
   return (GIVEN_NAME_ALIASES.get(name) ?? name)
     .replace(/[kcsp]h|[wxqy]/g, letters => TRANSLITERATIONS[letters] ?? letters)
     .replace(/(?<=[aeo])i(?=e)|(.)(?=\1)/gu, '')
-    .replace(/[db]$/, letter => (letter === 'd' ? 't' : 'p'));
+    .replace(/d$/, 't')
+    .replace(/b$/, 'p');
 }
 
 export function getWorkIdentity(
   book: Pick<BookSummary, 'title' | 'subtitle' | 'authors'>,
 ): WorkIdentity {
   const { mainTitle, qualifier } = parseTitle(book.title, book.subtitle);
-  const author = normalizeCached(book.authors[0] ?? '');
+  const author = normalizeSearchText(book.authors[0] ?? '');
   const names = author
     .split(' ')
     .filter(name => !NAME_AFFIXES.has(name))

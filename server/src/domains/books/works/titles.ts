@@ -1,4 +1,4 @@
-import { normalizeCached } from '../normalizeCached';
+import { normalizeSearchText } from '@derkenar/contract';
 
 // The patterns below apply to normalized text, unless they hold punctuation.
 const LAST_SEGMENT = /^(.*\S)(?:\s*[([]([^()[\]]+)[)\]]|(\s\/|\s[-–—]|:)\s([^()[\]]+))$/;
@@ -31,7 +31,7 @@ interface ParsedTitle {
 function isSeriesStatement(segment: string, title: string): boolean {
   const [, seriesName, number] = SERIES_STATEMENT.exec(segment) ?? [];
   if (!seriesName || PART_OR_ADAPTATION.test(segment)) return false;
-  return number === '1' || !seriesName.includes(normalizeCached(title));
+  return number === '1' || !seriesName.includes(normalizeSearchText(title));
 }
 
 function isDescription(segment: string): boolean {
@@ -45,7 +45,7 @@ export function parseTitle(title: string, subtitle: string | null = null): Parse
   while (/[/:)\]–—-]/.test(remainder)) {
     const [, head, bracketed, separator, suffix] = LAST_SEGMENT.exec(remainder) ?? [];
     if (!head) break;
-    const segment = normalizeCached(bracketed ?? suffix ?? '');
+    const segment = normalizeSearchText(bracketed ?? suffix ?? '');
     if (!EDITION_NOTE.test(segment) && !VOLUME_COUNT.test(bracketed ?? '')) {
       const isSeries = (!separator || separator === ' /') && isSeriesStatement(segment, head);
       if (!isSeries && !(segment.startsWith('bir ') && isDescription(segment))) break;
@@ -53,8 +53,8 @@ export function parseTitle(title: string, subtitle: string | null = null): Parse
     }
     remainder = head;
   }
-  let mainTitle = normalizeCached(remainder);
-  const subtitleText = subtitle ? normalizeCached(subtitle) : '';
+  let mainTitle = normalizeSearchText(remainder);
+  const subtitleText = subtitle ? normalizeSearchText(subtitle) : '';
   if (subtitleText && !EDITION_NOTE.test(subtitleText)) {
     if (isDescription(subtitleText) || isSeriesStatement(subtitleText, remainder))
       qualifiers.push(subtitleText);

@@ -6,7 +6,7 @@ import { renderAccountHook, setConnected } from '../../../testing/renderAccountH
 import { createScriptedApi } from '../../../testing/scriptedApi';
 import { useAccount } from '../../context/AccountContext';
 import { useBookQuery, useBookSearchQuery } from '../books/useBookQueries';
-import { useBookReviewsQuery } from '../posts/usePostQueries';
+import { useBookPostsQuery } from '../posts/usePostQueries';
 import { useShelfActions } from './useShelfActions';
 import { useShelfQuery } from './useShelfQuery';
 
@@ -47,7 +47,7 @@ async function renderLibrary() {
       account: useAccount(),
       detail: useBookQuery(book.id).data,
       rows: useBookSearchQuery(searchText).items,
-      reviews: useBookReviewsQuery(book.id).items,
+      reviews: useBookPostsQuery(book.id, 'review').items,
       read: useShelfQuery({ shelf: 'read', sort: 'title', q: shelfText }),
       want: useShelfQuery({ shelf: 'want' }),
     };

@@ -71,6 +71,7 @@ export const reading: typeof turkish = {
   },
   schedule: {
     title: 'Reading schedule',
+    formTitle: 'Schedule',
     create: 'Create a schedule',
     none: 'This book has no schedule yet.',
     states: {

@@ -68,6 +68,7 @@ export const reading = {
   },
   schedule: {
     title: 'Okuma takvimi',
+    formTitle: 'Takvim',
     create: 'Takvim oluştur',
     none: 'Bu kitap için henüz takvim yok.',
     states: {

@@ -43,7 +43,7 @@ export function ScheduleFormScreen({
 
   return (
     <FormScreenLayout
-      header={<ScreenHeader title={t('reading.schedule.title')} onCancel={navigation.goBack} />}
+      header={<ScreenHeader title={t('reading.schedule.formTitle')} onCancel={navigation.goBack} />}
       footer={
         <>
           <FieldError message={Object.values(errors)[0]} />

@@ -1,0 +1,125 @@
+import { bookRoutes, clubRoutes, postRoutes, shelfImportRoutes } from '@derkenar/contract';
+import { withClient } from '@derkenar/server/core/connection';
+import { enqueueJob } from '@derkenar/server/core/jobs';
+import { createBooks, writeTemporaryFile } from '@derkenar/server/testing/books';
+import { previewShelfFile, rateBook } from '@derkenar/server/testing/catalog';
+import { createClub } from '@derkenar/server/testing/clubs';
+import { createComment, createPost, followUser } from '@derkenar/server/testing/content';
+import { createTestServer } from '@derkenar/server/testing/testServer';
+import { deleteAccount } from '@derkenar/server/workflows/accountData/deleteAccount';
+import { purgeAccountsJob } from '@derkenar/server/workflows/accountData/purgeAccount';
+import { expect, onTestFinished, test } from 'vitest';
+import { startEntryPoint, startInstance } from '../cluster/instance';
+import { expectExactCounters } from './counters';
+import { WAIT_OPTIONS } from './writeLoad';
+
+const server = await createTestServer();
+const { context, environment, runSql } = server;
+const BARRIER_LOCK_ID = 1;
+await runSql(`CREATE FUNCTION wait_at_barrier() RETURNS trigger LANGUAGE plpgsql AS
+  'BEGIN PERFORM pg_advisory_xact_lock_shared(${BARRIER_LOCK_ID}); RETURN NULL; END'`);
+
+async function countRows(rows: string) {
+  return (await runSql(`SELECT count(*)::int FROM ${rows}`))[0].count;
+}
+
+/** Starts a process, and sends it SIGKILL while it is inside the write that `event` and `condition` name. */
+async function killAtWrite(event: string, condition: string, startChild) {
+  await withClient(context.config.databaseUrl, async client => {
+    await client.query(`SELECT pg_advisory_lock(${BARRIER_LOCK_ID});
+      CREATE TRIGGER barrier AFTER ${event} FOR EACH ROW WHEN (${condition}) EXECUTE FUNCTION wait_at_barrier()`);
+    const child = await startChild();
+    onTestFinished(() => child.stop('SIGKILL'));
+    const waiters = `pg_stat_activity WHERE ${client.processID} = ANY (pg_blocking_pids(pid))`;
+    await expect.poll(() => countRows(waiters), WAIT_OPTIONS).toBeGreaterThan(0);
+    await child.stop('SIGKILL');
+  });
+}
+
+/** Starts another instance, as if the lease of the killed one had run out. */
+async function startReplacement() {
+  await expectExactCounters(server);
+  await runSql(
+    `UPDATE graphile_worker._private_jobs SET locked_at = locked_at - interval '1 minute'`,
+  );
+  await runSql(`UPDATE job_leases SET expires_at = expires_at - interval '1 minute'`);
+  const instance = await startInstance(environment);
+  onTestFinished(() => instance.stop('SIGKILL'));
+}
+
+test('a catalogue import that was killed completes when it runs again', async () => {
+  const lines = Array.from(
+    { length: 4100 },
+    (_, index) => `Kesinti ${index},${index % 7 ? 'Yazar' : ''},2020`,
+  );
+  const filePath = await writeTemporaryFile(['title,authors,year', ...lines].join('\n'));
+  const startImport = () => startEntryPoint('commands/importCatalog', environment, [filePath]);
+  await killAtWrite('INSERT ON books', `NEW.title = 'Kesinti 3000'`, startImport);
+  expect(await countRows('books')).toBe(2000);
+
+  expect(await startImport().result).toEqual({
+    exitCode: 0,
+    output: '4100 records: 2100 inserted, 0 updated, 2000 unchanged, 0 rejected.',
+  });
+  const reader = await server.createReader();
+  for (const title of ['Kesinti 1234', 'Kesinti 4099']) {
+    expect(
+      (await reader.call(bookRoutes.searchBooks, { query: { q: title } })).items,
+    ).toMatchObject([{ title }]);
+  }
+  await expectExactCounters(server);
+});
+
+test('a shelf import that was killed resumes, and stores each row once', async () => {
+  const books = Array.from({ length: 300 }, (_, index) => ({
+    title: `Raf ${index}`,
+    authors: ['Yazar'],
+  }));
+  const bookIds = await createBooks(server, books);
+  const reader = await server.createReader();
+  const lines = books.map(({ title }) => `${title},Yazar,4,read,Güzel`);
+  const params = await previewShelfFile(
+    server,
+    reader,
+    ['Title,Author,My Rating,Exclusive Shelf,My Review', ...lines].join('\n'),
+  );
+  await reader.call(shelfImportRoutes.confirmImport, { params });
+  await killAtWrite('INSERT ON posts', `NEW.book_id = ${bookIds.at(-1)}`, () =>
+    startInstance(environment),
+  );
+  const entries = `shelf_items WHERE user_id = ${reader.id}`;
+  expect(await countRows(entries)).toSatisfy(count => count > 0 && count < books.length);
+
+  await startReplacement();
+  await expect
+    .poll(() => countRows(`shelf_imports WHERE status = 'completed'`), WAIT_OPTIONS)
+    .toBe(1);
+  expect(await countRows(entries)).toBe(books.length);
+  expect(await countRows(`posts WHERE author_id = ${reader.id}`)).toBe(books.length);
+  await expectExactCounters(server);
+});
+
+test('an account purge that was killed resumes', async () => {
+  const [reader, friend] = [await server.createReader(), await server.createReader()];
+  const [bookId] = await createBooks(server, [{ title: 'Çalıkuşu' }]);
+  const post = await createPost(friend);
+  await rateBook(reader, bookId, 5);
+  await createComment(reader, post.id);
+  await reader.call(postRoutes.likePost, { params: post });
+  await reader.call(clubRoutes.joinClub, { params: await createClub(friend) });
+  await followUser(reader, friend);
+  await deleteAccount(context, reader.id);
+  await runSql(`UPDATE accounts SET deleted_at = deleted_at - interval '29 days'`);
+  await enqueueJob(context.database, purgeAccountsJob, undefined);
+  await killAtWrite('DELETE ON likes', 'true', () => startInstance(environment));
+  const account = `accounts WHERE id = ${reader.id}`;
+  expect(await countRows(account)).toBe(1);
+
+  await startReplacement();
+  await expect.poll(() => countRows(account), WAIT_OPTIONS).toBe(0);
+  expect(await friend.call(postRoutes.getPost, { params: post })).toMatchObject({
+    likeCount: 0,
+    commentCount: 0,
+  });
+  await expectExactCounters(server);
+});

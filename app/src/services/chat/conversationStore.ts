@@ -182,7 +182,7 @@ export class ConversationStore extends Subscribable {
     }
     const target = requestedTarget === 'unread' && unreadCount === 0 ? 'latest' : requestedTarget;
     const [older, newer] = await (target === 'latest'
-      ? Promise.all([this.fetchPage({}), EMPTY_PAGE])
+      ? Promise.all([this.fetchPage({}), Promise.resolve(EMPTY_PAGE)])
       : this.fetchPagesAround(target === 'unread' ? lastReadId : target.messageId));
     if (this.requestedTarget !== requestedTarget) return;
     this.requestedTarget = null;

@@ -33,6 +33,7 @@ test.each([
   ['siz sürtükler', { attachedBookId: oneWordId }, 'refuse', 'sürtükler'],
   [TITLE, { attachedBookId: novelId, isName: true }, 'refuse', 'Orospularım'],
   ['Sen Bir Kaltaksın', { attachedBookId: unlistedId }, 'refuse', 'Kaltaksın'],
+  ['kaltakayse', { isName: true }, 'refuse', 'kaltakayse'],
   ['bu çok siktir', {}, 'refuse', 'siktir'],
   ['şık şike'.normalize('NFD'), {}, 'allow', undefined],
 ])('checks %j with %j as %s', async (text, options, level, word) => {

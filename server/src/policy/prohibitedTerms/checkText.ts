@@ -42,7 +42,7 @@ export async function checkText(
   { attachedBookId, isName }: TextCheckOptions = {},
 ): Promise<TextCheck> {
   const normalizedText = text.normalize('NFC');
-  const matches = findMatches(normalizedText);
+  const matches = findMatches(normalizedText, { isName });
   const result = summarizeMatches(matches);
   if (isName || result.level === 'allow' || (result.level === 'flag' && !attachedBookId))
     return result;

@@ -100,5 +100,34 @@ test.each(['s', 's ', 's*', '$!', '1l|', '\u200B'])(
 );
 
 testLevels('allow', {
-  identifiers: 'https://example.com/a41444c3-fa46-410a-b255-c128cce2a4b8; okur_7efa6c01',
+  identifiers:
+    'https://example.com/a41444c3-fa46-410a-b255-c128cce2a4b8; okur_7efa6c01; u_fa9907b1',
+});
+
+testLevels('refuse', {
+  'racist phrases with a suffix':
+    'pis Kürtsün; pis Ermeniye; pis Arapların; pis Arabın; pis Kürdü; pis Suriyelilerden; pis gaysin',
+  'joined words in a tag':
+    '#ibnehakem; #HakemİbneDir; #SenPuştAdam; #aysekaltak; #piskürtlerdefolun; @BookSlut',
+});
+
+testLevels('allow', {
+  'phrases that resemble a racist one':
+    'pis türkü; pis türküler; pis araba; pis kürdan; pis arap sabunu; pis gayeler',
+  'ordinary tags':
+    '#SıkSık; #SikSik; #whoreadsbooks; #İbnElArabi; #VanDyke; #yesillik; #adamcık; #Pakistan',
+});
+
+test.each([
+  [
+    'refuse',
+    'ibneali ibneali34 aliibne kaltakayse niggerlover AliİbneVeli AyşeKaltakKız BigFagMan',
+  ],
+  [
+    'allow',
+    'ibnelarabi ibn_el_arabi IbnEzra habibnecati pakize scunthorpe sniggers McFagin u7ibnex2k',
+  ],
+])('returns %s for the names %s', (expectedLevel, names) => {
+  const getNameLevel = name => summarizeMatches(findMatches(name, { isName: true })).level;
+  expect(names.split(' ').filter(name => getNameLevel(name) !== expectedLevel)).toEqual([]);
 });

@@ -1,5 +1,6 @@
 import type { ProhibitedTerm, TermMatch } from '@derkenar/contract';
 import { getCharacter } from './characters';
+import { getJoinedTerms, isPlainSpelling, splitJoinedWords } from './joinedWords';
 import { canStartKey, createPrefixFilter } from './prefixFilter';
 import { isWordBoundary, splitRuns, type Run } from './runs';
 import { compileTerm, findMatchEnd, type CompiledTerm } from './spelling';
@@ -7,7 +8,7 @@ import { getStems } from './suffixes';
 import { createTrie, insertKey, walkTrie, type TrieNode } from './trie';
 
 /** Returns the matches in `text`, which must be in NFC, ordered by position. */
-export type FindMatches = (text: string) => TermMatch[];
+export type FindMatches = (text: string, options?: { isName?: boolean }) => TermMatch[];
 
 interface Occurrence {
   term: CompiledTerm;
@@ -15,12 +16,15 @@ interface Occurrence {
   end: number;
 }
 
+type Match = Occurrence & Pick<TermMatch, 'level'>;
+
 const ASTERISK = getCharacter(0x2a);
 const LEVEL_PRECEDENCE = { allow: 0, refuse: 1, flag: 2 };
 
 // A term with more letters does not arise by chance.
 const MAX_CHANCE_LETTER_COUNT = 4;
 const IDENTIFIER_WINDOW_LENGTH = 20;
+const MIN_HEXADECIMAL_ID_LENGTH = 8;
 
 /** True for a short match inside a longer mix of letters and digits, such as an id in a link. */
 function isInsideIdentifier(text: string, { start, end }: Occurrence): boolean {
@@ -28,6 +32,7 @@ function isInsideIdentifier(text: string, { start, end }: Occurrence): boolean {
   const letterCount = word.replace(/\P{L}/gu, '').length;
   const isHexadecimal = /^[\da-f-]+$/i.test(word);
   if (!isHexadecimal && letterCount > MAX_CHANCE_LETTER_COUNT) return false;
+  if (isHexadecimal && /\d/.test(word) && word.length >= MIN_HEXADECIMAL_ID_LENGTH) return true;
   const prefix = /[a-z\d-]*$/i.exec(
     text.slice(Math.max(0, start - IDENTIFIER_WINDOW_LENGTH), start),
   );
@@ -40,7 +45,7 @@ function isInsideIdentifier(text: string, { start, end }: Occurrence): boolean {
 }
 
 /** Drops each occurrence inside an exception, or inside a match of at least its own level. */
-function selectMatches(text: string, occurrences: Occurrence[]): TermMatch[] {
+function selectMatches(occurrences: Occurrence[]): Match[] {
   occurrences.sort(
     (left, right) =>
       left.start - right.start ||
@@ -48,11 +53,11 @@ function selectMatches(text: string, occurrences: Occurrence[]): TermMatch[] {
       LEVEL_PRECEDENCE[left.term.level] - LEVEL_PRECEDENCE[right.term.level],
   );
   const coveredEnds = { refuse: 0, flag: 0 };
-  const matches: TermMatch[] = [];
+  const matches: Match[] = [];
   for (const { term, start, end } of occurrences) {
     const { level } = term;
     if (level !== 'allow' && end > coveredEnds[level]) {
-      matches.push({ level, term: term.text, word: text.slice(start, end), start, end });
+      matches.push({ level, term, start, end });
     }
     coveredEnds.flag = Math.max(coveredEnds.flag, end);
     if (level !== 'flag') coveredEnds.refuse = Math.max(coveredEnds.refuse, end);
@@ -72,19 +77,20 @@ function createTermIndex(terms: CompiledTerm[]): {
   return { trie, filter: createPrefixFilter(entries.map(({ stem }) => stem)) };
 }
 
-export function createMatcher(terms: ProhibitedTerm[]): FindMatches {
-  const compiledTerms = terms.map(compileTerm);
-  const allTerms = createTermIndex(compiledTerms);
-  const substringTerms = createTermIndex(
-    compiledTerms.filter(term => term.matchMode === 'substring'),
-  );
+/** `wordTerms` match from the start of a word, and `innerTerms` from any other letter. */
+function createScanner(
+  wordTerms: CompiledTerm[],
+  innerTerms: CompiledTerm[],
+): (text: string, runs: Run[]) => Match[] {
+  const wordIndex = createTermIndex(wordTerms);
+  const innerIndex = createTermIndex(innerTerms);
 
-  return text => {
-    const runs = splitRuns(text);
+  return (text, runs) => {
     const occurrences: Occurrence[] = [];
     function addOccurrence(term: CompiledTerm, startIndex: number, stemEnd: number): void {
       const endIndex = findMatchEnd(term, runs, startIndex, stemEnd);
       if (endIndex === undefined) return;
+      if (term.isJoined && !isPlainSpelling(term, runs, startIndex, endIndex)) return;
       const occurrence = {
         term,
         start: (runs[startIndex] as Run).start,
@@ -95,9 +101,32 @@ export function createMatcher(terms: ProhibitedTerm[]): FindMatches {
     for (let index = 0; index < runs.length; index += 1) {
       // A leading asterisk is emphasis, not a masked vowel.
       if (runs[index]?.character === ASTERISK) continue;
-      const { trie, filter } = isWordBoundary(runs, index) ? allTerms : substringTerms;
+      const { trie, filter } = isWordBoundary(runs, index) ? wordIndex : innerIndex;
       if (canStartKey(filter, runs, index)) walkTrie(trie, runs, index, addOccurrence);
     }
-    return selectMatches(text, occurrences);
+    return selectMatches(occurrences);
   };
+}
+
+export function createMatcher(terms: ProhibitedTerm[]): FindMatches {
+  const allTerms = terms.map(compileTerm);
+  const substringTerms = allTerms.filter(term => term.matchMode === 'substring');
+  const { prefixTerms, suffixTerms } = getJoinedTerms(allTerms);
+  const scanText = createScanner(allTerms, substringTerms);
+  const scanJoinedWords = createScanner(
+    [...allTerms, ...prefixTerms],
+    [...substringTerms, ...suffixTerms],
+  );
+
+  return (text, { isName = false } = {}) =>
+    selectMatches([
+      ...scanText(text, splitRuns(text)),
+      ...splitJoinedWords(text, isName).flatMap(runs => scanJoinedWords(text, runs)),
+    ]).map(({ level, term, start, end }) => ({
+      level,
+      term: term.text,
+      word: text.slice(start, end),
+      start,
+      end,
+    }));
 }

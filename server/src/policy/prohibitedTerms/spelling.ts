@@ -12,6 +12,8 @@ export interface CompiledTerm extends ProhibitedTerm {
   spelling: string;
   letters: string;
   wordCount: number;
+  /** True for a variant from `getJoinedTerms`. */
+  isJoined?: boolean;
 }
 
 function getSpelling(runs: Run[]): string {

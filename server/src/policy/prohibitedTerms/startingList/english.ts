@@ -25,7 +25,7 @@ const INSULTS_AND_OBSCENITIES = defineTerms('flag', {
 });
 
 const ORDINARY_WORDS = defineTerms('allow', {
-  prefix: 'book',
+  prefix: 'book, snigger, niggard',
   english:
     'faq, pic, van dyke, maine coon, chink of light, chink in the, chink in his, chink in her',
   word: 'got, gotta, gotten, lesbos, pakiz, zat-ı pâki, ruh-i pâki, pussy riot',

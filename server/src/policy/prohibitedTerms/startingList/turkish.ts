@@ -19,8 +19,7 @@ const IDENTITY_WORDS = [
 
 const RACIST_PHRASES = IDENTITY_WORDS.flatMap(word => [
   ...defineTerms('refuse', {
-    turkish: `${word} dölü, ${word} dölleri, ${word} piçi, ${word} piçleri`,
-    word: `pis ${word}, pis ${word}${/[aıou][^eiöü]*$/.test(word) ? 'lar' : 'ler'}`,
+    turkish: `${word} dölü, ${word} dölleri, ${word} piçi, ${word} piçleri, pis ${word}`,
   }),
   ...defineTerms('flag', {
     turkish: `${word} tohumu, ${word} uşağı, ${word} köpeği, ${word} artığı`,
@@ -30,14 +29,14 @@ const RACIST_PHRASES = IDENTITY_WORDS.flatMap(word => [
 const RACIST_SLURS = defineTerms('refuse', {
   turkish: `kuyruklu kürt, kıro kürt, kürdo, çıfıt, korkak yahudi, yamyam zenci,
     maymun zenci, zenci maymun, bedevi dölü, moskof dölü, yezit dölü, pis kızılbaş, mum söndücü,
-    çingen dölü, pis çingen, pis fellah`,
+    çingen dölü, pis çingen, pis fellah, pis arabı, pis kürdü`,
+  word: 'pis kürde',
 });
 
 const HOMOPHOBIC_SLURS = defineTerms('refuse', {
   turkish: `ibne, ibine, ipne, göt veren, götlek, göt oğlanı, puşt, totoş, kulampara,
-    pis homo, pis gayler, pis eşcinsel, pis lezbiyen, pis travesti, top herif, travesti bozuntusu`,
+    pis homo, pis gay, pis eşcinsel, pis lezbiyen, pis travesti, top herif, travesti bozuntusu`,
   prefix: 'ibneleş',
-  word: 'pis gay',
 });
 
 const MISOGYNIST_SLURS = defineTerms('refuse', {
@@ -110,9 +109,10 @@ const INSULTS = defineTerms('flag', {
 const ORDINARY_WORDS = defineTerms('allow', {
   // Words that equal a term when written in capitals or without Turkish letters, names and idioms.
   prefix: `sıktığ, sıkıy, sıksın, sıkım, canimi sikt, canimi sikiy, canini sikt, canini sikiy,
-    sıktırd, sıktırm, sürttü, surttu, pornograf`,
+    sıktırd, sıktırm, sürttü, surttu, pornograf, ibnelarabi, ibnesina, ibnebi, ibnezra`,
   turkish: `sıktı, sıkış, sikke, davarcı, amina, gotlar, dürzi, çıfıt çarşısı, aşağılık kompleksi, aşağılık duygusu,
-    kaşar peynir, sakson, totosu, kavata, pustu, pusta`,
+    kaşar peynir, sakson, totosu, kavata, pustu, pusta,
+    pis türkü, pis türkçe, pis türk kahve, pis arap sabun, pis arap saçı, pis gaye, pis gayda`,
   word: `sık, sıkı, sıkık, sıkıp, sıkını, sik sik, siki siki, siki bir, amini, ami,
     sıkıştır, sikistir, sikisti, sıkıştı, sıktık, oc, gota, gotu kola, pica, eski kaşar,
     taze kaşar`,

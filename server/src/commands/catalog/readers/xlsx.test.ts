@@ -68,12 +68,20 @@ describe('xlsxReader', () => {
     });
   });
 
-  it('refuses a workbook above 25 MB, before or after decompression', async () => {
-    const content = new Uint8Array(25_000_001);
+  it('refuses a workbook above 20 MB, before or after decompression', async () => {
+    const content = new Uint8Array(20_000_001);
     for (const level of [0, 1] as const) {
       const workbook = Buffer.from(zipSync({ 'xl/worksheets/sheet1.xml': content }, { level }));
       await expect(readCatalogFile(workbook, {}, 'books.xlsx')).rejects.toThrow('Save it as CSV');
     }
+  });
+
+  it('refuses a small workbook whose used range is too large', async () => {
+    const sheet = Buffer.from(
+      '<c r="XFD1"><v>1</v></c><c r="A500"><v>1</v></c><c r="A900" s="1"/>',
+    );
+    const workbook = Buffer.from(zipSync({ 'xl/worksheets/sheet1.xml': sheet }));
+    await expect(readCatalogFile(workbook, {}, 'books.xlsx')).rejects.toThrow('span 8192000 cells');
   });
 
   it('stops at a workbook that is truncated or has no header', async () => {

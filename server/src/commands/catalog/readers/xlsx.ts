@@ -1,4 +1,3 @@
-import { unzipSync } from 'fflate';
 import readWorkbook from 'read-excel-file/node';
 import { OperatorError } from '../../../core/errors';
 import { quoteValue, type CatalogReader } from '../record';
@@ -10,41 +9,19 @@ import {
   type Header,
 } from './spreadsheet';
 import { readBytes } from './textFile';
-
-// The library holds the file, its XML and every cell in memory. This keeps the process under 400 MB.
-const MAX_WORKBOOK_MEGABYTES = 25;
-
-function assertWorkbookSize(filePath: string, byteCount: number): void {
-  if (byteCount > MAX_WORKBOOK_MEGABYTES * 1e6) {
-    throw new OperatorError(
-      `${filePath} exceeds the limit of ${MAX_WORKBOOK_MEGABYTES} MB for an uncompressed xlsx workbook. Save it as CSV, which has no size limit`,
-    );
-  }
-}
-
-/** Sums the sizes in the archive's directory, and decompresses nothing. */
-function countUncompressedBytes(archive: Buffer): number {
-  let byteCount = 0;
-  unzipSync(archive, {
-    filter({ originalSize }) {
-      byteCount += originalSize;
-      return false;
-    },
-  });
-  return byteCount;
-}
+import { assertByteCount, assertWorkbookSize } from './xlsxLimits';
 
 async function readSheets(filePath: string): Promise<{ sheet: string; data: unknown[][] }[]> {
   const chunks: Buffer[] = [];
   let byteCount = 0;
   for await (const chunk of readBytes({ filePath })) {
     byteCount += chunk.length;
-    assertWorkbookSize(filePath, byteCount);
+    assertByteCount(filePath, byteCount);
     chunks.push(chunk);
   }
   const archive = Buffer.concat(chunks);
   try {
-    assertWorkbookSize(filePath, countUncompressedBytes(archive));
+    assertWorkbookSize(filePath, archive);
     return await readWorkbook(archive);
   } catch (cause) {
     if (cause instanceof OperatorError) throw cause;

@@ -42,6 +42,7 @@ export const ERROR_STATUSES = {
   prohibited_term: 422,
   already_decided: 422,
   appeal_unavailable: 422,
+  book_restricted: 422,
   poll_closed: 422,
   no_current_book: 422,
   rate_limited: 429,

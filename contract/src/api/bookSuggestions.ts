@@ -79,12 +79,16 @@ const suggestionSchema = z.object({
 });
 export type BookSuggestion = z.infer<typeof suggestionSchema>;
 
-const suggestionDecisionSchema = z.object({
+export const suggestionDecisionSchema = z.object({
   isApproved: z.boolean(),
   /** The moderator's corrections, applied over the proposed values. */
   fields: bookChangesSchema.optional(),
   /** False approves the values without the proposed cover. */
   acceptsCover: z.boolean().default(true),
+  /** The reason for a rejection, which the reader sees. */
+  reason: createTextSchema('reportNote', { isRequired: false }).nullish(),
+  /** False leaves a rejected missing book visible to other readers. */
+  hidesBook: z.boolean().default(true),
 });
 export type SuggestionDecision = z.output<typeof suggestionDecisionSchema>;
 

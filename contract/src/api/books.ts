@@ -41,6 +41,10 @@ export type ContributorRole = z.infer<typeof contributorRoleSchema>;
 const bookDetailSchema = bookSchema.extend({
   /** False for a reader's book that no moderator has approved. It has no `contributors` or `publisherId`. */
   isListed: z.boolean(),
+  /** True for an unlisted book that cannot be shown to other readers. */
+  isRestricted: z.boolean(),
+  /** Set for an unlisted book whose suggestion was rejected. Only its reader gets the reason. */
+  rejection: z.object({ reason: z.string().nullable() }).nullable(),
   /** The authors, then the translators. */
   contributors: z.array(catalogNameSchema.extend({ role: contributorRoleSchema })),
   publisherId: z.string().nullable(),

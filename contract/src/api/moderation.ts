@@ -11,9 +11,11 @@ import { photoSchema } from './media';
 import { defineRoutes } from './route';
 import { userSummarySchema } from './users';
 
-export const REPORT_TARGET_TYPES = ['post', 'comment', 'message', 'user', 'club'] as const;
+/** Only the slur check queues a `book`, which is an unlisted one. */
+export const REPORT_TARGET_TYPES = ['post', 'comment', 'message', 'user', 'club', 'book'] as const;
 const targetTypeSchema = z.enum(REPORT_TARGET_TYPES);
 export type ReportTargetType = z.infer<typeof targetTypeSchema>;
+export const reportableTypeSchema = targetTypeSchema.exclude(['book']);
 
 export const REPORT_REASONS = ['harassment', 'hate', 'spam', 'other'] as const;
 const reasonSchema = z.enum(REPORT_REASONS);
@@ -25,7 +27,7 @@ export type ModerationAction = z.infer<typeof actionSchema>;
 const noteSchema = createTextSchema('reportNote', { isRequired: false });
 
 export const reportInputSchema = z.object({
-  targetType: targetTypeSchema,
+  targetType: reportableTypeSchema,
   targetId: idSchema,
   reason: reasonSchema,
   note: noteSchema.nullish(),
@@ -68,7 +70,7 @@ const moderationCaseSchema = z.object({
   snapshot: snapshotSchema,
   /** Edited versions that were reported after the first. */
   laterSnapshots: z.array(snapshotSchema),
-  /** What a comment answers, or the messages before a message, oldest first. */
+  /** What a comment answers, or the messages before a message, as of `snapshot`. Oldest first. */
   context: z.array(z.object({ author: userSummarySchema, text: z.string() })),
   /** For a club, its longest-standing admin. */
   author: userSummarySchema,
@@ -90,6 +92,7 @@ const moderationCaseSchema = z.object({
   appeal: appealSchema.nullable(),
 });
 export type ModerationCase = z.infer<typeof moderationCaseSchema>;
+export type CaseTarget = Pick<ModerationCase, 'targetType' | 'targetId'>;
 
 export const QUEUE_VIEWS = ['reports', 'flags', 'appeals', 'decided'] as const;
 const queueQuerySchema = pageQuerySchema.extend({
@@ -115,6 +118,7 @@ const sanctionSchema = z.object({
   targetId: z.string(),
   text: z.string(),
   reasons: z.array(reasonSchema),
+  isHidden: z.boolean(),
   /** Null while the item is hidden by reports and waits for a moderator. */
   decision: decisionSchema.nullable(),
   appeal: appealSchema.nullable(),
@@ -144,8 +148,13 @@ const auditEntrySchema = z.object({
     'split_work',
   ]),
   caseId: z.string().nullable(),
-  /** The target type of a case, or what else was changed. */
+  /** The target type of a case, or else the term, titles or names that were changed. */
   subject: z.string(),
+  /** The author of the case's item or of the suggestion. */
+  affectedUser: userSummarySchema.nullable(),
+  reason: z.string().nullable(),
+  /** For `suspend`, null means no end. */
+  suspensionDays: z.number().nullable(),
   createdAt: instantSchema,
 });
 export type AuditEntry = z.infer<typeof auditEntrySchema>;

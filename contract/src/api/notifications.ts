@@ -1,6 +1,7 @@
 import { z } from 'zod';
 import { clubReferenceSchema } from './clubs';
 import { createPageSchema, idSchema, instantSchema, pageQuerySchema } from './common';
+import { reportableTypeSchema } from './moderation';
 import { defineRoutes } from './route';
 import { existingUserSummarySchema } from './users';
 
@@ -59,8 +60,9 @@ const notificationSchema = z.object({
   book: z.object({ id: z.string(), title: z.string() }).nullable(),
   eventId: z.string().nullable(),
   event: z.object({ title: z.string(), startsAt: instantSchema }).nullable(),
-
-  /** The start of the comment's or post's current text. */
+  /** The kind of item that a report's outcome is about. */
+  targetType: reportableTypeSchema.nullable(),
+  /** The start of the comment's or post's current text, or the reason for a rejected suggestion. */
   excerpt: z.string().nullable(),
   isRead: z.boolean(),
   createdAt: instantSchema,

@@ -4,15 +4,17 @@ import { defineRoutes } from './route';
 import { shelfCountsSchema, shelfSchema } from './shelfEntry';
 
 const rowRemarkSchema = z.enum([
-  /** A rated row that the file has on another shelf goes on Read. */
+  /** A rated row that the file or the reader has on another shelf goes on Read. */
   'moved_to_read',
+  /** The reader has the book on another shelf, where it stays. */
+  'shelf_kept',
   /** `sourceRating` was rounded to `rating`. */
   'rating_rounded',
   /** The review is too long or cannot be published, and is kept as a private note. */
   'review_as_note',
   /** Several different books match, so the row becomes an unlisted book. */
   'ambiguous_match',
-  /** The book's text is refused by the slur check, so the entry is private. */
+  /** The book's text is refused by the slur check or the account is suspended, so the entry is private. */
   'kept_private',
   /** An earlier row has the same book. This one only fills its gaps. */
   'duplicate',

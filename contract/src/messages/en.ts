@@ -44,6 +44,7 @@ export const errorMessages: typeof turkishMessages.errorMessages = {
   event_closed: 'This event has ended or was cancelled.',
   prohibited_term: 'The text has a term that breaks the community rules.',
   already_decided: 'Another moderator has already acted on this case. Refresh the list.',
+  book_restricted: 'This book can’t be shown to other readers.',
   appeal_unavailable: 'You can appeal each decision only once.',
   poll_closed: 'This poll is closed.',
   no_current_book: 'Choose the club’s current book first.',

@@ -45,6 +45,7 @@ export const errorMessages: Record<ErrorCode, string> = {
   event_closed: 'Bu etkinlik sona ermiş ya da iptal edilmiş.',
   prohibited_term: 'Metinde topluluk kurallarına aykırı bir ifade var.',
   already_decided: 'Bu kayıt için başka bir moderatör işlem yapmış. Listeyi yenile.',
+  book_restricted: 'Bu kitap diğer okurlara gösterilemiyor.',
   appeal_unavailable: 'Her karara yalnızca bir kez itiraz edebilirsin.',
   poll_closed: 'Bu anket kapandı.',
   no_current_book: 'Önce kulübün okuduğu kitabı seç.',

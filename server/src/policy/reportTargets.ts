@@ -1,5 +1,5 @@
 // Who may report an item, and what a case stores of it.
-import type { ReportTarget, ReportTargetType } from '@derkenar/contract';
+import type { CaseTarget, ReportTargetType } from '@derkenar/contract';
 import { sql, type RawBuilder } from 'kysely';
 import { hash } from 'node:crypto';
 import type { Transaction } from '../core/database';
@@ -11,6 +11,7 @@ import {
   type Params,
   type Query,
 } from '../core/query';
+import { isBookHidden } from './bookVisibility';
 import { isMessageVisible } from './chatVisibility';
 import type { MediaParentType } from './mediaVisibility';
 import {
@@ -22,7 +23,9 @@ import {
   type IdExpression,
 } from './visibility';
 
-export interface TargetContent {
+const CONTEXT_MESSAGE_COUNT = 4;
+
+interface TargetContent {
   authorId: string | null;
   text: string;
   mediaIds: string[];
@@ -102,18 +105,25 @@ const CONTENT_QUERIES: Record<
         is_listed as "isPublic", true as "isReportable"
       from clubs where id = ${id}`,
   ),
+  book: defineOptionalRowQuery(
+    ({ id }) => sql`
+      select created_by as "authorId", '{}'::bigint[] as "mediaIds",
+        array_to_string(array[title, subtitle] || author_names || translator_names || array[publisher_name, blurb], e'\n') as text,
+        not is_listed and not ${isBookHidden('books')} as "isPublic", false as "isReportable"
+      from books where id = ${id}`,
+  ),
 };
 
 /** Orders every change to an item's cases, and with them to its visibility. */
 export const lockTarget = defineQuery(
-  ({ targetType, targetId }: Params<ReportTarget>) =>
+  ({ targetType, targetId }: Params<CaseTarget>) =>
     sql`select pg_advisory_xact_lock(hashtextextended(${targetType}, ${targetId}))`,
 );
 
 /** Returns an item as it is now, with the hash of that version. */
 export async function readTargetContent(
   transaction: Transaction,
-  target: ReportTarget,
+  target: CaseTarget,
   reporterId = '0',
 ): Promise<(TargetContent & { contentHash: Buffer }) | undefined> {
   const content = await CONTENT_QUERIES[target.targetType](transaction, {
@@ -128,7 +138,27 @@ export async function readTargetContent(
   );
 }
 
-type CaseValues = ReportTarget & TargetContent & { contentHash: Buffer; flaggedWord?: string };
+/** Selects what a comment answers, or the messages before a message. */
+function selectContext({ targetType, targetId }: Params<CaseTarget>): RawBuilder<string> {
+  return sql`(
+    select coalesce(jsonb_agg(jsonb_build_object('authorId', author_id::text, 'text', text) order by id), '[]')
+    from (
+      select item.* from comments as target, lateral (
+        select id, author_id, text from posts where id = target.post_id
+        union all
+        select id, author_id, text from comments where id = target.parent_id
+      ) as item where ${targetType} = 'comment' and target.id = ${targetId}
+      union all
+      select item.* from messages as target, lateral (
+        select id, sender_id, text from messages where conversation_id = target.conversation_id and id < target.id
+        order by id desc limit ${CONTEXT_MESSAGE_COUNT}
+      ) as item where ${targetType} = 'message' and target.id = ${targetId}
+    ) as related
+    where text <> ''
+  )`;
+}
+
+type CaseValues = CaseTarget & TargetContent & { contentHash: Buffer; flaggedWord?: string };
 
 /** Adds a snapshot to the item's open case, which it creates if there is none. Needs `lockTarget`. */
 export const upsertOpenCase = defineRowQuery((params: Params<CaseValues>) =>
@@ -160,9 +190,21 @@ export const upsertOpenCase = defineRowQuery((params: Params<CaseValues>) =>
           content_hash: params.contentHash,
           text: params.text,
           media_ids: params.mediaIds,
+          context: selectContext(params),
         })
         .onConflict(conflict => conflict.doNothing()),
     )
     .selectFrom('open_case')
     .select('id as caseId'),
 );
+
+/** Queues a stored item for moderators if it is public. */
+export async function flagTarget(
+  transaction: Transaction,
+  target: CaseTarget,
+  flaggedWord: string,
+): Promise<void> {
+  await lockTarget(transaction, target);
+  const content = await readTargetContent(transaction, target);
+  if (content?.isPublic) await upsertOpenCase(transaction, { ...target, ...content, flaggedWord });
+}

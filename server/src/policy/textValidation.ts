@@ -2,13 +2,13 @@ import {
   findTextViolation,
   normalizeText,
   TEXT_LIMITS,
-  type ReportTarget,
+  type CaseTarget,
   type TextKind,
 } from '@derkenar/contract';
 import type { ServerContext } from '../core/context';
 import type { Transaction } from '../core/database';
 import { createFieldError, RequestError } from '../core/errors';
-import { lockTarget, readTargetContent, upsertOpenCase } from './reportTargets';
+import { flagTarget } from './reportTargets';
 
 declare const validatedTextBrand: unique symbol;
 
@@ -22,7 +22,7 @@ export interface TextValidator {
   /** Checks length and prohibited terms, and throws an error for the field at `path`. */
   validate(this: void, text: string, kind: TextKind, path: string): Promise<ValidatedText>;
   /** Queues the stored item for moderators if it is public and one of its texts was flagged. */
-  recordFlag(this: void, target: ReportTarget): Promise<void>;
+  recordFlag(this: void, target: CaseTarget): Promise<void>;
 }
 
 /** The title of the book `attachedBookId` is exempt from the list of terms. */
@@ -49,11 +49,7 @@ export function createTextValidator(
       return normalizedText as ValidatedText;
     },
     async recordFlag(target) {
-      if (flaggedWord === undefined) return;
-      await lockTarget(transaction, target);
-      const content = await readTargetContent(transaction, target);
-      if (content?.isPublic)
-        await upsertOpenCase(transaction, { ...target, ...content, flaggedWord });
+      if (flaggedWord !== undefined) await flagTarget(transaction, target, flaggedWord);
     },
   };
 }

@@ -4,6 +4,7 @@ import { jsonBuildObject } from 'kysely/helpers/postgres';
 import { getCoverUrl } from '../../core/mediaUrl';
 import { matchesWordVector } from '../../core/prefixSearch';
 import type { Fields } from '../../core/query';
+import { isBookHidden } from '../../policy/bookVisibility';
 import { getShelfEntryFields } from '../../policy/shelfEntry';
 import type { Condition, IdExpression } from '../../policy/visibility';
 
@@ -34,12 +35,21 @@ export function resolveBookId(bookId: IdExpression): RawBuilder<string> {
   return sql`(select coalesce(merged_into_id, id) from books as resolved where resolved.id = ${bookId})`;
 }
 
-/** The summary of the book that an item refers to. Null when `bookId` is null. */
+const MASKED_FIELDS = JSON.stringify({
+  title: '…',
+  subtitle: null,
+  authors: [],
+  translators: [],
+  publisher: null,
+} satisfies Partial<BookSummary>);
+
+/** The summary of the book that an item refers to, without a hidden book's text. Null when `bookId` is null. */
 export function selectBookSummary(
   bookId: Expression<string | null>,
 ): RawBuilder<BookSummary | null> {
+  const summary = jsonBuildObject(getBookSummaryFields('named_book'));
   return sql`case when ${bookId} is not null then (
-    select ${jsonBuildObject(getBookSummaryFields('named_book'))}
+    select case when ${isBookHidden('named_book')} then (${summary}::jsonb || ${MASKED_FIELDS})::json else ${summary} end
     from books as named_book where named_book.id = ${bookId}
   ) end`;
 }

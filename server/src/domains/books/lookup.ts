@@ -1,7 +1,8 @@
 import { sql } from 'kysely';
 import type { Executor, Transaction } from '../../core/database';
 import { createFieldError, RequestError, requireFound } from '../../core/errors';
-import { defineQuery, type Params } from '../../core/query';
+import { defineOptionalRowQuery, defineQuery, type Params } from '../../core/query';
+import { isBookRestricted, isBookVisible } from '../../policy/bookVisibility';
 import { resolveBookId } from './fields';
 
 /** What other domains need to know about an edition. */
@@ -11,8 +12,8 @@ export interface Edition {
   workId: string;
   pageCount: number | null;
   isListed: boolean;
-  /** The only reader who may see the book, if the slur check refuses its text. */
-  restrictedTo: string | null;
+  /** The book cannot be shown to other readers, so its shelf entries are private. */
+  isRestricted: boolean;
 }
 
 const selectEditions = defineQuery(
@@ -20,7 +21,7 @@ const selectEditions = defineQuery(
     select edition.* from unnest(${bookIds}::bigint[]) with ordinality as requested (id, position)
     cross join lateral (
       select id, work_id as "workId", page_count as "pageCount", is_listed as "isListed",
-        case when has_refused_text then created_by end as "restrictedTo"
+        ${isBookRestricted('books')} as "isRestricted"
       from books where id = ${resolveBookId(sql`requested.id`)} limit 1
     ) as edition
     order by position`,
@@ -35,6 +36,19 @@ const lockWorksOfBooks = defineQuery(
     order by id for no key update`,
 );
 
+const findVisibleBook = defineOptionalRowQuery(
+  ({ id, userId }: Params<{ id: string; userId: string }>) =>
+    sql`select id from books where id = ${id} and ${isBookVisible(userId, 'books')}`,
+);
+
+export async function assertEditionVisible(
+  executor: Executor,
+  { id, isRestricted }: Edition,
+  userId: string,
+): Promise<void> {
+  if (isRestricted) requireFound(await findVisibleBook(executor, { id, userId }));
+}
+
 export async function resolveEdition(executor: Executor, bookId: string): Promise<Edition> {
   const [edition] = await selectEditions(executor, { bookIds: [bookId] });
   return requireFound(edition);
@@ -43,7 +57,7 @@ export async function resolveEdition(executor: Executor, bookId: string): Promis
 /** Like `resolveEdition`, for a book that is attached to something that other readers see. */
 export async function requireBook(executor: Executor, bookId: string): Promise<Edition> {
   const edition = await resolveEdition(executor, bookId);
-  if (edition.restrictedTo) throw new RequestError('prohibited_term');
+  if (edition.isRestricted) throw new RequestError('book_restricted');
   return edition;
 }
 

@@ -9,6 +9,7 @@ import {
   selectFields,
   type Params,
 } from '../../core/query';
+import { isBookRestricted, isBookVisible } from '../../policy/bookVisibility';
 import { getShelfEntryFields } from '../../policy/shelfEntry';
 import {
   getBookFields,
@@ -31,6 +32,12 @@ export const findBookDetail = defineOptionalRowQuery(
           ...getBookFields(viewerId),
           ratingHistogram: sql`coalesce(books.rating_histogram, array_fill(0, array[${MAX_RATING / RATING_STEP}]))`,
           isListed: sql`books.is_listed`,
+          isRestricted: isBookRestricted('books'),
+          rejection: sql`case when not books.is_listed then (
+            select case status when 'rejected' then
+              json_build_object('reason', case user_id when ${viewerId} then reason end) end
+            from book_suggestions where book_id = books.id and kind = 'missing_book' order by created_at desc limit 1
+          ) end`,
           publisherId: sql`books.publisher_id`,
           contributors: sql`to_json(array(
             select json_build_object('id', contributor_id::text, 'role', role,
@@ -46,7 +53,7 @@ export const findBookDetail = defineOptionalRowQuery(
         }),
       )
       .where('books.id', '=', resolveBookId(bookId))
-      .where(sql<boolean>`(not books.has_refused_text or books.created_by = ${viewerId})`),
+      .where(isBookVisible(viewerId, 'books')),
 );
 
 export const selectBooksByIsbn = defineQuery(

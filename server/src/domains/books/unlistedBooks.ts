@@ -4,8 +4,10 @@ import { jsonBuildObject } from 'kysely/helpers/postgres';
 import type { Executor, Transaction } from '../../core/database';
 import { requireFound } from '../../core/errors';
 import { defineQuery, type Params } from '../../core/query';
+import { isBookHidden } from '../../policy/bookVisibility';
 import { getEditableFields, isBookUnlisted } from './fields';
 import { computeEditionKey, computeOriginKey, computeWorkKey } from './keys';
+import { lockEditions } from './lookup';
 import { buildSearchWords } from './search/indexing';
 import { getWorkIdentity } from './works/identity';
 
@@ -23,10 +25,13 @@ export const EMPTY_BOOK: BookFields = {
 
 const UNLISTED_PAGE_SIZE = 500;
 
+/** Why other readers cannot see an imported book. */
+export type ImportRestriction = 'refused_text' | 'suspension';
+
 const insertUnlistedBooks = defineQuery(
   ({ userId, rows }: Params<{ userId: string; rows: string }>) => {
     const columns = sql`claimed_isbn13, title, subtitle, author_names, translator_names, publisher_name, year,
-    page_count, blurb, search_words, origin_key, request_key, has_refused_text`;
+    page_count, blurb, search_words, origin_key, request_key, restriction`;
     return sql`
     with missing as materialized (
       select nextval(pg_get_serial_sequence('works', 'id')) as work_id, ${columns}
@@ -61,9 +66,9 @@ export async function findOwnBookIds(
 export async function saveUnlistedBooks(
   transaction: Transaction,
   userId: string,
-  entries: { book: BookFields; hasRefusedText: boolean }[],
+  entries: { book: BookFields; restriction?: ImportRestriction }[],
 ): Promise<string[]> {
-  const rows = entries.map(({ book, hasRefusedText }) => ({
+  const rows = entries.map(({ book, restriction }) => ({
     ...book,
     claimed_isbn13: book.isbn13,
     author_names: book.authors,
@@ -73,7 +78,7 @@ export async function saveUnlistedBooks(
     search_words: buildSearchWords(book),
     origin_key: computeOriginKey(book),
     request_key: computeWorkKey(getWorkIdentity(book)) ?? computeEditionKey(book),
-    has_refused_text: hasRefusedText,
+    restriction,
   }));
   await insertUnlistedBooks(transaction, { userId, rows: JSON.stringify(rows) });
   const bookIds = await findOwnBookIds(
@@ -108,8 +113,39 @@ export const selectUnlistedBooks = defineQuery(
     order by books.id limit ${UNLISTED_PAGE_SIZE}`,
 );
 
-/** Takes a rejected book off the list of missing books. */
-export const withdrawRequest = defineQuery(
-  ({ bookId }: Params<{ bookId: string }>) =>
-    sql`update books set request_key = null where id = ${bookId}`,
+const markRejected = defineQuery(
+  ({ id, hidesBook }: Params<{ id: string; hidesBook: boolean }>) => sql`
+    update books set request_key = null, restriction = case when ${hidesBook} then 'rejection' else restriction end
+    where id = ${id} and ${isBookUnlisted('books')}`,
 );
+
+const updateBookHidden = defineQuery(
+  ({ id, isHidden }: Params<{ id: string; isHidden: boolean }>) =>
+    sql`update books set is_hidden = ${isHidden} where id = ${id}`,
+);
+
+const markHiddenEntriesPrivate = defineQuery(
+  ({ id }: Params<{ id: string }>) => sql`
+    update shelf_items set is_private = true
+    where book_id = ${id} and (select ${isBookHidden('books')} from books where id = ${id})`,
+);
+
+/** Takes a rejected book off the list of missing books, and with `hidesBook` out of other readers' sight. */
+export async function rejectBook(
+  transaction: Transaction,
+  change: { id: string; hidesBook: boolean },
+): Promise<void> {
+  await lockEditions(transaction, [change.id]);
+  await markRejected(transaction, change);
+  await markHiddenEntriesPrivate(transaction, change);
+}
+
+/** Showing the book again leaves its shelf entries private. */
+export async function setBookHidden(
+  transaction: Transaction,
+  change: { id: string; isHidden: boolean },
+): Promise<void> {
+  await lockEditions(transaction, [change.id]);
+  await updateBookHidden(transaction, change);
+  await markHiddenEntriesPrivate(transaction, change);
+}

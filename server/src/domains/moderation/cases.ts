@@ -9,7 +9,14 @@ export function isSanction(caseAlias: string): Condition {
   return sql`(${sql.table(caseAlias)}.action in ('hide', 'suspend')) is true`;
 }
 
-export const hidesTarget: Condition = sql`(${isSanction('moderation_cases')}
+/** A timed suspension hides a reader's profile or a club only until it ends. */
+export function isHidingExpired(caseAlias: string): Condition {
+  const row = sql.table(caseAlias);
+  return sql`(${row}.target_type in ('user', 'club') and ${row}.suspended_until <= now())`;
+}
+
+export const hidesTarget: Condition = sql`(
+  (${isSanction('moderation_cases')} and ${isHidingExpired('moderation_cases')} is not true)
   or (moderation_cases.action is null and moderation_cases.report_count >= ${AUTO_HIDE_REPORT_COUNT}))`;
 
 export function isSuspensionAt(instant: RawBuilder<unknown>): Condition {

@@ -1,16 +1,17 @@
 // An item's visibility and an account's suspension follow from their cases, so any step can be undone.
-import type { ReportTarget, ReportTargetType } from '@derkenar/contract';
+import type { CaseTarget, ReportTargetType } from '@derkenar/contract';
 import { sql } from 'kysely';
 import type { ServerContext } from '../../core/context';
 import type { Transaction } from '../../core/database';
 import { db, defineOptionalRowQuery, defineQuery, type Params } from '../../core/query';
+import { setBookHidden } from '../books/unlistedBooks';
 import { updateClubHidden } from '../clubs/queries';
 import { setMessageHidden } from '../messages/changeMessage';
 import { updateCommentHidden } from '../posts/comments/queries';
 import { updatePostHidden } from '../posts/queries';
 import { lockUsers } from '../users/relationships/queries';
 import { setUserSuspended, updateUserHidden } from '../users/standing';
-import { hidesTarget, isSuspensionAt } from './cases';
+import { hidesTarget, isHidingExpired, isSuspensionAt } from './cases';
 
 type SetHidden = (
   transaction: Transaction,
@@ -24,9 +25,10 @@ const HIDE_FUNCTIONS: Record<ReportTargetType, SetHidden> = {
   message: (transaction, change, context) => setMessageHidden(context, transaction, change),
   user: updateUserHidden,
   club: updateClubHidden,
+  book: setBookHidden,
 };
 
-const findHidingCase = defineOptionalRowQuery(({ targetType, targetId }: Params<ReportTarget>) =>
+const findHidingCase = defineOptionalRowQuery(({ targetType, targetId }: Params<CaseTarget>) =>
   db
     .selectFrom('moderation_cases')
     .select('id')
@@ -55,11 +57,24 @@ export const selectExpiredSuspensions = defineQuery(() =>
     ),
 );
 
+/** Selects the readers and clubs that only an ended suspension still hides. */
+export const selectExpiredTargets = defineQuery(
+  () => sql<CaseTarget>`
+    select distinct target_type as "targetType", target_id as "targetId" from moderation_cases as expired
+    where ${isHidingExpired('expired')}
+      and case target_type when 'user' then (select is_hidden from users where id = target_id)
+        else (select is_hidden from clubs where id = target_id) end
+      and not exists (
+        select from moderation_cases
+        where target_type = expired.target_type and target_id = expired.target_id and ${hidesTarget}
+      )`,
+);
+
 /** Needs `lockTarget`. */
 export async function syncTargetVisibility(
   context: ServerContext,
   transaction: Transaction,
-  target: ReportTarget,
+  target: CaseTarget,
 ): Promise<void> {
   const isHidden = (await findHidingCase(transaction, target)) !== undefined;
   await HIDE_FUNCTIONS[target.targetType](transaction, { id: target.targetId, isHidden }, context);

@@ -1,5 +1,11 @@
 import type { Job } from '../../core/jobs';
-import { selectExpiredSuspensions, syncSuspension } from './enforcement';
+import { lockTarget } from '../../policy/reportTargets';
+import {
+  selectExpiredSuspensions,
+  selectExpiredTargets,
+  syncSuspension,
+  syncTargetVisibility,
+} from './enforcement';
 import { noticeMailJob, sendNotice } from './notices';
 import { deleteExpiredSnapshots } from './queue/decisionQueries';
 
@@ -9,6 +15,12 @@ export const moderationJobs: Job<never>[] = [
     name: 'end_expired_suspensions',
     schedule: '* * * * *',
     async run(context) {
+      for (const target of await selectExpiredTargets(context.database)) {
+        await context.database.runTransaction(async transaction => {
+          await lockTarget(transaction, target);
+          await syncTargetVisibility(context, transaction, target);
+        });
+      }
       for (const { userId } of await selectExpiredSuspensions(context.database)) {
         await context.database.runTransaction(async transaction => {
           await syncSuspension(context, transaction, userId);

@@ -172,6 +172,32 @@ describe('reports', () => {
     expect((await findCase(moderator, message)).context).toMatchObject([{ text: 'Öncesi' }]);
   });
 
+  test('keep the context as it was when a comment was reported', async () => {
+    const params = await createPost(viewer, { text: 'Kışkırtma' });
+    const comment = await createComment(author, params.id);
+    await reportItem(viewer, 'comment', comment);
+    await viewer.call(postRoutes.editPost, { params, body: { text: 'Masum' } });
+    expect((await findCase(moderator, comment)).context).toMatchObject([
+      { text: 'Kışkırtma', author: { id: viewer.id } },
+    ]);
+  });
+
+  test('omit a moderator’s own case from their queue, counts, alerts and audit log', async () => {
+    const reported = await createModerator(server);
+    const getCounts = async () => (await reported.call(moderationRoutes.listCases)).counts;
+    const initialCounts = await getCounts();
+    const post = await createPost(reported);
+    await reportThrice('post', post);
+    expect([
+      await findCase(reported, post),
+      await getCounts(),
+      await listNotificationTypes(reported),
+    ]).toEqual([undefined, initialCounts, ['content_hidden']]);
+    const { id } = await decideItem(moderator, post, { action: 'hide' });
+    expect(await findCase(reported, post, 'decided')).toBeUndefined();
+    expect((await reported.send(moderationRoutes.listAuditLog)).body).not.toContain(id);
+  });
+
   test('keep the comment count right through hiding, dismissal and deletion', async () => {
     const params = await createPost(viewer);
     const getCount = async () => (await viewer.call(postRoutes.getPost, { params })).commentCount;
@@ -284,6 +310,52 @@ describe('decisions', () => {
     expect([await isPostShown(await createPost(author)), await isPostShown(post)]).toEqual([
       true,
       false,
+    ]);
+  });
+
+  test.each([
+    ['user', userRoutes.getUser],
+    ['club', clubRoutes.getClub],
+  ])('hide a %s only while a timed suspension lasts', async (type, route) => {
+    const reader = await server.createReader({ bio: 'Geçici' });
+    const params =
+      type === 'user' ? reader : await createClub(reader, [], { description: 'Geçici' });
+    await reportItem(viewer, type, params);
+    const { id } = await decideItem(moderator, params, { action: 'suspend', suspensionDays: 1 });
+    await runScheduledJobs();
+    expect((await viewer.send(route, { params })).body).not.toContain('Geçici');
+    await server.runSql(
+      `UPDATE moderation_cases SET suspended_until = now() - interval '1 second' WHERE id = $1`,
+      [id],
+    );
+    await runScheduledJobs();
+    expect((await viewer.send(route, { params })).body).toContain('Geçici');
+    expect((await reader.call(moderationRoutes.listSanctions)).items).toMatchObject([
+      { id, isHidden: false },
+    ]);
+  });
+
+  test('notify a reporter once for each case, with its latest outcome and target type', async () => {
+    await reportItem(viewer, 'user', author);
+    await decideItem(moderator, author, { action: 'dismiss' });
+    const params = await decideItem(moderator, post, { action: 'hide' });
+    await moderator.call(moderationRoutes.undoDecision, { params });
+    await decideItem(moderator, post, { action: 'dismiss' });
+    expect((await viewer.call(notificationRoutes.listNotifications)).items).toMatchObject([
+      { type: 'report_dismissed', targetType: 'post' },
+      { type: 'report_dismissed', targetType: 'user' },
+    ]);
+  });
+
+  test('keep the affected reader, reason and duration in the audit log after an undo', async () => {
+    const decision = { action: 'suspend', reason: 'Taciz', suspensionDays: 7 };
+    await moderator.call(moderationRoutes.undoDecision, {
+      params: await decideItem(moderator, post, decision),
+    });
+    const affectedUser = { id: author.id };
+    expect((await moderator.call(moderationRoutes.listAuditLog)).items.slice(0, 2)).toMatchObject([
+      { action: 'undo', affectedUser },
+      { ...decision, affectedUser },
     ]);
   });
 

@@ -3,7 +3,7 @@ import type { ServerContext } from '../../core/context';
 import type { Transaction } from '../../core/database';
 import { enqueueJobs, type Job } from '../../core/jobs';
 import { sendAccountMail } from '../notifications/accountMail';
-import { enqueueNotifications } from '../notifications/enqueue';
+import { enqueueNotifications, type NotificationEvent } from '../notifications/enqueue';
 
 const MAILS: Partial<
   Record<ModerationNoticeType, Record<Locale, { subject: string; text: string }>>
@@ -44,9 +44,10 @@ export async function sendNotice(
   transaction: Transaction,
   type: ModerationNoticeType,
   recipientIds: (string | null)[],
+  subject?: Pick<NotificationEvent, 'caseId' | 'targetType'>,
 ): Promise<void> {
   const userIds = recipientIds.filter(id => id !== null);
-  await enqueueNotifications(context, transaction, userIds, { type });
+  await enqueueNotifications(context, transaction, userIds, { ...subject, type });
   if (type in MAILS) {
     await enqueueJobs(
       transaction,

@@ -23,6 +23,7 @@ const sanctionFields: Fields<Sanction> = {
   targetId: sql`target_id`,
   text: sql`coalesce((select text from report_snapshots where case_id = moderation_cases.id order by created_at limit 1), '')`,
   reasons: sql`array(select distinct reports.reason from reports where case_id = moderation_cases.id)`,
+  isHidden: hidesTarget,
   decision: getDecision('moderation_cases'),
   appeal,
   canAppeal,
@@ -30,7 +31,9 @@ const sanctionFields: Fields<Sanction> = {
 
 const sanctions = db
   .selectFrom('moderation_cases')
-  .where(sql<boolean>`(${hidesTarget} or appeal_status is not null)`);
+  .where(
+    sql<boolean>`(${hidesTarget} or ${isSanction('moderation_cases')} or appeal_status is not null)`,
+  );
 
 const selectSanctionPage = defineQuery(
   ({ userId, beforeId }: Params<{ userId: string; beforeId: string }>) =>

@@ -1,4 +1,4 @@
-import type { NotificationType } from '@derkenar/contract';
+import type { NotificationType, ReportTargetType } from '@derkenar/contract';
 import type { ServerContext } from '../../core/context';
 import type { Transaction } from '../../core/database';
 import { deleteNotification, revertLikeNotification, upsertNotifications } from './causeQueries';
@@ -15,6 +15,9 @@ export interface NotificationEvent {
   messageId?: string;
   eventId?: string;
   bookId?: string;
+  /** The case of a report's outcome. A later outcome of that case replaces it. */
+  caseId?: string;
+  targetType?: ReportTargetType;
 }
 
 type NotificationCause = NotificationEvent & { recipientId: string };
@@ -29,7 +32,9 @@ function getCauseKey({
   messageId,
   eventId,
   bookId,
+  caseId,
 }: NotificationEvent): string {
+  if (caseId) return `case:${caseId}`;
   if (commentId) return `comment:${commentId}`;
   if (messageId) return `message:${messageId}`;
   return [type, eventId ?? clubId ?? bookId, postId ?? actorId].filter(Boolean).join(':');

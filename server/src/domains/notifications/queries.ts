@@ -73,12 +73,15 @@ export const selectNotificationPage = defineQuery(
       book: sql`(select json_build_object('id', id::text, 'title', title) from books where books.id = item.book_id)`,
       eventId: sql`item.event_id`,
       event: sql`(select json_build_object('title', title, 'startsAt', starts_at) from events where events.id = item.event_id)`,
-
-      excerpt: sql`nullif(left(coalesce(
+      targetType: sql`item.target_type`,
+      excerpt: sql`case item.type when 'suggestion_rejected' then (
+        select reason from book_suggestions
+        where book_id = item.book_id and user_id = ${userId} and status = 'rejected' order by created_at desc limit 1
+      ) else nullif(left(coalesce(
         (select case when is_spoiler then '' else messages.text end from messages where messages.id = item.message_id),
         (select case when is_spoiler then '' else comments.text end from comments where comments.id = item.comment_id),
         (select case when is_spoiler then '' else coalesce(posts.quotation_text, posts.text) end from posts where posts.id = item.post_id)
-      ), ${EXCERPT_LENGTH}), '')`,
+      ), ${EXCERPT_LENGTH}), '') end`,
       isRead: sql`least(item.id, named.id) <= ${getLastReadId(userId)}`,
       createdAt: sql`least(item.created_at, named.created_at)`,
     };

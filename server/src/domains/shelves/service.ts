@@ -3,7 +3,12 @@ import type { ServerContext } from '../../core/context';
 import type { Transaction } from '../../core/database';
 import { RequestError, requireFound } from '../../core/errors';
 import type { Viewer } from '../../core/session';
-import { assertPageInBook, lockEditions, type Edition } from '../books/lookup';
+import {
+  assertEditionVisible,
+  assertPageInBook,
+  lockEditions,
+  type Edition,
+} from '../books/lookup';
 import { applyRatingChange } from '../books/ratingTotals';
 import {
   clearRating,
@@ -21,7 +26,7 @@ async function lockEntryEdition(
   { userId, bookId }: ShelfItemKey,
 ): Promise<Edition> {
   const [edition] = await lockEditions(transaction, [bookId]);
-  if (edition.restrictedTo && edition.restrictedTo !== userId) throw new RequestError('not_found');
+  await assertEditionVisible(transaction, edition, userId);
   return edition;
 }
 
@@ -34,7 +39,7 @@ export async function changeRating(
   requestedKey: ShelfItemKey,
   rating: number | null,
 ): Promise<ShelfItemKey> {
-  const { id: bookId, workId, restrictedTo } = await lockEntryEdition(transaction, requestedKey);
+  const { id: bookId, workId, isRestricted } = await lockEntryEdition(transaction, requestedKey);
   const key = { userId: requestedKey.userId, bookId };
   const workRatings = await selectWorkRatings(transaction, { userId: key.userId, workId });
   const previousRating = workRatings.find(row => row.bookId === key.bookId)?.rating ?? null;
@@ -42,7 +47,7 @@ export async function changeRating(
   await Promise.all([
     rating === null
       ? clearRating(transaction, key)
-      : upsertRating(transaction, { ...key, rating, isPrivate: restrictedTo !== null }),
+      : upsertRating(transaction, { ...key, rating, isPrivate: isRestricted }),
     applyRatingChange(
       transaction,
       { id: key.bookId, previous: previousRating, next: rating },
@@ -82,18 +87,18 @@ export function saveShelfItem(
 ): Promise<ShelfItem> {
   const { currentPage } = change;
   return database.runTransaction(async transaction => {
-    const { id, pageCount, restrictedTo } = await lockEntryEdition(transaction, {
+    const { id, pageCount, isRestricted } = await lockEntryEdition(transaction, {
       userId: viewer.id,
       bookId,
     });
     const key = { userId: viewer.id, bookId: id };
-    if (restrictedTo && change.isPrivate === false) throw new RequestError('prohibited_term');
+    if (isRestricted && change.isPrivate === false) throw new RequestError('book_restricted');
     assertPageInBook({ pageCount }, currentPage, 'currentPage');
     await recordReading(transaction, key, change, () =>
       upsertShelfItem(transaction, {
         ...key,
         ...change,
-        ...(restrictedTo && { isPrivate: true }),
+        ...(isRestricted && { isPrivate: true }),
         keepsCurrentPage: currentPage === undefined,
         keepsNote: change.note === undefined,
       }),

@@ -14,7 +14,7 @@ import { expect, test } from 'vitest';
 import { createBooks } from '../../../testing/books';
 import { createClub, createEvent, storeMessage } from '../../../testing/clubs';
 import { createComment, createPost, followUser } from '../../../testing/content';
-import { createModerator, decideItem, reportItem } from '../../../testing/moderation';
+import { createModerator, decideItem, findCase, reportItem } from '../../../testing/moderation';
 import { uploadPhoto } from '../../../testing/photos';
 import { createTestServer } from '../../../testing/testServer';
 import { mediaJobs } from '../../domains/media/jobs';
@@ -154,6 +154,20 @@ test('refuses the address of an account suspended after its deletion, after the 
   await advanceDays(reader, 29);
   await expect(server.signIn(reader.email)).rejects.toThrow('account_deleted');
   expect(await findTablesWith([reader.id, reader.email])).toEqual([]);
+});
+
+test('removes only the purged reader’s part of a case’s context', async () => {
+  const [reader, other] = [await server.createReader(), await server.createReader()];
+  const post = await createPost(other, { text: 'Kalan' });
+  const parent = await createComment(reader, post.id, { text: 'Silinecek bağlam' });
+  const reply = await createComment(other, post.id, { parentId: parent.id });
+  await reportItem(reader, 'comment', reply);
+  await reader.call(userRoutes.deleteAccount);
+  await advanceDays(reader, 29);
+  expect((await findCase(await createModerator(server), reply)).context).toMatchObject([
+    { text: 'Kalan' },
+  ]);
+  expect(await findTablesWith([reader.id, parent.text])).toEqual([]);
 });
 
 test('archives a sole admin’s club when no adult member remains', async () => {

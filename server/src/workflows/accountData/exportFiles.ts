@@ -14,7 +14,7 @@ export const EXPORT_FILES = {
   shelves: `SELECT book_id AS id, ${selectBook('book_id')}, shelf, rating, current_page, note, is_private,
     created_at, updated_at FROM shelf_items WHERE user_id = $1`,
   readings: `SELECT id, ${selectBook('book_id')}, started_on, finished_on, outcome FROM readings WHERE user_id = $1`,
-  bookSuggestions: `SELECT id, kind, ${selectBook('book_id')}, fields, status, created_at FROM book_suggestions WHERE user_id = $1`,
+  bookSuggestions: `SELECT id, kind, ${selectBook('book_id')}, fields, status, reason, created_at FROM book_suggestions WHERE user_id = $1`,
   posts: `SELECT id, kind, text, quotation_text, quotation_page, ${selectBook('book_id')}, club_id, status, published_at, edited_at
     FROM posts WHERE author_id = $1 AND (
       (status = 'visible' AND club_id IS NULL) OR (status = 'visible' AND club_id IS NOT NULL) OR status = 'hidden')`,

@@ -130,6 +130,11 @@ export const PURGE_STEPS: PurgeStep[] = [
   passToPlaceholder('moderation_cases.author_id', 'appeal_text = NULL, appeal_status = NULL'),
   passToPlaceholder('moderation_cases.decided_by'),
   passToPlaceholder('moderation_log.moderator_id'),
+  // A reason can quote or describe the reader.
+  passToPlaceholder('moderation_log.affected_user_id', 'reason = NULL'),
+  runStatement(`UPDATE report_snapshots
+    SET context = jsonb_path_query_array(context, '$[*] ? (@.authorId != $id)', jsonb_build_object('id', $1::text))
+    WHERE context @> jsonb_build_array(jsonb_build_object('authorId', $1::text))`),
 
   runStatement(
     `UPDATE clubs SET cover_media_id = NULL WHERE cover_media_id IN (SELECT id FROM media WHERE uploader_id = $1)`,

@@ -15,6 +15,7 @@ import { markMissingBookApproved } from '../../domains/moderation/catalog/querie
 import { closeSuggestions } from '../../domains/moderation/catalog/suggestions';
 import { moveEntries } from '../../domains/shelves/moveEntries';
 import { assertIsModerator } from '../../policy/authorization';
+import { getRecordName } from './recordNames';
 
 const MERGED_TABLES = {
   work: 'works',
@@ -83,6 +84,14 @@ export async function mergeEditions(
   await approveMissingBook(context, transaction, target.id);
 }
 
+async function describeMove(
+  transaction: Transaction,
+  kind: MergeInput['kind'],
+  ids: [sourceId: string, targetId: string],
+): Promise<string> {
+  return (await Promise.all(ids.map(id => getRecordName(transaction, kind, id)))).join(' → ');
+}
+
 export function mergeDuplicates(
   context: ServerContext,
   viewer: Viewer,
@@ -96,12 +105,13 @@ export function mergeDuplicates(
     const sourceId = await resolveMergedId(transaction, MERGED_TABLES[kind], input.sourceId);
     const targetId = await resolveMergedId(transaction, MERGED_TABLES[kind], input.targetId);
     if (sourceId === targetId) return;
+    const subject = await describeMove(transaction, kind, [sourceId, targetId]);
     if (kind === 'edition') await mergeEditions(context, transaction, sourceId, targetId);
     else await MERGE_FUNCTIONS[kind](transaction, sourceId, targetId);
     await recordModeratorAction(transaction, {
       moderatorId: viewer.id,
       action: `merge_${kind}`,
-      subject: `#${sourceId} → #${targetId}`,
+      subject,
     });
   });
 }
@@ -118,7 +128,7 @@ export function splitWork(
     await recordModeratorAction(transaction, {
       moderatorId: viewer.id,
       action: 'split_work',
-      subject: `#${sourceId} → #${workId}`,
+      subject: await describeMove(transaction, 'work', [sourceId, workId]),
     });
     return { workId };
   });

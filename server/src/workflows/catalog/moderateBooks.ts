@@ -6,13 +6,14 @@ import { enqueueJob } from '../../core/jobs';
 import type { Viewer } from '../../core/session';
 import { saveModeratedBook } from '../../domains/books/curation/editions';
 import { resolveEdition } from '../../domains/books/lookup';
-import { withdrawRequest } from '../../domains/books/unlistedBooks';
+import { rejectBook } from '../../domains/books/unlistedBooks';
 import { recordModeratorAction } from '../../domains/moderation/auditLog';
 import { findSuggestion, markDecided } from '../../domains/moderation/catalog/queries';
 import { closeSuggestions } from '../../domains/moderation/catalog/suggestions';
 import { assertIsModerator } from '../../policy/authorization';
 import { absorbUnlistedBooksJob } from './absorbUnlistedBooks';
 import { approveMissingBook, mergeEditions, runCuration } from './mergeBooks';
+import { getRecordName } from './recordNames';
 
 async function applyValues(
   context: ServerContext,
@@ -43,7 +44,7 @@ export function saveBook(
     await recordModeratorAction(transaction, {
       moderatorId: viewer.id,
       action: 'save_book',
-      subject: `#${bookId}`,
+      subject: await getRecordName(transaction, 'edition', bookId),
     });
   });
 }
@@ -53,12 +54,13 @@ export function decideSuggestion(
   context: ServerContext,
   viewer: Viewer,
   id: string,
-  { isApproved, fields, acceptsCover }: SuggestionDecision,
+  { isApproved, fields, acceptsCover, hidesBook, ...decision }: SuggestionDecision,
 ): Promise<BookSuggestion> {
   assertIsModerator(viewer);
   return runCuration(context, async transaction => {
     const status = isApproved ? 'approved' : 'rejected';
-    const decidedRows = await markDecided(transaction, { id, status });
+    const reason = isApproved ? null : decision.reason;
+    const decidedRows = await markDecided(transaction, { id, status, reason });
     const { bookId, cover, kind, ...suggestion } = requireFound(
       await findSuggestion(transaction, { id }),
     );
@@ -71,12 +73,14 @@ export function decideSuggestion(
         { ...suggestion.fields, ...fields },
         acceptsCover ? cover?.id : undefined,
       );
-    else if (kind === 'missing_book') await withdrawRequest(transaction, { bookId });
+    else if (kind === 'missing_book') await rejectBook(transaction, { id: bookId, hidesBook });
     await closeSuggestions(context, transaction, status, decidedRows);
     await recordModeratorAction(transaction, {
       moderatorId: viewer.id,
       action: isApproved ? 'approve_suggestion' : 'reject_suggestion',
-      subject: `#${bookId}`,
+      subject: await getRecordName(transaction, 'edition', bookId),
+      affectedUserId: decidedRows[0]?.userId,
+      reason,
     });
     return requireFound(await findSuggestion(transaction, { id }));
   });

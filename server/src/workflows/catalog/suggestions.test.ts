@@ -2,9 +2,12 @@ import { randomUUID } from 'node:crypto';
 import {
   bookRoutes,
   bookSuggestionRoutes as routes,
+  catalogRoutes,
   mediaRoutes,
   moderationRoutes,
   notificationRoutes,
+  postRoutes,
+  shelfRoutes,
 } from '@derkenar/contract';
 import { expect, test } from 'vitest';
 import { createBooks } from '../../../testing/books';
@@ -15,7 +18,8 @@ import {
   runCatalogJobs,
   suggestBook,
 } from '../../../testing/catalog';
-import { createModerator } from '../../../testing/moderation';
+import { createPost } from '../../../testing/content';
+import { createModerator, findCase } from '../../../testing/moderation';
 import { uploadPhoto } from '../../../testing/photos';
 import { createTestServer } from '../../../testing/testServer';
 
@@ -88,7 +92,11 @@ test('makes a missing book usable at once, and lists it with its cover on approv
   });
   expect(await listNotices(reader)).toEqual([['suggestion_approved', bookId]]);
   expect((await moderator.call(moderationRoutes.listAuditLog)).items).toMatchObject([
-    { action: 'approve_suggestion' },
+    {
+      action: 'approve_suggestion',
+      subject: 'Kayıp Defter · Selin Er · 9789750719387',
+      affectedUser: { id: reader.id },
+    },
   ]);
   await expect(decide(suggestion)).rejects.toThrow('already_decided');
   const { books } = await reader.call(routes.listSimilarBooks, {
@@ -176,4 +184,61 @@ test('ranks missing books by readers; an approved one joins its work and absorbs
   });
   expect(await listNotices(second)).toEqual([['suggestion_approved', suggestions[0].bookId]]);
   await expectExactTotals(server);
+});
+
+test('hides a rejected book from other readers, and tells its reader the reason', async () => {
+  const [reader, shelver, stranger] = await Promise.all([1, 2, 3].map(() => server.createReader()));
+  const suggestion = await suggestBook(reader, { title: 'Bedava Bahis' });
+  const { bookId } = suggestion;
+  const post = await createPost(reader, { bookId, rating: 5 });
+  await rateBook(shelver, bookId, 1);
+  await decide(suggestion, { isApproved: false, reason: 'Reklam' });
+
+  await expect(getBook(stranger, bookId)).rejects.toThrow('not_found');
+  await expect(rateBook(stranger, bookId, 3)).rejects.toThrow('not_found');
+  for (const [route, params] of [
+    [postRoutes.getPost, post],
+    [shelfRoutes.listUserShelf, reader],
+    [shelfRoutes.listUserShelf, shelver],
+  ])
+    expect(JSON.stringify(await stranger.call(route, { params }))).not.toContain('Bahis');
+  expect(await getBook(reader, bookId)).toMatchObject({
+    isRestricted: true,
+    rejection: { reason: 'Reklam' },
+  });
+  expect((await reader.call(notificationRoutes.listNotifications)).items).toMatchObject([
+    { excerpt: 'Reklam' },
+  ]);
+  expect((await getBook(shelver, bookId)).rejection).toEqual({ reason: null });
+  await shelver.call(shelfRoutes.removeShelfItem, { params: { bookId } });
+  await expectExactTotals(server);
+});
+
+test('queues a flagged title, and leaves a rejected book visible when hidesBook is false', async () => {
+  const suggestion = await suggestBook(await server.createReader(), { title: 'Aptal Dostum' });
+  expect(await findCase(moderator, suggestion.book, 'flags')).toMatchObject({
+    flaggedWord: 'Aptal',
+  });
+  await decide(suggestion, { isApproved: false, hidesBook: false });
+  expect(await getBook(moderator, suggestion.bookId)).toMatchObject({
+    isRestricted: false,
+    rejection: { reason: null },
+  });
+});
+
+test('logs a merge by the names of both records', async () => {
+  const bookIds = await createBooks(
+    server,
+    ['Eski Ad', 'Yeni Ad'].map(name => ({ title: name, publisher: name })),
+  );
+  const [source, target] = await Promise.all(bookIds.map(id => getBook(moderator, id)));
+  for (const kind of ['publisher', 'work']) {
+    await moderator.call(catalogRoutes.mergeDuplicates, {
+      body: { kind, sourceId: source[`${kind}Id`], targetId: target[`${kind}Id`] },
+    });
+    expect((await moderator.call(moderationRoutes.listAuditLog)).items[0]).toMatchObject({
+      action: `merge_${kind}`,
+      subject: 'Eski Ad → Yeni Ad',
+    });
+  }
 });

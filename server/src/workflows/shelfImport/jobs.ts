@@ -6,7 +6,11 @@ import { computeOriginKey } from '../../domains/books/keys';
 import { findImportedReview, insertImportedReview } from '../../domains/posts/shelfReviews';
 import { ShelfFileError } from '../../domains/shelves/imports/fileError';
 import type { ImportRow } from '../../domains/shelves/imports/matchRows';
-import { canPublishReview, planImport } from '../../domains/shelves/imports/planImport';
+import {
+  canPublishReview,
+  getRestriction,
+  planImport,
+} from '../../domains/shelves/imports/planImport';
 import {
   claimStalledImports,
   deleteExpiredImports,
@@ -22,6 +26,7 @@ import {
 } from '../../domains/shelves/imports/queries';
 import { readTable } from '../../domains/shelves/imports/readTable';
 import { appendToNote, saveEntries } from '../../domains/shelves/imports/saveEntries';
+import { flagTarget } from '../../policy/reportTargets';
 import { createTextValidator } from '../../policy/textValidation';
 
 async function parseImport(context: ServerContext, id: string): Promise<void> {
@@ -75,9 +80,17 @@ function applyNextBatch(context: ServerContext, id: string): Promise<boolean> {
     const rows = (await takeNextRows(transaction, { id })).map(({ content: row }) => ({
       ...row,
       shelf: importer.mapping.find(({ name }) => name === row.customShelf)?.shelf ?? row.shelf,
+      restriction: getRestriction(importer, row),
     }));
-    for (const row of await saveEntries(transaction, importer.userId, rows))
+    for (const row of await saveEntries(transaction, importer.userId, rows)) {
+      if (row.flaggedWord && row.restriction !== 'refused_text')
+        await flagTarget(
+          transaction,
+          { targetType: 'book', targetId: row.bookId },
+          row.flaggedWord,
+        );
       await saveReview(context, transaction, importer, row);
+    }
     await updateProgress(transaction, { id });
     return true;
   });

@@ -1,5 +1,6 @@
 import {
   MAX_SHELF_FILE_BYTES,
+  moderationRoutes,
   postRoutes,
   shelfImportRoutes as routes,
   shelfRoutes,
@@ -18,6 +19,7 @@ import {
   suggestBook,
 } from '../../../testing/catalog';
 import { createPost, followUser, listAllItems } from '../../../testing/content';
+import { createModerator, findCase } from '../../../testing/moderation';
 import { buildPhotoForm } from '../../../testing/photos';
 import { createTestServer } from '../../../testing/testServer';
 import { createDateParser } from '../../domains/shelves/imports/parseDates';
@@ -154,8 +156,70 @@ test('keeps a book whose title is refused to its reader', async () => {
   await expect(getBook(stranger, book.id)).rejects.toThrow('not_found');
   for (const rating of [null, 4])
     await expect(createPost(reader, { bookId: book.id, rating })).rejects.toThrow(
-      'prohibited_term',
+      'book_restricted',
     );
+});
+
+test('keeps a suspended importer’s new books private while the suspension lasts', async () => {
+  const [reader, stranger] = [await server.createReader(), await server.createReader()];
+  const setStatus = status =>
+    server.runSql('UPDATE users SET status = $2 WHERE id = $1', [reader.id, status]);
+  const params = await previewShelfFile(server, reader, 'Title,Author\nBana Yazın,Biri');
+  await setStatus('suspended');
+  await reader.call(routes.confirmImport, { params });
+  await runCatalogJobs(server);
+  const [{ book }] = await listEntries(reader);
+  const publishEntry = () =>
+    reader.call(shelfRoutes.saveShelfItem, {
+      params: { bookId: book.id },
+      body: { shelf: 'want', isPrivate: false },
+    });
+  expect((await stranger.call(shelfRoutes.listUserShelf, { params: reader })).items).toEqual([]);
+  await expect(getBook(stranger, book.id)).rejects.toThrow('not_found');
+  await expect(publishEntry()).rejects.toThrow('book_restricted');
+  await setStatus('active');
+  expect(await publishEntry()).toMatchObject({ isPrivate: false });
+});
+
+test('queues an imported title with a flagged word, which a moderator can hide and show again', async () => {
+  const [reader, moderator] = [await server.createReader(), await createModerator(server)];
+  await importShelfFile(server, reader, 'Title,Author\nSalak Komşum,Biri');
+  const [{ book }] = await listEntries(reader);
+  const params = await findCase(moderator, book, 'flags');
+  expect(params).toMatchObject({
+    targetType: 'book',
+    author: { id: reader.id },
+    snapshot: { text: 'Salak Komşum\nBiri' },
+  });
+  await moderator.call(moderationRoutes.decideCase, { params, body: { action: 'hide' } });
+  await expect(getBook(moderator, book.id)).rejects.toThrow('not_found');
+  expect((await moderator.call(shelfRoutes.listUserShelf, { params: reader })).items).toEqual([]);
+  await moderator.call(moderationRoutes.undoDecision, { params });
+  expect(await getBook(moderator, book.id)).toMatchObject({ isRestricted: false });
+});
+
+test('moves an existing entry to Read only if it gains a rating, as the preview says', async () => {
+  const reader = await server.createReader();
+  for (const bookId of [farmId, weId])
+    await reader.call(shelfRoutes.saveShelfItem, { params: { bookId }, body: { shelf: 'want' } });
+  const file =
+    'Title,Author,My Rating,Exclusive Shelf\nBiz,Yevgeni Zamyatin,4,read\nHayvan Çiftliği,George Orwell,0,read';
+  expect((await importShelfFile(server, reader, file)).preview).toMatchObject({
+    counts: { read: 1, want: 1 },
+    notableRows: [
+      { shelf: 'read', remarks: ['moved_to_read'] },
+      { shelf: 'want', remarks: ['shelf_kept'] },
+    ],
+  });
+  expect(await listEntries(reader)).toMatchObject([
+    { shelf: 'read', rating: 4 },
+    { shelf: 'want', rating: null },
+  ]);
+  expect((await reader.call(shelfRoutes.listShelf)).counts).toEqual({
+    read: 1,
+    reading: 0,
+    want: 1,
+  });
 });
 
 test('exports text that no spreadsheet evaluates, and reads it back to the same shelves', async () => {

@@ -66,7 +66,7 @@ const updateBook = defineQuery(
       .updateTable('books')
       .set({
         is_listed: true,
-        has_refused_text: false,
+        restriction: null,
         claimed_isbn13: null,
         isbn13: book.isbn13,
         title: book.title,

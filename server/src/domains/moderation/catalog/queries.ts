@@ -89,8 +89,12 @@ const pendingSuggestions = db
   .returning(['id', 'user_id as userId', 'book_id as bookId']);
 
 export const markDecided = defineQuery(
-  ({ id, status }: Params<Pick<BookSuggestion, 'id' | 'status'>>) =>
-    pendingSuggestions.set({ status }).where('id', '=', id),
+  ({
+    id,
+    status,
+    reason,
+  }: Params<Pick<BookSuggestion, 'id' | 'status'> & { reason?: string | null }>) =>
+    pendingSuggestions.set({ status, reason: sql`nullif(${reason}, '')` }).where('id', '=', id),
 );
 
 export const markMissingBookApproved = defineQuery(({ bookId }: Params<{ bookId: string }>) =>

@@ -70,7 +70,7 @@ async function prepareMissingBook(
   input: BookSuggestionInput,
 ): Promise<NewSuggestion> {
   const fields = pickChangedFields(EMPTY_BOOK, input.fields);
-  const entry = { book: { ...EMPTY_BOOK, ...fields }, hasRefusedText: false };
+  const entry = { book: { ...EMPTY_BOOK, ...fields } };
   const [match] = await matchBooks(transaction, [entry]);
   const bookIds = match?.editionId
     ? [match.editionId]
@@ -91,10 +91,9 @@ async function storeSuggestion(
   const suggestion = await (bookId
     ? prepareEdit(transaction, bookId, input)
     : prepareMissingBook(transaction, viewer, input));
-  await validateFields(
-    createTextValidator(context, transaction, suggestion.bookId),
-    suggestion.fields,
-  );
+  const validator = createTextValidator(context, transaction, suggestion.bookId);
+  await validateFields(validator, suggestion.fields);
+  if (!bookId) await validator.recordFlag({ targetType: 'book', targetId: suggestion.bookId });
   const { id } = await insertSuggestion(transaction, {
     ...suggestion,
     userId: viewer.id,

@@ -1,4 +1,4 @@
-import type { DecisionInput, ModerationAction, ReportTarget } from '@derkenar/contract';
+import type { DecisionInput, ModerationAction, CaseTarget } from '@derkenar/contract';
 import { sql } from 'kysely';
 import { db, defineOptionalRowQuery, defineQuery, type Params } from '../../../core/query';
 import { hidesTarget } from '../cases';
@@ -9,7 +9,7 @@ interface CaseKey {
   caseId: string;
 }
 
-export interface CaseState extends ReportTarget {
+export interface CaseState extends CaseTarget {
   authorId: string | null;
   action: ModerationAction | null;
   appealStatus: string | null;
@@ -53,7 +53,7 @@ export const markAppealRejected = defineQuery(({ caseId }: Params<CaseKey>) =>
 
 /** Moves the reports and snapshots of the item's open case, if it has one, into a decided case. */
 export const absorbOpenCase = defineQuery(
-  ({ caseId, targetType, targetId }: Params<CaseKey & ReportTarget>) => sql`
+  ({ caseId, targetType, targetId }: Params<CaseKey & CaseTarget>) => sql`
     with absorbed as (
       delete from moderation_cases
       where target_type = ${targetType} and target_id = ${targetId} and action is null
@@ -64,8 +64,8 @@ export const absorbOpenCase = defineQuery(
       from reports where case_id = (select id from absorbed)
       on conflict do nothing
     )
-    insert into report_snapshots (case_id, created_at, content_hash, text, media_ids)
-    select ${caseId}, created_at, content_hash, text, media_ids
+    insert into report_snapshots (case_id, created_at, content_hash, text, media_ids, context)
+    select ${caseId}, created_at, content_hash, text, media_ids, context
     from report_snapshots where case_id = (select id from absorbed)
     on conflict do nothing`,
 );

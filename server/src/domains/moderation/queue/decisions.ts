@@ -24,7 +24,10 @@ const AUTHOR_NOTICES = { hide: 'content_hidden', suspend: 'account_suspended' } 
 function changeCase(
   context: ServerContext,
   moderator: Viewer,
-  { caseId, action }: { caseId: string; action: AuditEntry['action'] },
+  {
+    caseId,
+    ...details
+  }: { caseId: string; action: AuditEntry['action'] } & Omit<DecisionInput, 'action'>,
   change: (transaction: Transaction, state: CaseState) => Promise<void>,
 ): Promise<void> {
   assertIsModerator(moderator);
@@ -44,8 +47,9 @@ function changeCase(
       await sendNotice(context, transaction, 'sanction_lifted', [previous.authorId]);
     }
     await recordModeratorAction(transaction, {
+      ...details,
       moderatorId: moderator.id,
-      action,
+      affectedUserId: previous.authorId,
       caseId,
       subject: previous.targetType,
     });
@@ -58,8 +62,10 @@ export function decideCase(
   caseId: string,
   input: DecisionInput,
 ): Promise<void> {
-  const { action } = input;
-  return changeCase(context, moderator, { caseId, action }, async (transaction, state) => {
+  const { action, reason } = input;
+  const suspensionDays = action === 'suspend' ? input.suspensionDays : null;
+  const entry = { caseId, action, reason, suspensionDays };
+  return changeCase(context, moderator, entry, async (transaction, state) => {
     if (state.action !== null) throw new RequestError('already_decided');
     await updateDecision(transaction, { ...input, caseId, moderatorId: moderator.id });
     const reporterIds = (await selectReporters(transaction, { caseId })).map(
@@ -70,6 +76,7 @@ export function decideCase(
       transaction,
       action === 'dismiss' ? 'report_dismissed' : 'report_actioned',
       reporterIds,
+      { caseId, targetType: state.targetType },
     );
     if (action !== 'dismiss')
       await sendNotice(context, transaction, AUTHOR_NOTICES[action], [state.authorId]);

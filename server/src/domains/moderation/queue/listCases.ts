@@ -16,14 +16,18 @@ export async function listCases(
   query: QueueQuery,
 ): Promise<RouteResponse<typeof moderationRoutes.listCases>> {
   assertIsModerator(viewer);
+  const viewerId = viewer.id;
   const cursorId =
     decodeCursor(query.cursor, idSchema) ?? (query.view === 'decided' ? MAX_ID : '0');
-  const rows = await casePageQueries[query.view](database, { ...query, cursorId });
+  const rows = await casePageQueries[query.view](database, { ...query, viewerId, cursorId });
   const cases = rows.map(({ snapshots: [snapshot, ...laterSnapshots], ...row }) => ({
     ...row,
     // Snapshots are purged some time after the decision.
     snapshot: snapshot ?? { text: '', photos: [], createdAt: row.createdAt },
     laterSnapshots,
   }));
-  return { ...createPage(cases, row => row.cursorId), counts: await countWaitingCases(database) };
+  return {
+    ...createPage(cases, row => row.cursorId),
+    counts: await countWaitingCases(database, { viewerId }),
+  };
 }

@@ -8,16 +8,16 @@ import {
   defineRowQuery,
   selectFields,
   type Fields,
+  type Params,
   type Query,
 } from '../../../core/query';
 import { selectUserSummary } from '../../../policy/userSummary';
-import type { Condition } from '../../../policy/visibility';
+import type { Condition, IdExpression } from '../../../policy/visibility';
 import { photoFields } from '../../media/fields';
 import { appeal, getDecision, hidesTarget, isSanction } from '../cases';
 
 const MAX_LISTED_REPORTS = 20;
 const MAX_LISTED_SANCTIONS = 10;
-const CONTEXT_MESSAGE_COUNT = 4;
 
 type CaseRow = Omit<ModerationCase, 'snapshot' | 'laterSnapshots'> & {
   snapshots: ModerationCase['laterSnapshots'];
@@ -26,22 +26,10 @@ type CaseRow = Omit<ModerationCase, 'snapshot' | 'laterSnapshots'> & {
 const caseId = sql<string>`moderation_cases.id`;
 const targetId = sql<string>`moderation_cases.target_id`;
 
-// Only while a case has its snapshots may a moderator read the text around it.
-const contextItems = sql`(
-  select related.* from (
-    select item.* from comments as target, lateral (
-      select id, author_id, text from posts where id = target.post_id
-      union all
-      select id, author_id, text from comments where id = target.parent_id
-    ) as item where moderation_cases.target_type = 'comment' and target.id = ${targetId}
-    union all
-    select item.* from messages as target, lateral (
-      select id, sender_id, text from messages where conversation_id = target.conversation_id and id < target.id
-      order by id desc limit ${CONTEXT_MESSAGE_COUNT}
-    ) as item where moderation_cases.target_type = 'message' and target.id = ${targetId}
-  ) as related
-  where related.text <> '' and exists (select from report_snapshots where case_id = ${caseId})
-)`;
+/** A moderator whose own item is reported must not learn who reported it. */
+function isOtherAuthor(viewerId: IdExpression): Condition {
+  return sql`moderation_cases.author_id is distinct from ${viewerId}`;
+}
 
 const caseFields: Fields<CaseRow> = {
   id: caseId,
@@ -61,8 +49,10 @@ const caseFields: Fields<CaseRow> = {
     from report_snapshots as snapshot where snapshot.case_id = ${caseId} order by snapshot.created_at
   ))`,
   context: sql`to_json(array(
-    select json_build_object('text', item.text, 'author', ${selectUserSummary(sql`item.author_id`)})
-    from ${contextItems} as item order by item.id
+    select json_build_object('text', item ->> 'text', 'author', ${selectUserSummary(sql`(item ->> 'authorId')::bigint`)})
+    from jsonb_array_elements((
+      select context from report_snapshots where case_id = ${caseId} order by created_at limit 1
+    )) with ordinality as element (item, position) order by position
   ))`,
   author: selectUserSummary(sql`moderation_cases.author_id`),
   earlierSanctions: sql`to_json(array(
@@ -99,7 +89,7 @@ const WAITING_CONDITIONS = {
 };
 
 type PageQuery = Query<
-  Pick<QueueQuery, 'reason' | 'targetType'> & { cursorId: string },
+  Pick<QueueQuery, 'reason' | 'targetType'> & { viewerId: string; cursorId: string },
   (CaseRow & { cursorId: string })[]
 >;
 
@@ -108,12 +98,13 @@ function defineCasePageQuery(
   sortKey: RawBuilder<string>,
   direction: 'asc' | 'desc',
 ): PageQuery {
-  return defineQuery(({ reason, targetType, cursorId }) =>
+  return defineQuery(({ reason, targetType, viewerId, cursorId }) =>
     db
       .selectFrom('moderation_cases')
       .select(selectFields(caseFields))
       .select(sortKey.as('cursorId'))
       .where(condition)
+      .where(isOtherAuthor(viewerId))
       .where(sortKey, direction === 'asc' ? '>' : '<', cursorId)
       .where(sql<boolean>`(target_type = ${targetType}) is not false`)
       .where(
@@ -131,7 +122,7 @@ export const casePageQueries: Record<QueueQuery['view'], PageQuery> = {
   decided: defineCasePageQuery(sql`action is not null`, sql`moderation_cases.decision_id`, 'desc'),
 };
 
-export const countWaitingCases = defineRowQuery(() =>
+export const countWaitingCases = defineRowQuery(({ viewerId }: Params<{ viewerId: string }>) =>
   db
     .selectFrom('moderation_cases')
     .select(
@@ -139,5 +130,6 @@ export const countWaitingCases = defineRowQuery(() =>
         sql<number>`count(*) filter (where ${WAITING_CONDITIONS[view]})::integer`.as(view),
       ),
     )
-    .where(sql<boolean>`action is null or appeal_status = 'pending'`),
+    .where(sql<boolean>`(action is null or appeal_status = 'pending')`)
+    .where(isOtherAuthor(viewerId)),
 );

@@ -1,4 +1,4 @@
-import type { ReportReason, ReportTarget } from '@derkenar/contract';
+import type { ReportReason, CaseTarget } from '@derkenar/contract';
 import { sql } from 'kysely';
 import {
   db,
@@ -10,7 +10,7 @@ import {
 
 /** Finds the reporter's open report of the item, or their decided report of this version of it. */
 export const findEarlierReport = defineOptionalRowQuery(
-  (params: Params<ReportTarget & { reporterId: string; contentHash: Buffer }>) =>
+  (params: Params<CaseTarget & { reporterId: string; contentHash: Buffer }>) =>
     db
       .selectFrom('moderation_cases')
       .innerJoin('reports', 'reports.case_id', 'moderation_cases.id')

@@ -10,13 +10,17 @@ import { syncTargetVisibility } from '../enforcement';
 import { sendNotice } from '../notices';
 import { findEarlierReport, insertReport, selectModerators } from './queries';
 
-async function alertModerators(context: ServerContext, transaction: Transaction): Promise<void> {
+async function alertModerators(
+  context: ServerContext,
+  transaction: Transaction,
+  authorId: string | null,
+): Promise<void> {
   const moderators = await selectModerators(transaction);
   await sendNotice(
     context,
     transaction,
     'moderation_alert',
-    moderators.map(moderator => moderator.id),
+    moderators.map(moderator => moderator.id).filter(id => id !== authorId),
   );
 }
 
@@ -40,6 +44,6 @@ export function createReport(
     if (reportCount !== AUTO_HIDE_REPORT_COUNT) return;
     await syncTargetVisibility(context, transaction, input);
     await sendNotice(context, transaction, 'content_hidden', [authorId]);
-    await alertModerators(context, transaction);
+    await alertModerators(context, transaction, authorId);
   });
 }

@@ -4,7 +4,7 @@ import type { Executor } from '../../../core/database';
 import { defineQuery, type Params } from '../../../core/query';
 import { computeOriginKey, hashToBigint } from '../../books/keys';
 import { listClosestEditions, matchBooks } from '../../books/matching';
-import { findOwnBookIds } from '../../books/unlistedBooks';
+import { findOwnBookIds, type ImportRestriction } from '../../books/unlistedBooks';
 import { createDateParser } from './parseDates';
 import { MAX_READING_COUNT, parseRow, type ParsedRow } from './parseRows';
 import type { Table } from './readTable';
@@ -16,8 +16,9 @@ export interface ImportRow extends ParsedRow {
   key: string;
   /** Undefined if the row becomes a new unlisted book. */
   bookId?: string;
-  /** The slur check refuses the text of the row's new unlisted book. */
-  hasRefusedText: boolean;
+  /** These two describe the row's new unlisted book. */
+  restriction?: ImportRestriction;
+  flaggedWord?: string;
 }
 
 interface RowMatch {
@@ -50,7 +51,6 @@ async function matchBatch(
   const rows = parsedRows.map(row => ({
     ...row,
     key: hashToBigint(JSON.stringify({ ...row, rowNumber: 0 })),
-    hasRefusedText: false,
   }));
   const entries = rows.map(({ key, exportedBookId, book }, index) => ({
     index,

@@ -1,5 +1,5 @@
 import { setImmediate } from 'node:timers/promises';
-import { findTextViolation, type ShelfImportPreview } from '@derkenar/contract';
+import { findTextViolation, type ShelfImportPreview, type ShelfItem } from '@derkenar/contract';
 import { sql } from 'kysely';
 import type { ServerContext } from '../../../core/context';
 import type { Executor } from '../../../core/database';
@@ -15,13 +15,16 @@ interface BookState {
   id: string;
   isListed: boolean;
   /** Null if the reader has no entry for the book. */
-  isPrivate: boolean | null;
+  entry: (Pick<ShelfItem, 'shelf' | 'rating' | 'isPrivate'> & { importKey: string | null }) | null;
 }
 
 const selectBookStates = defineQuery(
   ({ userId, bookIds }: Params<{ userId: string; bookIds: string[] }>) => sql<BookState>`
     select requested.id, (select is_listed from books where id = requested.id) as "isListed",
-      (select is_private from shelf_items where user_id = ${userId} and book_id = requested.id) as "isPrivate"
+      (
+        select json_build_object('shelf', shelf, 'rating', rating, 'isPrivate', is_private, 'importKey', import_key::text)
+        from shelf_items where user_id = ${userId} and book_id = requested.id
+      ) as entry
     from unnest(${bookIds}::bigint[]) as requested (id)`,
 );
 
@@ -37,6 +40,22 @@ export async function canPublishReview(
   return level !== 'refuse';
 }
 
+/** A suspended account's new books stay private, also if it was suspended after the preview. */
+export function getRestriction({ canPublish }: Importer, row: ImportRow): ImportRow['restriction'] {
+  return row.restriction ?? (canPublish || row.bookId ? undefined : 'suspension');
+}
+
+/** Gives `row` the shelf that `saveEntries` leaves an existing entry on: Read if it gains a rating. */
+function applyExistingEntry(row: ImportRow, entry: NonNullable<BookState['entry']>): void {
+  const gainsRating = entry.rating === null && row.rating !== null && entry.importKey !== row.key;
+  const shelf = gainsRating && row.shelf === 'read' ? 'read' : entry.shelf;
+  row.remarks = row.remarks.filter(remark => remark !== 'moved_to_read');
+  if (shelf !== entry.shelf) row.remarks.unshift('moved_to_read');
+  else if (shelf !== row.shelf && row.customShelf === undefined) row.remarks.unshift('shelf_kept');
+  Object.assign(row, { shelf, customShelf: undefined });
+  row.isPrivate ||= entry.isPrivate;
+}
+
 async function checkTexts(
   context: ServerContext,
   importer: Importer,
@@ -45,10 +64,12 @@ async function checkTexts(
   const { database, prohibitedTerms } = context;
   const { title, subtitle, authors, translators, publisher } = row.book;
   for (const text of row.bookId ? [] : [title, subtitle, ...authors, ...translators, publisher]) {
-    if (text && (await prohibitedTerms.checkText(database, text)).level === 'refuse')
-      row.hasRefusedText = true;
+    if (!text) continue;
+    const { level, word } = await prohibitedTerms.checkText(database, text);
+    if (level === 'refuse') row.restriction = 'refused_text';
+    else row.flaggedWord ??= word;
   }
-  if (row.hasRefusedText) {
+  if (getRestriction(importer, row)) {
     row.isPrivate = true;
     row.remarks.push('kept_private');
   }
@@ -82,11 +103,10 @@ export async function planImport(
     userId,
     bookIds: rows.flatMap(row => row.bookId ?? []),
   });
-  const privateIds = new Set<string | undefined>(
-    books.filter(book => book.isPrivate).map(book => book.id),
-  );
+  const entriesByBookId = new Map(books.map(book => [book.id, book.entry]));
   for (const row of rows) {
-    row.isPrivate ||= privateIds.has(row.bookId);
+    const entry = row.bookId && entriesByBookId.get(row.bookId);
+    if (entry) applyExistingEntry(row, entry);
     await checkTexts(context, importer, row);
     // The check needs no query for most texts, so other requests would otherwise wait for the file.
     await setImmediate();
@@ -98,7 +118,7 @@ export async function planImport(
     format: table.format,
     matchedCount,
     unlistedCount: rows.length - matchedCount,
-    alreadyShelvedCount: books.filter(book => book.isPrivate !== null).length,
+    alreadyShelvedCount: books.filter(book => book.entry).length,
     ratingCount: rows.filter(row => row.rating).length,
     reviewCount: rows.filter(row => row.review).length,
     notableRowCount: notableRows.length,

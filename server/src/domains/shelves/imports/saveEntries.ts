@@ -31,6 +31,8 @@ const upsertEntries = defineQuery(
       from entry
       on conflict (user_id, book_id) do update
       set import_key = excluded.import_key, note = coalesce(item.note, excluded.note),
+        shelf = case when item.rating is null and excluded.rating is not null and excluded.shelf = 'read'
+          then 'read' else item.shelf end,
         rating = coalesce(item.rating, excluded.rating), rated_at = coalesce(item.rated_at, excluded.rated_at)
       where item.import_key is distinct from excluded.import_key
       returning book_id as "bookId", is_private as "isPrivate"
@@ -68,9 +70,9 @@ export async function saveEntries(
   // A merge since the preview can give two rows one book.
   const entries = combineDuplicates(
     rows.map((row, index) => {
-      const { id, pageCount, restrictedTo } = requireFound(editions[index]);
+      const { id, pageCount, isRestricted } = requireFound(editions[index]);
       const currentPage = row.currentPage && Math.min(row.currentPage, pageCount ?? Infinity);
-      return { ...row, bookId: id, currentPage, isPrivate: row.isPrivate || restrictedTo !== null };
+      return { ...row, bookId: id, currentPage, isPrivate: row.isPrivate || isRestricted };
     }),
   );
   const savedEntries = await withAdjustedTotals(

@@ -43,3 +43,8 @@ export function isProgressShared(userId: IdExpression, clubId: IdExpression): Co
     where sharing.user_id = ${userId} and sharing.club_id = ${clubId}
   )`;
 }
+
+/** `isClubMember` for many readers of one club. `is true` makes PostgreSQL hash the members once. */
+export function isAmongClubMembers(userId: IdExpression, clubId: IdExpression): Condition {
+  return sql`((${userId} in (select user_id from memberships where club_id = ${clubId} and state = 'active')) is true)`;
+}

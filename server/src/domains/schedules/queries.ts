@@ -10,14 +10,9 @@ import {
   type Params,
 } from '../../core/query';
 import type { Viewer } from '../../core/session';
-import { isProgressShared } from '../../policy/clubVisibility';
+import { isAmongClubMembers, isProgressShared } from '../../policy/clubVisibility';
 import { getUserSummaryFields } from '../../policy/userSummary';
-import {
-  isClubMember,
-  isShelfItemVisible,
-  isUserVisible,
-  type IdExpression,
-} from '../../policy/visibility';
+import { isShelfItemVisible, isUserVisible, type IdExpression } from '../../policy/visibility';
 import { getRatingAverage, selectBookSummary } from '../books/fields';
 
 const MAX_LISTED_READERS = 50;
@@ -34,7 +29,7 @@ function joinMemberEntries(
 ): RawBuilder<unknown> {
   return sql`books join shelf_items on shelf_items.book_id = books.id
     and books.work_id = (select work_id from books where id = ${bookId})
-    and ${isShelfItemVisible(viewerId, 'shelf_items')} and ${isClubMember(sql`shelf_items.user_id`, clubId)}`;
+    and ${isShelfItemVisible(viewerId, 'shelf_items')} and ${isAmongClubMembers(sql`shelf_items.user_id`, clubId)}`;
 }
 
 export const selectClubReading = defineRowQuery(
@@ -42,14 +37,14 @@ export const selectClubReading = defineRowQuery(
     with section as (
       select * from schedule_sections where club_book_id = ${getCurrentClubBookId(clubId)}
     ), progress as (
-      select shelf_items.user_id, max(
+      select distinct on (shelf_items.user_id) shelf_items.user_id, (
         case when shelf_items.shelf = 'read' then 1
           else least(shelf_items.current_page::float8 / books.page_count, 1) end
       ) as fraction
       from ${joinMemberEntries(viewerId, clubId, sql`(select current_book_id from clubs where id = ${clubId})`)}
       where (shelf_items.shelf = 'read' or (shelf_items.current_page > 0 and books.page_count > 0))
         and ${isProgressShared(sql`shelf_items.user_id`, clubId)}
-      group by 1
+      order by shelf_items.user_id, shelf_items.shelf = 'reading' desc, fraction desc
     )
     select
       to_json(array(

@@ -31,6 +31,8 @@ export function createBook(overrides: Partial<BookDetail> = {}): BookDetail {
       { id: '2', name: 'Celal Üster', role: 'translator' },
     ],
     publisherId: '1',
+    isRestricted: false,
+    rejection: null,
     ratingHistogram: [0, 0, 0, 0, 0, 0, 0, 1, 0, 1],
     workRatingAverage: 4.5,
     workRatingCount: 2,

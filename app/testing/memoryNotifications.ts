@@ -44,6 +44,7 @@ export function createNotification(
     book: null,
     eventId: null,
     event: null,
+    targetType: null,
     excerpt: null,
     isRead: false,
     createdAt: new Date().toISOString(),

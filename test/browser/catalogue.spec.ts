@@ -228,8 +228,14 @@ test('compares translations, opens their pages, and merges and splits records', 
 
   await page.getByRole('link', { name: 'C. Üster' }).click();
   await getButton(page, 'Başka bir kişiyle birleştir').click();
-  await page.getByRole('searchbox').fill('celal');
+  await expect(page.getByRole('searchbox')).toHaveValue('Üster');
   await getButton(page, /^Celal Üster/).click();
+  for (const keptRecord of [/Kalacak\d+ baskıC\. Üster/, /Kalacak\d+ baskıCelal Üster/]) {
+    await getButton(page, 'Yer değiştir').click();
+    await expect(page.getByRole('dialog', { name: 'Birleştirilsin mi?' })).toContainText(
+      keptRecord,
+    );
+  }
   await confirmMerge();
   await expect(page.getByRole('heading', { name: 'Celal Üster' })).toBeVisible();
   await getButton(page, 'Geri').click();

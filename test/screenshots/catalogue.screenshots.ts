@@ -79,6 +79,8 @@ test('suggestions, credits and catalogue tools', async ({ openApp, signInSampleR
   await selectSideMenuItem(page, 'Moderasyon');
   await page.getByRole('tab', { name: 'Kitaplar' }).click();
   await captureScreen(page, 'moderation-suggestions');
+  await getButton(page, 'Reddet').last().click();
+  await captureScreen(page, 'moderation-reject-suggestion');
 
   await page.goto(`/open/books/${id}`);
   await page.getByRole('link', { name: 'George Orwell' }).click();
@@ -92,4 +94,8 @@ test('suggestions, credits and catalogue tools', async ({ openApp, signInSampleR
   await getButton(page, 'Geri').click();
   await selectMenuOption(page, 'Kitap seçenekleri', 'Yinelenen baskıyı birleştir');
   await captureScreen(page, 'merge-edition');
+  await getButton(page, /^Hayvan Çiftliği/)
+    .first()
+    .click();
+  await captureScreen(page, 'merge-confirmation');
 });

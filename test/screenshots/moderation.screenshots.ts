@@ -72,6 +72,10 @@ test('report and suspension', async ({ openApp, createReader, signInSampleReader
   await captureScreen(page, 'post-hidden');
   await captureAfterPress(page, getButton(page, 'Neden?'), 'account-status');
   await captureAfterPress(page, getButton(page, 'İtiraz et'), 'account-appeal');
+  await page.goto('/');
+  await expect(page.getByText('Hesabın askıya alındı')).toBeVisible();
+  await captureScreen(page, 'feed-suspended');
+  await captureAfterPress(page, getButton(page, 'Yeni gönderi'), 'composer-suspended');
 });
 
 test('data and legal documents', async ({ openApp, createReader, server }) => {

@@ -17,6 +17,7 @@ import {
   type AccountServices,
 } from '../services/account/accountServices';
 import type { ApiClient } from '../services/api/client';
+import type { ApiError } from '../services/api/errors';
 import { getOperation, type OperationKind } from '../services/outbox/registry';
 import { usePlatform } from './PlatformContext';
 import { useRealtime } from './RealtimeContext';
@@ -35,9 +36,11 @@ interface AccountProviderProps {
   children: ReactNode;
 }
 
-function formatRefusal(reason: string, kind: OperationKind): string {
-  if (kind === 'sendMessage') return i18n.t('chat.delivery.refused', { reason });
+function formatRefusal(error: ApiError, kind: OperationKind): string {
   const isDraft = getOperation(kind).draft !== undefined;
+  // The draft itself names the refused word and explains the rule.
+  const reason = isDraft && error.code === 'prohibited_term' ? '' : error.detailMessage;
+  if (kind === 'sendMessage') return i18n.t('chat.delivery.refused', { reason });
   return i18n.t(isDraft ? 'post.outbox.keptAsDraft' : 'post.outbox.changeUndone', { reason });
 }
 
@@ -58,7 +61,7 @@ export function AccountProvider({
         apiClient,
         fileStore,
         realtime,
-        onWriteRefused: (error, kind) => showError(formatRefusal(error.detailMessage, kind)),
+        onWriteRefused: (error, kind) => showError(formatRefusal(error, kind).trim()),
       }),
     [accountId, apiClient, fileStore, realtime, showError],
   );

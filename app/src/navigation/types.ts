@@ -1,5 +1,6 @@
 import type {
   Book,
+  BookDetail,
   BookFields,
   BookSummary,
   ContributorRole,
@@ -64,8 +65,8 @@ export type RootStackParamList = {
     suggestion?: { id: string; acceptsCover: boolean };
   };
   MergeDuplicate:
-    | { kind: 'work' | 'edition'; book: BookSummary }
-    | { kind: 'contributor' | 'publisher'; id: string; name: string };
+    | { kind: 'work' | 'edition'; book: BookDetail }
+    | { kind: 'contributor' | 'publisher'; id: string; name: string; editionCount: number };
   SplitWork: { bookId: string; workId: string };
   MyLibrary: { shelf?: Shelf } | undefined;
   UserShelves: { userId: string; shelf?: Shelf };

@@ -6,6 +6,7 @@ import type { StyleProp, ViewStyle } from 'react-native';
 import { useSanctionsQuery } from '../../hooks/account/useAccountStatus';
 import { usePushScreen } from '../../hooks/navigation/usePushScreen';
 import { Banner } from '../ui/Banner';
+import { EmptyState } from '../ui/EmptyState';
 
 interface NoticeProps {
   style?: StyleProp<ViewStyle>;
@@ -27,6 +28,36 @@ export function SuspensionNotice({ style }: NoticeProps): ReactElement {
       title={t('account.suspended.title')}
       message={t('account.suspended.message')}
       action={useStatusLink()}
+      style={style}
+    />
+  );
+}
+
+/** Takes the place of a screen that a suspended reader cannot use. */
+export function SuspensionState(): ReactElement {
+  const { t } = useTranslation();
+  return (
+    <EmptyState
+      illustration="private"
+      title={t('account.suspended.title')}
+      message={`${t('account.suspended.message')} ${t('account.suspended.allowed')}`}
+      action={{ ...useStatusLink(), label: t('account.suspended.action') }}
+    />
+  );
+}
+
+/** Shows on the reader's own profile while it is hidden. */
+export function HiddenProfileNotice({ style }: NoticeProps): ReactElement | null {
+  const { t } = useTranslation();
+  const link = useStatusLink();
+  const { items } = useSanctionsQuery();
+  if (!items.some(({ targetType, isHidden }) => targetType === 'user' && isHidden)) return null;
+  return (
+    <Banner
+      icon={EyeOff}
+      title={t('account.hidden.user')}
+      message={t('account.hidden.userMessage')}
+      action={link}
       style={style}
     />
   );

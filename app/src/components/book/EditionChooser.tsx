@@ -14,16 +14,22 @@ interface EditionChooserProps {
   book: BookSummary;
   /** `editions` lists the work's other editions, `books` adds a search, and `works` only searches. */
   scope: 'editions' | 'books' | 'works';
+  /** Starts with a search for the title of `book`. */
+  searchesTitle: boolean;
   onSelect: (book: Book) => void;
 }
 
 /** A list from which to choose a book other than `book`. */
-export function EditionChooser({ book, scope, onSelect }: EditionChooserProps): ReactElement {
+export function EditionChooser({
+  book,
+  scope,
+  searchesTitle,
+  onSelect,
+}: EditionChooserProps): ReactElement {
   const { t } = useTranslation();
-  const [text, setText] = useState('');
-  const search = useBookSearchQuery(
-    text || (scope === 'works' ? book.title.slice(0, TEXT_LIMITS.searchQuery) : ''),
-  );
+  const [typedText, setTypedText] = useState<string>();
+  const text = typedText ?? (searchesTitle ? book.title.slice(0, TEXT_LIMITS.searchQuery) : '');
+  const search = useBookSearchQuery(text);
   const editions = useEditionsQuery(book.id);
   const { query, items } = getSearchListProps(search.searchText ? search : editions);
   const isSearchable = scope !== 'editions';
@@ -35,7 +41,7 @@ export function EditionChooser({ book, scope, onSelect }: EditionChooserProps): 
           placeholder={t('library.searchPlaceholder')}
           maxLength={TEXT_LIMITS.searchQuery}
           value={text}
-          onChangeText={setText}
+          onChangeText={setTypedText}
           style={styles.searchField}
         />
       )}
@@ -58,9 +64,9 @@ export function EditionChooser({ book, scope, onSelect }: EditionChooserProps): 
         empty={
           <EmptyState
             illustration="search"
-            title={t('catalog.noCandidates.title')}
+            title={t(scope === 'works' ? 'catalog.noCandidates.title' : 'catalog.noEditions.title')}
             message={t(
-              isSearchable ? 'catalog.noCandidates.search' : 'catalog.noCandidates.editions',
+              scope === 'works' ? 'catalog.noCandidates.search' : `catalog.noEditions.${scope}`,
             )}
           />
         }

@@ -13,21 +13,24 @@ import { SearchField } from '../ui/SearchField';
 
 interface NameChooserProps {
   kind: 'contributor' | 'publisher';
-  excludedId: string;
+  /** The record whose duplicate is sought. */
+  record: NameCandidate;
   onSelect: (candidate: NameCandidate) => void;
 }
 
 /** Searches contributors or publishers by name. */
-export function NameChooser({ kind, excludedId, onSelect }: NameChooserProps): ReactElement {
+export function NameChooser({ kind, record, onSelect }: NameChooserProps): ReactElement {
   const { t } = useTranslation();
   const formatEditionCount = useFormatEditionCount();
-  const [text, setText] = useState('');
+  // Two spellings usually share a person's surname, or a publisher's first word.
+  const [text, setText] = useState(
+    record.name.split(' ').at(kind === 'contributor' ? -1 : 0) ?? '',
+  );
   const search = useNameSearchQuery(kind, text);
   const { query, items } = getSearchListProps(search);
   return (
     <>
       <SearchField
-        autoFocus
         label={t('catalogModeration.merge.search')}
         maxLength={TEXT_LIMITS.searchQuery}
         value={text}
@@ -37,7 +40,7 @@ export function NameChooser({ kind, excludedId, onSelect }: NameChooserProps): R
       {search.searchText !== '' && (
         <PagedList
           query={query}
-          items={items.filter(({ id }) => id !== excludedId)}
+          items={items.filter(({ id }) => id !== record.id)}
           renderItem={({ item }) => (
             <ListRow
               leading={<Avatar name={item.name} />}

@@ -4,7 +4,6 @@ import PenLine from 'lucide-react-native/icons/pen-line';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { useConfirm } from '../../context/ConfirmDialogContext';
 import { useCatalogMutation } from '../../hooks/books/useCatalogModeration';
 import { useFormatDateTime } from '../../hooks/moderation/useFormatDateTime';
 import { usePushScreen } from '../../hooks/navigation/usePushScreen';
@@ -16,34 +15,24 @@ import { Card } from '../ui/Card';
 import { Checkbox } from '../ui/Checkbox';
 import { Tag } from '../ui/Tag';
 import { Text } from '../ui/Text';
+import { RejectButton } from './RejectButton';
 import { SuggestionChanges } from './SuggestionChanges';
 
 /** A pending suggestion with its three answers. It holds state, so key it by the suggestion's id. */
 export function SuggestionCard({ suggestion }: { suggestion: BookSuggestion }): ReactElement {
   const { t } = useTranslation();
-  const confirm = useConfirm();
   const pushScreen = usePushScreen();
   const formatDateTime = useFormatDateTime();
   const [acceptsCover, setAcceptsCover] = useState(true);
   const { id, kind, book, bookId, fields, user } = suggestion;
-  const { mutate, isPending, variables } = useCatalogMutation(
-    (isApproved: boolean, apiClient) =>
+  const { mutate, isPending } = useCatalogMutation(
+    (params: { id: string }, apiClient) =>
       apiClient.call(bookSuggestionRoutes.decideSuggestion, {
-        params: { id },
-        body: { isApproved, acceptsCover },
+        params,
+        body: { isApproved: true, acceptsCover },
       }),
-    isApproved => t(isApproved ? 'catalogModeration.approved' : 'catalogModeration.rejected'),
+    () => t('catalogModeration.approved'),
   );
-
-  async function confirmRejection(): Promise<void> {
-    const isConfirmed = await confirm({
-      title: t('catalogModeration.rejectQuestion'),
-      message: t('catalogModeration.rejectMessage'),
-      confirmLabel: t('catalogModeration.reject'),
-      destructive: true,
-    });
-    if (isConfirmed) mutate(false);
-  }
 
   return (
     <Card role="article" style={layoutStyles.card}>
@@ -67,15 +56,7 @@ export function SuggestionCard({ suggestion }: { suggestion: BookSuggestion }): 
         />
       )}
       <View style={layoutStyles.row}>
-        <Button
-          variant="danger"
-          size="small"
-          label={t('catalogModeration.reject')}
-          disabled={isPending}
-          loading={isPending && !variables}
-          onPress={() => void confirmRejection()}
-          style={layoutStyles.grow}
-        />
+        <RejectButton suggestion={suggestion} disabled={isPending} />
         <Button
           variant="secondary"
           size="small"
@@ -93,9 +74,8 @@ export function SuggestionCard({ suggestion }: { suggestion: BookSuggestion }): 
         <Button
           size="small"
           label={t('catalogModeration.approve')}
-          disabled={isPending}
-          loading={isPending && variables}
-          onPress={() => mutate(true)}
+          loading={isPending}
+          onPress={() => mutate({ id })}
           style={layoutStyles.grow}
         />
       </View>

@@ -15,7 +15,7 @@ import {
   replaceBook,
   type PostDraft,
 } from '../../services/drafts/postDraft';
-import { SuspensionNotice } from '../account/StatusNotices';
+import { SuspensionState } from '../account/StatusNotices';
 import { AttachedBook } from '../book/AttachedBook';
 import { BookPickerSheet } from '../book/BookPickerSheet';
 import { AudiencePicker } from '../club/AudiencePicker';
@@ -98,7 +98,7 @@ export function ComposerForm({ initialDraft, params, onCancel }: ComposerFormPro
   if (author.status === 'suspended') {
     return (
       <FormScreenLayout header={<ScreenHeader title={title} onCancel={onCancel} />}>
-        <SuspensionNotice />
+        <SuspensionState />
         {quotation && (
           <Text variant="quote" selectable>
             {quotation.text}

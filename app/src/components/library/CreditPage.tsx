@@ -50,7 +50,13 @@ export function CreditPage({ id, name, credits, initialRole }: CreditPageProps):
   const mergeAction = {
     icon: Merge,
     label: t(`catalogModeration.merge.actions.${kind}`),
-    onPress: () => pushScreen('MergeDuplicate', { kind, id, name }),
+    onPress: () =>
+      pushScreen('MergeDuplicate', {
+        kind,
+        id,
+        name,
+        editionCount: credits.reduce((sum, credit) => sum + credit.editionCount, 0),
+      }),
   };
 
   return (

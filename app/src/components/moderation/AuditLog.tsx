@@ -12,8 +12,18 @@ import { UserAvatar } from '../user/UserAvatar';
 function AuditEntryRow({ entry }: { entry: AuditEntry }): ReactElement {
   const { t } = useTranslation();
   const formatInstant = useFormatDateTime();
-  const { moderator, action, caseId, subject, createdAt } = entry;
-  const targetType = caseId && REPORT_TARGET_TYPES.find(candidate => candidate === subject);
+  const { moderator, action, subject, affectedUser, reason, suspensionDays, createdAt } = entry;
+  const targetType = affectedUser && REPORT_TARGET_TYPES.find(candidate => candidate === subject);
+  const reader = affectedUser?.handle ? `@${affectedUser.handle}` : t('post.deletedAuthor');
+  const duration = suspensionDays
+    ? t('moderation.decision.days', { count: suspensionDays })
+    : t('moderation.decision.indefinite');
+  const lines = [
+    affectedUser && `${t('moderation.auditLog.reader')}: ${reader}`,
+    action === 'suspend' && `${t('moderation.decision.duration')}: ${duration}`,
+    reason && `${t('moderation.decision.reason')}: ${reason}`,
+    joinDetails(moderator.displayName ?? t('post.deletedAuthor'), formatInstant(createdAt)),
+  ];
   return (
     <ListRow
       leading={<UserAvatar user={moderator} size={36} />}
@@ -21,11 +31,7 @@ function AuditEntryRow({ entry }: { entry: AuditEntry }): ReactElement {
         t(`moderation.outcomes.${action}`),
         targetType ? t(`moderation.targetTypes.${targetType}`) : `“${subject}”`,
       )}
-      description={joinDetails(
-        moderator.displayName ?? t('post.deletedAuthor'),
-        formatInstant(createdAt),
-        caseId && `#${caseId}`,
-      )}
+      description={lines.filter(Boolean).join('\n')}
     />
   );
 }

@@ -3,7 +3,11 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useConfirm } from '../../context/ConfirmDialogContext';
 import { useIsOffline } from '../../hooks/network/useIsOffline';
-import { useDraftActions, useDraftProgress } from '../../hooks/outbox/useDraftActions';
+import {
+  useDraftActions,
+  useDraftProgress,
+  useHasProhibitedTerm,
+} from '../../hooks/outbox/useDraftActions';
 import type { DraftState } from '../../hooks/outbox/useDrafts';
 import { useFormatters } from '../../hooks/ui/useFormatters';
 import { FieldError } from '../ui/FieldError';
@@ -29,6 +33,7 @@ export function DraftFooter({
   const confirm = useConfirm();
   const isOffline = useIsOffline();
   const progress = useDraftProgress(entryId);
+  const canRetry = !useHasProhibitedTerm(entryId);
 
   function getStatusText(): string {
     if (isOffline) return t('post.draft.offline');
@@ -64,7 +69,7 @@ export function DraftFooter({
               {getStatusText()}
             </Text>
           ) : (
-            <TextAction label={t('common.retry')} onPress={() => retryDraft(entryId)} />
+            canRetry && <TextAction label={t('common.retry')} onPress={() => retryDraft(entryId)} />
           )}
         </View>
         <TextAction label={t('common.edit')} onPress={onEdit} />

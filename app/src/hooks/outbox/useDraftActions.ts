@@ -33,3 +33,12 @@ export function useDraftProgress(entryId: string): number | null {
   const { outboxSender } = useAccount();
   return useSyncExternalStore(outboxSender.subscribe, () => outboxSender.getProgress(entryId));
 }
+
+/** True for a draft that the slur check refused, which only an edit can send. */
+export function useHasProhibitedTerm(entryId: string): boolean {
+  const { outbox } = useAccount();
+  return useSyncExternalStore(outbox.subscribe, () => {
+    const entry = outbox.getEntries().find(({ id }) => id === entryId);
+    return entry?.status === 'failed' && entry.errorCode === 'prohibited_term';
+  });
+}

@@ -15,13 +15,15 @@ export const account: typeof turkish = {
     title: 'Your account is suspended',
     message: 'You can’t post, comment, send messages or join meetings for now.',
     allowed: 'You can still read and manage your shelves.',
+    action: 'Reason and appeal',
   },
   hidden: {
     post: 'This post is hidden',
     comment: 'This comment is hidden',
-
+    user: 'Your profile is hidden',
     club: 'This club is hidden',
     itemMessage: 'Other readers can’t see it.',
+    userMessage: 'You are left out of search, and only you see your name, bio and photo.',
     clubMessage: 'It is left out of search, and only its members see its name and description.',
   },
   why: 'Why?',

@@ -25,6 +25,11 @@ export const catalog: typeof turkish = {
     message:
       'You can shelve it and post about it. It stays out of search until a moderator approves it.',
   },
+  rejected: {
+    title: 'Not added to the catalogue',
+    message: 'It stays on your shelves, but out of search.',
+  },
+  restricted: 'You can keep it on your shelves, but other readers can’t see it.',
   changeEdition: {
     title: 'Change edition',
     intro: 'Choose the edition you read. Your rating, date, note and reviews move with it.',
@@ -32,9 +37,13 @@ export const catalog: typeof turkish = {
     confirm: 'Move',
     done: 'Moved to the edition you chose.',
   },
+  noEditions: {
+    title: 'No other edition',
+    books: 'Search for the edition above by title, author or ISBN.',
+    editions: 'The Library has only one edition of this book. You can suggest yours.',
+  },
   noCandidates: {
     title: 'No other record',
     search: 'Search for the other record above.',
-    editions: 'The Library has only one edition of this book. You can suggest yours.',
   },
 };

@@ -10,6 +10,7 @@ export const moderation: typeof turkish = {
     message: 'Message',
     user: 'Profile',
     club: 'Club',
+    book: 'Unlisted book',
   },
   queue: {
     views: { reports: 'Reports', flags: 'Automatic', appeals: 'Appeals', decided: 'Decided' },
@@ -123,6 +124,7 @@ export const moderation: typeof turkish = {
     checkSubmit: 'Try it',
   },
   auditLog: {
+    reader: 'Reader',
     emptyTitle: 'No entries yet',
     emptyMessage: 'Every action that a moderator takes appears here.',
   },

@@ -64,6 +64,7 @@ export const shelfImport: typeof turkish = {
   moreRows_other: 'There are {{count, number}} more rows.',
   remarks: {
     moved_to_read: 'It has a rating, so it goes on Read.',
+    shelf_kept: 'You have it on another shelf, where it stays.',
     rating_rounded: 'The rating of {{sourceRating, number}} is rounded to {{rating, number}}.',
     review_as_note: 'The review can’t be published, and is kept as a private note.',
     ambiguous_match: 'Several books match, so it is added as unlisted.',

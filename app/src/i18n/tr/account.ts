@@ -14,13 +14,15 @@ export const account = {
     title: 'Hesabın askıya alındı',
     message: 'Şu an paylaşım yapamaz, yorum ya da mesaj yazamaz, toplantılara katılamazsın.',
     allowed: 'Okumaya ve raflarını düzenlemeye devam edebilirsin.',
+    action: 'Gerekçe ve itiraz',
   },
   hidden: {
     post: 'Bu gönderi gizlendi',
     comment: 'Bu yorum gizlendi',
-
+    user: 'Profilin gizlendi',
     club: 'Bu kulüp gizlendi',
     itemMessage: 'Diğer okurlar göremiyor.',
+    userMessage: 'Aramada çıkmıyorsun; adını, tanıtımını ve fotoğrafını yalnızca sen görüyorsun.',
     clubMessage: 'Aramada çıkmıyor; adını ve tanıtımını yalnızca üyeleri görüyor.',
   },
   why: 'Neden?',

@@ -23,6 +23,11 @@ export const catalog = {
     message:
       'Rafına koyabilir, hakkında yazabilirsin. Bir moderatör onaylayana dek aramada çıkmaz.',
   },
+  rejected: {
+    title: 'Kataloğa alınmadı',
+    message: 'Rafında kalır, ama aramada çıkmaz.',
+  },
+  restricted: 'Rafında tutabilirsin, ama diğer okurlar göremez.',
   changeEdition: {
     title: 'Baskıyı değiştir',
     intro: 'Okuduğun baskıyı seç. Puanın, tarihin, notun ve incelemelerin de taşınır.',
@@ -30,9 +35,13 @@ export const catalog = {
     confirm: 'Taşı',
     done: 'Kitap, seçtiğin baskıya taşındı.',
   },
+  noEditions: {
+    title: 'Başka bir baskı yok',
+    books: 'Baskıyı yukarıdan kitap adı, yazar ya da ISBN ile ara.',
+    editions: 'Kütüphanede bu kitabın tek baskısı var. Seninkini önerebilirsin.',
+  },
   noCandidates: {
     title: 'Başka bir kayıt yok',
     search: 'Diğer kaydı yukarıdan ara.',
-    editions: 'Kütüphanede bu kitabın tek baskısı var. Seninkini önerebilirsin.',
   },
 };

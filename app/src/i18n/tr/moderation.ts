@@ -8,6 +8,7 @@ export const moderation = {
     message: 'Mesaj',
     user: 'Profil',
     club: 'Kulüp',
+    book: 'Katalog dışı kitap',
   },
   queue: {
     views: { reports: 'Şikâyetler', flags: 'Otomatik', appeals: 'İtirazlar', decided: 'Kararlar' },
@@ -108,7 +109,7 @@ export const moderation = {
       turkish: 'Türkçe ekleriyle',
       word: 'Tek başına',
       english: 'İngilizce çoğuluyla',
-      prefix: 'Her türlü ekle',
+      prefix: 'Her ekiyle',
       substring: 'Kelime içinde de',
     },
     byModerator: 'Moderatör ekledi',
@@ -121,6 +122,7 @@ export const moderation = {
     checkSubmit: 'Dene',
   },
   auditLog: {
+    reader: 'Okur',
     emptyTitle: 'Henüz kayıt yok',
     emptyMessage: 'Moderatörlerin yaptığı her işlem burada görünür.',
   },

@@ -62,6 +62,7 @@ export const shelfImport = {
   moreRows_other: '{{count, number}} satır daha var.',
   remarks: {
     moved_to_read: 'Puanı olduğu için Okudum rafına gider.',
+    shelf_kept: 'Zaten rafında; rafı değişmez.',
     rating_rounded: 'Puan yuvarlanır: {{sourceRating, number}} yerine {{rating, number}}.',
     review_as_note: 'İnceleme yayımlanamıyor; özel not olarak saklanır.',
     ambiguous_match: 'Birden fazla kitapla eşleşiyor; katalog dışı eklenir.',

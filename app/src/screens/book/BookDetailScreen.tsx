@@ -1,5 +1,4 @@
 import Ellipsis from 'lucide-react-native/icons/ellipsis';
-import Info from 'lucide-react-native/icons/info';
 import Send from 'lucide-react-native/icons/send';
 import { useEffect, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -15,11 +14,11 @@ import { EditionList } from '../../components/book/EditionList';
 import { RatingSummary } from '../../components/book/RatingSummary';
 import { TranslationList } from '../../components/book/TranslationList';
 import { SendToChatSheet } from '../../components/chat/SendToChatSheet';
+import { UnlistedBookNotice } from '../../components/catalogModeration/UnlistedBookNotice';
 import { DetailScreenFallback } from '../../components/layouts/DetailScreenFallback';
 import { DetailScreenLayout } from '../../components/layouts/DetailScreenLayout';
 import { OfflineBanner } from '../../components/network/OfflineBanner';
 import { ShelfEditorSheets } from '../../components/shelf/ShelfEditorSheets';
-import { Banner } from '../../components/ui/Banner';
 import { Divider } from '../../components/ui/Divider';
 import { EmptyState } from '../../components/ui/EmptyState';
 import { PillTabs } from '../../components/ui/PillTabs';
@@ -100,14 +99,7 @@ export function BookDetailScreen({
       >
         <View style={styles.sections}>
           <OfflineBanner message={t('shelf.offline')} style={styles.banner} />
-          {!book.isListed && (
-            <Banner
-              icon={Info}
-              title={t('catalog.unlisted.title')}
-              message={t('catalog.unlisted.message')}
-              style={styles.banner}
-            />
-          )}
+          {!book.isListed && <UnlistedBookNotice book={book} />}
           <BookBlurb book={book} />
           {book.editionCount > 1 && <EditionList book={book} />}
           {book.editionCount > 1 && <TranslationList book={book} />}

@@ -1,11 +1,13 @@
 import { useEffect, useRef, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
+import { SuspensionNotice } from '../../components/account/StatusNotices';
 import { FeedHeader } from '../../components/feed/FeedHeader';
 import { FeedList, type FeedListHandle } from '../../components/feed/FeedList';
 import { Screen } from '../../components/layouts/Screen';
 import { OfflineBanner } from '../../components/network/OfflineBanner';
 import { PillTabs } from '../../components/ui/PillTabs';
+import { useIsSuspended } from '../../hooks/account/useAccountStatus';
 import { createStyles } from '../../hooks/ui/createStyles';
 import type { TabScreenProps } from '../../navigation/types';
 
@@ -15,6 +17,7 @@ type FeedTab = (typeof FEED_KINDS)[number];
 export function FeedScreen({ navigation }: TabScreenProps<'Feed'>): ReactElement {
   const { t } = useTranslation();
   const styles = useStyles();
+  const isSuspended = useIsSuspended();
   const activeListRef = useRef<FeedListHandle>(null);
   const [activeKind, setActiveKind] = useState<FeedTab>('following');
   const [mountedKinds, setMountedKinds] = useState([activeKind]);
@@ -37,11 +40,12 @@ export function FeedScreen({ navigation }: TabScreenProps<'Feed'>): ReactElement
     <Screen>
       <FeedHeader />
       <OfflineBanner message={t('feed.offline')} />
+      {isSuspended && <SuspensionNotice style={styles.section} />}
       <PillTabs
         tabs={FEED_KINDS.map(kind => ({ value: kind, label: t(`feed.tabs.${kind}`) }))}
         value={activeKind}
         onChange={selectKind}
-        style={styles.tabs}
+        style={styles.section}
       />
       <View style={styles.lists}>
         {mountedKinds.map(kind => (
@@ -58,6 +62,6 @@ export function FeedScreen({ navigation }: TabScreenProps<'Feed'>): ReactElement
 }
 
 const useStyles = createStyles(({ spacing }) => ({
-  tabs: { marginHorizontal: spacing.md, marginBottom: 12 },
+  section: { marginHorizontal: spacing.md, marginBottom: 12 },
   lists: { flex: 1 },
 }));

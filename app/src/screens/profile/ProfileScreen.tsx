@@ -4,6 +4,7 @@ import Share2 from 'lucide-react-native/icons/share-2';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
+import { HiddenProfileNotice } from '../../components/account/StatusNotices';
 import { SceneIllustration } from '../../components/illustrations/SceneIllustration';
 import { DetailScreenFallback } from '../../components/layouts/DetailScreenFallback';
 import { DetailScreenLayout } from '../../components/layouts/DetailScreenLayout';
@@ -94,6 +95,7 @@ export function ProfileScreen({
       >
         <ProfileHeader user={user} isOwn={isOwn} />
         <OfflineBanner style={styles.banner} />
+        {isOwn && <HiddenProfileNotice />}
         <FollowRequestNotice user={user} />
         {user.isContentVisible && (
           <>

@@ -57,6 +57,7 @@ export function ChangeEditionScreen({
       <EditionChooser
         book={book}
         scope={isUnlisted ? 'books' : 'editions'}
+        searchesTitle={isUnlisted}
         onSelect={edition => void moveEntry(edition)}
       />
     </ChoiceScreenLayout>

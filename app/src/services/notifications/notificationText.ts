@@ -20,14 +20,16 @@ interface NotificationText {
 }
 
 export function formatNotification(notification: Notification, t: TFunction): NotificationText {
-  const { type, book, club, event, excerpt } = notification;
+  const { type, book, club, event, excerpt, targetType } = notification;
   const actionKey = type === 'mention' && notification.messageId ? 'messageMention' : type;
   const clubName = club?.name ?? '';
+  const target = t(`notifications.targets.${targetType ?? 'unknown'}`);
+  const detail = [book?.title, excerpt?.replace(/\s+/g, ' ')].filter(Boolean).join(' · ');
   return {
     subject: NOTIFICATION_TYPES.some(readerType => readerType === type)
       ? formatActors(notification, t) || clubName
       : t('common.appName'),
-    action: t(`notifications.actions.${actionKey}`, { clubName }),
-    detail: event?.title ?? book?.title ?? excerpt?.replace(/\s+/g, ' ') ?? null,
+    action: t(`notifications.actions.${actionKey}`, { clubName, target }),
+    detail: event?.title ?? (detail || null),
   };
 }

@@ -19,6 +19,8 @@ export const entryStateSchema = z.object({
   status: z.enum(['queued', 'failed', 'cancelled']),
   /** The server's message for a `failed` entry. */
   errorMessage: z.string().nullable(),
+  /** The server's error code at the latest refusal. */
+  errorCode: z.string().optional(),
   /** True once a request with `idempotencyKey` may have reached the server. */
   mayBeStored: z.boolean(),
   /** True when the payload changed after `mayBeStored`, so a replay can return the old text. */

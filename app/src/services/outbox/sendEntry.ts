@@ -109,7 +109,13 @@ export async function sendEntry(attempt: Attempt): Promise<void> {
       attempt,
       current =>
         operation.draft
-          ? { ...current, mayBeStored, status: 'failed', errorMessage: error.detailMessage }
+          ? {
+              ...current,
+              mayBeStored,
+              status: 'failed',
+              errorMessage: error.detailMessage,
+              errorCode: error.code,
+            }
           : null,
       { type: 'refused', error },
     );

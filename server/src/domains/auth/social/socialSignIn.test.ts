@@ -1,7 +1,7 @@
-import { generateKeyPairSync, hash } from 'node:crypto';
 import { socialAuthRoutes, userRoutes } from '@derkenar/contract';
 import { startOpenIdProvider } from '@derkenar/dev-server/openIdProvider/startOpenIdProvider';
 import { jwtVerify } from 'jose';
+import { generateKeyPairSync, hash } from 'node:crypto';
 import { afterAll, afterEach, describe, expect, it, vi } from 'vitest';
 import { createApiClient } from '../../../../testing/apiClient';
 import { createTestServer } from '../../../../testing/testServer';
@@ -246,7 +246,7 @@ describe('callback', () => {
 
   it('refuses a deleted account', async () => {
     const reader = await server.createReader();
-    await server.runSql(`update users set status = 'deleted' where id = $1`, [reader.id]);
+    await reader.call(userRoutes.deleteAccount);
     expect(await getRedirectUrl({ email: reader.email })).toBe(
       'derkenar://auth?error=account_deleted',
     );

@@ -7,7 +7,9 @@ import { expect, test } from '../harness/fixtures';
 /** Presses `control`, and captures the page once it has loaded. */
 async function captureAfterPress(control: Locator, name: string) {
   await control.click();
-  await expect(control.page().getByRole('progressbar')).toHaveCount(0);
+  await expect(
+    control.page().locator('[role=progressbar]:not([aria-valuenow]):visible'),
+  ).toHaveCount(0);
   await captureScreen(control.page(), name);
 }
 

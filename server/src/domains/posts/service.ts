@@ -13,7 +13,7 @@ import {
 } from '../../policy/authorization';
 import { requirePostAccess } from '../../policy/postAccess';
 import { createTextValidator, type TextValidator } from '../../policy/textValidation';
-import { requireBook } from '../books/lookup';
+import { assertPageInBook, requireBook } from '../books/lookup';
 import { resolveSpoilerMark } from '../books/spoilers';
 import { getClubState } from '../clubs/access';
 import { attachPhotos, discardPhotos } from '../media/attachments';
@@ -87,7 +87,8 @@ async function publishPost(
     ),
   );
 
-  if (bookId) await requireBook(transaction, bookId);
+  if (bookId)
+    assertPageInBook(await requireBook(transaction, bookId), texts.quotationPage, 'quotation.page');
   if (bookId && rating) await changeRating(transaction, { userId: viewer.id, bookId }, rating);
   const spoilerMark = await resolveSpoilerMark(transaction, viewer, input, bookId);
   const [, { id }] = await Promise.all([
@@ -150,6 +151,12 @@ export function editPost(
     const { validate, recordFlag } = createTextValidator(context, transaction, post.bookId);
     const texts = await validatePostTexts(validate, input);
     await context.rateLimiter.consume(transaction, 'edits', viewer.id);
+    if (post.bookId && texts.quotationPage)
+      assertPageInBook(
+        await requireBook(transaction, post.bookId),
+        texts.quotationPage,
+        'quotation.page',
+      );
     if (input.isSpoiler !== undefined || input.spoilerPage !== undefined) {
       await updatePostSpoiler(transaction, {
         postId,

@@ -3,6 +3,7 @@ import {
   clubRoutes,
   conversationRoutes,
   messageRoutes,
+  moderationRoutes,
   notificationRoutes,
   pollRoutes,
   postRoutes,
@@ -14,6 +15,8 @@ import { createBooks } from '../../../testing/books';
 import { createClub, storeMessage } from '../../../testing/clubs';
 import { createComment, createPost, setPrivate } from '../../../testing/content';
 import { createTestServer } from '../../../testing/testServer';
+import { EXPORT_FILES } from '../../workflows/accountData/exportFiles';
+import { PURGE_STEPS } from '../../workflows/accountData/purgeSteps';
 import { scheduleJobs } from './jobs';
 
 const server = await createTestServer();
@@ -117,6 +120,64 @@ test('counts one changeable vote for each member until the poll closes', async (
   ]);
 });
 
+describe('a poll', () => {
+  const createPoll = (option = { bookId: nextBookId }) =>
+    admin.call(pollRoutes.createPoll, {
+      params,
+      body: { question: 'Sıradaki?', options: [{ text: 'Ara verelim' }, option] },
+    });
+  const listPolls = async () => (await member.call(pollRoutes.listPolls, { params })).items;
+
+  test('is reported, hidden and deleted with its message, which cannot be edited', async () => {
+    const poll = await createPoll();
+    const [message] = await listMessages();
+    expect(
+      await admin.getOutcome(messageRoutes.editMessage, {
+        params: message,
+        body: { text: 'Yeni' },
+      }),
+    ).toMatchObject({ status: 403 });
+    await member.call(moderationRoutes.createReport, {
+      body: { targetType: 'message', targetId: message.id, reason: 'spam' },
+    });
+    await server.runSql("UPDATE users SET role = 'moderator' WHERE id = $1", [third.id]);
+    const [report] = (await third.call(moderationRoutes.listCases)).items;
+    expect(report.snapshot.text).toBe('Sıradaki?\nAra verelim');
+    await third.call(moderationRoutes.decideCase, { params: report, body: { action: 'hide' } });
+    expect(await listPolls()).toEqual([]);
+    await third.call(moderationRoutes.undoDecision, { params: report });
+    expect(await listPolls()).toMatchObject([{ id: poll.id }]);
+    await admin.call(messageRoutes.deleteMessage, { params: message });
+    expect(await member.getOutcome(pollRoutes.getPoll, { params: poll })).toMatchObject({
+      status: 404,
+    });
+  });
+
+  test('refuses a date option in the past', async () => {
+    await expect(createPoll({ startsAt: '2020-01-01T17:00:00Z' })).rejects.toThrow(
+      'İleri bir zaman',
+    );
+  });
+
+  test('is exported with its books, and purged with its author', async () => {
+    const poll = await createPoll();
+    await member.call(pollRoutes.castVote, {
+      params: poll,
+      body: { optionId: poll.options[1].id },
+    });
+    const option = { book: { title: 'Şato' } };
+    expect(await server.runSql(EXPORT_FILES.votes, [member.id])).toMatchObject([{ option }]);
+    expect(await server.runSql(EXPORT_FILES.polls, [admin.id])).toMatchObject([
+      { options: [{ text: 'Ara verelim' }, option] },
+    ]);
+    for (const { statement } of PURGE_STEPS) await server.runSql(statement, [admin.id]);
+    expect(await listPolls()).toEqual([]);
+    expect(
+      await server.runSql('SELECT text FROM poll_options WHERE poll_id = $1', [poll.id]),
+    ).toEqual([]);
+  });
+});
+
 describe('schedules', () => {
   const first = { firstPage: 1, lastPage: 100, dueOn: '2099-01-01' };
   const saveSchedule = second =>
@@ -135,6 +196,22 @@ describe('schedules', () => {
       ]);
     },
   );
+
+  test('are removed with their past book, and never with the current one', async () => {
+    await saveSchedule();
+    const [{ id: entryId }] = await server.runSql('SELECT id FROM club_books WHERE club_id = $1', [
+      params.id,
+    ]);
+    const removeEntry = () =>
+      admin.call(clubReadingRoutes.removePastClubBook, { params: { id: params.id, entryId } });
+    await removeEntry();
+    expect((await admin.call(clubReadingRoutes.getClubReading, { params })).sections).toHaveLength(
+      2,
+    );
+    await admin.call(clubRoutes.updateClub, { params, body: { currentBookId: nextBookId } });
+    await removeEntry();
+    expect((await member.call(clubReadingRoutes.listPastClubBooks, { params })).items).toEqual([]);
+  });
 
   test('announce a due section once', async () => {
     await saveSchedule();
@@ -183,4 +260,10 @@ test('moves a replaced book to the history with its members’ average, and ends
     { book: { id: bookId }, ratingAverage: 4.5, ratingCount: 2 },
   ]);
   expect((await admin.call(pollRoutes.listNominations, { params })).items).toEqual([]);
+});
+
+test('refuses a quotation from a page past the end of the book', async () => {
+  await expect(
+    createPost(member, { bookId, quotation: { text: 'Bir satır', page: 201 } }),
+  ).rejects.toThrow('200 sayfa');
 });

@@ -14,7 +14,7 @@ async function captureAfterPress(
   exitButtonName?: string,
 ) {
   await control.first().click();
-  await expect(page.getByRole('progressbar')).toHaveCount(0);
+  await expect(page.getByRole('progressbar', { name: 'Yükleniyor' })).toHaveCount(0);
   await captureScreen(page, name);
   if (exitButtonName) await getButton(page, exitButtonName).click();
 }

@@ -6,7 +6,7 @@ import { expect, test } from '../harness/fixtures';
 /** Opens the screen behind a button, captures it once it has loaded, and goes back. */
 async function captureSubscreen(page: Page, buttonName: string | RegExp, name: string) {
   await page.getByRole('button', { name: buttonName, exact: true }).click();
-  await expect(page.getByRole('progressbar')).toHaveCount(0);
+  await expect(page.getByRole('progressbar', { name: 'Yükleniyor' })).toHaveCount(0);
   await captureScreen(page, name);
   await page.getByRole('button', { name: 'Geri', exact: true }).click();
 }

@@ -6,7 +6,7 @@ import { createClub } from '@derkenar/server/testing/clubs';
 import { connectSocket, listenOnLoopback } from '@derkenar/server/testing/sockets';
 import { createTestServer } from '@derkenar/server/testing/testServer';
 import fc from 'fast-check';
-import { expect, test } from 'vitest';
+import { beforeEach, expect, test } from 'vitest';
 import {
   createBadValueArbitrary,
   createCursorArbitrary,
@@ -24,10 +24,16 @@ const rows = Object.values(
 ).flat();
 const server = await createTestServer({ environment: { RATE_LIMIT_MULTIPLIER: '1000000' } });
 const url = await listenOnLoopback(server);
-const [bookId] = await createBooks(server, [{ title: 'Çalıkuşu' }]);
+let [bookId] = await createBooks(server, [{ title: 'Çalıkuşu' }]);
 const foreignIds = await createForeignData(server, bookId);
 const badValue = createBadValueArbitrary(foreignIds);
 const badCursor = fc.oneof(badValue, { arbitrary: createCursorArbitrary(foreignIds), weight: 4 });
+
+// A moderator's request can name the shared book as the source of a merge.
+beforeEach(async () => {
+  const [book] = await server.runSql('SELECT merged_into_id FROM books WHERE id = $1', [bookId]);
+  if (book.merged_into_id) [bookId] = await createBooks(server, [{ title: `Çalıkuşu ${bookId}` }]);
+});
 
 /** Builds the row's valid request, and a client whose kind of viewer may send it. */
 async function prepareRequest(row) {

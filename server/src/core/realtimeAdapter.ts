@@ -3,6 +3,7 @@ import type pg from 'pg';
 import type { Namespace } from 'socket.io';
 import type { Config } from './config';
 import { createPool, getConnectionConfig, RESPONSE_TIMEOUT_OPTIONS } from './connection';
+import { createKeyedQueue } from './keyedQueue';
 import type { Logger } from './logger';
 
 // NOTIFY refuses a payload of 8,000 bytes or more; the adapter's default lets exactly 8,000 through.
@@ -41,7 +42,8 @@ export function createPostgresAdapter({
   let listener: pg.PoolClient | undefined;
   let isConnecting = false;
   let isClosed = false;
-  let lastQuery: Promise<unknown> = Promise.resolve();
+  // A large event takes an extra query to publish and to receive, so a later one could overtake it.
+  const runInOrder = createKeyedQueue();
   pool.on('release', (_error, client) => {
     if (client === listener) listener = undefined;
   });
@@ -59,7 +61,15 @@ export function createPostgresAdapter({
     listener = client;
     client.once('end', () => client === listener && client.release(true));
     // The adapter's only statement on this connection is LISTEN.
-    client.once('drain', onSubscribed);
+    client.once('drain', () => {
+      const receive = client.listeners('notification')[0] as (
+        event: pg.Notification,
+      ) => Promise<void>;
+      client
+        .removeAllListeners('notification')
+        .on('notification', event => void runInOrder('receive', () => receive(event)));
+      onSubscribed();
+    });
     return client;
   }
 
@@ -69,19 +79,26 @@ export function createPostgresAdapter({
   );
   const adapterPool = {
     connect: connectListener,
-    query: (text: string, values?: unknown[]): Promise<unknown> =>
-      (lastQuery = pool.query(text, values)),
+    query: (text: string, values?: unknown[]): Promise<unknown> => pool.query(text, values),
   };
+  const createUnorderedAdapter = createAdapter(adapterPool as pg.Pool, {
+    payloadThreshold: MAX_NOTIFY_PAYLOAD_BYTES,
+    errorHandler: logError,
+  });
   return {
-    createNamespaceAdapter: createAdapter(adapterPool as pg.Pool, {
-      payloadThreshold: MAX_NOTIFY_PAYLOAD_BYTES,
-      errorHandler: logError,
-    }),
+    // Socket.IO calls this with `new`.
+    createNamespaceAdapter: function (namespace) {
+      const adapter = createUnorderedAdapter(namespace);
+      const broadcast = adapter.broadcast.bind(adapter);
+      adapter.broadcast = (packet, options) =>
+        runInOrder('publish', () => broadcast(packet, options));
+      return adapter;
+    },
     async close() {
       isClosed = true;
       clearInterval(heartbeatTimer);
       // pool.end() would drop the events that still wait for the publishing connection.
-      await Promise.allSettled([lastQuery]);
+      await runInOrder('publish', () => pool.query('SELECT').catch(logError));
       listener?.release(true);
       await pool.end();
     },

@@ -1,6 +1,6 @@
-import { hash } from 'node:crypto';
 import type { BookFields } from '@derkenar/contract';
-import { normalizeCached } from './normalizeCached';
+import { normalizeSearchText } from '@derkenar/contract';
+import { hash } from 'node:crypto';
 import type { WorkIdentity } from './works/identity';
 
 export function hashToBigint(text: string): string {
@@ -12,9 +12,11 @@ export function computeEditionKey(
   book: Pick<BookFields, 'title' | 'authors' | 'publisher' | 'year'>,
 ): string {
   // Normalizing alone would make "C++" and "C#" equal.
-  const title = (normalizeCached(book.title) || book.title) + book.title.replace(/[^+#]+/g, '');
-  const authors = book.authors.map(normalizeCached).sort().join(';');
-  return hashToBigint([title, authors, normalizeCached(book.publisher ?? ''), book.year].join('|'));
+  const title = (normalizeSearchText(book.title) || book.title) + book.title.replace(/[^+#]+/g, '');
+  const authors = book.authors.map(normalizeSearchText).sort().join(';');
+  return hashToBigint(
+    [title, authors, normalizeSearchText(book.publisher ?? ''), book.year].join('|'),
+  );
 }
 
 /** Returns the value of `works.match_key`. */

@@ -1,11 +1,11 @@
 // Finds the catalogue's books for values that a reader gave.
 import type { BookFields } from '@derkenar/contract';
+import { normalizeSearchText } from '@derkenar/contract';
 import { sql } from 'kysely';
 import type { Executor } from '../../core/database';
 import { defineQuery, type Params } from '../../core/query';
 import { getEditionOrder, isBookListed } from './fields';
 import { computeEditionKey, computeWorkKey } from './keys';
-import { normalizeCached } from './normalizeCached';
 import { findMatchingWork, getWorkIdentity, type WorkIdentity } from './works/identity';
 
 export interface CatalogMatch {
@@ -73,7 +73,7 @@ function listWorkIds(
 function isCompatibleEdition(book: BookFields, edition: EditionCandidate): boolean {
   return (['isbn13', 'subtitle', 'translators'] as const).every(field => {
     const [first, second] = [book, edition].map(values =>
-      normalizeCached(String(values[field] ?? '')),
+      normalizeSearchText(String(values[field] ?? '')),
     );
     return !first || !second || first === second;
   });

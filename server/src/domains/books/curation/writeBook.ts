@@ -1,11 +1,11 @@
 import type { BookFields } from '@derkenar/contract';
+import { normalizeSearchText } from '@derkenar/contract';
 import { sql } from 'kysely';
 import { isUniqueViolation, type Transaction } from '../../../core/database';
 import { createFieldError } from '../../../core/errors';
 import { truncateText } from '../../../core/prefixSearch';
 import { db, defineQuery, defineRowQuery, type Params, type Query } from '../../../core/query';
 import { computeEditionKey } from '../keys';
-import { normalizeCached } from '../normalizeCached';
 import { buildSearchWords } from '../search/indexing';
 import type { StoredBook } from './queries';
 
@@ -45,7 +45,7 @@ async function saveNames(
     names.map(name =>
       NAME_UPSERTS[table](transaction, {
         name,
-        key: truncateText(normalizeCached(name) || name, MAX_NAME_KEY_LENGTH),
+        key: truncateText(normalizeSearchText(name) || name, MAX_NAME_KEY_LENGTH),
       }),
     ),
   );

@@ -51,6 +51,10 @@ function canOpenPost(reporterId: IdExpression): Condition {
 
 const isPostPublic = sql`${isPublicPost('posts')} and not author.is_private`;
 
+const pollOptionTexts = sql`(
+  select string_agg(choice.text, e'\n' order by choice.id) from poll_options as choice where choice.poll_id = messages.poll_id
+)`;
+
 // A block never shields abuse: an account, and its messages and comments to the reporter, stay reportable.
 const CONTENT_QUERIES: Record<
   ReportTargetType,
@@ -80,7 +84,7 @@ const CONTENT_QUERIES: Record<
   ),
   message: defineOptionalRowQuery(
     ({ id, reporterId }) => sql`
-      select sender_id as "authorId", ${selectContent(sql`messages.text`, 'message', id)}, false as "isPublic",
+      select sender_id as "authorId", ${selectContent(sql`messages.text, ${pollOptionTexts}`, 'message', id)}, false as "isPublic",
         ${isMessageVisible(reporterId, id, { includesManaged: true })} or (status = 'visible' and exists (
           select from conversation_states as state
           where state.conversation_id = messages.conversation_id

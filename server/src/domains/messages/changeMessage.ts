@@ -6,6 +6,7 @@ import type { Viewer } from '../../core/session';
 import { assertCanDelete, assertIsAuthor } from '../../policy/authorization';
 import { assertCanPin, assertCanReact, assertCanWrite } from '../../policy/chatAuthorization';
 import { createTextValidator } from '../../policy/textValidation';
+import { announceClubChange } from '../clubs/access';
 import { discardPhotos } from '../media/attachments';
 import { lockConversation, type ConversationAccess } from './access';
 import { deliverConversationChange } from './delivery';
@@ -86,6 +87,8 @@ export function editMessage(
     assertHasContent(message);
     assertIsAuthor(viewer, { authorId: message.senderId });
     assertCanWrite(viewer, access);
+    // A poll's message holds its question, which a report must find unchanged.
+    if (message.pollId) throw new RequestError('forbidden');
     const text = await createTextValidator(context, transaction, message.sharedBook?.id).validate(
       input.text,
       'message',
@@ -114,6 +117,8 @@ export function deleteMessage(
     assertCanDelete(viewer, { authorId: message.senderId, isClubAdmin: access.isAdmin });
     await markMessageDeleted(transaction, { messageId });
     await discardPhotos(transaction, { parentType: 'message', parentId: messageId });
+    if (message.pollId && message.clubId)
+      await announceClubChange(context, transaction, message.clubId);
   });
 }
 

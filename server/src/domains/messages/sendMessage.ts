@@ -137,6 +137,7 @@ interface ClubMessage {
   clubId: string;
   channelId?: string | null;
   text: string;
+  idempotencyKey?: string;
   pollId?: string;
   sharedBookId?: string;
 }
@@ -153,6 +154,6 @@ export async function postToClubChannel(
     await storeMessage(context, transaction, admin, {
       ...message,
       channelId: channel.id,
-      idempotencyKey: randomUUID(),
+      idempotencyKey: message.idempotencyKey ?? randomUUID(),
     });
 }

@@ -17,6 +17,14 @@ import { selectBookSummary } from '../books/fields';
 
 const isClosed = sql<boolean>`(polls.closes_at <= statement_timestamp()) is true`;
 
+/** The idempotency key of a poll's message. It derives from the poll's id, so an index finds the message. */
+const messageKey = sql<string>`lpad(to_hex(polls.id), 32, '0')::uuid`;
+
+/** A poll is deleted and hidden with its message. A purge of its author empties its question. */
+const isPublished = sql<boolean>`(polls.question <> '' and coalesce((
+  select status = 'visible' from messages where sender_id = polls.created_by and idempotency_key = ${messageKey}
+), true))`;
+
 function selectVisiblePolls(viewerId: IdExpression): SelectQueryBuilder<DB, 'polls', Poll> {
   const fields: Fields<Poll> = {
     id: sql`polls.id`,
@@ -39,7 +47,8 @@ function selectVisiblePolls(viewerId: IdExpression): SelectQueryBuilder<DB, 'pol
   return db
     .selectFrom('polls')
     .select(selectFields(fields))
-    .where(isClubMember(viewerId, sql`polls.club_id`));
+    .where(isClubMember(viewerId, sql`polls.club_id`))
+    .where(isPublished);
 }
 
 export const findPoll = defineOptionalRowQuery(
@@ -86,7 +95,7 @@ export const insertPoll = defineRowQuery((params: Params<PollValues>) =>
       question: params.question,
       closes_at: params.closesAt,
     })
-    .returning(['id', isClosed.as('isClosed')]),
+    .returning(['id', isClosed.as('isClosed'), messageKey.as('messageKey')]),
 );
 
 export const insertOption = defineQuery(
@@ -98,14 +107,12 @@ export const insertOption = defineQuery(
       startsAt?: string | null;
     }>,
   ) =>
-    db
-      .insertInto('poll_options')
-      .values({
-        poll_id: params.pollId,
-        text: sql`nullif(${params.text}, '')`,
-        book_id: params.bookId,
-        starts_at: params.startsAt,
-      }),
+    db.insertInto('poll_options').values({
+      poll_id: params.pollId,
+      text: sql`nullif(${params.text}, '')`,
+      book_id: params.bookId,
+      starts_at: params.startsAt,
+    }),
 );
 
 export const upsertVote = defineQuery(

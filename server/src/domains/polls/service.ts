@@ -58,7 +58,11 @@ export function createPoll(
     await rateLimiter.consume(transaction, 'clubChanges', viewer.id);
     const { validate } = createTextValidator(context, transaction);
     const question = await validate(input.question, 'pollQuestion', 'question');
-    const { id: pollId, isClosed } = await insertPoll(transaction, {
+    const {
+      id: pollId,
+      isClosed,
+      messageKey,
+    } = await insertPoll(transaction, {
       ...input,
       clubId,
       createdBy: viewer.id,
@@ -66,6 +70,8 @@ export function createPoll(
       question,
     });
     if (isClosed) throw createFieldError('closesAt', { code: 'past_time' });
+    if (input.options.some(({ startsAt }) => startsAt && Date.parse(startsAt) < Date.now()))
+      throw createFieldError('options', { code: 'past_time' });
     for (const [index, { text, bookId, startsAt }] of input.options.entries()) {
       await insertOption(transaction, {
         pollId,
@@ -78,6 +84,7 @@ export function createPoll(
     await postToClubChannel(context, transaction, viewer, {
       clubId,
       channelId: input.channelId,
+      idempotencyKey: messageKey,
       text: question,
       pollId,
     });

@@ -9,6 +9,7 @@ import {
   postRoutes,
   shelfRoutes,
   spoilerRoutes,
+  userRoutes,
 } from '@derkenar/contract';
 import { beforeEach, describe, expect, test } from 'vitest';
 import { createBooks } from '../../../testing/books';
@@ -16,7 +17,7 @@ import { createClub, storeMessage } from '../../../testing/clubs';
 import { createComment, createPost, setPrivate } from '../../../testing/content';
 import { createTestServer } from '../../../testing/testServer';
 import { EXPORT_FILES } from '../../workflows/accountData/exportFiles';
-import { PURGE_STEPS } from '../../workflows/accountData/purgeSteps';
+import { purgeAccountsJob } from '../../workflows/accountData/purgeAccount';
 import { scheduleJobs } from './jobs';
 
 const server = await createTestServer();
@@ -170,7 +171,9 @@ describe('a poll', () => {
     expect(await server.runSql(EXPORT_FILES.polls, [admin.id])).toMatchObject([
       { options: [{ text: 'Ara verelim' }, option] },
     ]);
-    for (const { statement } of PURGE_STEPS) await server.runSql(statement, [admin.id]);
+    await admin.call(userRoutes.deleteAccount);
+    await server.runSql("UPDATE accounts SET deleted_at = '2020-01-01' WHERE id = $1", [admin.id]);
+    await purgeAccountsJob.run(server.context);
     expect(await listPolls()).toEqual([]);
     expect(
       await server.runSql('SELECT text FROM poll_options WHERE poll_id = $1', [poll.id]),

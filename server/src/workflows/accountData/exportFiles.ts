@@ -7,6 +7,8 @@ function selectHandle(userIdColumn: string): string {
   return `(SELECT handle FROM users WHERE users.id = ${userIdColumn} AND status <> 'deleted') AS handle`;
 }
 
+const POLL_OPTION = `(SELECT to_json(choice) FROM (SELECT text, starts_at, ${selectBook('book_id')}) AS choice)`;
+
 /** The statement behind each JSON file of a reader's archive. `$1` is their id; `id` must be unique. */
 export const EXPORT_FILES = {
   profile: `SELECT id, email, locale, handle, display_name, bio, city, age_band, is_private, sends_read_receipts,
@@ -34,9 +36,10 @@ export const EXPORT_FILES = {
     JOIN memberships USING (club_id) WHERE created_by = $1 AND user_id = $1 AND state = 'active'`,
   goals: `SELECT year::bigint AS id, book_count FROM reading_goals WHERE user_id = $1`,
   savedPosts: `SELECT post_id AS id FROM saved_posts WHERE user_id = $1`,
-  polls: `SELECT id, club_id, question, ARRAY(SELECT text FROM poll_options WHERE poll_id = polls.id ORDER BY id) AS options
+  polls: `SELECT id, club_id, question, ARRAY(SELECT ${POLL_OPTION} FROM poll_options WHERE poll_id = polls.id ORDER BY id) AS options
     FROM polls WHERE created_by = $1`,
-  votes: `SELECT poll_id AS id, option_id FROM poll_votes WHERE user_id = $1`,
+  votes: `SELECT poll_id AS id, (SELECT ${POLL_OPTION} FROM poll_options WHERE id = option_id) AS option
+    FROM poll_votes WHERE user_id = $1`,
   nominations: `SELECT id, club_id, ${selectBook('book_id')} FROM nominations WHERE user_id = $1`,
   rsvps: `SELECT event_id AS id, answer FROM rsvps WHERE user_id = $1`,
   reports: `SELECT case_id AS id, reason, note, created_at FROM reports WHERE reporter_id = $1`,

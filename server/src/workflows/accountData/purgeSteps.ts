@@ -77,7 +77,12 @@ export const PURGE_STEPS: PurgeStep[] = [
   runStatement('UPDATE books SET blurb = NULL WHERE created_by = $1 AND NOT is_listed'),
   passToPlaceholder('books.created_by', 'origin_key = NULL, request_key = NULL'),
   passToPlaceholder('clubs.created_by', 'idempotency_key = gen_random_uuid()'),
-  passToPlaceholder('polls.created_by', 'idempotency_key = gen_random_uuid()'),
+  ...['poll_votes', 'poll_options'].map(table =>
+    runStatement(
+      `DELETE FROM ${table} WHERE poll_id IN (SELECT id FROM polls WHERE created_by = $1)`,
+    ),
+  ),
+  passToPlaceholder('polls.created_by', `question = ''`, 'idempotency_key = gen_random_uuid()'),
   passToPlaceholder('events.created_by', 'idempotency_key = gen_random_uuid()'),
 
   runStatement(

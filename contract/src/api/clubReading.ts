@@ -111,4 +111,10 @@ export const clubReadingRoutes = defineRoutes({
     query: pageQuerySchema,
     response: createPageSchema(pastClubBookSchema),
   },
+  removePastClubBook: {
+    method: 'DELETE',
+    path: '/clubs/:id/books/:entryId',
+    summary: 'Remove an entry from a club’s past books, as an admin',
+    params: idParamsSchema.extend({ entryId: idSchema }),
+  },
 });

@@ -76,6 +76,11 @@ export const rows: AccessRow[] = [
     ...forMembers(403),
   },
   { route: clubReadingRoutes.saveSchedule, prepare: nameClub({ sections: [] }), ...forAdmins() },
+  {
+    route: clubReadingRoutes.removePastClubBook,
+    prepare: async ({ getClub }) => ({ params: { id: (await getClub()).id, entryId: '1' } }),
+    ...forAdmins(),
+  },
   { route: spoilerRoutes.getWorkProgress, prepare: async () => ({ params: { id: '1' } }) },
   {
     route: postRoutes.listBookQuotations,

@@ -1,13 +1,8 @@
 import type { Nomination } from '@derkenar/contract';
-import X from 'lucide-react-native/icons/x';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
-import { useConfirm } from '../../context/ConfirmDialogContext';
-import { usePushScreen } from '../../hooks/navigation/usePushScreen';
 import { useNominationMutation } from '../../hooks/poll/usePollMutations';
-import { BookRow } from '../book/BookRow';
-import { IconButton } from '../ui/IconButton';
+import { RemovableBookRow } from '../book/RemovableBookRow';
 import { Text } from '../ui/Text';
 
 interface NominationRowProps {
@@ -22,59 +17,27 @@ export function NominationRow({
   canWithdraw,
 }: NominationRowProps): ReactElement {
   const { t } = useTranslation();
-  const confirm = useConfirm();
-  const pushScreen = usePushScreen();
   const mutation = useNominationMutation(clubId);
   const { book, nominatedBy } = nomination;
 
-  async function confirmWithdrawal(): Promise<void> {
-    const isConfirmed = await confirm({
-      title: t('poll.nominations.withdrawTitle'),
-      message: book.title,
-      confirmLabel: t('common.remove'),
-      destructive: true,
-    });
-    if (isConfirmed) mutation.mutate({ nomination, isNominated: false });
-  }
-
   return (
-    <View style={styles.row}>
-      <BookRow
-        book={book}
-        query=""
-        onPress={() => pushScreen('BookDetail', { bookId: book.id })}
-        style={styles.book}
-      >
-        {book.pageCount ? (
-          <Text variant="caption" tone="secondary">
-            {t('statistics.pageCount', { count: book.pageCount })}
-          </Text>
-        ) : null}
-        <Text variant="caption" tone="secondary" numberOfLines={2}>
-          {t('common.labelWithValue', {
-            label: t('poll.nominations.nominatedBy'),
-            value: nominatedBy.displayName ?? '',
-          })}
+    <RemovableBookRow
+      book={book}
+      removeLabel={t('poll.nominations.withdraw')}
+      confirmTitle={t('poll.nominations.withdrawTitle')}
+      onRemove={canWithdraw ? () => mutation.mutate({ nomination, isNominated: false }) : undefined}
+    >
+      {book.pageCount ? (
+        <Text variant="caption" tone="secondary">
+          {t('statistics.pageCount', { count: book.pageCount })}
         </Text>
-      </BookRow>
-      {canWithdraw && (
-        <IconButton
-          icon={X}
-          tone="secondary"
-          label={t('common.labelWithValue', {
-            label: t('poll.nominations.withdraw'),
-            value: book.title,
-          })}
-          onPress={() => void confirmWithdrawal()}
-          style={styles.button}
-        />
-      )}
-    </View>
+      ) : null}
+      <Text variant="caption" tone="secondary" numberOfLines={2}>
+        {t('common.labelWithValue', {
+          label: t('poll.nominations.nominatedBy'),
+          value: nominatedBy.displayName ?? '',
+        })}
+      </Text>
+    </RemovableBookRow>
   );
 }
-
-const styles = StyleSheet.create({
-  row: { flexDirection: 'row', alignItems: 'center' },
-  book: { flex: 1 },
-  button: { marginRight: -12 },
-});

@@ -6,10 +6,11 @@ import {
   type ClubReading,
   type PastClubBook,
 } from '@derkenar/contract';
-import type { UseQueryResult } from '@tanstack/react-query';
+import type { QueryKey, UseQueryResult } from '@tanstack/react-query';
 import { useAccount } from '../../context/AccountContext';
 import { defineUpdate, evictQueries, refreshQueries } from '../../services/cache/cacheUpdate';
 import { clubKeys, listClubQueryKeys, updateClub } from '../../services/cache/clubCache';
+import { mapItems, type PagedData } from '../../services/cache/pagedData';
 import { readingKeys } from '../../services/cache/readingCache';
 import { useRealtimeEvent } from '../chat/useRealtimeEvent';
 import { useOptimisticMutation, type Mutation } from '../network/useOptimisticMutation';
@@ -31,10 +32,14 @@ export function useClubReadingQuery(clubId: string): UseQueryResult<ClubReading>
   });
 }
 
+function getPastBooksKey(clubId: string): QueryKey {
+  return [...clubKeys.restricted(clubId), 'pastBooks'];
+}
+
 export function usePastClubBooksQuery(clubId: string): PagedQuery<PastClubBook> {
   const { apiClient } = useAccount();
   return usePagedQuery({
-    queryKey: [...clubKeys.restricted(clubId), 'pastBooks'],
+    queryKey: getPastBooksKey(clubId),
     fetchPage: (query, options) =>
       apiClient.call(
         clubReadingRoutes.listPastClubBooks,
@@ -42,6 +47,21 @@ export function usePastClubBooksQuery(clubId: string): PagedQuery<PastClubBook> 
         options,
       ),
     staleTime: 0,
+  });
+}
+
+export function useRemovePastBookMutation(clubId: string): Mutation<string> {
+  const queryKey = getPastBooksKey(clubId);
+  return useOptimisticMutation({
+    scope: 'clubs',
+    send: (entryId: string, apiClient) =>
+      apiClient.call(clubReadingRoutes.removePastClubBook, { params: { id: clubId, entryId } }),
+    getOptimisticUpdates: entryId => [
+      defineUpdate<PagedData<PastClubBook>>(queryKey, data =>
+        mapItems(data, item => (item.id === entryId ? null : item)),
+      ),
+    ],
+    getStaleKeys: () => [queryKey],
   });
 }
 

@@ -103,6 +103,8 @@ export const reading: typeof turkish = {
     title: 'Past books',
     ratingCount_one: '{{count, number}} member’s rating',
     ratingCount_other: '{{count, number}} members’ ratings',
+    remove: 'Remove from past books',
+    removeTitle: 'Remove it from the past books?',
     unrated: 'No ratings yet',
     emptyTitle: 'No finished books yet',
     emptyMessage:

@@ -99,6 +99,8 @@ export const reading = {
     title: 'Okuduklarımız',
     ratingCount_one: '{{count, number}} üyenin puanı',
     ratingCount_other: '{{count, number}} üyenin puanı',
+    remove: 'Listeden çıkar',
+    removeTitle: 'Bu kitap listeden çıkarılsın mı?',
     unrated: 'Henüz puan veren yok',
     emptyTitle: 'İlk kitap henüz bitmedi',
     emptyMessage: 'Kulübün bitirdiği kitaplar, tarihleri ve üyelerin puanıyla burada birikir.',

@@ -1,15 +1,17 @@
 import type { PastClubBook } from '@derkenar/contract';
-import type { ListRenderItem } from '@shopify/flash-list';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { BookRow } from '../../components/book/BookRow';
+import { RemovableBookRow } from '../../components/book/RemovableBookRow';
 import { QueryScreenLayout } from '../../components/reading/QueryScreenLayout';
 import { EmptyState } from '../../components/ui/EmptyState';
 import { RatingStars } from '../../components/ui/RatingStars';
 import { Text } from '../../components/ui/Text';
-import { usePushScreen } from '../../hooks/navigation/usePushScreen';
-import { usePastClubBooksQuery } from '../../hooks/reading/useClubReading';
+import { useClubQuery } from '../../hooks/clubs/useClubQueries';
+import {
+  usePastClubBooksQuery,
+  useRemovePastBookMutation,
+} from '../../hooks/reading/useClubReading';
 import { useFormatters } from '../../hooks/ui/useFormatters';
 import type { RootStackScreenProps } from '../../navigation/types';
 import { toCalendarDate } from '../../services/events/localDateTime';
@@ -20,15 +22,20 @@ function PastBookRow({
   finishedAt,
   ratingAverage,
   ratingCount,
-}: PastClubBook): ReactElement {
+  onRemove,
+}: PastClubBook & { onRemove?: () => void }): ReactElement {
   const { t } = useTranslation();
   const { formatCalendarDate } = useFormatters();
-  const pushScreen = usePushScreen();
   const dates = [startedAt, finishedAt].map(instant =>
     formatCalendarDate(toCalendarDate(new Date(instant))),
   );
   return (
-    <BookRow book={book} query="" onPress={() => pushScreen('BookDetail', { bookId: book.id })}>
+    <RemovableBookRow
+      book={book}
+      removeLabel={t('reading.pastBooks.remove')}
+      confirmTitle={t('reading.pastBooks.removeTitle')}
+      onRemove={onRemove}
+    >
       <Text variant="caption" tone="secondary">
         {[...new Set(dates)].join(' – ')}
       </Text>
@@ -40,23 +47,30 @@ function PastBookRow({
             : t('reading.pastBooks.unrated')}
         </Text>
       </View>
-    </BookRow>
+    </RemovableBookRow>
   );
 }
-
-const renderPastBook: ListRenderItem<PastClubBook> = ({ item }) => <PastBookRow {...item} />;
 
 export function PastClubBooksScreen({
   route,
 }: RootStackScreenProps<'PastClubBooks'>): ReactElement {
   const { t } = useTranslation();
-  const query = usePastClubBooksQuery(route.params.clubId);
+  const { clubId } = route.params;
+  const query = usePastClubBooksQuery(clubId);
+  const { data: club } = useClubQuery(clubId);
+  const removeMutation = useRemovePastBookMutation(clubId);
+  const canRemove = club?.membership?.role === 'admin' && !club.isArchived;
   return (
     <QueryScreenLayout
       title={t('reading.pastBooks.title')}
       query={query}
       items={query.items}
-      renderItem={renderPastBook}
+      renderItem={({ item }) => (
+        <PastBookRow
+          {...item}
+          onRemove={canRemove ? () => removeMutation.mutate(item.id) : undefined}
+        />
+      )}
       keyExtractor={item => item.id}
       rowLayout="grouped"
       empty={

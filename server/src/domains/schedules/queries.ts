@@ -98,6 +98,14 @@ export const selectPastBookPage = defineQuery(
   },
 );
 
+export const deletePastBook = defineQuery(
+  ({ clubId, entryId }: Params<{ clubId: string; entryId: string }>) => sql`
+    with entry as (
+      delete from club_books where id = ${entryId} and club_id = ${clubId} and finished_at is not null returning id
+    )
+    delete from schedule_sections where club_book_id = (select id from entry)`,
+);
+
 export const deleteSections = defineQuery(({ clubId }: Params<{ clubId: string }>) =>
   db.deleteFrom('schedule_sections').where('club_book_id', '=', getCurrentClubBookId(clubId)),
 );

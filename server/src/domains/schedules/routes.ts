@@ -2,7 +2,13 @@ import { clubReadingRoutes, spoilerRoutes } from '@derkenar/contract';
 import type { ServerContext } from '../../core/context';
 import type { Router } from '../../core/http/router';
 import { findWorkProgress } from '../books/spoilers';
-import { getClubReading, listPastClubBooks, saveSchedule, setProgressSharing } from './service';
+import {
+  getClubReading,
+  listPastClubBooks,
+  removePastClubBook,
+  saveSchedule,
+  setProgressSharing,
+} from './service';
 
 export function registerScheduleRoutes(router: Router, context: ServerContext): void {
   router.handle(clubReadingRoutes.getClubReading, ({ viewer, params }) =>
@@ -16,6 +22,9 @@ export function registerScheduleRoutes(router: Router, context: ServerContext): 
   );
   router.handle(clubReadingRoutes.listPastClubBooks, ({ viewer, params, query }) =>
     listPastClubBooks(context, viewer, params.id, query.cursor),
+  );
+  router.handle(clubReadingRoutes.removePastClubBook, ({ viewer, params }) =>
+    removePastClubBook(context, viewer, params.id, params.entryId),
   );
   router.handle(spoilerRoutes.getWorkProgress, async ({ viewer, params }) => ({
     progress:

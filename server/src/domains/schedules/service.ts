@@ -7,7 +7,13 @@ import { assertClubMember } from '../../policy/authorization';
 import { assertPageInBook, requireBook } from '../books/lookup';
 import { announceClubChange, getClubState, lockManagedClub } from '../clubs/access';
 import { updateProgressSharing } from '../clubs/memberships/queries';
-import { deleteSections, insertSection, selectClubReading, selectPastBookPage } from './queries';
+import {
+  deletePastBook,
+  deleteSections,
+  insertSection,
+  selectClubReading,
+  selectPastBookPage,
+} from './queries';
 
 export async function getClubReading(
   { database }: ServerContext,
@@ -46,6 +52,20 @@ export function saveSchedule(
     }
     await announceClubChange(context, transaction, clubId);
     return selectClubReading(transaction, { viewerId: viewer.id, clubId });
+  });
+}
+
+export function removePastClubBook(
+  context: ServerContext,
+  viewer: Viewer,
+  clubId: string,
+  entryId: string,
+): Promise<void> {
+  return context.database.runTransaction(async transaction => {
+    await lockManagedClub(transaction, viewer, clubId);
+    await context.rateLimiter.consume(transaction, 'clubChanges', viewer.id);
+    await deletePastBook(transaction, { clubId, entryId });
+    await announceClubChange(context, transaction, clubId);
   });
 }
 

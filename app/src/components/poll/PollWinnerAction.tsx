@@ -1,12 +1,16 @@
+import type { BookSummary } from '@derkenar/contract';
 import BookOpen from 'lucide-react-native/icons/book-open';
 import CalendarPlus from 'lucide-react-native/icons/calendar-plus';
 import { use, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useConfirm } from '../../context/ConfirmDialogContext';
 import { NavigationLockContext } from '../../context/NavigationLockContext';
 import { useClubQuery } from '../../hooks/clubs/useClubQueries';
 import { usePushScreen } from '../../hooks/navigation/usePushScreen';
 import { useFormatPollOption, type PollOption } from '../../hooks/poll/useFormatPollOption';
-import { useCurrentBookMutation } from '../../hooks/reading/useClubReading';
+import { useClubReadingQuery, useCurrentBookMutation } from '../../hooks/reading/useClubReading';
+import { toCalendarDate } from '../../services/events/localDateTime';
+import { getServerTime } from '../../services/events/serverClock';
 import { joinDetails } from '../book/joinDetails';
 import { Button } from '../ui/Button';
 import { Tag } from '../ui/Tag';
@@ -29,9 +33,27 @@ export function PollWinnerAction({
   const isNavigationLocked = use(NavigationLockContext);
   const formatOption = useFormatPollOption();
   const { data: club } = useClubQuery(clubId);
+  const { data: reading } = useClubReadingQuery(clubId);
+  const confirm = useConfirm();
   const mutation = useCurrentBookMutation();
   const { book, startsAt } = option;
   const name = isTied ? formatOption(option) : null;
+
+  /** Replacing the current book ends its schedule for good, so it asks while a section is ahead. */
+  async function startBook(nextBook: BookSummary): Promise<void> {
+    const today = toCalendarDate(new Date(getServerTime()));
+    const hasFutureSection = reading?.sections.some(({ dueOn }) => dueOn > today) ?? true;
+    if (club?.currentBook && hasFutureSection) {
+      const isConfirmed = await confirm({
+        title: t('poll.replaceBook.title'),
+        message: t('poll.replaceBook.message', { title: club.currentBook.title }),
+        confirmLabel: t('poll.replaceBook.action'),
+        destructive: true,
+      });
+      if (!isConfirmed) return;
+    }
+    mutation.mutate({ clubId, book: nextBook });
+  }
 
   if (!club || club.isArchived) return null;
   if (startsAt) {
@@ -60,7 +82,7 @@ export function PollWinnerAction({
       icon={BookOpen}
       label={joinDetails(t('poll.startBook'), name)}
       loading={mutation.isPending}
-      onPress={() => mutation.mutate({ clubId, book })}
+      onPress={() => void startBook(book)}
     />
   );
 }

@@ -20,6 +20,12 @@ export const poll: typeof turkish = {
   isCurrentBook: 'The club is reading it',
   eventTitle: 'Club meeting',
   createEvent: 'Turn into an event',
+  replaceBook: {
+    title: 'Change the club’s book now?',
+    message:
+      'The schedule for {{title}} is still running. It will end, and the book will move to the club’s past books.',
+    action: 'Change',
+  },
   close: {
     action: 'Close poll',
     title: 'Close this poll?',

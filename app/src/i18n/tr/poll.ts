@@ -18,6 +18,12 @@ export const poll = {
   isCurrentBook: 'Kulüp bu kitabı okuyor',
   eventTitle: 'Kulüp buluşması',
   createEvent: 'Etkinliğe dönüştür',
+  replaceBook: {
+    title: 'Kulübün kitabı şimdi değişsin mi?',
+    message:
+      '{{title}} için takvim hâlâ sürüyor. Değiştirirsen takvim sona erer, kitap “Okuduklarımız” listesine geçer.',
+    action: 'Değiştir',
+  },
   close: {
     action: 'Anketi kapat',
     title: 'Anket kapatılsın mı?',

@@ -81,7 +81,7 @@ export const reading: typeof turkish = {
     },
     finishDate: 'Finish date',
     proposalHint:
-      'Changing the finish date or the number of sections splits the book evenly again.',
+      'Changing the finish date or the number of sections splits the book evenly again. Pages refer to the club’s edition.',
     noPageCount:
       'This edition’s page count is unknown. Enter the book’s last page first, then add sections.',
     sectionCount_one: '{{count, number}} section',

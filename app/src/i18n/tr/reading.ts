@@ -77,7 +77,8 @@ export const reading = {
       future: 'Daha sonra',
     },
     finishDate: 'Bitiş tarihi',
-    proposalHint: 'Bitiş tarihi ya da bölüm sayısı değişince kitap yeniden eşit bölümlere ayrılır.',
+    proposalHint:
+      'Bitiş tarihi ya da bölüm sayısı değişince kitap yeniden eşit bölümlere ayrılır. Sayfalar kulübün baskısına göredir.',
     noPageCount:
       'Bu baskının sayfa sayısı bilinmiyor. Önce kitabın son sayfasını yaz, sonra bölüm ekle.',
     sectionCount_one: '{{count, number}} bölüm',

@@ -11,8 +11,10 @@ import { Button } from '../../components/ui/Button';
 import { Card } from '../../components/ui/Card';
 import { useConfirm } from '../../context/ConfirmDialogContext';
 import { useClubReadingQuery, useCurrentBookMutation } from '../../hooks/reading/useClubReading';
+import { useWorkProgress } from '../../hooks/reading/useWorkProgress';
 import type { RootStackScreenProps } from '../../navigation/types';
 import { isClubAdmin } from '../../services/cache/clubCache';
+import { convertSections } from '../../services/reading/convertSections';
 
 type ClubReadingProps = RootStackScreenProps<'ClubReading'>;
 
@@ -22,6 +24,7 @@ function ClubReadingPlan({ club, navigation }: ClubReadingProps & { club: Club }
   const { id: clubId, currentBook: book } = club;
   const query = useClubReadingQuery(clubId);
   const bookMutation = useCurrentBookMutation();
+  const ownEdition = useWorkProgress(book?.workId)?.book;
   const reading = query.data;
   const canManage = isClubAdmin(club) && !club.isArchived;
 
@@ -50,11 +53,18 @@ function ClubReadingPlan({ club, navigation }: ClubReadingProps & { club: Club }
       query={{ ...query, isError: query.isError && !reading }}
     >
       <Card>
-        <CurrentBook club={club} />
+        <CurrentBook club={club} ownEdition={ownEdition} />
       </Card>
       {reading && book && (
         <>
-          <ClubSchedule sections={reading.sections} onEdit={canManage ? editSchedule : undefined} />
+          <ClubSchedule
+            sections={convertSections(
+              reading.sections,
+              book.pageCount,
+              (ownEdition ?? book).pageCount,
+            )}
+            onEdit={canManage ? editSchedule : undefined}
+          />
           <GroupProgress clubId={clubId} reading={reading} />
           {canManage && (
             <Button

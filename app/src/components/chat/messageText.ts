@@ -1,5 +1,6 @@
 import type { MessagePreview, UserSummary } from '@derkenar/contract';
 import type { TFunction } from 'i18next';
+import { joinDetails } from '../book/joinDetails';
 
 export function formatUserName(user: UserSummary | null, t: TFunction): string {
   return user?.displayName ?? t('post.deletedAuthor');
@@ -13,5 +14,6 @@ export function formatPreview(
   if (status !== 'visible') return t(`chat.placeholder.${status}`);
   if (isSpoiler) return t('spoiler.name');
   if (text === '' && attachment) return t(`chat.attachment.${attachment}`);
+  if (attachment === 'poll') return joinDetails(t('chat.attachment.poll'), text);
   return text.replace(/\s+/g, ' ');
 }

@@ -17,7 +17,7 @@ export const statistics: typeof turkish = {
     bookCount: 'Books by month',
     pageCount: 'Pages by month',
   },
-  peak: 'Most',
+  peak: 'Peak',
   ratings: 'Your ratings',
   rating: 'Rated {{rating}}',
   authors: 'Most-read authors',

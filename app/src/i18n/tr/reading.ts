@@ -55,7 +55,7 @@ export const reading = {
     together: 'Birlikte okuma',
     group: 'Grup',
     own: 'Sen',
-    ownEdition: 'Senin baskın',
+    ownEdition: 'Sendeki baskı',
     groupProgress: 'Grubun ilerlemesi',
     average_one: '{{count, number}} okurun ortalaması',
     average_other: '{{count, number}} okurun ortalaması',

@@ -1,5 +1,4 @@
-import type { BookFields } from '@derkenar/contract';
-import { normalizeSearchText } from '@derkenar/contract';
+import { normalizeSearchText, type BookFields } from '@derkenar/contract';
 import { hash } from 'node:crypto';
 import type { WorkIdentity } from './works/identity';
 

@@ -1,6 +1,5 @@
 // Finds the catalogue's books for values that a reader gave.
-import type { BookFields } from '@derkenar/contract';
-import { normalizeSearchText } from '@derkenar/contract';
+import { normalizeSearchText, type BookFields } from '@derkenar/contract';
 import { sql } from 'kysely';
 import type { Executor } from '../../core/database';
 import { defineQuery, type Params } from '../../core/query';

@@ -1,5 +1,4 @@
-import type { BookFields } from '@derkenar/contract';
-import { normalizeSearchText } from '@derkenar/contract';
+import { normalizeSearchText, type BookFields } from '@derkenar/contract';
 import { sql } from 'kysely';
 import { isUniqueViolation, type Transaction } from '../../../core/database';
 import { createFieldError } from '../../../core/errors';

@@ -20,6 +20,8 @@ type ShowToast = (message: string, action?: ToastAction) => void;
 function createToastHandler(kind: ToastContent['kind']): ShowToast {
   return (message, action) => {
     const content: ToastContent = { kind, message, action };
+    // show() leaves the previous toast's timer running until the next render; hide() clears it.
+    Toast.hide();
     Toast.show({
       type: 'card',
       props: content,

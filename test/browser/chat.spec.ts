@@ -42,6 +42,9 @@ test('two members chat live in a channel until one is removed', async ({
   await chooseOption(adminPage, MENU, 'Sabitle');
   await expect(getButton(page, 'Sabitlenen mesaj: Tablo sahnesi')).toBeVisible();
 
+  // The pinned bar shifts the message partly out of the list until the list's next layout.
+  await expect(getButton(adminPage, 'Sabitlenen mesaj: Tablo sahnesi')).toBeVisible();
+  await expect(getMessage(adminPage, 'Tablo sahnesi')).toBeInViewport({ ratio: 1 });
   const { x, y } = (await getMessage(adminPage, 'Tablo sahnesi').boundingBox())!;
   await adminPage.mouse.move(x + 260, y + 20);
   await adminPage.mouse.down();

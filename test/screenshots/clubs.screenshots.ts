@@ -6,11 +6,13 @@ import { expect, test } from '../harness/fixtures';
 
 /** Presses `control`, and captures the page once it has loaded. */
 async function captureAfterPress(control: Locator, name: string) {
+  const page = control.page();
   await control.click();
+  // getByRole skips the aria-hidden feed tab, whose list ends in a next-page spinner.
   await expect(
-    control.page().locator('[role=progressbar]:not([aria-valuenow]):visible'),
+    page.getByRole('progressbar').and(page.locator(':not([aria-valuenow]):visible')),
   ).toHaveCount(0);
-  await captureScreen(control.page(), name);
+  await captureScreen(page, name);
 }
 
 async function captureSection(page: Page, heading: string, name: string) {

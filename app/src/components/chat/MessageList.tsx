@@ -136,6 +136,9 @@ export function MessageList({
     }),
     [hasNewer],
   );
+  const isLastRowVisible = lastVisibleIndex >= rows.length - 1;
+  const showsLatestButton =
+    hasNewer || (!isLastRowVisible && (isFarFromEnd || (unseenCount > 0 && !isAutoscrolling)));
   const pageStatus = <PageStatus hasError={hasError} onRetry={() => void store.syncHistory()} />;
 
   function updateEndDistance(contentHeight: number, offset: number, viewportHeight: number): void {
@@ -180,7 +183,7 @@ export function MessageList({
         keyboardShouldPersistTaps="handled"
         keyboardDismissMode={KEYBOARD_DISMISS_MODE}
       />
-      {(isFarFromEnd || hasNewer || (unseenCount > 0 && !isAutoscrolling)) && (
+      {showsLatestButton && (
         <IconButton
           icon={ChevronsDown}
           variant="outlined"

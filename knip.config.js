@@ -14,10 +14,10 @@ export default {
     },
     contract: { entry: [TEST_FILES] },
     server: { entry: ['src/commands/*.ts', TEST_FILES] },
-    // style.css imports the font.
+    // style.css imports the fonts.
     meeting: {
       entry: ['src/main.ts', TEST_FILES],
-      ignoreDependencies: ['@fontsource/playfair-display'],
+      ignoreDependencies: ['@fontsource/playfair-display', '@fontsource/roboto'],
     },
     // These must be the copies that jest-expo, expo and @sentry/react-native install.
     app: {

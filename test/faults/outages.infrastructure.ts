@@ -1,16 +1,16 @@
-import { randomUUID } from 'node:crypto';
 import { authRoutes, clientEvents } from '@derkenar/contract';
 import { LOOPBACK_ADDRESS } from '@derkenar/dev-server/environment';
 import { startSmtpServer } from '@derkenar/dev-server/mail/startSmtpServer';
 import { changeMember, createClub } from '@derkenar/server/testing/clubs';
 import { connectSocket, waitForEvent } from '@derkenar/server/testing/sockets';
 import { createTestServer } from '@derkenar/server/testing/testServer';
+import { randomUUID } from 'node:crypto';
 import { afterAll, afterEach, describe, expect, test } from 'vitest';
 import { startInstance } from '../cluster/instance';
 import { startLoadBalancer, startObjectStore, startRedis } from '../cluster/services';
 import { fetchRoute, postJson } from '../support/http';
 import { startDatabaseProxy, startServiceProxy } from './tcpProxy';
-import { startWriteLoad, WAIT_OPTIONS } from './writeLoad';
+import { startWriteLoad } from './writeLoad';
 
 const UNAVAILABLE = ['service_unavailable', 'disconnected'];
 

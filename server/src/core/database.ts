@@ -117,10 +117,13 @@ export function createDatabase(config: Config, logger: Logger): Database {
         timeoutOptions = { query_timeout: timeoutMs + RESPONSE_MARGIN_MS };
       },
     };
-    await client.query('BEGIN');
     let result: Result;
     try {
-      result = await callback(transaction);
+      // BEGIN shares a round trip with the first statement.
+      [, result] = await Promise.all([
+        client.query('BEGIN'),
+        Promise.resolve(transaction).then(callback),
+      ]);
     } catch (error) {
       isOpen = false;
       await client.query('ROLLBACK');

@@ -1,7 +1,7 @@
 import { maxHeaderSize } from 'node:http';
 import { getFieldErrors, MAX_JSON_BODY_BYTES } from '@derkenar/contract';
 import cors from '@fastify/cors';
-import helmet from '@fastify/helmet';
+import helmet from 'helmet';
 import swagger from '@fastify/swagger';
 import Fastify, { LogController, type FastifyBaseLogger, type FastifyInstance } from 'fastify';
 import { jsonSchemaTransform } from 'fastify-type-provider-zod';
@@ -79,9 +79,10 @@ export async function createHttpServer(
     sendError(new RequestError('not_found'), request, reply),
   );
 
-  app.addHook('onRequest', (_request, reply, done) => {
+  const setSecurityHeaders = helmet();
+  app.addHook('onRequest', (request, reply, done) => {
     reply.header('cache-control', 'no-store');
-    done();
+    setSecurityHeaders(request.raw, reply.raw, () => done());
   });
   app.addHook('onResponse', (request, reply, done) => {
     request.log.info(
@@ -96,7 +97,6 @@ export async function createHttpServer(
     done();
   });
 
-  await app.register(helmet);
   if (config.corsOrigins.length > 0) {
     await app.register(cors, {
       origin: config.corsOrigins,

@@ -21,12 +21,13 @@ interface ClubFilter {
 export const selectClubPage = defineQuery((filter: Params<ClubFilter>) => {
   const viewerCity = sql`(select city from users where id = ${filter.viewerId})`;
   const firstCity = sql`coalesce(${filter.city}, ${viewerCity})`;
+  // The planner underestimates bare optional filters, and would sort every club.
   const candidates = sql`select id from clubs
-    where ${isClubDiscoverable('clubs')}
-      and (not ${filter.excludesJoined}::boolean or id <> all(array${selectJoinedClubIds(filter.viewerId)}))
-      and (${filter.districtKey}::text is null or starts_with(district_key, ${filter.districtKey}))
-      and (join_mode = ${filter.joinMode} and meets_online = ${filter.meetsOnline}
-        and search_vector @@ ${filter.prefixQuery}::tsquery) is not false`;
+    where ${isClubDiscoverable('clubs')} and coalesce(
+      (not ${filter.excludesJoined}::boolean or id <> all(array${selectJoinedClubIds(filter.viewerId)}))
+      and starts_with(coalesce(district_key, ''), ${filter.districtKey})
+      and join_mode = ${filter.joinMode} and meets_online = ${filter.meetsOnline}
+      and search_vector @@ ${filter.prefixQuery}::tsquery, true)`;
   const largestFirst = sql`order by member_count desc, id desc limit ${filter.offset}::bigint + ${PAGE_QUERY_LIMIT}`;
   const page = db
     .selectFrom('clubs')

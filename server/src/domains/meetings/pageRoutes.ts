@@ -2,6 +2,7 @@ import { createRequire } from 'node:module';
 import path from 'node:path';
 import { idParamsSchema, MEETING_PAGE_PATH } from '@derkenar/contract';
 import fastifyStatic from '@fastify/static';
+import { contentSecurityPolicy } from 'helmet';
 import type { FastifyInstance } from 'fastify';
 import type { ServerContext } from '../../core/context';
 import { PHOTO_FORMATS } from '../media/files';
@@ -27,10 +28,12 @@ export async function registerMeetingPage(
     frameAncestors: corsOrigins.length > 0 ? corsOrigins : ["'none'"],
   };
 
+  const setPolicyHeader = contentSecurityPolicy({ useDefaults: false, directives });
+
   await app.register(async page => {
-    page.addHook('onRequest', async (_request, reply) => {
-      reply.helmet({ contentSecurityPolicy: { useDefaults: false, directives } });
+    page.addHook('onRequest', (request, reply, done) => {
       reply.raw.removeHeader('x-frame-options');
+      setPolicyHeader(request.raw, reply.raw, () => done());
     });
     await page.register(fastifyStatic, {
       root: PAGE_DIRECTORY,

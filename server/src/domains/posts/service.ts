@@ -91,7 +91,7 @@ async function publishPost(
     assertPageInBook(await requireBook(transaction, bookId), texts.quotationPage, 'quotation.page');
   if (bookId && rating) await changeRating(transaction, { userId: viewer.id, bookId }, rating);
   const spoilerMark = await resolveSpoilerMark(transaction, viewer, input, bookId);
-  const [, { id }] = await Promise.all([
+  const [, { id }, postWithoutPhotos] = await Promise.all([
     context.rateLimiter.consume(transaction, 'posts', viewer.id),
     insertPost(transaction, {
       authorId: viewer.id,
@@ -102,6 +102,7 @@ async function publishPost(
       bookId,
       clubId,
     }),
+    mediaIds.length === 0 ? readOwnPost(transaction, viewer, idempotencyKey) : undefined,
   ]);
   await attachPhotos(transaction, {
     parentType: 'post',
@@ -112,7 +113,7 @@ async function publishPost(
   });
   await recordFlag({ targetType: 'post', targetId: id });
   await notifyMentionedUsers(context, transaction, viewer, { id, ...texts });
-  return requireFound(await readOwnPost(transaction, viewer, idempotencyKey));
+  return postWithoutPhotos ?? requireFound(await readOwnPost(transaction, viewer, idempotencyKey));
 }
 
 export function createPost(

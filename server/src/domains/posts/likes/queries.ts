@@ -21,7 +21,8 @@ export const insertLike = defineOptionalRowQuery(({ userId, postId }: Params<Lik
     .with('inserted', query =>
       query
         .insertInto('likes')
-        .values({ user_id: userId, post_id: postId })
+        .columns(['user_id', 'post_id'])
+        .expression(sql`select ${userId}, id from posts where id = ${postId}`)
         .onConflict(conflict => conflict.doNothing())
         .returning('post_id'),
     )

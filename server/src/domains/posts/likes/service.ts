@@ -10,9 +10,13 @@ import { deleteLike, insertLike, selectLikePage } from './queries';
 export function likePost(context: ServerContext, viewer: Viewer, postId: string): Promise<void> {
   assertCanPublish(viewer);
   return context.database.runTransaction(async transaction => {
-    const { authorId, isArchived } = await requireVisiblePost(transaction, viewer, postId);
+    // A refusal rolls the like back.
+    const [{ authorId, isArchived }, insertedLike] = await Promise.all([
+      requireVisiblePost(transaction, viewer, postId),
+      insertLike(transaction, { userId: viewer.id, postId }),
+    ]);
     assertClubOpen({ isArchived });
-    if (!(await insertLike(transaction, { userId: viewer.id, postId }))) return;
+    if (!insertedLike) return;
     await enqueueNotification(context, transaction, {
       type: 'like',
       actorId: viewer.id,

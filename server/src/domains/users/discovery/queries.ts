@@ -16,7 +16,8 @@ const SEARCH_CANDIDATE_COUNT = 200;
 /** Ranks the city's most followed readers and the latest authors: active ones first, then by city. */
 export const selectSuggestedUsers = defineQuery(({ viewerId }: Params<{ viewerId: string }>) => {
   const viewerCity = sql`(select viewer.city from users as viewer where viewer.id = ${viewerId})`;
-  const isSuggestible = isUserSuggestible(viewerId, 'users');
+  // The planner underestimates the bare condition, and would sort a whole city.
+  const isSuggestible = sql<boolean>`coalesce(${isUserSuggestible(viewerId, 'users')}, false)`;
   const candidateIds = sql<string>`any(array(
     (select id from users where city = ${viewerCity} and ${isSuggestible}
       order by follower_count desc limit ${SUGGESTION_CANDIDATE_COUNT})

@@ -21,7 +21,7 @@ const replySchema = z.object({ handle: z.string(), text: commentTextSchema });
 
 const postSchema = z.object({
   text: postTextSchema.or(z.literal('')),
-  quotation: z.object({ text: z.string(), page: z.number() }).optional(),
+  quotation: z.object({ text: z.string() }).optional(),
   isbn13: z.string().optional(),
   rating: ratingSchema.optional(),
   minutesAgo: z.number().min(1),

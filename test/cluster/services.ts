@@ -62,15 +62,17 @@ export async function startObjectStore() {
   };
   const storage = createS3Storage(environment);
   const deadline = Date.now() + STORE_START_TIMEOUT_MS;
-  for (;;) {
+  // SeaweedFS accepts its first write at once, and stalls later ones until 15 s after its start.
+  for (let writeCount = 0; writeCount < 2;) {
     try {
       await storage.writeFile('probe/ready', Buffer.from('ready'));
-      return { stop, environment };
+      writeCount += 1;
     } catch (error) {
       if (Date.now() > deadline) throw error;
       await setTimeout(200);
     }
   }
+  return { stop, environment };
 }
 
 /** Starts nginx with the configuration of docs/deployment.md, on loopback and without TLS. */

@@ -8,7 +8,7 @@ const TEST_FILES = ['**/*.test.{ts,tsx}', '**/testing/**', 'test/**'];
 const SOURCE_FILES = ['**/{src,scripts}/**/*.{ts,tsx}', '{app,dev/app}/*.ts'];
 
 const MISSING_IN_HERMES = [
-  ...['RelativeTimeFormat', 'Segmenter', 'ListFormat', 'DisplayNames'].map(property => ({
+  ...['RelativeTimeFormat', 'Segmenter', 'ListFormat', 'DisplayNames', 'Locale'].map(property => ({
     object: 'Intl',
     property,
   })),
@@ -18,10 +18,43 @@ const MISSING_IN_HERMES = [
 ];
 
 // i18next/no-literal-string covers JSX text. Its wider mode also reports SVG paths and enum values.
-const TEXT_ATTRIBUTE =
-  'JSXAttribute[name.name=/^(aria-label|accessibility(Label|Hint)|alt|label|title|placeholder|message|description)$/]';
-const TEXT_EXPRESSION = `:matches(JSXElement, ${TEXT_ATTRIBUTE}) > JSXExpressionContainer`;
-const LITERAL_TEXT = `:matches(${TEXT_ATTRIBUTE}, ${TEXT_EXPRESSION}, ${TEXT_EXPRESSION} > :matches(ConditionalExpression, LogicalExpression)) > Literal[value=/[a-z]/i][raw=/^["']/]`;
+const TEXT_NAME =
+  '/^(aria-(label|valuetext)|accessibilityHint|alt|label|[a-z]+Label|(sub)?title|placeholder|description|hint)$/';
+const TEXT_ATTRIBUTE = `JSXAttribute:matches([name.name=${TEXT_NAME}], [name.name=/^(message|text|error)$/])`;
+const APP_TEXT_PARENTS = [
+  TEXT_ATTRIBUTE,
+  `:matches(JSXElement, ${TEXT_ATTRIBUTE}) > JSXExpressionContainer`,
+  // Neither a book's title nor a schema's description for the API document is translated.
+  `ObjectExpression:not(:has(> [key.name="author"]), [callee.property.name="meta"] > *) > [key.name=${TEXT_NAME}]`,
+  'CallExpression[callee.name=/^show(Success|Error|Info)$/]',
+  'CallExpression[callee.name="confirm"] Property[key.name="message"]',
+];
+const MEETING_TEXT_PARENTS = ['CallExpression[callee.name=/^(setText|createIcon)$/]'];
+const MEETING_CHILD_TEXT =
+  'CallExpression[callee.name=/^create(Element|Button)$/] > Literal:not(:first-child)[value=/[a-z]/i]';
+
+/** Mail and pages keep their texts in a property or constant named `tr` or `en`. */
+const OUTSIDE_LOCALE_TABLE = ':not(:matches([key.name=/^(tr|en)$/], [id.name=/^(tr|en)$/]) *)';
+const TURKISH_PHRASE = '/^(?=.*[çğışöü]).*[a-zçğışöü] [a-zçğışöü]/';
+const SERVER_TEXTS = [
+  `:matches(Literal[value=${TURKISH_PHRASE}]:not([regex]), TemplateElement[value.raw=${TURKISH_PHRASE}])`,
+  'TaggedTemplateExpression[tag.name="html"] TemplateElement[value.raw=/>(?!Derkenar<)[^<>{]*[a-z][^<>{]*</i]',
+].map(selector => selector + OUTSIDE_LOCALE_TABLE);
+
+/** Matches a string with a letter in one of `parents`, or in a condition there. */
+function matchLiteralText(parents) {
+  const parent = `:matches(${parents.join()})`;
+  const container = `:matches(${parent}, ${parent} > :matches(ConditionalExpression, LogicalExpression))`;
+  return [
+    `${container} > Literal[value=/[a-z]/i][raw=/^["']/]`,
+    `${container} > TemplateLiteral > TemplateElement[value.cooked=/[a-z]/i]`,
+  ];
+}
+
+function forbidUserText(selectors) {
+  const message = 'Text that readers see belongs with the translations, in both languages.';
+  return selectors.map(selector => ({ selector, message }));
+}
 
 function forbidMissingProperties(properties) {
   const message = 'Hermes lacks it, so it would fail only on a phone.';
@@ -87,7 +120,7 @@ export default defineConfig(
       ],
       'no-restricted-syntax': [
         'error',
-        { selector: LITERAL_TEXT, message: 'Text that readers see belongs in src/i18n.' },
+        ...forbidUserText(matchLiteralText(APP_TEXT_PARENTS)),
         {
           selector: 'Property[key.name="textTransform"]',
           message: 'textTransform ignores Turkish casing. Use toLocaleUpperCase with the locale.',
@@ -116,6 +149,25 @@ export default defineConfig(
       ],
       'i18next/no-literal-string': 'error',
     },
+  },
+  {
+    files: ['app/src/i18n/{tr,en}/*.ts', 'contract/src/*/{tr,en}.ts'],
+    rules: { 'no-restricted-syntax': 'off' },
+  },
+  {
+    files: ['meeting/src/**/*.ts'],
+    ignores: TEST_FILES,
+    rules: {
+      'no-restricted-syntax': [
+        'error',
+        ...forbidUserText([...matchLiteralText(MEETING_TEXT_PARENTS), MEETING_CHILD_TEXT]),
+      ],
+    },
+  },
+  {
+    files: ['server/src/{core,domains,workflows}/**/*.ts'],
+    ignores: TEST_FILES,
+    rules: { 'no-restricted-syntax': ['error', ...forbidUserText(SERVER_TEXTS)] },
   },
   {
     // The app's polyfill of Intl.PluralRules can load after the contract.

@@ -22,6 +22,13 @@ test.each([
     "export const element = <b>{isOpen ? 'Kapat' : null}</b>;",
     'no-restricted-syntax',
   ],
+  ['app/src/a.tsx', 'export const element = <b>{`${count} kitap`}</b>;', 'no-restricted-syntax'],
+  ['app/src/a.ts', "export const option = { label: 'Sil' };", 'no-restricted-syntax'],
+  ['app/src/a.ts', "showError('Olmadı');", 'no-restricted-syntax'],
+  ['meeting/src/a.ts', "setText(label, 'Sen');", 'no-restricted-syntax'],
+  ['meeting/src/a.ts', "createElement('p', {}, 'Sen');", 'no-restricted-syntax'],
+  ['server/src/domains/a.ts', "export const subject = 'Giriş kodun';", 'no-restricted-syntax'],
+  ['server/src/domains/a.ts', 'export const body = html`<p>Hello</p>`;', 'no-restricted-syntax'],
 ])('reports in %s: %s', async (filePath, source, expectedRule) => {
   const [{ messages }] = await eslint.lintText(source, { filePath });
   expect(messages.map(message => message.ruleId)).toEqual([expect.stringContaining(expectedRule)]);

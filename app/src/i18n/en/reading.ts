@@ -94,7 +94,6 @@ export const reading: typeof turkish = {
     dueOn: 'Due',
     channel: 'Announce in',
     channelHint: 'Each section is announced there on the day it is due.',
-    saved: 'Schedule saved.',
     remove: 'Remove the schedule',
     removeTitle: 'Remove the schedule?',
     removeMessage: 'The remaining sections won’t be announced.',

@@ -91,7 +91,6 @@ export const reading = {
     dueOn: 'Son gün',
     channel: 'Duyurulacağı kanal',
     channelHint: 'Her bölüm, günü gelince bu kanalda duyurulur.',
-    saved: 'Takvim kaydedildi.',
     remove: 'Takvimi kaldır',
     removeTitle: 'Takvim kaldırılsın mı?',
     removeMessage: 'Kalan bölümler duyurulmaz.',

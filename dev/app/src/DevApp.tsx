@@ -5,6 +5,7 @@ import Constants from 'expo-constants';
 import type { ReactElement } from 'react';
 import { Platform } from 'react-native';
 import { createBrowserServices } from './browserServices';
+import { installFontScaling } from './DisplayEmulator';
 import { PhoneFrame } from './PhoneFrame';
 import { TestLogins } from './TestLogins';
 
@@ -17,6 +18,8 @@ function getApiUrl(): string {
   if (isBrowser) return window.location.origin;
   throw new Error('PUBLIC_URL is not set: start the app with "npm run dev -- --lan"');
 }
+
+if (isBrowser) installFontScaling();
 
 const apiUrl = getApiUrl();
 const platform = isBrowser ? createBrowserServices() : createPlatformServices();

@@ -162,7 +162,7 @@ export const messageRoutes = defineRoutes({
   retractMessage: {
     method: 'POST',
     path: '/messages/retract',
-    summary: 'Unsend the message of an idempotency key, if there is one',
+    summary: 'Unsend the message of an idempotency key, whether or not it has arrived',
     body: retractionSchema,
   },
   setReaction: {

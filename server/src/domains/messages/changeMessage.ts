@@ -18,6 +18,7 @@ import {
   deleteReaction,
   findOwnMessage,
   markMessageDeleted,
+  reserveMessageKey,
   updateMessageHidden,
   updateMessagePin,
   updateMessageText,
@@ -127,6 +128,10 @@ export async function retractMessage(
   viewer: Viewer,
   idempotencyKey: string,
 ): Promise<void> {
+  await context.database.runTransaction(async transaction => {
+    await context.rateLimiter.consume(transaction, 'messageChanges', viewer.id);
+    await reserveMessageKey(transaction, { senderId: viewer.id, idempotencyKey });
+  });
   const message = await findOwnMessage(context.database, { viewerId: viewer.id, idempotencyKey });
   if (message && message.status !== 'deleted') await deleteMessage(context, viewer, message.id);
 }

@@ -91,6 +91,28 @@ describe('delivery', () => {
     expect((await admin.call(messageRoutes.listMessages, { params })).items).toHaveLength(1);
   });
 
+  test('refuses a send that arrives after its key was retracted', async () => {
+    const idempotencyKey = randomUUID();
+    await admin.call(messageRoutes.retractMessage, { body: { idempotencyKey } });
+    const reply = await emitMessage(await connectSocket(url, admin.token), { idempotencyKey });
+    expect(reply).toMatchObject({ ok: false, code: 'not_found' });
+    expect((await member.call(messageRoutes.listMessages, { params })).items).toEqual([]);
+    expect((await getUnreadCounts(member)).clubs).toBe(0);
+  });
+
+  test('leaves no content when a send and its retraction run concurrently', async () => {
+    const socket = await connectSocket(otherUrl, admin.token);
+    for (let index = 0; index < 10; index += 1) {
+      const body = { idempotencyKey: randomUUID() };
+      await Promise.all([
+        emitMessage(socket, body),
+        admin.call(messageRoutes.retractMessage, { body }),
+      ]);
+    }
+    const { items } = await member.call(messageRoutes.listMessages, { params });
+    expect(items.filter(message => message.status !== 'deleted')).toEqual([]);
+  });
+
   test('cuts off a member who is removed while connected to another instance', async () => {
     const [sender, removed] = [
       await connectSocket(url, admin.token),

@@ -149,6 +149,14 @@ export const markMessageDeleted = defineQuery(({ messageId }: Params<{ messageId
     .where('id', '=', messageId),
 );
 
+/** Stores a tombstone unless the key has a message. It waits for a concurrent insert of that key. */
+export const reserveMessageKey = defineQuery(
+  ({ senderId, idempotencyKey }: Params<{ senderId: string; idempotencyKey: string }>) => sql`
+    insert into messages (id, sender_id, idempotency_key, sequence, status, text, search_vector)
+    values (create_time_ordered_id(), ${senderId}, ${idempotencyKey}, 0, 'deleted', '', '')
+    on conflict (sender_id, idempotency_key) do nothing`,
+);
+
 interface ReactionKey {
   messageId: string;
   userId: string;

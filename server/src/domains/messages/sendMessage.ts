@@ -110,6 +110,8 @@ async function findSentMessage(
   idempotencyKey: string,
 ): Promise<Message | undefined> {
   const ownMessage = await readOwnMessage(context.database, viewer, idempotencyKey);
+  // A tombstone: the key was retracted before this send arrived.
+  if (ownMessage && !ownMessage.conversationId) throw new RequestError('not_found');
   try {
     return ownMessage && (await getMessage(context, viewer, ownMessage.id));
   } catch (error) {

@@ -1,6 +1,6 @@
 // Each query reads a conversation that the viewer may see.
 import { MESSAGE_PAGE_SIZE } from '@derkenar/contract';
-import { sql, type RawBuilder } from 'kysely';
+import { sql, type RawBuilder, type NotNull } from 'kysely';
 import {
   db,
   defineOptionalRowQuery,
@@ -106,5 +106,7 @@ export const findMessageConversation = defineOptionalRowQuery(
     db
       .selectFrom('messages')
       .select('conversation_id as conversationId')
-      .where('id', '=', messageId),
+      .where('id', '=', messageId)
+      .where('conversation_id', 'is not', null)
+      .$narrowType<{ conversationId: NotNull }>(),
 );

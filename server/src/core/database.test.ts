@@ -54,3 +54,27 @@ test('reports a connection lost inside a transaction as unavailable, and recover
   await expect(result).rejects.toSatisfy(isDatabaseUnavailable);
   expect(await runSql('SELECT 1 AS value')).toEqual([{ value: 1 }]);
 });
+
+test('gives a deferred result after commit', async () => {
+  const getResult = await database.runTransaction(async transaction =>
+    transaction.deferResult(transaction.query({ text: 'SELECT 7 AS value' })),
+  );
+  expect(getResult().rows).toEqual([{ value: 7 }]);
+});
+
+test.each([false, true])(
+  'rolls back with the error of a deferred statement (hasLaterStatement: %s)',
+  async hasLaterStatement => {
+    const expectedRows = await runSql('SELECT * FROM counters ORDER BY id');
+    const callback = vi.fn();
+    const result = database.runTransaction(async transaction => {
+      transaction.runAfterCommit(callback);
+      await incrementCounter(transaction, 1);
+      transaction.deferResult(transaction.query({ text: 'SELECT 1 / 0' }));
+      if (hasLaterStatement) await incrementCounter(transaction, 2);
+    });
+    await expect(result).rejects.toThrow('division by zero');
+    expect(callback).not.toHaveBeenCalled();
+    expect(await runSql('SELECT * FROM counters ORDER BY id')).toEqual(expectedRows);
+  },
+);

@@ -14,6 +14,7 @@ import type { Logger } from './logger';
 export const PUBLIC_URL_SETTING = 'derkenar.public_url';
 
 const DEADLOCK_DETECTED = '40P01';
+const IN_FAILED_TRANSACTION = '25P02';
 const UNIQUE_VIOLATION = '23505';
 const MAX_TRANSACTION_ATTEMPTS = 3;
 export const MAX_WAITING_QUERIES_PER_CONNECTION = 100;
@@ -26,6 +27,11 @@ export interface Executor {
 export interface Transaction extends Executor {
   /** Runs `callback` once the transaction has committed, and never if it rolls back. */
   runAfterCommit(callback: () => void): void;
+  /**
+   * Takes a statement that is already sent, in place of `await`, so that it shares a round trip with
+   * the next one or with COMMIT. Its failure still rolls back. Call the returned function after commit.
+   */
+  deferResult<Result>(statementResult: Promise<Result>): () => Result;
   /** Replaces `STATEMENT_TIMEOUT_MS` for the remaining statements. */
   setStatementTimeout(timeoutMs: number): Promise<void>;
 }
@@ -40,10 +46,13 @@ export interface Database extends Executor {
   close(): Promise<void>;
 }
 
+function hasErrorCode(error: unknown, code: string): error is pg.DatabaseError {
+  return error instanceof pg.DatabaseError && error.code === code;
+}
+
 export function isUniqueViolation(error: unknown, constraint?: string): boolean {
   return (
-    error instanceof pg.DatabaseError &&
-    error.code === UNIQUE_VIOLATION &&
+    hasErrorCode(error, UNIQUE_VIOLATION) &&
     (constraint === undefined || error.constraint === constraint)
   );
 }
@@ -103,6 +112,7 @@ export function createDatabase(config: Config, logger: Logger): Database {
     callback: (transaction: Transaction) => Promise<Result>,
   ): Promise<Result> {
     const afterCommitCallbacks: (() => void)[] = [];
+    const deferredResults: Promise<unknown>[] = [];
     let isOpen = true;
     let timeoutOptions: { query_timeout: number } | undefined;
     const transaction: Transaction = {
@@ -112,11 +122,22 @@ export function createDatabase(config: Config, logger: Logger): Database {
           ? client.query({ ...statement, ...timeoutOptions })
           : Promise.reject(new Error('The transaction has ended')),
       runAfterCommit: afterCommitCallback => afterCommitCallbacks.push(afterCommitCallback),
+      deferResult<Value>(statementResult: Promise<Value>) {
+        let value: Value;
+        const deferredResult = statementResult.then(result => (value = result));
+        // The end of the transaction throws the error.
+        deferredResult.catch(() => undefined);
+        deferredResults.push(deferredResult);
+        return () => value;
+      },
       async setStatementTimeout(timeoutMs) {
         await transaction.query({ text: `SET LOCAL statement_timeout = ${timeoutMs}` });
         timeoutOptions = { query_timeout: timeoutMs + RESPONSE_MARGIN_MS };
       },
     };
+    async function throwDeferredError(): Promise<void> {
+      for (const deferredResult of deferredResults) await deferredResult;
+    }
     let result: Result;
     try {
       // BEGIN shares a round trip with the first statement.
@@ -127,10 +148,12 @@ export function createDatabase(config: Config, logger: Logger): Database {
     } catch (error) {
       isOpen = false;
       await client.query('ROLLBACK');
+      if (hasErrorCode(error, IN_FAILED_TRANSACTION)) await throwDeferredError();
       throw error;
     }
     isOpen = false;
     const { command } = await client.query('COMMIT');
+    await throwDeferredError();
     if (command !== 'COMMIT')
       throw new Error('COMMIT rolled back: an earlier statement had failed');
     for (const afterCommitCallback of afterCommitCallbacks) afterCommitCallback();
@@ -144,8 +167,8 @@ export function createDatabase(config: Config, logger: Logger): Database {
         try {
           return await withPoolClient(client => attemptTransaction(client, callback));
         } catch (error) {
-          const isDeadlock = error instanceof pg.DatabaseError && error.code === DEADLOCK_DETECTED;
-          if (!isDeadlock || attempt === MAX_TRANSACTION_ATTEMPTS) throw error;
+          if (!hasErrorCode(error, DEADLOCK_DETECTED) || attempt === MAX_TRANSACTION_ATTEMPTS)
+            throw error;
         }
       }
     },

@@ -5,6 +5,7 @@ import { Server, type DefaultEventsMap, type Socket } from 'socket.io';
 import { createClientEventRouter, type ClientEventRouter } from './clientEvents';
 import type { Config } from './config';
 import { RequestError } from './errors';
+import { createEventRelay } from './eventRelay';
 import { createKeyedQueue } from './keyedQueue';
 import type { Logger } from './logger';
 import {
@@ -98,6 +99,7 @@ export async function createRealtime({
   const localSockets = io.sockets.sockets;
   const clientEventRouter = createClientEventRouter(authenticate, admitWork, logger);
   const runInOrder = createKeyedQueue();
+  const eventRelay = createEventRelay(io);
 
   function admitWork(): void {
     if (isDraining) throw new RequestError('service_unavailable', { retryAfterSeconds: 1 });
@@ -167,10 +169,8 @@ export async function createRealtime({
         logger.warn({ err: error }, 'delivery failed'),
       );
     },
-    emitToUsers(userIds, event, ...payload) {
-      // An empty list of rooms would address every socket.
-      if (!isClosed && userIds.length > 0)
-        io.to(userIds.map(getUserRoom)).emit(event as string, ...payload);
+    emitToUsers(userIds, name, ...payload) {
+      if (!isClosed) eventRelay.emitEvent({ rooms: userIds.map(getUserRoom), name, payload });
     },
     disconnectSession(sessionId) {
       if (isClosed) return;
@@ -189,6 +189,7 @@ export async function createRealtime({
     async close() {
       await runInOrder.drain();
       isClosed = true;
+      eventRelay.publishBatch();
       await io.sockets.adapter.close();
       await adapter.close();
     },

@@ -89,9 +89,8 @@ export function createPostgresAdapter({
     // Socket.IO calls this with `new`.
     createNamespaceAdapter: function (namespace) {
       const adapter = createUnorderedAdapter(namespace);
-      const broadcast = adapter.broadcast.bind(adapter);
-      adapter.broadcast = (packet, options) =>
-        runInOrder('publish', () => broadcast(packet, options));
+      const publish = adapter['doPublish'].bind(adapter);
+      adapter['doPublish'] = message => runInOrder('publish', () => publish(message));
       return adapter;
     },
     async close() {

@@ -29,8 +29,6 @@ export interface ConversationAccess extends Pick<
   isOwnRequest: boolean;
   /** The viewer's messages go to the other reader's request inbox. */
   isOtherRequest: boolean;
-  /** The other reader has an unread message from the last half hour. */
-  hasRecentUnread: boolean;
 }
 
 export interface ConversationKey {
@@ -73,8 +71,6 @@ export const accessFields: Fields<ConversationAccess> = {
   clearedId: sql`coalesce(state.cleared_id, 0)`,
   isOwnRequest: sql`conversations.club_id is null and not ${isInPrimaryInbox('state')}`,
   isOtherRequest: sql`conversations.club_id is null and not ${isInPrimaryInbox('other_state')}`,
-  hasRecentUnread: sql`(other_state.last_message_id > other_state.last_read_id
-    and conversations.last_message_at > now() - interval '30 minutes') is true`,
   writeRestriction: sql`case
     when conversations.is_archived or (select is_archived from clubs where clubs.id = conversations.club_id) then 'archived'
     when conversations.is_announcement and memberships.role <> 'admin' then 'announcement'

@@ -41,7 +41,6 @@ export async function notifyOfNewMessage(
     isAnnouncement,
     otherUserId,
     isOtherRequest,
-    hasRecentUnread,
   } = message.access;
   await notifyMentionedMembers(context, transaction, message);
   if (clubId && isAnnouncement) {
@@ -53,7 +52,5 @@ export async function notifyOfNewMessage(
       messageId: message.id,
     });
   }
-  // A recent unread message has scheduled the summary already.
-  if (otherUserId && !isOtherRequest && !hasRecentUnread)
-    await scheduleEmailSummaries(transaction, [otherUserId]);
+  if (otherUserId && !isOtherRequest) scheduleEmailSummaries(transaction, [otherUserId]);
 }

@@ -2,7 +2,7 @@ import type { Message, MessageInput } from '@derkenar/contract';
 import { randomUUID } from 'node:crypto';
 import type { ServerContext } from '../../core/context';
 import type { Executor, Transaction } from '../../core/database';
-import { RequestError } from '../../core/errors';
+import { RequestError, requireFound } from '../../core/errors';
 import { runIdempotentWrite } from '../../core/idempotency';
 import type { Viewer } from '../../core/session';
 import { assertCanWrite, assertFitsRequest } from '../../policy/chatAuthorization';
@@ -53,12 +53,13 @@ async function readOwnMessage(
   return row && toMessage(row);
 }
 
+/** Returns the function that gives the message after commit. */
 async function storeMessage(
   context: ServerContext,
   transaction: Transaction,
   viewer: Viewer,
   input: MessageInput & { pollId?: string },
-): Promise<Message> {
+): Promise<() => Message> {
   const { channelId: conversationId, mediaId } = input;
   const [access] = await Promise.all([
     lockConversation(transaction, viewer, conversationId),
@@ -75,20 +76,20 @@ async function storeMessage(
     input.sharedBookId ?? access.currentBookId,
   );
   const key = { conversationId, senderId: viewer.id };
-  const [{ id }, , plainMessage] = await Promise.all([
-    insertMessage(transaction, {
-      ...input,
-      ...key,
-      ...spoilerMark,
-      text,
-      searchVector: buildMessageVector(conversationId, text),
-      hasPhoto: Boolean(mediaId),
-    }),
-    access.otherUserId && updateInboxes(transaction, key),
+  const insertedMessage = insertMessage(transaction, {
+    ...input,
+    ...key,
+    ...spoilerMark,
+    text,
+    searchVector: buildMessageVector(conversationId, text),
+    hasPhoto: Boolean(mediaId),
+  });
+  if (access.otherUserId) transaction.deferResult(updateInboxes(transaction, key));
+  const getPlainMessage =
     mediaId || input.replyToId
       ? undefined
-      : readOwnMessage(transaction, viewer, input.idempotencyKey),
-  ]);
+      : transaction.deferResult(readOwnMessage(transaction, viewer, input.idempotencyKey));
+  const { id } = await insertedMessage;
   if (mediaId)
     await attachPhotos(transaction, {
       parentType: 'message',
@@ -98,9 +99,12 @@ async function storeMessage(
     });
   await notifyOfNewMessage(context, transaction, { id, text, sender: viewer, access });
 
-  const message = plainMessage ?? (await readMessage(transaction, viewer, access, id));
-  transaction.runAfterCommit(() => deliverMessage(context, { message, senderId: viewer.id }));
-  return message;
+  const message = getPlainMessage ? undefined : await readMessage(transaction, viewer, access, id);
+  const getStoredMessage = (): Message => requireFound(message ?? getPlainMessage?.());
+  transaction.runAfterCommit(() =>
+    deliverMessage(context, { message: getStoredMessage(), senderId: viewer.id }),
+  );
+  return getStoredMessage;
 }
 
 /** Returns a stored message as it is now, or without others' content if the sender lost access. */
@@ -128,9 +132,9 @@ export function sendMessage(
 ): Promise<Message> {
   return runIdempotentWrite({
     write: () =>
-      context.database.runTransaction(transaction =>
-        storeMessage(context, transaction, viewer, input),
-      ),
+      context.database
+        .runTransaction(transaction => storeMessage(context, transaction, viewer, input))
+        .then(getStoredMessage => getStoredMessage()),
     findExisting: () => findSentMessage(context, viewer, input.idempotencyKey),
   });
 }

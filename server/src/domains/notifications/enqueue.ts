@@ -43,9 +43,11 @@ function getCauseKey({
 function emitChangeAfterCommit(
   { realtime }: ServerContext,
   transaction: Transaction,
-  recipientIds: string[],
+  getRecipientIds: () => string[],
 ): void {
-  transaction.runAfterCommit(() => realtime.emitToUsers(recipientIds, 'notifications:changed'));
+  transaction.runAfterCommit(() =>
+    realtime.emitToUsers(getRecipientIds(), 'notifications:changed'),
+  );
 }
 
 /** Stores notifications in the causing transaction, once for each cause, where policy allows. */
@@ -56,15 +58,14 @@ export async function enqueueNotifications(
   event: NotificationEvent,
 ): Promise<void> {
   if (recipientIds.length === 0) return;
-  const rows = await upsertNotifications(transaction, {
+  const notifiedIds = upsertNotifications(transaction, {
     ...event,
     recipientIds,
     causeKey: getCauseKey(event),
-  });
-  const notifiedIds = rows.map(row => row.recipientId);
+  }).then(rows => rows.map(row => row.recipientId));
+  emitChangeAfterCommit(context, transaction, transaction.deferResult(notifiedIds));
   if (EMAILED_NOTIFICATION_TYPES.includes(event.type))
-    await scheduleEmailSummaries(transaction, notifiedIds);
-  emitChangeAfterCommit(context, transaction, notifiedIds);
+    scheduleEmailSummaries(transaction, await notifiedIds);
 }
 
 export function enqueueNotification(
@@ -87,5 +88,5 @@ export async function withdrawNotification(
     await revertLikeNotification(transaction, { ...keyedCause, deletedId: deletedRow.id });
   // An older like changes the actors of its post's notification without changing the row.
   if (cause.type === 'like' || deletedRow)
-    emitChangeAfterCommit(context, transaction, [cause.recipientId]);
+    emitChangeAfterCommit(context, transaction, () => [cause.recipientId]);
 }

@@ -1,9 +1,10 @@
 import type { Job } from '../../core/jobs';
 import { deleteExpiredWithdrawals } from './causeQueries';
-import { emailSummaryJob } from './emailSummary/job';
+import { dueEmailSummariesJob, emailSummaryJob } from './emailSummary/job';
 
 export const notificationJobs: Job<never>[] = [
   emailSummaryJob,
+  dueEmailSummariesJob,
   {
     name: 'purge_withdrawn_notifications',
     schedule: '41 1 * * *',

@@ -70,12 +70,13 @@ async function validatePostTexts(
   };
 }
 
+/** Returns the function that gives the post after commit. */
 async function publishPost(
   context: ServerContext,
   transaction: Transaction,
   viewer: Viewer,
   input: PostInput,
-): Promise<Post> {
+): Promise<() => Post> {
   assertCanPublish(viewer);
   const { idempotencyKey, bookId, rating, clubId, mediaIds = [] } = input;
   if (clubId) assertCanWriteInClub(viewer, await getClubState(transaction, viewer, clubId));
@@ -91,7 +92,9 @@ async function publishPost(
     assertPageInBook(await requireBook(transaction, bookId), texts.quotationPage, 'quotation.page');
   if (bookId && rating) await changeRating(transaction, { userId: viewer.id, bookId }, rating);
   const spoilerMark = await resolveSpoilerMark(transaction, viewer, input, bookId);
-  const [, { id }, postWithoutPhotos] = await Promise.all([
+  const deferPostRead = (): (() => Post) =>
+    transaction.deferResult(readOwnPost(transaction, viewer, idempotencyKey).then(requireFound));
+  const writeResults = Promise.all([
     context.rateLimiter.consume(transaction, 'posts', viewer.id),
     insertPost(transaction, {
       authorId: viewer.id,
@@ -102,8 +105,9 @@ async function publishPost(
       bookId,
       clubId,
     }),
-    mediaIds.length === 0 ? readOwnPost(transaction, viewer, idempotencyKey) : undefined,
   ]);
+  const getPostWithoutPhotos = mediaIds.length === 0 ? deferPostRead() : undefined;
+  const [, { id }] = await writeResults;
   await attachPhotos(transaction, {
     parentType: 'post',
     parentId: id,
@@ -113,7 +117,7 @@ async function publishPost(
   });
   await recordFlag({ targetType: 'post', targetId: id });
   await notifyMentionedUsers(context, transaction, viewer, { id, ...texts });
-  return postWithoutPhotos ?? requireFound(await readOwnPost(transaction, viewer, idempotencyKey));
+  return getPostWithoutPhotos ?? deferPostRead();
 }
 
 export function createPost(
@@ -124,7 +128,9 @@ export function createPost(
   const { database } = context;
   return runIdempotentWrite({
     write: () =>
-      database.runTransaction(transaction => publishPost(context, transaction, viewer, input)),
+      database
+        .runTransaction(transaction => publishPost(context, transaction, viewer, input))
+        .then(getStoredPost => getStoredPost()),
     findExisting: () => readOwnPost(database, viewer, input.idempotencyKey),
   });
 }

@@ -43,6 +43,7 @@ export const PURGE_STEPS: PurgeStep[] = [
     'withdrawn_notifications.actor_id',
     'notification_inboxes.user_id',
     'email_summaries.user_id',
+    'scheduled_email_summaries.user_id',
     'blocks.user_id',
     'blocks.target_id',
     'mutes.user_id',

@@ -6,7 +6,7 @@ import { UndeliverableMailError, type Mailer } from '../../../adapters/mailer';
 import { startJobRunner } from '../../../core/jobs';
 import { createLogger } from '../../../core/logger';
 import { MAX_ID } from '../../../core/pagination';
-import { emailSummaryJob } from './job';
+import { dueEmailSummariesJob, emailSummaryJob } from './job';
 import { buildUnsubscribeUrl } from './unsubscribeToken';
 
 const sendMail = vi.fn<Mailer['sendMail']>();
@@ -22,6 +22,7 @@ beforeEach(async () => {
   await server.runSql(
     'select graphile_worker.complete_jobs(array(select id from graphile_worker.jobs))',
   );
+  await server.runSql('delete from scheduled_email_summaries');
   reader = await server.createReader();
 });
 
@@ -44,12 +45,20 @@ async function advanceClock(interval: string) {
     'select graphile_worker.reschedule_jobs(array[id], run_at => run_at - $1::interval) from graphile_worker.jobs',
     [interval],
   );
+  await server.runSql('update scheduled_email_summaries set due_at = due_at - $1::interval', [
+    interval,
+  ]);
+  await dueEmailSummariesJob.run(server.context);
+}
+
+function listScheduledSummaries() {
+  return server.runSql(
+    `select round(date_part('epoch', due_at - now()) / 60) as "delayMinutes" from scheduled_email_summaries`,
+  );
 }
 
 function listJobs() {
-  return server.runSql(
-    `select round(date_part('epoch', run_at - now()) / 60) as "delayMinutes", last_error as "lastError" from graphile_worker.jobs`,
-  );
+  return server.runSql(`select last_error as "lastError" from graphile_worker.jobs`);
 }
 
 async function isSummaryEnabled() {
@@ -60,12 +69,14 @@ describe('email summary', () => {
   it('sends one mail after 30 minutes, without names or text, when two workers run at once', async () => {
     await mentionReader();
     await mentionReader();
-    expect(await listJobs()).toMatchObject([{ delayMinutes: 30 }]);
+    expect(await listScheduledSummaries()).toEqual([{ delayMinutes: 30 }]);
     await advanceClock('20 minutes');
+    expect(await listJobs()).toEqual([]);
     await runSummaryJob();
     expect(sendMail).not.toHaveBeenCalled();
 
     await advanceClock('10 minutes');
+    expect(await listJobs()).toHaveLength(1);
     await Promise.all([runSummaryJob(), runSummaryJob()]);
     expect(sendMail.mock.calls).toMatchObject([
       [
@@ -92,7 +103,9 @@ describe('email summary', () => {
     expect(sendMail).toHaveBeenCalledTimes(1);
 
     onTestFinished(await startJobRunner(server.context, [emailSummaryJob]));
-    await expect.poll(listJobs, { timeout: 20_000 }).toMatchObject([{ delayMinutes: 11 * 60 }]);
+    await expect
+      .poll(listScheduledSummaries, { timeout: 20_000 })
+      .toEqual([{ delayMinutes: 11 * 60 }]);
     await advanceClock('11 hours');
     await runSummaryJob();
     expect(sendMail).toHaveBeenCalledTimes(2);

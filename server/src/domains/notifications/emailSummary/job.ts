@@ -4,12 +4,19 @@ import { enqueueJobs, type Job } from '../../../core/jobs';
 import { sendAccountMail } from '../accountMail';
 import { selectSettings } from '../queries';
 import { buildSummaryMail } from './mail';
-import { findMailRecipient, lockEmailSummary, markEmailSummarySent } from './queries';
+import {
+  deleteDueSummaries,
+  findMailRecipient,
+  insertScheduledSummaries,
+  lockEmailSummary,
+  markEmailSummarySent,
+} from './queries';
 import { SUMMARY_SOURCES } from './sources';
 
 const MIN_UNREAD_AGE_MS = 30 * 60 * 1000;
 // Gives at most two mails a day, and keeps one busy hour from using both.
 const MIN_SUMMARY_INTERVAL_MS = 12 * 60 * 60 * 1000;
+const ENQUEUE_BATCH_SIZE = 1000;
 
 /** Sends a summary that is due, or schedules one that is not due yet. */
 async function sendEmailSummary(
@@ -49,19 +56,37 @@ export const emailSummaryJob: Job<{ userId: string }> = {
     context.database.runTransaction(transaction => sendEmailSummary(context, transaction, userId)),
 };
 
-/** Call it in the transaction that stores an item which one of `SUMMARY_SOURCES` counts. */
+async function enqueueDueSummaries(transaction: Transaction): Promise<number> {
+  const payloads = await deleteDueSummaries(transaction, { limit: ENQUEUE_BATCH_SIZE });
+  await enqueueJobs(
+    transaction,
+    emailSummaryJob,
+    payloads.map(payload => ({ payload, jobKey: `${emailSummaryJob.name}:${payload.userId}` })),
+  );
+  return payloads.length;
+}
+
+export const dueEmailSummariesJob: Job = {
+  name: 'enqueue_email_summaries',
+  schedule: '* * * * *',
+  async run({ database }) {
+    let summaryCount: number;
+    do summaryCount = await database.runTransaction(enqueueDueSummaries);
+    while (summaryCount === ENQUEUE_BATCH_SIZE);
+  },
+};
+
+/**
+ * Call it in the transaction that stores an item which one of `SUMMARY_SOURCES` counts. It writes
+ * rows, because adding a job wakes the workers of every instance.
+ */
 export function scheduleEmailSummaries(
   transaction: Transaction,
   userIds: string[],
   delayMs = MIN_UNREAD_AGE_MS,
-): Promise<void> {
-  return enqueueJobs(
-    transaction,
-    emailSummaryJob,
-    userIds.map(userId => ({
-      payload: { userId },
-      delaySeconds: Math.ceil(delayMs / 1000),
-      jobKey: `${emailSummaryJob.name}:${userId}`,
-    })),
+): void {
+  if (userIds.length === 0) return;
+  transaction.deferResult(
+    insertScheduledSummaries(transaction, { userIds, delaySeconds: delayMs / 1000 }),
   );
 }

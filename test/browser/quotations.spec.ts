@@ -127,6 +127,7 @@ test('keeps a masked message out of pins, search, the menu, replies and shared p
 }) => {
   const [admin, member] = [await createReader(), await createReader()];
   const book = await setCurrentPage(admin, EDITION_ISBNS[160], 120);
+  await setCurrentPage(member, EDITION_ISBNS[160], 100);
   const club = await createClub(admin, [member], { currentBookId: book.id });
   const post = await createPost(admin, '', {
     bookId: book.id,
@@ -164,10 +165,13 @@ test('keeps a masked message out of pins, search, the menu, replies and shared p
     expect(await page.content()).not.toContain('Telgraf');
   }
 
-  for (const title of ['Sabitlenen mesajlar', 'Sohbette ara']) {
+  for (const [title, expectedText] of [
+    ['Sabitlenen mesajlar', 'Sürprizbozan'],
+    ['Sohbette ara', 'Mesaj bulunamadı'],
+  ]) {
     await getButton(page, title).click();
     if (title === 'Sohbette ara') await page.getByRole('searchbox').fill('sahnesi');
-    await expect(page.getByRole('dialog', { name: title })).toContainText('Sürprizbozan');
+    await expect(page.getByRole('dialog', { name: title })).toContainText(expectedText);
     await expectNoLeak();
     await chooseOption(page, title, 'Kapat');
   }
@@ -178,10 +182,18 @@ test('keeps a masked message out of pins, search, the menu, replies and shared p
   await chooseOption(page, 'Mesaj seçenekleri', 'Yanıtla');
   await expectNoLeak();
   await sendText(page, 'Daha gelmedim');
-  await expect(getMessage(adminPage, 'Daha gelmedim')).toContainText('Sürprizbozan');
+  await expect(getMessage(adminPage, 'Daha gelmedim')).toContainText('Telgraf sahnesi');
+  await expect(getMessage(page, 'Daha gelmedim')).toContainText('Sürprizbozan');
   await expectNoLeak();
-  await getSpoilerCover(page).click();
-  await expect(getMessage(page, 'Telgraf sahnesi')).toHaveCount(1);
+
+  // The writer moves the mark back to the page that the member has reached.
+  await openMessageMenu(adminPage, 's. 110');
+  await chooseOption(adminPage, 'Mesaj seçenekleri', 'Düzenle');
+  await expect(getMessageInput(adminPage)).toBeFocused();
+  await adminPage.getByLabel('Sürprizbozanın sayfası').fill('100');
+  await getButton(adminPage, 'Kaydet').click();
+  await expect(getMessage(page, 'Daha gelmedim')).toContainText('Telgraf sahnesi');
+  await expect(getButton(page, /^Sabitlenen mesaj: Telgraf sahnesi/)).toBeVisible();
 
   await getButton(getMessage(page, book.title), new RegExp(book.title)).click();
   await expect(getButton(page, 'Bağlantıyı gönder')).toBeVisible();

@@ -11,6 +11,25 @@ export function toSpoilerInput(mark: SpoilerMark | null | undefined): SpoilerInp
   return mark ? { isSpoiler: true, spoilerPage: mark.page } : {};
 }
 
+export function getSpoilerMark({ spoiler }: SpoilerFields): SpoilerMark | null {
+  return spoiler && { page: spoiler.page };
+}
+
+export function isSameMark(
+  left: SpoilerMark | null | undefined,
+  right: SpoilerMark | null | undefined,
+): boolean {
+  return left?.page === right?.page;
+}
+
+/** Returns the input of an edit. An unchanged mark is omitted, so that it keeps its edition. */
+export function toSpoilerEdit(
+  previous: SpoilerMark | null | undefined,
+  next: SpoilerMark | null | undefined,
+): SpoilerInput {
+  return isSameMark(previous, next) ? {} : { isSpoiler: false, ...toSpoilerInput(next) };
+}
+
 /** Returns the fields of an own item that the server has not stored yet. */
 export function toSpoilerFields(mark: SpoilerMark | null | undefined): SpoilerFields {
   return {

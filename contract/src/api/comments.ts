@@ -29,6 +29,10 @@ const commentInputSchema = spoilerInputSchema.extend({
 });
 export type CommentInput = z.output<typeof commentInputSchema>;
 
+/** An omitted mark stays as it is. */
+const commentEditSchema = spoilerInputSchema.extend({ text: commentTextSchema });
+export type CommentEdit = z.output<typeof commentEditSchema>;
+
 export const commentRoutes = defineRoutes({
   createComment: {
     method: 'POST',
@@ -58,7 +62,7 @@ export const commentRoutes = defineRoutes({
     path: '/comments/:id',
     summary: 'Edit an own comment',
     params: idParamsSchema,
-    body: z.object({ text: commentTextSchema }),
+    body: commentEditSchema,
     response: commentSchema,
   },
   retractComment: {

@@ -18,7 +18,7 @@ import { userSummarySchema } from './users';
 
 export const REACTIONS = ['❤️', '👍', '😂', '😮', '😢', '👏'] as const;
 
-/** What a reply or a conversation list shows of a message. */
+/** What a conversation list shows of a message. */
 export const messagePreviewSchema = z.object({
   id: z.string(),
   senderId: z.string().nullable(),
@@ -31,6 +31,12 @@ export const messagePreviewSchema = z.object({
   sentAt: instantSchema,
 });
 export type MessagePreview = z.infer<typeof messagePreviewSchema>;
+
+/** Unlike a preview, the quote of a marked message has its text, which the app masks by `spoiler`. */
+const quoteSchema = messagePreviewSchema.extend({
+  sender: userSummarySchema,
+  spoiler: spoilerFieldsSchema.shape.spoiler,
+});
 
 /** Ids are decimal integers that increase within a conversation: they give its one order. */
 export const messageSchema = messagePreviewSchema.extend({
@@ -46,7 +52,7 @@ export const messageSchema = messagePreviewSchema.extend({
   sharedBook: bookSummarySchema.nullable(),
   replyToId: z.string().nullable(),
   /** Null when the answered message is gone or the viewer may not see it. */
-  replyTo: messagePreviewSchema.extend({ sender: userSummarySchema }).nullable(),
+  replyTo: quoteSchema.nullable(),
   reactions: z.array(z.object({ emoji: z.string(), count: z.number(), isOwn: z.boolean() })),
   isPinned: z.boolean(),
   editedAt: instantSchema.nullable(),
@@ -84,6 +90,10 @@ export const messageInputSchema = z
     },
   );
 export type MessageInput = z.output<typeof messageInputSchema>;
+
+/** An omitted text or mark stays as it is. */
+const messageEditSchema = spoilerInputSchema.extend({ text: messageTextSchema.optional() });
+export type MessageEdit = z.output<typeof messageEditSchema>;
 
 const olderMessagesQuerySchema = z.object({ cursor: idSchema.or(z.literal('')).optional() });
 
@@ -124,7 +134,7 @@ export const messageRoutes = defineRoutes({
   searchMessages: {
     method: 'GET',
     path: '/channels/:id/search',
-    summary: 'Search a conversation, newest first',
+    summary: 'Search a conversation, newest first, without the messages masked for the viewer',
     params: idParamsSchema,
     query: olderMessagesQuerySchema.extend({ q: searchQuerySchema }),
     response: messagePageSchema,
@@ -149,7 +159,7 @@ export const messageRoutes = defineRoutes({
     path: '/messages/:id',
     summary: 'Edit an own message',
     params: idParamsSchema,
-    body: z.object({ text: messageTextSchema }),
+    body: messageEditSchema,
     response: messageSchema,
   },
   deleteMessage: {

@@ -97,7 +97,7 @@ export function MessageInput({
           onChange={setAttachments}
         />
       )}
-      {!isEditing && <SpoilerScope control={editor.spoiler} />}
+      <SpoilerScope control={editor.spoiler} />
       <FieldError message={editor.errorMessage} />
       {characterCount >= COUNTER_THRESHOLD && (
         <CharacterCounter count={characterCount} limit={TEXT_LIMITS.message} ringHidden />
@@ -115,10 +115,10 @@ export function MessageInput({
             ref={inputRef}
             aria-label={t('chat.input.label')}
             placeholder={t('chat.input.placeholder')}
-            style={[styles.input, isEditing && styles.soleInput]}
+            style={styles.input}
             {...mentions.inputProps}
           />
-          {!isEditing && <SpoilerToggle control={editor.spoiler} />}
+          <SpoilerToggle control={editor.spoiler} />
           {!isEditing && hasBookButton && (
             <IconButton
               icon={BookOpen}
@@ -164,5 +164,4 @@ const useStyles = createStyles(({ colors, sizes, spacing }) => ({
     paddingLeft: spacing.md,
     paddingVertical: 10,
   },
-  soleInput: { paddingRight: spacing.md },
 }));

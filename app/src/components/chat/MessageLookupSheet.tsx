@@ -3,7 +3,6 @@ import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useMessageSearchQuery, usePinnedMessagesQuery } from '../../hooks/chat/useChatQueries';
-import { useSpoilerMask } from '../../hooks/spoiler/useSpoilerMask';
 import { useFormatters } from '../../hooks/ui/useFormatters';
 import type { ListQuery } from '../../hooks/ui/useListPaging';
 import { PagedList } from '../layouts/PagedList';
@@ -16,7 +15,8 @@ import { Sheet, type SheetProps } from '../ui/Sheet';
 import { Text } from '../ui/Text';
 import { UserAvatar } from '../user/UserAvatar';
 import { useConversationContext } from './ConversationContext';
-import { formatPreview, formatUserName } from './messageText';
+import { formatUserName } from './messageText';
+import { useMessageExcerpt } from './useMessageExcerpt';
 
 interface LookupProps {
   conversationId: string;
@@ -31,14 +31,7 @@ interface ResultListProps extends Pick<LookupProps, 'onSelect'> {
 }
 
 function Excerpt({ message, searchText }: { message: Message; searchText: string }): ReactElement {
-  const { t } = useTranslation();
-  const { isMasked } = useSpoilerMask('message', message);
-  return (
-    <HighlightedText
-      text={formatPreview({ ...message, isSpoiler: isMasked }, t)}
-      query={searchText}
-    />
-  );
+  return <HighlightedText text={useMessageExcerpt(message)} query={searchText} />;
 }
 
 function ResultList({ searchText = '', onSelect, ...listProps }: ResultListProps): ReactElement {

@@ -7,12 +7,17 @@ import type { Quote } from '../../services/chat/history';
 import { Pressable } from '../ui/Pressable';
 import { Text } from '../ui/Text';
 import { useConversationContext } from './ConversationContext';
-import { formatPreview, formatUserName } from './messageText';
+import { formatUserName } from './messageText';
+import { useMessageExcerpt } from './useMessageExcerpt';
 
 interface MessageQuoteProps {
   /** Null when the answered message is gone. */
   quote: Quote | null;
   style?: StyleProp<ViewStyle>;
+}
+
+function QuoteExcerpt({ quote }: { quote: Quote }): string {
+  return useMessageExcerpt(quote);
 }
 
 /** The message that a reply answers. A press scrolls to it. */
@@ -30,7 +35,7 @@ export function MessageQuote({ quote, style }: MessageQuoteProps): ReactElement 
         </Text>
       )}
       <Text variant="caption" tone={quote ? 'default' : 'secondary'} numberOfLines={2}>
-        {quote ? formatPreview(quote, t) : t('chat.placeholder.quote')}
+        {quote ? <QuoteExcerpt quote={quote} /> : t('chat.placeholder.quote')}
       </Text>
     </>
   );

@@ -1,3 +1,4 @@
+import type { Message } from '@derkenar/contract';
 import List from 'lucide-react-native/icons/list';
 import Pin from 'lucide-react-native/icons/pin';
 import type { ReactElement } from 'react';
@@ -10,27 +11,36 @@ import { IconButton } from '../ui/IconButton';
 import { Pressable } from '../ui/Pressable';
 import { Text } from '../ui/Text';
 import { useConversationContext } from './ConversationContext';
-import { formatPreview } from './messageText';
+import { useMessageExcerpt } from './useMessageExcerpt';
+
+function PinnedMessage({ message }: { message: Message }): ReactElement {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  const { showMessage } = useConversationContext();
+  const excerpt = useMessageExcerpt(message);
+  return (
+    <Pressable
+      aria-label={t('common.labelWithValue', { label: t('chat.pins.label'), value: excerpt })}
+      onPress={() => showMessage(message.id)}
+      style={styles.message}
+    >
+      <Icon icon={Pin} size={15} tone="link" filled />
+      <Text variant="caption" numberOfLines={1} style={styles.preview}>
+        {excerpt}
+      </Text>
+    </Pressable>
+  );
+}
 
 export function PinnedMessageBar({ onOpenList }: { onOpenList: () => void }): ReactElement | null {
   const { t } = useTranslation();
   const styles = useStyles();
-  const { conversation, showMessage } = useConversationContext();
+  const { conversation } = useConversationContext();
   const [message] = usePinnedMessagesQuery(conversation.id).items;
   if (!message) return null;
-  const preview = formatPreview(message, t);
   return (
     <View style={styles.bar}>
-      <Pressable
-        aria-label={t('common.labelWithValue', { label: t('chat.pins.label'), value: preview })}
-        onPress={() => showMessage(message.id)}
-        style={styles.message}
-      >
-        <Icon icon={Pin} size={15} tone="link" filled />
-        <Text variant="caption" numberOfLines={1} style={styles.preview}>
-          {preview}
-        </Text>
-      </Pressable>
+      <PinnedMessage message={message} />
       <IconButton
         icon={List}
         tone="secondary"

@@ -88,7 +88,7 @@ export function CommentInput({
           />
         </View>
       )}
-      {!isEditing && <SpoilerScope control={spoiler} />}
+      <SpoilerScope control={spoiler} />
       <FieldError message={errorMessage} />
       {characterCount >= COUNTER_THRESHOLD && (
         <CharacterCounter count={characterCount} limit={TEXT_LIMITS.comment} ringHidden />
@@ -103,13 +103,13 @@ export function CommentInput({
             style={styles.input}
             {...mentions.inputProps}
           />
-          {!isEditing && <SpoilerToggle control={spoiler} />}
+          <SpoilerToggle control={spoiler} />
         </View>
         <IconButton
           icon={isEditing ? Check : SendHorizontal}
           variant="filled"
           label={t(isEditing ? 'common.save' : 'comments.send')}
-          disabled={!isValid || editor.isSubmitting || (!isEditing && !!spoiler.errorMessage)}
+          disabled={!isValid || editor.isSubmitting || !!spoiler.errorMessage}
           onPress={() => void editor.submitText()}
         />
       </View>

@@ -1,4 +1,10 @@
-import { conversationRoutes, messageRoutes, REACTIONS, type Message } from '@derkenar/contract';
+import {
+  conversationRoutes,
+  messageRoutes,
+  REACTIONS,
+  type Message,
+  type MessageEdit,
+} from '@derkenar/contract';
 import {
   chatKeys,
   receiveMessage,
@@ -12,7 +18,7 @@ import { useOptimisticMutation, type Mutation } from '../network/useOptimisticMu
 const scope = 'chat';
 
 export type MessageChange = { message: Message } & (
-  | { type: 'edit'; text: string }
+  | { type: 'edit'; edit: MessageEdit }
   | { type: 'react'; emoji: string | null }
   | { type: 'pin'; isPinned: boolean }
   | { type: 'delete' }
@@ -31,7 +37,7 @@ function replaceOwnReaction({ reactions }: Message, emoji: string | null): Messa
 function getChangedFields(message: Message, change: MessageChange): Partial<Message> {
   switch (change.type) {
     case 'edit':
-      return { text: change.text };
+      return { text: change.edit.text ?? message.text };
     case 'react':
       return { reactions: replaceOwnReaction(message, change.emoji) };
     case 'pin':
@@ -45,7 +51,7 @@ function sendChange(change: MessageChange, apiClient: ApiClient): Promise<Messag
   const params = { id: change.message.id };
   switch (change.type) {
     case 'edit':
-      return apiClient.call(messageRoutes.editMessage, { params, body: { text: change.text } });
+      return apiClient.call(messageRoutes.editMessage, { params, body: change.edit });
     case 'react': {
       const emoji = REACTIONS.find(reaction => reaction === change.emoji) ?? null;
       return apiClient.call(messageRoutes.setReaction, { params, body: { emoji } });

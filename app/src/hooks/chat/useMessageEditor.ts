@@ -4,13 +4,19 @@ import { useAccount } from '../../context/AccountContext';
 import { createQuote } from '../../services/chat/history';
 import type { ChatMessage } from '../../services/chat/messageRows';
 import type { LocalPhoto } from '../../services/photos/preparePhoto';
-import { WHOLE_BOOK_MARK } from '../../services/spoilerMark';
+import {
+  getSpoilerMark,
+  toSpoilerEdit,
+  WHOLE_BOOK_MARK,
+  type SpoilerMark,
+} from '../../services/spoilerMark';
 import { validateText } from '../composer/validateText';
 import { useErrorToast } from '../network/useErrorToast';
 import { useDraftPause } from '../outbox/useDraftActions';
 import { useSpoilerControl, type SpoilerControl } from '../spoiler/useSpoilerControl';
 import { useChangeMessageMutation } from './useChatMutations';
 import { useDraftMark, useDraftText } from './useDraftText';
+import { useMessageBook } from './useMessageBook';
 import { useSendMessage } from './useSendMessage';
 import { useTypingEmitter } from './useTyping';
 
@@ -40,11 +46,23 @@ interface MessageEditor {
   submitMessage: () => Promise<void>;
 }
 
+interface Edit {
+  target: EditorTarget;
+  text: string;
+  mark: SpoilerMark | null;
+}
+
+function getCurrentEdit(target: EditorTarget | null, lastEdit?: Edit): Edit | undefined {
+  if (target?.mode !== 'edit') return undefined;
+  if (lastEdit?.target === target) return lastEdit;
+  return { target, text: target.message.text, mark: getSpoilerMark(target.message) };
+}
+
 function getSharedBook([attachment]: Attachment[]): BookSummary | undefined {
   return attachment && 'book' in attachment ? attachment.book : undefined;
 }
 
-/** The state of the input bar. An edit has its own text, so the unsent draft returns after it. */
+/** The state of the input bar. An edit has its own text and mark, so the unsent draft returns after it. */
 export function useMessageEditor(
   { conversationId, target, onClearTarget, onSent }: MessageEditorOptions,
   clubBook: BookSummary | null,
@@ -56,20 +74,27 @@ export function useMessageEditor(
   const emitTyping = useTypingEmitter(conversationId);
   const [draftText, setDraftText] = useDraftText(conversationId);
   const [attachments, setAttachments] = useState<Attachment[]>([]);
-  const [edit, setEdit] = useState<{ target: EditorTarget | null; text: string }>();
+  const [lastEdit, setLastEdit] = useState<Edit>();
   const [spoilerMark, setSpoilerMark] = useDraftMark(conversationId);
   const sharedBook = getSharedBook(attachments);
-  const spoiler = useSpoilerControl(sharedBook ?? clubBook, spoilerMark, setSpoilerMark);
-  const editedMessage = target?.mode === 'edit' ? target.message : null;
+  const edit = getCurrentEdit(target, lastEdit);
+  const editedMessage = edit?.target.message;
+  const draftSpoiler = useSpoilerControl(sharedBook ?? clubBook, spoilerMark, setSpoilerMark);
+  const editSpoiler = useSpoilerControl(
+    useMessageBook(editedMessage, clubBook),
+    edit?.mark ?? null,
+    mark => setLastEdit(edit && { ...edit, mark }),
+  );
+  const spoiler = edit ? editSpoiler : draftSpoiler;
   useDraftPause(editedMessage?.pending && editedMessage.id);
 
-  const editText = edit?.target === target ? edit.text : editedMessage?.text;
-  const text = editText ?? draftText ?? '';
+  const text = edit?.text ?? draftText ?? '';
   const { isValid, errorMessage } = validateText(messageTextSchema, text);
-  const isAttachmentOnly = !editedMessage && attachments.length > 0 && text.trim() === '';
+  const canOmitText = editedMessage ? editedMessage.text === '' : attachments.length > 0;
+  const isAttachmentOnly = canOmitText && text.trim() === '';
 
   function setText(nextText: string): void {
-    if (editedMessage) return setEdit({ target, text: nextText });
+    if (edit) return setLastEdit({ ...edit, text: nextText });
     setDraftText(nextText);
     emitTyping(nextText);
   }
@@ -81,13 +106,20 @@ export function useMessageEditor(
     setAttachments(nextAttachments);
   }
 
-  async function saveEdit(message: ChatMessage): Promise<void> {
+  async function saveEdit({ target: { message }, mark }: Edit): Promise<void> {
     if (!message.pending) {
-      if (text === message.text) return onClearTarget();
-      return changeMessage.mutate({ type: 'edit', message, text }, { onSuccess: onClearTarget });
+      const changes = {
+        ...(isValid && text !== message.text && { text }),
+        ...toSpoilerEdit(getSpoilerMark(message), mark),
+      };
+      if (Object.keys(changes).length === 0) return onClearTarget();
+      return changeMessage.mutate(
+        { type: 'edit', message, edit: changes },
+        { onSuccess: onClearTarget },
+      );
     }
     await outbox
-      .editEntry('sendMessage', message.id, payload => ({ ...payload, text }))
+      .editEntry('sendMessage', message.id, payload => ({ ...payload, text, spoilerMark: mark }))
       .then(onClearTarget, showError);
   }
 
@@ -129,10 +161,7 @@ export function useMessageEditor(
     setAttachments: changeAttachments,
     spoiler,
     errorMessage,
-    canSubmit:
-      (isValid || isAttachmentOnly) &&
-      !changeMessage.isPending &&
-      (!!editedMessage || !spoiler.errorMessage),
-    submitMessage: () => (editedMessage ? saveEdit(editedMessage) : sendDraft()),
+    canSubmit: (isValid || isAttachmentOnly) && !changeMessage.isPending && !spoiler.errorMessage,
+    submitMessage: () => (edit ? saveEdit(edit) : sendDraft()),
   };
 }

@@ -1,7 +1,12 @@
 import { normalizeText, type BookSummary } from '@derkenar/contract';
 import { useCallback, useState, type RefObject } from 'react';
 import type { TextInput } from 'react-native';
-import type { SpoilerMark } from '../../services/spoilerMark';
+import {
+  getSpoilerMark,
+  isSameMark,
+  toSpoilerEdit,
+  type SpoilerMark,
+} from '../../services/spoilerMark';
 import { useDiscardGuard } from '../composer/useDiscardGuard';
 import { useErrorToast } from '../network/useErrorToast';
 import { useDraftPause } from '../outbox/useDraftActions';
@@ -13,7 +18,6 @@ export interface CommentEditor {
   text: string;
   setText: (text: string) => void;
   replyTarget: ThreadComment | null;
-  /** The mark of the new comment. An edit keeps its comment's mark. */
   spoiler: SpoilerControl;
   isEditing: boolean;
   isSubmitting: boolean;
@@ -29,6 +33,12 @@ interface NewComment {
   replyTo: ThreadComment | null;
 }
 
+interface Edit {
+  comment: ThreadComment;
+  text: string;
+  mark: SpoilerMark | null;
+}
+
 const EMPTY_COMMENT: NewComment = { text: '', replyTo: null };
 
 /** Threads are one level deep, so an answer to a reply names the reader that it addresses. */
@@ -40,11 +50,15 @@ function hasTypedText({ text, replyTo }: NewComment): boolean {
   return text.trim() !== '' && text !== getReplyPrefix(replyTo);
 }
 
+function hasChanges({ comment, text, mark }: Edit): boolean {
+  return text !== comment.text || !isSameMark(mark, getSpoilerMark(comment));
+}
+
 function setReplyTarget(comment: NewComment, replyTo: ThreadComment | null): NewComment {
   return { replyTo, text: hasTypedText(comment) ? comment.text : getReplyPrefix(replyTo) };
 }
 
-/** The state of the comment input. A new comment and each edit keep their own text. */
+/** The state of the comment input. A new comment and each edit keep their own text and mark. */
 export function useCommentEditor(
   postId: string,
   book: BookSummary | null,
@@ -55,19 +69,21 @@ export function useCommentEditor(
   const { mutateAsync: editComment } = useEditCommentMutation();
   const [newComment, setNewComment] = useState(EMPTY_COMMENT);
   // The first edit is in the input. Starting another suspends it until that one ends.
-  const [edits, setEdits] = useState<{ comment: ThreadComment; text: string }[]>([]);
+  const [edits, setEdits] = useState<Edit[]>([]);
   const [isSubmitting, setIsSubmitting] = useState(false);
   const [spoilerMark, setSpoilerMark] = useState<SpoilerMark | null>(null);
-  const spoiler = useSpoilerControl(book, spoilerMark, setSpoilerMark);
   const [edit, ...suspendedEdits] = edits;
+  const spoiler = useSpoilerControl(book, edit ? edit.mark : spoilerMark, mark =>
+    edit ? setEdits([{ ...edit, mark }, ...suspendedEdits]) : setSpoilerMark(mark),
+  );
   const { text } = edit ?? newComment;
 
   useDraftPause(edit?.comment.draft?.entryId);
-  useDiscardGuard(hasTypedText(newComment) || edits.some(item => item.text !== item.comment.text));
+  useDiscardGuard(hasTypedText(newComment) || edits.some(hasChanges));
 
   const startReply = useCallback(
     (comment: ThreadComment) => {
-      setEdits(current => current.filter(item => item.text !== item.comment.text));
+      setEdits(current => current.filter(hasChanges));
       setNewComment(current => setReplyTarget(current, comment));
       inputRef.current?.focus();
     },
@@ -77,19 +93,29 @@ export function useCommentEditor(
   const startEdit = useCallback(
     (comment: ThreadComment) => {
       setEdits(current => [
-        current.find(item => item.comment.id === comment.id) ?? { comment, text: comment.text },
-        ...current.filter(
-          item => item.comment.id !== comment.id && item.text !== item.comment.text,
-        ),
+        current.find(item => item.comment.id === comment.id) ?? {
+          comment,
+          text: comment.text,
+          mark: getSpoilerMark(comment),
+        },
+        ...current.filter(item => item.comment.id !== comment.id && hasChanges(item)),
       ]);
       inputRef.current?.focus();
     },
     [inputRef],
   );
 
-  async function saveEdit({ id: commentId, draft, text: oldText }: ThreadComment): Promise<void> {
-    if (draft) await submitComment({ postId, text }, draft.entryId);
-    else if (text !== oldText) await editComment({ commentId, text: normalizeText(text) });
+  async function saveEdit(savedEdit: Edit): Promise<void> {
+    const { comment, mark } = savedEdit;
+    if (comment.draft) {
+      await submitComment({ postId, text, spoilerMark: mark }, comment.draft.entryId);
+    } else if (hasChanges(savedEdit)) {
+      await editComment({
+        commentId: comment.id,
+        text: normalizeText(text),
+        ...toSpoilerEdit(getSpoilerMark(comment), mark),
+      });
+    }
     setEdits(current => current.filter(item => item !== edit));
   }
 
@@ -103,7 +129,7 @@ export function useCommentEditor(
   async function submitText(): Promise<void> {
     setIsSubmitting(true);
     try {
-      await (edit ? saveEdit(edit.comment) : queueComment());
+      await (edit ? saveEdit(edit) : queueComment());
     } catch (error) {
       // The edit mutation shows its own failure.
       if (!edit || edit.comment.draft) showError(error);

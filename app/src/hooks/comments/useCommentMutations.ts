@@ -1,4 +1,4 @@
-import { commentRoutes, type Comment } from '@derkenar/contract';
+import { commentRoutes, type Comment, type CommentEdit } from '@derkenar/contract';
 import { useMutation } from '@tanstack/react-query';
 import { useCallback } from 'react';
 import { useAccount } from '../../context/AccountContext';
@@ -18,7 +18,7 @@ interface CommentDraft {
 }
 
 /**
- * Returns a function that queues a comment, or with `entryId` replaces a draft's text. It resolves
+ * Returns a function that queues a comment, or with `entryId` replaces a draft's text and mark. It resolves
  * once the comment is stored on the device. If it rejects, keep the text and show the error.
  */
 export function useSubmitComment(): (draft: CommentDraft, entryId?: string) => Promise<void> {
@@ -26,7 +26,8 @@ export function useSubmitComment(): (draft: CommentDraft, entryId?: string) => P
   return useCallback(
     async ({ postId, text, replyTo, spoilerMark }, entryId) => {
       const parentId = replyTo?.parentId ?? replyTo?.id ?? null;
-      if (entryId) await outbox.editEntry('createComment', entryId, old => ({ ...old, text }));
+      if (entryId)
+        await outbox.editEntry('createComment', entryId, old => ({ ...old, text, spoilerMark }));
       else await outbox.addEntry('createComment', { postId, parentId, text, spoilerMark });
     },
     [outbox],
@@ -40,11 +41,11 @@ function patchComment(commentId: string, fields: Partial<Comment>): CacheUpdate[
 }
 
 /** Edits a published comment. Await `mutateAsync` to keep the text on screen if it fails. */
-export function useEditCommentMutation(): Mutation<{ commentId: string; text: string }, Comment> {
+export function useEditCommentMutation(): Mutation<CommentEdit & { commentId: string }, Comment> {
   return useOptimisticMutation({
     scope: 'comments',
-    send: ({ commentId, text }, apiClient) =>
-      apiClient.call(commentRoutes.editComment, { params: { id: commentId }, body: { text } }),
+    send: ({ commentId, ...body }, apiClient) =>
+      apiClient.call(commentRoutes.editComment, { params: { id: commentId }, body }),
     getOptimisticUpdates: ({ commentId, text }) => patchComment(commentId, { text }),
     getResultUpdates: comment => patchComment(comment.id, comment),
   });

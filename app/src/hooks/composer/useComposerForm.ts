@@ -6,7 +6,7 @@ import { useTranslation } from 'react-i18next';
 import { useAccount } from '../../context/AccountContext';
 import { findPostRefusal } from '../../services/api/findPostRefusal';
 import type { PostDraft } from '../../services/drafts/postDraft';
-import { toSpoilerInput } from '../../services/spoilerMark';
+import { toSpoilerEdit } from '../../services/spoilerMark';
 import { useDraftAutosave } from '../drafts/useDraftAutosave';
 import { useErrorToast } from '../network/useErrorToast';
 import { useIsOffline } from '../network/useIsOffline';
@@ -60,13 +60,11 @@ export function useComposerForm(
     onSubmit: async draft => {
       try {
         if (postId) {
-          // An unchanged mark is omitted, so that it keeps its edition.
-          const isSameMark = draft.spoilerMark?.page === initialDraft.spoilerMark?.page;
           await editPost({
             postId,
             text: normalizeText(draft.text),
             quotation: draft.quotation ?? undefined,
-            ...(!isSameMark && { isSpoiler: false, ...toSpoilerInput(draft.spoilerMark) }),
+            ...toSpoilerEdit(initialDraft.spoilerMark, draft.spoilerMark),
           });
         } else {
           const message = isOffline ? undefined : await findRefusal(draft);

@@ -4,6 +4,7 @@ import { useAccount } from '../../context/AccountContext';
 import type { RootStackParamList } from '../../navigation/types';
 import { isNotFoundError } from '../../services/api/errors';
 import { EMPTY_QUOTATION, type PostDraft } from '../../services/drafts/postDraft';
+import { getSpoilerMark } from '../../services/spoilerMark';
 import { useBookQuery } from '../books/useBookQueries';
 import { useClubQuery } from '../clubs/useClubQueries';
 import { usePendingPosts } from '../posts/usePendingPosts';
@@ -75,7 +76,7 @@ export function useInitialDraft({
       rating: post.rating,
       club: post.club,
       quotation: post.quotation,
-      spoilerMark: post.spoiler && { page: post.spoiler.page },
+      spoilerMark: getSpoilerMark(post),
     };
   }
 

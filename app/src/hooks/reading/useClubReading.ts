@@ -36,7 +36,7 @@ function getPastBooksKey(clubId: string): QueryKey {
   return [...clubKeys.restricted(clubId), 'pastBooks'];
 }
 
-export function usePastClubBooksQuery(clubId: string): PagedQuery<PastClubBook> {
+export function usePastClubBooksQuery(clubId: string, enabled = true): PagedQuery<PastClubBook> {
   const { apiClient } = useAccount();
   return usePagedQuery({
     queryKey: getPastBooksKey(clubId),
@@ -47,6 +47,7 @@ export function usePastClubBooksQuery(clubId: string): PagedQuery<PastClubBook> 
         options,
       ),
     staleTime: 0,
+    enabled,
   });
 }
 

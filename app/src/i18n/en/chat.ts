@@ -124,7 +124,7 @@ export const chat: typeof turkish = {
     promptTitle: 'Looking for a message?',
     promptMessage: 'Type a word that you remember from it.',
     emptyTitle: 'No messages found',
-    emptyMessage: 'Try another word.',
+    emptyMessage: 'Try another word. Spoilers that you have not reached are not searched.',
   },
   share: {
     title: 'Send in a chat',

@@ -124,7 +124,7 @@ export const chat = {
     promptTitle: 'Bir mesaj mı arıyorsun?',
     promptMessage: 'Mesajdan hatırladığın bir sözcüğü yaz.',
     emptyTitle: 'Mesaj bulunamadı',
-    emptyMessage: 'Başka bir sözcükle yeniden dene.',
+    emptyMessage: 'Başka bir sözcükle yeniden dene. Sana henüz açılmayan sürprizbozanlar aranmaz.',
   },
   share: {
     title: 'Sohbette gönder',

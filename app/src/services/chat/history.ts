@@ -22,20 +22,10 @@ export function hasContent(message: Message): boolean {
   return message.status === 'visible' && !message.isBlocked;
 }
 
-/** Like the server's, the quote of a marked message has no text. */
 export function createQuote(message: Message): Quote | null {
   if (!hasContent(message)) return null;
-  const { id, senderId, sender, text, attachment, isSpoiler, status, sentAt } = message;
-  return {
-    id,
-    senderId,
-    sender,
-    text: isSpoiler ? '' : text,
-    attachment,
-    isSpoiler,
-    status,
-    sentAt,
-  };
+  const { id, senderId, sender, text, attachment, isSpoiler, spoiler, status, sentAt } = message;
+  return { id, senderId, sender, text, attachment, isSpoiler, spoiler, status, sentAt };
 }
 
 function isInRange({ messages, hasOlder, hasNewer }: History, id: string): boolean {

@@ -1,5 +1,11 @@
 // Spoiler marks on posts, comments and messages, and the progress that they are compared with.
-import type { SpoilerFields, SpoilerInput, WorkProgress } from '@derkenar/contract';
+import {
+  getSpoilerView,
+  type Spoiler,
+  type SpoilerFields,
+  type SpoilerInput,
+  type WorkProgress,
+} from '@derkenar/contract';
 import { sql, type Expression } from 'kysely';
 import { jsonBuildObject } from 'kysely/helpers/postgres';
 import type { Executor } from '../../core/database';
@@ -34,6 +40,25 @@ export const findWorkProgress = defineOptionalRowQuery(
       .orderBy('shelf_items.updated_at', 'desc')
       .limit(1),
 );
+
+/** Returns a function that tells whether a mark is masked for `viewer`. It reads each work's progress once. */
+export function createMaskCheck(
+  executor: Executor,
+  viewer: Viewer,
+): (spoiler: Spoiler) => Promise<boolean> {
+  const progressByWorkId = new Map<string | null, WorkProgress | undefined>();
+  return async spoiler => {
+    const { workId } = spoiler;
+    if (workId && !progressByWorkId.has(workId))
+      progressByWorkId.set(workId, await findWorkProgress(executor, { userId: viewer.id, workId }));
+    return getSpoilerView(spoiler, progressByWorkId.get(workId) ?? null).isMasked;
+  };
+}
+
+/** An edit that names neither field keeps the stored mark, and with it the mark's edition. */
+export function hasSpoilerInput({ isSpoiler, spoilerPage }: SpoilerInput): boolean {
+  return isSpoiler !== undefined || spoilerPage !== undefined;
+}
 
 export interface SpoilerMark {
   isSpoiler: boolean;

@@ -1,4 +1,4 @@
-import type { Message } from '@derkenar/contract';
+import type { Message, MessageEdit } from '@derkenar/contract';
 import type { ServerContext } from '../../core/context';
 import type { Transaction } from '../../core/database';
 import { RequestError, requireFound } from '../../core/errors';
@@ -6,6 +6,7 @@ import type { Viewer } from '../../core/session';
 import { assertCanDelete, assertIsAuthor } from '../../policy/authorization';
 import { assertCanPin, assertCanReact, assertCanWrite } from '../../policy/chatAuthorization';
 import { createTextValidator } from '../../policy/textValidation';
+import { hasSpoilerInput, resolveSpoilerMark } from '../books/spoilers';
 import { announceClubChange } from '../clubs/access';
 import { discardPhotos } from '../media/attachments';
 import { lockConversation, type ConversationAccess } from './access';
@@ -16,11 +17,13 @@ import { notifyMentionedMembers } from './notifications';
 import {
   advanceMessageSequence,
   deleteReaction,
+  findClubBookAt,
   findOwnMessage,
   markMessageDeleted,
   reserveMessageKey,
   updateMessageHidden,
   updateMessagePin,
+  updateMessageSpoiler,
   updateMessageText,
   upsertReaction,
 } from './queries';
@@ -82,7 +85,7 @@ export function editMessage(
   context: ServerContext,
   viewer: Viewer,
   messageId: string,
-  input: { text: string },
+  input: MessageEdit,
 ): Promise<Message> {
   return changeMessage(context, viewer, messageId, async (transaction, message, access) => {
     assertHasContent(message);
@@ -90,6 +93,14 @@ export function editMessage(
     assertCanWrite(viewer, access);
     // A poll's message holds its question, which a report must find unchanged.
     if (message.pollId) throw new RequestError('forbidden');
+    if (hasSpoilerInput(input)) {
+      const bookId =
+        message.spoiler?.bookId ??
+        (message.sharedBook ?? (await findClubBookAt(transaction, message)))?.id;
+      const mark = await resolveSpoilerMark(transaction, viewer, input, bookId);
+      await updateMessageSpoiler(transaction, { messageId, ...mark });
+    }
+    if (input.text === undefined) return;
     const text = await createTextValidator(context, transaction, message.sharedBook?.id).validate(
       input.text,
       'message',

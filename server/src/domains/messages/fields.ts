@@ -1,4 +1,4 @@
-import type { Message, MessagePreview } from '@derkenar/contract';
+import type { Channel, Message, MessagePreview } from '@derkenar/contract';
 import { sql, type Expression, type RawBuilder } from 'kysely';
 import { jsonBuildObject } from 'kysely/helpers/postgres';
 import type { Fields } from '../../core/query';
@@ -31,14 +31,15 @@ export function getPreviewContentFields(
   };
 }
 
-/** The preview of the newest readable message, aliased `quoted`, that meets `condition`. */
-export function selectMessagePreview(
+/** Selects `fields` and the sender of the newest readable message, aliased `quoted`, that meets `condition`. */
+function selectWithSender<Content>(
   viewerId: IdExpression,
   condition: Condition,
-): RawBuilder<Message['replyTo']> {
+  fields: Fields<Content>,
+): RawBuilder<(Content & Pick<Message, 'senderId' | 'sender'>) | null> {
   const { authorId, author } = getAuthorFields('quoted_sender');
   return sql`(
-    select ${jsonBuildObject({ ...getPreviewContentFields('quoted'), senderId: authorId, sender: author })}
+    select ${jsonBuildObject({ ...fields, senderId: authorId, sender: author })}
     from (
       select * from messages as quoted
       where ${condition} and ${isMessageContentVisible(viewerId, 'quoted')}
@@ -46,6 +47,25 @@ export function selectMessagePreview(
     ) as quoted
     join users as quoted_sender on quoted_sender.id = quoted.sender_id
   )`;
+}
+
+/** The preview of the newest readable message, aliased `quoted`, that meets `condition`. */
+export function selectMessagePreview(
+  viewerId: IdExpression,
+  condition: Condition,
+): RawBuilder<Channel['lastMessage']> {
+  return selectWithSender(viewerId, condition, getPreviewContentFields('quoted'));
+}
+
+function selectQuote(
+  viewerId: IdExpression,
+  messageId: IdExpression,
+): RawBuilder<Message['replyTo']> {
+  return selectWithSender(viewerId, sql`quoted.id = ${messageId}`, {
+    ...getPreviewContentFields('quoted'),
+    text: sql<string>`left(quoted.text, ${PREVIEW_LENGTH})`,
+    spoiler: getSpoilerFields('quoted').spoiler,
+  });
 }
 
 interface MessageScope {
@@ -77,7 +97,7 @@ export function getMessageFields({
     sharedBook: selectBookSummary(sql`messages.shared_book_id`),
     replyToId: sql`messages.reply_to_id`,
     replyTo: sql`case when messages.reply_to_id > ${clearedId}
-      then ${selectMessagePreview(viewerId, sql`quoted.id = messages.reply_to_id`)} end`,
+      then ${selectQuote(viewerId, sql`messages.reply_to_id`)} end`,
     reactions: sql`to_json(array(
       select json_build_object('emoji', emoji, 'count', count(*), 'isOwn', bool_or(user_id = ${viewerId}))
       from message_reactions

@@ -124,6 +124,18 @@ export const updateMessageText = defineQuery(
       .where('text', '<>', text),
 );
 
+export const updateMessageSpoiler = defineQuery(
+  (params: Params<SpoilerMark & { messageId: string }>) =>
+    db.updateTable('messages').set(getSpoilerColumns(params)).where('id', '=', params.messageId),
+);
+
+/** The book that was the club's current one at `sentAt`. */
+export const findClubBookAt = defineOptionalRowQuery(
+  ({ clubId, sentAt }: Params<{ clubId: string | null; sentAt: string }>) => sql<{ id: string }>`
+    select book_id as id from club_books
+    where club_id = ${clubId} and started_at <= ${sentAt} and (finished_at <= ${sentAt}) is not true`,
+);
+
 export const updateMessagePin = defineQuery(
   ({ messageId, isPinned }: Params<{ messageId: string; isPinned: boolean }>) =>
     db.updateTable('messages').set({ is_pinned: isPinned }).where('id', '=', messageId),

@@ -14,7 +14,7 @@ import {
 import { requirePostAccess } from '../../policy/postAccess';
 import { createTextValidator, type TextValidator } from '../../policy/textValidation';
 import { assertPageInBook, requireBook } from '../books/lookup';
-import { resolveSpoilerMark } from '../books/spoilers';
+import { hasSpoilerInput, resolveSpoilerMark } from '../books/spoilers';
 import { getClubState } from '../clubs/access';
 import { attachPhotos, discardPhotos } from '../media/attachments';
 import { enqueueNotifications } from '../notifications/enqueue';
@@ -164,7 +164,7 @@ export function editPost(
         texts.quotationPage,
         'quotation.page',
       );
-    if (input.isSpoiler !== undefined || input.spoilerPage !== undefined) {
+    if (hasSpoilerInput(input)) {
       await updatePostSpoiler(transaction, {
         postId,
         ...(await resolveSpoilerMark(transaction, viewer, input, post.bookId)),

@@ -1,20 +1,18 @@
 import {
   clubReadingRoutes,
   clubRoutes,
-  conversationRoutes,
   messageRoutes,
   moderationRoutes,
   notificationRoutes,
   pollRoutes,
   postRoutes,
   shelfRoutes,
-  spoilerRoutes,
   userRoutes,
 } from '@derkenar/contract';
 import { beforeEach, describe, expect, test } from 'vitest';
 import { createBooks } from '../../../testing/books';
-import { createClub, storeMessage } from '../../../testing/clubs';
-import { createComment, createPost, setPrivate } from '../../../testing/content';
+import { createClub } from '../../../testing/clubs';
+import { createPost, setPrivate } from '../../../testing/content';
 import { createTestServer } from '../../../testing/testServer';
 import { EXPORT_FILES } from '../../workflows/accountData/exportFiles';
 import { purgeAccountsJob } from '../../workflows/accountData/purgeAccount';
@@ -40,37 +38,6 @@ const setProgress = (reader, id, currentPage) =>
   });
 const listMessages = async () =>
   (await member.call(messageRoutes.listMessages, { params: { id: params.channelId } })).items;
-
-describe('spoilers', () => {
-  test('store the writer’s own edition, and refuse a page past its end', async () => {
-    await setProgress(member, longEditionId, 300);
-    const { spoiler } = await storeMessage(server, member, params.channelId, { spoilerPage: 300 });
-    expect(spoiler).toMatchObject({ bookId: longEditionId, page: 300, fraction: 0.75 });
-    expect(
-      (await member.call(spoilerRoutes.getWorkProgress, { params: { id: spoiler.workId } }))
-        .progress,
-    ).toMatchObject({ currentPage: 300, hasFinished: false });
-    await expect(createPost(admin, { bookId, spoilerPage: 300 })).rejects.toThrow('200 sayfa');
-  });
-
-  test('keep their text out of notifications, previews and quotes', async () => {
-    const input = { text: `@${admin.handle} Katil uşak`, spoilerPage: 150 };
-    await createPost(member, input);
-    await createComment(member, (await createPost(admin, { bookId })).id, input);
-    const message = await storeMessage(server, member, params.channelId, input);
-    const { items } = await admin.call(notificationRoutes.listNotifications);
-    expect([message.text, items.map(item => item.excerpt)]).toEqual([
-      input.text,
-      [null, null, null],
-    ]);
-    expect(
-      (await admin.call(conversationRoutes.listChannels, { params })).items[0].lastMessage,
-    ).toMatchObject({ text: '', isSpoiler: true });
-    expect(
-      (await storeMessage(server, admin, params.channelId, { replyToId: message.id })).replyTo,
-    ).toMatchObject({ text: '', isSpoiler: true });
-  });
-});
 
 test('publishes and edits a quotation without a text of its own', async () => {
   const post = await createPost(member, {

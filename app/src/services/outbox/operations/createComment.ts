@@ -2,7 +2,7 @@ import { commentRoutes, commentTextSchema } from '@derkenar/contract';
 import { z } from 'zod';
 import { insertComment, updateComments } from '../../cache/commentCache';
 import { postKeys, updateCommentCount, updatePost } from '../../cache/postCache';
-import { spoilerMarkSchema, toSpoilerInput } from '../../spoilerMark';
+import { isSameMark, spoilerMarkSchema, toSpoilerInput } from '../../spoilerMark';
 import { defineOperation } from '../operation';
 
 export const createComment = defineOperation({
@@ -28,7 +28,7 @@ export const createComment = defineOperation({
     });
   },
   draft: {
-    canAmend: () => true,
+    canAmend: (oldPayload, { spoilerMark }) => isSameMark(oldPayload.spoilerMark, spoilerMark),
     removeStoredCopy: key =>
       updateComments(comment => (comment.idempotencyKey === key ? null : comment)),
     retract: (idempotencyKey, { postId }, apiClient) =>

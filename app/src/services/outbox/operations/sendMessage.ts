@@ -1,14 +1,17 @@
 import { clientEvents, messageInputSchema, messageRoutes, messageSchema } from '@derkenar/contract';
 import { z } from 'zod';
 import { chatKeys, receiveMessage, removeSentMessage } from '../../cache/chatCache';
-import { spoilerMarkSchema, toSpoilerInput } from '../../spoilerMark';
+import { isSameMark, spoilerMarkSchema, toSpoilerInput } from '../../spoilerMark';
 import { defineOperation } from '../operation';
 import { queuedPhotosSchema, sendWithPhotos } from './queuedPhotos';
 
-// An entry that was stored before spoiler marks has no `isSpoiler`.
+// An entry that an earlier app version stored can lack `isSpoiler` and `spoiler`.
 const quoteSchema = messageSchema.shape.replyTo
   .unwrap()
-  .extend({ isSpoiler: z.boolean().default(false) });
+  .extend({
+    isSpoiler: z.boolean().default(false),
+    spoiler: messageSchema.shape.spoiler.default(null),
+  });
 
 export const sendMessage = defineOperation({
   payloadSchema: messageSchema
@@ -42,7 +45,8 @@ export const sendMessage = defineOperation({
     });
   },
   draft: {
-    canAmend: (_oldPayload, { text }) => text !== '',
+    canAmend: (oldPayload, { text, spoilerMark }) =>
+      text !== '' && isSameMark(oldPayload.spoilerMark, spoilerMark),
     removeStoredCopy: removeSentMessage,
     retract: (idempotencyKey, _payload, apiClient) =>
       apiClient.call(messageRoutes.retractMessage, { body: { idempotencyKey } }),

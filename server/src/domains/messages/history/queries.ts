@@ -70,7 +70,7 @@ export const selectPinnedMessages = defineHistoryQuery<{ beforeId: string }>(
     sql`messages.is_pinned and messages.id < ${beforeId} and ${isMessageContentVisible(viewerId, 'messages')}`,
 );
 
-interface SearchValues {
+export interface SearchValues {
   beforeId: string;
   prefixQuery: string;
 }

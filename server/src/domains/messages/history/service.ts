@@ -10,6 +10,7 @@ import type { Executor } from '../../../core/database';
 import { requireFound } from '../../../core/errors';
 import { MAX_ID } from '../../../core/pagination';
 import type { Viewer } from '../../../core/session';
+import { createMaskCheck } from '../../books/spoilers';
 import { getConversationAccess, type ConversationAccess } from '../access';
 import { toMessage, type MessageRow } from '../fields';
 import { buildMessageQuery } from '../searchVector';
@@ -23,6 +24,7 @@ import {
   selectPinnedMessages,
   selectRecentMatches,
   type HistoryScope,
+  type SearchValues,
 } from './queries';
 
 async function getScope(
@@ -114,6 +116,17 @@ export async function listPinnedMessages(
 }
 
 /** A common word fills the page from recent messages, and a rare one is quick through the index. */
+async function findMatches(
+  executor: Executor,
+  values: HistoryScope & SearchValues,
+): Promise<MessageRow[]> {
+  const recentRows = await selectRecentMatches(executor, values);
+  return recentRows.length > MESSAGE_PAGE_SIZE
+    ? recentRows
+    : selectIndexedMatches(executor, values);
+}
+
+/** Skips the messages that are masked for `viewer`, so that neither the items nor the cursor reveal a match. */
 export async function searchMessages(
   { database }: ServerContext,
   viewer: Viewer,
@@ -123,11 +136,16 @@ export async function searchMessages(
   const scope = await getScope(database, viewer, conversationId);
   const prefixQuery = buildMessageQuery(conversationId, q);
   if (!prefixQuery) return createMessagePage([]);
-  const values = { ...scope, prefixQuery, beforeId: cursor || MAX_ID };
-  const recentRows = await selectRecentMatches(database, values);
-  return createMessagePage(
-    recentRows.length > MESSAGE_PAGE_SIZE
-      ? recentRows
-      : await selectIndexedMatches(database, values),
-  );
+  const isMasked = createMaskCheck(database, viewer);
+  const matches: MessageRow[] = [];
+  let beforeId: string | undefined = cursor || MAX_ID;
+  while (beforeId && matches.length <= MESSAGE_PAGE_SIZE) {
+    const rows = await findMatches(database, { ...scope, prefixQuery, beforeId });
+    for (const row of rows) {
+      if (!row.spoiler || row.senderId === viewer.id || !(await isMasked(row.spoiler)))
+        matches.push(row);
+    }
+    beforeId = rows[MESSAGE_PAGE_SIZE]?.id;
+  }
+  return createMessagePage(matches);
 }

@@ -117,6 +117,11 @@ export const updateCommentText = defineOptionalRowQuery(
       .returning('id'),
 );
 
+export const updateCommentSpoiler = defineQuery(
+  (params: Params<SpoilerMark & { commentId: string }>) =>
+    db.updateTable('comments').set(getSpoilerColumns(params)).where('id', '=', params.commentId),
+);
+
 /** Only visible comments are counted. A deleted one keeps its row, for its replies and its key. */
 const updateCommentStatus = defineQuery(
   ({ id, status }: Params<{ id: string; status: Comment['status'] }>) => sql`

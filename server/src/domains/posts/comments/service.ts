@@ -1,6 +1,7 @@
 import {
   idSchema,
   type Comment,
+  type CommentEdit,
   type CommentInput,
   type NotificationType,
   type Page,
@@ -15,7 +16,7 @@ import type { Viewer } from '../../../core/session';
 import { assertCanComment, assertCanDelete, assertIsAuthor } from '../../../policy/authorization';
 import { requirePostAccess, requireVisiblePost, type PostAccess } from '../../../policy/postAccess';
 import { createTextValidator } from '../../../policy/textValidation';
-import { resolveSpoilerMark } from '../../books/spoilers';
+import { hasSpoilerInput, resolveSpoilerMark } from '../../books/spoilers';
 import { enqueueNotifications } from '../../notifications/enqueue';
 import { findMentionedUserIds } from '../../users/mentions';
 import {
@@ -25,6 +26,7 @@ import {
   markCommentDeleted,
   reserveCommentKey,
   selectCommentPage,
+  updateCommentSpoiler,
   updateCommentText,
 } from './queries';
 
@@ -145,7 +147,7 @@ export function editComment(
   context: ServerContext,
   viewer: Viewer,
   commentId: string,
-  input: { text: string },
+  input: CommentEdit,
 ): Promise<Comment> {
   return context.database.runTransaction(async transaction => {
     const comment = await requireComment(transaction, viewer, commentId);
@@ -154,6 +156,10 @@ export function editComment(
     const { validate, recordFlag } = createTextValidator(context, transaction, comment.post.bookId);
     const text = await validate(input.text, 'comment', 'text');
     await context.rateLimiter.consume(transaction, 'edits', viewer.id);
+    if (hasSpoilerInput(input)) {
+      const mark = await resolveSpoilerMark(transaction, viewer, input, comment.post.bookId);
+      await updateCommentSpoiler(transaction, { commentId, ...mark });
+    }
     if (await updateCommentText(transaction, { commentId, text })) {
       await recordFlag({ targetType: 'comment', targetId: commentId });
       await notifyRecipients(

@@ -1,5 +1,9 @@
+import { CLUB_NAME_MIN_LENGTH, countCharacters, TEXT_LIMITS } from '@derkenar/contract';
 import { encodeCursor, MAX_ID } from '@derkenar/server/core/pagination';
 import fc from 'fast-check';
+
+export const SEED = Number(process.env.BAD_INPUT_SEED || 1);
+export const RUNS_PER_FIELD = Number(process.env.BAD_INPUT_RUNS || 12);
 
 // JSON.stringify cannot write these, so `serializeJson` substitutes them for their keys.
 const RAW_JSON = {
@@ -61,4 +65,18 @@ export function createCursorArbitrary(foreignIds: string[]) {
   return fc
     .oneof(id, key, { arbitrary: fc.tuple(key, id), weight: 4 }, fc.tuple(key, key, id))
     .map(encodeCursor);
+}
+
+/** Mixes `syntax`, the tokens of an output format, into text whose length suits every field. */
+export function createTextArbitrary(syntax: string[]) {
+  return fc
+    .string({ unit: fc.constantFrom(...syntax, '7', ' ', 'İş', '😀'), minLength: 2, maxLength: 8 })
+    .filter(text => {
+      const characterCount = countCharacters(text.replace(/\s+/g, ' '));
+      return (
+        /\d/.test(text) &&
+        characterCount >= CLUB_NAME_MIN_LENGTH &&
+        characterCount <= TEXT_LIMITS.displayName
+      );
+    });
 }

@@ -10,14 +10,13 @@ import { beforeEach, expect, test } from 'vitest';
 import {
   createBadValueArbitrary,
   createCursorArbitrary,
+  RUNS_PER_FIELD,
+  SEED,
   serializeJson,
   serializeUrlComponent,
 } from './arbitraries';
 import { listFieldPaths, replaceField } from './fieldPaths';
 import { createForeignData, PRIVATE_TEXT } from './foreignData';
-
-const SEED = Number(process.env.BAD_INPUT_SEED || 1);
-const RUNS_PER_FIELD = Number(process.env.BAD_INPUT_RUNS || 12);
 
 const rows = Object.values(
   import.meta.glob('../../server/testing/access/*Rows.ts', { eager: true, import: 'rows' }),

@@ -105,12 +105,13 @@ test(
   'pages beyond six tiles, and receives video only for those on screen',
   MEDIA_TEST_OPTIONS,
   async () => {
+    const markupName = `Defne "'><img src=a onerror=b()>&amp;<!--`;
     const names = [
       'Zeynep',
       'Mert Demir',
       'Selin Arslan',
       'Can Öz',
-      'Defne',
+      markupName,
       'Ilgın',
       'irem',
       'Ece Aydın',
@@ -136,6 +137,7 @@ test(
     await findTile(page, 'Selin').getByRole('img', { name: 'Söz istiyor' }).waitFor();
     await page.getByText('1 / 2').waitFor();
     expect(await page.locator('video').count()).toBe(6);
+    expect(await findTile(page, 'Defne').locator('bdi').textContent()).toBe(markupName);
 
     await page.getByRole('button', { name: 'Sonraki sayfa' }).click();
     await findTile(page, 'irem').waitFor();

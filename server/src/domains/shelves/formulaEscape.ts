@@ -1,11 +1,12 @@
 // A spreadsheet shows a cell as text after an apostrophe. Text that already has one gets a second,
-// so that unescaping gives back exactly what was escaped.
-const FORMULA_START = /^'*[=+\-@\t\r＝＋－＠]/;
+// so that unescaping gives back exactly what was escaped. Turkish Excel starts a new cell at each
+// semicolon, even between quotes, and drops the quotes that follow it.
+const FORMULA_START = /(?:^'*|(?<=;)['" ]*)[=+\-@\t\r＝＋－＠]/g;
 
 export function escapeFormula(text: string): string {
-  return FORMULA_START.test(text) ? `'${text}` : text;
+  return text.replace(FORMULA_START, start => `'${start}`);
 }
 
 export function unescapeFormula(cell: string): string {
-  return FORMULA_START.test(cell) ? cell.replace(/^'/, '') : cell;
+  return cell.replace(FORMULA_START, start => start.replace(/^'/, ''));
 }

@@ -1,4 +1,4 @@
-import { mkdtemp, rm } from 'node:fs/promises';
+import { mkdtemp, readdir, rm, stat } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import path from 'node:path';
 import { afterAll, beforeAll, expect, test } from 'vitest';
@@ -6,6 +6,7 @@ import { startScript } from '../support/npmScript';
 import { isDevelopmentSource, readSourceMaps } from './sourceMaps';
 
 const EXPORT_TIMEOUT_MS = 15 * 60 * 1000;
+const MAX_BYTECODE_BYTES = 7_500_000;
 const outputDirectory = await mkdtemp(path.join(tmpdir(), 'derkenar-export-'));
 
 beforeAll(async () => {
@@ -27,3 +28,14 @@ test.each(['ios', 'android'])('the %s bundle holds nothing from dev/ or test/', 
   expect(sourcePaths).toContain('contract/src/index.ts');
   expect(sourcePaths.filter(isDevelopmentSource)).toEqual([]);
 });
+
+// `export:app` makes no bytecode on Arm Linux, for which Hermes ships no compiler.
+test.skipIf(process.platform === 'linux' && process.arch === 'arm64').each(['ios', 'android'])(
+  'the %s bytecode is within MAX_BYTECODE_BYTES',
+  async platform => {
+    const directory = path.join(outputDirectory, '_expo/static/js', platform);
+    const fileName = (await readdir(directory)).find(name => name.endsWith('.hbc'))!;
+    const { size } = await stat(path.join(directory, fileName));
+    expect(size).toBeLessThanOrEqual(MAX_BYTECODE_BYTES);
+  },
+);

@@ -13,7 +13,7 @@ export default {
       ignoreDependencies: ['sharp', '@expo-google-fonts/playfair-display'],
     },
     contract: { entry: [TEST_FILES] },
-    server: { entry: ['src/commands/*.ts', TEST_FILES] },
+    server: { entry: ['src/commands/*.ts', 'testing/registerTsx.js', TEST_FILES] },
     // style.css imports the fonts.
     meeting: {
       entry: ['src/main.ts', TEST_FILES],

@@ -4,6 +4,7 @@ const EAN_13 = /^\d{13}$/;
 const BOOK_PREFIX = /^(978|979[1-9])/;
 
 function stripIsbnFormatting(input: string): string {
+  if (EAN_13.test(input)) return input;
   return input
     .replace(/^\s*[iİı]sbn(-1[03](?=[\s:]))?\s*:?/i, '')
     .replace(/[\s\p{Pd}\p{Cf}]/gu, '')

@@ -1,4 +1,5 @@
 const SPACE = 0x20;
+const REMOVED = -1;
 // The end of Latin Extended-A, which holds the Turkish letters.
 const LATIN_CODE_COUNT = 0x180;
 // Keeps the call of `String.fromCharCode` within every engine's limit.
@@ -14,9 +15,10 @@ function foldText(text: string): string {
     .replace(/[^\p{L}\p{N}]+/gu, ' ');
 }
 
-/** By character code, the code that it folds to, or 0 unless it folds to exactly one. */
+/** By character code, the code that it folds to: `REMOVED` for none, and 0 for several. */
 const FOLDED_CODES = Array.from({ length: LATIN_CODE_COUNT }, (_value, code) => {
   const foldedText = foldText(String.fromCharCode(code));
+  if (!foldedText) return REMOVED;
   return foldedText.length === 1 ? foldedText.charCodeAt(0) : 0;
 });
 
@@ -27,6 +29,7 @@ function foldLatinText(text: string): string | undefined {
   for (let index = 0; index < text.length; index += 1) {
     const code = FOLDED_CODES[text.charCodeAt(index)];
     if (!code) return undefined;
+    if (code === REMOVED) continue;
     if (code !== SPACE || previousCode !== SPACE) codes.push(code);
     previousCode = code;
   }

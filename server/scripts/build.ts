@@ -8,6 +8,7 @@ await build({
     'src/main.ts',
     'src/mediaProcess.ts',
     'src/commands/importCatalog.ts',
+    'src/commands/importCatalogWorker.ts',
     'src/commands/grantModerator.ts',
     'src/commands/copyPhotos.ts',
     'src/commands/checkProhibitedTerms.ts',

@@ -2,7 +2,8 @@ import { mkdtemp, rm, writeFile } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import path from 'node:path';
 import { onTestFinished } from 'vitest';
-import { importRecords } from '../src/commands/catalog/importRecords';
+import { readBatches } from '../src/commands/catalog/batches';
+import { importBatches } from '../src/commands/catalog/importRecords';
 import type { BookValues } from '../src/commands/catalog/record';
 import type { TestServer } from './testServer';
 
@@ -20,7 +21,7 @@ export async function createBooks<Books extends BookInput[]>(
     ),
   }));
   const bookIds: string[] = [];
-  await importRecords(records, 'import', {
+  await importBatches(onRejection => readBatches(records, onRejection), 'import', {
     databaseUrl: server.context.config.databaseUrl,
     onBookSaved: bookId => bookIds.push(bookId),
     onRejection({ location, reason }) {

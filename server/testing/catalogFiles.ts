@@ -1,20 +1,18 @@
-import { readBatches } from '../src/commands/catalog/batches';
-import { selectReader } from '../src/commands/catalog/readers/selectReader';
-import type { BookValues, ReaderOptions, Rejection } from '../src/commands/catalog/record';
+import { readFileBatches, type FileOptions } from '../src/commands/catalog/fileBatches';
+import type { BookValues, Rejection } from '../src/commands/catalog/record';
 import { writeTemporaryFile } from './books';
 
 /** Reads and validates `content` as the import does. Only an Open Library dump needs `databaseUrl`. */
 export async function readCatalogFile(
   content: string | Buffer,
-  options: Partial<ReaderOptions & { databaseUrl: string }> = {},
+  options: Partial<FileOptions> = {},
   fileName?: string,
 ) {
   const filePath = await writeTemporaryFile(content, fileName);
-  const readerOptions = { filePath, databaseUrl: '', ...options };
-  const records = (await selectReader(readerOptions)).readRecords(readerOptions);
+  const fileOptions = { filePath, databaseUrl: '', ...options };
   const books: BookValues[] = [];
   const rejections: Rejection[] = [];
-  for await (const batch of readBatches(records, rejection => rejections.push(rejection))) {
+  for await (const batch of readFileBatches(fileOptions, rejection => rejections.push(rejection))) {
     books.push(...batch.map(record => record.values));
   }
   return { books, rejections };

@@ -1,6 +1,6 @@
+import path from 'node:path';
 import { parseArgs } from 'node:util';
 import cliProgress from 'cli-progress';
-import { createPhotoStorage } from '../adapters/photoStorage';
 import { readConfig, readDatabaseUrl } from '../core/config';
 import { OperatorError } from '../core/errors';
 import { runCommand } from '../core/runCommand';
@@ -8,6 +8,10 @@ import { importCatalog } from './catalog/importCatalog';
 import type { ImportSummary, PipelineOptions } from './catalog/importRecords';
 import { BOOK_FIELDS, type BookField, type ReaderOptions } from './catalog/record';
 import { openRejectionReport } from './catalog/rejectionReport';
+import { readBatchesInWorker } from './catalog/workerBatches';
+
+// The build keeps the worker's module beside this one.
+const WORKER_URL = new URL(`importCatalogWorker${path.extname(import.meta.url)}`, import.meta.url);
 
 const USAGE = `Usage: npm run catalog:import -- FILE [--encoding NAME] [--column HEADER=FIELD]... [--turkey-only]
        npm run catalog:import -- --covers DIRECTORY
@@ -72,9 +76,10 @@ async function runCoverImport(
   coverDirectory: string,
   options: PipelineOptions,
 ): Promise<ImportSummary> {
-  const photoStorage = createPhotoStorage(readConfig(process.env), process.env);
-  // Loaded here, so that an import of books holds no image library in memory.
+  // Loaded here, so that an import of books holds no storage or image library in memory.
+  const { createPhotoStorage } = await import('../adapters/photoStorage');
   const { importCovers } = await import('./catalog/importCovers');
+  const photoStorage = createPhotoStorage(readConfig(process.env), process.env);
   return importCovers({ ...options, coverDirectory, photoStorage });
 }
 
@@ -101,7 +106,7 @@ runCommand(async () => {
   };
   const importing = coverDirectory
     ? runCoverImport(coverDirectory, options)
-    : importCatalog(options);
+    : importCatalog(options, readBatchesInWorker.bind(null, WORKER_URL));
   const summary = await importing.finally(() => {
     progressBar.stop();
     report.close();

@@ -1,6 +1,7 @@
 import type pg from 'pg';
 import { appendValue } from '../../domains/books/multimap';
 import { findMatchingWork, mergeWorkDetails } from '../../domains/books/works/identity';
+import type { KeyedRecord } from './batches';
 import { copyRows } from './copyRows';
 import type { Edition } from './matchEditions';
 import {
@@ -17,23 +18,24 @@ function getTargetId(work: StoredWork): string {
 }
 
 /** Sets the `workId` of new editions, and stores their works. Returns the ids of the older ones. */
-export async function assignWorks(client: pg.Client, editions: Edition[]): Promise<string[]> {
-  const entries = editions.flatMap(({ book, records }) => {
-    const record = records.find(({ workKey }) => workKey) ?? records[0];
-    return record ? { book, record } : [];
-  });
+export async function assignWorks(client: pg.ClientBase, editions: Edition[]): Promise<string[]> {
+  if (editions.length === 0) return [];
+  const entries = editions.map(({ book, records }) => ({
+    book,
+    record: records.find(({ workKey }) => workKey) ?? (records[0] as KeyedRecord),
+  }));
   const worksByKey = new Map<string | null, StoredWork[]>();
-  const keys = entries.flatMap(({ record }) => record.workKey ?? []);
+  const keys = entries.map(({ record }) => record.workKey).filter(key => key !== null);
   for (const work of await selectWorksByKeys(client, { keys }))
     appendValue(worksByKey, work.matchKey, work);
 
   const booksByWork = new Map<StoredWork, StoredBook[]>();
   const changedWorks = new Set<StoredWork>();
   for (const { book, record } of entries) {
-    const { workKey, workIdentity } = record;
-    let work = findMatchingWork(workIdentity, worksByKey.get(workKey) ?? []);
+    const { workKey, workDetails } = record;
+    let work = findMatchingWork(workDetails, worksByKey.get(workKey) ?? []);
     if (work) {
-      const details = mergeWorkDetails(work, workIdentity);
+      const details = mergeWorkDetails(work, workDetails);
       const isChanged =
         details.givenNames !== work.givenNames || details.qualifier !== work.qualifier;
       if (work.id && isChanged) changedWorks.add(work);
@@ -43,8 +45,8 @@ export async function assignWorks(client: pg.Client, editions: Edition[]): Promi
         id: '',
         mergedIntoId: null,
         matchKey: workKey,
-        givenNames: workIdentity.givenNames,
-        qualifier: workIdentity.qualifier,
+        givenNames: workDetails.givenNames,
+        qualifier: workDetails.qualifier,
       };
       if (workKey) appendValue(worksByKey, workKey, work);
     }

@@ -1,5 +1,5 @@
 import { computeEditionKey, computeWorkKey } from '../../domains/books/keys';
-import { getWorkIdentity, type WorkIdentity } from '../../domains/books/works/identity';
+import { getWorkIdentity, type WorkDetails } from '../../domains/books/works/identity';
 import { InvalidRecordError, parseFields } from './parseFields';
 import type { BookValues, Rejection, SourceRecord } from './record';
 
@@ -10,20 +10,25 @@ export interface KeyedRecord {
   values: BookValues;
   editionKey: string;
   workKey: string | null;
-  workIdentity: WorkIdentity;
+  workDetails: WorkDetails;
 }
 
 function addKeys(values: BookValues): KeyedRecord {
   const workIdentity = getWorkIdentity(values);
-  const workKey = computeWorkKey(workIdentity);
-  return { values, editionKey: computeEditionKey(values), workKey, workIdentity };
+  const { givenNames, qualifier } = workIdentity;
+  return {
+    values,
+    editionKey: computeEditionKey(values),
+    workKey: computeWorkKey(workIdentity),
+    workDetails: { givenNames, qualifier },
+  };
 }
 
 function getTextLength({ title, subtitle, blurb, authors, translators }: BookValues): number {
-  return [title, subtitle, blurb, ...authors, ...translators].reduce(
-    (length, text) => length + (text?.length ?? 0),
-    0,
-  );
+  let length = title.length + (subtitle?.length ?? 0) + (blurb?.length ?? 0);
+  for (const name of authors) length += name.length;
+  for (const name of translators) length += name.length;
+  return length;
 }
 
 /** Validates `records` and groups the valid ones into batches of bounded size. */

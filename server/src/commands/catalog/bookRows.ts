@@ -1,6 +1,7 @@
 import { normalizeSearchText, type Book } from '@derkenar/contract';
 import type { Executor } from '../../core/database';
 import { truncateText } from '../../core/prefixSearch';
+import { appendValue } from '../../domains/books/multimap';
 import { buildSearchWords } from '../../domains/books/search/indexing';
 import type { CopyRow } from './copyRows';
 import { nameUpserts, type StoredBook } from './queries';
@@ -8,59 +9,73 @@ import { nameUpserts, type StoredBook } from './queries';
 // Keeps a key within PostgreSQL's limit for a btree entry.
 const MAX_NAME_KEY_LENGTH = 300;
 
-export interface BookRows {
+type IdsByName = Map<string | null, string | undefined>;
+
+export interface NameIds {
+  publisherIds: IdsByName;
+  contributorIds: IdsByName;
+}
+
+interface BookRows {
   bookRows: CopyRow<'books'>[];
   contributorRows: CopyRow<'book_contributors'>[];
 }
 
 /** Stores the `names` that `table` lacks, and returns the id of each name. */
-async function saveNames(
+async function upsertNames(
   executor: Executor,
   table: keyof typeof nameUpserts,
-  names: string[],
-): Promise<Map<string | null, string | undefined>> {
-  const entries = Array.from(
-    new Set(names),
-    name => [truncateText(normalizeSearchText(name) || name, MAX_NAME_KEY_LENGTH), name] as const,
-  );
-  const rows = await nameUpserts[table](executor, {
-    names: JSON.stringify(Array.from(new Map(entries), ([key, value]) => ({ key, value }))),
-  });
-  const idsByKey = new Map(rows.map(({ key, id }) => [key, id]));
-  return new Map(entries.map(([key, name]) => [name, idsByKey.get(key)]));
+  names: Set<string>,
+): Promise<IdsByName> {
+  const idsByName: IdsByName = new Map();
+  if (names.size === 0) return idsByName;
+  const namesByKey = new Map<string, string[]>();
+  for (const name of names)
+    appendValue(
+      namesByKey,
+      truncateText(normalizeSearchText(name) || name, MAX_NAME_KEY_LENGTH),
+      name,
+    );
+  const entries = [...namesByKey].map(([key, spellings]) => ({ key, value: spellings.at(-1) }));
+  for (const { key, id } of await nameUpserts[table](executor, { names: JSON.stringify(entries) }))
+    for (const name of namesByKey.get(key) ?? []) idsByName.set(name, id);
+  return idsByName;
 }
 
-/** Stores the publishers and contributors of `books`, and returns the rows that refer to them. */
-export async function prepareBookRows(
-  executor: Executor,
+/** Stores the publishers and contributors of `books`. */
+export async function saveNames(executor: Executor, books: StoredBook[]): Promise<NameIds> {
+  const publishers = new Set<string>();
+  const contributors = new Set<string>();
+  for (const { publisher, authors, translators } of books) {
+    if (publisher) publishers.add(publisher);
+    for (const name of authors) contributors.add(name);
+    for (const name of translators) contributors.add(name);
+  }
+  return {
+    publisherIds: await upsertNames(executor, 'publishers', publishers),
+    contributorIds: await upsertNames(executor, 'contributors', contributors),
+  };
+}
+
+export function buildBookRows(
   books: StoredBook[],
+  { publisherIds, contributorIds }: NameIds,
   source?: Book['source'],
-): Promise<BookRows> {
-  const publisherIds = await saveNames(
-    executor,
-    'publishers',
-    books.flatMap(book => book.publisher ?? []),
-  );
-  const contributorIds = await saveNames(
-    executor,
-    'contributors',
-    books.flatMap(book => [...book.authors, ...book.translators]),
-  );
+): BookRows {
   const contributorRows: CopyRow<'book_contributors'>[] = [];
-  for (const book of books) {
-    for (const [role, names] of [
-      ['author', book.authors],
-      ['translator', book.translators],
-    ] as const) {
-      names.forEach((name, position) =>
-        contributorRows.push({
-          book_id: book.id,
-          contributor_id: contributorIds.get(name),
-          position,
-          role,
-        }),
-      );
-    }
+  function addContributorRows(bookId: string, role: string, names: string[]): void {
+    names.forEach((name, position) =>
+      contributorRows.push({
+        book_id: bookId,
+        contributor_id: contributorIds.get(name),
+        position,
+        role,
+      }),
+    );
+  }
+  for (const { id, authors, translators } of books) {
+    addContributorRows(id, 'author', authors);
+    addContributorRows(id, 'translator', translators);
   }
   const bookRows = books.map(book => ({
     id: book.id,

@@ -10,8 +10,12 @@ const SPECIAL_CHARACTER = /[\\\t\n\r]/;
 const ESCAPES: Record<string, string> = { '\\': '\\\\', '\t': '\\t', '\n': '\\n', '\r': '\\r' };
 
 function encodeArray(items: string[]): string {
-  if (items.length === 0) return '{}';
-  return `{"${items.map(item => item.replace(/["\\]/g, '\\$&')).join('","')}"}`;
+  let list = '';
+  for (const item of items) {
+    const text = item.includes('"') || item.includes('\\') ? item.replace(/["\\]/g, '\\$&') : item;
+    list += list ? `,"${text}"` : `"${text}"`;
+  }
+  return `{${list}}`;
 }
 
 function encodeValue(value: CopyValue | undefined): string | number {
@@ -24,7 +28,7 @@ function encodeValue(value: CopyValue | undefined): string | number {
 
 /** Inserts `rows` with COPY. The keys of the first row name the columns. */
 export async function copyRows<Table extends keyof DB>(
-  client: pg.Client,
+  client: pg.ClientBase,
   table: Table,
   rows: CopyRow<Table>[],
 ): Promise<void> {

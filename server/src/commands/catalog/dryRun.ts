@@ -1,7 +1,12 @@
 // A dry run imports into temporary tables that shadow the catalogue's, so it locks no stored row.
 import type pg from 'pg';
 import type { DB } from '../../core/databaseTypes.generated';
+import { assignWorks } from './assignWorks';
 import type { KeyedRecord } from './batches';
+import { saveNames } from './bookRows';
+import { matchEditions } from './matchEditions';
+import { insertNewBooks, updateStoredRows } from './saveBatch';
+import type { WriteOptions } from './writeBatches';
 
 const SHADOWED_TABLES: (keyof DB)[] = [
   'books',
@@ -14,7 +19,7 @@ const SHADOWED_TABLES: (keyof DB)[] = [
 ];
 
 /** After this, `client` is read-only except for its temporary tables. */
-export async function createShadowTables(client: pg.Client): Promise<void> {
+async function createShadowTables(client: pg.Client): Promise<void> {
   await client.query(`
     CREATE TEMPORARY VIEW stored_books AS TABLE books;
     CREATE TEMPORARY VIEW stored_edition_keys AS TABLE edition_keys;
@@ -24,7 +29,7 @@ export async function createShadowTables(client: pg.Client): Promise<void> {
 }
 
 /** Copies the stored books that `records` can match into the shadow tables. */
-export async function copyMatchingBooks(client: pg.Client, records: KeyedRecord[]): Promise<void> {
+async function copyMatchingBooks(client: pg.Client, records: KeyedRecord[]): Promise<void> {
   await client.query(
     `WITH copied_keys AS (
       INSERT INTO edition_keys SELECT * FROM stored_edition_keys WHERE edition_key = ANY($1)
@@ -38,4 +43,22 @@ export async function copyMatchingBooks(client: pg.Client, records: KeyedRecord[
       records.flatMap(({ values }) => values.isbn13 ?? []),
     ],
   );
+}
+
+/** Runs the stages of `writeBatches` in sequence, on the shadow tables of `client`. */
+export async function simulateBatches(
+  client: pg.Client,
+  batches: AsyncIterable<KeyedRecord[]>,
+  { source, onBatchSaved }: WriteOptions,
+): Promise<void> {
+  await createShadowTables(client);
+  for await (const records of batches) {
+    await copyMatchingBooks(client, records);
+    const batch = await matchEditions(client, records);
+    const books = batch.newEditions.map(({ book }) => book);
+    const joinedWorkIds = await assignWorks(client, batch.newEditions);
+    await insertNewBooks(client, batch, await saveNames(client, books), source);
+    await updateStoredRows(client, batch, joinedWorkIds);
+    onBatchSaved(batch);
+  }
 }

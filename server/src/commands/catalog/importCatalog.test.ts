@@ -147,9 +147,15 @@ describe('importCatalog', () => {
     expect(await server.runSql(`SELECT FROM books WHERE title LIKE 'Bozuk%'`)).toEqual([]);
   });
 
-  it('matches a record with a book of the previous batch', async () => {
-    const rows = [...createRows('Ardışık', 4000), 'Ardışık 7,Ali Ak,9780007232833'];
-    expect(await importRows(rows)).toMatchObject({ insertedCount: 4000, updatedCount: 1 });
+  it('matches records with the books and works of batches that are not yet saved', async () => {
+    const rows = createRows('Ardışık', 6001);
+    rows[0] = 'Seri,Ali Ak,9781602581869,Can,2001';
+    rows[2000] = 'Seri,Ali Ak,,Can,2002';
+    rows[4000] = 'Seri,Ali Ak,,Can,2001';
+    rows[4001] = 'Seri,Ali Ak,,Can,2003';
+    rows[6000] = 'Seri,Ali Ak,9780007232833,Can,2003';
+    expect(await importRows(rows)).toMatchObject({ updatedCount: 1, unchangedCount: 1 });
+    expect(await search('seri ali ak')).toMatchObject([{ title: 'Seri', editionCount: 3 }]);
   });
 
   it('follows a merged work, contributor and publisher', async () => {
@@ -239,9 +245,10 @@ describe('importCatalog', () => {
 describe('catalog:import', () => {
   function runImport(url: string, ...commandArguments: string[]) {
     const scriptPath = fileURLToPath(new URL('../importCatalog.ts', import.meta.url));
+    const loaderUrl = new URL('../../../testing/registerTsx.js', import.meta.url);
     return promisify(execFile)(
       process.execPath,
-      ['--import', 'tsx', scriptPath, ...commandArguments],
+      ['--import', loaderUrl.href, scriptPath, ...commandArguments],
       { env: { ...process.env, DATABASE_URL: url } },
     );
   }
@@ -276,7 +283,7 @@ describe('catalog:import', () => {
   it('exits with 1 and the cause when the file is missing', async () => {
     await expect(runImport(databaseUrl, 'missing.csv')).rejects.toMatchObject({
       code: 1,
-      stderr: expect.stringContaining('Cannot read missing.csv'),
+      stderr: expect.stringMatching(/^Cannot read missing.csv.*\n$/),
     });
   });
 });

@@ -3,15 +3,20 @@ import type { Executor } from '../../core/database';
 import { computeEditionKey } from '../../domains/books/keys';
 import { appendValue } from '../../domains/books/multimap';
 import type { KeyedRecord } from './batches';
-import { selectBooksByEditionKeys, selectBooksByIsbns, type StoredBook } from './queries';
+import {
+  assignIds,
+  selectBooksByEditionKeys,
+  selectBooksByIsbns,
+  type StoredBook,
+} from './queries';
 import { BOOK_FIELDS, type BookField, type BookValues } from './record';
 
-/** A stored or new book, with what a batch adds to it. A new book's ids are empty until it is saved. */
+/** A stored or new book, with what a batch adds to it. `assignWorks` sets a new book's `workId`. */
 export interface Edition {
   book: StoredBook;
   /** The records that created or changed the book. */
   records: KeyedRecord[];
-  editionKeys: Set<string>;
+  editionKeys: string[];
 }
 
 export interface MatchedBatch {
@@ -57,18 +62,19 @@ export async function matchEditions(
   const byKey = new Map<string, Edition[]>();
 
   function addStoredBook(book: StoredBook): Edition {
-    const edition = storedById.get(book.id) ?? { book, records: [], editionKeys: new Set() };
+    const edition = storedById.get(book.id) ?? { book, records: [], editionKeys: [] };
     storedById.set(book.id, edition);
     if (book.isbn13) byIsbn.set(book.isbn13, edition);
     return edition;
   }
 
   function addEditionKey(edition: Edition, key: string): void {
-    if (!edition.editionKeys.has(key)) appendValue(byKey, key, edition);
-    edition.editionKeys.add(key);
+    if (edition.editionKeys.includes(key)) return;
+    edition.editionKeys.push(key);
+    appendValue(byKey, key, edition);
   }
 
-  const isbns = records.flatMap(({ values }) => values.isbn13 ?? []);
+  const isbns = records.map(({ values }) => values.isbn13).filter(isbn13 => isbn13 !== null);
   for (const book of await selectBooksByIsbns(executor, { isbns })) addStoredBook(book);
   const keys = records
     .filter(({ values }) => !byIsbn.has(values.isbn13))
@@ -86,16 +92,39 @@ export async function matchEditions(
     if (match && !mergeValues(match.book, values)) return { book: match.book, status: 'unchanged' };
     const edition: Edition = match ?? {
       book: { id: '', workId: '', moderatedFields: [], ...values },
-      records: [],
-      editionKeys: new Set(),
+      records: [record],
+      editionKeys: [editionKey],
     };
-    edition.records.push(record);
-    addEditionKey(edition, editionKey);
-    if (match) addEditionKey(edition, computeEditionKey(edition.book));
-    else newEditions.push(edition);
+    if (match) {
+      match.records.push(record);
+      addEditionKey(match, editionKey);
+      addEditionKey(match, computeEditionKey(match.book));
+    } else {
+      newEditions.push(edition);
+      appendValue(byKey, editionKey, edition);
+    }
     if (edition.book.isbn13) byIsbn.set(edition.book.isbn13, edition);
     return { book: edition.book, status: match ? 'updated' : 'inserted' };
   });
   const changedEditions = [...storedById.values()].filter(edition => edition.records.length > 0);
+  await assignIds(
+    executor,
+    'books',
+    newEditions.map(({ book }) => book),
+  );
   return { newEditions, changedEditions, outcomes };
+}
+
+/** Returns a test for a record that could match a book of `batch`, which must then be saved first. */
+export function createDependencyTest(batch: MatchedBatch): (record: KeyedRecord) => boolean {
+  if (batch.changedEditions.length > 0) return () => true;
+  const isbns = new Set<string | null>();
+  const keysWithIsbn = new Set<string>();
+  const keysWithoutIsbn = new Set<string>();
+  for (const { book, editionKeys } of batch.newEditions) {
+    isbns.add(book.isbn13);
+    for (const key of editionKeys) (book.isbn13 ? keysWithIsbn : keysWithoutIsbn).add(key);
+  }
+  return ({ values: { isbn13 }, editionKey }) =>
+    keysWithoutIsbn.has(editionKey) || (isbn13 ? isbns.has(isbn13) : keysWithIsbn.has(editionKey));
 }

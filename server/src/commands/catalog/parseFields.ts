@@ -60,9 +60,9 @@ function checkLength(field: BookField, text: string | undefined, maxLength: numb
 function parseIsbnField(values: string[]): string | null {
   for (const value of values) {
     // Number formats add decimals, separators or an exponent. All 13 digits must still be there.
-    const isbn13 = parseIsbn(
-      value.replace(/[.,]0{1,2}$|[.,](?=\d{3})|(?<=^\d[.,]\d{12})e\+?12$/gi, ''),
-    );
+    const isbn13 =
+      parseIsbn(value) ??
+      parseIsbn(value.replace(/[.,]0{1,2}$|[.,](?=\d{3})|(?<=^\d[.,]\d{12})e\+?12$/gi, ''));
     if (isbn13) return isbn13;
   }
   const [value] = values;
@@ -78,12 +78,16 @@ export function isValidYear(year: number): boolean {
   return year >= MIN_YEAR && year <= MAX_YEAR;
 }
 
+function findYear(text: string): number {
+  const match = /^(\d{4})[01]\d[0-3]\d$|^(\d[., ']\d{3})(?:[.,]0+)?$|(?<!\d)(\d{4})(?!\d)/.exec(
+    text,
+  );
+  return Number(match?.slice(1).join('').replace(/\D/, ''));
+}
+
 function parseYear([value]: string[]): number | null {
   if (value === undefined) return null;
-  const match = /^(\d{4})[01]\d[0-3]\d$|^(\d[., ']\d{3})(?:[.,]0+)?$|(?<!\d)(\d{4})(?!\d)/.exec(
-    value,
-  );
-  const year = Number(match?.slice(1).join('').replace(/\D/, ''));
+  const year = /^\d{4}$/.test(value) ? Number(value) : findYear(value);
   if (isValidYear(year)) return year;
   throw new InvalidRecordError(
     `year ${quoteValue(value)} holds no four-digit year from ${MIN_YEAR} to ${MAX_YEAR}`,

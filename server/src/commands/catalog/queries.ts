@@ -135,8 +135,9 @@ export async function assignIds(
   table: 'books' | 'works',
   rows: { id: string }[],
 ): Promise<void> {
+  if (rows.length === 0) return;
   const { ids } = await selectNextIds(executor, { table, count: rows.length });
-  rows.forEach((row, index) => Object.assign(row, { id: ids[index] }));
+  for (const [index, row] of rows.entries()) row.id = ids[index] as string;
 }
 
 /** `names` is a JSON array of `{ key, value }`. The query returns each key's id, new or not. */

@@ -1,9 +1,9 @@
+import type { Book } from '@derkenar/contract';
 import type pg from 'pg';
 import { enqueueWorksForIndexing } from '../../domains/books/search/indexing';
-import { prepareBookRows } from './bookRows';
+import { buildBookRows, saveNames, type NameIds } from './bookRows';
 import { copyRows } from './copyRows';
-import { mergeValues, type Edition } from './matchEditions';
-import type { BatchPlan } from './planBatch';
+import { mergeValues, type Edition, type MatchedBatch } from './matchEditions';
 import {
   insertEditionKeys,
   lockBooks,
@@ -20,7 +20,7 @@ function listEditionKeyRows(editions: Edition[]): { edition_key: string; book_id
   return rows;
 }
 
-async function updateEditions(client: pg.Client, editions: Edition[]): Promise<void> {
+async function updateEditions(client: pg.ClientBase, editions: Edition[]): Promise<void> {
   if (editions.length === 0) return;
   // Merge again under the row lock: a moderator may have edited a book since it was matched.
   const recordsById = new Map(editions.map(({ book, records }) => [book.id, records]));
@@ -28,7 +28,7 @@ async function updateEditions(client: pg.Client, editions: Edition[]): Promise<v
   for (const book of books) {
     for (const { values } of recordsById.get(book.id) ?? []) mergeValues(book, values);
   }
-  const { bookRows, contributorRows } = await prepareBookRows(client, books);
+  const { bookRows, contributorRows } = buildBookRows(books, await saveNames(client, books));
   await updateBooks(client, { rows: JSON.stringify(bookRows) });
   await copyRows(client, 'book_contributors', contributorRows);
   const keyRows = listEditionKeyRows(editions);
@@ -38,18 +38,28 @@ async function updateEditions(client: pg.Client, editions: Edition[]): Promise<v
   });
 }
 
-/** Writes the books of a plan in the caller's transaction. */
-export async function saveBatch(
-  client: pg.Client,
-  { newEditions, changedEditions, newRows, joinedWorkIds }: BatchPlan,
+/** The first step of the transaction that saves a batch. */
+export async function insertNewBooks(
+  client: pg.ClientBase,
+  { newEditions }: MatchedBatch,
+  nameIds: NameIds,
+  source: Book['source'],
+): Promise<void> {
+  const books = newEditions.map(({ book }) => book);
+  const { bookRows, contributorRows } = buildBookRows(books, nameIds, source);
+  await copyRows(client, 'books', bookRows);
+  await copyRows(client, 'book_contributors', contributorRows);
+  await copyRows(client, 'edition_keys', listEditionKeyRows(newEditions));
+}
+
+/** The last step, so that a rating waits briefly. It locks in a rating's order: work, then book. */
+export async function updateStoredRows(
+  client: pg.ClientBase,
+  { newEditions, changedEditions }: MatchedBatch,
+  joinedWorkIds: string[],
 ): Promise<void> {
   const editions = [...newEditions, ...changedEditions];
   if (editions.length === 0) return;
-  await copyRows(client, 'books', newRows.bookRows);
-  await copyRows(client, 'book_contributors', newRows.contributorRows);
-  await copyRows(client, 'edition_keys', listEditionKeyRows(newEditions));
-
-  // Stored rows are locked last, so that a rating waits briefly, and in its order: work, then book.
   const ids = [...joinedWorkIds, ...changedEditions.map(({ book }) => book.workId)];
   await lockWorks(client, { ids });
   await updateEditions(client, changedEditions);

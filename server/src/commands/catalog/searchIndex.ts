@@ -20,6 +20,7 @@ const MIN_REBUILD_WORK_COUNT = 2000;
 const MIN_REBUILD_SHARE = 0.2;
 const WORK_RANGE_SIZE = 2000;
 const LOAD_CONNECTION_COUNT = 3;
+const MAX_CACHED_WORD_COUNT = 50_000;
 
 async function isRebuildFaster(client: pg.Client): Promise<boolean> {
   const { rowCount } = await client.query(`
@@ -51,12 +52,13 @@ async function loadStagingTable(client: pg.Client, databaseUrl: string): Promise
     SELECT id AS "firstId", id + ${WORK_RANGE_SIZE - 1} AS "lastId"
     FROM generate_series((SELECT min(id) FROM works), (SELECT max(id) FROM works), ${WORK_RANGE_SIZE}) AS id`);
   const remainingRanges = ranges.values();
+  const prefixesByWord = new Map<string, string>();
 
   async function loadRemainingRanges(stagingClient: pg.Client): Promise<void> {
     for (const range of remainingRanges) {
-      const { rows, words } = buildSearchRows(
-        await selectEditionsOfWorkRange(stagingClient, range),
-      );
+      const editions = await selectEditionsOfWorkRange(stagingClient, range);
+      if (prefixesByWord.size > MAX_CACHED_WORD_COUNT) prefixesByWord.clear();
+      const { rows, words } = buildSearchRows(editions, prefixesByWord);
       await copyRows(stagingClient, 'work_search', rows);
       await insertLexiconWords(stagingClient, { words });
     }

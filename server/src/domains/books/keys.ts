@@ -3,7 +3,8 @@ import { hash } from 'node:crypto';
 import type { WorkIdentity } from './works/identity';
 
 export function hashToBigint(text: string): string {
-  return hash('sha1', text, 'buffer').readBigInt64BE().toString();
+  // A hex digest needs no ArrayBuffer, whose allocation takes longer than the hash.
+  return BigInt.asIntN(64, BigInt(`0x${hash('sha1', text).slice(0, 16)}`)).toString();
 }
 
 /** Identifies an edition where an ISBN is missing. */

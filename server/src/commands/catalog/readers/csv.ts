@@ -59,8 +59,10 @@ async function* readRows(
   delimiter: string,
 ): AsyncGenerator<string[][]> {
   const rows: string[][] = [];
-  const parser = parse({ ...PARSER_OPTIONS, delimiter, on_record: cells => void rows.push(cells) });
-  const completion = finished(parser.resume()).catch(() => undefined);
+  const parser = parse({ ...PARSER_OPTIONS, delimiter });
+  // The option `on_record` would build an object of statistics for each row.
+  parser.on('data', (cells: string[]) => rows.push(cells));
+  const completion = finished(parser).catch(() => undefined);
   for await (const text of texts) {
     await new Promise(resolve => parser.write(text, resolve));
     if (parser.errored) break;

@@ -4,6 +4,7 @@ import { OperatorError } from '../../../core/errors';
 import {
   BOOK_FIELDS,
   MAX_RECORD_BYTES,
+  OVERSIZED_RECORD_REASON,
   type BookField,
   type RawFields,
   type ReaderOptions,
@@ -77,9 +78,10 @@ export function parseRow(
   const cellCount = cells.findLastIndex(cell => cell.trim()) + 1;
   if (cellCount === 0 || header.cells.every((cell, index) => cell.trim() === cells[index]?.trim()))
     return undefined;
-  const byteCount = Buffer.byteLength(cells.join());
-  if (byteCount > MAX_RECORD_BYTES) {
-    return { location, reason: `record has ${byteCount} bytes; the limit is 1 MB` };
+  // A UTF-16 code unit takes at most 3 bytes.
+  if (cells.reduce((length, cell) => length + cell.length + 1, 0) > MAX_RECORD_BYTES / 3) {
+    if (Buffer.byteLength(cells.join()) > MAX_RECORD_BYTES)
+      return { location, reason: OVERSIZED_RECORD_REASON };
   }
   const columnCount = header.cells.length;
   if (cellCount > columnCount) {

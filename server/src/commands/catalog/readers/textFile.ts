@@ -5,9 +5,6 @@ import { createGunzip } from 'node:zlib';
 import { OperatorError } from '../../../core/errors';
 import type { ReaderOptions } from '../record';
 
-// Parsing a chunk blocks the event loop, and with it the statements of the previous batch.
-const CHUNK_BYTES = 8 * 1024;
-
 function createReadError(error: unknown, filePath: string, encoding?: string): OperatorError {
   if (error instanceof OperatorError) return error;
   const { code = '', message } = error as NodeJS.ErrnoException;
@@ -25,7 +22,7 @@ function createReadError(error: unknown, filePath: string, encoding?: string): O
 export async function* readBytes({ filePath, onProgress }: ReaderOptions): AsyncGenerator<Buffer> {
   try {
     const { size } = await stat(filePath);
-    const file = createReadStream(filePath, { highWaterMark: CHUNK_BYTES });
+    const file = createReadStream(filePath);
     // An error of either stream reaches the loop below.
     const bytes = /\.gz$/i.test(filePath) ? pipeline(file, createGunzip(), () => undefined) : file;
     for await (const chunk of bytes as AsyncIterable<Buffer>) {

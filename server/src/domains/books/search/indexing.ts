@@ -107,15 +107,24 @@ function computeCatalogScore(editions: Edition[]): number {
   return Math.log(editions.length) + (newestYear - 1980) / 200;
 }
 
-/** Returns a `work_search` row for each work of `listedEditions`, and their space-separated words. */
-export function buildSearchRows(listedEditions: Edition[]): { rows: SearchRow[]; words: string } {
+/**
+ * Returns a `work_search` row for each work of `listedEditions`, and the space-separated words that
+ * the cache `prefixesByWord` lacked.
+ */
+export function buildSearchRows(
+  listedEditions: Edition[],
+  prefixesByWord = new Map<string, string>(),
+): { rows: SearchRow[]; words: string } {
   const editionsByWork = new Map<string, Edition[]>();
   for (const edition of listedEditions) appendValue(editionsByWork, edition.workId, edition);
-  const prefixesByWord = new Map<string, string>();
+  const newWords: string[] = [];
 
   function getPrefixes(word: string): string {
     let prefixes = prefixesByWord.get(word);
-    if (prefixes === undefined) prefixesByWord.set(word, (prefixes = joinWordPrefixes([word])));
+    if (prefixes === undefined) {
+      prefixesByWord.set(word, (prefixes = joinWordPrefixes([word])));
+      newWords.push(word);
+    }
     return prefixes;
   }
 
@@ -138,7 +147,7 @@ export function buildSearchRows(listedEditions: Edition[]): { rows: SearchRow[];
       search_vector: words.slice(0, MAX_WORDS_PER_WORK).map(getPrefixes).join(' '),
     };
   });
-  return { rows, words: [...prefixesByWord.keys()].join(' ') };
+  return { rows, words: newWords.join(' ') };
 }
 
 async function indexWorks(executor: Executor, workIds: string[]): Promise<void> {

@@ -27,7 +27,7 @@ export interface WorkIdentity {
   qualifier: string;
 }
 
-type WorkDetails = Pick<WorkIdentity, 'givenNames' | 'qualifier'>;
+export type WorkDetails = Pick<WorkIdentity, 'givenNames' | 'qualifier'>;
 
 /** Gives one form to a name's spellings: Dostoyevski and Dostoevsky, Halid and Halit. */
 function foldSpelling(name: string): string {

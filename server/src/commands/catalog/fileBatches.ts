@@ -1,0 +1,14 @@
+import { readBatches, type KeyedRecord } from './batches';
+import { selectReader } from './readers/selectReader';
+import type { ReaderOptions, Rejection } from './record';
+
+export type FileOptions = ReaderOptions & { databaseUrl: string };
+
+/** Reads and validates a catalogue file of any format. */
+export async function* readFileBatches(
+  options: FileOptions,
+  onRejection: (rejection: Rejection) => void,
+): AsyncGenerator<KeyedRecord[]> {
+  const reader = await selectReader(options);
+  yield* readBatches(reader.readRecords(options), onRejection);
+}

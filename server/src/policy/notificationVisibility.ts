@@ -4,8 +4,8 @@ import { isMessageVisible } from './chatVisibility';
 import {
   isClubAdmin,
   isClubMember,
-  isCommentVisible,
   isPostVisible,
+  isPublicPost,
   isUnblocked,
   isUnmuted,
   type Condition,
@@ -23,8 +23,8 @@ export function isActorAllowed(recipientId: IdExpression, actorId: IdExpression)
 
 function isActorVisible(recipientId: IdExpression, actorId: IdExpression): Condition {
   return sql`(${isActorAllowed(recipientId, actorId)} and (
-    select shown_actor.status <> 'deleted' from users as shown_actor where shown_actor.id = ${actorId}
-  ))`;
+    select true from users as deleted_actor where deleted_actor.id = ${actorId} and deleted_actor.status = 'deleted'
+  ) is null)`;
 }
 
 /** The items that a notification refers to. Null where it has none of that kind. */
@@ -35,20 +35,25 @@ export interface NotificationSubject {
   messageId: Expression<string | null>;
 }
 
-// These are scalar subqueries, because the planner may answer EXISTS by hashing a whole table.
+// These are scalar subqueries, because the planner may answer EXISTS by hashing a whole table. An
+// index alone answers for the recipient's own public post. A comment's author is the actor, whom
+// `isActorAllowed` checks.
 export function isSubjectVisible(
   recipientId: IdExpression,
   { postId, commentId, clubId, messageId }: NotificationSubject,
 ): Condition {
   return sql`((${postId} is null or (
+    select true from posts as own_post
+    where own_post.author_id = ${recipientId} and own_post.id = ${postId} and ${isPublicPost('own_post')}
+  ) is true or (
     select ${isPostVisible(recipientId, 'subject_post', 'subject_author')}
     from posts as subject_post
     join users as subject_author on subject_author.id = subject_post.author_id
     where subject_post.id = ${postId}
   )) and (${commentId} is null or (
-    select ${isCommentVisible(recipientId, 'subject_comment')}
-    from comments as subject_comment where subject_comment.id = ${commentId}
-  )) and (${clubId} is null or ${isClubMember(recipientId, clubId)})
+    select true from comments as removed_comment
+    where removed_comment.id = ${commentId} and removed_comment.status <> 'visible'
+  ) is null) and (${clubId} is null or ${isClubMember(recipientId, clubId)})
   and (${messageId} is null or ${isMessageVisible(recipientId, sql`${messageId}`)}))`;
 }
 
@@ -87,6 +92,21 @@ export function countAllowedLikes(
   ) end`;
 }
 
+/** The notification shows an action with an id above `afterId`. Its row names the newest action. */
+export function hasVisibleAction(
+  recipientId: IdExpression,
+  notificationAlias: string,
+  afterId: IdExpression,
+): Condition {
+  const notification = sql.table(notificationAlias);
+  const newestLike = selectNewestVisibleLikes(recipientId, sql`${notification}.post_id`, 1);
+  return sql`(${notification}.id > ${afterId} and (
+    ${notification}.actor_id is null
+    or ${isActorVisible(recipientId, sql`${notification}.actor_id`)}
+    or (${notification}.type = 'like' and ((select newest.id from ${newestLike} as newest) > ${afterId}) is true)
+  ))`;
+}
+
 /** The notification is the recipient's, and shows an action with an id above `afterId`. */
 export function isNotificationVisible(
   recipientId: IdExpression,
@@ -94,25 +114,19 @@ export function isNotificationVisible(
   afterId: IdExpression = sql`0`,
 ): Condition {
   const notification = sql.table(notificationAlias);
-  const postId = sql<string>`${notification}.post_id`;
   const subject: NotificationSubject = {
-    postId,
+    postId: sql`${notification}.post_id`,
     commentId: sql`${notification}.comment_id`,
     clubId: sql`${notification}.club_id`,
     messageId: sql`${notification}.message_id`,
   };
   return sql`(
     ${notification}.recipient_id = ${recipientId}
-    and ${notification}.id > ${afterId}
-    and case
-      when ${notification}.actor_id is null then true
-      when ${notification}.type = 'club_request' and not (${isClubAdmin(recipientId, subject.clubId)} and (
-        select request.state = 'requested' from memberships as request
-        where request.user_id = ${notification}.actor_id and request.club_id = ${subject.clubId}
-      )) then false
-      when ${notification}.type = 'like'
-        then (select newest.id from ${selectNewestVisibleLikes(recipientId, postId, 1)} as newest) > ${afterId}
-      else ${isActorVisible(recipientId, sql`${notification}.actor_id`)} end
+    and ${hasVisibleAction(recipientId, notificationAlias, afterId)}
+    and (${notification}.type <> 'club_request' or (${isClubAdmin(recipientId, subject.clubId)} and (
+      select request.state = 'requested' from memberships as request
+      where request.user_id = ${notification}.actor_id and request.club_id = ${subject.clubId}
+    )))
     and ${isSubjectVisible(recipientId, subject)}
   )`;
 }

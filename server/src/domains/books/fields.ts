@@ -71,7 +71,7 @@ export function selectFromViewerEntry<Value>(
   )`;
 }
 
-/** For a query that joins `books` and `works`. */
+/** For a query on `books`. */
 export function getBookFields(viewerId: IdExpression): Fields<Book> {
   return {
     ...getEditableFields('books'),
@@ -79,7 +79,7 @@ export function getBookFields(viewerId: IdExpression): Fields<Book> {
     ratingCount: sql`books.rating_count`,
     ratingAverage: getRatingAverage('books'),
     source: sql`books.source`,
-    editionCount: sql`works.edition_count`,
+    editionCount: sql`coalesce((select edition_count from works where id = books.work_id and edition_count <> 1), 1)`,
     viewerShelf: selectFromViewerEntry(
       viewerId,
       getShelfEntryFields(viewerId, 'shelf_items').shelf,

@@ -21,12 +21,12 @@ import {
   selectFromViewerEntry,
 } from './fields';
 
-const booksWithWorks = db.selectFrom('books').innerJoin('works', 'works.id', 'books.work_id');
-
 /** The id of a merged book gives the book that it was merged into. */
 export const findBookDetail = defineOptionalRowQuery(
   ({ viewerId, bookId }: Params<{ viewerId: string; bookId: string }>) =>
-    booksWithWorks
+    db
+      .selectFrom('books')
+      .innerJoin('works', 'works.id', 'books.work_id')
       .select(
         selectFields<BookDetail>({
           ...getBookFields(viewerId),
@@ -58,7 +58,8 @@ export const findBookDetail = defineOptionalRowQuery(
 
 export const selectBooksByIsbn = defineQuery(
   ({ viewerId, isbn13 }: Params<{ viewerId: string; isbn13: string }>) =>
-    booksWithWorks
+    db
+      .selectFrom('books')
       .select(selectFields(getBookFields(viewerId)))
       .where(
         'books.id',
@@ -70,7 +71,8 @@ export const selectBooksByIsbn = defineQuery(
 
 export const selectEditions = defineQuery(
   ({ viewerId, workId, offset }: Params<{ viewerId: string; workId: string; offset: number }>) =>
-    booksWithWorks
+    db
+      .selectFrom('books')
       .select(selectFields(getBookFields(viewerId)))
       .where('books.work_id', '=', workId)
       .where(isBookListed('books'))

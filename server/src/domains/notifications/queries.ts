@@ -13,6 +13,7 @@ import {
 import { getClubReference } from '../../policy/clubVisibility';
 import {
   countAllowedLikes,
+  hasVisibleAction,
   isNotificationVisible,
   selectNewestVisibleLikes,
 } from '../../policy/notificationVisibility';
@@ -46,7 +47,7 @@ export const selectNotificationPage = defineQuery(
       .orderBy('id', 'desc')
       .limit(PAGE_QUERY_LIMIT);
     const namedActions = sql<{ actors: ExistingUserSummary[] }>`(
-      select count(*)::int as actor_count, max(action.id) as id, max(action.created_at) as created_at,
+      select count(*)::int as actor_count, max(action.created_at) as created_at,
         json_agg(
           (select ${jsonBuildObject(getUserSummaryFields('users'))} from users where users.id = action.user_id)
           order by action.id desc
@@ -82,7 +83,7 @@ export const selectNotificationPage = defineQuery(
         (select case when is_spoiler then '' else comments.text end from comments where comments.id = item.comment_id),
         (select case when is_spoiler then '' else coalesce(posts.quotation_text, posts.text) end from posts where posts.id = item.post_id)
       ), ${EXCERPT_LENGTH}), '') end`,
-      isRead: sql`least(item.id, named.id) <= ${getLastReadId(userId)}`,
+      isRead: sql`not ${hasVisibleAction(userId, 'item', getLastReadId(userId))}`,
       createdAt: sql`least(item.created_at, named.created_at)`,
     };
     return db

@@ -85,7 +85,7 @@ function defineBookPage(
       select ${sql.join(selectFields(getBookFields(params.viewerId)))}
       from unnest(array(${selectIds(params)} limit ${PAGE_QUERY_LIMIT} offset ${params.offset}))
         with ordinality as page (book_id, position)
-      join books on books.id = page.book_id join works on works.id = books.work_id
+      join books on books.id = page.book_id
       order by page.position`,
   );
 }

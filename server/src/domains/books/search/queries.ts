@@ -95,7 +95,6 @@ export const selectMatchingEditions = defineQuery(
         )
         limit 1
       ) as books
-      join works on works.id = books.work_id
       order by result.position`;
   },
 );

@@ -29,7 +29,7 @@ export const insertLike = defineOptionalRowQuery(({ userId, postId }: Params<Lik
     .updateTable('posts')
     .set({ like_count: sql`like_count + 1` })
     .where('id', '=', builder => builder.selectFrom('inserted').select('post_id'))
-    .returning('id'),
+    .returning('author_id as authorId'),
 );
 
 /** Removes a like and its count. Returns no row when there is none. */

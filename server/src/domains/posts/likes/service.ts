@@ -1,5 +1,6 @@
 import type { Page, UserListItem } from '@derkenar/contract';
 import type { ServerContext } from '../../../core/context';
+import type { Transaction } from '../../../core/database';
 import { readPage } from '../../../core/pagination';
 import type { Viewer } from '../../../core/session';
 import { assertCanPublish, assertClubOpen } from '../../../policy/authorization';
@@ -7,22 +8,31 @@ import { requireVisiblePost } from '../../../policy/postAccess';
 import { enqueueNotification, withdrawNotification } from '../../notifications/enqueue';
 import { deleteLike, insertLike, selectLikePage } from './queries';
 
+async function storeLike(
+  context: ServerContext,
+  transaction: Transaction,
+  viewer: Viewer,
+  postId: string,
+): Promise<void> {
+  const likedPost = await insertLike(transaction, { userId: viewer.id, postId });
+  if (!likedPost) return;
+  await enqueueNotification(context, transaction, {
+    type: 'like',
+    actorId: viewer.id,
+    recipientId: likedPost.authorId,
+    postId,
+  });
+}
+
 export function likePost(context: ServerContext, viewer: Viewer, postId: string): Promise<void> {
   assertCanPublish(viewer);
   return context.database.runTransaction(async transaction => {
-    // A refusal rolls the like back.
-    const [{ authorId, isArchived }, insertedLike] = await Promise.all([
+    // A refusal rolls the like back. In this order the database always has a statement waiting.
+    const [, post] = await Promise.all([
+      storeLike(context, transaction, viewer, postId),
       requireVisiblePost(transaction, viewer, postId),
-      insertLike(transaction, { userId: viewer.id, postId }),
     ]);
-    assertClubOpen({ isArchived });
-    if (!insertedLike) return;
-    await enqueueNotification(context, transaction, {
-      type: 'like',
-      actorId: viewer.id,
-      recipientId: authorId,
-      postId,
-    });
+    assertClubOpen(post);
   });
 }
 

@@ -5,6 +5,7 @@ import { createBooks } from '../../../../testing/books';
 import { createPost, followUser, listAllItems } from '../../../../testing/content';
 import { countQueries } from '../../../../testing/countQueries';
 import { createTestServer } from '../../../../testing/testServer';
+import { RECENT_POST_COUNT } from './queries';
 
 const server = await createTestServer();
 const [bookId, otherEditionId] = await createBooks(
@@ -46,7 +47,7 @@ test('gives the plain filter’s result on both feed strategies', async () => {
   // The run by an unfollowed author is longer than the scan of recent posts.
   const posts = await insertPosts([
     ...sampleAuthorIds(1),
-    ...Array(3100).fill(authors[29].id),
+    ...Array(RECENT_POST_COUNT + 100).fill(authors[29].id),
     ...Array(30).fill(authors[1].id),
     ...sampleAuthorIds(2),
   ]);

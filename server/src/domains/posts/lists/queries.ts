@@ -17,7 +17,7 @@ import {
 } from '../../../policy/visibility';
 import { postsWithAuthor } from '../queries';
 
-const RECENT_POST_COUNT = 3000;
+export const RECENT_POST_COUNT = 8000;
 
 export interface PageValues {
   viewerId: string;

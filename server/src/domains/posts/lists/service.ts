@@ -29,7 +29,7 @@ import {
 } from './queries';
 
 // Above this many follows, the newest public posts usually fill a page sooner than a merge does.
-const MAX_FOLLOWS_FOR_DIRECT_MERGE = 300;
+const MAX_FOLLOWS_FOR_DIRECT_MERGE = 150;
 
 async function readPostPage(
   executor: Executor,

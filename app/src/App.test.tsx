@@ -8,6 +8,7 @@ import { renderApp } from '../testing/renderApp';
 import { createScriptedApi } from '../testing/scriptedApi';
 import { Button } from './components/ui/Button';
 import { useSideMenu } from './context/SideMenuContext';
+import { blackColors } from './theme/colors';
 
 const mockFeedScreen = jest.fn();
 jest.mock('./screens/feed/FeedScreen', () => ({ FeedScreen: () => mockFeedScreen() }));
@@ -64,11 +65,12 @@ test('mounts the side menu only while it is open, and signs out offline', async 
   expect(await screen.findByLabelText('E-posta adresin')).toBeOnTheScreen();
 });
 
-test('sends a language change to the server, and restores both preferences after a restart', async () => {
+test('sends a language change to the server, and restores the preferences after a restart', async () => {
   const { api, platform } = await openSettings();
   api.reply(userRoutes.updateSettings, { ...user, locale: 'en' });
   await pressControl(/Tema/);
-  await pressControl('Tam siyah', 'radio');
+  await pressControl('Koyu', 'radio');
+  await pressControl(/Tam siyah/, 'switch');
   await pressControl(/Dil/);
   await pressControl('English', 'radio');
   await waitFor(() =>
@@ -81,6 +83,9 @@ test('sends a language change to the server, and restores both preferences after
   await renderApp({ platform });
   await pressControl('Menüyü aç');
   expect(await screen.findByRole('switch', { name: 'Dark theme' })).toBeChecked();
+  await pressControl('Dark theme', 'switch');
+  await pressControl('Dark theme', 'switch');
+  expect(screen.getByText(`@${user.handle}`)).toHaveStyle({ color: blackColors.textSecondary });
 });
 
 test('asks before discarding profile changes, and not after saving them', async () => {

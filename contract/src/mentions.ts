@@ -1,6 +1,8 @@
 import { HANDLE_MAX_LENGTH, HANDLE_MIN_LENGTH } from './limits';
 import { toAsciiLowerCase } from './text';
 
+const MAX_RESOLVED_MENTIONS = 10;
+
 export interface Mention {
   handle: string;
   /** Index of the `@`. */
@@ -24,4 +26,10 @@ export function findMentions(text: string): Mention[] {
       endIndex: match.index + fullMatch.length,
     };
   });
+}
+
+/** Returns the first `MAX_RESOLVED_MENTIONS` distinct handles of `text`: the ones to look up. */
+export function findMentionedHandles(text: string): string[] {
+  const handles = new Set(findMentions(text).map(mention => mention.handle));
+  return [...handles].slice(0, MAX_RESOLVED_MENTIONS);
 }

@@ -127,7 +127,7 @@ test('mutes a follower, removes them and unmutes them', async ({ openApp, create
     page,
     'Ayarlar',
     'Sessize alınan okurlar',
-    `Sesini aç: ${follower.displayName}`,
+    `Sessizden çıkar: ${follower.displayName}`,
   );
   await expect(page.getByRole('heading', { name: 'Kimseyi sessize almadın' })).toBeVisible();
   await expect.poll(getFollower).toMatchObject({ isMuted: false, followerState: 'none' });

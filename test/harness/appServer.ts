@@ -21,12 +21,12 @@ const API_PAGE_PREFIXES = ['/auth/', MEETING_PAGE_PATH, UNSUBSCRIBE_PATH];
 export type AppServer = Awaited<ReturnType<typeof startAppServer>>;
 
 /**
- * Serves the web export and a real API, on its own seeded database, from one origin. With
+ * Serves the web export and a real API, on its own database, from one origin. With
  * `cluster`, its instances serve the pages' requests, and this process only sets data up.
  */
 export async function startAppServer(
   exportDirectory: string,
-  templateDatabaseName: string,
+  templateDatabaseName: string | undefined,
   cluster?: Cluster,
 ) {
   const indexPage = await readFile(path.join(exportDirectory, 'index.html'));

@@ -32,6 +32,13 @@ interface TestFixtures {
   readSignInCode(email: string): Promise<string>;
 }
 
+interface WorkerFixtures {
+  hasCluster: boolean;
+  /** False gives the empty database of a new deployment. */
+  hasSampleData: boolean;
+  server: AppServer;
+}
+
 /** Runs in the page. Writes the format of app/src/services/session/sessionStore.ts. */
 function storeSession({ token, user }: SignInResult) {
   const userKey = `session-user:${crypto.randomUUID()}`;
@@ -42,14 +49,16 @@ function storeSession({ token, user }: SignInResult) {
 
 export { expect };
 
-export const test = baseTest.extend<TestFixtures, { hasCluster: boolean; server: AppServer }>({
+export const test = baseTest.extend<TestFixtures, WorkerFixtures>({
   hasCluster: [false, { option: true, scope: 'worker' }],
+  hasSampleData: [true, { option: true, scope: 'worker' }],
 
   server: [
-    async ({ hasCluster }, use) => {
+    async ({ hasCluster, hasSampleData }, use) => {
       const { WEB_EXPORT_DIRECTORY, TEMPLATE_DATABASE_NAME } = process.env;
       const cluster = hasCluster ? await startCluster() : undefined;
-      const server = await startAppServer(WEB_EXPORT_DIRECTORY!, TEMPLATE_DATABASE_NAME!, cluster);
+      const templateName = hasSampleData ? TEMPLATE_DATABASE_NAME : undefined;
+      const server = await startAppServer(WEB_EXPORT_DIRECTORY!, templateName, cluster);
       await use(server);
       await cluster?.stopInstances();
       await server.stop();

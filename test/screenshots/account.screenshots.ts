@@ -43,6 +43,7 @@ test('tabs, side menu and settings', async ({ openApp, signInSampleReader }) => 
     ['Profili düzenle', 'edit-profile'],
     ['Cihazlar', 'devices'],
     ['Topluluk Kuralları', 'community-rules'],
+    ['Kullanım Koşulları', 'terms'],
   ] as const) {
     await page.getByRole('button', { name }).click();
     await expect(page.getByRole('heading', { name })).toBeVisible();

@@ -31,6 +31,9 @@ test('my library', async ({ openApp, signInSampleReader }) => {
   const optionsButton = page.getByRole('button', { name: 'Raf seçenekleri' }).first();
   await expect(optionsButton).toBeVisible();
   await captureScreen(page, 'my-library');
+  await page.getByRole('tab', { name: 'Okuyorum' }).click();
+  await captureScreen(page, 'my-library-reading');
+  await page.getByRole('tab', { name: 'Okudum' }).click();
   await optionsButton.click();
   await captureScreen(page, 'my-library-options');
   await page.getByRole('button', { name: 'Okuma tarihi' }).click();

@@ -89,6 +89,16 @@ test('suggestions, credits and catalogue tools', async ({ openApp, signInSampleR
   await getButton(page, 'Geri').click();
   await page.getByText('Künye').scrollIntoViewIfNeeded();
   await captureScreen(page, 'book-translations');
+  await getButton(page, /Yayınevi$/).click();
+  await expect(page.getByText('Yayımladıkları')).toBeVisible();
+  await captureScreen(page, 'publisher');
+  await getButton(page, 'Geri').click();
+  await selectMenuOption(page, 'Kitap seçenekleri', 'Düzeltme öner');
+  await captureScreen(page, 'suggest-edit');
+  await getButton(page, 'Geri').click();
+  await selectMenuOption(page, 'Kitap seçenekleri', 'Kitabı düzelt');
+  await captureScreen(page, 'correct-book');
+  await getButton(page, 'Geri').click();
   await selectMenuOption(page, 'Kitap seçenekleri', 'Baskıları ayır');
   await captureScreen(page, 'split-work');
   await getButton(page, 'Geri').click();

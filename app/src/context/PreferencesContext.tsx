@@ -3,12 +3,14 @@ import { createContext, use, useMemo, useState, type ReactElement, type ReactNod
 import { useToast } from '../hooks/ui/useToast';
 import { i18n } from '../i18n/index';
 import { resolveLocale, savePreferences, type Preferences } from '../services/preferences';
-import { ThemeProvider, type ThemePreference } from './ThemeContext';
+import { ThemeProvider } from './ThemeContext';
 
 interface PreferencesContextValue {
-  themePreference: ThemePreference;
+  themePreference: Preferences['theme'];
+  isTrueBlack: boolean;
   locale: Locale;
-  setThemePreference: (theme: ThemePreference) => void;
+  setThemePreference: (theme: Preferences['theme']) => void;
+  setIsTrueBlack: (isTrueBlack: boolean) => void;
   setLocale: (locale: Locale) => void;
 }
 
@@ -35,8 +37,10 @@ export function PreferencesProvider({
     }
     return {
       themePreference: preferences.theme,
+      isTrueBlack: preferences.isTrueBlack,
       locale: resolveLocale(preferences),
       setThemePreference: theme => updatePreferences({ theme }),
+      setIsTrueBlack: isTrueBlack => updatePreferences({ isTrueBlack }),
       setLocale: locale => {
         void i18n.changeLanguage(locale);
         updatePreferences({ locale });
@@ -46,7 +50,9 @@ export function PreferencesProvider({
 
   return (
     <PreferencesContext value={value}>
-      <ThemeProvider preference={preferences.theme}>{children}</ThemeProvider>
+      <ThemeProvider preference={preferences.theme} isTrueBlack={preferences.isTrueBlack}>
+        {children}
+      </ThemeProvider>
     </PreferencesContext>
   );
 }

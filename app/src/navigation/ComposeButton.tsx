@@ -5,6 +5,7 @@ import Animated, { useAnimatedStyle, useSharedValue, withTiming } from 'react-na
 import { Icon } from '../components/ui/Icon';
 import { Pressable } from '../components/ui/Pressable';
 import { createStyles } from '../hooks/ui/createStyles';
+import { playHaptic } from '../services/haptics';
 
 export const COMPOSE_BUTTON_SIZE = 60;
 
@@ -18,6 +19,7 @@ export function ComposeButton({ onPress }: { onPress: () => void }): ReactElemen
   }));
 
   function handlePress(): void {
+    playHaptic('impact');
     rotationDegrees.set(0);
     rotationDegrees.set(withTiming(90));
     onPress();

@@ -86,7 +86,13 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactE
 
 const useStyles = createStyles(({ colors, fonts, sizes }) => ({
   bar: { backgroundColor: colors.surface, borderTopWidth: 1, borderTopColor: colors.border },
-  tabs: { flexDirection: 'row', height: sizes.tabBar },
+  tabs: {
+    flexDirection: 'row',
+    alignSelf: 'center',
+    width: '100%',
+    maxWidth: sizes.column,
+    height: sizes.tabBar,
+  },
   tab: { flex: 1, alignItems: 'center', justifyContent: 'center', gap: 2 },
   afterComposeButton: { marginLeft: COMPOSE_BUTTON_SIZE + 8 },
   badge: { position: 'absolute', top: 3, right: '50%', marginRight: -26 },

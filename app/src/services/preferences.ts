@@ -5,10 +5,12 @@ import { z } from 'zod';
 
 const STORAGE_KEY = 'preferences';
 
-export const THEME_PREFERENCES = ['system', 'light', 'dark', 'black'] as const;
+export const THEME_PREFERENCES = ['system', 'light', 'dark'] as const;
 
 const preferencesSchema = z.object({
   theme: z.enum(THEME_PREFERENCES).catch('system'),
+  /** Replaces the dark theme with the black one. */
+  isTrueBlack: z.boolean().catch(false),
   /** Null until the reader chooses a language. */
   locale: z.enum(LOCALES).nullable().catch(null),
 });
@@ -16,7 +18,11 @@ const preferencesSchema = z.object({
 /** The settings of this device; they outlive a session. */
 export type Preferences = z.infer<typeof preferencesSchema>;
 
-export const DEFAULT_PREFERENCES: Preferences = { theme: 'system', locale: null };
+export const DEFAULT_PREFERENCES: Preferences = {
+  theme: 'system',
+  isTrueBlack: false,
+  locale: null,
+};
 
 export async function loadPreferences(): Promise<Preferences> {
   const json = await AsyncStorage.getItem(STORAGE_KEY);

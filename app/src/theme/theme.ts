@@ -13,6 +13,8 @@ const sharedTokens = {
     tabBarClearance: 48,
     hero: 320,
     heroOverlap: 40,
+    /** The widest that a screen's content gets, on a tablet. */
+    column: 680,
   },
   fonts: fontFamilies,
   typography,

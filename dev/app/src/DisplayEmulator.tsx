@@ -2,7 +2,6 @@ import { themes } from '@derkenar/app/src/theme/theme';
 import { createContext, use, useEffect, useState, type ReactElement, type ReactNode } from 'react';
 import { Dimensions, StyleSheet, Text, TextInput, type TextProps } from 'react-native';
 
-const DEFAULT_FONT_SIZE = 14;
 const darkTheme = themes.dark;
 
 /** The `detail` of the "emulatedisplay" event, which test/harness/screenVariants.ts dispatches. */
@@ -22,7 +21,9 @@ let currentFontScale = 1;
 function scaleText(props: TextProps, fontScale: number): TextProps {
   if (fontScale === 1 || props.allowFontScaling === false) return props;
   const scale = Math.min(fontScale, props.maxFontSizeMultiplier || Infinity);
-  const { fontSize = DEFAULT_FONT_SIZE, lineHeight } = StyleSheet.flatten(props.style) ?? {};
+  const { fontSize, lineHeight } = StyleSheet.flatten(props.style) ?? {};
+  // Nested text without a fontSize inherits the scaled one.
+  if (!fontSize) return props;
   const metrics = { fontSize: fontSize * scale, lineHeight: lineHeight && lineHeight * scale };
   return { ...props, style: [props.style, metrics] };
 }

@@ -5,13 +5,6 @@ import { Appearance } from 'react-native';
 import { usePreferences } from '../../context/PreferencesContext';
 import { useTheme } from '../../context/ThemeContext';
 
-const COLOR_SCHEMES = {
-  system: 'unspecified',
-  light: 'light',
-  dark: 'dark',
-  black: 'dark',
-} as const;
-
 /** Applies the theme to what the system draws: status bar, root view, keyboard and pickers. */
 export function SystemAppearance(): ReactElement {
   const { colors, isDark } = useTheme();
@@ -23,7 +16,7 @@ export function SystemAppearance(): ReactElement {
 
   useEffect(() => {
     // Only iOS and Android implement this method.
-    Appearance.setColorScheme?.(COLOR_SCHEMES[themePreference]);
+    Appearance.setColorScheme?.(themePreference === 'system' ? 'unspecified' : themePreference);
   }, [themePreference]);
 
   return <StatusBar style={isDark ? 'light' : 'dark'} />;

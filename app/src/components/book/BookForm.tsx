@@ -41,6 +41,7 @@ export function BookForm({
   });
   return (
     <FormScreenLayout
+      failedSubmitCount={form.failedSubmitCount}
       header={<ScreenHeader title={title} onBack={() => navigation.goBack()} />}
       footer={
         <>

@@ -1,4 +1,5 @@
 import type { BookSummary } from '@derkenar/contract';
+import { Image } from 'expo-image';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { useSafeAreaFrame } from 'react-native-safe-area-context';
@@ -21,6 +22,15 @@ export function BookHero({
   return (
     <View style={styles.hero}>
       <HeroGradient color={getCoverColor(title)} />
+      {coverUrl && (
+        <Image
+          aria-hidden
+          source={coverUrl}
+          blurRadius={32}
+          accessibilityLabel=""
+          style={styles.backdrop}
+        />
+      )}
       <BookCover title={title} author={authors[0]} coverUrl={coverUrl} width={width} />
     </View>
   );
@@ -33,4 +43,6 @@ const useStyles = createStyles(({ sizes }) => ({
     justifyContent: 'flex-end',
     paddingBottom: sizes.heroOverlap + 18,
   },
+  // A blur fades at its edges. The gradient shows through, which keeps the status bar legible.
+  backdrop: { position: 'absolute', inset: -64, opacity: 0.4 },
 }));

@@ -58,6 +58,7 @@ export function EventForm({ clubId, event, isDuplicate, proposal }: EventFormPro
 
   return (
     <FormScreenLayout
+      failedSubmitCount={form.failedSubmitCount}
       header={
         <ScreenHeader
           title={t(editedId ? 'events.form.editTitle' : 'events.form.createTitle')}

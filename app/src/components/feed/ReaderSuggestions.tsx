@@ -1,49 +1,30 @@
-import { useNavigation } from '@react-navigation/native';
 import LibraryBig from 'lucide-react-native/icons/library-big';
 import PenLine from 'lucide-react-native/icons/pen-line';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useSuggestionsQuery } from '../../hooks/users/useUserQueries';
 import { ListGroup } from '../ui/ListGroup';
-import { ListRow } from '../ui/ListRow';
 import { SkeletonList } from '../ui/SkeletonList';
 import { FollowButton } from '../user/FollowButton';
 import { UserRow } from '../user/UserRow';
+import { FirstSteps } from './FirstSteps';
 
 /** Readers to follow, or other first steps when there are none to suggest. */
 export function ReaderSuggestions({ onFollow }: { onFollow: () => void }): ReactElement {
   const { t } = useTranslation();
-  const navigation = useNavigation();
   const { data, isLoading } = useSuggestionsQuery();
 
   if (isLoading) return <SkeletonList shape="person" rowCount={3} />;
-  if (data?.users.length) {
-    return (
-      <ListGroup title={t('feed.suggestions')}>
-        {data.users.map(user => (
-          <UserRow
-            key={user.id}
-            user={user}
-            trailing={<FollowButton user={user} onFollow={onFollow} />}
-          />
-        ))}
-      </ListGroup>
-    );
-  }
+  if (!data?.users.length) return <FirstSteps />;
   return (
-    <ListGroup title={t('feed.nextSteps.title')}>
-      <ListRow
-        icon={LibraryBig}
-        label={t('feed.nextSteps.findBook')}
-        description={t('feed.nextSteps.findBookDescription')}
-        onPress={() => navigation.navigate('Tabs', { screen: 'Library' })}
-      />
-      <ListRow
-        icon={PenLine}
-        label={t('feed.nextSteps.writePost')}
-        description={t('feed.nextSteps.writePostDescription')}
-        onPress={() => navigation.navigate('Composer')}
-      />
+    <ListGroup title={t('feed.suggestions')}>
+      {data.users.map(user => (
+        <UserRow
+          key={user.id}
+          user={user}
+          trailing={<FollowButton user={user} onFollow={onFollow} />}
+        />
+      ))}
     </ListGroup>
   );
 }

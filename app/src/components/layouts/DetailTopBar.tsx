@@ -8,6 +8,8 @@ import Animated, { useAnimatedStyle, withTiming } from 'react-native-reanimated'
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useTheme } from '../../context/ThemeContext';
 import { createStyles } from '../../hooks/ui/createStyles';
+import { useIsWide } from '../../hooks/ui/useIsWide';
+import { TRANSITION } from '../../theme/motion';
 import { MAX_BAR_FONT_SCALE } from '../../theme/typography';
 import { IconButton, type IconButtonProps } from '../ui/IconButton';
 import { Text } from '../ui/Text';
@@ -27,8 +29,9 @@ export function DetailTopBar({ title, onBack, actions, solid }: DetailTopBarProp
   const styles = useStyles();
   const { top: topInset } = useSafeAreaInsets();
   const isFocused = useIsFocused();
+  const isWide = useIsWide();
   const fadeStyle = useAnimatedStyle(() => ({
-    opacity: withTiming(solid ? 1 : 0, { duration: 140 }),
+    opacity: withTiming(solid ? 1 : 0, TRANSITION),
   }));
   const variant = solid ? 'outlined' : 'onHero';
   return (
@@ -39,7 +42,7 @@ export function DetailTopBar({ title, onBack, actions, solid }: DetailTopBarProp
         { paddingTop: topInset, height: topInset + sizes.header },
       ]}
     >
-      {isFocused && !solid && <StatusBar style="light" />}
+      {isFocused && !solid && !isWide && <StatusBar style="light" />}
       <Animated.View style={[styles.background, fadeStyle]} />
       <IconButton
         icon={ArrowLeft}

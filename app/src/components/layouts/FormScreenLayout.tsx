@@ -2,7 +2,9 @@ import { useState, type ReactElement, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { KeyboardAwareScrollView, KeyboardStickyView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { FieldErrorViewsContext } from '../../context/FieldErrorViewsContext';
 import { useTheme } from '../../context/ThemeContext';
+import { useErrorScroll } from '../../hooks/forms/useErrorScroll';
 import { createStyles } from '../../hooks/ui/createStyles';
 import { Screen } from './Screen';
 
@@ -14,6 +16,8 @@ interface FormScreenLayoutProps {
   header?: ReactNode;
   /** A submit button or toolbar that stays above the keyboard. */
   footer?: ReactNode;
+  /** From useSchemaForm. Each increase scrolls to the first field with an error. */
+  failedSubmitCount?: number;
   children: ReactNode;
 }
 
@@ -21,22 +25,29 @@ interface FormScreenLayoutProps {
 export function FormScreenLayout({
   header,
   footer,
+  failedSubmitCount = 0,
   children,
 }: FormScreenLayoutProps): ReactElement {
   const { spacing } = useTheme();
   const styles = useStyles();
   const { bottom: bottomInset } = useSafeAreaInsets();
   const [footerHeight, setFooterHeight] = useState(0);
+  const { scrollViewRef, contentRef, errorViews } = useErrorScroll(failedSubmitCount);
   return (
     <Screen>
       {header}
       <KeyboardAwareScrollView
+        ref={scrollViewRef}
         bottomOffset={footerHeight + FOCUSED_INPUT_MARGIN}
         keyboardShouldPersistTaps="handled"
         contentContainerStyle={styles.scrollContent}
       >
-        <View style={[styles.content, !footer && { paddingBottom: bottomInset + spacing.lg }]}>
-          {children}
+        <View
+          ref={contentRef}
+          collapsable={false}
+          style={[styles.content, !footer && { paddingBottom: bottomInset + spacing.lg }]}
+        >
+          <FieldErrorViewsContext value={errorViews}>{children}</FieldErrorViewsContext>
         </View>
       </KeyboardAwareScrollView>
       {footer ? (

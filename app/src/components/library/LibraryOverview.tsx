@@ -1,10 +1,12 @@
 import type { LibraryRow } from '@derkenar/contract';
 import { useScrollToTop } from '@react-navigation/native';
 import type { FlashListRef } from '@shopify/flash-list';
+import { BookPlus } from 'lucide-react-native';
 import RotateCw from 'lucide-react-native/icons/rotate-cw';
 import { useRef, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useLibraryRowsQuery } from '../../hooks/books/useBookQueries';
+import { usePushScreen } from '../../hooks/navigation/usePushScreen';
 import { PagedList } from '../layouts/PagedList';
 import { EmptyState } from '../ui/EmptyState';
 import { CoverRow } from './CoverRow';
@@ -17,6 +19,7 @@ function renderRow({ item }: { item: LibraryRow }): ReactElement {
 /** What the Library shows before a search. */
 export function LibraryOverview({ onSearch }: { onSearch: (text: string) => void }): ReactElement {
   const { t } = useTranslation();
+  const pushScreen = usePushScreen();
   const query = useLibraryRowsQuery();
   const listRef = useRef<FlashListRef<LibraryRow>>(null);
   useScrollToTop(listRef);
@@ -36,9 +39,9 @@ export function LibraryOverview({ onSearch }: { onSearch: (text: string) => void
           title={t('library.empty.title')}
           message={t('library.empty.message')}
           action={{
-            label: t('library.empty.action'),
-            icon: RotateCw,
-            onPress: () => void query.refetch(),
+            label: t('bookForm.missing.title'),
+            icon: BookPlus,
+            onPress: () => pushScreen('SuggestBook', { query: '' }),
           }}
         />
       }

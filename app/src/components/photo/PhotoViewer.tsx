@@ -5,7 +5,7 @@ import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import X from 'lucide-react-native/icons/x';
 import { useCallback, useRef, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ScrollView, View } from 'react-native';
+import { AccessibilityInfo, ScrollView, View } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { useSafeAreaFrame, useSafeAreaInsets } from 'react-native-safe-area-context';
 import { scheduleOnRN } from 'react-native-worklets';
@@ -37,6 +37,14 @@ export function PhotoViewer({ photos, initialIndex, onClose }: PhotoViewerProps)
   const galleryRef = useRef<GalleryRefType>(null);
   const [activeIndex, setActiveIndex] = useState(initialIndex);
   const altText = photos[activeIndex]?.altText;
+
+  function showPhoto(index: number): void {
+    galleryRef.current?.setIndex(index);
+    setActiveIndex(index);
+    AccessibilityInfo.announceForAccessibility(
+      photos[index]?.altText || t('post.photo.label', { number: index + 1, total: photos.length }),
+    );
+  }
 
   const renderPhoto = useCallback(
     (photo: ViewablePhoto) => (
@@ -92,9 +100,9 @@ export function PhotoViewer({ photos, initialIndex, onClose }: PhotoViewerProps)
                 tone="onHero"
                 label={t('post.photo.previous')}
                 disabled={activeIndex === 0}
-                onPress={() => galleryRef.current?.setIndex(activeIndex - 1)}
+                onPress={() => showPhoto(activeIndex - 1)}
               />
-              <Text variant="label" tone="onHero" aria-live="polite">
+              <Text variant="label" tone="onHero">
                 {t('post.photo.position', { number: activeIndex + 1, total: photos.length })}
               </Text>
               <IconButton
@@ -102,7 +110,7 @@ export function PhotoViewer({ photos, initialIndex, onClose }: PhotoViewerProps)
                 tone="onHero"
                 label={t('post.photo.next')}
                 disabled={activeIndex === photos.length - 1}
-                onPress={() => galleryRef.current?.setIndex(activeIndex + 1)}
+                onPress={() => showPhoto(activeIndex + 1)}
               />
             </View>
           )}

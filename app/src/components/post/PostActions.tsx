@@ -1,5 +1,4 @@
 import type { Post } from '@derkenar/contract';
-import { impactAsync, ImpactFeedbackStyle } from 'expo-haptics';
 import Heart from 'lucide-react-native/icons/heart';
 import MessageCircle from 'lucide-react-native/icons/message-circle';
 import type { ReactElement } from 'react';
@@ -14,6 +13,7 @@ import Animated, {
 } from 'react-native-reanimated';
 import { useSetLike } from '../../hooks/posts/usePostMutations';
 import { useFormatters } from '../../hooks/ui/useFormatters';
+import { playHaptic } from '../../services/haptics';
 import { Icon } from '../ui/Icon';
 import { Pressable } from '../ui/Pressable';
 import { Text } from '../ui/Text';
@@ -47,8 +47,7 @@ export function PostActions({ post, onCommentPress }: PostActionsProps): ReactEl
     setLike(postId, !isLiked);
     if (isLiked) return;
     heartScale.set(withSequence(withTiming(1.35, { duration: 110 }), withSpring(1)));
-    // A device without a haptic engine rejects, which does not affect the like.
-    impactAsync(ImpactFeedbackStyle.Light).catch(() => undefined);
+    playHaptic('impact');
   }
 
   return (

@@ -23,6 +23,12 @@ import { useClubPostOptions } from '../club/useClubPostOptions';
 import { OptionsSheet, type SheetOption } from '../ui/OptionsSheet';
 import { CommentPolicySheet } from './CommentPolicySheet';
 
+const FOLLOW_LABEL_KEYS = {
+  none: 'post.follow.state.none',
+  requested: 'post.follow.withdraw',
+  active: 'post.follow.unfollow',
+} as const;
+
 interface PostOptionsSheetProps {
   post: Post;
   visible: boolean;
@@ -96,7 +102,7 @@ export function PostOptionsSheet({
     }
     return [
       {
-        label: t(isFollowed ? 'post.follow.unfollow' : 'post.follow.state.none'),
+        label: t(FOLLOW_LABEL_KEYS[post.authorFollowState]),
         icon: isFollowed ? UserRoundMinus : UserRoundPlus,
         onPress: () =>
           void toggleFollow({

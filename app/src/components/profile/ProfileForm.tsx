@@ -1,7 +1,8 @@
 import { HANDLE_MAX_LENGTH, HANDLE_MIN_LENGTH, TEXT_LIMITS } from '@derkenar/contract';
 import AtSign from 'lucide-react-native/icons/at-sign';
-import type { ReactElement } from 'react';
+import { useRef, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import type { TextInput } from 'react-native';
 import type { ProfileFormValues } from '../../hooks/auth/useProfileForm';
 import type { SchemaForm } from '../../hooks/forms/useSchemaForm';
 import { TextField } from '../ui/TextField';
@@ -19,6 +20,7 @@ interface ProfileFormProps {
 export function ProfileForm({ form, mode }: ProfileFormProps): ReactElement {
   const { t } = useTranslation();
   const { values, getError, getTextFieldProps, selectValue } = form;
+  const handleInputRef = useRef<TextInput>(null);
   const startsPrivate = mode === 'setup' && values.ageBand === '15_17';
   return (
     <>
@@ -32,9 +34,13 @@ export function ProfileForm({ form, mode }: ProfileFormProps): ReactElement {
         label={t('auth.profile.displayName')}
         autoComplete="name"
         autoCapitalize="words"
+        enterKeyHint="next"
+        submitBehavior="submit"
+        onSubmitEditing={() => handleInputRef.current?.focus()}
       />
       <TextField
         {...getTextFieldProps('handle')}
+        ref={handleInputRef}
         label={t('auth.profile.handle')}
         hint={t('auth.profile.handleHint', { min: HANDLE_MIN_LENGTH, max: HANDLE_MAX_LENGTH })}
         icon={AtSign}

@@ -39,10 +39,12 @@ export function DeviceCard({ session }: { session: DeviceSession }): ReactElemen
         icon={Smartphone}
         label={device}
         description={activityLines.join('\n')}
-        trailing={session.isCurrent && <Tag label={t('settings.devices.current')} tone="success" />}
+
         style={styles.summary}
       />
-      {!session.isCurrent && (
+      {session.isCurrent ? (
+        <Tag label={t('settings.devices.current')} tone="success" />
+      ) : (
         <Button
           label={t('settings.devices.revoke')}
           aria-label={t('settings.devices.revokeLabel', { device })}

@@ -1,4 +1,5 @@
 import { shelfImportRoutes } from '@derkenar/contract';
+import { Plus } from 'lucide-react-native';
 import Ellipsis from 'lucide-react-native/icons/ellipsis';
 import FileDown from 'lucide-react-native/icons/file-down';
 import FileUp from 'lucide-react-native/icons/file-up';
@@ -23,7 +24,7 @@ export function MyLibraryMenu({ onSearch }: { onSearch: () => void }): ReactElem
   return (
     <>
       <IconButton
-        icon={Ellipsis}
+        icon={Plus}
         variant="filled"
         label={t('shelfImport.menu')}
         disabled={download.isPending}

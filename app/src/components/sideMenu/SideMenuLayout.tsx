@@ -19,6 +19,7 @@ import { createStyles } from '../../hooks/ui/createStyles';
 import { SideMenu } from './SideMenu';
 
 const WIDTH_FRACTION = 0.75;
+const MAX_WIDTH = 360;
 
 /** Puts the side menu over `children`. A closed menu is unmounted, so nothing in it takes focus. */
 export function SideMenuLayout({ children }: { children: ReactNode }): ReactElement {
@@ -75,7 +76,7 @@ export function SideMenuLayout({ children }: { children: ReactNode }): ReactElem
       >
         <ReanimatedDrawerLayout
           ref={drawerRef}
-          drawerWidth={containerWidth && containerWidth * WIDTH_FRACTION}
+          drawerWidth={containerWidth && Math.min(containerWidth * WIDTH_FRACTION, MAX_WIDTH)}
           drawerBackgroundColor={colors.elevatedSurface}
           overlayColor={colors.overlay}
           onDrawerStateChanged={handleDrawerStateChange}

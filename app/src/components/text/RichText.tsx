@@ -1,15 +1,16 @@
+import { findMentionedHandles } from '@derkenar/contract';
 import { use, useMemo, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Linking, View } from 'react-native';
+import { Linking, StyleSheet, View } from 'react-native';
 import { NavigationLockContext } from '../../context/NavigationLockContext';
 import { useSession } from '../../context/SessionContext';
 import { usePushScreen } from '../../hooks/navigation/usePushScreen';
-import { createStyles } from '../../hooks/ui/createStyles';
 import { useToast } from '../../hooks/ui/useToast';
 import { parseDeepLink } from '../../services/deepLinks';
 import { ExpandableText } from '../ui/ExpandableText';
 import { Text } from '../ui/Text';
-import { splitTextSegments, type SegmentTarget } from './textSegments';
+import { MentionLink } from './MentionLink';
+import { splitTextSegments } from './textSegments';
 
 interface RichTextProps {
   text: string;
@@ -26,33 +27,35 @@ export function RichText({ text, lineCount, onPress }: RichTextProps): ReactElem
   const { apiUrl } = useSession();
   const pushScreen = usePushScreen();
   const isNavigationLocked = use(NavigationLockContext);
-  const styles = useStyles();
   const segments = useMemo(() => splitTextSegments(text), [text]);
+  const checkedHandles = useMemo(() => findMentionedHandles(text), [text]);
   // A browser lays out a covered screen's rows at width 0, where any text overflows.
   const [hasWidth, setHasWidth] = useState(true);
 
-  function openTarget(target: SegmentTarget): void {
-    if ('handle' in target) return pushScreen('Profile', target);
-    const link = target.url.startsWith(`${apiUrl}/open/`) ? parseDeepLink(target.url) : null;
+  function openUrl(url: string): void {
+    const link = url.startsWith(`${apiUrl}/open/`) ? parseDeepLink(url) : null;
     if (link) pushScreen(link.name, link.params);
-    else Linking.openURL(target.url).catch(() => showError(t('post.linkFailed')));
+    else Linking.openURL(url).catch(() => showError(t('post.linkFailed')));
   }
 
-  const content = segments.map(({ text: segmentText, target }, index) =>
-    target && !isNavigationLocked ? (
+  const content = segments.map(({ text: segmentText, target }, index) => {
+    if (!target || isNavigationLocked) return segmentText;
+    if ('handle' in target) {
+      const checksHandle = checkedHandles.includes(target.handle);
+      return <MentionLink key={index} {...target} text={segmentText} checksHandle={checksHandle} />;
+    }
+    return (
       <Text
         key={index}
         role="link"
         tone="link"
-        onPress={() => openTarget(target)}
-        style={'url' in target ? styles.url : styles.mention}
+        onPress={() => openUrl(target.url)}
+        style={styles.url}
       >
         {segmentText}
       </Text>
-    ) : (
-      segmentText
-    ),
-  );
+    );
+  });
 
   if (!lineCount) return <Text selectable>{content}</Text>;
   return (
@@ -64,7 +67,4 @@ export function RichText({ text, lineCount, onPress }: RichTextProps): ReactElem
   );
 }
 
-const useStyles = createStyles(({ fonts }) => ({
-  url: { textDecorationLine: 'underline' },
-  mention: { fontFamily: fonts.medium },
-}));
+const styles = StyleSheet.create({ url: { textDecorationLine: 'underline' } });

@@ -1,7 +1,7 @@
 import { findMentions } from '@derkenar/contract';
 import { find as findLinks } from 'linkifyjs';
 
-export type SegmentTarget = { url: string } | { handle: string };
+type SegmentTarget = { url: string } | { handle: string };
 
 interface TextSegment {
   text: string;

@@ -1,7 +1,9 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ScrollView, View } from 'react-native';
+import { View } from 'react-native';
+import Animated, { interpolate, useAnimatedStyle } from 'react-native-reanimated';
 import { createStyles } from '../../hooks/ui/createStyles';
+import { useEntranceProgress } from '../../hooks/ui/useEntranceProgress';
 import { Button } from './Button';
 import { ModalOverlay } from './ModalOverlay';
 import { Text } from './Text';
@@ -29,10 +31,20 @@ export function ConfirmDialog({
 }: ConfirmDialogProps): ReactElement {
   const { t } = useTranslation();
   const styles = useStyles();
+  const progress = useEntranceProgress();
+  const fadeStyle = useAnimatedStyle(() => ({ opacity: progress.get() }));
+  const zoomStyle = useAnimatedStyle(() => ({
+    transform: [{ scale: interpolate(progress.get(), [0, 1], [0.92, 1]) }],
+  }));
+
   return (
     <ModalOverlay label={title} onRequestClose={() => onResult(false)}>
-      <ScrollView style={styles.backdrop} contentContainerStyle={styles.viewport} bounces={false}>
-        <View style={styles.dialog}>
+      <Animated.ScrollView
+        style={[styles.backdrop, fadeStyle]}
+        contentContainerStyle={styles.viewport}
+        bounces={false}
+      >
+        <Animated.View style={[styles.dialog, zoomStyle]}>
           <Text role="heading" variant="heading">
             {title}
           </Text>
@@ -51,8 +63,8 @@ export function ConfirmDialog({
               style={styles.action}
             />
           </View>
-        </View>
-      </ScrollView>
+        </Animated.View>
+      </Animated.ScrollView>
     </ModalOverlay>
   );
 }

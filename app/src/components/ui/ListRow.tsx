@@ -2,6 +2,7 @@ import type { LucideIcon } from 'lucide-react-native';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { useIsLargeText } from '../../hooks/ui/useIsLargeText';
 import { Icon } from './Icon';
 import { IconTile } from './IconTile';
 import { Pressable, type PressableProps } from './Pressable';
@@ -10,7 +11,7 @@ import { Text } from './Text';
 export interface ListRowProps extends Omit<PressableProps, 'children'> {
   label: string;
   description?: string;
-  /** Shown in an IconTile; use `leading` for anything else. */
+  /** Shown in an IconTile, except with large text; use `leading` for anything else. */
   icon?: LucideIcon;
   leading?: ReactNode;
   value?: string;
@@ -32,12 +33,13 @@ export function ListRow({
   ...props
 }: ListRowProps): ReactElement {
   const hasChevron = trailing === undefined && !!props.onPress && !destructive;
+  const isLargeText = useIsLargeText();
   const content = (
     <>
-      {icon ? <IconTile icon={icon} destructive={destructive} /> : leading}
+      {icon && !isLargeText ? <IconTile icon={icon} destructive={destructive} /> : leading}
       <View style={styles.labels}>
         <View style={styles.labelLine}>
-          <Text variant="bodyStrong" tone={destructive ? 'error' : 'default'}>
+          <Text variant="bodyStrong" tone={destructive ? 'error' : 'default'} style={styles.label}>
             {label}
           </Text>
           {value ? (
@@ -66,6 +68,7 @@ export function ListRow({
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'center', gap: 12, minHeight: 56, paddingVertical: 10 },
   labels: { flex: 1 },
+  label: { maxWidth: '100%' },
   labelLine: {
     flexDirection: 'row',
     flexWrap: 'wrap',

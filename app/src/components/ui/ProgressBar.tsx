@@ -1,7 +1,9 @@
 import type { ReactElement } from 'react';
 import { View, type StyleProp, type ViewStyle } from 'react-native';
+import Animated, { useAnimatedStyle, withTiming } from 'react-native-reanimated';
 import { useTheme } from '../../context/ThemeContext';
 import { createStyles } from '../../hooks/ui/createStyles';
+import { TRANSITION } from '../../theme/motion';
 import { clampValue } from '../../utils/clamp';
 
 interface ProgressBarProps {
@@ -23,6 +25,9 @@ export function ProgressBar({
   const { colors } = useTheme();
   const styles = useStyles();
   const percent = Math.round(clampValue(fraction || 0, 0, 1) * 100);
+  const widthStyle = useAnimatedStyle(() => ({
+    width: withTiming(`${percent}%` as const, TRANSITION),
+  }));
   return (
     <View
       accessible
@@ -33,7 +38,7 @@ export function ProgressBar({
       aria-valuenow={percent}
       style={[styles.track, style]}
     >
-      <View style={[styles.fill, { width: `${percent}%`, backgroundColor: colors[color] }]} />
+      <Animated.View style={[styles.fill, { backgroundColor: colors[color] }, widthStyle]} />
     </View>
   );
 }

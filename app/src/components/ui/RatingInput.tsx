@@ -5,6 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { Platform, View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import { createStyles } from '../../hooks/ui/createStyles';
+import { playHaptic } from '../../services/haptics';
 import { MAX_BAR_FONT_SCALE } from '../../theme/typography';
 import { useFormatters } from '../../hooks/ui/useFormatters';
 import { clampValue } from '../../utils/clamp';
@@ -52,7 +53,13 @@ export function RatingInput({ label, value, onChange, onClear }: RatingInputProp
     return clampValue(stepCount * RATING_STEP, RATING_STEP, MAX_RATING);
   }
 
+  function previewRating(nextRating: number): void {
+    if (nextRating !== rating) playHaptic('selection');
+    setDraggedRating(nextRating);
+  }
+
   function commitRating(nextRating: number): void {
+    if (nextRating !== rating) playHaptic('selection');
     if (nextRating !== value) onChange(nextRating);
   }
 
@@ -75,7 +82,7 @@ export function RatingInput({ label, value, onChange, onClear }: RatingInputProp
       .runOnJS(true)
       .withTestId('rating-pan')
       .activeOffsetX([-DRAG_THRESHOLD, DRAG_THRESHOLD])
-      .onUpdate(event => setDraggedRating(getRatingAt(event.x)))
+      .onUpdate(event => previewRating(getRatingAt(event.x)))
       .onEnd(handleGestureEnd)
       .onFinalize(() => setDraggedRating(null)),
     Gesture.Tap()

@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import Animated, { useAnimatedStyle, withTiming } from 'react-native-reanimated';
 import { createStyles } from '../../hooks/ui/createStyles';
+import { TRANSITION } from '../../theme/motion';
 import { ListRow, type ListRowProps } from './ListRow';
 
 const THUMB_TRAVEL = 20;
@@ -15,7 +16,7 @@ interface SwitchProps extends Omit<ListRowProps, 'value' | 'trailing' | 'onPress
 export function Switch({ checked, onChange, ...rowProps }: SwitchProps): ReactElement {
   const styles = useStyles();
   const thumbPosition = useAnimatedStyle(() => ({
-    transform: [{ translateX: withTiming(checked ? THUMB_TRAVEL : 0, { duration: 160 }) }],
+    transform: [{ translateX: withTiming(checked ? THUMB_TRAVEL : 0, TRANSITION) }],
   }));
   return (
     <ListRow

@@ -6,6 +6,7 @@ import { useTranslation } from 'react-i18next';
 import type { StyleProp, ViewStyle } from 'react-native';
 import { useAccount } from '../../context/AccountContext';
 import { useToggleFollow, type FollowTarget } from '../../hooks/users/useToggleFollow';
+import { playHaptic } from '../../services/haptics';
 import { Button } from '../ui/Button';
 import { IconButton } from '../ui/IconButton';
 
@@ -38,6 +39,7 @@ export function FollowButton({
   if (user.id === accountId) return null;
 
   function handlePress(): void {
+    playHaptic('impact');
     if (followState === 'none') onFollow?.();
     void toggleFollow(user);
   }

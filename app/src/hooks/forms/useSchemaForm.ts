@@ -39,6 +39,8 @@ export interface SchemaForm<Values> {
   isSubmitting: boolean;
   /** Set while a submitted form has an invalid field, which may be scrolled out of view. */
   errorSummary: string | undefined;
+  /** The number of submissions if the last one left an invalid field, otherwise 0. */
+  failedSubmitCount: number;
   getError: (name: FieldName<Values>) => string | undefined;
   getTextFieldProps: (name: TextFieldName<Values>) => TextFieldBinding;
   /** Sets a field that is chosen, not typed, and shows its error at once. */
@@ -96,6 +98,7 @@ export function useSchemaForm<Values extends object, Output>({
     isDirty: formik.dirty,
     isSubmitting: formik.isSubmitting,
     errorSummary: hasSubmitErrors ? getErrorMessage('invalid_input', locale) : undefined,
+    failedSubmitCount: hasSubmitErrors && !formik.isSubmitting ? formik.submitCount : 0,
     getError,
     getTextFieldProps: name => ({
       value: String(formik.values[name] ?? ''),

@@ -1,5 +1,6 @@
 import { AccessibilityInfo } from 'react-native';
 import Toast from 'react-native-toast-message';
+import { playHaptic } from '../../services/haptics';
 
 const SHORT_DURATION_MS = 3500;
 const LONG_DURATION_MS = 6500;
@@ -19,6 +20,7 @@ type ShowToast = (message: string, action?: ToastAction) => void;
 
 function createToastHandler(kind: ToastContent['kind']): ShowToast {
   return (message, action) => {
+    if (kind !== 'info') playHaptic(kind);
     const content: ToastContent = { kind, message, action };
     // show() leaves the previous toast's timer running until the next render; hide() clears it.
     Toast.hide();

@@ -6,7 +6,7 @@ export const composer: typeof turkish = {
   submit: 'Share',
   textLabel: 'Post text',
   placeholder: 'What are you reading? What stayed with you?',
-  bookPlaceholder: 'What did this book leave you with?',
+  bookPlaceholder: 'What did you make of this book?',
   textOnly: 'The book and photos can’t be changed.',
   missing: {
     text: 'Write a few words to share this.',

@@ -8,7 +8,7 @@ export const drafts: typeof turkish = {
   delete: 'Delete the draft',
   empty: {
     title: 'No drafts',
-    message: 'Posts you leave unfinished save themselves and wait for you on this phone.',
+    message: 'Posts you leave unfinished are saved automatically on this phone.',
     action: 'Write a post',
   },
 };

@@ -18,8 +18,7 @@ export const library: typeof turkish = {
   },
   empty: {
     title: 'The shelves are still empty',
-    message: 'As books are added and read, you’ll find the highlights here.',
-    action: 'Refresh',
+    message: 'Suggest the Library’s first book. You can shelve and rate it straight away.',
   },
   noMatch: {
     title: 'No books found',

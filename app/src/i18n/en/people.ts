@@ -21,13 +21,13 @@ export const people: typeof turkish = {
     title: 'Follow requests',
     approve: 'Approve',
     decline: 'Decline',
-    emptyTitle: 'No waiting requests',
+    emptyTitle: 'No pending requests',
     emptyMessage: 'While your account is private, readers who ask to follow you wait here.',
   },
   search: {
     label: 'Search readers',
     placeholder: 'Name or handle',
-    suggestions: 'Readers you may like to meet',
+    suggestions: 'Readers to follow',
     promptTitle: 'Who are you looking for?',
     promptMessage: 'Find readers you know by their name or handle.',
     emptyTitle: 'No readers found',
@@ -38,10 +38,10 @@ export const people: typeof turkish = {
     description:
       'Only your followers see your posts, reviews and shelves, and you approve new ones.',
     footnote:
-      'Your name, photo, city and bio stay visible to everyone. Going public approves any waiting follow requests.',
+      'Your name, photo, city and bio stay visible to everyone. Going public approves any pending follow requests.',
     confirmTitle: 'Make your account public?',
     confirmMessage:
-      'Every reader will be able to see your posts, reviews and shelves. All waiting follow requests will be approved.',
+      'Every reader will be able to see your posts, reviews and shelves. All pending follow requests will be approved.',
     confirmLabel: 'Make public',
   },
   blocked: {

@@ -27,6 +27,7 @@ export const post: typeof turkish = {
   follow: {
     state: { none: 'Follow', requested: 'Requested', active: 'Following' },
     unfollow: 'Unfollow',
+    withdraw: 'Withdraw follow request',
     confirmTitle: 'Unfollow?',
     confirmMessage: '{{name}} has a private account. You’ll need their approval to follow again.',
   },

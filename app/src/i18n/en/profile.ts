@@ -36,6 +36,6 @@ export const profile: typeof turkish = {
   },
   notFound: {
     title: 'This profile isn’t available',
-    message: 'The link may be wrong, or the profile can no longer be reached.',
+    message: 'The handle may have changed, or the account may be closed.',
   },
 };

@@ -5,7 +5,7 @@ export const scanner: typeof turkish = {
   hint: 'Line up the barcode on the back cover.',
   torchOn: 'Turn torch on',
   torchOff: 'Turn torch off',
-  batch: 'Shelve one after another',
+  batch: 'Shelve as you scan',
   batchDescription: 'Each book you scan goes on the shelf you choose.',
   typeIsbn: 'Type the ISBN',
   find: 'Find book',
@@ -17,7 +17,7 @@ export const scanner: typeof turkish = {
   },
   failed: {
     title: 'The camera didn’t start',
-    message: 'You can type the ISBN above the barcode instead.',
+    message: 'Type the ISBN instead. It’s printed above the barcode.',
   },
   results: {
     notIsbn: 'That’s not an ISBN',

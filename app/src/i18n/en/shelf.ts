@@ -43,7 +43,8 @@ export const shelf: typeof turkish = {
   remove: {
     label: 'Remove from my shelves',
     title: 'Remove from your shelves?',
-    message: '“{{title}}” will leave your library. Any rating and date read go with it.',
+    message:
+      '“{{title}}” will leave your library. Your rating, date read and private note go with it.',
     done: 'Removed from your shelves.',
   },
   empty: {

@@ -55,7 +55,7 @@ export const shelfImport: typeof turkish = {
     reviewCount: 'Reviews',
   },
   totalsNote:
-    'Books the Library lacks are shelved too. Your reviews won’t appear in anyone’s feed.',
+    'Books that aren’t in the Library are shelved too. Your reviews won’t appear in anyone’s feed.',
   mapping: 'Where should these go?',
   noShelf: 'No shelf given',
   notableRows: 'Rows worth a look',

@@ -26,7 +26,7 @@ export const auth = {
     changePhoto: 'Fotoğrafı değiştir',
     displayName: 'Görünen ad',
     handle: 'Kullanıcı adı',
-    handleHint: '{{min}}–{{max}} karakter: a–z, 0–9 ve _',
+    handleHint: '{{min}}–{{max}} karakter: a–z, 0–9 ve alt çizgi',
     bio: 'Hakkında',
     bioPlaceholder: 'Neler okursun?',
     city: 'Şehir',

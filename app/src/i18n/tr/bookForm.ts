@@ -3,8 +3,8 @@ export const bookForm = {
     title: 'Kitap öner',
     action: 'Eksik kitap öner',
     prompt: 'Aradığını bulamadın mı?',
-    intro: 'Kitabı hemen rafına koyabilirsin. Bir moderatör onaylayınca herkes aramada bulur.',
-    sent: 'Önerin alındı. Kitabı hemen kullanabilirsin.',
+    intro: 'Kitabı hemen rafına koyabilirsin. Bir moderatör onaylayınca aramada da çıkar.',
+    sent: 'Önerin alındı. Kitabı şimdiden rafına koyabilirsin.',
     found: 'Bu kitap kütüphanede zaten varmış.',
   },
   edit: {

@@ -6,11 +6,14 @@ export const comments = {
   placeholder: 'Bir yorum yaz…',
   send: 'Yorumu gönder',
   reply: 'Yanıtla',
-  replyingTo: 'Yanıtlıyorsun: {{name}}',
+  replyingTo: '{{name}} adlı okura yanıt',
   cancelReply: 'Yanıtlamaktan vazgeç',
   editing: 'Yorumunu düzenliyorsun',
   cancelEdit: 'Düzenlemekten vazgeç',
   missingParent: 'Bu yorum artık görünmüyor.',
-  delete: { title: 'Yorum silinsin mi?', message: 'Bu geri alınamaz. Varsa yanıtları kalır.' },
+  delete: {
+    title: 'Yorum silinsin mi?',
+    message: 'Bunu geri alamazsın. Yoruma verilen yanıtlar silinmez.',
+  },
   empty: { title: 'Henüz yorum yok', message: 'Sohbeti sen başlat.' },
 };

@@ -4,7 +4,7 @@ export const composer = {
   submit: 'Paylaş',
   textLabel: 'Gönderi metni',
   placeholder: 'Ne okuyorsun, aklında ne kaldı?',
-  bookPlaceholder: 'Bu kitap sende ne bıraktı?',
+  bookPlaceholder: 'Bu kitap sende nasıl bir iz bıraktı?',
   textOnly: 'Kitap ve fotoğraflar değiştirilemez.',
   missing: {
     text: 'Paylaşmak için birkaç kelime yaz.',
@@ -45,7 +45,7 @@ export const composer = {
     prompt: { title: 'Hangi kitap?', message: 'Adını, yazarını, çevirmenini ya da ISBN’sini yaz.' },
     noResults: {
       title: 'Kitap bulunamadı',
-      message: 'Yazımı kontrol et ya da daha az sözcük dene.',
+      message: 'Yazımı kontrol et ya da daha az kelimeyle ara.',
     },
     invalidIsbn: {
       title: 'Bu geçerli bir ISBN değil',

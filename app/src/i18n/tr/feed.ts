@@ -6,7 +6,7 @@ export const feed = {
   empty: {
     following: {
       title: 'Akışın seni bekliyor',
-      message: 'Birkaç okuru takip et; gönderileri ve incelemeleri burada görünsün.',
+      message: 'Takip ettiğin okurların ve kulüplerinin gönderileri burada görünür.',
     },
     explore: {
       title: 'Henüz kimse yazmamış',
@@ -20,5 +20,11 @@ export const feed = {
     findBookDescription: 'Rafına ekle, puanla, incelemelerini oku.',
     writePost: 'Bir gönderi yaz',
     writePostDescription: 'Şu sıralar ne okuduğunu anlat.',
+    importBooks: 'Okuma geçmişini getir',
+    importBooksDescription: 'Goodreads’ten, StoryGraph’tan ya da kendi tablondan.',
+    createClub: 'Kendi kulübünü kur',
+    createClubDescription: 'Birlikte okuyun, buluşun, konuşun.',
+    invite: 'Arkadaşlarını davet et',
+    inviteDescription: 'Profilinin bağlantısını gönder.',
   },
 };

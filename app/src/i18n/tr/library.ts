@@ -16,8 +16,7 @@ export const library = {
   },
   empty: {
     title: 'Raflar henüz boş',
-    message: 'Kütüphaneye kitap eklendikçe ve okurlar okudukça öne çıkanları burada göreceksin.',
-    action: 'Yenile',
+    message: 'Kütüphanenin ilk kitabını sen öner. Onay beklemeden rafına koyup puanlayabilirsin.',
   },
   noMatch: {
     title: 'Kitap bulunamadı',

@@ -25,7 +25,7 @@ export const people = {
   search: {
     label: 'Okur ara',
     placeholder: 'Ad ya da kullanıcı adı',
-    suggestions: 'Tanışmak isteyebileceğin okurlar',
+    suggestions: 'Takip edebileceğin okurlar',
     promptTitle: 'Kimi arıyorsun?',
     promptMessage: 'Tanıdığın okurları adıyla ya da kullanıcı adıyla bulabilirsin.',
     emptyTitle: 'Okur bulunamadı',
@@ -54,7 +54,7 @@ export const people = {
   muted: {
     title: 'Sessize alınanlar',
     description: 'Bu okurlar akışında ve bildirimlerinde görünmez. Bundan haberleri olmaz.',
-    action: 'Sesini aç',
+    action: 'Sessizden çıkar',
     emptyTitle: 'Kimseyi sessize almadın',
     emptyMessage: 'Bir okuru profilindeki ya da gönderisindeki menüden sessize alabilirsin.',
   },

@@ -25,8 +25,10 @@ export const post = {
   follow: {
     state: { none: 'Takip et', requested: 'İstek gönderildi', active: 'Takipte' },
     unfollow: 'Takibi bırak',
+    withdraw: 'Takip isteğini geri çek',
     confirmTitle: 'Takip bırakılsın mı?',
-    confirmMessage: '{{name}} gizli hesap kullanıyor. Yeniden takip etmek için onayı gerekecek.',
+    confirmMessage:
+      '{{name}} hesabını gizli tutuyor. Yeniden takip etmek için onayını alman gerekecek.',
   },
   mute: {
     label: 'Sessize al',
@@ -42,7 +44,7 @@ export const post = {
   delete: {
     label: 'Sil',
     title: 'Gönderi silinsin mi?',
-    message: 'Yorumları ve beğenileriyle birlikte silinir. Bu geri alınamaz.',
+    message: 'Yorumları ve beğenileriyle birlikte silinir. Bunu geri alamazsın.',
   },
   draft: {
     pending: 'Bekliyor',
@@ -66,11 +68,12 @@ export const post = {
     emptyMessage: 'Bu gönderiyi beğenen okurlar burada görünür.',
   },
   outbox: {
-    networkError: 'Derkenar’a ulaşılamıyor. Bağlantını kontrol edip tekrar dene.',
-    timeout: 'Yanıt çok gecikti. Bağlantını kontrol edip tekrar dene.',
-    unexpectedError: 'Bir şeyler ters gitti. Tekrar dene.',
-    storageError: 'Telefonuna kaydedilemedi. Biraz yer açıp tekrar dene.',
-    alreadyPublished: 'Bu az önce paylaşıldı. Paylaşılan hâlini düzenleyebilir ya da silebilirsin.',
+    networkError: 'Derkenar’a ulaşılamıyor. Bağlantını kontrol edip yeniden dene.',
+    timeout: 'Yanıt çok gecikti. Bağlantını kontrol edip yeniden dene.',
+    unexpectedError: 'Bir şeyler ters gitti. Yeniden dene.',
+    storageError: 'Telefonuna kaydedilemedi. Biraz yer açıp yeniden dene.',
+    alreadyPublished:
+      'Yazdıkların az önce paylaşıldı. Paylaşılan hâlini düzenleyebilir ya da silebilirsin.',
     changeUndone: 'Değişiklik geri alındı. {{reason}}',
     keptAsDraft: 'Paylaşılamadı, yazdıkların taslak olarak duruyor. {{reason}}',
   },

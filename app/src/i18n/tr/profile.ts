@@ -34,6 +34,6 @@ export const profile = {
   },
   notFound: {
     title: 'Bu profil görüntülenemiyor',
-    message: 'Bağlantı hatalı ya da profil artık erişilebilir değil.',
+    message: 'Kullanıcı adı değişmiş ya da hesap kapanmış olabilir.',
   },
 };

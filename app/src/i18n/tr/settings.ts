@@ -7,7 +7,8 @@ export const settings = {
   blockedReaders: 'Engellenen okurlar',
   mutedReaders: 'Sessize alınan okurlar',
   theme: 'Tema',
-  themes: { system: 'Sistem', light: 'Açık', dark: 'Koyu', black: 'Tam siyah' },
+  themes: { system: 'Sistem', light: 'Açık', dark: 'Koyu' },
+  trueBlack: { label: 'Tam siyah', description: 'Koyu temada zemin simsiyah olur.' },
   language: 'Dil',
   languages: { tr: 'Türkçe', en: 'English' },
   version: 'Sürüm {{version}}',
@@ -30,7 +31,7 @@ export const settings = {
     revoke: 'Oturumu kapat',
     revokeLabel: 'Oturumu kapat: {{device}}',
     revokeTitle: 'Oturum kapatılsın mı?',
-    revokeMessage: '{{device}} hesabından çıkarılacak.',
+    revokeMessage: 'Şu cihazdaki oturumun kapanacak: {{device}}',
     revoked: 'Oturum kapatıldı.',
   },
 };

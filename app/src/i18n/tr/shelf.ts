@@ -41,7 +41,7 @@ export const shelf = {
   remove: {
     label: 'Raflarımdan kaldır',
     title: 'Raflarından kaldırılsın mı?',
-    message: '“{{title}}” kitaplığından çıkar. Verdiysen puanın ve okuma tarihin de silinir.',
+    message: '“{{title}}” kitaplığından çıkar. Puanın, okuma tarihin ve özel notun da silinir.',
     done: 'Kitap raflarından kaldırıldı.',
   },
   empty: {

@@ -2,6 +2,7 @@ import { userRoutes } from '@derkenar/contract';
 import LogOut from 'lucide-react-native/icons/log-out';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
 import { FormScreenLayout } from '../../components/layouts/FormScreenLayout';
 import { ScreenHeader } from '../../components/layouts/ScreenHeader';
 import { ProfileForm } from '../../components/profile/ProfileForm';
@@ -32,6 +33,7 @@ export function ProfileSetupScreen({
 
   return (
     <FormScreenLayout
+      failedSubmitCount={form.failedSubmitCount}
       header={
         <ScreenHeader
           title={t('auth.profile.setupTitle')}
@@ -63,18 +65,18 @@ export function ProfileSetupScreen({
           {titles.rules}
         </Text>
         <Text tone="secondary">{rules.summary}</Text>
-        <Button
-          label={t('auth.rules.readAll')}
-          variant="link"
-          onPress={() => navigation.navigate('CommunityRules')}
-          style={styles.rulesLink}
-        />
-        <Button
-          label={titles.terms}
-          variant="link"
-          onPress={() => navigation.navigate('LegalDocument', { name: 'terms' })}
-          style={styles.rulesLink}
-        />
+        <View style={styles.links}>
+          <Button
+            label={t('auth.rules.readAll')}
+            variant="link"
+            onPress={() => navigation.navigate('CommunityRules')}
+          />
+          <Button
+            label={titles.terms}
+            variant="link"
+            onPress={() => navigation.navigate('LegalDocument', { name: 'terms' })}
+          />
+        </View>
         <Checkbox
           label={t('auth.profile.acceptRules')}
           checked={form.values.acceptsRules}
@@ -93,5 +95,5 @@ export function ProfileSetupScreen({
 
 const useStyles = createStyles(({ spacing }) => ({
   rules: { gap: spacing.xs },
-  rulesLink: { alignSelf: 'flex-start' },
+  links: { flexDirection: 'row', flexWrap: 'wrap', columnGap: spacing.md },
 }));

@@ -4,6 +4,7 @@ import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { KeyboardAwareScrollView } from 'react-native-keyboard-controller';
+import { LanguageButton } from '../../components/auth/LanguageButton';
 import { SocialSignInButtons } from '../../components/auth/SocialSignInButtons';
 import { WelcomeHero } from '../../components/auth/WelcomeHero';
 import { Screen } from '../../components/layouts/Screen';
@@ -69,6 +70,7 @@ export function WelcomeScreen({ navigation, footer }: WelcomeScreenProps): React
             {t('auth.welcome.hint')}
           </Text>
           <LegalLinks />
+          <LanguageButton />
         </View>
       </KeyboardAwareScrollView>
     </Screen>
@@ -77,7 +79,15 @@ export function WelcomeScreen({ navigation, footer }: WelcomeScreenProps): React
 
 const useStyles = createStyles(({ spacing }) => ({
   content: { flexGrow: 1 },
-  form: { flexGrow: 1, justifyContent: 'center', gap: 10, paddingHorizontal: spacing.lg },
+  form: {
+    flexGrow: 1,
+    alignSelf: 'center',
+    width: '100%',
+    maxWidth: 440,
+    justifyContent: 'center',
+    gap: 10,
+    paddingHorizontal: spacing.lg,
+  },
   brand: { alignItems: 'center', paddingTop: spacing.sm, paddingBottom: 12 },
   notes: { alignItems: 'center', paddingHorizontal: spacing.md, paddingTop: spacing.md },
 }));

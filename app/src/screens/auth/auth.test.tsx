@@ -1,6 +1,7 @@
 import { createHash } from 'node:crypto';
 import { authRoutes, getErrorMessage, socialAuthRoutes, userRoutes } from '@derkenar/contract';
 import { screen, waitFor } from '@testing-library/react-native';
+import { AccessibilityInfo, Platform } from 'react-native';
 import { createCurrentUser } from '../../../testing/currentUser';
 import { fillField, pressControl } from '../../../testing/interactions';
 import { renderApp } from '../../../testing/renderApp';
@@ -18,11 +19,15 @@ describe('email sign-in', () => {
     return api;
   }
 
-  test('validates the address, and keeps it when the mail server is down', async () => {
+  test('validates the address, and keeps it after a mail failure and a language change', async () => {
     const { api } = await renderApp();
     api.replyWithError(authRoutes.requestSignInCode, 'mail_unavailable');
     await pressControl('Giriş kodu gönder');
     await screen.findByText('Geçerli bir e-posta adresi yaz.');
+    // Android announces the live region itself.
+    expect(jest.mocked(AccessibilityInfo.announceForAccessibility).mock.calls).toEqual(
+      Platform.OS === 'ios' ? [['Geçerli bir e-posta adresi yaz.']] : [],
+    );
     expect(api.getRequests(authRoutes.requestSignInCode)).toEqual([]);
     expect(screen.queryByText('ya da')).toBeNull();
 
@@ -30,6 +35,9 @@ describe('email sign-in', () => {
     await pressControl('Giriş kodu gönder');
     await screen.findByText(getErrorMessage('mail_unavailable', 'tr'));
     expect(screen.getByLabelText('E-posta adresin')).toHaveDisplayValue('ali@example.com');
+
+    await pressControl('English');
+    expect(screen.getByLabelText('Your email address')).toHaveDisplayValue('ali@example.com');
   });
 
   test('submits a pasted code with the challenge of its request, after a wrong code', async () => {

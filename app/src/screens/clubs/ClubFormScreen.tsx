@@ -33,6 +33,7 @@ function ClubForm({ club, navigation }: ClubFormProps & { club?: Club }): ReactE
 
   return (
     <FormScreenLayout
+      failedSubmitCount={form.failedSubmitCount}
       header={
         <ScreenHeader
           title={t(isNew ? 'clubs.create' : 'common.edit')}

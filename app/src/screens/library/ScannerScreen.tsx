@@ -1,5 +1,4 @@
 import { TEXT_LIMITS, parseIsbn } from '@derkenar/contract';
-import { selectionAsync } from 'expo-haptics';
 import Search from 'lucide-react-native/icons/search';
 import { useRef, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -15,7 +14,7 @@ import { Switch } from '../../components/ui/Switch';
 import { TextField } from '../../components/ui/TextField';
 import { useBookScan } from '../../hooks/library/useBookScan';
 import type { RootStackScreenProps } from '../../navigation/types';
-import { reportError } from '../../services/errorReporting';
+import { playHaptic } from '../../services/haptics';
 
 export function ScannerScreen({
   navigation,
@@ -35,7 +34,7 @@ export function ScannerScreen({
   function handleScan(code: string): void {
     if (code === lastCodeRef.current) return;
     lastCodeRef.current = code;
-    selectionAsync().catch(reportError);
+    playHaptic('impact');
     scan.lookUpCode(code);
   }
 

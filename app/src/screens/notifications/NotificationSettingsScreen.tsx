@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { FormScreenLayout } from '../../components/layouts/FormScreenLayout';
 import { ScreenHeader } from '../../components/layouts/ScreenHeader';
+import { OfflineBanner } from '../../components/network/OfflineBanner';
 import { AlertPermissionGroup } from '../../components/notification/AlertPermissionGroup';
 import { NotificationSwitches } from '../../components/notification/NotificationSwitches';
 import { ErrorState } from '../../components/ui/ErrorState';
@@ -16,7 +17,12 @@ export function NotificationSettingsScreen({
   const { data: settings, isFetching, isPaused, refetch } = useNotificationSettingsQuery();
   return (
     <FormScreenLayout
-      header={<ScreenHeader title={t('settings.notifications')} onBack={navigation.goBack} />}
+      header={
+        <>
+          <ScreenHeader title={t('settings.notifications')} onBack={navigation.goBack} />
+          <OfflineBanner />
+        </>
+      }
     >
       <AlertPermissionGroup />
       {settings && <NotificationSwitches {...settings} />}

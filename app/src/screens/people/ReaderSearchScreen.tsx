@@ -1,4 +1,5 @@
 import { TEXT_LIMITS } from '@derkenar/contract';
+import { Share2 } from 'lucide-react-native';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Screen } from '../../components/layouts/Screen';
@@ -8,6 +9,7 @@ import { ReaderList } from '../../components/profile/ReaderList';
 import { EmptyState } from '../../components/ui/EmptyState';
 import { SearchField } from '../../components/ui/SearchField';
 import { createStyles } from '../../hooks/ui/createStyles';
+import { useInviteFriends } from '../../hooks/users/useInviteFriends';
 import { useSuggestionsQuery, useUserSearchQuery } from '../../hooks/users/useUserQueries';
 import type { RootStackScreenProps } from '../../navigation/types';
 
@@ -19,6 +21,7 @@ export function ReaderSearchScreen({
   const [text, setText] = useState('');
   const search = useUserSearchQuery(text);
   const suggestions = useSuggestionsQuery();
+  const inviteFriends = useInviteFriends();
   return (
     <Screen>
       <ScreenHeader title={t('navigation.menu.findReaders')} onBack={navigation.goBack} />
@@ -53,6 +56,7 @@ export function ReaderSearchScreen({
               illustration="people"
               title={t('people.search.promptTitle')}
               message={t('people.search.promptMessage')}
+              action={{ label: t('feed.nextSteps.invite'), icon: Share2, onPress: inviteFriends }}
             />
           }
         />

@@ -44,6 +44,7 @@ export function EditProfileScreen({
 
   return (
     <FormScreenLayout
+      failedSubmitCount={form.failedSubmitCount}
       header={<ScreenHeader title={t('auth.profile.editTitle')} onBack={navigation.goBack} />}
       footer={
         <>

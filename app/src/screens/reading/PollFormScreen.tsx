@@ -83,6 +83,7 @@ export function PollFormScreen({
 
   return (
     <FormScreenLayout
+      failedSubmitCount={form.failedSubmitCount}
       header={<ScreenHeader title={t('poll.form.title')} onCancel={navigation.goBack} />}
       footer={
         <>

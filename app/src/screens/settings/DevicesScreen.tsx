@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { PagedList } from '../../components/layouts/PagedList';
 import { Screen } from '../../components/layouts/Screen';
 import { ScreenHeader } from '../../components/layouts/ScreenHeader';
+import { OfflineBanner } from '../../components/network/OfflineBanner';
 import { DeviceCard } from '../../components/settings/DeviceCard';
 import { Text } from '../../components/ui/Text';
 import { useDeviceSessionsQuery } from '../../hooks/auth/useDeviceSessions';
@@ -21,6 +22,7 @@ export function DevicesScreen({ navigation }: RootStackScreenProps<'Devices'>): 
   return (
     <Screen>
       <ScreenHeader title={t('settings.devices.title')} onBack={navigation.goBack} />
+      <OfflineBanner />
       <PagedList
         query={query}
         items={query.items}

@@ -1,5 +1,6 @@
 import { LOCALES } from '@derkenar/contract';
 import Constants from 'expo-constants';
+import { Contrast } from 'lucide-react-native';
 import Ban from 'lucide-react-native/icons/ban';
 import Bell from 'lucide-react-native/icons/bell';
 import Languages from 'lucide-react-native/icons/languages';
@@ -20,6 +21,7 @@ import { LegalRows } from '../../components/legal/LegalLinks';
 import { ChoiceRow } from '../../components/settings/ChoiceRow';
 import { ListGroup } from '../../components/ui/ListGroup';
 import { ListRow } from '../../components/ui/ListRow';
+import { Switch } from '../../components/ui/Switch';
 import { Text } from '../../components/ui/Text';
 import { usePreferences } from '../../context/PreferencesContext';
 import { useCurrentUser } from '../../hooks/users/useCurrentUser';
@@ -29,7 +31,8 @@ import { THEME_PREFERENCES } from '../../services/preferences';
 export function SettingsScreen({ navigation }: RootStackScreenProps<'Settings'>): ReactElement {
   const { t } = useTranslation();
   const { email } = useCurrentUser();
-  const { themePreference, setThemePreference, locale, setLocale } = usePreferences();
+  const { themePreference, setThemePreference, isTrueBlack, setIsTrueBlack, locale, setLocale } =
+    usePreferences();
   const { navigate, goBack } = navigation;
 
   return (
@@ -61,6 +64,15 @@ export function SettingsScreen({ navigation }: RootStackScreenProps<'Settings'>)
           getOptionLabel={theme => t(`settings.themes.${theme}`)}
           onChange={setThemePreference}
         />
+        {themePreference !== 'light' && (
+          <Switch
+            icon={Contrast}
+            label={t('settings.trueBlack.label')}
+            description={t('settings.trueBlack.description')}
+            checked={isTrueBlack}
+            onChange={setIsTrueBlack}
+          />
+        )}
         <ChoiceRow
           icon={Languages}
           label={t('settings.language')}

@@ -19,6 +19,7 @@ export const userKeys = {
   profiles: ['users', 'profile'] as const,
   profile: (userId: string) => ['users', 'profile', 'id', userId] as const,
   profileByHandle: (handle: string) => ['users', 'profile', 'handle', handle] as const,
+  isKnownHandle: (handle: string) => ['users', 'isKnownHandle', handle] as const,
   /** Every paged query of `UserListItem`. */
   lists: ['users', 'list'] as const,
   search: (text: string) => ['users', 'list', 'search', text] as const,

@@ -1,15 +1,11 @@
-import { findMentions } from '@derkenar/contract';
+import { findMentionedHandles } from '@derkenar/contract';
 import type { Executor } from '../../core/database';
 import { selectUserIdsByHandle } from './profiles/queries';
 
-const MAX_NOTIFIED_MENTIONS = 10;
-
 /** Returns the ids of the first readers that `text` mentions. */
 export async function findMentionedUserIds(executor: Executor, text: string): Promise<string[]> {
-  const handles = [...new Set(findMentions(text).map(mention => mention.handle))];
+  const handles = findMentionedHandles(text);
   if (handles.length === 0) return [];
-  const users = await selectUserIdsByHandle(executor, {
-    handles: handles.slice(0, MAX_NOTIFIED_MENTIONS),
-  });
+  const users = await selectUserIdsByHandle(executor, { handles });
   return users.map(user => user.id);
 }

@@ -2,7 +2,7 @@
 
 /** A domain imports only from the layers before its own. */
 const DOMAIN_LAYERS = [
-  ['media', 'notifications', 'links', 'legal'],
+  ['media', 'notifications', 'links', 'legal', 'clubTotals'],
   ['users', 'books'],
   ['auth', 'shelves', 'clubs'],
   ['posts', 'messages', 'events', 'statistics'],

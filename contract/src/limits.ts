@@ -61,6 +61,7 @@ export const MAX_REQUEST_MESSAGES = 3;
 export const TYPING_INTERVAL_MS = 3000;
 
 export const MAX_EVENT_DAYS = 31;
+export const DEFAULT_EVENT_MINUTES = 90;
 /** Minutes before an event's start. */
 export const EVENT_REMINDER_MINUTES = [24 * 60, 60];
 

@@ -7,11 +7,12 @@ import { migrateDatabase } from './core/migrate';
 import { authJobs } from './domains/auth/jobs';
 import { socialAuthJobs } from './domains/auth/social/jobs';
 import { bookJobs } from './domains/books/jobs';
+import { refreshClubTotalsJob } from './domains/clubTotals/service';
 import { eventJobs } from './domains/events/jobs';
 import { mediaJobs } from './domains/media/jobs';
 import { moderationJobs } from './domains/moderation/jobs';
 import { notificationJobs } from './domains/notifications/jobs';
-import { scheduleJobs } from './domains/schedules/jobs';
+import { announceSectionsJob } from './domains/schedules/jobs';
 import { revokeIdentitiesJob } from './workflows/accountData/deleteAccount';
 import { purgeAccountsJob } from './workflows/accountData/purgeAccount';
 import { absorbUnlistedBooksJob } from './workflows/catalog/absorbUnlistedBooks';
@@ -24,10 +25,11 @@ const JOBS: Job<never>[] = [
   ...mediaJobs,
   ...notificationJobs,
   ...eventJobs,
-  ...scheduleJobs,
   ...moderationJobs,
+  announceSectionsJob,
   revokeIdentitiesJob,
   purgeAccountsJob,
+  refreshClubTotalsJob,
   absorbUnlistedBooksJob,
   processImportJob,
   maintainImportsJob,

@@ -9,6 +9,7 @@ import {
 } from '@derkenar/contract';
 import { expect } from 'vitest';
 import { indexWorksJob } from '../src/domains/books/jobs';
+import { refreshClubTotalsJob } from '../src/domains/clubTotals/service';
 import { absorbUnlistedBooksJob } from '../src/workflows/catalog/absorbUnlistedBooks';
 import { processImportJob } from '../src/workflows/shelfImport/jobs';
 import { buildPhotoForm } from './photos';
@@ -16,7 +17,12 @@ import type { TestReader, TestServer } from './testServer';
 
 /** Runs the waiting jobs of the catalogue and of shelf imports. */
 export async function runCatalogJobs(server: TestServer) {
-  for (const job of [processImportJob, absorbUnlistedBooksJob, indexWorksJob]) {
+  for (const job of [
+    processImportJob,
+    absorbUnlistedBooksJob,
+    indexWorksJob,
+    refreshClubTotalsJob,
+  ]) {
     const rows = await server.runSql(
       `DELETE FROM graphile_worker._private_jobs
       WHERE id IN (SELECT id FROM graphile_worker.jobs WHERE task_identifier = $1) RETURNING payload`,

@@ -168,9 +168,13 @@ test('a club’s month, with three members on two editions', async ({ openApp, c
     await expect(getPollOption(adminPage, '1 oy')).toBeVisible();
     await closePoll(adminPage);
     await getButton(adminPage, 'Etkinliğe dönüştür').click();
-    await getButton(adminPage, /^Etkinliği oluştur/).click();
+    await getButton(adminPage, 'Düzenle').click();
+    await expect(adminPage.getByRole('textbox').first()).toHaveValue(`${TITLE} buluşması`);
+    await getButton(adminPage, 'Vazgeç').click();
+    await goBack(adminPage);
+    await getButton(adminPage, 'Etkinliği aç').click();
     for (const page of [fastPage, slowPage])
-      await getButton(page, /Kulüp buluşması/)
+      await getButton(page, new RegExp(`${TITLE} buluşması`))
         .first()
         .click();
     await Promise.all(pages.map(enterMeeting));

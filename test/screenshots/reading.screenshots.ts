@@ -50,6 +50,11 @@ test('a new club’s poll', async ({ openApp, createReader }) => {
   await getButton(page, 'Anketi kapat').click();
   await getButton(page.getByRole('dialog'), 'Anketi kapat').click();
   await captureFrom(getButton(page, 'Etkinliğe dönüştür'), 'reading-poll-closed');
+  await getButton(page, 'Etkinliğe dönüştür').click();
+  await getButton(page, 'Düzenle').waitFor();
+  await captureScreen(page, 'reading-poll-event');
+  await goBack(page);
+  await captureFrom(getButton(page, 'Etkinliği aç'), 'reading-poll-applied');
 });
 
 test('progress, history and statistics', async ({ openApp, signInSampleReader }) => {

@@ -14,7 +14,6 @@ import type {
 import type { BottomTabScreenProps } from '@react-navigation/bottom-tabs';
 import type { CompositeScreenProps, NavigatorScreenParams } from '@react-navigation/native';
 import type { NativeStackScreenProps } from '@react-navigation/native-stack';
-import type { EventProposal } from '../services/events/eventForm';
 import type { ScheduleFormParams } from '../services/reading/scheduleForm';
 import type { CodeRequest } from '../services/session/signIn';
 
@@ -93,7 +92,7 @@ export type RootStackParamList = {
   Conversation: { conversationId: string; messageId?: string };
   NewConversation: undefined;
   Event: { eventId: string };
-  EventForm: { clubId: string; eventId?: string; isDuplicate?: boolean; proposal?: EventProposal };
+  EventForm: { clubId: string; eventId?: string; isDuplicate?: boolean };
   Events: { clubId?: string } | undefined;
   Meeting: { eventId: string };
   Settings: undefined;

@@ -73,7 +73,7 @@ const pastClubBookSchema = z.object({
   book: bookSummarySchema,
   startedAt: instantSchema,
   finishedAt: instantSchema,
-  /** The members' ratings of any edition, each member once. */
+  /** The members' ratings of any edition, each member once, without private entries. */
   ratingAverage: z.number().nullable(),
   ratingCount: z.number(),
 });

@@ -26,6 +26,8 @@ const pollSchema = z.object({
       book: bookSummarySchema.nullable(),
       startsAt: instantSchema.nullable(),
       voteCount: z.number(),
+      /** The event that was created from `startsAt`, unless it is cancelled. */
+      eventId: z.string().nullable(),
     }),
   ),
   closesAt: instantSchema.nullable(),
@@ -102,6 +104,14 @@ export const pollRoutes = defineRoutes({
     path: '/polls/:id/close',
     summary: 'Close a poll now',
     params: idParamsSchema,
+    response: pollSchema,
+  },
+  createPollEvent: {
+    method: 'POST',
+    path: '/polls/:id/event',
+    summary: 'Create the event of a date option, as an admin; a repeat changes nothing',
+    params: idParamsSchema,
+    body: z.object({ optionId: idSchema }),
     response: pollSchema,
   },
   listNominations: {

@@ -44,7 +44,7 @@ export function isProgressShared(userId: IdExpression, clubId: IdExpression): Co
   )`;
 }
 
-/** `isClubMember` for many readers of one club. `is true` makes PostgreSQL hash the members once. */
-export function isAmongClubMembers(userId: IdExpression, clubId: IdExpression): Condition {
-  return sql`((${userId} in (select user_id from memberships where club_id = ${clubId} and state = 'active')) is true)`;
+/** A club's progress and ratings are the same for every member, so they omit the viewer's own private entries too. */
+export function isShelfItemCounted(shelfItemAlias: string): Condition {
+  return sql`(not ${sql.table(shelfItemAlias)}.is_private)`;
 }

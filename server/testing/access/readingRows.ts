@@ -14,7 +14,10 @@ import {
   type Scenario,
 } from './scenario';
 
-const POLL = { question: 'Hangisi?', options: [{ text: 'Bu' }, { text: 'Şu' }] };
+const POLL = {
+  question: 'Hangisi?',
+  options: [{ text: 'Bu' }, { startsAt: '2099-01-01T17:00:00Z' }],
+};
 
 function nameClub(body?: object) {
   return async ({ owner, getClub, bookId }: Scenario) => {
@@ -53,6 +56,14 @@ export const rows: AccessRow[] = [
     ...forMembers(404, { suspendedAdmin: 403 }),
   },
   { route: pollRoutes.closePoll, prepare: createPoll, ...forMembers(404, refusesMembers) },
+  {
+    route: pollRoutes.createPollEvent,
+    async prepare(scenario) {
+      const { params } = await createPoll(scenario);
+      return { params, body: { optionId: params.options[1].id } };
+    },
+    ...forMembers(404, refusesMembers),
+  },
   {
     route: pollRoutes.listNominations,
     prepare: async scenario => ({ ...(await nameClub()(scenario)), marker: scenario.owner.id }),

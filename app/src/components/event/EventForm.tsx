@@ -11,7 +11,6 @@ import {
   getDefaultValues,
   getDuplicateValues,
   getEventValues,
-  type EventProposal,
 } from '../../services/events/eventForm';
 import { getServerTime } from '../../services/events/serverClock';
 import { FormScreenLayout } from '../layouts/FormScreenLayout';
@@ -26,10 +25,9 @@ interface EventFormProps {
   /** The event to edit or, with `isDuplicate`, to copy. */
   event?: ClubEvent;
   isDuplicate?: boolean;
-  proposal?: EventProposal;
 }
 
-export function EventForm({ clubId, event, isDuplicate, proposal }: EventFormProps): ReactElement {
+export function EventForm({ clubId, event, isDuplicate }: EventFormProps): ReactElement {
   const { t } = useTranslation();
   const { showSuccess } = useToast();
   const navigation = useNavigation();
@@ -37,7 +35,7 @@ export function EventForm({ clubId, event, isDuplicate, proposal }: EventFormPro
   const saveEvent = useSaveEvent(clubId, editedId);
   const [savedId, setSavedId] = useState<string>();
   const [initialValues] = useState(() => {
-    if (!event) return getDefaultValues(getServerTime(), proposal);
+    if (!event) return getDefaultValues(getServerTime());
     return isDuplicate ? getDuplicateValues(event, getServerTime()) : getEventValues(event);
   });
   const form = useSchemaForm({

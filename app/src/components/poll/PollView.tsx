@@ -93,7 +93,7 @@ export function PollView({ poll }: { poll: Poll }): ReactElement {
         winners.map(option => (
           <PollWinnerAction
             key={option.id}
-            clubId={poll.clubId}
+            poll={poll}
             option={option}
             isTied={winners.length > 1}
           />

@@ -1,12 +1,9 @@
-import type { BookSummary } from '@derkenar/contract';
+import type { BookSummary, Poll } from '@derkenar/contract';
 import BookOpen from 'lucide-react-native/icons/book-open';
-import CalendarPlus from 'lucide-react-native/icons/calendar-plus';
-import { use, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useConfirm } from '../../context/ConfirmDialogContext';
-import { NavigationLockContext } from '../../context/NavigationLockContext';
 import { useClubQuery } from '../../hooks/clubs/useClubQueries';
-import { usePushScreen } from '../../hooks/navigation/usePushScreen';
 import { useFormatPollOption, type PollOption } from '../../hooks/poll/useFormatPollOption';
 import { useClubReadingQuery, useCurrentBookMutation } from '../../hooks/reading/useClubReading';
 import { toCalendarDate } from '../../services/events/localDateTime';
@@ -14,9 +11,10 @@ import { getServerTime } from '../../services/events/serverClock';
 import { joinDetails } from '../book/joinDetails';
 import { Button } from '../ui/Button';
 import { Tag } from '../ui/Tag';
+import { PollEventAction } from './PollEventAction';
 
 interface PollWinnerActionProps {
-  clubId: string;
+  poll: Poll;
   option: PollOption;
   /** Names the option in the label, since each of the tied options has its own button. */
   isTied: boolean;
@@ -24,13 +22,11 @@ interface PollWinnerActionProps {
 
 /** Lets an admin turn a winning book into the current book, or a winning date into an event. */
 export function PollWinnerAction({
-  clubId,
+  poll: { id: pollId, clubId },
   option,
   isTied,
 }: PollWinnerActionProps): ReactElement | null {
   const { t } = useTranslation();
-  const pushScreen = usePushScreen();
-  const isNavigationLocked = use(NavigationLockContext);
   const formatOption = useFormatPollOption();
   const { data: club } = useClubQuery(clubId);
   const { data: reading } = useClubReadingQuery(clubId);
@@ -56,21 +52,8 @@ export function PollWinnerAction({
   }
 
   if (!club || club.isArchived) return null;
-  if (startsAt) {
-    if (isNavigationLocked) return null;
-    return (
-      <Button
-        icon={CalendarPlus}
-        label={joinDetails(t('poll.createEvent'), name)}
-        onPress={() =>
-          pushScreen('EventForm', {
-            clubId,
-            proposal: { title: t('poll.eventTitle'), startsAt, book: book ?? club.currentBook },
-          })
-        }
-      />
-    );
-  }
+  if (startsAt)
+    return <PollEventAction pollId={pollId} option={option} startsAt={startsAt} name={name} />;
   if (!book) return null;
   if (book.id === club.currentBookId) {
     return (

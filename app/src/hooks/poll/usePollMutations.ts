@@ -1,5 +1,6 @@
 import { pollRoutes, type Nomination, type Poll } from '@derkenar/contract';
 import { defineUpdate } from '../../services/cache/cacheUpdate';
+import { eventKeys } from '../../services/cache/eventCache';
 import { listItems, mapItems, updatePage, type PagedData } from '../../services/cache/pagedData';
 import { moveVote, pollKeys, updatePoll } from '../../services/cache/pollCache';
 import { useOptimisticMutation, type Mutation } from '../network/useOptimisticMutation';
@@ -21,6 +22,17 @@ export function useClosePollMutation(): Mutation<Poll, Poll> {
     // Only the server knows the final counts, which decide the winner.
     getOptimisticUpdates: () => [],
     getResultUpdates: poll => updatePoll(poll, () => poll),
+  });
+}
+
+export function usePollEventMutation(): Mutation<{ pollId: string; optionId: string }, Poll> {
+  return useOptimisticMutation({
+    scope: 'polls',
+    send: ({ pollId, optionId }, apiClient) =>
+      apiClient.call(pollRoutes.createPollEvent, { params: { id: pollId }, body: { optionId } }),
+    getOptimisticUpdates: () => [],
+    getResultUpdates: poll => updatePoll(poll, () => poll),
+    getStaleKeys: () => [eventKeys.lists],
   });
 }
 

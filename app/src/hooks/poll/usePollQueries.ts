@@ -17,9 +17,15 @@ function usePollRefresh(queryKey: QueryKey, field: 'pollId' | 'clubId', id: stri
 }
 
 export function usePollQuery(pollId: string): UseQueryResult<Poll> {
-  const { apiClient } = useAccount();
+  const { apiClient, queryClient } = useAccount();
   const queryKey = pollKeys.detail(pollId);
   usePollRefresh(queryKey, 'pollId', pollId);
+  // Cancelling an option's event emits only `club:changed`.
+  useRealtimeEvent('club:changed', ({ clubId }) => {
+    const poll = queryClient.getQueryData<Poll>(queryKey);
+    if (poll?.clubId === clubId && poll.options.some(option => option.eventId))
+      refreshQueries(queryClient, [queryKey]);
+  });
   return useOptimisticQuery<Poll>({
     queryKey,
     queryFn: ({ signal }) =>

@@ -18,8 +18,12 @@ export const poll: typeof turkish = {
   loadFailed: 'The poll couldn’t be loaded.',
   startBook: 'Make it the club’s book',
   isCurrentBook: 'The club is reading it',
-  eventTitle: 'Club meeting',
-  createEvent: 'Turn into an event',
+  event: {
+    create: 'Turn into an event',
+    created: 'Event created. Members have been notified.',
+    exists: 'Event created',
+    open: 'Open the event',
+  },
   replaceBook: {
     title: 'Change the club’s book now?',
     message:

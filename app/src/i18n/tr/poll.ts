@@ -16,8 +16,12 @@ export const poll = {
   loadFailed: 'Anket yüklenemedi.',
   startBook: 'Kulübün kitabı yap',
   isCurrentBook: 'Kulüp bu kitabı okuyor',
-  eventTitle: 'Kulüp buluşması',
-  createEvent: 'Etkinliğe dönüştür',
+  event: {
+    create: 'Etkinliğe dönüştür',
+    created: 'Etkinlik oluşturuldu, üyelere haber verildi.',
+    exists: 'Etkinlik oluşturuldu',
+    open: 'Etkinliği aç',
+  },
   replaceBook: {
     title: 'Kulübün kitabı şimdi değişsin mi?',
     message:

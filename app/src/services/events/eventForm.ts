@@ -1,10 +1,15 @@
-import { eventInputSchema, type BookSummary, type ClubEvent } from '@derkenar/contract';
+import {
+  DEFAULT_EVENT_MINUTES,
+  eventInputSchema,
+  type BookSummary,
+  type ClubEvent,
+} from '@derkenar/contract';
 import { z } from 'zod';
 import { addDays, MINUTE_MS } from './eventTiming';
 import { toCalendarDate, toLocalDate } from './localDateTime';
 
 const DEFAULT_START_TIME = '20:00';
-const DEFAULT_DURATION_MS = 90 * MINUTE_MS;
+const DEFAULT_DURATION_MS = DEFAULT_EVENT_MINUTES * MINUTE_MS;
 const DAYS_PER_WEEK = 7;
 
 type EventTimes = Pick<ClubEvent, 'startsAt' | 'endsAt'>;
@@ -46,15 +51,10 @@ export function moveEvent({ startsAt, endsAt }: EventTimes, start: Date): EventT
   };
 }
 
-/** What a poll decided about a new event. */
-export type EventProposal = Pick<ClubEvent, 'title' | 'startsAt' | 'book'>;
-
-export function getDefaultValues(nowMs: number, proposal?: EventProposal): EventFormValues {
-  const start = proposal
-    ? new Date(proposal.startsAt)
-    : toLocalDate(toCalendarDate(addDays(nowMs, 1)), DEFAULT_START_TIME);
+export function getDefaultValues(nowMs: number): EventFormValues {
+  const start = toLocalDate(toCalendarDate(addDays(nowMs, 1)), DEFAULT_START_TIME);
   return {
-    title: proposal?.title ?? '',
+    title: '',
     mode: 'online',
     times: {
       startsAt: start.toISOString(),
@@ -63,7 +63,7 @@ export function getDefaultValues(nowMs: number, proposal?: EventProposal): Event
     place: '',
     isPlaceShown: false,
     description: '',
-    book: proposal?.book ?? null,
+    book: null,
   };
 }
 

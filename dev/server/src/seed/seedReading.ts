@@ -1,5 +1,6 @@
 import type { Viewer } from '@derkenar/server/core/session';
 import { requireBook } from '@derkenar/server/domains/books/lookup';
+import { initializeClubBookTotals } from '@derkenar/server/domains/clubTotals/service';
 import { setBookNominated } from '@derkenar/server/domains/polls/nominations';
 import { castVote, createPoll } from '@derkenar/server/domains/polls/service';
 import { saveSchedule } from '@derkenar/server/domains/schedules/service';
@@ -63,8 +64,8 @@ export function listReadingEvents(state: SeedState): TimelineEvent[] {
     const { clubId, channelId } = rows[0] as { clubId: string; channelId: string };
     for (const [index, isbn13] of club.pastIsbns.entries()) {
       const finishDay = (index - club.pastIsbns.length) * DAYS_PER_PAST_BOOK;
-      await transaction.query({
-        text: 'INSERT INTO club_books (club_id, book_id, started_at, finished_at) VALUES ($1, $2, $3, $4)',
+      const inserted = await transaction.query({
+        text: 'INSERT INTO club_books (club_id, book_id, started_at, finished_at) VALUES ($1, $2, $3, $4) RETURNING id',
         values: [
           clubId,
           getBookId(isbn13),
@@ -72,6 +73,8 @@ export function listReadingEvents(state: SeedState): TimelineEvent[] {
           getInstant(finishDay),
         ],
       });
+      const clubBookId = (inserted.rows[0] as { id: string }).id;
+      await initializeClubBookTotals(transaction, { clubId, clubBookId });
     }
     await saveSchedule(context, admin, clubId, {
       channelId,

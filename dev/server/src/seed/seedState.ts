@@ -15,6 +15,23 @@ export function getRequired<Value>(values: Map<string, Value>, key: string): Val
   return value;
 }
 
+/** Runs `callback` in `transaction`, and awaits its deferred results as a commit does. */
+async function runNestedTransaction<Result>(
+  transaction: Transaction,
+  callback: (transaction: Transaction) => Promise<Result>,
+): Promise<Result> {
+  const deferredResults: Promise<unknown>[] = [];
+  const result = await callback({
+    ...transaction,
+    deferResult(statementResult) {
+      deferredResults.push(statementResult);
+      return transaction.deferResult(statementResult);
+    },
+  });
+  await Promise.all(deferredResults);
+  return result;
+}
+
 /** Returns a state whose context runs every service in `transaction`. */
 export async function createSeedState(
   context: ServerContext,
@@ -27,7 +44,7 @@ export async function createSeedState(
       database: {
         ...context.database,
         query: statement => transaction.query(statement),
-        runTransaction: callback => callback(transaction),
+        runTransaction: callback => runNestedTransaction(transaction, callback),
       },
       // No socket is connected during the seed.
       realtime: {

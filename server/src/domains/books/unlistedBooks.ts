@@ -5,6 +5,7 @@ import type { Executor, Transaction } from '../../core/database';
 import { requireFound } from '../../core/errors';
 import { defineQuery, type Params } from '../../core/query';
 import { isBookHidden } from '../../policy/bookVisibility';
+import { refreshWorkClubTotals } from '../clubTotals/service';
 import { getEditableFields, isBookUnlisted } from './fields';
 import { computeEditionKey, computeOriginKey, computeWorkKey } from './keys';
 import { lockEditions } from './lookup';
@@ -135,9 +136,10 @@ export async function rejectBook(
   transaction: Transaction,
   change: { id: string; hidesBook: boolean },
 ): Promise<void> {
-  await lockEditions(transaction, [change.id]);
+  const [{ workId }] = await lockEditions(transaction, [change.id]);
   await markRejected(transaction, change);
   await markHiddenEntriesPrivate(transaction, change);
+  await refreshWorkClubTotals(transaction, [workId]);
 }
 
 /** Showing the book again leaves its shelf entries private. */
@@ -145,7 +147,8 @@ export async function setBookHidden(
   transaction: Transaction,
   change: { id: string; isHidden: boolean },
 ): Promise<void> {
-  await lockEditions(transaction, [change.id]);
+  const [{ workId }] = await lockEditions(transaction, [change.id]);
   await updateBookHidden(transaction, change);
   await markHiddenEntriesPrivate(transaction, change);
+  await refreshWorkClubTotals(transaction, [workId]);
 }

@@ -125,7 +125,7 @@ export const finishClubBook = defineQuery(({ clubId }: Params<{ clubId: string }
     .where('finished_at', 'is', null),
 );
 
-export const insertClubBook = defineQuery(
+export const insertClubBook = defineRowQuery(
   ({ clubId, bookId }: Params<{ clubId: string; bookId: string }>) =>
-    db.insertInto('club_books').values({ club_id: clubId, book_id: bookId }),
+    db.insertInto('club_books').values({ club_id: clubId, book_id: bookId }).returning('id'),
 );

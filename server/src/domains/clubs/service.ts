@@ -17,6 +17,7 @@ import {
   type ValidatedText,
 } from '../../policy/textValidation';
 import { requireBook } from '../books/lookup';
+import { initializeClubBookTotals } from '../clubTotals/service';
 import { replacePhoto } from '../media/attachments';
 import { enqueueNotifications } from '../notifications/enqueue';
 import { announceClubChange, lockClub, type ClubState } from './access';
@@ -95,7 +96,8 @@ async function applyClubChange(
   await finishClubBook(transaction, { clubId });
   if (currentBookId) {
     await requireBook(transaction, currentBookId);
-    await insertClubBook(transaction, { clubId, bookId: currentBookId });
+    const clubBook = await insertClubBook(transaction, { clubId, bookId: currentBookId });
+    await initializeClubBookTotals(transaction, { clubId, clubBookId: clubBook.id });
     await enqueueNotifications(
       context,
       transaction,

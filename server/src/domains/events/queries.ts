@@ -1,4 +1,4 @@
-import { EVENT_REMINDER_MINUTES, type ClubEvent } from '@derkenar/contract';
+import { EVENT_REMINDER_MINUTES, type BookSummary, type ClubEvent } from '@derkenar/contract';
 import { sql, type Expression, type RawBuilder } from 'kysely';
 import {
   db,
@@ -8,8 +8,10 @@ import {
   selectFields,
   type Params,
 } from '../../core/query';
+import { isBookRestricted } from '../../policy/bookVisibility';
 import type { ValidatedText } from '../../policy/textValidation';
 import { isClubMember } from '../../policy/visibility';
+import { selectBookSummary } from '../books/fields';
 import { getEventFields } from './fields';
 
 /** Returns no row unless the viewer is an active member of the event's club. */
@@ -29,6 +31,33 @@ export const findCreatedEvent = defineOptionalRowQuery(
       .select(selectFields(getEventFields(viewerId)))
       .where('created_by', '=', viewerId)
       .where('idempotency_key', '=', idempotencyKey),
+);
+
+interface EventDefaults {
+  mode: ClubEvent['mode'] | null;
+  place: string | null;
+  minuteCount: number | null;
+  currentBook: BookSummary | null;
+}
+
+/**
+ * The club's current book, and the settings of the last event that was created before its start, which
+ * excludes instant meetings. Ending a meeting overwrites `ends_at`, so such an event gives no length.
+ */
+export const selectEventDefaults = defineRowQuery(
+  ({ clubId }: Params<{ clubId: string }>) => sql<EventDefaults>`
+    select previous.*, (
+      select ${selectBookSummary(sql`books.id`)} from books
+      where books.id = current_book_id and not ${isBookRestricted('books')}
+    ) as "currentBook"
+    from clubs left join lateral (
+      select mode, place,
+        case when not is_meeting_ended then ceil(extract(epoch from ends_at - starts_at) / 60)::integer end as "minuteCount"
+      from events
+      where club_id = clubs.id and not is_cancelled and events.id < create_time_ordered_id(starts_at - interval '1 second')
+      order by ends_at desc limit 1
+    ) as previous on true
+    where clubs.id = ${clubId}`,
 );
 
 function getNextReminderTime(startsAt: Expression<string>): RawBuilder<string | null> {

@@ -53,39 +53,49 @@ async function validateEvent(
 }
 
 /** An event that has already ended can be recorded, and notifies nobody. */
+export async function storeEvent(
+  context: ServerContext,
+  transaction: Transaction,
+  viewer: Viewer,
+  clubId: string,
+  input: EventInput,
+): Promise<ClubEvent> {
+  await lockManagedClub(transaction, viewer, clubId);
+  await context.rateLimiter.consume(transaction, 'clubChanges', viewer.id);
+  const { id } = await insertEvent(transaction, {
+    ...(await validateEvent(context, transaction, input)),
+    clubId,
+    createdBy: viewer.id,
+    idempotencyKey: input.idempotencyKey ?? randomUUID(),
+  });
+  const event = await getEvent(transaction, viewer, id);
+  const memberIds = await announceClubChange(context, transaction, clubId);
+  if (event.status !== 'ended') {
+    const type =
+      event.status === 'live' && event.mode === 'online' ? 'meeting_started' : 'event_created';
+    await enqueueNotifications(
+      context,
+      transaction,
+      memberIds.filter(memberId => memberId !== viewer.id),
+      { type, clubId, eventId: id },
+    );
+  }
+  return event;
+}
+
 export function createEvent(
   context: ServerContext,
   viewer: Viewer,
   clubId: string,
   input: EventInput,
 ): Promise<ClubEvent> {
-  const { database, rateLimiter } = context;
+  const { database } = context;
   const idempotencyKey = input.idempotencyKey ?? randomUUID();
-  async function storeEvent(transaction: Transaction): Promise<ClubEvent> {
-    await lockManagedClub(transaction, viewer, clubId);
-    await rateLimiter.consume(transaction, 'clubChanges', viewer.id);
-    const { id } = await insertEvent(transaction, {
-      ...(await validateEvent(context, transaction, input)),
-      clubId,
-      createdBy: viewer.id,
-      idempotencyKey,
-    });
-    const event = await getEvent(transaction, viewer, id);
-    const memberIds = await announceClubChange(context, transaction, clubId);
-    if (event.status !== 'ended') {
-      const type =
-        event.status === 'live' && event.mode === 'online' ? 'meeting_started' : 'event_created';
-      await enqueueNotifications(
-        context,
-        transaction,
-        memberIds.filter(memberId => memberId !== viewer.id),
-        { type, clubId, eventId: id },
-      );
-    }
-    return event;
-  }
   return runIdempotentWrite({
-    write: () => database.runTransaction(storeEvent),
+    write: () =>
+      database.runTransaction(transaction =>
+        storeEvent(context, transaction, viewer, clubId, { ...input, idempotencyKey }),
+      ),
     findExisting: () => findCreatedEvent(database, { viewerId: viewer.id, idempotencyKey }),
   });
 }

@@ -34,7 +34,9 @@ function selectVisiblePolls(viewerId: IdExpression): SelectQueryBuilder<DB, 'pol
       select json_build_object(
         'id', choice.id::text, 'text', choice.text, 'startsAt', choice.starts_at,
         'book', ${selectBookSummary(sql`choice.book_id`)},
-        'voteCount', (select count(*) from poll_votes where option_id = choice.id)
+        'voteCount', choice.vote_count,
+        'eventId', case when choice.event_id is not null
+          then (select id::text from events where events.id = choice.event_id and not is_cancelled) end
       )
       from poll_options as choice where choice.poll_id = polls.id order by choice.id
     ))`,
@@ -115,14 +117,31 @@ export const insertOption = defineQuery(
     }),
 );
 
+/** Stores a vote and moves its count from `previousOptionId`, which was read under the club's lock. */
 export const upsertVote = defineQuery(
-  ({ userId, pollId, optionId }: Params<{ userId: string; pollId: string; optionId: string }>) =>
-    db
-      .insertInto('poll_votes')
-      .values({ user_id: userId, poll_id: pollId, option_id: optionId })
-      .onConflict(conflict =>
-        conflict.columns(['user_id', 'poll_id']).doUpdateSet({ option_id: optionId }),
-      ),
+  ({
+    userId,
+    pollId,
+    optionId,
+    previousOptionId,
+  }: Params<{
+    userId: string;
+    pollId: string;
+    optionId: string;
+    previousOptionId: string | null;
+  }>) => sql`
+    with saved as (
+      insert into poll_votes (user_id, poll_id, option_id) values (${userId}, ${pollId}, ${optionId})
+      on conflict (user_id, poll_id) do update set option_id = excluded.option_id
+    )
+    update poll_options
+    set vote_count = vote_count + (id = ${optionId})::integer - (id is not distinct from ${previousOptionId})::integer
+    where id in (${optionId}, ${previousOptionId})`,
+);
+
+export const updateOptionEvent = defineQuery(
+  ({ optionId, eventId }: Params<{ optionId: string; eventId: string }>) =>
+    db.updateTable('poll_options').set({ event_id: eventId }).where('id', '=', optionId),
 );
 
 export const markPollClosed = defineQuery(({ pollId }: Params<{ pollId: string }>) =>
@@ -134,17 +153,11 @@ export const markPollClosed = defineQuery(({ pollId }: Params<{ pollId: string }
 
 /** For a reader whose membership ends. A closed poll keeps its result. */
 export const deleteOpenVotes = defineQuery(
-  ({ clubId, userId }: Params<{ clubId: string; userId: string }>) =>
-    db
-      .deleteFrom('poll_votes')
-      .where('user_id', '=', userId)
-      .where(
-        'poll_id',
-        'in',
-        db
-          .selectFrom('polls')
-          .select('id')
-          .where('club_id', '=', clubId)
-          .where(sql<boolean>`not ${isClosed}`),
-      ),
+  ({ clubId, userId }: Params<{ clubId: string; userId: string }>) => sql`
+    with deleted as (
+      delete from poll_votes
+      where user_id = ${userId} and poll_id in (select id from polls where club_id = ${clubId} and not ${isClosed})
+      returning option_id
+    )
+    update poll_options set vote_count = vote_count - 1 where id = any(array(select option_id from deleted))`,
 );

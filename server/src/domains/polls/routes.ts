@@ -1,6 +1,8 @@
 import { pollRoutes } from '@derkenar/contract';
 import type { ServerContext } from '../../core/context';
+import { getRequestLocale } from '../../core/http/locale';
 import type { Router } from '../../core/http/router';
+import { createPollEvent } from './createPollEvent';
 import { listNominations, setBookNominated } from './nominations';
 import { castVote, closePoll, createPoll, getPoll, listPolls } from './service';
 
@@ -19,6 +21,9 @@ export function registerPollRoutes(router: Router, context: ServerContext): void
   );
   router.handle(pollRoutes.closePoll, ({ viewer, params }) =>
     closePoll(context, viewer, params.id),
+  );
+  router.handle(pollRoutes.createPollEvent, ({ viewer, params, body, request }) =>
+    createPollEvent(context, viewer, { pollId: params.id, ...body }, getRequestLocale(request)),
   );
 
   router.handle(pollRoutes.listNominations, ({ viewer, params, query }) =>

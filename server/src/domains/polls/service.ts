@@ -105,7 +105,7 @@ export function createPoll(
 }
 
 /** Applies a member's `change` under the club's lock, and tells the members. */
-function changePoll(
+export function changePoll(
   { database, rateLimiter, realtime }: ServerContext,
   viewer: Viewer,
   pollId: string,
@@ -139,7 +139,12 @@ export function castVote(
     if (poll.isClosed) throw new RequestError('poll_closed');
     if (!poll.options.some(option => option.id === optionId))
       throw createFieldError('optionId', { code: 'invalid_value' });
-    return upsertVote(transaction, { userId: viewer.id, pollId, optionId });
+    return upsertVote(transaction, {
+      userId: viewer.id,
+      pollId,
+      optionId,
+      previousOptionId: poll.viewerOptionId,
+    });
   });
 }
 

@@ -28,12 +28,10 @@ function announceNextSection(context: ServerContext): Promise<boolean> {
   });
 }
 
-export const scheduleJobs: Job[] = [
-  {
-    name: 'announce_due_sections',
-    schedule: '0 * * * *',
-    async run(context) {
-      while (await announceNextSection(context));
-    },
+export const announceSectionsJob: Job = {
+  name: 'announce_due_sections',
+  schedule: '0 * * * *',
+  async run(context) {
+    while (await announceNextSection(context));
   },
-];
+};

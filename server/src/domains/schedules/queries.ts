@@ -10,75 +10,46 @@ import {
   type Params,
 } from '../../core/query';
 import type { Viewer } from '../../core/session';
-import { isAmongClubMembers, isProgressShared } from '../../policy/clubVisibility';
+import { isProgressShared } from '../../policy/clubVisibility';
 import { getUserSummaryFields } from '../../policy/userSummary';
-import { isShelfItemVisible, isUserVisible, type IdExpression } from '../../policy/visibility';
+import { isUserVisible, type IdExpression } from '../../policy/visibility';
 import { getRatingAverage, selectBookSummary } from '../books/fields';
 
 const MAX_LISTED_READERS = 50;
+const TIME_ZONE = 'Europe/Istanbul';
+
+const sectionObject = sql<ScheduleSection>`json_build_object('firstPage', first_page, 'lastPage', last_page, 'dueOn', due_on)`;
 
 function getCurrentClubBookId(clubId: IdExpression): RawBuilder<string> {
   return sql`(select id from club_books where club_id = ${clubId} and finished_at is null)`;
 }
 
-/** A FROM clause for the members' `shelf_items` of any edition, `books`, of a book's work. */
-function joinMemberEntries(
-  viewerId: IdExpression,
-  clubId: IdExpression,
-  bookId: IdExpression,
-): RawBuilder<unknown> {
-  return sql`books join shelf_items on shelf_items.book_id = books.id
-    and books.work_id = (select work_id from books where id = ${bookId})
-    and ${isShelfItemVisible(viewerId, 'shelf_items')} and ${isAmongClubMembers(sql`shelf_items.user_id`, clubId)}`;
-}
-
 export const selectClubReading = defineRowQuery(
   ({ viewerId, clubId }: Params<{ viewerId: string; clubId: string }>) => sql<ClubReading>`
-    with section as (
-      select * from schedule_sections where club_book_id = ${getCurrentClubBookId(clubId)}
-    ), progress as (
-      select distinct on (shelf_items.user_id) shelf_items.user_id, (
-        case when shelf_items.shelf = 'read' then 1
-          else least(shelf_items.current_page::float8 / books.page_count, 1) end
-      ) as fraction
-      from ${joinMemberEntries(viewerId, clubId, sql`(select current_book_id from clubs where id = ${clubId})`)}
-      where (shelf_items.shelf = 'read' or (shelf_items.current_page > 0 and books.page_count > 0))
-        and ${isProgressShared(sql`shelf_items.user_id`, clubId)}
-      order by shelf_items.user_id, shelf_items.shelf = 'reading' desc, fraction desc
-    )
+    with current_book as materialized (select ${getCurrentClubBookId(clubId)} as id)
     select
       to_json(array(
-        select json_build_object('firstPage', first_page, 'lastPage', last_page, 'dueOn', due_on)
-        from section order by first_page
+        select ${sectionObject} from schedule_sections where club_book_id = current_book.id order by first_page
       )) as sections,
-      (select min(channel_id) from section) as "channelId",
-      (select avg(fraction) from progress) as "averageFraction",
-      (select count(*)::integer from progress) as "readerCount",
+      (select min(channel_id) from schedule_sections where club_book_id = current_book.id) as "channelId",
+      (fraction_sum / nullif(fraction_count, 0))::float8 as "averageFraction",
+      coalesce(fraction_count, 0) as "readerCount",
       to_json(array(
         select json_build_object('fraction', fraction, 'user', ${jsonBuildObject(getUserSummaryFields('users', viewerId))})
-        from progress join users on users.id = progress.user_id
-        where ${isUserVisible(viewerId, 'users')}
-        order by fraction desc, users.id limit ${MAX_LISTED_READERS}
+        from club_book_readers as reader
+        cross join lateral (select * from users where users.id = reader.user_id limit 1) as users
+        where reader.club_book_id = current_book.id and fraction is not null and ${isUserVisible(viewerId, 'users')}
+        order by fraction desc, reader.user_id limit ${MAX_LISTED_READERS}
       )) as readers,
-      ${isProgressShared(viewerId, clubId)} as "sharesProgress"`,
+      ${isProgressShared(viewerId, clubId)} as "sharesProgress"
+    from current_book left join club_book_totals on club_book_id = current_book.id`,
 );
 
 export const selectPastBookPage = defineQuery(
-  ({
-    viewerId,
-    clubId,
-    beforeId,
-  }: Params<{ viewerId: string; clubId: string; beforeId: string }>) => {
-    const ratingTotal = sql<{ rating_count: number }>`(
-    select sum(rating::float8) as rating_sum, count(*)::integer as rating_count from (
-      select distinct on (shelf_items.user_id) rating
-      from ${joinMemberEntries(viewerId, clubId, sql`club_books.book_id`)}
-      where rating is not null order by shelf_items.user_id, rated_at desc
-    ) as latest
-  )`;
-    return db
+  ({ clubId, beforeId }: Params<{ clubId: string; beforeId: string }>) =>
+    db
       .selectFrom('club_books')
-      .crossJoinLateral(ratingTotal.as('total'))
+      .leftJoin('club_book_totals as total', 'total.club_book_id', 'club_books.id')
       .select([
         'id',
         'id as cursorId',
@@ -88,14 +59,13 @@ export const selectPastBookPage = defineQuery(
           .$notNull()
           .as('book'),
         getRatingAverage('total').as('ratingAverage'),
-        'total.rating_count as ratingCount',
+        sql<number>`coalesce(total.rating_count, 0)`.as('ratingCount'),
       ])
       .where('club_id', '=', clubId)
       .where('finished_at', 'is not', null)
       .where('id', '<', beforeId)
       .orderBy('club_books.id', 'desc')
-      .limit(PAGE_QUERY_LIMIT);
-  },
+      .limit(PAGE_QUERY_LIMIT),
 );
 
 export const deletePastBook = defineQuery(
@@ -106,23 +76,33 @@ export const deletePastBook = defineQuery(
     delete from schedule_sections where club_book_id = (select id from entry)`,
 );
 
+/** `isHandled` is true for a section that waits for no announcement. */
 export const deleteSections = defineQuery(({ clubId }: Params<{ clubId: string }>) =>
-  db.deleteFrom('schedule_sections').where('club_book_id', '=', getCurrentClubBookId(clubId)),
+  db
+    .deleteFrom('schedule_sections')
+    .where('club_book_id', '=', getCurrentClubBookId(clubId))
+    .returning([sectionObject.as('section'), sql<boolean>`announce_at is null`.as('isHandled')]),
 );
 
-/** A section is announced on the morning of its due date in Turkey, unless that has passed. */
-export const insertSection = defineQuery(
-  (params: Params<ScheduleSection & { clubId: string; channelId?: string | null }>) => {
-    const announceAt = sql`((${params.dueOn}::date + time '09:00') at time zone 'Europe/Istanbul')`;
-    return db.insertInto('schedule_sections').values({
-      club_book_id: getCurrentClubBookId(params.clubId),
-      channel_id: sql`(select id from conversations where id = ${params.channelId} and club_id = ${params.clubId})`,
-      first_page: params.firstPage,
-      last_page: params.lastPage,
-      announce_at: sql`case when ${announceAt} > now() then ${announceAt} end`,
-      due_on: params.dueOn,
-    });
-  },
+/** A section is announced on its due date in Turkey, from 09:00 on, unless that date has passed or it `isHandled`. */
+export const insertSection = defineRowQuery(
+  (
+    params: Params<
+      ScheduleSection & { clubId: string; channelId?: string | null; isHandled: boolean }
+    >,
+  ) =>
+    db
+      .insertInto('schedule_sections')
+      .values({
+        club_book_id: getCurrentClubBookId(params.clubId),
+        channel_id: sql`(select id from conversations where id = ${params.channelId} and club_id = ${params.clubId})`,
+        first_page: params.firstPage,
+        last_page: params.lastPage,
+        announce_at: sql`case when not ${params.isHandled} and ${params.dueOn}::date >= (now() at time zone ${TIME_ZONE})::date
+          then (${params.dueOn}::date + time '09:00') at time zone ${TIME_ZONE} end`,
+        due_on: params.dueOn,
+      })
+      .returning(sql<boolean>`(announce_at <= now()) is true`.as('isDue')),
 );
 
 interface DueSection extends Omit<ScheduleSection, 'dueOn'> {

@@ -1,6 +1,7 @@
 import {
   clubReadingRoutes,
   clubRoutes,
+  eventRoutes,
   messageRoutes,
   moderationRoutes,
   notificationRoutes,
@@ -9,14 +10,16 @@ import {
   shelfRoutes,
   userRoutes,
 } from '@derkenar/contract';
+import { randomUUID } from 'node:crypto';
 import { beforeEach, describe, expect, test } from 'vitest';
 import { createBooks } from '../../../testing/books';
-import { createClub } from '../../../testing/clubs';
+import { buildEventInput, createClub, createEvent } from '../../../testing/clubs';
 import { createPost, setPrivate } from '../../../testing/content';
 import { createTestServer } from '../../../testing/testServer';
 import { EXPORT_FILES } from '../../workflows/accountData/exportFiles';
 import { purgeAccountsJob } from '../../workflows/accountData/purgeAccount';
-import { scheduleJobs } from './jobs';
+import { announceSectionsJob } from './jobs';
+import * as service from './service';
 
 const server = await createTestServer();
 const [bookId, longEditionId, nextBookId] = await createBooks(server, [
@@ -127,6 +130,63 @@ describe('a poll', () => {
     );
   });
 
+  describe('with a date option', () => {
+    const startsAt = '2099-01-01T17:00:00.000Z';
+
+    async function createOptionEvent(poll) {
+      const { options } = await admin.call(pollRoutes.createPollEvent, {
+        params: poll,
+        body: { optionId: poll.options[1].id },
+      });
+      return member.call(eventRoutes.getEvent, { params: { id: options[1].eventId } });
+    }
+
+    test('creates one event for concurrent requests, and another after its cancellation', async () => {
+      const poll = await createPoll({ startsAt });
+      const [event] = await Promise.all([createOptionEvent(poll), createOptionEvent(poll)]);
+      expect((await member.call(eventRoutes.listClubEvents, { params })).items).toMatchObject([
+        {
+          title: 'Dava buluşması',
+          startsAt,
+          endsAt: '2099-01-01T18:30:00.000Z',
+          mode: 'online',
+          book: { id: bookId },
+        },
+      ]);
+      await admin.call(eventRoutes.cancelEvent, { params: event });
+      expect((await createOptionEvent(poll)).status).toBe('scheduled');
+    });
+
+    test('copies the mode, place and length of the last planned event', async () => {
+      const venue = { mode: 'in_person', place: 'Moda Sahnesi' };
+      const input = buildEventInput(10, venue);
+      await createEvent(admin, params, 10, {
+        ...input,
+        endsAt: new Date(Date.parse(input.startsAt) + 45 * 60_000).toISOString(),
+      });
+      await admin.call(eventRoutes.startMeetingNow, {
+        params,
+        body: { idempotencyKey: randomUUID(), title: 'Şimdi' },
+      });
+      expect(await createOptionEvent(await createPoll({ startsAt }))).toMatchObject({
+        ...venue,
+        endsAt: '2099-01-01T17:45:00.000Z',
+      });
+    });
+
+    test('creates no event for a past date or an option without one', async () => {
+      const poll = await createPoll({ startsAt });
+      await server.runSql("UPDATE poll_options SET starts_at = '2020-01-01' WHERE id = $1", [
+        poll.options[1].id,
+      ]);
+      for (const { id: optionId } of poll.options) {
+        expect(
+          await admin.getOutcome(pollRoutes.createPollEvent, { params: poll, body: { optionId } }),
+        ).toMatchObject({ status: 422 });
+      }
+    });
+  });
+
   test('is exported with its books, and purged with its author', async () => {
     const poll = await createPoll();
     await member.call(pollRoutes.castVote, {
@@ -183,10 +243,41 @@ describe('schedules', () => {
     expect((await member.call(clubReadingRoutes.listPastClubBooks, { params })).items).toEqual([]);
   });
 
+  test('announce a section that is saved late on its due date, once, and none that was due earlier', async () => {
+    const sections = [
+      { ...first, dueOn: '2020-01-01' },
+      { firstPage: 101, lastPage: 200, dueOn: '2020-01-02' },
+    ];
+    // With pg_catalog last in search_path, this function replaces now() in the saving transaction.
+    await server.runSql(`CREATE SCHEMA fixed_clock;
+      CREATE FUNCTION fixed_clock.now() RETURNS timestamptz RETURN timestamptz '2020-01-02 23:30+03'`);
+    const runTransaction = callback =>
+      server.context.database.runTransaction(async transaction => {
+        await transaction.query({
+          text: 'SET LOCAL search_path = fixed_clock, public, pg_catalog',
+        });
+        return callback(transaction);
+      });
+    const context = { ...server.context, database: { runTransaction } };
+
+    for (let count = 0; count < 2; count += 1) {
+      await service.saveSchedule(context, { id: admin.id, status: 'active' }, params.id, {
+        sections,
+      });
+      await announceSectionsJob.run(server.context);
+    }
+    expect(await listMessages()).toMatchObject([{ text: expect.stringContaining('101–200') }]);
+    expect(
+      await server.runSql('SELECT FROM graphile_worker.jobs WHERE task_identifier = $1', [
+        announceSectionsJob.name,
+      ]),
+    ).toHaveLength(1);
+  });
+
   test('announce a due section once', async () => {
     await saveSchedule();
     await server.runSql('UPDATE schedule_sections SET announce_at = now() WHERE first_page = 1');
-    await Promise.all([1, 2].map(() => scheduleJobs[0].run(server.context)));
+    await Promise.all([1, 2].map(() => announceSectionsJob.run(server.context)));
     expect(await listMessages()).toMatchObject([
       { text: expect.stringContaining('1–100'), sharedBook: { id: bookId } },
     ]);

@@ -1,12 +1,16 @@
 import type { ClubReading, Page, PastClubBook, ScheduleInput } from '@derkenar/contract';
+import { isDeepStrictEqual } from 'node:util';
 import type { ServerContext } from '../../core/context';
 import { RequestError } from '../../core/errors';
+import { enqueueJob } from '../../core/jobs';
 import { readPage } from '../../core/pagination';
 import type { Viewer } from '../../core/session';
 import { assertClubMember } from '../../policy/authorization';
 import { assertPageInBook, requireBook } from '../books/lookup';
-import { announceClubChange, getClubState, lockManagedClub } from '../clubs/access';
+import { announceClubChange, getClubState, lockClub, lockManagedClub } from '../clubs/access';
 import { updateProgressSharing } from '../clubs/memberships/queries';
+import { refreshMemberClubTotals } from '../clubTotals/service';
+import { announceSectionsJob } from './jobs';
 import {
   deletePastBook,
   deleteSections,
@@ -24,14 +28,20 @@ export async function getClubReading(
   return selectClubReading(database, { viewerId: viewer.id, clubId });
 }
 
-export async function setProgressSharing(
-  context: ServerContext,
+export function setProgressSharing(
+  { database }: ServerContext,
   viewer: Viewer,
   clubId: string,
   sharesProgress: boolean,
 ): Promise<ClubReading> {
-  await updateProgressSharing(context.database, { clubId, userId: viewer.id, sharesProgress });
-  return getClubReading(context, viewer, clubId);
+  return database.runTransaction(async transaction => {
+    assertClubMember(await lockClub(transaction, viewer, clubId));
+    await Promise.all([
+      updateProgressSharing(transaction, { clubId, userId: viewer.id, sharesProgress }),
+      refreshMemberClubTotals(transaction, viewer.id, [clubId]),
+    ]);
+    return selectClubReading(transaction, { viewerId: viewer.id, clubId });
+  });
 }
 
 export function saveSchedule(
@@ -45,11 +55,19 @@ export function saveSchedule(
     if (!currentBookId) throw new RequestError('no_current_book');
     await context.rateLimiter.consume(transaction, 'clubChanges', viewer.id);
     const book = await requireBook(transaction, currentBookId);
-    await deleteSections(transaction, { clubId });
-    for (const [index, section] of sections.entries()) {
+    for (const [index, section] of sections.entries())
       assertPageInBook(book, section.lastPage, `sections.${index}.lastPage`);
-      await insertSection(transaction, { ...section, clubId, channelId });
-    }
+    const previousRows = await deleteSections(transaction, { clubId });
+    const savedRows = await Promise.all(
+      sections.map(section => {
+        const isHandled = previousRows.some(
+          row => row.isHandled && isDeepStrictEqual(row.section, section),
+        );
+        return insertSection(transaction, { ...section, clubId, channelId, isHandled });
+      }),
+    );
+    if (savedRows.some(row => row.isDue))
+      await enqueueJob(transaction, announceSectionsJob, undefined);
     await announceClubChange(context, transaction, clubId);
     return selectClubReading(transaction, { viewerId: viewer.id, clubId });
   });
@@ -76,7 +94,5 @@ export async function listPastClubBooks(
   cursor: string | undefined,
 ): Promise<Page<PastClubBook>> {
   assertClubMember(await getClubState(database, viewer, clubId));
-  return readPage(cursor, beforeId =>
-    selectPastBookPage(database, { viewerId: viewer.id, clubId, beforeId }),
-  );
+  return readPage(cursor, beforeId => selectPastBookPage(database, { clubId, beforeId }));
 }

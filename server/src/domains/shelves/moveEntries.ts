@@ -3,6 +3,7 @@ import type { Transaction } from '../../core/database';
 import { defineQuery, type Params } from '../../core/query';
 import type { Edition } from '../books/lookup';
 import { withAdjustedTotals } from '../books/ratingTotals';
+import { refreshWorkClubTotals } from '../clubTotals/service';
 
 interface Move {
   sourceId: string;
@@ -79,4 +80,5 @@ export async function moveEntries(
       await updateEntryBook(transaction, move);
     },
   );
+  await refreshWorkClubTotals(transaction, workIds, userId);
 }

@@ -10,6 +10,7 @@ import {
   type Edition,
 } from '../books/lookup';
 import { applyRatingChange } from '../books/ratingTotals';
+import { refreshWorkClubTotals } from '../clubTotals/service';
 import {
   clearRating,
   deleteShelfItem,
@@ -30,17 +31,14 @@ async function lockEntryEdition(
   return edition;
 }
 
-/**
- * Sets a rating, which moves the book to Read, or removes it. The totals change with it. Returns the
- * entry's key, which differs from `requestedKey` for a merged book.
- */
-export async function changeRating(
+/** Writes the rating of a locked edition, and the edition's and work's totals. */
+async function storeRating(
   transaction: Transaction,
-  requestedKey: ShelfItemKey,
+  userId: string,
+  { id: bookId, workId, isRestricted }: Edition,
   rating: number | null,
-): Promise<ShelfItemKey> {
-  const { id: bookId, workId, isRestricted } = await lockEntryEdition(transaction, requestedKey);
-  const key = { userId: requestedKey.userId, bookId };
+): Promise<void> {
+  const key = { userId, bookId };
   const workRatings = await selectWorkRatings(transaction, { userId: key.userId, workId });
   const previousRating = workRatings.find(row => row.bookId === key.bookId)?.rating ?? null;
   const otherEditionRating = workRatings.find(row => row.bookId !== key.bookId)?.rating ?? null;
@@ -54,7 +52,22 @@ export async function changeRating(
       { id: workId, previous: workRatings[0]?.rating ?? null, next: rating ?? otherEditionRating },
     ),
   ]);
-  return key;
+}
+
+/**
+ * Sets a rating, which moves the book to Read, or removes it. The totals change with it. Returns the
+ * entry's key, which differs from `requestedKey` for a merged book.
+ */
+export async function changeRating(
+  transaction: Transaction,
+  requestedKey: ShelfItemKey,
+  rating: number | null,
+): Promise<ShelfItemKey> {
+  const { userId } = requestedKey;
+  const edition = await lockEntryEdition(transaction, requestedKey);
+  await storeRating(transaction, userId, edition, rating);
+  await refreshWorkClubTotals(transaction, [edition.workId], userId);
+  return { userId, bookId: edition.id };
 }
 
 export function rateBook(
@@ -87,7 +100,7 @@ export function saveShelfItem(
 ): Promise<ShelfItem> {
   const { currentPage } = change;
   return database.runTransaction(async transaction => {
-    const { id, pageCount, isRestricted } = await lockEntryEdition(transaction, {
+    const { id, workId, pageCount, isRestricted } = await lockEntryEdition(transaction, {
       userId: viewer.id,
       bookId,
     });
@@ -103,7 +116,11 @@ export function saveShelfItem(
         keepsNote: change.note === undefined,
       }),
     );
-    return requireFound(await findShelfItem(transaction, key));
+    const [item] = await Promise.all([
+      findShelfItem(transaction, key),
+      refreshWorkClubTotals(transaction, [workId], viewer.id),
+    ]);
+    return requireFound(item);
   });
 }
 
@@ -113,7 +130,12 @@ export function removeShelfItem(
   bookId: string,
 ): Promise<void> {
   return database.runTransaction(async transaction => {
-    const key = await changeRating(transaction, { userId: viewer.id, bookId }, null);
-    await deleteShelfItem(transaction, key);
+    const userId = viewer.id;
+    const edition = await lockEntryEdition(transaction, { userId, bookId });
+    await storeRating(transaction, userId, edition, null);
+    await Promise.all([
+      deleteShelfItem(transaction, { userId, bookId: edition.id }),
+      refreshWorkClubTotals(transaction, [edition.workId], userId),
+    ]);
   });
 }

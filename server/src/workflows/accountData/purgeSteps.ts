@@ -55,7 +55,6 @@ export const PURGE_STEPS: PurgeStep[] = [
     'rsvps.user_id',
     'club_invites.created_by',
     'saved_posts.user_id',
-    'poll_votes.user_id',
     'nominations.user_id',
     'meeting_participants.user_id',
     'message_reactions.user_id',
@@ -74,6 +73,14 @@ export const PURGE_STEPS: PurgeStep[] = [
   runStatement(`UPDATE clubs SET member_count = member_count - 1
     WHERE id IN (SELECT club_id FROM memberships WHERE user_id = $1 AND state = 'active')`),
   deleteRows('memberships.user_id'),
+  runStatement(`UPDATE club_book_totals AS total SET
+      rating_sum = rating_sum - coalesce(rating, 0), rating_count = rating_count - num_nonnulls(rating),
+      fraction_sum = fraction_sum - coalesce(fraction, 0), fraction_count = fraction_count - num_nonnulls(fraction)
+    FROM club_book_readers AS reader WHERE user_id = $1 AND reader.club_book_id = total.club_book_id`),
+  deleteRows('club_book_readers.user_id'),
+  runStatement(`UPDATE poll_options SET vote_count = vote_count - 1
+    WHERE id IN (SELECT option_id FROM poll_votes WHERE user_id = $1)`),
+  deleteRows('poll_votes.user_id'),
   // Other readers' shelves, posts and clubs can refer to an unlisted book, so its bibliographic facts stay.
   runStatement('UPDATE books SET blurb = NULL WHERE created_by = $1 AND NOT is_listed'),
   passToPlaceholder('books.created_by', 'origin_key = NULL, request_key = NULL'),

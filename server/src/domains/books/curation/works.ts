@@ -5,6 +5,7 @@ import type { Transaction } from '../../../core/database';
 import { createFieldError, requireFound } from '../../../core/errors';
 import { enqueueJob } from '../../../core/jobs';
 import { db, defineQuery, defineRowQuery, type Params } from '../../../core/query';
+import { refreshWorkClubTotals } from '../../clubTotals/service';
 import { isBookListed } from '../fields';
 import { indexWorksJob } from '../jobs';
 import { computeWorkKey } from '../keys';
@@ -75,6 +76,7 @@ export async function moveEditions(
   await withAdjustedTotals(transaction, { workIds, bookIds }, () =>
     updateBookWork(transaction, { bookIds, workId: works.targetId }),
   );
+  await refreshWorkClubTotals(transaction, workIds);
   const remainingBooks = await selectWorkBooks(transaction, { workId: works.sourceId });
   if (remainingBooks.length === 0) await MERGE_QUERIES.works.markMerged(transaction, works);
   await refreshWorks(transaction, workIds);

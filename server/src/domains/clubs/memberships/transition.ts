@@ -3,6 +3,7 @@ import type { ServerContext } from '../../../core/context';
 import type { Transaction } from '../../../core/database';
 import { listClubAdminIds } from '../../../policy/recipients';
 import type { ValidatedText } from '../../../policy/textValidation';
+import { refreshMemberClubTotals } from '../../clubTotals/service';
 import { enqueueNotifications } from '../../notifications/enqueue';
 import { deleteAdminInvites } from '../invites/queries';
 import { updateMemberCount, upsertMembership, type MembershipKey } from './queries';
@@ -23,7 +24,12 @@ export async function setMembership(
   const isMember = next.state === 'active';
   await upsertMembership(transaction, { clubId, userId, ...next, joinAnswer });
   const delta = Number(isMember) - Number(previous?.state === 'active');
-  if (delta !== 0) await updateMemberCount(transaction, { clubId, delta });
+  if (delta !== 0) {
+    await Promise.all([
+      updateMemberCount(transaction, { clubId, delta }),
+      refreshMemberClubTotals(transaction, userId, [clubId]),
+    ]);
+  }
   if (previous?.role === 'admin' && next.role !== 'admin')
     await deleteAdminInvites(transaction, { clubId, userId });
 

@@ -5,6 +5,7 @@ import { defineQuery, type Params } from '../../../core/query';
 import { lockEditions } from '../../books/lookup';
 import { withAdjustedTotals } from '../../books/ratingTotals';
 import { saveUnlistedBooks } from '../../books/unlistedBooks';
+import { refreshWorkClubTotals } from '../../clubTotals/service';
 import type { ShelfItemKey } from '../queries';
 import { combineDuplicates, type ImportRow } from './matchRows';
 
@@ -75,11 +76,11 @@ export async function saveEntries(
       return { ...row, bookId: id, currentPage, isPrivate: row.isPrivate || isRestricted };
     }),
   );
-  const savedEntries = await withAdjustedTotals(
-    transaction,
-    { userId, workIds: editions.map(edition => edition.workId) },
-    () => upsertEntries(transaction, { userId, rows: JSON.stringify(entries) }),
+  const workIds = editions.map(edition => edition.workId);
+  const savedEntries = await withAdjustedTotals(transaction, { userId, workIds }, () =>
+    upsertEntries(transaction, { userId, rows: JSON.stringify(entries) }),
   );
+  await refreshWorkClubTotals(transaction, workIds, userId);
   return entries.flatMap(row =>
     savedEntries.filter(saved => saved.bookId === row.bookId).map(saved => ({ ...row, ...saved })),
   );

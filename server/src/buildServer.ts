@@ -10,7 +10,7 @@ import { createRateLimiter } from './core/rateLimit';
 import { createRealtime } from './core/realtime';
 import type { Authenticate } from './core/session';
 import { registerAuthRoutes } from './domains/auth/routes';
-import { authenticateToken } from './domains/auth/sessions';
+import { authenticateToken, filterLiveSessions } from './domains/auth/sessions';
 import { registerSocialAuthRoutes } from './domains/auth/social/routes';
 import { registerBookRoutes } from './domains/books/routes';
 import { registerClubRoutes } from './domains/clubs/routes';
@@ -91,6 +91,7 @@ export async function buildServer(
     config,
     logger,
     authenticate,
+    filterLiveSessions: sessionIds => filterLiveSessions(database, sessionIds),
     assertCapacity,
   });
   const rateLimiter = createRateLimiter(config.rateLimitMultiplier);

@@ -4,13 +4,13 @@ import { describe, expect, it, onTestFinished, vi } from 'vitest';
 import { followUser } from '../../testing/content';
 import { connectSocket, listenOnLoopback, openSocket, waitForEvent } from '../../testing/sockets';
 import { createTestServer } from '../../testing/testServer';
+import { buildServer } from '../buildServer';
 import { withClient } from './connection';
-import { RequestError } from './errors';
 import { enqueueJob, startJobRunner } from './jobs';
 import { createLogger } from './logger';
 import { MAX_ID } from './pagination';
 import { createRealtime, SESSION_CHECK_INTERVAL_MS } from './realtime';
-import type { Authenticate, Session } from './session';
+import type { Session } from './session';
 
 const CHANGE_EVENT = 'notifications:changed';
 const SESSION: Session = {
@@ -29,14 +29,15 @@ function connectToBothInstances(token: unknown) {
   return Promise.all([connectSocket(url, token), connectSocket(otherUrl, token)]);
 }
 
-/** Starts an instance whose `authenticate` the test scripts. */
-async function startInstance(authenticate: Authenticate) {
+/** Starts an instance whose `filterLiveSessions` the test scripts. */
+async function startInstance(filterLiveSessions = async (ids: string[]) => ids) {
   const app = Fastify();
   const realtime = await createRealtime({
     httpServer: app.server,
     config: server.context.config,
     logger,
-    authenticate,
+    authenticate: async () => SESSION,
+    filterLiveSessions,
     assertCapacity: server.context.database.assertCapacity,
   });
   app.addHook('preClose', () => realtime.drain());
@@ -62,7 +63,7 @@ describe('connection', () => {
   });
 
   it('closes at shutdown with a reason that lets the client reconnect', async () => {
-    const instance = await startInstance(async () => SESSION);
+    const instance = await startInstance();
     const disconnection = waitForEvent(await connectSocket(instance.url, 'token'), 'disconnect');
     await instance.app.close();
     expect(await disconnection).toBe('transport close');
@@ -107,26 +108,30 @@ describe('session revocation', () => {
   });
 
   it('closes a socket whose session is revoked during the handshake', async () => {
-    const instance = await startInstance(
-      vi
-        .fn<Authenticate>()
-        .mockResolvedValueOnce(SESSION)
-        .mockRejectedValue(new RequestError('unauthorized')),
-    );
+    const instance = await startInstance(async () => []);
     expect(await waitForEvent(openSocket(instance.url, 'token'), 'disconnect')).toBe(
       'io server disconnect',
     );
   });
 
-  it('closes a socket at the next session check when no message arrives', async () => {
+  it('checks all sessions in one query, and closes a revoked one whose message was lost', async () => {
     vi.useFakeTimers({ toFake: ['setInterval', 'clearInterval'] });
     onTestFinished(() => void vi.useRealTimers());
-    const authenticate = vi.fn<Authenticate>().mockResolvedValue(SESSION);
-    const socket = await connectSocket((await startInstance(authenticate)).url, 'token');
+    const { app, context } = await buildServer(server.context.config, server.context, logger);
+    onTestFinished(() => app.close());
+    const instanceUrl = await listenOnLoopback({ app });
+    const readers = [await server.createReader(), await server.createReader()];
+    const [revokedSocket, liveSocket] = await Promise.all(
+      readers.map(reader => connectSocket(instanceUrl, reader.token)),
+    );
+    await liveSocket.emitWithAck('join', { channelId: '1' });
+    await server.runSql('DELETE FROM sessions WHERE account_id = $1', [readers[0].id]);
 
-    authenticate.mockRejectedValue(new RequestError('unauthorized'));
+    const query = vi.spyOn(context.database, 'query');
     vi.advanceTimersByTime(SESSION_CHECK_INTERVAL_MS);
-    expect(await waitForEvent(socket, 'disconnect')).toBe('io server disconnect');
+    expect(await waitForEvent(revokedSocket, 'disconnect')).toBe('io server disconnect');
+    expect(query.mock.calls.filter(([{ text }]) => text.includes('sessions'))).toHaveLength(1);
+    expect(context.realtime.getSocketCount()).toBe(1);
   });
 });
 

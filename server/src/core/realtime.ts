@@ -43,6 +43,8 @@ interface RealtimeOptions {
   config: Config;
   logger: Logger;
   authenticate: Authenticate;
+  /** Returns those of `sessionIds` that `authenticate` would still accept. */
+  filterLiveSessions(this: void, sessionIds: string[]): Promise<string[]>;
   /** Throws while the server takes no new work. */
   assertCapacity(this: void): void;
 }
@@ -82,6 +84,7 @@ export async function createRealtime({
   config,
   logger,
   authenticate,
+  filterLiveSessions,
   assertCapacity,
 }: RealtimeOptions): Promise<Realtime> {
   let isDraining = false;
@@ -106,7 +109,7 @@ export async function createRealtime({
     assertCapacity();
   }
 
-  /** Refreshes `socket.data.session`. Returns the reason when the token is not accepted. */
+  /** Sets `socket.data.session`. Returns the reason when the token is not accepted. */
   async function authenticateSocket(socket: ReaderSocket): Promise<ErrorCode | undefined> {
     try {
       socket.data.session = await authenticate(socket.handshake.auth.token);
@@ -118,15 +121,19 @@ export async function createRealtime({
     }
   }
 
-  async function disconnectIfRevoked(socket: ReaderSocket): Promise<void> {
-    const errorCode = await authenticateSocket(socket);
-    // A client reconnects after a closed transport, and stays away after disconnect().
-    if (errorCode === 'service_unavailable') socket.conn.close();
-    else if (errorCode) socket.disconnect(true);
-  }
-
-  async function checkSessions(): Promise<void> {
-    for (const socket of localSockets.values()) await disconnectIfRevoked(socket);
+  async function disconnectRevokedSockets(sockets: ReaderSocket[]): Promise<void> {
+    if (sockets.length === 0) return;
+    try {
+      const liveIds = new Set(
+        await filterLiveSessions(sockets.map(socket => socket.data.session.id)),
+      );
+      for (const socket of sockets)
+        if (!liveIds.has(socket.data.session.id)) socket.disconnect(true);
+    } catch (error) {
+      logger.warn({ err: error }, 'session check failed');
+      // A client reconnects after a closed transport, and stays away after disconnect().
+      for (const socket of sockets) socket.conn.close();
+    }
   }
 
   io.use((socket, next) => {
@@ -142,7 +149,7 @@ export async function createRealtime({
     void socket.join([getUserRoom(accountId), getSessionRoom(id)]);
     clientEventRouter.attach(socket);
     // A revocation during the handshake found no socket in the session's room.
-    void disconnectIfRevoked(socket);
+    void disconnectRevokedSockets([socket]);
   });
 
   let confirmSubscription: () => void;
@@ -158,7 +165,10 @@ export async function createRealtime({
   });
   io.adapter(adapter.createNamespaceAdapter);
   await subscription;
-  const sessionCheckTimer = setInterval(() => void checkSessions(), SESSION_CHECK_INTERVAL_MS);
+  const sessionCheckTimer = setInterval(
+    () => void disconnectRevokedSockets([...localSockets.values()]),
+    SESSION_CHECK_INTERVAL_MS,
+  );
 
   return {
     handle: clientEventRouter.handle,

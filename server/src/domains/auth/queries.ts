@@ -55,10 +55,18 @@ export const insertSession = defineQuery(
     }),
 );
 
+const liveSessions = db
+  .selectFrom('sessions')
+  .leftJoin('users', 'users.id', 'sessions.account_id')
+  .where('users.status', 'is distinct from', 'deleted')
+  .where(isSessionLive);
+
+export const selectLiveSessions = defineQuery(({ ids }: Params<{ ids: string[] }>) =>
+  liveSessions.select('sessions.id').where('sessions.id', '=', sql<string>`any(${ids})`),
+);
+
 export const findSession = defineOptionalRowQuery(({ tokenHash }: Params<{ tokenHash: Buffer }>) =>
-  db
-    .selectFrom('sessions')
-    .leftJoin('users', 'users.id', 'sessions.account_id')
+  liveSessions
     .select([
       'sessions.id',
       'sessions.account_id as accountId',
@@ -68,9 +76,7 @@ export const findSession = defineOptionalRowQuery(({ tokenHash }: Params<{ token
         'followingCount', users.following_count
       ) end`.as('viewer'),
     ])
-    .where('sessions.token_hash', '=', tokenHash)
-    .where('users.status', 'is distinct from', 'deleted')
-    .where(isSessionLive),
+    .where('sessions.token_hash', '=', tokenHash),
 );
 
 export const updateSessionLastUse = defineQuery(({ id }: Params<{ id: string }>) =>

@@ -12,6 +12,7 @@ import {
   deleteSession,
   findSession,
   insertSession,
+  selectLiveSessions,
   selectSessionPage,
   updateSessionLastUse,
 } from './queries';
@@ -22,6 +23,10 @@ export async function authenticateToken(executor: Executor, token: unknown): Pro
   if (!row) throw new RequestError('unauthorized');
   if (row.isLastUseStale) await updateSessionLastUse(executor, { id: row.id });
   return row;
+}
+
+export async function filterLiveSessions(executor: Executor, ids: string[]): Promise<string[]> {
+  return (await selectLiveSessions(executor, { ids })).map(session => session.id);
 }
 
 interface SignInRequest {

@@ -1,6 +1,7 @@
 import { CLUB_NAME_MIN_LENGTH, countCharacters, TEXT_LIMITS } from '@derkenar/contract';
 import { encodeCursor, MAX_ID } from '@derkenar/server/core/pagination';
 import fc from 'fast-check';
+import { hash } from 'node:crypto';
 
 export const SEED = Number(process.env.BAD_INPUT_SEED || 1);
 export const RUNS_PER_FIELD = Number(process.env.BAD_INPUT_RUNS || 12);
@@ -28,6 +29,16 @@ const HUGE_VALUES = [
   '\ufdfa'.repeat(50),
   Array.from({ length: 2000 }, (_, index) => String(index + 1)),
 ];
+
+/** Returns the options of `fc.assert`, with a seed of its own for each `name`. */
+export function getRunParameters(name: string, fieldCount: number) {
+  return {
+    seed: SEED + hash('sha1', name, 'buffer').readUInt16BE(),
+    numRuns: Math.max(2, fieldCount * RUNS_PER_FIELD),
+    unbiased: true,
+    endOnFailure: true,
+  };
+}
 
 export function serializeJson(value: unknown) {
   return Object.entries(RAW_JSON).reduce(

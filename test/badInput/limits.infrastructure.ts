@@ -4,6 +4,7 @@ import {
   mediaRoutes,
   shelfImportRoutes,
 } from '@derkenar/contract';
+import { writeTemporaryFile } from '@derkenar/server/testing/books';
 import { buildPhotoForm, createImage } from '@derkenar/server/testing/photos';
 import { connectSocket, waitForEvent } from '@derkenar/server/testing/sockets';
 import { createTestServer } from '@derkenar/server/testing/testServer';
@@ -11,7 +12,7 @@ import { once } from 'node:events';
 import { readFile } from 'node:fs/promises';
 import { request } from 'node:http';
 import { afterAll, afterEach, expect, test } from 'vitest';
-import { startInstance } from '../cluster/instance';
+import { startEntryPoint, startInstance } from '../cluster/instance';
 import { fetchRoute } from '../support/http';
 
 const MEGABYTE = 1024 * 1024;
@@ -19,10 +20,8 @@ const MAX_RESIDENT_MEGABYTES = 600;
 const CONCURRENT_REQUEST_COUNT = 8;
 
 const server = await createTestServer();
-const instance = await startInstance({
-  ...server.environment,
-  NODE_OPTIONS: '--max-old-space-size=192',
-});
+const environment = { ...server.environment, NODE_OPTIONS: '--max-old-space-size=192' };
+const instance = await startInstance(environment);
 afterAll(() => instance.stop('SIGKILL'));
 const reader = await server.createReader();
 
@@ -79,4 +78,14 @@ test('closes a socket that sends an oversized packet', async () => {
   const socket = await connectSocket(instance.url, reader.token);
   socket.emit('message:send', 'a'.repeat(30 * MEGABYTE));
   expect(await waitForEvent(socket, 'disconnect')).toMatch(/^transport/);
+});
+
+test('rejects oversized catalogue records that together exceed the heap', async () => {
+  const oversizedLines = `Uzun,Yazar,${'a'.repeat(2 * MEGABYTE)}\n`.repeat(100);
+  const filePath = await writeTemporaryFile(`title,authors,blurb\n${oversizedLines}Kısa,Yazar,\n`);
+  const { exitCode, output } = await startEntryPoint('commands/importCatalog', environment, [
+    filePath,
+  ]).result;
+  expect(output).toContain('101 records: 1 inserted, 0 updated, 0 unchanged, 100 rejected.');
+  expect(exitCode).toBe(0);
 });

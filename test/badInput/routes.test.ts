@@ -1,4 +1,4 @@
-import { hash, randomUUID } from 'node:crypto';
+import { randomUUID } from 'node:crypto';
 import { ERROR_STATUSES, MAX_JSON_BODY_BYTES } from '@derkenar/contract';
 import { CLUB_VIEWER_KINDS, VIEWER_KINDS } from '@derkenar/server/testing/access/scenario';
 import { createBooks } from '@derkenar/server/testing/books';
@@ -10,8 +10,8 @@ import { beforeEach, expect, test } from 'vitest';
 import {
   createBadValueArbitrary,
   createCursorArbitrary,
+  getRunParameters,
   RUNS_PER_FIELD,
-  SEED,
   serializeJson,
   serializeUrlComponent,
 } from './arbitraries';
@@ -129,12 +129,10 @@ test.each(rows.map(row => [row.route.name ?? `${row.route.method} ${row.route.pa
       ),
     );
     const changes = fc.oneof({ arbitrary: fc.tuple(change), weight: 5 }, fc.tuple(change, change));
-    await fc.assert(fc.asyncProperty(changes, checkChanges), {
-      seed: SEED + hash('sha1', name, 'buffer').readUInt16BE(),
-      numRuns: Math.max(2, declaredPaths.length * RUNS_PER_FIELD),
-      unbiased: true,
-      endOnFailure: true,
-    });
+    await fc.assert(
+      fc.asyncProperty(changes, checkChanges),
+      getRunParameters(name, declaredPaths.length),
+    );
   },
   RUNS_PER_FIELD * 5000,
 );

@@ -1,7 +1,7 @@
-import { authRoutes, clientEvents } from '@derkenar/contract';
+import { authRoutes, clientEvents, eventRoutes } from '@derkenar/contract';
 import { LOOPBACK_ADDRESS } from '@derkenar/dev-server/environment';
 import { startSmtpServer } from '@derkenar/dev-server/mail/startSmtpServer';
-import { changeMember, createClub } from '@derkenar/server/testing/clubs';
+import { changeMember, createClub, createEvent } from '@derkenar/server/testing/clubs';
 import { connectSocket, waitForEvent } from '@derkenar/server/testing/sockets';
 import { createTestServer } from '@derkenar/server/testing/testServer';
 import { randomUUID } from 'node:crypto';
@@ -10,7 +10,7 @@ import { startInstance } from '../cluster/instance';
 import { startLoadBalancer, startObjectStore, startRedis } from '../cluster/services';
 import { fetchRoute, postJson } from '../support/http';
 import { startDatabaseProxy, startServiceProxy } from './tcpProxy';
-import { startWriteLoad } from './writeLoad';
+import { startWriteLoad, WAIT_OPTIONS } from './writeLoad';
 
 const UNAVAILABLE = ['service_unavailable', 'disconnected'];
 
@@ -84,6 +84,23 @@ describe('two instances', () => {
     const disconnection = waitForEvent(memberSocket, 'disconnect');
     await fetchRoute(instanceUrls[0], member.token, authRoutes.signOut);
     expect(await disconnection).toBe('io server disconnect');
+  });
+
+  test('run each job once', async () => {
+    const [admin, ...members] = await Promise.all(
+      Array.from({ length: 13 }, () => server.createReader()),
+    );
+    const params = await createEvent(admin, await createClub(admin, members));
+    for (const member of members)
+      await member.call(eventRoutes.setRsvp, { params, body: { answer: 'going' } });
+    await admin.call(eventRoutes.cancelEvent, { params });
+
+    const selectMailJobs = () =>
+      server.runSql(`SELECT FROM graphile_worker.jobs WHERE task_identifier = 'send_event_mail'`);
+    await expect.poll(selectMailJobs, WAIT_OPTIONS).toEqual([]);
+    expect(smtpServer.mails.flatMap(mail => mail.recipients).sort()).toEqual(
+      members.map(member => member.email).sort(),
+    );
   });
 
   test('lose no write when one gets SIGKILL', async () => {

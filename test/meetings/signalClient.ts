@@ -10,7 +10,10 @@ export const PRESENCE = {
   isListenOnly: false,
 };
 
-/** Joins without media. `outcome` is `joined`, `tokenExpired`, `closed` or the reason of a refusal. */
+/**
+ * Joins without media. `outcome` is `joined`, `tokenExpired`, `closed` or the reason of a refusal.
+ * A string, as `join` or for `send`, is sent as it is.
+ */
 export async function joinBySocket(server: { url: string }, token: string, join = {}) {
   const socket = new WebSocket(`${server.url}/meeting/socket`);
   onTestFinished(() => socket.terminate());
@@ -20,9 +23,14 @@ export async function joinBySocket(server: { url: string }, token: string, join 
     signals[signal.type] = signal;
   });
   const endReason = once(socket, 'close').then(() => signals.end?.reason);
-  const send = (signal: object) => socket.send(JSON.stringify(signal));
+  const send = (signal: object | string) =>
+    socket.send(typeof signal === 'string' ? signal : JSON.stringify(signal));
   await once(socket, 'open');
-  send({ type: 'join', token, isRejoin: false, presence: PRESENCE, ...join });
+  send(
+    typeof join === 'string'
+      ? join
+      : { type: 'join', token, isRejoin: false, presence: PRESENCE, ...join },
+  );
   await Promise.race([once(socket, 'message'), endReason]);
   return {
     outcome: signals.end?.reason ?? Object.keys(signals)[0] ?? 'closed',

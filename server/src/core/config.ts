@@ -31,6 +31,9 @@ export interface Config {
   iosAppIds: string[];
   androidPackageName: string;
   androidCertificateFingerprints: string[];
+  /** The store listings that a shared link's page offers. */
+  appStoreUrl: string | undefined;
+  playStoreUrl: string | undefined;
 }
 
 export function isLoopbackHost(hostname: string): boolean {
@@ -134,6 +137,8 @@ const environmentSchema = databaseEnvironmentSchema.extend({
   ),
   CORS_ORIGINS: listSchema,
   LOG_LEVEL: z.enum(LOG_LEVELS, `must be one of ${LOG_LEVELS.join(', ')}`).default('info'),
+  APP_STORE_URL: secureUrlSchema.optional(),
+  PLAY_STORE_URL: secureUrlSchema.optional(),
   IOS_APP_IDS: listSchema.pipe(
     z.array(z.string().regex(/^[A-Z\d]{10}\.[\w.-]+$/, 'must have the form <team id>.<bundle id>')),
   ),
@@ -190,6 +195,8 @@ export function readConfig(environment: Environment): Config {
     corsOrigins: variables.CORS_ORIGINS,
     logLevel: variables.LOG_LEVEL,
     iosAppIds: variables.IOS_APP_IDS,
+    appStoreUrl: variables.APP_STORE_URL,
+    playStoreUrl: variables.PLAY_STORE_URL,
     androidPackageName: variables.ANDROID_PACKAGE_NAME,
     androidCertificateFingerprints: variables.ANDROID_CERTIFICATE_FINGERPRINTS,
   };

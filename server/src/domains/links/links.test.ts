@@ -9,6 +9,7 @@ import { registerAppAssociations } from './appAssociations';
 const fingerprint = Array(32).fill('AB').join(':');
 const server = await createTestServer({
   environment: {
+    APP_STORE_URL: 'https://store.example/derkenar',
     IOS_APP_IDS: 'TEAM123456.app.derkenar',
     ANDROID_CERTIFICATE_FINGERPRINTS: fingerprint.toLowerCase(),
   },
@@ -36,6 +37,12 @@ describe('shared links', () => {
     expect(page).toContain('content="Oğuz Atay"');
     expect(page).toContain(`content="https://derkenar.example/open/books/${id}"`);
     expect(page).not.toContain('<b>');
+  });
+
+  it('links to each configured store listing, and to no other', async () => {
+    const page = await getPage('/open/clubs/1');
+    expect(page).toContain('href="https://store.example/derkenar">App Store’dan indir');
+    expect(page).not.toContain('Google Play');
   });
 
   it('shows the same page for a post, reader or unlisted book as for one that does not exist', async () => {

@@ -31,6 +31,9 @@ const tr = {
   },
   openInApp: 'Derkenar’da aç',
   installHint: 'Açılmıyorsa bu bağlantıyı Derkenar’ın yüklü olduğu bir telefonda dene.',
+  storeHint: 'Derkenar yüklü değilse önce indir, sonra bu bağlantıyı yeniden aç.',
+  appStore: 'App Store’dan indir',
+  playStore: 'Google Play’den indir',
 };
 
 export const LINK_MESSAGES: Record<Locale, typeof tr> = {
@@ -63,5 +66,8 @@ export const LINK_MESSAGES: Record<Locale, typeof tr> = {
     },
     openInApp: 'Open in Derkenar',
     installHint: 'If nothing opens, try this link on a phone that has Derkenar.',
+    storeHint: 'Don’t have Derkenar yet? Install it, then open this link again.',
+    appStore: 'Download on the App Store',
+    playStore: 'Get it on Google Play',
   },
 };

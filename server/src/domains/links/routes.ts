@@ -3,11 +3,12 @@ import {
   HANDLE_MIN_LENGTH,
   idSchema,
   inviteTokenSchema,
+  type Locale,
 } from '@derkenar/contract';
 import { z } from 'zod';
 import type { ServerContext } from '../../core/context';
 import type { Executor } from '../../core/database';
-import { html, sendHtmlPage } from '../../core/http/htmlPage';
+import { html, sendHtmlPage, type Html } from '../../core/http/htmlPage';
 import { getRequestLocale } from '../../core/http/locale';
 import type { Router } from '../../core/http/router';
 import { registerAppAssociations } from './appAssociations';
@@ -40,6 +41,16 @@ const LINK_TYPES: LinkType[] = [
   },
 ];
 
+function renderInstallHint(
+  { appStoreUrl, playStoreUrl }: ServerContext['config'],
+  locale: Locale,
+): Html {
+  const { installHint, storeHint, appStore, playStore } = LINK_MESSAGES[locale];
+  return html`<small>${(appStoreUrl ?? playStoreUrl) ? storeHint : installHint}</small>
+    ${appStoreUrl && html`<a class="button secondary" href="${appStoreUrl}">${appStore}</a>`}
+    ${playStoreUrl && html`<a class="button secondary" href="${playStoreUrl}">${playStore}</a>`}`;
+}
+
 export function registerLinkRoutes({ app }: Router, { config, database }: ServerContext): void {
   registerAppAssociations(app, config);
 
@@ -71,7 +82,7 @@ export function registerLinkRoutes({ app }: Router, { config, database }: Server
           body: html`${preview?.byline && html`<strong>${preview.byline}</strong>`}
             <p>${description}</p>
             <a class="button" href="derkenar://${linkType.name}/${id}">${messages.openInApp}</a>
-            <small>${messages.installHint}</small>`,
+            ${renderInstallHint(config, locale)}`,
         });
       },
     );

@@ -148,7 +148,7 @@ test('a removed member loses the channel and posts, also after being offline @ac
 
   await getButton(adminPage, 'Üyeleri yönet').click();
   await pressTab(adminPage, 'Çıkarılanlar');
-  await getButton(adminPage, `Yeniden al: ${member.displayName}`).click();
+  await getButton(adminPage, `Yeniden kabul et: ${member.displayName}`).click();
   await expect(getButton(page, /^genel/)).toBeVisible();
   await pressTab(page, 'Gönderiler');
   await expect(getArticle(page, POST_TEXT)).toBeVisible();

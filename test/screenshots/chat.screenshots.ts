@@ -124,6 +124,8 @@ test('direct messages', async ({ createReader, openApp, server }) => {
   await getButton(page, 'Kabul et').click();
   await sendText(page, `https://example.com/${'uzun'.repeat(20)} adresinde karşılaştırması var.`);
   await captureScreen(page, 'chat-direct');
+  await getMessageInput(page).fill('Uzun bir cümle. '.repeat(126));
+  await captureScreen(page, 'chat-too-long');
   await getButton(page, 'Geri').click();
   await getButton(page, 'Yeni mesaj').click();
   await captureScreen(page, 'messages-new');

@@ -98,6 +98,8 @@ test('meeting', async ({ openApp, createReader }) => {
   await captureScreen(page, 'meeting-chat');
   await getButton(adminPage, 'Katılımcılar: 2').click();
   await captureScreen(adminPage, 'meeting-participants');
+  await getButton(adminPage, /^Şikâyet et/).click();
+  await captureScreen(adminPage, 'meeting-report');
 
   await admin.call(meetingRoutes.removeParticipant, {
     params: { id: event.id, userId: member.id },
@@ -108,4 +110,23 @@ test('meeting', async ({ openApp, createReader }) => {
   await enterMeeting(page);
   await expect(page.getByText('Toplantıya katılamadın')).toBeVisible();
   await captureScreen(page, 'meeting-refused');
+});
+
+// axe-core does not enter the app's frame, so the page is also opened by itself.
+test('meeting page', async ({ openApp, createReader }) => {
+  const [admin, ...members] = await Promise.all(
+    ['Zeynep Kaya', 'Mert Demir', LONGEST_NAME].map(displayName => createReader({ displayName })),
+  );
+  const params = await createEvent(admin, (await createClub(admin, members)).id, -4);
+  const pages = [];
+  for (const reader of [admin, ...members]) {
+    const { url } = await reader.call(meetingRoutes.createMeetingToken, { params });
+    pages.push(await openApp(null, { path: url, permissions: [] }));
+  }
+  await getButton(pages[2], 'Söz iste').click();
+  await expect(pages[1].getByRole('listitem')).toHaveCount(3);
+  await captureScreen(pages[1], 'meeting-page');
+  await admin.call(meetingRoutes.endMeeting, { params });
+  await expect(pages[1].getByText('Toplantı artık açık değil.')).toBeVisible();
+  await captureScreen(pages[1], 'meeting-page-ended');
 });

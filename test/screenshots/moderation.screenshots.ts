@@ -72,6 +72,15 @@ test('report and suspension', async ({ openApp, createReader, signInSampleReader
   await captureScreen(page, 'post-hidden');
   await captureAfterPress(page, getButton(page, 'Neden?'), 'account-status');
   await captureAfterPress(page, getButton(page, 'İtiraz et'), 'account-appeal');
+  await submitSheet(page, 'Kuralı bilmiyordum, tekrarlamayacağım.', 'İtirazı gönder');
+  await expect(page.getByText('İtiraz inceleniyor')).toBeVisible();
+  const moderatorPage = await openApp(moderator);
+  await selectSideMenuItem(moderatorPage, 'Moderasyon');
+  await captureAfterPress(
+    moderatorPage,
+    moderatorPage.getByRole('radio', { name: 'İtirazlar' }),
+    'moderation-appeals',
+  );
   await page.goto('/');
   await expect(page.getByText('Hesabın askıya alındı')).toBeVisible();
   await captureScreen(page, 'feed-suspended');

@@ -8,7 +8,7 @@ import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useCatalogMutation } from '../../hooks/books/useCatalogModeration';
 import { useSchemaForm } from '../../hooks/forms/useSchemaForm';
-import { FormSheet } from '../moderation/FormSheet';
+import { FormSheet } from '../forms/FormSheet';
 import { layoutStyles } from '../moderation/layoutStyles';
 import { Button } from '../ui/Button';
 import { Checkbox } from '../ui/Checkbox';

@@ -1,3 +1,4 @@
+import Flag from 'lucide-react-native/icons/flag';
 import Lock from 'lucide-react-native/icons/lock';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -6,6 +7,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useAcceptRequestMutation } from '../../hooks/chat/useChatMutations';
 import { useConversationRemoval } from '../../hooks/chat/useConversationRemoval';
 import type { MessageEditorOptions } from '../../hooks/chat/useMessageEditor';
+import { useReport } from '../../hooks/moderation/useReport';
 import { createStyles } from '../../hooks/ui/createStyles';
 import type { WriteRestriction } from '../../services/chat/permissions';
 import { SuspensionNotice } from '../account/StatusNotices';
@@ -16,11 +18,14 @@ import { useConversationContext } from './ConversationContext';
 import { MessageInput } from './MessageInput';
 import { formatUserName } from './messageText';
 
-function RequestActions(): ReactElement {
+/** Report names `lastMessageId`, since a report of the reader shows a moderator no message. */
+function RequestActions({ lastMessageId }: { lastMessageId?: string }): ReactElement {
   const { t } = useTranslation();
   const styles = useStyles();
   const { conversation } = useConversationContext();
   const { confirmBlock, confirmDeletion } = useConversationRemoval(conversation);
+  const { openReport } = useReport();
+  const sender = conversation.otherUser?.status === 'deleted' ? null : conversation.otherUser;
   const { mutate: acceptRequest } = useAcceptRequestMutation();
   return (
     <View style={styles.request}>
@@ -31,7 +36,7 @@ function RequestActions(): ReactElement {
         {t('chat.request.message')}
       </Text>
       <View style={styles.buttons}>
-        {conversation.otherUser?.status !== 'deleted' && (
+        {sender && (
           <Button
             variant="danger"
             label={t('post.block.label')}
@@ -51,6 +56,17 @@ function RequestActions(): ReactElement {
           style={styles.button}
         />
       </View>
+      {sender && lastMessageId !== undefined && (
+        <Button
+          variant="plain"
+          size="small"
+          icon={Flag}
+          label={t('report.action')}
+          onPress={() =>
+            openReport({ targetType: 'message', targetId: lastMessageId, author: sender })
+          }
+        />
+      )}
     </View>
   );
 }
@@ -59,15 +75,20 @@ function RequestActions(): ReactElement {
 export function ConversationFooter({
   isEmbedded,
   restriction,
+  lastMessageId,
   ...editorOptions
-}: MessageEditorOptions & { isEmbedded: boolean; restriction: WriteRestriction }): ReactElement {
+}: MessageEditorOptions & {
+  isEmbedded: boolean;
+  restriction: WriteRestriction;
+  lastMessageId?: string;
+}): ReactElement {
   const { t } = useTranslation();
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   const { request } = useConversationContext().conversation;
 
   function renderContent(): ReactElement {
-    if (request === 'received') return <RequestActions />;
+    if (request === 'received') return <RequestActions lastMessageId={lastMessageId} />;
     if (restriction === 'suspended') return <SuspensionNotice />;
     const isEditingRequest =
       restriction === 'requestLimit' && editorOptions.target?.mode === 'edit';
@@ -107,7 +128,7 @@ const useStyles = createStyles(({ colors, spacing }) => ({
     minHeight: 44,
   },
   noticeText: { flexShrink: 1 },
-  request: { gap: 2, paddingVertical: spacing.sm },
+  request: { gap: 2, paddingTop: spacing.sm },
   buttons: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm, marginTop: 12 },
   button: { flexGrow: 1, minWidth: 84 },
 }));

@@ -7,9 +7,11 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { FontScaleLimitContext } from '../../context/FontScaleLimitContext';
+import { useShowScreen } from '../../hooks/navigation/useShowScreen';
 import { createStyles } from '../../hooks/ui/createStyles';
 import { MAX_BAR_FONT_SCALE } from '../../theme/typography';
 import { IconButton } from '../ui/IconButton';
+import { Pressable } from '../ui/Pressable';
 import { Text } from '../ui/Text';
 import { UserAvatar } from '../user/UserAvatar';
 import { ChannelIcon } from './ChannelIcon';
@@ -26,13 +28,20 @@ export function ConversationHeader(): ReactElement {
   const styles = useStyles();
   const navigation = useNavigation();
   const insets = useSafeAreaInsets();
-  const { club, name, otherUser, isMuted, writeRestriction } =
-    useConversationContext().conversation;
+  const showScreen = useShowScreen();
+  const { conversation } = useConversationContext();
+  const { club, name, otherUser, isMuted, writeRestriction } = conversation;
   const [sheet, setSheet] = useState<'options' | 'search' | 'pins' | null>(null);
   const closeSheet = (): void => setSheet(null);
   const subtitle = club
     ? t('chat.channelSubtitle', { club: club.name, count: club.memberCount })
     : otherUser?.handle && `@${otherUser.handle}`;
+
+  function openDetails(): void {
+    if (club) showScreen('ClubHome', { clubId: club.id });
+    else if (otherUser?.handle) navigation.navigate('Profile', { handle: otherUser.handle });
+    else setSheet('options');
+  }
 
   return (
     <View style={[styles.header, { paddingTop: insets.top }]}>
@@ -44,7 +53,11 @@ export function ConversationHeader(): ReactElement {
             label={t('common.back')}
             onPress={() => navigation.goBack()}
           />
-          <View style={styles.identity}>
+          <Pressable
+            accessibilityHint={t(club ? 'chat.options.viewClub' : 'chat.options.viewProfile')}
+            onPress={openDetails}
+            style={styles.identity}
+          >
             {otherUser && <UserAvatar user={otherUser} size={38} />}
             <View style={styles.labels}>
               <View style={styles.titleLine}>
@@ -70,7 +83,7 @@ export function ConversationHeader(): ReactElement {
                 </Text>
               ) : null}
             </View>
-          </View>
+          </Pressable>
           <IconButton
             icon={Search}
             tone="primary"
@@ -86,7 +99,12 @@ export function ConversationHeader(): ReactElement {
         </View>
         <PinnedMessageBar onOpenList={() => setSheet('pins')} />
       </FontScaleLimitContext>
-      <ConversationOptionsSheet visible={sheet === 'options'} onClose={closeSheet} />
+      <ConversationOptionsSheet
+        title={t('chat.options.title')}
+        conversation={conversation}
+        visible={sheet === 'options'}
+        onClose={closeSheet}
+      />
       <MessageLookupSheet kind="search" visible={sheet === 'search'} onClose={closeSheet} />
       <MessageLookupSheet kind="pins" visible={sheet === 'pins'} onClose={closeSheet} />
     </View>

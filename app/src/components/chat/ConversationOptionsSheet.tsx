@@ -1,3 +1,4 @@
+import type { ConversationDetail } from '@derkenar/contract';
 import { useNavigation } from '@react-navigation/native';
 import Ban from 'lucide-react-native/icons/ban';
 import Bell from 'lucide-react-native/icons/bell';
@@ -13,15 +14,18 @@ import { useReport } from '../../hooks/moderation/useReport';
 import { useShowScreen } from '../../hooks/navigation/useShowScreen';
 import { OptionsSheet, type SheetOption } from '../ui/OptionsSheet';
 import type { SheetProps } from '../ui/Sheet';
-import { useConversationContext } from './ConversationContext';
 
-export function ConversationOptionsSheet(
-  props: Pick<SheetProps, 'visible' | 'onClose'>,
-): ReactElement {
+interface ConversationOptionsSheetProps extends Pick<SheetProps, 'visible' | 'onClose' | 'title'> {
+  conversation: Pick<ConversationDetail, 'id' | 'club' | 'otherUser' | 'isMuted'>;
+}
+
+export function ConversationOptionsSheet({
+  conversation,
+  ...sheetProps
+}: ConversationOptionsSheetProps): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const showScreen = useShowScreen();
-  const { conversation } = useConversationContext();
   const { id, club, otherUser, isMuted } = conversation;
   const { mutate: setMuted } = useMuteConversationMutation(id);
   const { confirmBlock, confirmDeletion } = useConversationRemoval(conversation);
@@ -61,11 +65,5 @@ export function ConversationOptionsSheet(
       onPress: () => void confirmBlock(),
     },
   ];
-  return (
-    <OptionsSheet
-      title={t('chat.options.title')}
-      options={options.filter(option => option !== null)}
-      {...props}
-    />
-  );
+  return <OptionsSheet options={options.filter(option => option !== null)} {...sheetProps} />;
 }

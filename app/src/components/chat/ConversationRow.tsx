@@ -13,6 +13,7 @@ import { useTypingNames } from '../../hooks/chat/useTyping';
 import { usePushScreen } from '../../hooks/navigation/usePushScreen';
 import { useFormatters } from '../../hooks/ui/useFormatters';
 import { isSameDay } from '../../services/chat/messageRows';
+import { playHaptic } from '../../services/haptics';
 import { Card } from '../ui/Card';
 import { Icon } from '../ui/Icon';
 import { Text } from '../ui/Text';
@@ -22,11 +23,16 @@ import { UnreadIndicator } from './UnreadIndicator';
 
 const ATTACHMENT_ICONS = { poll: ChartBar, photo: ImageIcon, post: Newspaper, book: BookOpen };
 
+interface ConversationRowProps {
+  conversation: DirectConversation;
+  /** Called for a long press, or its screen reader action. */
+  onOpenOptions: (conversation: DirectConversation) => void;
+}
+
 export const ConversationRow = memo(function ConversationRow({
   conversation,
-}: {
-  conversation: DirectConversation;
-}): ReactElement {
+  onOpenOptions,
+}: ConversationRowProps): ReactElement {
   const { t } = useTranslation();
   const { accountId } = useAccount();
   const { formatClockTime, formatRelativeTime } = useFormatters();
@@ -51,6 +57,12 @@ export const ConversationRow = memo(function ConversationRow({
     <Card
       variant={isUnread ? 'unread' : 'raised'}
       onPress={() => pushScreen('Conversation', { conversationId: id })}
+      onLongPress={() => {
+        playHaptic('impact');
+        onOpenOptions(conversation);
+      }}
+      accessibilityActions={[{ name: 'options', label: t('chat.options.title') }]}
+      onAccessibilityAction={() => onOpenOptions(conversation)}
       style={styles.card}
     >
       <UserAvatar user={otherUser} size={48} />

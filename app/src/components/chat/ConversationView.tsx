@@ -112,6 +112,7 @@ export function ConversationView({
           <ConversationFooter
             isEmbedded={isEmbedded}
             restriction={restriction}
+            lastMessageId={messages.findLast(({ status }) => status === 'visible')?.id}
             conversationId={conversation.id}
             target={editorTarget}
             onClearTarget={() => setEditorTarget(null)}

@@ -22,6 +22,7 @@ interface MessageBubbleProps {
   isFirstInGroup: boolean;
   hasName: boolean;
   onOpenMenu?: () => void;
+  onReply?: () => void;
 }
 
 export function MessageBubble({
@@ -30,6 +31,7 @@ export function MessageBubble({
   isFirstInGroup,
   hasName,
   onOpenMenu,
+  onReply,
 }: MessageBubbleProps): ReactElement {
   const { t } = useTranslation();
   const theme = useTheme();
@@ -40,7 +42,9 @@ export function MessageBubble({
     isReadable &&
     Boolean(message.photo ?? message.sharedBook ?? message.sharedPostId ?? message.pollId);
   const name = formatUserName(message.sender, t);
-  const meta = <MessageMeta message={message} isOwn={isOwn} onPress={onOpenMenu} />;
+  const meta = (
+    <MessageMeta message={message} isOwn={isOwn} onPress={onOpenMenu} onReply={onReply} />
+  );
   // A poll's card shows the question, which is also the message's text.
   const hasText = message.text !== '' && !message.pollId;
 

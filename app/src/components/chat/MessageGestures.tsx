@@ -1,4 +1,3 @@
-import { selectionAsync } from 'expo-haptics';
 import Reply from 'lucide-react-native/icons/reply';
 import type { ReactElement, ReactNode } from 'react';
 import { Platform, StyleSheet, View } from 'react-native';
@@ -10,6 +9,7 @@ import Animated, {
   withTiming,
 } from 'react-native-reanimated';
 import { scheduleOnRN } from 'react-native-worklets';
+import { playHaptic } from '../../services/haptics';
 import { Icon } from '../ui/Icon';
 
 const REPLY_OFFSET = 56;
@@ -33,9 +33,9 @@ export function MessageGestures({
 }: MessageGesturesProps): ReactElement {
   const offset = useSharedValue(0);
 
-  function runAction(action: 'reply' | 'menu'): void {
-    void Promise.allSettled([selectionAsync()]);
-    (action === 'reply' ? onReply : onOpenMenu)?.();
+  function openMenu(): void {
+    playHaptic('impact');
+    onOpenMenu?.();
   }
 
   const swipe = Gesture.Pan()
@@ -43,18 +43,25 @@ export function MessageGestures({
     .hitSlop(SWIPE_AREA)
     .activeOffsetX(16)
     .failOffsetY([-12, 12])
-    .onUpdate(({ translationX }) => offset.set(clamp(translationX, 0, MAX_OFFSET)))
+    .onUpdate(({ translationX }) => {
+      if (offset.get() < REPLY_OFFSET && translationX >= REPLY_OFFSET)
+        scheduleOnRN(playHaptic, 'selection');
+      offset.set(clamp(translationX, 0, MAX_OFFSET));
+    })
     .onEnd((_event, isCompleted) => {
-      if (isCompleted && offset.get() >= REPLY_OFFSET) scheduleOnRN(runAction, 'reply');
+      if (onReply && isCompleted && offset.get() >= REPLY_OFFSET) scheduleOnRN(onReply);
     })
     .onFinalize(() => offset.set(withTiming(0, { duration: 160 })));
   const longPress = Gesture.LongPress()
     .enabled(onOpenMenu !== undefined)
     .minDuration(LONG_PRESS_MS)
-    .onStart(() => scheduleOnRN(runAction, 'menu'));
+    .onStart(() => scheduleOnRN(openMenu));
 
   const contentStyle = useAnimatedStyle(() => ({ transform: [{ translateX: offset.get() }] }));
-  const iconStyle = useAnimatedStyle(() => ({ opacity: Math.min(offset.get() / REPLY_OFFSET, 1) }));
+  const iconStyle = useAnimatedStyle(() => {
+    const progress = Math.min(offset.get() / REPLY_OFFSET, 1);
+    return { opacity: progress, transform: [{ scale: 0.6 + 0.4 * progress }] };
+  });
   const browserProps = Platform.select<object>({
     web: {
       onContextMenu: (event: { preventDefault: () => void }) => {

@@ -12,8 +12,8 @@ import { useClubQuery } from '../../hooks/clubs/useClubQueries';
 import { useMentionInput } from '../../hooks/composer/useMentionInput';
 import { usePhotoPicker } from '../../hooks/photos/usePhotoPicker';
 import { createStyles } from '../../hooks/ui/createStyles';
-import { useIsNarrow } from '../../hooks/ui/useIsNarrow';
 import { createQuote } from '../../services/chat/history';
+import { playHaptic } from '../../services/haptics';
 import { BookPickerSheet } from '../book/BookPickerSheet';
 import { PhotoSourceSheet } from '../photo/PhotoSourceSheet';
 import { SpoilerScope } from '../spoiler/SpoilerScope';
@@ -48,8 +48,8 @@ export function MessageInput({
     options,
     club?.currentBook ?? null,
   );
-  // On a narrow screen, typed text takes the book button's space.
-  const hasBookButton = !useIsNarrow() || editor.text === '';
+  // Typed text takes the book button's space.
+  const hasBookButton = editor.text === '';
   const mentions = useMentionInput(inputRef, editor.text, editor.setText, clubId);
   const photoPicker = usePhotoPicker({
     maxCount: MAX_PICKED_PHOTOS,
@@ -133,7 +133,10 @@ export function MessageInput({
           variant="filled"
           label={t(isEditing ? 'common.save' : 'chat.input.send')}
           disabled={!editor.canSubmit || photoPicker.isProcessing}
-          onPress={() => void editor.submitMessage()}
+          onPress={() => {
+            playHaptic('impact');
+            void editor.submitMessage();
+          }}
         />
       </View>
       <PhotoSourceSheet picker={photoPicker} />

@@ -4,7 +4,7 @@ import ChevronsDown from 'lucide-react-native/icons/chevrons-down';
 import { useCallback, useEffect, useMemo, useRef, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Platform, StyleSheet } from 'react-native';
-import { useReducedMotion } from 'react-native-reanimated';
+import Animated, { useReducedMotion, ZoomIn } from 'react-native-reanimated';
 import { useAccount } from '../../context/AccountContext';
 import { useMarkRead } from '../../hooks/chat/useMarkRead';
 import type {
@@ -184,14 +184,15 @@ export function MessageList({
         keyboardDismissMode={KEYBOARD_DISMISS_MODE}
       />
       {showsLatestButton && (
-        <IconButton
-          icon={ChevronsDown}
-          variant="outlined"
-          label={t('chat.showLatest')}
-          badgeCount={hasNewer ? 0 : unseenCount}
-          onPress={() => void store.showTarget('latest')}
-          style={styles.latestButton}
-        />
+        <Animated.View entering={ZoomIn.duration(140)} style={styles.latestButton}>
+          <IconButton
+            icon={ChevronsDown}
+            variant="outlined"
+            label={t('chat.showLatest')}
+            badgeCount={hasNewer ? 0 : unseenCount}
+            onPress={() => void store.showTarget('latest')}
+          />
+        </Animated.View>
       )}
     </>
   );

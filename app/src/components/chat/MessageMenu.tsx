@@ -114,8 +114,7 @@ export function MessageMenu({ message, visible, onClose }: MessageMenuProps): Re
         renderAction(UserRound, t('chat.options.viewProfile'), () =>
           pushScreen('Profile', { handle: sender.handle }),
         )}
-      {!isNavigationLocked &&
-        sender.id !== accountId &&
+      {sender.id !== accountId &&
         message.status === 'visible' &&
         renderAction(
           Flag,

@@ -23,10 +23,11 @@ interface MessageMetaProps {
   message: ChatMessage;
   isOwn: boolean;
   onPress?: () => void;
+  onReply?: () => void;
 }
 
-/** A message's time and delivery state. It opens the menu for those who cannot long-press. */
-export function MessageMeta({ message, isOwn, onPress }: MessageMetaProps): ReactElement {
+/** A message's time and delivery state. It offers the menu and Reply to those who cannot long-press or swipe. */
+export function MessageMeta({ message, isOwn, onPress, onReply }: MessageMetaProps): ReactElement {
   const { t } = useTranslation();
   const { formatClockTime } = useFormatters();
   const { otherLastReadId } = useConversationContext().conversation;
@@ -68,7 +69,13 @@ export function MessageMeta({ message, isOwn, onPress }: MessageMetaProps): Reac
     t('chat.menu.title'),
   ];
   return (
-    <Pressable aria-label={labels.filter(Boolean).join(', ')} onPress={onPress} style={styles.meta}>
+    <Pressable
+      aria-label={labels.filter(Boolean).join(', ')}
+      accessibilityActions={onReply && [{ name: 'reply', label: t('chat.menu.reply') }]}
+      onAccessibilityAction={onReply}
+      onPress={onPress}
+      style={styles.meta}
+    >
       {content}
     </Pressable>
   );

@@ -1,10 +1,11 @@
 import type { Message } from '@derkenar/contract';
 import Ban from 'lucide-react-native/icons/ban';
 import EyeOff from 'lucide-react-native/icons/eye-off';
-import { useState, type ReactElement } from 'react';
+import { use, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useAccount } from '../../context/AccountContext';
+import { NavigationLockContext } from '../../context/NavigationLockContext';
 import { useBlockedMessageQuery } from '../../hooks/chat/useChatQueries';
 import { formatErrorMessage } from '../../services/api/errorMessage';
 import { useStatusLink } from '../account/StatusNotices';
@@ -32,6 +33,7 @@ export function MessagePlaceholder({ message }: { message: Message }): ReactElem
   const { t } = useTranslation();
   const [isRevealed, setIsRevealed] = useState(false);
   const statusLink = useStatusLink();
+  const isNavigationLocked = use(NavigationLockContext);
   const isOwn = message.senderId === useAccount().accountId;
   const reason = message.status === 'visible' ? 'blocked' : message.status;
   return (
@@ -42,7 +44,7 @@ export function MessagePlaceholder({ message }: { message: Message }): ReactElem
           {t(`chat.placeholder.${reason}`)}
         </Text>
       </View>
-      {reason === 'hidden' && isOwn && (
+      {reason === 'hidden' && isOwn && !isNavigationLocked && (
         <Button variant="link" size="small" {...statusLink} style={styles.button} />
       )}
       {reason === 'blocked' && (

@@ -51,6 +51,7 @@ export const MessageRow = memo(function MessageRow({
   const hasSender = !isOwn && conversation.club !== null;
   const { canReply, removal } = getPermissions(message);
   const hasMenu = canReply || removal !== null || message.status === 'visible';
+  const onReply = canReply ? (): void => startEditor({ mode: 'reply', message }) : undefined;
   const onOpenMenu = hasMenu ? (): void => openMenu(message) : undefined;
   return (
     <>
@@ -58,10 +59,7 @@ export const MessageRow = memo(function MessageRow({
       {unreadCount > 0 && <UnreadMarker count={unreadCount} />}
       <View testID="message" style={[styles.message, isLastInGroup && styles.lastInGroup]}>
         {highlight && <RowHighlight highlight={highlight} />}
-        <MessageGestures
-          onReply={canReply ? () => startEditor({ mode: 'reply', message }) : undefined}
-          onOpenMenu={onOpenMenu}
-        >
+        <MessageGestures onReply={onReply} onOpenMenu={onOpenMenu}>
           <View style={[styles.line, isOwn && styles.ownLine]}>
             {hasSender && (
               <View style={styles.avatar}>
@@ -73,6 +71,7 @@ export const MessageRow = memo(function MessageRow({
               isOwn={isOwn}
               isFirstInGroup={isFirstInGroup}
               hasName={hasSender && isFirstInGroup}
+              onReply={onReply}
               onOpenMenu={onOpenMenu}
             />
           </View>

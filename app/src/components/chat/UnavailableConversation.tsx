@@ -37,7 +37,7 @@ export function UnavailableConversation({
             <ListRow
               key={message.id}
               label={formatPreview({ ...message, isSpoiler: false }, t)}
-              description={message.pending?.errorMessage ?? undefined}
+
               trailing={
                 <>
                   {message.text !== '' && (

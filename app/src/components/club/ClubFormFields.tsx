@@ -15,6 +15,7 @@ import { BookPickerSheet } from '../book/BookPickerSheet';
 import { PhotoSourceSheet } from '../photo/PhotoSourceSheet';
 import { CityField } from '../profile/CityField';
 import { Button } from '../ui/Button';
+import { FieldFrame } from '../ui/FieldFrame';
 import { IconButton } from '../ui/IconButton';
 import { ListGroup } from '../ui/ListGroup';
 import { Radio } from '../ui/Radio';
@@ -77,24 +78,27 @@ export function ClubFormFields({ form, savedName = '' }: ClubFormFieldsProps): R
         placeholder={t('clubs.form.districtPlaceholder')}
         autoCapitalize="words"
       />
-      <SelectField
-        label={t('clubs.form.book')}
-        placeholder={t('clubs.form.bookPlaceholder')}
-        icon={BookOpen}
-        value={values.currentBook?.title}
-        onPress={() => setIsBookPickerVisible(true)}
-      />
-      {values.currentBook && (
-        <AttachedBook
-          book={values.currentBook}
-          trailing={
-            <IconButton
-              icon={X}
-              tone="secondary"
-              label={t('composer.book.remove')}
-              onPress={() => selectValue('currentBook', null)}
-            />
-          }
+      {values.currentBook ? (
+        <FieldFrame label={t('clubs.form.book')}>
+          <AttachedBook
+            book={values.currentBook}
+            trailing={
+              <IconButton
+                icon={X}
+                tone="secondary"
+                label={t('composer.book.remove')}
+                onPress={() => selectValue('currentBook', null)}
+              />
+            }
+          />
+        </FieldFrame>
+      ) : (
+        <SelectField
+          label={t('clubs.form.book')}
+          placeholder={t('clubs.form.bookPlaceholder')}
+          icon={BookOpen}
+
+          onPress={() => setIsBookPickerVisible(true)}
         />
       )}
       <ListGroup role="radiogroup" title={t('clubs.form.joinMode')}>

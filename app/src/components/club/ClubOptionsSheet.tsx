@@ -4,6 +4,7 @@ import Link from 'lucide-react-native/icons/link';
 import LogOut from 'lucide-react-native/icons/log-out';
 import Settings from 'lucide-react-native/icons/settings';
 import ShieldCheck from 'lucide-react-native/icons/shield-check';
+import UserRoundPlus from 'lucide-react-native/icons/user-round-plus';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useClubStateMutation, useLeaveClubMutation } from '../../hooks/clubs/useClubMutations';
@@ -51,6 +52,13 @@ export function ClubOptionsSheet({ club, ...sheetProps }: ClubOptionsSheetProps)
       onPress: () => copyLink({ name: 'ClubHome', params: { clubId } }),
     },
   ];
+  if (isClubAdmin(club) && !club.isArchived) {
+    options.push({
+      label: t('clubs.invites.invite'),
+      icon: UserRoundPlus,
+      onPress: () => pushScreen('ClubInviteLinks', { clubId }),
+    });
+  }
   if (isClubAdmin(club)) {
     options.push({
       label: t('clubs.settings.title'),

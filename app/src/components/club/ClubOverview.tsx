@@ -9,7 +9,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { usePushScreen } from '../../hooks/navigation/usePushScreen';
 import { usePostQuery } from '../../hooks/posts/usePostQueries';
-import { isClubMember } from '../../services/cache/clubCache';
+import { isClubAdmin, isClubMember } from '../../services/cache/clubCache';
 import { joinDetails } from '../book/joinDetails';
 import { ClubEvents } from '../event/ClubEvents';
 import { RecentPolls } from '../poll/RecentPolls';
@@ -18,6 +18,7 @@ import { ClubReadingLinks } from '../reading/ClubReadingLinks';
 import { Banner } from '../ui/Banner';
 import { ExpandableText } from '../ui/ExpandableText';
 import { ListGroup } from '../ui/ListGroup';
+import { ListRow } from '../ui/ListRow';
 import { SectionHeader } from '../ui/SectionHeader';
 import { UserRow } from '../user/UserRow';
 import { ClubChannels } from './ClubChannels';
@@ -35,7 +36,7 @@ function PinnedPost({ postId }: { postId: string }): ReactElement | null {
   );
 }
 
-/** A club's description and next events; for members its channels, and for others its admins. */
+/** A club's description, admins and next events, and for members its channels. */
 export function ClubOverview({ club }: { club: ClubDetail }): ReactElement {
   const { t } = useTranslation();
   const pushScreen = usePushScreen();
@@ -50,18 +51,20 @@ export function ClubOverview({ club }: { club: ClubDetail }): ReactElement {
     </ListGroup>
   );
 
+  const admins = club.admins.length > 0 && (
+    <ListGroup title={t('clubs.home.admins')}>
+      {club.admins.map(admin => (
+        <UserRow key={admin.id} user={admin} />
+      ))}
+    </ListGroup>
+  );
+
   if (!isClubMember(club)) {
     return (
       <>
         {about}
         <ClubEvents club={club} isPreview />
-        {club.admins.length > 0 && (
-          <ListGroup title={t('clubs.home.admins')}>
-            {club.admins.map(admin => (
-              <UserRow key={admin.id} user={admin} />
-            ))}
-          </ListGroup>
-        )}
+        {admins}
         <ClubFact icon={Lock} text={t('clubs.home.membersOnly')} />
       </>
     );
@@ -78,12 +81,23 @@ export function ClubOverview({ club }: { club: ClubDetail }): ReactElement {
           }}
         />
       )}
+      {isClubAdmin(club) && club.memberCount === 1 && !club.isArchived && (
+        <ListGroup>
+          <ListRow
+            icon={UserRoundPlus}
+            label={t('clubs.invites.firstMembers')}
+            description={t('clubs.invites.emptyMessage')}
+            onPress={() => pushScreen('ClubInviteLinks', { clubId: club.id })}
+          />
+        </ListGroup>
+      )}
       <ClubChannels club={club} />
       <ClubEvents club={club} isPreview />
       <RecentPolls clubId={club.id} />
       <ClubReadingLinks clubId={club.id} />
       {club.pinnedPostId !== null && <PinnedPost postId={club.pinnedPostId} />}
       {about}
+      {admins}
     </>
   );
 }

@@ -1,17 +1,15 @@
 import type { BookSummary, Club } from '@derkenar/contract';
-import BookOpen from 'lucide-react-native/icons/book-open';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { usePushScreen } from '../../hooks/navigation/usePushScreen';
-import { isClubAdmin } from '../../services/cache/clubCache';
 import { BookCover } from '../book/BookCover';
 import { joinDetails } from '../book/joinDetails';
 import { Icon } from '../ui/Icon';
-import { ListRow } from '../ui/ListRow';
 import { Pressable } from '../ui/Pressable';
 import { Text } from '../ui/Text';
+import { ChooseBookRow } from './ChooseBookRow';
 
 interface CurrentBookProps {
   club: Club;
@@ -26,18 +24,7 @@ export function CurrentBook({ club, ownEdition, progress }: CurrentBookProps): R
   const { t } = useTranslation();
   const pushScreen = usePushScreen();
   const book = ownEdition ?? club.currentBook;
-  if (!book) {
-    const canChoose = isClubAdmin(club) && !club.isArchived;
-    return (
-      <ListRow
-        icon={BookOpen}
-        label={t(canChoose ? 'clubs.book.choose' : 'clubs.book.none')}
-        description={t('clubs.book.noneHint')}
-        onPress={canChoose ? () => pushScreen('ClubForm', { clubId: club.id }) : undefined}
-        style={styles.emptyRow}
-      />
-    );
-  }
+  if (!book) return <ChooseBookRow club={club} />;
   return (
     <Pressable onPress={() => pushScreen('BookDetail', { bookId: book.id })} style={styles.row}>
       <BookCover title={book.title} author={book.authors[0]} coverUrl={book.coverUrl} width={60} />
@@ -63,7 +50,6 @@ export function CurrentBook({ club, ownEdition, progress }: CurrentBookProps): R
 }
 
 const styles = StyleSheet.create({
-  emptyRow: { paddingVertical: 0 },
   row: { flexDirection: 'row', alignItems: 'center' },
   labels: { flex: 1, gap: 3, marginLeft: 16 },
 });

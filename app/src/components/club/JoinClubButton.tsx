@@ -1,14 +1,13 @@
 import { createTextSchema, TEXT_LIMITS, type Club, type JoinInput } from '@derkenar/contract';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
 import { z } from 'zod';
 import { useJoinClubMutation } from '../../hooks/clubs/useClubMutations';
 import { useSchemaForm } from '../../hooks/forms/useSchemaForm';
 import { useErrorToast } from '../../hooks/network/useErrorToast';
 import { useToast } from '../../hooks/ui/useToast';
+import { FormSheet } from '../forms/FormSheet';
 import { Button } from '../ui/Button';
-import { Sheet } from '../ui/Sheet';
 import { Text } from '../ui/Text';
 import { TextField } from '../ui/TextField';
 
@@ -62,30 +61,23 @@ export function JoinClubButton({
         loading={mutation.isPending}
         onPress={handlePress}
       />
-      <Sheet
+      <FormSheet
         title={t('clubs.join.sheetTitle')}
         visible={isSheetVisible}
         onClose={() => setIsSheetVisible(false)}
+        form={form}
+        error={form.submitError}
+        submitLabel={label}
       >
-        <View style={styles.form}>
-          <Text variant="quote">{club.joinQuestion}</Text>
-          <TextField
-            {...form.getTextFieldProps('answer')}
-            label={t('clubs.join.answer')}
-            hint={t('clubs.join.answerHint')}
-            characterLimit={TEXT_LIMITS.joinAnswer}
-            multiline
-          />
-          <Button
-            label={label}
-            size="large"
-            loading={form.isSubmitting}
-            onPress={form.submitForm}
-          />
-        </View>
-      </Sheet>
+        <Text variant="quote">{club.joinQuestion}</Text>
+        <TextField
+          {...form.getTextFieldProps('answer')}
+          label={t('clubs.join.answer')}
+          hint={t('clubs.join.answerHint')}
+          characterLimit={TEXT_LIMITS.joinAnswer}
+          multiline
+        />
+      </FormSheet>
     </>
   );
 }
-
-const styles = StyleSheet.create({ form: { gap: 16 } });

@@ -13,8 +13,14 @@ import { ListRow } from '../ui/ListRow';
 import { SkeletonList } from '../ui/SkeletonList';
 import { ClubRow } from './ClubRow';
 
+interface JoinedClubsProps {
+  query: UseQueryResult<JoinedClub[]>;
+  /** Points a reader without a club to the browse list. */
+  showsEmptyHint: boolean;
+}
+
 /** The reader's clubs and waiting requests, archived clubs last, and their next events. */
-export function JoinedClubs({ query }: { query: UseQueryResult<JoinedClub[]> }): ReactElement {
+export function JoinedClubs({ query, showsEmptyHint }: JoinedClubsProps): ReactElement {
   const { t } = useTranslation();
   const clubs = query.data ?? [];
   const sortedClubs = [...clubs].sort(
@@ -32,7 +38,7 @@ export function JoinedClubs({ query }: { query: UseQueryResult<JoinedClub[]> }):
           action={{ label: t('common.retry'), onPress: () => void query.refetch() }}
         />
       )}
-      {query.data?.length === 0 && (
+      {showsEmptyHint && query.data?.length === 0 && (
         <ListGroup>
           <ListRow
             icon={UsersRound}

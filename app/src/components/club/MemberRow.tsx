@@ -40,8 +40,8 @@ export function MemberRow({ club, member }: { club: Club; member: ClubMember }):
         <View style={styles.decisions}>
           <ReaderActionButton
             user={member}
-            label={t('clubs.members.decline')}
-            onPress={() => changeMember({ state: 'left' })}
+            label={t('clubs.confirm.decline.label')}
+            onPress={() => confirmAction('decline', () => changeMember({ state: 'left' }), name)}
           />
           {!club.isArchived && (
             <ReaderActionButton

@@ -4,6 +4,7 @@ import MapPin from 'lucide-react-native/icons/map-pin';
 import X from 'lucide-react-native/icons/x';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useClubQuery } from '../../hooks/clubs/useClubQueries';
 import { useServerClock } from '../../hooks/events/useServerClock';
 import type { SchemaForm } from '../../hooks/forms/useSchemaForm';
 import { moveEvent, type EventFormValues } from '../../services/events/eventForm';
@@ -16,10 +17,16 @@ import { PillTabs } from '../ui/PillTabs';
 import { TextField } from '../ui/TextField';
 import { DateTimeField } from './DateTimeField';
 
-export function EventFields({ form }: { form: SchemaForm<EventFormValues> }): ReactElement {
+interface EventFieldsProps {
+  clubId: string;
+  form: SchemaForm<EventFormValues>;
+}
+
+export function EventFields({ clubId, form }: EventFieldsProps): ReactElement {
   const { t } = useTranslation();
   const [isBookPickerOpen, setIsBookPickerOpen] = useState(false);
   const { mode, times, book, isPlaceShown } = form.values;
+  const isOpenClub = useClubQuery(clubId).data?.joinMode === 'open';
   const isPast = useServerClock(nowMs => Date.parse(times.endsAt) <= nowMs);
   return (
     <>
@@ -46,7 +53,7 @@ export function EventFields({ form }: { form: SchemaForm<EventFormValues> }): Re
           icon={MapPin}
           label={t('events.form.place')}
           placeholder={t('events.form.placePlaceholder')}
-          hint={t('events.form.placeHint')}
+          hint={t(isOpenClub ? 'events.form.openPlaceHint' : 'events.form.placeHint')}
           {...form.getTextFieldProps('place')}
         />
       )}

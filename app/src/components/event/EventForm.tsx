@@ -80,7 +80,7 @@ export function EventForm({ clubId, event, isDuplicate }: EventFormProps): React
           {t('events.form.moveNotice')}
         </Text>
       )}
-      <EventFields form={form} />
+      <EventFields clubId={clubId} form={form} />
     </FormScreenLayout>
   );
 }

@@ -10,7 +10,7 @@ import { usePlatform } from '../../context/PlatformContext';
 import { useAddToCalendar } from '../../hooks/events/useAddToCalendar';
 import { useEventFormatters } from '../../hooks/events/useEventFormatters';
 import { useIsEventOpen, useServerClock } from '../../hooks/events/useServerClock';
-import { usePushScreen } from '../../hooks/navigation/usePushScreen';
+import { useShowScreen } from '../../hooks/navigation/useShowScreen';
 import { useToast } from '../../hooks/ui/useToast';
 import { RichText } from '../text/RichText';
 import { Button } from '../ui/Button';
@@ -23,6 +23,8 @@ import { Text } from '../ui/Text';
 import { EventStatusTag } from './EventStatusTag';
 
 const DESCRIPTION_LINE_COUNT = 6;
+/** A longer title takes a smaller type size. */
+const MAX_SHORT_TITLE_LENGTH = 60;
 
 function AddressLink({ address }: { address: string }): ReactElement {
   const { t } = useTranslation();
@@ -50,7 +52,7 @@ function AddressLink({ address }: { address: string }): ReactElement {
 export function EventSummary({ event }: { event: ClubEvent }): ReactElement {
   const { t } = useTranslation();
   const { formatDay, formatTimeRange } = useEventFormatters();
-  const pushScreen = usePushScreen();
+  const showScreen = useShowScreen();
   const addToCalendar = useAddToCalendar();
   const isOpen = useIsEventOpen(event);
   const day = useServerClock(nowMs => formatDay(event.startsAt, nowMs));
@@ -64,11 +66,14 @@ export function EventSummary({ event }: { event: ClubEvent }): ReactElement {
           label={t(`events.modes.${event.mode}`)}
         />
       </View>
-      <Text role="heading" variant="title">
+      <Text
+        role="heading"
+        variant={event.title.length > MAX_SHORT_TITLE_LENGTH ? 'subheading' : 'title'}
+      >
         {event.title}
       </Text>
       <Pressable
-        onPress={() => pushScreen('ClubHome', { clubId: event.clubId })}
+        onPress={() => showScreen('ClubHome', { clubId: event.clubId })}
         style={styles.club}
       >
         <Text variant="captionStrong" style={styles.shrink}>

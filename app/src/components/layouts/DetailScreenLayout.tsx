@@ -13,6 +13,8 @@ interface DetailScreenLayoutProps extends Omit<DetailTopBarProps, 'solid'> {
   /** Fills the hero, which extends under the status bar. */
   hero: ReactNode;
   heroHeight?: number;
+  /** The height of text at the hero's bottom. The bar turns solid before it reaches the buttons. */
+  heroCaptionHeight?: number;
   /** The content of the card that overlaps the hero. */
   card?: ReactNode;
   /** Sections below the card, padded and spaced. */
@@ -28,6 +30,7 @@ interface DetailScreenLayoutProps extends Omit<DetailTopBarProps, 'solid'> {
 export function DetailScreenLayout({
   hero,
   heroHeight,
+  heroCaptionHeight = 0,
   card,
   children,
   renderList,
@@ -38,7 +41,10 @@ export function DetailScreenLayout({
   const insets = useSafeAreaInsets();
   const [isBarSolid, setIsBarSolid] = useState(false);
   const height = heroHeight ?? sizes.hero;
-  const solidBarOffset = Math.max(height - sizes.heroOverlap - sizes.header - insets.top, 0);
+  const solidBarOffset = Math.max(
+    height - heroCaptionHeight - sizes.heroOverlap - sizes.header - insets.top,
+    0,
+  );
 
   function handleScroll(event: ScrollEvent): void {
     setIsBarSolid(event.nativeEvent.contentOffset.y > solidBarOffset);

@@ -2,12 +2,13 @@ import type { ClubEvent } from '@derkenar/contract';
 import Hand from 'lucide-react-native/icons/hand';
 import SwitchCamera from 'lucide-react-native/icons/switch-camera';
 import Users from 'lucide-react-native/icons/users';
-import type { ReactElement } from 'react';
+import { useEffect, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useServerClock } from '../../hooks/events/useServerClock';
 import type { RoomState } from '../../hooks/meeting/useMeetingBridge';
 import { getMinutesUntilStart } from '../../services/events/eventTiming';
+import { playHaptic } from '../../services/haptics';
 import { joinDetails } from '../book/joinDetails';
 import { Button } from '../ui/Button';
 import { IconButton } from '../ui/IconButton';
@@ -32,6 +33,10 @@ export function MeetingHeader({
   const { status = 'connecting', participants = [], camera } = state ?? {};
   const hasRaisedHand = participants.some(({ isHandRaised, isSelf }) => isHandRaised && !isSelf);
   const details = ` · ${joinDetails(elapsedMinutes && t('common.time.minutes', { count: elapsedMinutes }), event.club.name)}`;
+  useEffect(() => {
+    if (hasRaisedHand) playHaptic('impact');
+  }, [hasRaisedHand]);
+
   return (
     <View style={styles.bar}>
       <View style={styles.labels}>
@@ -63,6 +68,7 @@ export function MeetingHeader({
             label: t('meeting.participants.title'),
             value: participants.length,
           })}
+          accessibilityHint={hasRaisedHand ? t('meeting.participants.hasRaisedHand') : undefined}
           onPress={onOpenParticipants}
         />
       )}

@@ -5,6 +5,7 @@ import WifiOff from 'lucide-react-native/icons/wifi-off';
 import type { ComponentProps, ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
+import Animated, { FadeIn } from 'react-native-reanimated';
 import type { DevicePermissions } from '../../hooks/meeting/useDevicePermissions';
 import type { RoomState } from '../../hooks/meeting/useMeetingBridge';
 import { MEDIA_DEVICES } from '../../services/platform/mediaPermissions';
@@ -47,7 +48,13 @@ export function MeetingNotice({ state, settingsAction }: MeetingNoticeProps): Re
   }
 
   const notice = selectNotice();
-  return notice && <Banner {...notice} style={styles.banner} />;
+  return (
+    notice && (
+      <Animated.View key={notice.title} entering={FadeIn}>
+        <Banner {...notice} style={styles.banner} />
+      </Animated.View>
+    )
+  );
 }
 
 const styles = StyleSheet.create({ banner: { marginHorizontal: 16, marginBottom: 6 } });

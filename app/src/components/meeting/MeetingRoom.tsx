@@ -1,19 +1,22 @@
 import type { ClubEvent } from '@derkenar/contract';
 import { useIsFocused } from '@react-navigation/native';
-import { useState, type ReactElement } from 'react';
+import { useCallback, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ActivityIndicator, View } from 'react-native';
 import { FontScaleLimitContext } from '../../context/FontScaleLimitContext';
 import { usePlatform } from '../../context/PlatformContext';
+import { ReportHandlerContext } from '../../context/ReportHandlerContext';
 import { useTheme } from '../../context/ThemeContext';
 import { useChannelsQuery } from '../../hooks/chat/useChatQueries';
 import type { DevicePermissions } from '../../hooks/meeting/useDevicePermissions';
 import { useLeaveMeeting } from '../../hooks/meeting/useLeaveMeeting';
 import { useMeetingBridge } from '../../hooks/meeting/useMeetingBridge';
 import { createStyles } from '../../hooks/ui/createStyles';
+import type { ReportParams } from '../../navigation/types';
 import type { EntryChoices, MeetingEnding } from '../../services/meeting/types';
 import { MAX_BAR_FONT_SCALE } from '../../theme/typography';
 import { Screen } from '../layouts/Screen';
+import { ReportSheet } from '../report/ReportSheet';
 import { MeetingChatSheet } from './MeetingChatSheet';
 import { MeetingControls } from './MeetingControls';
 import { MeetingHeader } from './MeetingHeader';
@@ -43,7 +46,8 @@ export function MeetingRoom({
   const { MeetingView } = usePlatform();
   const styles = useStyles();
   const isFocused = useIsFocused();
-  const [openSheet, setOpenSheet] = useState<'participants' | 'chat' | null>(null);
+  const [openSheet, setOpenSheet] = useState<'participants' | 'chat' | 'report' | null>(null);
+  const [reportParams, setReportParams] = useState<ReportParams>();
   const { state, viewRef, sendCommand, receiveMessage } = useMeetingBridge({
     eventId: event.id,
     choices,
@@ -54,6 +58,10 @@ export function MeetingRoom({
   const channelsQuery = useChannelsQuery(event.clubId);
   const channels = channelsQuery.items.filter(channel => !channel.isArchived);
   const participants = state?.participants ?? [];
+  const openReport = useCallback((params: ReportParams) => {
+    setReportParams(params);
+    setOpenSheet('report');
+  }, []);
   return (
     <Screen>
       <FontScaleLimitContext value={MAX_BAR_FONT_SCALE}>
@@ -94,18 +102,28 @@ export function MeetingRoom({
           onLeave={leaveMeeting}
         />
       </FontScaleLimitContext>
-      <ParticipantsSheet
-        eventId={event.id}
-        participants={participants}
-        visible={isFocused && openSheet === 'participants'}
-        onClose={() => setOpenSheet(null)}
-      />
-      <MeetingChatSheet
-        query={channelsQuery}
-        channels={channels}
-        visible={isFocused && openSheet === 'chat'}
-        onClose={() => setOpenSheet(null)}
-      />
+      <ReportHandlerContext value={openReport}>
+        <ParticipantsSheet
+          eventId={event.id}
+          participants={participants}
+          visible={isFocused && openSheet === 'participants'}
+          onClose={() => setOpenSheet(null)}
+        />
+        <MeetingChatSheet
+          query={channelsQuery}
+          channels={channels}
+          visible={isFocused && openSheet === 'chat'}
+          onClose={() => setOpenSheet(null)}
+        />
+      </ReportHandlerContext>
+      {reportParams && (
+        <ReportSheet
+          key={`${reportParams.targetType}:${reportParams.targetId}`}
+          params={reportParams}
+          visible={isFocused && openSheet === 'report'}
+          onClose={() => setOpenSheet(null)}
+        />
+      )}
     </Screen>
   );
 }

@@ -9,9 +9,11 @@ import { useConfirm } from '../../context/ConfirmDialogContext';
 import { useModerationMutation } from '../../hooks/meeting/useMeetingModeration';
 import { useReport } from '../../hooks/moderation/useReport';
 import { useImageSource } from '../../hooks/photos/useImageSource';
+import { formatErrorMessage } from '../../services/api/errorMessage';
 import { joinDetails } from '../book/joinDetails';
 import { Avatar } from '../ui/Avatar';
 import { Button } from '../ui/Button';
+import { FieldError } from '../ui/FieldError';
 import { Icon } from '../ui/Icon';
 import { IconButton } from '../ui/IconButton';
 import { ListRow } from '../ui/ListRow';
@@ -27,7 +29,7 @@ interface ParticipantProps {
 function ModerationButtons({ eventId, participant }: ParticipantProps): ReactElement {
   const { t } = useTranslation();
   const confirm = useConfirm();
-  const { mutate, isPending } = useModerationMutation(eventId, participant.id);
+  const { mutate, isPending, error } = useModerationMutation(eventId, participant.id);
   const { isMutedByAdmin, displayName } = participant;
 
   async function removeParticipant(): Promise<void> {
@@ -41,23 +43,26 @@ function ModerationButtons({ eventId, participant }: ParticipantProps): ReactEle
   }
 
   return (
-    <View style={styles.actions}>
-      <Button
-        size="small"
-        variant="tonal"
-        label={t(`meeting.participants.${isMutedByAdmin ? 'allowMicrophone' : 'mute'}`)}
-        disabled={isPending}
-        onPress={() => mutate(isMutedByAdmin ? 'allowParticipantMicrophone' : 'muteParticipant')}
-      />
-      <Button
-        size="small"
-        variant="tonal"
-        icon={UserX}
-        label={t('meeting.participants.remove')}
-        disabled={isPending}
-        onPress={() => void removeParticipant()}
-      />
-    </View>
+    <>
+      <View style={styles.actions}>
+        <Button
+          size="small"
+          variant="tonal"
+          label={t(`meeting.participants.${isMutedByAdmin ? 'allowMicrophone' : 'mute'}`)}
+          disabled={isPending}
+          onPress={() => mutate(isMutedByAdmin ? 'allowParticipantMicrophone' : 'muteParticipant')}
+        />
+        <Button
+          size="small"
+          variant="tonal"
+          icon={UserX}
+          label={t('meeting.participants.remove')}
+          disabled={isPending}
+          onPress={() => void removeParticipant()}
+        />
+      </View>
+      {error && <FieldError message={formatErrorMessage(error)} />}
+    </>
   );
 }
 
@@ -113,7 +118,10 @@ export function ParticipantRow({
               <IconButton
                 icon={Flag}
                 tone="secondary"
-                label={t('report.action')}
+                label={t('common.labelWithValue', {
+                  label: t('report.action'),
+                  value: displayName,
+                })}
                 onPress={() =>
                   openReport({ targetType: 'user', targetId: id, author: { id, displayName } })
                 }

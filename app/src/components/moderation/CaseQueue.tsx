@@ -28,7 +28,7 @@ export function CaseQueue(): ReactElement {
       empty={
         <EmptyState
           illustration={isFiltered ? 'search' : 'feed'}
-          title={t('moderation.queue.emptyTitle')}
+          title={t(`moderation.queue.emptyTitles.${isFiltered ? 'filtered' : view}`)}
           message={t(
             isFiltered ? 'moderation.queue.noMatches' : `moderation.queue.emptyMessages.${view}`,
           )}

@@ -9,7 +9,7 @@ interface ChipGroupProps<Value> {
   /** One row that scrolls sideways, without the visible label. */
   scrollable?: boolean;
   options: readonly Value[];
-  value: Value;
+  value: Value | undefined;
   getOptionLabel: (option: Value) => string;
   onChange: (option: NoInfer<Value>) => void;
 }

@@ -5,14 +5,15 @@ import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useSchemaForm } from '../../hooks/forms/useSchemaForm';
 import { useCaseMutation } from '../../hooks/moderation/useModerationMutations';
+import { FormSheet } from '../forms/FormSheet';
 import { AuthorHeader } from '../post/AuthorHeader';
 import { Button } from '../ui/Button';
 import { TextField } from '../ui/TextField';
 import { ChipGroup } from './ChipGroup';
-import { FormSheet } from './FormSheet';
 import { layoutStyles } from './layoutStyles';
 
 const SUSPENSION_DAYS = [1, 7, 30, null];
+const REASON_PRESETS = ['harassment', 'hate', 'spam'] as const;
 // The affected reader is told why, so the form requires a reason.
 const sanctionFormSchema = decisionInputSchema.extend({ reason: createTextSchema('reportNote') });
 const BUTTON_PROPS = {
@@ -68,6 +69,17 @@ export function SanctionButton({
             onChange={days => form.selectValue('suspensionDays', days)}
           />
         )}
+        <ChipGroup<(typeof REASON_PRESETS)[number]>
+          label={t('moderation.decision.preset')}
+          options={REASON_PRESETS}
+          value={REASON_PRESETS.find(
+            preset => t(`moderation.decision.presets.${preset}`) === form.values.reason,
+          )}
+          getOptionLabel={preset => t(`report.reasons.${preset}`)}
+          onChange={preset =>
+            form.selectValue('reason', t(`moderation.decision.presets.${preset}`))
+          }
+        />
         <TextField
           {...form.getTextFieldProps('reason')}
           multiline

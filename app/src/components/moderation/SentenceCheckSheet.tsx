@@ -4,12 +4,12 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useSchemaForm } from '../../hooks/forms/useSchemaForm';
 import { useSentenceCheckMutation } from '../../hooks/moderation/useModerationMutations';
+import { FormSheet } from '../forms/FormSheet';
 import { Card } from '../ui/Card';
 import type { SheetProps } from '../ui/Sheet';
 import { Tag } from '../ui/Tag';
 import { Text } from '../ui/Text';
 import { TextField } from '../ui/TextField';
-import { FormSheet } from './FormSheet';
 import { layoutStyles } from './layoutStyles';
 import { TERM_LEVEL_TONES } from './TermRow';
 

@@ -4,11 +4,11 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useSchemaForm } from '../../hooks/forms/useSchemaForm';
 import { useTermMutation } from '../../hooks/moderation/useModerationMutations';
+import { FormSheet } from '../forms/FormSheet';
 import type { SheetProps } from '../ui/Sheet';
 import { Text } from '../ui/Text';
 import { TextField } from '../ui/TextField';
 import { ChipGroup } from './ChipGroup';
-import { FormSheet } from './FormSheet';
 
 const termFormSchema = prohibitedTermRoutes.saveTerm.body;
 export const TERM_LEVELS = termFormSchema.shape.level.options;

@@ -7,6 +7,8 @@ interface CardProps extends ViewProps {
   variant?: 'raised' | 'inset' | 'unread' | 'pending';
   /** Makes the whole card one button, which must not contain other controls. */
   onPress?: () => void;
+  /** Requires `onPress`. */
+  onLongPress?: () => void;
 }
 
 /** A rounded container: raised, inset in another card, tinted as unread, or dashed as pending. */

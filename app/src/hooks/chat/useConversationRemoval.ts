@@ -1,19 +1,23 @@
 import type { ConversationDetail } from '@derkenar/contract';
-import { StackActions, useNavigation } from '@react-navigation/native';
+import { StackActions, useNavigation, useRoute } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { useConfirm } from '../../context/ConfirmDialogContext';
 import { useToast } from '../ui/useToast';
 import { useBlockMutation } from '../users/useRelationshipMutations';
 import { useClearConversationMutation } from './useChatMutations';
 
-/** The two ways to end a direct conversation. Each asks first and then leaves the screen. */
-export function useConversationRemoval({ id, otherUser }: ConversationDetail): {
+/** The two ways to end a direct conversation. Each asks first, and closes the conversation if it is open. */
+export function useConversationRemoval({
+  id,
+  otherUser,
+}: Pick<ConversationDetail, 'id' | 'otherUser'>): {
   confirmDeletion: () => Promise<void>;
   confirmBlock: () => Promise<void>;
 } {
   const { t } = useTranslation();
   const { showInfo } = useToast();
   const navigation = useNavigation();
+  const isConversationOpen = useRoute().name === 'Conversation';
   const confirm = useConfirm();
   const { mutate: clearConversation } = useClearConversationMutation();
   const { mutate: setBlock } = useBlockMutation();
@@ -27,7 +31,7 @@ export function useConversationRemoval({ id, otherUser }: ConversationDetail): {
       });
       if (!isConfirmed) return;
       clearConversation(id);
-      navigation.goBack();
+      if (isConversationOpen) navigation.goBack();
     },
     confirmBlock: async () => {
       const name = otherUser?.displayName;
@@ -41,7 +45,7 @@ export function useConversationRemoval({ id, otherUser }: ConversationDetail): {
       showInfo(t('profile.blocked', { name }));
       setBlock({ userId: otherUser.id, isBlocked: true });
       // The previous screen can be the blocked reader's profile.
-      navigation.dispatch(StackActions.popToTop());
+      if (isConversationOpen) navigation.dispatch(StackActions.popToTop());
     },
   };
 }

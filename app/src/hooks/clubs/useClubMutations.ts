@@ -53,10 +53,10 @@ export function useLeaveClubMutation(clubId: string): Mutation<void> {
 }
 
 type ClubStateChange = { clubId: string } & Partial<
-  Pick<ClubDetail, 'isArchived' | 'pinnedPostId'>
+  Pick<ClubDetail, 'isArchived' | 'pinnedPostId' | 'currentBookId'>
 >;
 
-/** Archives or restores a club, or sets its pinned post. */
+/** Archives or restores a club, or sets its pinned post or its book. */
 export function useClubStateMutation(): Mutation<ClubStateChange, ClubDetail> {
   return useOptimisticMutation({
     scope: 'clubs',

@@ -6,6 +6,7 @@ type ConfirmedAction =
   | 'leaveArchived'
   | 'withdraw'
   | 'archive'
+  | 'decline'
   | 'removeMember'
   | 'barMember'
   | 'promote'

@@ -1,6 +1,8 @@
 import type { LucideIcon } from 'lucide-react-native';
 import Flag from 'lucide-react-native/icons/flag';
+import { use } from 'react';
 import { useTranslation } from 'react-i18next';
+import { ReportHandlerContext } from '../../context/ReportHandlerContext';
 import type { ReportParams } from '../../navigation/types';
 import { usePushScreen } from '../navigation/usePushScreen';
 
@@ -19,7 +21,8 @@ interface ReportFlow {
 export function useReport(): ReportFlow {
   const { t } = useTranslation();
   const pushScreen = usePushScreen();
-  const openReport = (params: ReportParams): void => pushScreen('Report', params);
+  const openReport =
+    use(ReportHandlerContext) ?? ((params: ReportParams): void => pushScreen('Report', params));
   return {
     openReport,
     getReportOption: params => ({

@@ -23,8 +23,8 @@ export const account: typeof turkish = {
     user: 'Your profile is hidden',
     club: 'This club is hidden',
     itemMessage: 'Other readers can’t see it.',
-    userMessage: 'You are left out of search, and only you see your name, bio and photo.',
-    clubMessage: 'It is left out of search, and only its members see its name and description.',
+    userMessage: 'You don’t appear in search, and only you see your name, bio and photo.',
+    clubMessage: 'It doesn’t appear in search, and only its members see its name and description.',
   },
   why: 'Why?',
   appeal: {
@@ -33,7 +33,7 @@ export const account: typeof turkish = {
     placeholder: 'Why do you think this decision is wrong?',
     hint: 'You can appeal each decision once.',
     submit: 'Send appeal',
-    sent: 'We have your appeal.',
+    sent: 'Your appeal was sent.',
     statuses: {
       pending: 'Appeal under review',
       accepted: 'Appeal accepted',
@@ -51,9 +51,9 @@ export const account: typeof turkish = {
     title: 'Delete account',
     submit: 'Delete my account',
     confirmTitle: 'Delete your account?',
-    confirm: 'Delete for good',
+    confirm: 'Delete permanently',
     device: 'Your drafts and unsent changes on this phone are deleted too.',
-    done: 'Your account is deleted.',
+    done: 'Your account has been deleted.',
   },
   commentPolicy: {
     title: 'Who can comment?',

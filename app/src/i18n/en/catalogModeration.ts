@@ -18,14 +18,14 @@ export const catalogModeration: typeof turkish = {
   reject: 'Reject',
   correct: 'Correct',
   rejectQuestion: 'Reject this suggestion?',
-  rejectMessage: 'The reader will be told. This can’t be undone.',
+  rejectMessage: 'The reader will be notified. This can’t be undone.',
   rejectReason: 'Reason (optional)',
   hideBook: 'Hide the book from other readers',
   approved: 'Suggestion approved.',
   rejected: 'Suggestion rejected.',
   correction: {
     title: 'Correct book',
-    intro: 'What you save shows in the Library for everyone at once.',
+    intro: 'Everyone sees your changes in the Library right away.',
     approve: 'Save and approve',
     saved: 'Book saved.',
   },
@@ -58,7 +58,7 @@ export const catalogModeration: typeof turkish = {
     ratingCount_other: '{{count, number}} ratings',
     reversible: 'You can split the editions again later.',
     irreversible:
-      'Everything of the removed record moves to the one that stays. This can’t be undone.',
+      'Everything linked to the removed record moves to the one that stays. This can’t be undone.',
     done: 'Records merged.',
   },
   split: {

@@ -18,7 +18,7 @@ export const chat: typeof turkish = {
   empty: {
     title: 'No messages yet',
     message: 'Be the first to write. What are you reading these days?',
-    readOnlyMessage: 'What is written here will appear on this page.',
+    readOnlyMessage: 'New messages will appear here.',
   },
   unavailable: {
     title: 'This chat isn’t available',
@@ -104,14 +104,14 @@ export const chat: typeof turkish = {
   options: {
     title: 'Chat options',
     mute: 'Mute',
-    muteDescription: 'No alerts, and it isn’t counted on the tab.',
-    muteChannelDescription: 'Only mentions notify you, and it isn’t counted on the tab.',
+    muteDescription: 'You won’t get notifications from this chat.',
+    muteChannelDescription: 'You’re notified only when someone mentions you.',
     unmute: 'Unmute',
     viewProfile: 'View profile',
     viewClub: 'Go to the club',
     delete: 'Delete chat',
     deleteTitle: 'Delete this chat?',
-    deleteMessage: 'The messages are deleted for you only. The other reader isn’t told.',
+    deleteMessage: 'The messages are deleted for you only. The other reader isn’t notified.',
   },
   pins: {
     title: 'Pinned messages',
@@ -135,6 +135,6 @@ export const chat: typeof turkish = {
     open: 'Open chat',
     noClubsTitle: 'You aren’t in a club yet',
     noClubsMessage: 'When you join a club, its channels appear here.',
-    noChannels: 'There is no channel that you can write in.',
+    noChannels: 'You can’t write in any of its channels.',
   },
 };

@@ -8,8 +8,8 @@ export const clubs: typeof turkish = {
   suggestions: 'Suggested clubs',
   memberCount_one: '{{count, number}} member',
   memberCount_other: '{{count, number}} members',
-  requestCount_one: '{{count, number}} request waiting',
-  requestCount_other: '{{count, number}} requests waiting',
+  requestCount_one: '{{count, number}} pending request',
+  requestCount_other: '{{count, number}} pending requests',
   unreadCount_one: '{{count, number}} unread message',
   unreadCount_other: '{{count, number}} unread messages',
   notFound: { title: 'Club not found', message: 'The link may be incomplete or wrong.' },
@@ -18,7 +18,7 @@ export const clubs: typeof turkish = {
     title: 'My clubs',
     emptyTitle: 'No clubs yet',
     emptyMessage: 'Join one below, or start your own.',
-    loadFailed: 'Your clubs could not be loaded',
+    loadFailed: 'Your clubs couldn’t be loaded',
   },
   browse: {
     title: 'Discover clubs',
@@ -31,8 +31,12 @@ export const clubs: typeof turkish = {
     showResults: 'Show clubs',
     clearFilters: 'Clear filters',
     noResults: {
-      title: 'No club matches',
+      title: 'No clubs found',
       message: 'Widen your search, or start the club you are looking for.',
+    },
+    noOtherClubs: {
+      title: 'No other clubs yet',
+      message: 'New clubs appear here as readers start them.',
     },
     noClubs: {
       title: 'Start the first club',
@@ -42,7 +46,7 @@ export const clubs: typeof turkish = {
   joinModes: {
     open: {
       label: 'Open to all',
-      description: 'Anyone can join at once and read what is written.',
+      description: 'Anyone can join right away and read its posts and chat.',
     },
     approval: { label: 'By approval', description: 'An admin approves each request.' },
   },
@@ -66,8 +70,8 @@ export const clubs: typeof turkish = {
       message: 'Only an admin can readmit you.',
     },
     requested: {
-      title: 'Your request is waiting',
-      message: 'We will tell you when an admin approves it.',
+      title: 'Your request is pending',
+      message: 'We’ll let you know when an admin approves it.',
     },
     invited: {
       title: 'You are invited to this club',
@@ -79,7 +83,7 @@ export const clubs: typeof turkish = {
     options: 'Club options',
     about: 'About',
     admins: 'Admins',
-    unlisted: 'Found only by its link',
+    unlisted: 'Only people with the link can find it',
     membersOnly: 'Only members see the posts, channels and member list.',
     reviewRequests: 'Review',
   },
@@ -89,16 +93,16 @@ export const clubs: typeof turkish = {
     pageCount_other: '{{count, number}} pages',
     none: 'No book chosen yet',
     choose: 'Choose the club’s book',
-    noneHint: 'Members are told when one is chosen.',
+    noneHint: 'Members are notified when one is chosen.',
   },
   link: {
     share: 'Share club',
     copy: 'Copy link',
     copied: 'Link copied.',
-    copyFailed: 'The link could not be copied.',
+    copyFailed: 'The link couldn’t be copied.',
   },
   posts: {
-    write: 'Write to the club',
+    write: 'Post to the club',
     emptyTitle: 'No posts yet',
     emptyMessage: 'Only the club’s members see what is shared here.',
     audience: 'Audience',
@@ -126,7 +130,7 @@ export const clubs: typeof turkish = {
     announcement: 'Announcement channel',
     announcementHint: 'Only admins write, and each message notifies the members.',
     archive: 'Archive',
-    archiveHint: 'Its messages can be read, but no new one sent.',
+    archiveHint: 'Members can read it, but nobody can write.',
   },
   form: {
     addCover: 'Add a cover',
@@ -163,14 +167,13 @@ export const clubs: typeof turkish = {
     admin: 'Admin',
     options: 'Member options: {{name}}',
     approve: 'Approve',
-    decline: 'Decline',
     readmit: 'Readmit',
     demote: 'Remove as admin',
     empty: {
       search: { title: 'Nobody found', message: 'Check the name or handle.' },
       requested: {
-        title: 'No waiting requests',
-        message: 'We will tell you when someone asks to join.',
+        title: 'No pending requests',
+        message: 'We’ll let you know when someone asks to join.',
       },
       left: {
         title: 'Nobody has left',
@@ -183,20 +186,23 @@ export const clubs: typeof turkish = {
     title: 'Invite links',
     explanation:
       'Anyone with an invite link joins without approval. You can revoke a link at any time. It also stops working when its creator is no longer an admin.',
+    invite: 'Invite members',
+    firstMembers: 'Invite your first members',
     create: 'Create a link',
     copy: 'Copy',
     share: 'Share',
+    useCount_zero: 'Not used yet',
     useCount_one: 'Used {{count, number}} time',
     useCount_other: 'Used {{count, number}} times',
     emptyTitle: 'No links yet',
-    emptyMessage: 'Create a link and send it to your group.',
+    emptyMessage: 'Create a link and send it to your friends.',
     invitation: 'Club invitation',
     invalidTitle: 'This invitation is no longer valid',
     invalidMessage: 'Ask the club’s admin for a new link.',
   },
   lastAdmin: {
     title: 'You are the only admin',
-    promote: 'Name another admin',
+    promote: 'Choose another admin',
     promoteHint: 'You can leave once the club has another admin.',
     archiveHint: 'You can leave an archived club.',
   },
@@ -220,13 +226,18 @@ export const clubs: typeof turkish = {
     archive: {
       title: 'Archive this club?',
       message:
-        'Members can still read it, but nobody can write or join. Upcoming and live events are cancelled for good. You can restore the club later.',
+        'Members can still read it, but nobody can write or join. Upcoming and live events are permanently cancelled. You can restore the club later.',
       label: 'Archive club',
+    },
+    decline: {
+      title: 'Decline this request?',
+      message: '{{name}} won’t join the club, but can ask again.',
+      label: 'Decline',
     },
     removeMember: {
       title: 'Remove {{name}} from the club?',
       message:
-        'They lose its channels and posts at once, and cannot rejoin unless an admin readmits them.',
+        'They lose access to its channels and posts right away, and can’t rejoin unless an admin readmits them.',
       label: 'Remove from club',
     },
     barMember: {
@@ -241,12 +252,12 @@ export const clubs: typeof turkish = {
     },
     resign: {
       title: 'Step down as admin?',
-      message: 'You stay a member. Only another admin can make you one again.',
+      message: 'You stay a member. Only another admin can make you an admin again.',
       label: 'Step down',
     },
     revokeInvite: {
       title: 'Revoke this link?',
-      message: 'Nobody else can join with it. Those who did stay members.',
+      message: 'The link stops working. Anyone who already joined stays a member.',
       label: 'Revoke link',
     },
     removePost: {

@@ -43,6 +43,7 @@ export const meeting: typeof turkish = {
     self: 'You',
     admin: 'Admin',
     listener: 'Listener',
+    hasRaisedHand: 'Someone raised a hand',
     handRaised: 'Hand raised',
     mutedByAdmin: 'Muted by an admin',
     microphoneOn: 'Microphone on',
@@ -79,7 +80,7 @@ export const meeting: typeof turkish = {
     },
     closed: {
       title: 'The meeting has ended',
-      message: 'An admin ended it, its time ran out, or the event’s time or place changed.',
+      message: 'Thanks for joining. The event page has the latest details.',
     },
     access_lost: {
       title: 'You no longer have access',
@@ -87,20 +88,19 @@ export const meeting: typeof turkish = {
     },
     suspended: {
       title: 'Your account is suspended',
-      message: 'You can’t join meetings during the suspension.',
+      message: 'You can’t join meetings while your account is suspended.',
     },
     joined_elsewhere: {
       title: 'You joined on another device',
       message: 'You can be in a meeting on one device at a time.',
     },
     invalid_token: {
-      title: 'Your entry couldn’t be verified',
-      message: 'Your pass to this meeting is no longer valid. Try joining again.',
+      title: 'You couldn’t connect to the meeting',
+      message: 'The connection timed out. Try joining again.',
     },
     unsupported: {
       title: 'The meeting can’t open on this device',
-      message:
-        'Update your phone’s software. If that doesn’t help, the server may lack a secure connection.',
+      message: 'Update your phone’s software, or join from another device.',
     },
     page_failed: {
       title: 'The meeting couldn’t be opened',

@@ -8,7 +8,7 @@ export const messages: typeof turkish = {
     'Messages from readers you don’t follow wait here. They won’t see that you’ve read them until you accept.',
   search: 'Search chats',
   noResults: {
-    title: 'No chat found',
+    title: 'No chats found',
     message: 'Type the name or handle of the reader you chatted with.',
   },
   noRequests: {

@@ -20,7 +20,13 @@ export const moderation: typeof turkish = {
     reason: 'Reason',
     type: 'Type',
     clearFilters: 'Clear filters',
-    emptyTitle: 'This list is empty',
+    emptyTitles: {
+      reports: 'No open reports',
+      flags: 'Nothing to review',
+      appeals: 'No pending appeals',
+      decided: 'No decisions yet',
+      filtered: 'No matches',
+    },
     noMatches: 'Nothing matches these filters.',
     emptyMessages: {
       reports: 'Content that readers report is listed here.',
@@ -52,7 +58,7 @@ export const moderation: typeof turkish = {
     dismissedCount_one: '{{count, number}} dismissed report',
     dismissedCount_other: '{{count, number}} dismissed reports',
     earlierSanctions: 'Earlier sanctions',
-    noSanctions: 'This reader has had no sanction before.',
+    noSanctions: 'This reader has no earlier sanctions.',
   },
   actions: {
     dismiss: 'Dismiss',
@@ -83,6 +89,12 @@ export const moderation: typeof turkish = {
   decision: {
     titles: { hide: 'Hide the content', suspend: 'Suspend the account' },
     reason: 'Reason',
+    preset: 'Common reasons',
+    presets: {
+      harassment: 'The community rules don’t allow harassment, bullying or insults.',
+      hate: 'The community rules don’t allow hate speech.',
+      spam: 'The community rules don’t allow spam or advertising.',
+    },
     reasonPlaceholder: 'Which rule was broken?',
     hints: {
       hide: 'The reader sees the reason, but not your name.',
@@ -91,14 +103,14 @@ export const moderation: typeof turkish = {
     duration: 'Duration',
     days_one: '{{count}} day',
     days_other: '{{count}} days',
-    indefinite: 'For good',
+    indefinite: 'Indefinite',
     end: 'Ends',
   },
   terms: {
     search: 'Search terms',
     add: 'Add a term',
     text: 'Word or phrase',
-    textHint: 'Write it with its Turkish letters. A change applies at once.',
+    textHint: 'Write it with its Turkish letters. Changes apply right away.',
     level: 'Level',
     levels: { refuse: 'Refused', flag: 'Flagged', allow: 'Exception' },
     levelHints: {

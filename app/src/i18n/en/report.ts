@@ -18,10 +18,10 @@ export const report: typeof turkish = {
   },
   note: 'Note (optional)',
   notePlaceholder: 'Anything the moderators should know?',
-  privacy: 'Only moderators see your report. If someone is in danger, call 112 at once.',
+  privacy: 'Only moderators see your report. If someone is in danger, call 112 now.',
   messagePrivacy: 'Moderators will see this message and the few before it.',
   submit: 'Send report',
-  thanksTitle: 'We have your report',
+  thanksTitle: 'Report sent',
   thanksMessage:
     'Thank you. A moderator will review it, and you’ll see the outcome in your notifications.',
 };

@@ -16,7 +16,7 @@ export const chat = {
   empty: {
     title: 'Henüz mesaj yok',
     message: 'İlk sözü sen söyle. Şu sıralar ne okuyorsun?',
-    readOnlyMessage: 'Buraya yazılanları bu sayfada göreceksin.',
+    readOnlyMessage: 'Yeni mesajlar burada görünür.',
   },
   unavailable: {
     title: 'Bu sohbete erişemiyorsun',
@@ -66,7 +66,7 @@ export const chat = {
   },
   request: {
     title: '{{name}} sana mesaj göndermek istiyor',
-    message: 'Kabul edene kadar mesajlarını okuduğunu görmez.',
+    message: 'Sen kabul edene kadar mesajlarının okunduğunu görmez.',
     accept: 'Kabul et',
     sentNotice:
       'Mesajların istek olarak gider. Kabul edilene kadar en fazla üç mesaj gönderebilirsin.',
@@ -103,15 +103,14 @@ export const chat = {
   options: {
     title: 'Sohbet seçenekleri',
     mute: 'Sessize al',
-    muteDescription: 'Bildirim gelmez, sekmedeki sayıya eklenmez.',
-    muteChannelDescription:
-      'Yalnızca senden bahsedilince bildirim gelir; sekmedeki sayıya eklenmez.',
-    unmute: 'Sesi aç',
+    muteDescription: 'Bu sohbetten bildirim almazsın.',
+    muteChannelDescription: 'Yalnızca senden bahsedilince bildirim alırsın.',
+    unmute: 'Sessizden çıkar',
     viewProfile: 'Profili gör',
     viewClub: 'Kulübe git',
     delete: 'Sohbeti sil',
     deleteTitle: 'Sohbet silinsin mi?',
-    deleteMessage: 'Mesajlar yalnızca senden silinir. Karşı tarafa haber verilmez.',
+    deleteMessage: 'Mesajlar yalnızca senin için silinir. Karşı tarafa haber verilmez.',
   },
   pins: {
     title: 'Sabitlenen mesajlar',

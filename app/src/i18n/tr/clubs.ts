@@ -35,6 +35,10 @@ export const clubs = {
       title: 'Böyle bir kulüp bulamadık',
       message: 'Aramanı genişlet ya da aradığın kulübü sen kur.',
     },
+    noOtherClubs: {
+      title: 'Şimdilik başka kulüp yok',
+      message: 'Yeni kulüpler kuruldukça burada görünür.',
+    },
     noClubs: {
       title: 'İlk kulübü sen kur',
       message: 'Bir kitap seç, arkadaşlarını çağır, birlikte okuyun.',
@@ -61,7 +65,7 @@ export const clubs = {
     },
     removed: {
       title: 'Bu kulüpten çıkarıldın',
-      message: 'Seni yalnızca bir yönetici yeniden alabilir.',
+      message: 'Bir yönetici yeniden kabul ederse kulübe dönebilirsin.',
     },
     requested: {
       title: 'İsteğin onay bekliyor',
@@ -158,9 +162,8 @@ export const clubs = {
     admin: 'Yönetici',
     options: 'Üye seçenekleri: {{name}}',
     approve: 'Onayla',
-    decline: 'Reddet',
-    readmit: 'Yeniden al',
-    demote: 'Yöneticilikten al',
+    readmit: 'Yeniden kabul et',
+    demote: 'Yöneticiliğini kaldır',
     empty: {
       search: { title: 'Kimse bulunamadı', message: 'Adı ya da kullanıcı adını kontrol et.' },
       requested: {
@@ -169,11 +172,12 @@ export const clubs = {
       },
       left: {
         title: 'Ayrılan kimse yok',
-        message: 'Kulüpten ayrılanlar ve isteği sonuçsuz kalanlar burada görünür.',
+        message:
+          'Kulüpten ayrılanlar, isteği reddedilenler ve isteğini geri çekenler burada görünür.',
       },
       removed: {
         title: 'Çıkarılan kimse yok',
-        message: 'Kulüpten çıkarılanları buradan yeniden alabilirsin.',
+        message: 'Kulüpten çıkarılanları buradan yeniden kabul edebilirsin.',
       },
     },
   },
@@ -181,13 +185,16 @@ export const clubs = {
     title: 'Davet bağlantıları',
     explanation:
       'Davet bağlantısı olan herkes onay beklemeden katılır. Bir bağlantıyı istediğin an iptal edebilirsin. Oluşturanın yöneticiliği bitince bağlantı da kapanır.',
+    invite: 'Üye davet et',
+    firstMembers: 'İlk üyeleri davet et',
     create: 'Bağlantı oluştur',
     copy: 'Kopyala',
     share: 'Paylaş',
+    useCount_zero: 'Henüz kullanılmadı',
     useCount_one: '{{count, number}} kez kullanıldı',
     useCount_other: '{{count, number}} kez kullanıldı',
     emptyTitle: 'Henüz bağlantı yok',
-    emptyMessage: 'Bir bağlantı oluştur, grubuna gönder.',
+    emptyMessage: 'Bir bağlantı oluştur, arkadaşlarına gönder.',
     invitation: 'Kulüp daveti',
     invalidTitle: 'Bu davet artık geçerli değil',
     invalidMessage: 'Kulübün yöneticisinden yeni bir bağlantı iste.',
@@ -201,7 +208,7 @@ export const clubs = {
   confirm: {
     leave: {
       title: 'Kulüpten ayrılıyor musun?',
-      message: 'Gönderilerini, kanallarını ve etkinliklerini artık göremezsin.',
+      message: 'Kulübün gönderilerini, kanallarını ve etkinliklerini artık göremezsin.',
       label: 'Kulüpten ayrıl',
     },
     leaveArchived: {
@@ -221,15 +228,20 @@ export const clubs = {
         'Üyeler yazılanları okuyabilir; kimse yazamaz ya da katılamaz. Yaklaşan ve süren etkinlikler kalıcı olarak iptal edilir. Kulübü istediğinde arşivden çıkarabilirsin.',
       label: 'Kulübü arşivle',
     },
+    decline: {
+      title: 'İstek reddedilsin mi?',
+      message: '{{name}} kulübe alınmaz. İsterse yeniden istek gönderebilir.',
+      label: 'Reddet',
+    },
     removeMember: {
       title: '{{name}} kulüpten çıkarılsın mı?',
       message:
-        'Kanallara ve gönderilere erişimi hemen kapanır. Bir yönetici yeniden almadıkça katılamaz.',
+        'Kanallara ve gönderilere erişimi hemen kapanır. Bir yönetici yeniden kabul etmedikçe katılamaz.',
       label: 'Kulüpten çıkar',
     },
     barMember: {
       title: '{{name}} yasaklansın mı?',
-      message: 'Bir yönetici yeniden alana kadar kulübe katılamaz.',
+      message: 'Bir yönetici yeniden kabul edene kadar kulübe katılamaz.',
       label: 'Yasakla',
     },
     promote: {

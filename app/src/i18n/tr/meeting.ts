@@ -52,6 +52,7 @@ export const meeting = {
     self: 'Sen',
     admin: 'Yönetici',
     listener: 'Dinleyici',
+    hasRaisedHand: 'Söz isteyen var',
     handRaised: 'Söz istiyor',
     mutedByAdmin: 'Sesini yönetici kapattı',
     microphoneOn: 'Mikrofonu açık',
@@ -88,7 +89,7 @@ export const meeting = {
     },
     closed: {
       title: 'Toplantı sona erdi',
-      message: 'Bir yönetici bitirdi, süre doldu ya da etkinliğin zamanı veya yeri değişti.',
+      message: 'Katıldığın için teşekkürler. Güncel bilgileri etkinlik sayfasında bulabilirsin.',
     },
     access_lost: {
       title: 'Artık erişimin yok',
@@ -96,20 +97,19 @@ export const meeting = {
     },
     suspended: {
       title: 'Hesabın askıya alındı',
-      message: 'Askı süresince toplantılara katılamazsın.',
+      message: 'Hesabın askıdayken toplantılara katılamazsın.',
     },
     joined_elsewhere: {
       title: 'Başka bir cihazdan katıldın',
       message: 'Toplantıya aynı anda tek cihazdan katılabilirsin.',
     },
     invalid_token: {
-      title: 'Girişin doğrulanamadı',
-      message: 'Toplantı iznin artık geçerli değil. Yeniden katılmayı dene.',
+      title: 'Toplantıya bağlanamadın',
+      message: 'Bağlantı zaman aşımına uğradı. Yeniden katılmayı dene.',
     },
     unsupported: {
       title: 'Toplantı bu cihazda açılamıyor',
-      message:
-        'Telefonunun yazılımını güncelle. Sorun sürerse sunucu güvenli bağlantı sunmuyor olabilir.',
+      message: 'Telefonunun yazılımını güncelle ya da başka bir cihazdan katıl.',
     },
     page_failed: { title: 'Toplantı açılamadı', message: 'Bağlantını kontrol edip yeniden dene.' },
   },

@@ -3,7 +3,7 @@ export const messages = {
   messageReader: 'Mesaj',
   inbox: { primary: 'Sohbetler', requests: 'İstekler' },
   requestsNotice:
-    'Takip etmediğin okurların mesajları burada bekler. Kabul edene kadar okuduğunu görmezler.',
+    'Takip etmediğin okurların mesajları burada bekler. Sen kabul edene kadar okunduğunu görmezler.',
   search: 'Sohbetlerde ara',
   noResults: {
     title: 'Sohbet bulunamadı',

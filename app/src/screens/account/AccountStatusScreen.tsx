@@ -7,6 +7,7 @@ import { SanctionCard } from '../../components/account/SanctionCard';
 import { PagedList } from '../../components/layouts/PagedList';
 import { Screen } from '../../components/layouts/Screen';
 import { ScreenHeader } from '../../components/layouts/ScreenHeader';
+import { OfflineBanner } from '../../components/network/OfflineBanner';
 import { Banner } from '../../components/ui/Banner';
 import { EmptyState } from '../../components/ui/EmptyState';
 import { useIsSuspended, useSanctionsQuery } from '../../hooks/account/useAccountStatus';
@@ -25,6 +26,7 @@ export function AccountStatusScreen({
   return (
     <Screen>
       <ScreenHeader title={t('account.status.title')} onBack={navigation.goBack} />
+      <OfflineBanner />
       <PagedList
         query={query}
         items={query.items}

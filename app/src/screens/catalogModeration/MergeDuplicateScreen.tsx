@@ -9,8 +9,8 @@ import {
   type MergeRecord,
 } from '../../components/catalogModeration/MergeSummary';
 import { NameChooser } from '../../components/catalogModeration/NameChooser';
+import { FormSheet } from '../../components/forms/FormSheet';
 import { ChoiceScreenLayout } from '../../components/layouts/ChoiceScreenLayout';
-import { FormSheet } from '../../components/moderation/FormSheet';
 import { Text } from '../../components/ui/Text';
 import { useCatalogMutation } from '../../hooks/books/useCatalogModeration';
 import { useFormatEditionCount } from '../../hooks/books/useFormatEditionCount';

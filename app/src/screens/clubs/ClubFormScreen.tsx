@@ -1,12 +1,14 @@
 import type { Club } from '@derkenar/contract';
 import { useEffect, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { SuspensionState } from '../../components/account/StatusNotices';
 import { ClubFormFields } from '../../components/club/ClubFormFields';
 import { ClubLoader } from '../../components/club/ClubLoader';
 import { FormScreenLayout } from '../../components/layouts/FormScreenLayout';
 import { ScreenHeader } from '../../components/layouts/ScreenHeader';
 import { Button } from '../../components/ui/Button';
 import { FieldError } from '../../components/ui/FieldError';
+import { useIsSuspended } from '../../hooks/account/useAccountStatus';
 import { useClubForm } from '../../hooks/clubs/useClubForm';
 import { useDiscardGuard } from '../../hooks/composer/useDiscardGuard';
 import { useToast } from '../../hooks/ui/useToast';
@@ -59,7 +61,17 @@ function ClubForm({ club, navigation }: ClubFormProps & { club?: Club }): ReactE
 }
 
 export function ClubFormScreen(props: ClubFormProps): ReactElement {
+  const { t } = useTranslation();
   const clubId = props.route.params?.clubId;
+  if (useIsSuspended()) {
+    return (
+      <FormScreenLayout
+        header={<ScreenHeader title={t('clubs.title')} onCancel={props.navigation.goBack} />}
+      >
+        <SuspensionState />
+      </FormScreenLayout>
+    );
+  }
   if (!clubId) return <ClubForm {...props} />;
   return (
     <ClubLoader clubId={clubId} requiresAdmin>

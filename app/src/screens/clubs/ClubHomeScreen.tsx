@@ -25,6 +25,8 @@ import type { ListQuery } from '../../hooks/ui/useListPaging';
 import type { RootStackScreenProps } from '../../navigation/types';
 import { isClubAdmin, isClubMember } from '../../services/cache/clubCache';
 
+const HERO_CAPTION_HEIGHT = 84;
+
 type ClubHomeProps = RootStackScreenProps<'ClubHome'>;
 
 function ClubHome({
@@ -56,6 +58,7 @@ function ClubHome({
           { icon: Ellipsis, label: t('clubs.home.options'), onPress: openSheet },
         ]}
         hero={<ClubHero club={club} onMembershipPress={openSheet} />}
+        heroCaptionHeight={HERO_CAPTION_HEIGHT}
         card={
           isMember && club.currentBook ? (
             <ClubReadingSummary club={club} book={club.currentBook} />

@@ -40,7 +40,9 @@ export function ClubsScreen({ navigation }: TabScreenProps<'Clubs'>): ReactEleme
   );
   const isSearching = searchText !== null;
   const isFiltered = Object.values(filters).some(Boolean);
-  const emptyKind = isFiltered || searchText ? 'noResults' : 'noClubs';
+  const hasNothingToBrowse = !isFiltered && !searchText && query.isSuccess && rows.length === 0;
+  const unfilteredEmptyKind = joinedQuery.data?.length ? 'noOtherClubs' : 'noClubs';
+  const emptyKind = isFiltered || searchText ? 'noResults' : unfilteredEmptyKind;
   const createAction = {
     label: t('clubs.create'),
     icon: Plus,
@@ -106,8 +108,10 @@ export function ClubsScreen({ navigation }: TabScreenProps<'Clubs'>): ReactEleme
         skeleton="book"
         header={
           <>
-            {!isSearching && <JoinedClubs query={joinedQuery} />}
-            <ClubFilterBar filters={filters} onChange={setFilters} />
+            {!isSearching && (
+              <JoinedClubs query={joinedQuery} showsEmptyHint={!hasNothingToBrowse} />
+            )}
+            {!hasNothingToBrowse && <ClubFilterBar filters={filters} onChange={setFilters} />}
           </>
         }
         empty={

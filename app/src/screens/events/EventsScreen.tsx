@@ -46,10 +46,14 @@ export function EventsScreen({ navigation, route }: RootStackScreenProps<'Events
             illustration="clubs"
             title={t(`events.empty.${period}.title`)}
             message={t(`events.empty.${period}.message`)}
-            action={{
-              label: t('events.empty.browseClubs'),
-              onPress: () => navigation.popTo('Tabs', { screen: 'Clubs' }),
-            }}
+            action={
+              clubId === null && period === 'upcoming'
+                ? {
+                    label: t('events.empty.browseClubs'),
+                    onPress: () => navigation.popTo('Tabs', { screen: 'Clubs' }),
+                  }
+                : undefined
+            }
           />
         }
       />

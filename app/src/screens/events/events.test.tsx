@@ -1,5 +1,6 @@
-import { eventRoutes, type ClubEvent } from '@derkenar/contract';
+import { clubRoutes, eventRoutes, type ClubEvent } from '@derkenar/contract';
 import { screen, waitFor } from '@testing-library/react-native';
+import { createClub } from '../../../testing/clubFixtures';
 import { createCurrentUser } from '../../../testing/currentUser';
 import { createEvent } from '../../../testing/eventFixtures';
 import { fillField, pressControl } from '../../../testing/interactions';
@@ -60,4 +61,14 @@ test('creates one event with the latest title when a lost request is retried aft
     ]),
   );
   expect(api.getRequests(eventRoutes.createEvent)[1].body).toMatchObject({ idempotencyKey });
+});
+
+test('warns that anyone can read the address of an open club', async () => {
+  const { api } = await openEvent(
+    createEvent({ viewerRole: 'admin', mode: 'in_person', place: 'Moda' }),
+  );
+  api.reply(clubRoutes.getClub, createClub({ joinMode: 'open' }));
+  await pressControl('Etkinlik seçenekleri');
+  await pressControl('Düzenle');
+  expect(await screen.findByText(/herkes katılıp bu adresi görebilir/)).toBeOnTheScreen();
 });

@@ -1,4 +1,4 @@
-import { eventRoutes, meetingRoutes } from '@derkenar/contract';
+import { eventRoutes, meetingRoutes, moderationRoutes } from '@derkenar/contract';
 import { focusManager } from '@tanstack/react-query';
 import { act, fireEventAsync, screen, waitFor } from '@testing-library/react-native';
 import { createCurrentUser } from '../../../testing/currentUser';
@@ -9,7 +9,7 @@ import { renderApp } from '../../../testing/renderApp';
 import { createScriptedApi } from '../../../testing/scriptedApi';
 
 /** Joins. The page then reports a lost connection, the camera on and the microphone off. */
-async function joinMeeting() {
+async function joinMeeting(participants = []) {
   const api = createScriptedApi();
   api.reply(eventRoutes.getEvent, createEvent());
   api.reply(meetingRoutes.createMeetingToken, {
@@ -28,7 +28,7 @@ async function joinMeeting() {
       microphone: 'off',
       camera: 'on',
       listenOnlyReason: null,
-      participants: [],
+      participants,
     },
   });
   return api;
@@ -64,4 +64,32 @@ test('keeps the microphone off when the page reloads, and offers to rejoin when 
   ]);
   await fireEventAsync(screen.getByTestId('meeting-view'), 'failure');
   expect(screen.getByRole('button', { name: 'Yeniden katıl' })).toBeOnTheScreen();
+});
+
+test('reports a participant while the call stays in the foreground', async () => {
+  const api = await joinMeeting([
+    {
+      id: '2',
+      displayName: 'Ada',
+      avatarUrl: null,
+      role: 'member',
+      isSelf: false,
+      isMicrophoneOn: true,
+      isMutedByAdmin: false,
+      isCameraOn: false,
+      isHandRaised: false,
+      isListenOnly: false,
+    },
+  ]);
+  api.reply(moderationRoutes.createReport);
+  onMeetingCommand.mockClear();
+  await pressControl('Katılımcılar: 1');
+  await pressControl('Şikâyet et: Ada');
+  await pressControl(/^Taciz/, 'radio');
+  await pressControl('Şikâyeti gönder');
+  await screen.findByText('Şikâyetini aldık');
+  expect(api.getRequests(moderationRoutes.createReport)).toMatchObject([
+    { body: { targetType: 'user', targetId: '2', reason: 'harassment' } },
+  ]);
+  expect(onMeetingCommand).not.toHaveBeenCalled();
 });

@@ -4,10 +4,12 @@ import type { FlashListRef } from '@shopify/flash-list';
 import Search from 'lucide-react-native/icons/search';
 import SquarePen from 'lucide-react-native/icons/square-pen';
 import X from 'lucide-react-native/icons/x';
-import { useEffect, useRef, useState, type ReactElement } from 'react';
+import { useCallback, useEffect, useRef, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
+import { ConversationOptionsSheet } from '../../components/chat/ConversationOptionsSheet';
 import { ConversationRow } from '../../components/chat/ConversationRow';
+import { formatUserName } from '../../components/chat/messageText';
 import { PagedList } from '../../components/layouts/PagedList';
 import { Screen } from '../../components/layouts/Screen';
 import { ScreenHeader } from '../../components/layouts/ScreenHeader';
@@ -19,10 +21,6 @@ import { SearchField } from '../../components/ui/SearchField';
 import { Text } from '../../components/ui/Text';
 import { useConversationsQuery, useUnreadMessageCounts } from '../../hooks/chat/useChatQueries';
 import type { TabScreenProps } from '../../navigation/types';
-
-function renderRow({ item }: { item: DirectConversation }): ReactElement {
-  return <ConversationRow conversation={item} />;
-}
 
 export function MessagesScreen({ navigation }: TabScreenProps<'Messages'>): ReactElement {
   const { t } = useTranslation();
@@ -37,6 +35,18 @@ export function MessagesScreen({ navigation }: TabScreenProps<'Messages'>): Reac
   const { refetch } = query;
   const isRequests = inbox === 'requests';
   const emptyKind = searchText?.trim() ? 'noResults' : isRequests ? 'noRequests' : 'empty';
+
+  const [menu, setMenu] = useState<{ conversation: DirectConversation; isVisible: boolean }>();
+  const openMenu = useCallback(
+    (conversation: DirectConversation) => setMenu({ conversation, isVisible: true }),
+    [],
+  );
+  const renderRow = useCallback(
+    ({ item }: { item: DirectConversation }) => (
+      <ConversationRow conversation={item} onOpenOptions={openMenu} />
+    ),
+    [openMenu],
+  );
 
   useScrollToTop(listRef);
   useEffect(
@@ -117,6 +127,15 @@ export function MessagesScreen({ navigation }: TabScreenProps<'Messages'>): Reac
           />
         }
       />
+      {menu && (
+        <ConversationOptionsSheet
+          key={menu.conversation.id}
+          title={formatUserName(menu.conversation.otherUser, t)}
+          conversation={{ ...menu.conversation, club: null }}
+          visible={menu.isVisible}
+          onClose={() => setMenu({ ...menu, isVisible: false })}
+        />
+      )}
     </Screen>
   );
 }

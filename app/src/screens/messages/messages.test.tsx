@@ -1,10 +1,11 @@
 import {
   conversationRoutes,
   messageRoutes,
+  moderationRoutes,
   type ConversationDetail,
   type Message,
 } from '@derkenar/contract';
-import { act, screen, waitFor } from '@testing-library/react-native';
+import { act, fireEventAsync, screen, waitFor } from '@testing-library/react-native';
 import { AppState } from 'react-native';
 import { createPage } from '../../../testing/contentFixtures';
 import { createCurrentUser } from '../../../testing/currentUser';
@@ -68,7 +69,7 @@ async function openChannel(fields: Partial<ConversationDetail>, listedMessage = 
   const target = { name: 'Conversation', params: { conversationId: '4' } };
   await act(async () => subscribeToTaps.mock.lastCall?.[0]({ accountId: user.id, target }));
   await screen.findByTestId('message');
-  return { emitWithAck };
+  return { api, emitWithAck };
 }
 
 test('shows a notice in place of the input in an announcement channel, and reports it read', async () => {
@@ -101,4 +102,57 @@ test("lets an admin open a blocked member's message", async () => {
   expect(screen.queryByText(message.text)).toBeNull();
   await pressControl('Göster');
   expect(await screen.findByText(message.text)).toBeOnTheScreen();
+});
+
+/** Runs the action that a screen reader lists as `label` on the button named `name`. */
+async function runAccessibilityAction(name: RegExp, label: string) {
+  const button = await screen.findByRole('button', { name });
+  const action = button.props.accessibilityActions.find(candidate => candidate.label === label);
+  await fireEventAsync(button, 'accessibilityAction', { nativeEvent: { actionName: action.name } });
+}
+
+test('gives a screen reader the swipe and the long press of a message', async () => {
+  await openChannel({});
+  await runAccessibilityAction(/Mesaj seçenekleri/, 'Yanıtla');
+  expect(screen.getByRole('button', { name: 'Yanıtlamaktan vazgeç' })).toBeOnTheScreen();
+  await pressControl(/Mesaj seçenekleri/);
+  expect(screen.getByRole('button', { name: 'Kopyala' })).toBeOnTheScreen();
+});
+
+test('gives a screen reader the long press of a conversation, and stays on the list after a deletion', async () => {
+  const api = createScriptedApi();
+  api.reply(
+    conversationRoutes.listConversations,
+    createPage([
+      { id: '4', unreadCount: 0, isMuted: false, otherUser: sender, lastMessage: message },
+    ]),
+  );
+  api.reply(conversationRoutes.clearConversation);
+  await renderApp({ api, user: createCurrentUser() });
+  await pressControl('Mesajlar', 'tab');
+  await runAccessibilityAction(/Ada/, 'Sohbet seçenekleri');
+  api.reply(conversationRoutes.listConversations, createPage([]));
+  await pressControl('Sohbeti sil');
+  await pressControl('Sil');
+  expect(await screen.findByText('Henüz mesajın yok')).toBeOnTheScreen();
+  expect(api.getRequests(conversationRoutes.clearConversation)).toMatchObject([
+    { path: '/conversations/4' },
+  ]);
+});
+
+test('reports the last message of a request', async () => {
+  const { api } = await openChannel({
+    club: null,
+    name: null,
+    otherUser: sender,
+    request: 'received',
+  });
+  api.reply(moderationRoutes.createReport);
+  await pressControl('Şikâyet et');
+  await pressControl(/^Spam/, 'radio');
+  await pressControl('Şikâyeti gönder');
+  await screen.findByText('Şikâyetini aldık');
+  expect(api.getRequests(moderationRoutes.createReport)).toMatchObject([
+    { body: { targetType: 'message', targetId: message.id } },
+  ]);
 });

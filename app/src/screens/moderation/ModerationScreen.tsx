@@ -8,6 +8,7 @@ import { ScreenHeader } from '../../components/layouts/ScreenHeader';
 import { AuditLog } from '../../components/moderation/AuditLog';
 import { CaseQueue } from '../../components/moderation/CaseQueue';
 import { TermList } from '../../components/moderation/TermList';
+import { OfflineBanner } from '../../components/network/OfflineBanner';
 import { PillTabs } from '../../components/ui/PillTabs';
 import { Tag } from '../../components/ui/Tag';
 import { usePendingSuggestionsQuery } from '../../hooks/books/useCatalogModeration';
@@ -48,6 +49,7 @@ export function ModerationScreen({ navigation }: RootStackScreenProps<'Moderatio
         onChange={setTabName}
         style={styles.tabs}
       />
+      <OfflineBanner />
       <TabContent />
     </Screen>
   );

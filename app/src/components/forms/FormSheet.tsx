@@ -1,15 +1,15 @@
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import type { SchemaForm } from '../../hooks/forms/useSchemaForm';
 import { formatErrorMessage } from '../../services/api/errorMessage';
 import { Button } from '../ui/Button';
 import { FieldError } from '../ui/FieldError';
 import { Sheet, type SheetProps } from '../ui/Sheet';
-import { layoutStyles } from './layoutStyles';
 
 interface FormSheetProps extends SheetProps {
   form: Pick<SchemaForm<object>, 'isSubmitting' | 'submitForm'>;
   submitLabel: string;
+  isSubmitDisabled?: boolean;
   /** A failed request. It shows here because the sheet covers toasts. */
   error: Error | null;
 }
@@ -18,18 +18,20 @@ interface FormSheetProps extends SheetProps {
 export function FormSheet({
   form,
   submitLabel,
+  isSubmitDisabled,
   error,
   children,
   ...sheetProps
 }: FormSheetProps): ReactElement {
   return (
     <Sheet {...sheetProps}>
-      <View style={layoutStyles.card}>
+      <View style={styles.form}>
         {children}
         <FieldError message={error ? formatErrorMessage(error) : undefined} />
         <Button
           size="large"
           label={submitLabel}
+          disabled={isSubmitDisabled}
           loading={form.isSubmitting}
           onPress={form.submitForm}
         />
@@ -37,3 +39,5 @@ export function FormSheet({
     </Sheet>
   );
 }
+
+const styles = StyleSheet.create({ form: { gap: 12 } });

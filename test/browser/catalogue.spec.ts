@@ -28,7 +28,7 @@ test.use({ launchOptions: CAMERA_LAUNCH_OPTIONS });
 test.beforeEach(() => writeCameraVideo(ISBN));
 test.afterAll(() => rm(CAMERA_FILE_PATH, { force: true }));
 
-test('opens the book of a scanned barcode, then shelves one book after another', async ({
+test('opens the book of a scanned barcode, then shelves one book after another @core', async ({
   openApp,
   createReader,
 }) => {

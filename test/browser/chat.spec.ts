@@ -16,7 +16,7 @@ import { followReader, getButton, PHOTO_PATHS } from './postSteps';
 
 const MENU = 'Mesaj seçenekleri';
 
-test('two members chat live in a channel until one is removed', async ({
+test('two members chat live in a channel until one is removed @core', async ({
   createReader,
   openApp,
 }) => {

@@ -46,7 +46,7 @@ test('acceptance check 5: an offline post is pending, and is published on reconn
   expect(await listOwnPosts(reader)).toMatchObject([{ text: 'Marmaray’da yazıldı.' }]);
 });
 
-test('publishes an offline post with two photos once, after a reload', async ({
+test('publishes an offline post with two photos once, after a reload @core', async ({
   openApp,
   createReader,
 }) => {

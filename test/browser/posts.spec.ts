@@ -47,7 +47,7 @@ test('validates, publishes, edits and deletes a post with a mention and a link',
   await expect.poll(() => listOwnPosts(author)).toEqual([]);
 });
 
-test('likes, comments, replies, edits and deletes in a thread', async ({
+test('likes, comments, replies, edits and deletes in a thread @core', async ({
   openApp,
   createReader,
 }) => {

@@ -58,7 +58,10 @@ async function finishBook(page: Page, pageCount: number, rating: number) {
   await chooseOption(page, 'Son sayfaya geldin!', 'Bitir');
 }
 
-test('a club’s month, with three members on two editions', async ({ openApp, createReader }) => {
+test('a club’s month, with three members on two editions @core', async ({
+  openApp,
+  createReader,
+}) => {
   test.slow();
   const readers = await Promise.all(
     ['Ada', 'Bora', 'Cem'].map(displayName => createReader({ displayName })),

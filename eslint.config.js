@@ -5,7 +5,7 @@ import typescriptEslint from 'typescript-eslint';
 
 const TEST_FILES = ['**/*.test.{ts,tsx}', '**/testing/**', 'test/**'];
 /** The files that a workspace's tsconfig.json includes. */
-const SOURCE_FILES = ['**/{src,scripts}/**/*.{ts,tsx}', '{app,dev/app}/*.ts'];
+const SOURCE_FILES = ['**/{src,scripts,plugins}/**/*.{ts,tsx}', '{app,dev/app}/*.ts'];
 
 const MISSING_IN_HERMES = [
   ...['RelativeTimeFormat', 'Segmenter', 'ListFormat', 'DisplayNames', 'Locale'].map(property => ({

@@ -21,7 +21,7 @@ export default {
     },
     // These must be the copies that jest-expo, expo and @sentry/react-native install.
     app: {
-      entry: [TEST_FILES],
+      entry: ['plugins/*.ts', TEST_FILES],
       ignoreDependencies: ['babel-jest', 'babel-preset-expo', '@sentry/react'],
     },
     'dev/app': { ignoreDependencies: ['expo-system-ui'] },

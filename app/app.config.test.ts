@@ -1,8 +1,9 @@
 import { tmpdir } from 'node:os';
 import createExpoConfig from './app.config';
+import withHttpsCheck from './plugins/withHttpsCheck';
 
-function createConfig(publicUrl) {
-  jest.replaceProperty(process, 'env', { ...process.env, PUBLIC_URL: publicUrl });
+function createConfig(publicUrl, variables = {}) {
+  jest.replaceProperty(process, 'env', { ...process.env, PUBLIC_URL: publicUrl, ...variables });
   return createExpoConfig({ projectRoot: `${tmpdir()}/derkenar-absent/app` });
 }
 
@@ -35,3 +36,26 @@ test.each([
 ])('rejects PUBLIC_URL %s', (publicUrl, expectedMessage) => {
   expect(() => createConfig(publicUrl)).toThrow(expectedMessage);
 });
+
+test.each(['0', '1.2', '2100000001'])('rejects BUILD_NUMBER %s', BUILD_NUMBER => {
+  expect(() => createConfig('https://kitap.example', { BUILD_NUMBER })).toThrow('BUILD_NUMBER');
+});
+
+test('declares crash data in the privacy manifest only with SENTRY_DSN', () => {
+  const getManifest = SENTRY_DSN =>
+    JSON.stringify(createConfig('https://kitap.example', { SENTRY_DSN }).ios.privacyManifests);
+  expect(getManifest('')).not.toContain('CrashData');
+  expect(getManifest('https://key@sentry.example/1')).toContain('CrashData');
+});
+
+test.each(['ios', 'android'])(
+  'stops a native %s build with a loopback PUBLIC_URL',
+  async platform => {
+    const config = createConfig('http://localhost:3000');
+    const [, options] = config.plugins.find(([name]) => name.includes('withHttpsCheck'));
+    const { dangerous } = withHttpsCheck(config, options).mods[platform];
+    await expect(dangerous({ ...config, modRequest: {} })).rejects.toThrow(
+      'PUBLIC_URL must use https: in a native build, received "http://localhost:3000"',
+    );
+  },
+);

@@ -12,6 +12,11 @@ import { blackColors } from './theme/colors';
 
 const mockFeedScreen = jest.fn();
 jest.mock('./screens/feed/FeedScreen', () => ({ FeedScreen: () => mockFeedScreen() }));
+jest.mock('./screens/book/BookDetailScreen', () => ({
+  BookDetailScreen() {
+    throw new Error('Render failure');
+  },
+}));
 
 const user = createCurrentUser({ shelfCounts: { read: 1200, reading: 3, want: 31 } });
 
@@ -125,16 +130,12 @@ test('revokes another device and removes it from the list', async () => {
   expect(api.getRequests(authRoutes.revokeSession)).toMatchObject([{ path: '/me/sessions/2' }]);
 });
 
-test('shows the crash screen after a render error, and restarts signed in', async () => {
+test('shows the crash screen after a render error, and restarts without the launch link', async () => {
   const consoleError = jest.spyOn(console, 'error').mockImplementation();
-  mockFeedScreen.mockImplementation(() => {
-    throw new Error('Render failure');
-  });
-  await renderApp({ user });
+  await renderApp({ user, initialUrl: 'derkenar://books/7' });
   await screen.findByText('Beklenmedik bir sorun oldu');
   consoleError.mockRestore();
 
-  mockFeedScreen.mockImplementation(MenuButtonScreen);
   await pressControl('Yeniden başlat');
   expect(await screen.findByRole('tab', { name: 'Akış' })).toBeSelected();
 });

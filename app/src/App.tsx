@@ -6,6 +6,7 @@ import { ReminderSync } from './components/event/ReminderSync';
 import { AlertSync } from './components/notification/AlertSync';
 import { AppProviders } from './context/AppProviders';
 import { RealtimeProvider } from './context/RealtimeContext';
+import { usePendingLink } from './hooks/navigation/usePendingLink';
 import { useStartupState } from './hooks/startup/useStartupState';
 import { RootNavigator } from './navigation/RootNavigator';
 import { CrashScreen } from './screens/app/CrashScreen';
@@ -24,6 +25,8 @@ interface AppProps {
 
 export function App({ apiUrl, platform, welcomeFooter }: AppProps): ReactElement | null {
   const startupState = useStartupState(platform.secureStorage);
+  // Outside the error boundary, so that a restart does not open the launch link again.
+  const linkState = usePendingLink();
   if (!startupState) return null;
   return (
     <AppProviders
@@ -37,7 +40,7 @@ export function App({ apiUrl, platform, welcomeFooter }: AppProps): ReactElement
         <RealtimeProvider>
           <AlertSync />
           <ReminderSync />
-          <RootNavigator welcomeFooter={welcomeFooter} />
+          <RootNavigator {...linkState} welcomeFooter={welcomeFooter} />
         </RealtimeProvider>
       </ErrorBoundary>
     </AppProviders>

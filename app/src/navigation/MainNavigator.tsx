@@ -99,7 +99,8 @@ export function MainNavigator({ pendingLink, onLinkOpened }: MainNavigatorProps)
   return (
     <AppNavigationContainer navigationRef={navigationRef} onReady={() => setIsReady(true)}>
       <Stack.Navigator
-        screenOptions={{ headerShown: false }}
+        // From iOS 26 a swipe anywhere goes back, and would take over replying and rating by drag.
+        screenOptions={{ headerShown: false, fullScreenGestureEnabled: false }}
         layout={({ children }) => <ConnectivityProvider>{children}</ConnectivityProvider>}
       >
         <Stack.Screen name="Tabs" component={TabNavigator} />

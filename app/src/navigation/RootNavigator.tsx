@@ -1,14 +1,21 @@
 import type { ReactElement, ReactNode } from 'react';
 import { AccountProvider } from '../context/AccountContext';
 import { useSession } from '../context/SessionContext';
-import { usePendingLink } from '../hooks/navigation/usePendingLink';
+import type { PendingLink } from '../hooks/navigation/usePendingLink';
 import { AuthNavigator } from './AuthNavigator';
 import { MainNavigator } from './MainNavigator';
 
+interface RootNavigatorProps extends PendingLink {
+  welcomeFooter?: ReactNode;
+}
+
 /** Selects the navigator by the session's status, so no screen or data outlives its session. */
-export function RootNavigator({ welcomeFooter }: { welcomeFooter?: ReactNode }): ReactElement {
+export function RootNavigator({
+  pendingLink,
+  clearPendingLink,
+  welcomeFooter,
+}: RootNavigatorProps): ReactElement {
   const session = useSession();
-  const { pendingLink, clearPendingLink } = usePendingLink();
 
   if (session.status !== 'signedIn') {
     return <AuthNavigator key={session.status} welcomeFooter={welcomeFooter} />;

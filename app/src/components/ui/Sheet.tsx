@@ -87,7 +87,7 @@ export function Sheet({
   );
 
   return (
-    <ModalOverlay label={title} onRequestClose={onClose}>
+    <ModalOverlay label={title} isClosing={!visible} onRequestClose={onClose}>
       <KeyboardAvoidingView behavior="padding" style={[styles.fill, closingStyle]}>
         <GestureHandlerRootView
           style={styles.fill}

@@ -3,7 +3,7 @@ import { Linking } from 'react-native';
 import { parseDeepLink, type LinkTarget } from '../../services/deepLinks';
 import { reportError } from '../../services/errorReporting';
 
-interface PendingLink {
+export interface PendingLink {
   pendingLink: LinkTarget | null;
   clearPendingLink: () => void;
 }

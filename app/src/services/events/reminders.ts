@@ -7,7 +7,7 @@ import { getEventFormatters } from './eventFormatters';
 import { getMinutesUntilStart, MINUTE_MS } from './eventTiming';
 
 export function getReminderChannel(t: TFunction): AlertChannel {
-  return { id: 'event-reminders', name: t('events.reminders.channelName') };
+  return { id: 'event-reminders', name: t('events.reminders.channelName'), isUrgent: true };
 }
 
 export function needsReminders({ status, viewerAnswer }: ClubEvent): boolean {

@@ -41,7 +41,7 @@ export function buildMessageAlert(
   const { id, title, clubName, unreadCount } = conversation;
   return {
     id: getMessageAlertId(conversation),
-    channel: { id: 'messages', name: t('messages.alert.channelName') },
+    channel: { id: 'messages', name: t('messages.alert.channelName'), isUrgent: true },
     title: clubName ? `${clubName} · #${title}` : (title ?? t('post.deletedAuthor')),
     body: t('messages.alert.body', { count: unreadCount }),
     data: { accountId, target: { name: 'Conversation', params: { conversationId: id } } },

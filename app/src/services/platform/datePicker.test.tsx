@@ -23,3 +23,17 @@ test('shows the time picker for a time of day, and reports in that form', () => 
   onValueChange({}, new Date(2026, 2, 9, 7, 5));
   expect(onChange).toHaveBeenCalledWith('07:05');
 });
+
+test('keeps its handlers across renders, and calls the latest callbacks', () => {
+  const [onChange, onDismiss] = [jest.fn(), jest.fn()];
+  const { rerender } = render(<datePicker.Component value="20:30" onChange={jest.fn()} />);
+  const [firstProps] = jest.mocked(DateTimePicker).mock.lastCall;
+  rerender(<datePicker.Component value="20:30" onChange={onChange} onDismiss={onDismiss} />);
+  const [secondProps] = jest.mocked(DateTimePicker).mock.lastCall;
+  expect(secondProps.onValueChange).toBe(firstProps.onValueChange);
+  expect(secondProps.onDismiss).toBe(firstProps.onDismiss);
+
+  firstProps.onValueChange({}, new Date(2026, 2, 9, 7, 5));
+  firstProps.onDismiss();
+  expect([onChange.mock.calls, onDismiss.mock.calls]).toEqual([[['07:05']], [[]]]);
+});

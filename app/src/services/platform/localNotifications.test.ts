@@ -7,7 +7,7 @@ jest.mock('expo-notifications', () => {
     notification: { request: { content: { data: { accountId: '1' } } } },
   };
   return {
-    AndroidImportance: { DEFAULT: 5 },
+    AndroidImportance: { DEFAULT: 5, HIGH: 6 },
     SchedulableTriggerInputTypes: { TIME_INTERVAL: 'timeInterval' },
     getAllScheduledNotificationsAsync: async () => [
       { identifier: 'overdue' },
@@ -15,6 +15,7 @@ jest.mock('expo-notifications', () => {
     ],
     cancelScheduledNotificationAsync: jest.fn(),
     scheduleNotificationAsync: jest.fn(),
+    setBadgeCountAsync: jest.fn(),
     setNotificationHandler: jest.fn(),
     setNotificationChannelAsync: jest.fn(),
     requestPermissionsAsync: async () => ({ granted: false, canAskAgain: false }),
@@ -28,10 +29,11 @@ test('creates the channel only on Android, and reports a final refusal as denied
   const permission = await createLocalNotifications().requestPermission({
     id: 'inbox',
     name: 'Inbox',
+    isUrgent: true,
   });
   expect(permission).toBe('denied');
-  expect(Notifications.setNotificationChannelAsync).toHaveBeenCalledTimes(
-    Platform.OS === 'android' ? 1 : 0,
+  expect(jest.mocked(Notifications.setNotificationChannelAsync).mock.calls).toEqual(
+    Platform.OS === 'android' ? [['inbox', { name: 'Inbox', importance: 6 }]] : [],
   );
 });
 
@@ -55,4 +57,19 @@ test('cancels obsolete alerts, schedules future ones and leaves an overdue one t
   expect(jest.mocked(Notifications.scheduleNotificationAsync).mock.calls).toMatchObject([
     [{ identifier: 'future', trigger: { seconds: 60, channelId: 'events' } }],
   ]);
+});
+
+test('sets the badge only on iOS', async () => {
+  await createLocalNotifications().setBadgeCount(0);
+  expect(Notifications.setBadgeCountAsync).toHaveBeenCalledTimes(Platform.OS === 'ios' ? 1 : 0);
+});
+
+test.each([
+  [null, false],
+  [{ type: 'channel', channelId: 'inbox' }, false],
+  [{ type: 'timeInterval', seconds: 60 }, true],
+])('in the foreground, trigger %j has shouldPlaySound %s', async (trigger, shouldPlaySound) => {
+  createLocalNotifications();
+  const [{ handleNotification }] = jest.mocked(Notifications.setNotificationHandler).mock.lastCall;
+  expect(await handleNotification({ request: { trigger } })).toMatchObject({ shouldPlaySound });
 });

@@ -8,6 +8,8 @@ export type AlertPermission = 'granted' | 'requestable' | 'denied';
 export interface AlertChannel {
   id: string;
   name: string;
+  /** Shows a banner over the screen. Android fixes this when it creates the channel. */
+  isUrgent?: boolean;
 }
 
 export interface LocalAlert {
@@ -33,7 +35,7 @@ export interface LocalNotifications {
   /** Replaces every scheduled alert. */
   setScheduledAlerts: (alerts: ScheduledAlert[]) => Promise<void>;
   dismissAlerts: (shouldDismiss: (alertId: string) => boolean) => Promise<void>;
-  /** On Android, 0 also dismisses every alert. */
+  /** Does nothing on Android, whose launcher derives the badge from the alerts. */
   setBadgeCount: (count: number) => Promise<void>;
   /** Reports each tap once, including the one that started the app. Returns the unsubscribe function. */
   subscribeToTaps: (listener: (data: unknown) => void) => () => void;
@@ -47,11 +49,11 @@ function convertPermission({
   return canAskAgain ? 'requestable' : 'denied';
 }
 
-async function saveChannel({ id, name }: AlertChannel): Promise<void> {
+async function saveChannel({ id, name, isUrgent }: AlertChannel): Promise<void> {
   if (Platform.OS !== 'android') return;
   await Notifications.setNotificationChannelAsync(id, {
     name,
-    importance: Notifications.AndroidImportance.DEFAULT,
+    importance: Notifications.AndroidImportance[isUrgent ? 'HIGH' : 'DEFAULT'],
   });
 }
 
@@ -78,10 +80,11 @@ async function setScheduledAlerts(alerts: ScheduledAlert[]): Promise<void> {
 export function createLocalNotifications(): LocalNotifications {
   // Applies while the app is in the foreground.
   Notifications.setNotificationHandler({
-    handleNotification: async () => ({
+    handleNotification: async ({ request: { trigger } }) => ({
       shouldShowBanner: true,
       shouldShowList: true,
-      shouldPlaySound: false,
+      // Only a scheduled reminder interrupts. Android shows no banner for a silent alert.
+      shouldPlaySound: !!trigger && 'seconds' in trigger,
       shouldSetBadge: false,
     }),
   });
@@ -109,7 +112,8 @@ export function createLocalNotifications(): LocalNotifications {
       }
     },
     async setBadgeCount(count) {
-      await Notifications.setBadgeCountAsync(count);
+      // On Android, a count of 0 would dismiss every alert, event reminders included.
+      if (Platform.OS === 'ios') await Notifications.setBadgeCountAsync(count);
     },
     subscribeToTaps(listener) {
       function handleResponse(response: Notifications.NotificationResponse | null): void {

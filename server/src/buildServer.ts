@@ -1,4 +1,5 @@
 import type { FastifyInstance } from 'fastify';
+import { createAdmissionCheck } from './core/admission';
 import type { Config } from './core/config';
 import type { Adapters, ServerContext } from './core/context';
 import { createDatabase } from './core/database';
@@ -85,7 +86,11 @@ export async function buildServer(
   const database = createDatabase(config, logger);
   const prohibitedTerms = await loadProhibitedTerms(database);
   const authenticate: Authenticate = token => authenticateToken(database, token);
-  const { assertCapacity } = database;
+  const assertCapacity = createAdmissionCheck({
+    httpServer: app.server,
+    poolSize: config.databasePoolSize,
+    getWaitingCount: database.getWaitingCount,
+  });
   const realtime = await createRealtime({
     httpServer: app.server,
     config,

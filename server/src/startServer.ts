@@ -18,6 +18,9 @@ import { purgeAccountsJob } from './workflows/accountData/purgeAccount';
 import { absorbUnlistedBooksJob } from './workflows/catalog/absorbUnlistedBooks';
 import { maintainImportsJob, processImportJob } from './workflows/shelfImport/jobs';
 
+// Past Node's default of 511, the kernel drops a connection, and its client retries only after a second.
+const LISTEN_BACKLOG = 4096;
+
 const JOBS: Job<never>[] = [
   ...authJobs,
   ...socialAuthJobs,
@@ -49,7 +52,7 @@ export async function startServer(config: Config, adapters: Adapters): Promise<R
   app.addHook('onClose', async () => jobShutdown);
   try {
     if (config.metricsPort) await (await import('./core/metrics')).serveMetrics(app, context);
-    await app.listen({ host: config.host, port: config.port });
+    await app.listen({ host: config.host, port: config.port, backlog: LISTEN_BACKLOG });
     const stopJobRunner = await startJobRunner(context, JOBS);
     return {
       app,

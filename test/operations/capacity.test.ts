@@ -1,7 +1,7 @@
 import { clientEvents, postRoutes } from '@derkenar/contract';
 import { LOOPBACK_ADDRESS } from '@derkenar/dev-server/environment';
 import { probePort } from '@derkenar/dev-server/ports';
-import { MAX_WAITING_QUERIES_PER_CONNECTION } from '@derkenar/server/core/database';
+import { MAX_WAITING_QUERIES_PER_CONNECTION } from '@derkenar/server/core/admission';
 import { serveMetrics } from '@derkenar/server/core/metrics';
 import { connectSocket, listenOnLoopback } from '@derkenar/server/testing/sockets';
 import { createTestServer } from '@derkenar/server/testing/testServer';

@@ -17,7 +17,6 @@ const DEADLOCK_DETECTED = '40P01';
 const IN_FAILED_TRANSACTION = '25P02';
 const UNIQUE_VIOLATION = '23505';
 const MAX_TRANSACTION_ATTEMPTS = 3;
-export const MAX_WAITING_QUERIES_PER_CONNECTION = 100;
 
 /** Runs statements: the database, a transaction or a `pg` client. */
 export interface Executor {
@@ -40,9 +39,7 @@ export interface Database extends Executor {
   /** Commits if `callback` resolves. It runs again after a deadlock, so keep other effects out. */
   runTransaction<Result>(callback: (transaction: Transaction) => Promise<Result>): Promise<Result>;
   /** The number of queries and transactions that wait for a connection. */
-  getWaitingCount(): number;
-  /** Throws `service_unavailable` while the queue is full. Call it before new work, so that admitted work finishes. */
-  assertCapacity(this: void): void;
+  getWaitingCount(this: void): number;
   close(): Promise<void>;
 }
 
@@ -173,10 +170,6 @@ export function createDatabase(config: Config, logger: Logger): Database {
       }
     },
     getWaitingCount: () => pool.waitingCount,
-    assertCapacity() {
-      if (pool.waitingCount >= config.databasePoolSize * MAX_WAITING_QUERIES_PER_CONNECTION)
-        throw new RequestError('service_unavailable', { retryAfterSeconds: 1 });
-    },
     close: () => pool.end(),
   };
 }

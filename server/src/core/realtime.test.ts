@@ -38,7 +38,7 @@ async function startInstance(filterLiveSessions = async (ids: string[]) => ids) 
     logger,
     authenticate: async () => SESSION,
     filterLiveSessions,
-    assertCapacity: server.context.database.assertCapacity,
+    assertCapacity: () => {},
   });
   app.addHook('preClose', () => realtime.drain());
   app.addHook('onClose', () => realtime.close());

@@ -1,4 +1,5 @@
 import { maxHeaderSize } from 'node:http';
+import type { Socket } from 'node:net';
 import { getFieldErrors, MAX_JSON_BODY_BYTES } from '@derkenar/contract';
 import cors from '@fastify/cors';
 import helmet from 'helmet';
@@ -11,6 +12,7 @@ import { RequestError } from '../errors';
 import { sendError } from './errorHandler';
 
 const IDLE_CHECK_INTERVAL_MS = 100;
+const UNUSED_CHECK_INTERVAL_MS = 1000;
 
 function configureBodyParsing(app: FastifyInstance): void {
   // Many clients send the JSON content type with requests that have no body.
@@ -43,12 +45,24 @@ function configureSchemas(app: FastifyInstance): void {
 }
 
 // Node closes idle connections once, so one whose request finishes later would delay the shutdown.
+// It never counts a connection as idle before its first request.
 function closeIdleConnectionsOnShutdown(app: FastifyInstance): void {
-  let timer: NodeJS.Timeout | undefined;
-  app.addHook('preClose', async () => {
-    timer = setInterval(() => app.server.closeIdleConnections(), IDLE_CHECK_INTERVAL_MS);
+  const connections = new Set<Socket>();
+  app.server.on('connection', connection => {
+    connections.add(connection.once('close', () => connections.delete(connection)));
   });
-  app.addHook('onClose', async () => clearInterval(timer));
+  function closeUnusedConnections(): void {
+    for (const connection of connections) if (connection.bytesRead === 0) connection.destroy();
+  }
+
+  const timers: NodeJS.Timeout[] = [];
+  app.addHook('preClose', async () => {
+    timers.push(
+      setInterval(() => app.server.closeIdleConnections(), IDLE_CHECK_INTERVAL_MS),
+      setInterval(closeUnusedConnections, UNUSED_CHECK_INTERVAL_MS),
+    );
+  });
+  app.addHook('onClose', async () => timers.forEach(clearInterval));
 }
 
 /** Creates Fastify with the conventions that every route shares. */

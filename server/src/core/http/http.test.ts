@@ -1,7 +1,11 @@
 import { authRoutes, bookRoutes, postRoutes, userRoutes } from '@derkenar/contract';
+import { once } from 'node:events';
+import { connect } from 'node:net';
 import { expect, test } from 'vitest';
 import { createPost } from '../../../testing/content';
+import { listenOnLoopback } from '../../../testing/sockets';
 import { createTestServer } from '../../../testing/testServer';
+import { buildServer } from '../../buildServer';
 import { createLogger } from '../logger';
 
 const logLines = [];
@@ -75,4 +79,13 @@ test('logs no token, email address or user text', async () => {
   expect(log).toContain('"route":"/posts"');
   expect(log).not.toContain('gizli');
   expect(log).not.toContain(reader.token);
+});
+
+test('shuts down while a connection has sent no request', async () => {
+  const { app } = await buildServer(server.context.config, server.context, logger);
+  const { hostname, port } = new URL(await listenOnLoopback({ app }));
+  const closure = once(connect(Number(port), hostname), 'close');
+  await once(app.server, 'connection');
+  await app.close();
+  expect(await closure).toEqual([false]);
 });

@@ -12,8 +12,9 @@ test('loading, error and offline', async ({ openApp, createReader }) => {
   const page = await openApp(await createReader());
   await expect(page.getByText('Önerilen okurlar')).toBeVisible();
   // A handler that does not answer leaves the request pending.
-  await page.route('**/feed?*', () => undefined);
+  await page.route(/explore/, () => undefined);
   await page.getByRole('tab', { name: 'Keşfet' }).click();
+  await expect(page.getByRole('progressbar', { name: 'Yükleniyor' })).toBeVisible();
   await captureScreen(page, 'state-loading');
 
   await page.route('**/books?*', route => route.fulfill({ status: 500 }));
@@ -30,6 +31,15 @@ test('loading, error and offline', async ({ openApp, createReader }) => {
   await page.getByLabel('ISBN’yi yaz').fill('9789750719387');
   await getButton(page, 'Kitabı bul').click();
   await captureScreen(page, 'scanner-offline');
+});
+
+test('a screen that fails to render', async ({ openApp, createReader }) => {
+  const page = await openApp(await createReader());
+  const json = { items: [{ id: '1' }], nextCursor: null };
+  await page.route(/explore/, route => route.fulfill({ json }));
+  await page.getByRole('tab', { name: 'Keşfet' }).click();
+  await expect(getButton(page, 'Yeniden başlat')).toBeVisible();
+  await captureScreen(page, 'crash');
 });
 
 test('the longest name, bio, post and comment', async ({ openApp, createReader }) => {

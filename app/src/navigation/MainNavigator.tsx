@@ -1,6 +1,7 @@
 import { StackActions, useNavigationContainerRef } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { useEffect, useState, type ReactElement } from 'react';
+import { useReducedMotion } from 'react-native-reanimated';
 import { ConnectivityProvider } from '../components/network/ConnectivityProvider';
 import { useAccountStatusSync } from '../hooks/account/useAccountStatus';
 import { useCurrentUserSync } from '../hooks/auth/useCurrentUserSync';
@@ -72,7 +73,6 @@ const Stack = createNativeStackNavigator<RootStackParamList>();
 
 // A card that looks like a modal: iOS presents a native modal above the root's sheets and toasts.
 const MODAL_OPTIONS = {
-  animation: 'slide_from_bottom',
   animationDuration: 280,
   gestureEnabled: false,
 } as const;
@@ -86,6 +86,10 @@ interface MainNavigatorProps {
 export function MainNavigator({ pendingLink, onLinkOpened }: MainNavigatorProps): ReactElement {
   const navigationRef = useNavigationContainerRef();
   const [isReady, setIsReady] = useState(false);
+  const modalOptions = {
+    ...MODAL_OPTIONS,
+    animation: useReducedMotion() ? 'fade' : 'slide_from_bottom',
+  } as const;
   useCurrentUserSync();
   useShelfPrefetch();
   useAccountStatusSync();
@@ -104,7 +108,7 @@ export function MainNavigator({ pendingLink, onLinkOpened }: MainNavigatorProps)
         layout={({ children }) => <ConnectivityProvider>{children}</ConnectivityProvider>}
       >
         <Stack.Screen name="Tabs" component={TabNavigator} />
-        <Stack.Screen name="Composer" component={ComposerScreen} options={MODAL_OPTIONS} />
+        <Stack.Screen name="Composer" component={ComposerScreen} options={modalOptions} />
         <Stack.Screen name="PostDetail" component={PostDetailScreen} />
         <Stack.Screen name="PostLikes" component={PostLikesScreen} />
         <Stack.Screen name="SavedPosts" component={SavedPostsScreen} />
@@ -132,7 +136,7 @@ export function MainNavigator({ pendingLink, onLinkOpened }: MainNavigatorProps)
         <Stack.Screen name="Notifications" component={NotificationsScreen} />
         <Stack.Screen name="ClubHome" component={ClubHomeScreen} />
         <Stack.Screen name="ClubInvite" component={ClubInviteScreen} />
-        <Stack.Screen name="ClubForm" component={ClubFormScreen} options={MODAL_OPTIONS} />
+        <Stack.Screen name="ClubForm" component={ClubFormScreen} options={modalOptions} />
         <Stack.Screen name="ClubSettings" component={ClubSettingsScreen} />
         <Stack.Screen name="ClubMembers" component={ClubMembersScreen} />
         <Stack.Screen name="ClubInviteLinks" component={ClubInviteLinksScreen} />
@@ -140,16 +144,16 @@ export function MainNavigator({ pendingLink, onLinkOpened }: MainNavigatorProps)
         <Stack.Screen name="ClubReading" component={ClubReadingScreen} />
         <Stack.Screen name="Nominations" component={NominationsScreen} />
         <Stack.Screen name="PastClubBooks" component={PastClubBooksScreen} />
-        <Stack.Screen name="PollForm" component={PollFormScreen} options={MODAL_OPTIONS} />
-        <Stack.Screen name="ScheduleForm" component={ScheduleFormScreen} options={MODAL_OPTIONS} />
+        <Stack.Screen name="PollForm" component={PollFormScreen} options={modalOptions} />
+        <Stack.Screen name="ScheduleForm" component={ScheduleFormScreen} options={modalOptions} />
         <Stack.Screen name="ReadingHistory" component={ReadingHistoryScreen} />
         <Stack.Screen name="Statistics" component={StatisticsScreen} />
         <Stack.Screen name="Conversation" component={ConversationScreen} />
         <Stack.Screen name="NewConversation" component={NewConversationScreen} />
         <Stack.Screen name="Event" component={EventScreen} />
-        <Stack.Screen name="EventForm" component={EventFormScreen} options={MODAL_OPTIONS} />
+        <Stack.Screen name="EventForm" component={EventFormScreen} options={modalOptions} />
         <Stack.Screen name="Events" component={EventsScreen} />
-        <Stack.Screen name="Meeting" component={MeetingScreen} options={MODAL_OPTIONS} />
+        <Stack.Screen name="Meeting" component={MeetingScreen} options={modalOptions} />
         <Stack.Screen name="Settings" component={SettingsScreen} />
         <Stack.Screen name="NotificationSettings" component={NotificationSettingsScreen} />
         <Stack.Screen name="PrivacySettings" component={PrivacySettingsScreen} />

@@ -127,6 +127,8 @@ export const coverColors = [
   artworkColors.plum,
 ] as const;
 
+export const statusBarScrim = ['rgba(28, 18, 10, 0.5)', 'rgba(28, 18, 10, 0)'] as const;
+
 export const iconTileGradients = {
   default: ['#8B7355', '#3D2817'],
   destructive: ['#D4183D', '#A30F2D'],

@@ -3,6 +3,9 @@ import type { TextStyle } from 'react-native';
 /** The largest system text size that layouts support. */
 export const MAX_FONT_SCALE = 2;
 
+/** From this size, rows drop their decoration. It is also the limit for tabs and tags. */
+export const LARGE_FONT_SCALE = 1.5;
+
 /** The limit for bars and badges, whose text cannot wrap. */
 export const MAX_BAR_FONT_SCALE = 1.3;
 
@@ -35,3 +38,11 @@ export const typography = {
 } satisfies Record<string, TextStyle>;
 
 export type TextVariant = keyof typeof typography;
+
+/** Headings grow less than body text, as the systems' own do, so that long words still fit a line. */
+export const MAX_VARIANT_FONT_SCALES: Partial<Record<TextVariant, number>> = {
+  display: 1.3,
+  title: 1.5,
+  heading: 1.6,
+  subheading: 1.75,
+};

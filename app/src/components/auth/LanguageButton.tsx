@@ -1,4 +1,4 @@
-import { Languages } from 'lucide-react-native';
+import Languages from 'lucide-react-native/icons/languages';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { usePreferences } from '../../context/PreferencesContext';

@@ -1,5 +1,9 @@
 import { useNavigation } from '@react-navigation/native';
-import { FileUp, LibraryBig, PenLine, Share2, UsersRound } from 'lucide-react-native';
+import FileUp from 'lucide-react-native/icons/file-up';
+import LibraryBig from 'lucide-react-native/icons/library-big';
+import PenLine from 'lucide-react-native/icons/pen-line';
+import Share2 from 'lucide-react-native/icons/share-2';
+import UsersRound from 'lucide-react-native/icons/users-round';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useInviteFriends } from '../../hooks/users/useInviteFriends';

@@ -1,5 +1,3 @@
-import LibraryBig from 'lucide-react-native/icons/library-big';
-import PenLine from 'lucide-react-native/icons/pen-line';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useSuggestionsQuery } from '../../hooks/users/useUserQueries';

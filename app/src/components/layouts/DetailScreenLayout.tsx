@@ -1,8 +1,10 @@
+import { LinearGradient } from 'expo-linear-gradient';
 import { useState, type ReactElement, type ReactNode } from 'react';
 import { ScrollView, View, type NativeScrollEvent, type NativeSyntheticEvent } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useTheme } from '../../context/ThemeContext';
 import { createStyles } from '../../hooks/ui/createStyles';
+import { statusBarScrim } from '../../theme/colors';
 import { Card } from '../ui/Card';
 import { DetailTopBar, type DetailTopBarProps } from './DetailTopBar';
 import { Screen } from './Screen';
@@ -52,7 +54,14 @@ export function DetailScreenLayout({
 
   const header = (
     <View>
-      <View style={[styles.hero, { height }]}>{hero}</View>
+      <View style={[styles.hero, { height }]}>
+        {hero}
+        {/* Keeps the light status bar legible over a pale hero. */}
+        <LinearGradient
+          colors={statusBarScrim}
+          style={[styles.scrim, { height: insets.top * 2 }]}
+        />
+      </View>
       <View style={styles.content}>
         {card ? <Card style={styles.card}>{card}</Card> : null}
         {children}
@@ -81,6 +90,7 @@ export function DetailScreenLayout({
 
 const useStyles = createStyles(({ colors, sizes, spacing }) => ({
   hero: { overflow: 'hidden', backgroundColor: colors.hero },
+  scrim: { position: 'absolute', top: 0, width: '100%', pointerEvents: 'none' },
   content: { gap: spacing.md, paddingHorizontal: spacing.md, paddingBottom: 12 },
   card: { marginTop: -sizes.heroOverlap },
 }));

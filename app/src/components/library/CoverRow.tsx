@@ -4,18 +4,21 @@ import { useTranslation } from 'react-i18next';
 import { FlatList, View } from 'react-native';
 import { usePushScreen } from '../../hooks/navigation/usePushScreen';
 import { createStyles } from '../../hooks/ui/createStyles';
+import { useIsLargeText } from '../../hooks/ui/useIsLargeText';
 import { BookCover } from '../book/BookCover';
 import { Pressable } from '../ui/Pressable';
 import { SectionHeader } from '../ui/SectionHeader';
 import { Text } from '../ui/Text';
 
 const COVER_WIDTH = 100;
+const LARGE_COVER_WIDTH = 144;
 
 /** A titled row of covers that scrolls sideways. */
 export function CoverRow({ row }: { row: LibraryRow }): ReactElement {
   const { t } = useTranslation();
   const styles = useStyles();
   const pushScreen = usePushScreen();
+  const width = useIsLargeText() ? LARGE_COVER_WIDTH : COVER_WIDTH;
   return (
     <View>
       <SectionHeader title={t(`library.rows.${row.kind}`)} style={styles.header} />
@@ -28,8 +31,8 @@ export function CoverRow({ row }: { row: LibraryRow }): ReactElement {
         keyboardShouldPersistTaps="handled"
         contentContainerStyle={styles.covers}
         renderItem={({ item: { id, title, authors, coverUrl } }) => (
-          <Pressable onPress={() => pushScreen('BookDetail', { bookId: id })} style={styles.book}>
-            <BookCover title={title} author={authors[0]} coverUrl={coverUrl} width={COVER_WIDTH} />
+          <Pressable onPress={() => pushScreen('BookDetail', { bookId: id })} style={{ width }}>
+            <BookCover title={title} author={authors[0]} coverUrl={coverUrl} width={width} />
             <Text variant="captionStrong" numberOfLines={1} style={styles.title}>
               {title}
             </Text>
@@ -46,6 +49,5 @@ export function CoverRow({ row }: { row: LibraryRow }): ReactElement {
 const useStyles = createStyles(({ spacing }) => ({
   header: { paddingHorizontal: spacing.md },
   covers: { gap: 12, paddingHorizontal: spacing.md, paddingTop: 2, paddingBottom: 12 },
-  book: { width: COVER_WIDTH },
   title: { marginTop: spacing.sm },
 }));

@@ -1,8 +1,7 @@
 import type { LibraryRow } from '@derkenar/contract';
 import { useScrollToTop } from '@react-navigation/native';
 import type { FlashListRef } from '@shopify/flash-list';
-import { BookPlus } from 'lucide-react-native';
-import RotateCw from 'lucide-react-native/icons/rotate-cw';
+import BookPlus from 'lucide-react-native/icons/book-plus';
 import { useRef, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useLibraryRowsQuery } from '../../hooks/books/useBookQueries';

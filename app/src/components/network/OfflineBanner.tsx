@@ -7,6 +7,7 @@ import type { StyleProp, ViewStyle } from 'react-native';
 import { useOutage } from '../../hooks/network/useOutage';
 import { useReconnect } from '../../hooks/network/useReconnect';
 import { createStyles } from '../../hooks/ui/createStyles';
+import { useIsLargeText } from '../../hooks/ui/useIsLargeText';
 import { Banner } from '../ui/Banner';
 import { ErrorStateCountContext } from './ErrorStateCountContext';
 
@@ -21,6 +22,7 @@ export function OfflineBanner({ message, style }: OfflineBannerProps): ReactElem
   const { t } = useTranslation();
   const styles = useStyles();
   const reconnect = useReconnect();
+  const isLargeText = useIsLargeText();
   const outage = useOutage();
   const [errorStateCount] = use(ErrorStateCountContext);
   if (!outage || errorStateCount > 0) return null;
@@ -28,7 +30,8 @@ export function OfflineBanner({ message, style }: OfflineBannerProps): ReactElem
     <Banner
       icon={outage === 'offline' ? WifiOff : CloudOff}
       title={t(outage === 'offline' ? 'common.offline.title' : 'network.unreachable.title')}
-      message={message ?? t('common.offline.cachedMessage')}
+      // The banner does not scroll, so a large message would take a fifth of the screen.
+      message={isLargeText ? undefined : (message ?? t('common.offline.cachedMessage'))}
       action={{ label: t('common.retry'), icon: RotateCw, onPress: () => void reconnect() }}
       style={[styles.banner, style]}
     />

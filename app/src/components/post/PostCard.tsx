@@ -5,6 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { useAccount } from '../../context/AccountContext';
 import { usePushScreen } from '../../hooks/navigation/usePushScreen';
+import { useIsLargeText } from '../../hooks/ui/useIsLargeText';
 import { useIsNarrow } from '../../hooks/ui/useIsNarrow';
 import { HiddenNotice } from '../account/StatusNotices';
 import { BlockedContentNotice } from '../club/BlockedContentNotice';
@@ -43,6 +44,7 @@ export const PostCard = memo(function PostCard({
   const { accountId } = useAccount();
   const pushScreen = usePushScreen();
   const isNarrow = useIsNarrow();
+  const isCompact = useIsLargeText() || isNarrow;
   const { id: postId, author, authorFollowState: followState } = post;
   // The sheet keeps its own post, since a list can recycle this row while it is open.
   const [sheetProps, setSheetProps] = useState<{ post: Post; visible: boolean }>();
@@ -58,7 +60,7 @@ export const PostCard = memo(function PostCard({
     followState !== 'active';
   if (canFollow && !hasFollowButton) setFollowablePostId(postId);
   const hasKindLabel = post.kind !== 'text' && !hidesBook;
-  const hasKindTag = hasKindLabel && !hasFollowButton && !isNarrow;
+  const hasKindTag = hasKindLabel && !hasFollowButton && !isCompact;
 
   function openComments(): void {
     pushScreen('PostDetail', { postId, focusComposer: post.commentCount === 0 });
@@ -77,7 +79,7 @@ export const PostCard = memo(function PostCard({
           <FollowButton
             user={{ ...author, followState, isPrivate: post.isAuthorPrivate }}
             variant="tonal"
-            isCompact={isNarrow}
+            isCompact={isCompact}
           />
         )}
         <IconButton

@@ -1,8 +1,7 @@
 import { shelfImportRoutes } from '@derkenar/contract';
-import { Plus } from 'lucide-react-native';
-import Ellipsis from 'lucide-react-native/icons/ellipsis';
 import FileDown from 'lucide-react-native/icons/file-down';
 import FileUp from 'lucide-react-native/icons/file-up';
+import Plus from 'lucide-react-native/icons/plus';
 import ScanBarcode from 'lucide-react-native/icons/scan-barcode';
 import Search from 'lucide-react-native/icons/search';
 import { useState, type ReactElement } from 'react';

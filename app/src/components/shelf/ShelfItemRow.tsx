@@ -8,6 +8,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { usePushScreen } from '../../hooks/navigation/usePushScreen';
 import { useFormatters } from '../../hooks/ui/useFormatters';
+import { useIsLargeText } from '../../hooks/ui/useIsLargeText';
 import { BookRow } from '../book/BookRow';
 import { joinDetails } from '../book/joinDetails';
 import { ProgressSummary } from '../reading/ProgressSummary';
@@ -31,6 +32,10 @@ export function ShelfItemRow({ item, query, onOpenSheet }: ShelfItemRowProps): R
   const pushScreen = usePushScreen();
   const { book, rating, dateRead } = item;
   const isReading = item.shelf === 'reading';
+  const isLargeText = useIsLargeText();
+  const progressButton = isReading && onOpenSheet && (
+    <UpdateProgressButton title={book.title} onPress={() => onOpenSheet('progress', item)} />
+  );
   return (
     <View style={styles.row}>
       <BookRow
@@ -75,20 +80,17 @@ export function ShelfItemRow({ item, query, onOpenSheet }: ShelfItemRowProps): R
             onPress={() => onOpenSheet('options', item)}
             style={styles.optionsButton}
           />
-          {isReading && (
-            <UpdateProgressButton
-              title={book.title}
-              onPress={() => onOpenSheet('progress', item)}
-            />
-          )}
+          {!isLargeText && progressButton}
         </View>
       )}
+      {isLargeText && <View style={styles.lastLine}>{progressButton}</View>}
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  row: { flexDirection: 'row', alignItems: 'center' },
+  lastLine: { width: '100%', alignItems: 'flex-end' },
+  row: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center' },
   fill: { flex: 1 },
   details: { gap: 3, marginTop: 3 },
   line: { flexDirection: 'row', alignItems: 'center', gap: 5 },

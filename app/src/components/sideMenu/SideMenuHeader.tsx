@@ -70,6 +70,7 @@ const useStyles = createStyles(({ spacing }) => ({
     flexWrap: 'wrap',
     alignItems: 'center',
     columnGap: spacing.sm,
+    rowGap: spacing.xs,
     marginTop: 12,
   },
   names: { flexGrow: 1, maxWidth: '100%' },

@@ -2,6 +2,7 @@ import type { LucideIcon } from 'lucide-react-native';
 import type { ReactElement } from 'react';
 import { View, type StyleProp, type ViewStyle } from 'react-native';
 import { createStyles } from '../../hooks/ui/createStyles';
+import { useIsLargeText } from '../../hooks/ui/useIsLargeText';
 import { Button } from './Button';
 import { Icon } from './Icon';
 import { IconButton } from './IconButton';
@@ -19,9 +20,18 @@ interface BannerProps {
 /** A tinted notice that stays while a condition lasts, such as being offline. */
 export function Banner({ icon, title, message, action, style }: BannerProps): ReactElement {
   const styles = useStyles();
+  const isLargeText = useIsLargeText();
+  const textAction = action && !action.icon && (
+    <Button
+      {...action}
+      variant="link"
+      size="small"
+      style={isLargeText ? styles.stackedAction : styles.textAction}
+    />
+  );
   return (
     <View role="status" aria-live="polite" style={[styles.banner, style]}>
-      <Icon icon={icon} tone="warning" />
+      {!isLargeText && <Icon icon={icon} tone="warning" />}
       <View style={styles.text}>
         <Text variant="label">{title}</Text>
         {message ? (
@@ -29,13 +39,12 @@ export function Banner({ icon, title, message, action, style }: BannerProps): Re
             {message}
           </Text>
         ) : null}
+        {isLargeText && textAction}
       </View>
       {action?.icon && (
         <IconButton {...action} icon={action.icon} tone="warning" style={styles.iconAction} />
       )}
-      {action && !action.icon && (
-        <Button {...action} variant="link" size="small" style={styles.textAction} />
-      )}
+      {!isLargeText && textAction}
     </View>
   );
 }
@@ -53,5 +62,6 @@ const useStyles = createStyles(({ colors, radii, spacing }) => ({
   },
   text: { flex: 1, paddingVertical: spacing.sm },
   iconAction: { marginRight: -12 },
+  stackedAction: { alignSelf: 'flex-start' },
   textAction: { maxWidth: '40%' },
 }));

@@ -21,30 +21,32 @@ export function ExpandableText({
   ...textProps
 }: ExpandableTextProps): ReactElement {
   const { t } = useTranslation();
-  const { fontScale } = useWindowDimensions();
+  const { width, fontScale } = useWindowDimensions();
   // State stores the text that it describes, so a recycled list row starts collapsed.
-  const [overflowingText, setOverflowingText] = useState<string | null>(null);
+  const [overflowingKey, setOverflowingKey] = useState<string | null>(null);
   const [expandedText, setExpandedText] = useState<string | null>(null);
-  const isOverflowing = overflowingText === text;
+  const layoutKey = `${width}:${fontScale}:${text}`;
+  const isOverflowing = overflowingKey === layoutKey;
   const isExpanded = expandedText === text;
   // Browsers lack onTextLayout: allow one extra line, and detect from the height that it is used.
   const collapsedLineCount = isOverflowing ? lineCount : lineCount + 1;
 
   function handleLayout(event: LayoutChangeEvent): void {
     const lineHeight = typography[variant].lineHeight * Math.min(fontScale, MAX_FONT_SCALE);
-    if (event.nativeEvent.layout.height > lineHeight * (lineCount + 0.5)) setOverflowingText(text);
+    if (event.nativeEvent.layout.height > lineHeight * (lineCount + 0.5))
+      setOverflowingKey(layoutKey);
   }
 
   return (
     <View>
       <Text
-        key={text}
+        key={layoutKey}
         variant={variant}
         numberOfLines={isExpanded ? undefined : collapsedLineCount}
         onLayout={handleLayout}
         // Android scales large text non-linearly, which the height comparison would miss.
         onTextLayout={event => {
-          if (event.nativeEvent.lines.length > lineCount) setOverflowingText(text);
+          if (event.nativeEvent.lines.length > lineCount) setOverflowingKey(layoutKey);
         }}
         {...textProps}
       >

@@ -23,6 +23,8 @@ export interface IconButtonProps extends Omit<PressableProps, 'children'> {
   variant?: keyof typeof VARIANT_TONES;
   tone?: ForegroundTone;
   badgeCount?: number;
+  /** A square as high as the text field beside it. */
+  matchesField?: boolean;
 }
 
 /** A 44-point button that shows only an icon and an optional count badge. */
@@ -32,6 +34,7 @@ export function IconButton({
   variant = 'plain',
   tone = VARIANT_TONES[variant],
   badgeCount = 0,
+  matchesField,
   style,
   ...props
 }: IconButtonProps): ReactElement {
@@ -40,10 +43,16 @@ export function IconButton({
   return (
     <Pressable
       aria-label={badgeCount > 0 ? t('common.labelWithBadge', { label, count: badgeCount }) : label}
-      style={[styles.target, style]}
+      style={[styles.target, matchesField && styles.field, style]}
       {...props}
     >
-      <View style={[styles.surface, variant !== 'plain' && styles[variant]]}>
+      <View
+        style={[
+          styles.surface,
+          variant !== 'plain' && styles[variant],
+          matchesField && styles.field,
+        ]}
+      >
         <Icon icon={icon} size={variant === 'plain' && tone === 'default' ? 24 : 20} tone={tone} />
       </View>
       <View aria-hidden style={styles.badge}>
@@ -53,7 +62,7 @@ export function IconButton({
   );
 }
 
-const useStyles = createStyles(({ colors, sizes }) => ({
+const useStyles = createStyles(({ colors, radii, sizes }) => ({
   target: { width: sizes.touchTarget, alignItems: 'center', justifyContent: 'center' },
   surface: {
     width: 40,
@@ -62,6 +71,7 @@ const useStyles = createStyles(({ colors, sizes }) => ({
     alignItems: 'center',
     justifyContent: 'center',
   },
+  field: { width: sizes.field, height: sizes.field, borderRadius: radii.md },
   outlined: { backgroundColor: colors.surface, borderWidth: 1, borderColor: colors.border },
   tonal: { backgroundColor: colors.inset, borderRadius: 12 },
   filled: { backgroundColor: colors.primary },

@@ -11,6 +11,7 @@ import { createStyles } from '../../hooks/ui/createStyles';
 import { useFormatters } from '../../hooks/ui/useFormatters';
 import { useIsNarrow } from '../../hooks/ui/useIsNarrow';
 import { TRANSITION } from '../../theme/motion';
+import { LARGE_FONT_SCALE } from '../../theme/typography';
 import { CountBadge } from './CountBadge';
 import { Pressable } from './Pressable';
 import { Text } from './Text';
@@ -84,7 +85,11 @@ export function PillTabs<Value extends string>({
         <View role="tablist" style={styles.row}>
           {tabs.map(tab => {
             const isSelected = tab.value === value;
-            const tone = isSelected ? 'onPrimary' : 'secondary';
+            const textProps = {
+              variant: textVariant,
+              tone: isSelected ? 'onPrimary' : 'secondary',
+              maxFontSizeMultiplier: LARGE_FONT_SCALE,
+            } as const;
             return (
               <Pressable
                 key={tab.value}
@@ -95,11 +100,9 @@ export function PillTabs<Value extends string>({
                 style={styles.tab}
               >
                 {isSelected && selectedWidth === undefined && <View style={styles.selection} />}
-                <Text variant={textVariant} tone={tone}>
-                  {tab.label}
-                </Text>
+                <Text {...textProps}>{tab.label}</Text>
                 {tab.count !== undefined && (
-                  <Text variant={textVariant} tone={tone} style={styles.count}>
+                  <Text {...textProps} style={styles.count}>
                     {formatNumber(tab.count)}
                   </Text>
                 )}

@@ -3,7 +3,7 @@ import { Text as NativeText, type TextProps as NativeTextProps } from 'react-nat
 import { FontScaleLimitContext } from '../../context/FontScaleLimitContext';
 import { useTheme } from '../../context/ThemeContext';
 import { foregroundTones, type ForegroundTone } from '../../theme/tones';
-import type { TextVariant } from '../../theme/typography';
+import { MAX_VARIANT_FONT_SCALES, type TextVariant } from '../../theme/typography';
 
 export interface TextProps extends NativeTextProps {
   variant?: TextVariant;
@@ -23,7 +23,10 @@ export function Text({
   const maxFontScale = use(FontScaleLimitContext);
   return (
     <NativeText
-      maxFontSizeMultiplier={maxFontScale}
+      maxFontSizeMultiplier={Math.min(
+        maxFontScale,
+        MAX_VARIANT_FONT_SCALES[variant] ?? maxFontScale,
+      )}
       style={[
         typography[variant],
         { color: colors[foregroundTones[tone]], textAlign: align },

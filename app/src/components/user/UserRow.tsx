@@ -3,6 +3,7 @@ import Lock from 'lucide-react-native/icons/lock';
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { usePushScreen } from '../../hooks/navigation/usePushScreen';
+import { useIsLargeText } from '../../hooks/ui/useIsLargeText';
 import { Icon } from '../ui/Icon';
 import { Pressable } from '../ui/Pressable';
 import { Text } from '../ui/Text';
@@ -20,6 +21,7 @@ interface UserRowProps {
 /** A reader in a list, without horizontal padding. */
 export function UserRow({ user, trailing, opensProfile = true }: UserRowProps): ReactElement {
   const pushScreen = usePushScreen();
+  const identityStyle = [styles.identity, useIsLargeText() && styles.largeIdentity];
   const listItem = 'followState' in user ? user : null;
   const identity = (
     <>
@@ -42,12 +44,12 @@ export function UserRow({ user, trailing, opensProfile = true }: UserRowProps): 
       {opensProfile ? (
         <Pressable
           onPress={() => pushScreen('Profile', { handle: user.handle })}
-          style={styles.identity}
+          style={identityStyle}
         >
           {identity}
         </Pressable>
       ) : (
-        <View style={styles.identity}>{identity}</View>
+        <View style={identityStyle}>{identity}</View>
       )}
       {trailing === undefined ? listItem && <FollowButton user={listItem} /> : trailing}
     </View>
@@ -64,6 +66,7 @@ const styles = StyleSheet.create({
     paddingVertical: 10,
   },
   identity: { flex: 1, minWidth: 124, flexDirection: 'row', alignItems: 'center', gap: 12 },
+  largeIdentity: { minWidth: 220 },
   labels: { flex: 1 },
   nameLine: { flexDirection: 'row', alignItems: 'center', gap: 4 },
   name: { flexShrink: 1 },

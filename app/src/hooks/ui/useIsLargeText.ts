@@ -1,6 +1,5 @@
 import { useWindowDimensions } from 'react-native';
-
-const LARGE_FONT_SCALE = 1.5;
+import { LARGE_FONT_SCALE } from '../../theme/typography';
 
 /** True at the system text sizes that leave a row no room for decoration beside its text. */
 export function useIsLargeText(): boolean {

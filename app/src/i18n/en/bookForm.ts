@@ -6,7 +6,7 @@ export const bookForm: typeof turkish = {
     action: 'Suggest a missing book',
     prompt: 'Can’t find your book?',
     intro: 'You can shelve it straight away. Once a moderator approves it, everyone can find it.',
-    sent: 'Suggestion sent. You can already shelve the book.',
+    sent: 'Suggestion sent. You can shelve the book now.',
     found: 'This book is already in the Library.',
   },
   edit: {

@@ -18,7 +18,7 @@ export const library: typeof turkish = {
   },
   empty: {
     title: 'The shelves are still empty',
-    message: 'Suggest the Library’s first book. You can shelve and rate it straight away.',
+    message: 'If your book isn’t here, suggest it. You can shelve and rate it straight away.',
   },
   noMatch: {
     title: 'No books found',

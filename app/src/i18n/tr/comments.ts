@@ -3,7 +3,7 @@ export const comments = {
   commentLabel: 'Yorum',
   replyLabel: 'Yanıt',
   inputLabel: 'Yorumun',
-  placeholder: 'Bir yorum yaz…',
+  placeholder: 'Yorum yaz…',
   send: 'Yorumu gönder',
   reply: 'Yanıtla',
   replyingTo: '{{name}} adlı okura yanıt',

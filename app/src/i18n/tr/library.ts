@@ -16,7 +16,7 @@ export const library = {
   },
   empty: {
     title: 'Raflar henüz boş',
-    message: 'Kütüphanenin ilk kitabını sen öner. Onay beklemeden rafına koyup puanlayabilirsin.',
+    message: 'Aradığın kitap yoksa sen öner. Onay beklemeden rafına koyup puanlayabilirsin.',
   },
   noMatch: {
     title: 'Kitap bulunamadı',

@@ -64,6 +64,7 @@ export function LibraryScreen({ navigation }: TabScreenProps<'Library'>): ReactE
         <IconButton
           icon={ScanBarcode}
           variant="filled"
+          matchesField
           label={t('scanner.title')}
           onPress={() => navigation.navigate('Scanner')}
         />

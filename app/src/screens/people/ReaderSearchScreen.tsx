@@ -1,5 +1,5 @@
 import { TEXT_LIMITS } from '@derkenar/contract';
-import { Share2 } from 'lucide-react-native';
+import Share2 from 'lucide-react-native/icons/share-2';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Screen } from '../../components/layouts/Screen';

@@ -1,8 +1,8 @@
 import { LOCALES } from '@derkenar/contract';
 import Constants from 'expo-constants';
-import { Contrast } from 'lucide-react-native';
 import Ban from 'lucide-react-native/icons/ban';
 import Bell from 'lucide-react-native/icons/bell';
+import Contrast from 'lucide-react-native/icons/contrast';
 import Languages from 'lucide-react-native/icons/languages';
 import Lock from 'lucide-react-native/icons/lock';
 import Moon from 'lucide-react-native/icons/moon';

@@ -8,7 +8,9 @@ export function registerSystemRoutes(router: Router, context: ServerContext): vo
     await context.database.query({ text: 'SELECT 1' });
     return { status: 'ok' as const };
   });
+  let openApiDocument: Buffer | undefined;
   router.handle(systemRoutes.getOpenApiDocument, async ({ reply }) => {
-    await reply.send(router.app.swagger());
+    openApiDocument ??= Buffer.from(JSON.stringify(router.app.swagger()));
+    await reply.type('application/json; charset=utf-8').send(openApiDocument);
   });
 }

@@ -24,6 +24,16 @@ export const findEvent = defineOptionalRowQuery(
       .where(isClubMember(viewerId, sql`events.club_id`)),
 );
 
+/** Like `findEvent`, without the fields that count RSVPs. */
+export const findEventClub = defineOptionalRowQuery(
+  ({ viewerId, eventId }: Params<{ viewerId: string; eventId: string }>) =>
+    db
+      .selectFrom('events')
+      .select('club_id as clubId')
+      .where('id', '=', eventId)
+      .where(isClubMember(viewerId, sql`events.club_id`)),
+);
+
 export const findCreatedEvent = defineOptionalRowQuery(
   ({ viewerId, idempotencyKey }: Params<{ viewerId: string; idempotencyKey: string }>) =>
     db

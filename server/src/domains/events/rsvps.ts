@@ -6,7 +6,7 @@ import type { Viewer } from '../../core/session';
 import { assertCanWriteInClub } from '../../policy/authorization';
 import { lockClub } from '../clubs/access';
 import { selectAttendeePage, upsertRsvp } from './rsvpQueries';
-import { assertEventOpen, getEvent } from './service';
+import { assertEventOpen, getEvent, getEventClubId } from './service';
 
 export function setRsvp(
   { database }: ServerContext,
@@ -15,7 +15,7 @@ export function setRsvp(
   answer: RsvpAnswer,
 ): Promise<ClubEvent> {
   return database.runTransaction(async transaction => {
-    const { clubId } = await getEvent(transaction, viewer, eventId);
+    const clubId = await getEventClubId(transaction, viewer, eventId);
     // Under the club's lock, an answer cannot slip past a cancellation's notices or a removal.
     assertCanWriteInClub(viewer, await lockClub(transaction, viewer, clubId));
     await upsertRsvp(transaction, { eventId, userId: viewer.id, answer });

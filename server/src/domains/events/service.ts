@@ -14,6 +14,7 @@ import { notifyAttendees } from './notifications';
 import {
   findCreatedEvent,
   findEvent,
+  findEventClub,
   insertEvent,
   markArchivedClubEventsCancelled,
   markEventCancelled,
@@ -31,6 +32,15 @@ export async function getEvent(
   eventId: string,
 ): Promise<ClubEvent> {
   return requireFound(await findEvent(executor, { viewerId: viewer.id, eventId }));
+}
+
+/** Throws as `getEvent` does. */
+export async function getEventClubId(
+  executor: Executor,
+  viewer: Viewer,
+  eventId: string,
+): Promise<string> {
+  return requireFound(await findEventClub(executor, { viewerId: viewer.id, eventId })).clubId;
 }
 
 export function assertEventOpen({ status }: ClubEvent): void {
@@ -125,12 +135,12 @@ export function changeEvent(
   change: (transaction: Transaction, event: ClubEvent) => Promise<void>,
 ): Promise<ClubEvent> {
   return context.database.runTransaction(async transaction => {
-    const { clubId } = await getEvent(transaction, viewer, eventId);
+    const clubId = await getEventClubId(transaction, viewer, eventId);
     await lockManagedClub(transaction, viewer, clubId);
     await context.rateLimiter.consume(transaction, 'clubChanges', viewer.id);
     await change(transaction, await getEvent(transaction, viewer, eventId));
+    transaction.deferResult(signalAccessChange(transaction));
     await announceClubChange(context, transaction, clubId);
-    await signalAccessChange(transaction);
     return getEvent(transaction, viewer, eventId);
   });
 }

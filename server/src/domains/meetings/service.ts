@@ -15,7 +15,7 @@ import { assertClubAdmin, assertIsOtherUser } from '../../policy/authorization';
 import type { MeetingRefusal } from '../../policy/meetingAccess';
 import { getClubState, lockManagedClub } from '../clubs/access';
 import { markMeetingEnded } from '../events/queries';
-import { changeEvent, getEvent } from '../events/service';
+import { changeEvent, getEventClubId } from '../events/service';
 import { readPhotoFile } from '../media/service';
 import {
   findAdmission,
@@ -78,7 +78,7 @@ export function setRestriction(
   value: boolean,
 ): Promise<void> {
   return database.runTransaction(async transaction => {
-    const { clubId } = await getEvent(transaction, viewer, participant.eventId);
+    const clubId = await getEventClubId(transaction, viewer, participant.eventId);
     await lockManagedClub(transaction, viewer, clubId);
     if (value) assertIsOtherUser(viewer, participant.userId);
     requireFound(await flagQueries[restriction](transaction, { ...participant, value }));
@@ -92,7 +92,7 @@ export async function listRemovedParticipants(
   eventId: string,
   cursor: string | undefined,
 ): Promise<Page<ExistingUserSummary>> {
-  const { clubId } = await getEvent(database, viewer, eventId);
+  const clubId = await getEventClubId(database, viewer, eventId);
   assertClubAdmin(await getClubState(database, viewer, clubId));
   return readPage(cursor, beforeId => selectRemovedPage(database, { eventId, beforeId }));
 }

@@ -6,6 +6,7 @@ import { readPhotoFile } from '../../domains/media/service';
 import { EXPORT_FILES } from './exportFiles';
 
 const BATCH_SIZE = 1000;
+const CHUNK_LENGTH = 64 * 1024;
 
 /** Reads `statement` in batches, by its `id` column. */
 async function* readRows(
@@ -25,12 +26,16 @@ async function* readRows(
 
 async function* formatJsonArray(rows: AsyncIterable<unknown>): AsyncGenerator<string> {
   let separator = '';
-  yield '[';
+  let chunk = '[';
   for await (const row of rows) {
-    yield `${separator}\n${JSON.stringify(row, null, 2)}`;
+    chunk += `${separator}\n${JSON.stringify(row, null, 2)}`;
     separator = ',';
+    if (chunk.length >= CHUNK_LENGTH) {
+      yield chunk;
+      chunk = '';
+    }
   }
-  yield '\n]\n';
+  yield `${chunk}\n]\n`;
 }
 
 async function* listArchiveEntries(

@@ -1,5 +1,5 @@
 import type { Book } from '@derkenar/contract';
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { usePushScreen } from '../../hooks/navigation/usePushScreen';
@@ -11,7 +11,7 @@ import { Text } from '../ui/Text';
 import { joinDetails } from './joinDetails';
 
 /** An edition named by its translators, or else by its publisher, with its own rating. */
-export function EditionCard({
+export const EditionCard = memo(function EditionCard({
   edition,
   isCurrent,
 }: {
@@ -48,7 +48,7 @@ export function EditionCard({
       </View>
     </Card>
   );
-}
+});
 
 const useStyles = createStyles(({ colors, radii, spacing }) => ({
   card: { flexGrow: 1, gap: 2, minWidth: 168, maxWidth: 256, padding: 12, borderRadius: radii.md },

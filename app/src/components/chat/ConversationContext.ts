@@ -1,12 +1,12 @@
-import type { ConversationDetail } from '@derkenar/contract';
 import { createContext, use } from 'react';
 import type { MessageChange } from '../../hooks/chat/useChatMutations';
 import type { EditorTarget } from '../../hooks/chat/useMessageEditor';
 import type { ChatMessage } from '../../services/chat/messageRows';
-import type { MessagePermissions } from '../../services/chat/permissions';
+import type { ConversationSettings, MessagePermissions } from '../../services/chat/permissions';
 
+/** Every row reads it, so it holds nothing that a new message or a read receipt changes. */
 export interface ConversationContextValue {
-  conversation: ConversationDetail;
+  conversation: ConversationSettings;
   getPermissions: (message: ChatMessage) => MessagePermissions;
   openMenu: (message: ChatMessage) => void;
   startEditor: (target: EditorTarget) => void;

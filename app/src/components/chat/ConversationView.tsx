@@ -9,6 +9,7 @@ import { useConversationStore } from '../../hooks/chat/useConversationStore';
 import type { EditorTarget } from '../../hooks/chat/useMessageEditor';
 import { usePendingMessages } from '../../hooks/chat/usePendingMessages';
 import { useTypingNames } from '../../hooks/chat/useTyping';
+import { useStableValue } from '../../hooks/ui/useStableValue';
 import { useToast } from '../../hooks/ui/useToast';
 import { useCurrentUser } from '../../hooks/users/useCurrentUser';
 import { getMessageKey, type ChatMessage } from '../../services/chat/messageRows';
@@ -54,11 +55,13 @@ export function ConversationView({
   const menuMessage = messages.find(message => getMessageKey(message) === menu.messageKey);
   const restriction = getWriteRestriction(conversation, user, messages);
 
+  const { lastReadId, otherLastReadId, sequence, unreadCount, ...currentSettings } = conversation;
+  const settings = useStableValue(currentSettings);
   const context = useMemo<ConversationContextValue>(
     () => ({
-      conversation,
+      conversation: settings,
       changeMessage,
-      getPermissions: message => getMessagePermissions(message, conversation, user.id, restriction),
+      getPermissions: message => getMessagePermissions(message, settings, user.id, restriction),
       openMenu: message => setMenu({ messageKey: getMessageKey(message), isVisible: true }),
       startEditor: setEditorTarget,
       showMessage: id => {
@@ -67,7 +70,7 @@ export function ConversationView({
         else showInfo(t('post.outbox.networkError'));
       },
     }),
-    [changeMessage, connectivity, conversation, restriction, showInfo, store, t, user],
+    [changeMessage, connectivity, restriction, settings, showInfo, store, t, user.id],
   );
 
   const { target } = state.position;
@@ -88,6 +91,7 @@ export function ConversationView({
               <MessageList
                 key={state.position.rangeId}
                 {...state}
+                conversation={conversation}
                 store={store}
                 messages={messages}
                 typingNames={typingNames}

@@ -19,6 +19,7 @@ import { formatUserName } from './messageText';
 interface MessageBubbleProps {
   message: ChatMessage;
   isOwn: boolean;
+  isRead: boolean;
   isFirstInGroup: boolean;
   hasName: boolean;
   onOpenMenu?: () => void;
@@ -28,6 +29,7 @@ interface MessageBubbleProps {
 export function MessageBubble({
   message,
   isOwn,
+  isRead,
   isFirstInGroup,
   hasName,
   onOpenMenu,
@@ -43,7 +45,13 @@ export function MessageBubble({
     Boolean(message.photo ?? message.sharedBook ?? message.sharedPostId ?? message.pollId);
   const name = formatUserName(message.sender, t);
   const meta = (
-    <MessageMeta message={message} isOwn={isOwn} onPress={onOpenMenu} onReply={onReply} />
+    <MessageMeta
+      message={message}
+      isOwn={isOwn}
+      isRead={isRead}
+      onPress={onOpenMenu}
+      onReply={onReply}
+    />
   );
   // A poll's card shows the question, which is also the message's text.
   const hasText = message.text !== '' && !message.pollId;

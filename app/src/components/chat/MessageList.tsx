@@ -1,4 +1,4 @@
-import { compareIds } from '@derkenar/contract';
+import { compareIds, type ConversationDetail } from '@derkenar/contract';
 import { FlashList, type FlashListRef } from '@shopify/flash-list';
 import ChevronsDown from 'lucide-react-native/icons/chevrons-down';
 import { useCallback, useEffect, useMemo, useRef, useState, type ReactElement } from 'react';
@@ -19,7 +19,6 @@ import {
   type MessageRowData,
 } from '../../services/chat/messageRows';
 import { IconButton } from '../ui/IconButton';
-import { useConversationContext } from './ConversationContext';
 import { MessageRow } from './MessageRow';
 import { PageStatus } from './PageStatus';
 import { TypingIndicator } from './TypingIndicator';
@@ -35,6 +34,7 @@ const KEYBOARD_DISMISS_MODE = Platform.OS === 'web' ? 'none' : 'on-drag';
 type Row = MessageRowData | { message: null; typingNames: string[] };
 
 interface MessageListProps extends ConversationState {
+  conversation: ConversationDetail;
   store: ConversationStore;
   messages: ChatMessage[];
   typingNames: string[];
@@ -62,6 +62,7 @@ function findTargetIndex(rows: MessageRowData[], target: ScrollTarget): number {
 
 /** One range of a conversation. Give it a new key when `position.rangeId` changes. */
 export function MessageList({
+  conversation,
   store,
   messages,
   typingNames,
@@ -74,17 +75,19 @@ export function MessageList({
 }: MessageListProps): ReactElement {
   const { t } = useTranslation();
   const { accountId } = useAccount();
-  const { conversation } = useConversationContext();
+  const { lastReadId, otherLastReadId } = conversation;
   const animated = !useReducedMotion();
   const listRef = useRef<FlashListRef<Row>>(null);
   const appliedPositionRef = useRef(position);
+  const lastMessage = messages.at(-1);
+  const lastSentAtRef = useRef(lastMessage?.pending ? lastMessage.sentAt : '');
   const [lastVisibleIndex, setLastVisibleIndex] = useState(-1);
   const [isFarFromEnd, setIsFarFromEnd] = useState(false);
   const [isAutoscrolling, setIsAutoscrolling] = useState(true);
 
   const messageRows = useMemo(
-    () => buildMessageRows(messages, { accountId, hasOlder, unread }),
-    [accountId, hasOlder, messages, unread],
+    () => buildMessageRows(messages, { accountId, hasOlder, otherLastReadId, unread }),
+    [accountId, hasOlder, messages, otherLastReadId, unread],
   );
   const rows = useMemo<Row[]>(
     () =>
@@ -100,7 +103,7 @@ export function MessageList({
   useMarkRead(conversation, isComplete ? seenMessages.at(-1)?.id : undefined);
   const unseenCount = messages.filter(
     ({ id, senderId, status }) =>
-      senderId !== accountId && status === 'visible' && compareIds(id, conversation.lastReadId) > 0,
+      senderId !== accountId && status === 'visible' && compareIds(id, lastReadId) > 0,
   ).length;
 
   useEffect(() => {
@@ -147,6 +150,13 @@ export function MessageList({
     setIsAutoscrolling(distance <= viewportHeight * AUTOSCROLL_THRESHOLD);
   }
 
+  // FlashList's own scrolling starts in a timer, which would show a sent message a frame late.
+  function showSentMessage(): void {
+    if (hasNewer || !lastMessage?.pending || lastMessage.sentAt <= lastSentAtRef.current) return;
+    lastSentAtRef.current = lastMessage.sentAt;
+    listRef.current?.getNativeScrollRef()?.scrollToEnd({ animated: false });
+  }
+
   return (
     <>
       <FlashList
@@ -160,6 +170,7 @@ export function MessageList({
         maintainVisibleContentPosition={scrollAnchoring}
         ListHeaderComponent={hasOlder ? pageStatus : null}
         ListFooterComponent={hasNewer ? pageStatus : null}
+        onCommitLayoutEffect={showSentMessage}
         onStartReached={() => void store.loadPage('older')}
         onStartReachedThreshold={0.5}
         onEndReached={() => void store.loadPage('newer')}

@@ -1,4 +1,3 @@
-import { compareIds } from '@derkenar/contract';
 import Check from 'lucide-react-native/icons/check';
 import CheckCheck from 'lucide-react-native/icons/check-check';
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
@@ -14,7 +13,6 @@ import type { ChatMessage } from '../../services/chat/messageRows';
 import { Icon } from '../ui/Icon';
 import { Pressable } from '../ui/Pressable';
 import { Text } from '../ui/Text';
-import { useConversationContext } from './ConversationContext';
 import { formatUserName } from './messageText';
 
 const DELIVERY_ICONS = { sending: Clock, failed: CircleAlert, sent: Check, read: CheckCheck };
@@ -22,22 +20,28 @@ const DELIVERY_ICONS = { sending: Clock, failed: CircleAlert, sent: Check, read:
 interface MessageMetaProps {
   message: ChatMessage;
   isOwn: boolean;
+  isRead: boolean;
   onPress?: () => void;
   onReply?: () => void;
 }
 
 /** A message's time and delivery state. It offers the menu and Reply to those who cannot long-press or swipe. */
-export function MessageMeta({ message, isOwn, onPress, onReply }: MessageMetaProps): ReactElement {
+export function MessageMeta({
+  message,
+  isOwn,
+  isRead,
+  onPress,
+  onReply,
+}: MessageMetaProps): ReactElement {
   const { t } = useTranslation();
   const { formatClockTime } = useFormatters();
-  const { otherLastReadId } = useConversationContext().conversation;
   const hasFailed = useHasSendFailed(message);
   const isReadable = hasContent(message);
   const isPinned = isReadable && message.isPinned;
 
   function getDelivery(): keyof typeof DELIVERY_ICONS {
     if (message.pending) return hasFailed ? 'failed' : 'sending';
-    return otherLastReadId && compareIds(message.id, otherLastReadId) <= 0 ? 'read' : 'sent';
+    return isRead ? 'read' : 'sent';
   }
 
   const delivery = isOwn && isReadable ? getDelivery() : null;

@@ -26,6 +26,15 @@ interface MessageRowProps extends MessageRowData {
   highlight: object | null;
 }
 
+interface MessageContentProps extends Pick<
+  MessageRowProps,
+  'message' | 'isRead' | 'isFirstInGroup' | 'highlight'
+> {
+  isOwn: boolean;
+  hasSender: boolean;
+  hasAvatar: boolean;
+}
+
 function RowHighlight({ highlight }: Pick<MessageRowProps, 'highlight'>): ReactElement {
   const styles = useStyles();
   const opacity = useSharedValue(1);
@@ -37,53 +46,75 @@ function RowHighlight({ highlight }: Pick<MessageRowProps, 'highlight'>): ReactE
   return <Animated.View style={[styles.highlight, animatedStyle]} />;
 }
 
-export const MessageRow = memo(function MessageRow({
+const MessageContent = memo(function MessageContent({
   message,
-  isFirstOfDay,
-  unreadCount,
+  isOwn,
+  isRead,
   isFirstInGroup,
-  isLastInGroup,
+  hasSender,
+  hasAvatar,
   highlight,
-}: MessageRowProps): ReactElement {
+}: MessageContentProps): ReactElement {
   const styles = useStyles();
-  const { conversation, getPermissions, openMenu, startEditor } = useConversationContext();
-  const isOwn = message.senderId === useAccount().accountId;
-  const hasSender = !isOwn && conversation.club !== null;
+  const { getPermissions, openMenu, startEditor } = useConversationContext();
   const { canReply, removal } = getPermissions(message);
   const hasMenu = canReply || removal !== null || message.status === 'visible';
   const onReply = canReply ? (): void => startEditor({ mode: 'reply', message }) : undefined;
   const onOpenMenu = hasMenu ? (): void => openMenu(message) : undefined;
   return (
-    <>
-      {isFirstOfDay && <DateSeparator timestamp={message.sentAt} />}
-      {unreadCount > 0 && <UnreadMarker count={unreadCount} />}
-      <View testID="message" style={[styles.message, isLastInGroup && styles.lastInGroup]}>
-        {highlight && <RowHighlight highlight={highlight} />}
-        <MessageGestures onReply={onReply} onOpenMenu={onOpenMenu}>
-          <View style={[styles.line, isOwn && styles.ownLine]}>
-            {hasSender && (
-              <View style={styles.avatar}>
-                {isLastInGroup && <UserAvatar user={message.sender} size={AVATAR_SIZE} />}
-              </View>
-            )}
-            <MessageBubble
-              message={message}
-              isOwn={isOwn}
-              isFirstInGroup={isFirstInGroup}
-              hasName={hasSender && isFirstInGroup}
-              onReply={onReply}
-              onOpenMenu={onOpenMenu}
-            />
-          </View>
-          {message.reactions.length > 0 && (
-            <View style={[styles.line, isOwn && styles.ownLine, hasSender && styles.indented]}>
-              <MessageReactions message={message} />
+    <View testID="message" style={styles.message}>
+      {highlight && <RowHighlight highlight={highlight} />}
+      <MessageGestures onReply={onReply} onOpenMenu={onOpenMenu}>
+        <View style={[styles.line, isOwn && styles.ownLine]}>
+          {hasSender && (
+            <View style={styles.avatar}>
+              {hasAvatar && <UserAvatar user={message.sender} size={AVATAR_SIZE} />}
             </View>
           )}
-        </MessageGestures>
-        {message.pending && <SendFailure message={message} />}
-      </View>
-    </>
+          <MessageBubble
+            message={message}
+            isOwn={isOwn}
+            isRead={isRead}
+            isFirstInGroup={isFirstInGroup}
+            hasName={hasSender && isFirstInGroup}
+            onReply={onReply}
+            onOpenMenu={onOpenMenu}
+          />
+        </View>
+        {message.reactions.length > 0 && (
+          <View style={[styles.line, isOwn && styles.ownLine, hasSender && styles.indented]}>
+            <MessageReactions message={message} />
+          </View>
+        )}
+      </MessageGestures>
+      {message.pending && <SendFailure message={message} />}
+    </View>
+  );
+});
+
+/** A message with its separators and spacing, which a neighbour can change without rendering it. */
+export const MessageRow = memo(function MessageRow({
+  isFirstOfDay,
+  unreadCount,
+  isLastInGroup,
+  ...contentProps
+}: MessageRowProps): ReactElement {
+  const styles = useStyles();
+  const { conversation } = useConversationContext();
+  const { senderId, sentAt } = contentProps.message;
+  const isOwn = senderId === useAccount().accountId;
+  const hasSender = !isOwn && conversation.club !== null;
+  return (
+    <View style={isLastInGroup && styles.lastInGroup}>
+      {isFirstOfDay && <DateSeparator timestamp={sentAt} />}
+      {unreadCount > 0 && <UnreadMarker count={unreadCount} />}
+      <MessageContent
+        {...contentProps}
+        isOwn={isOwn}
+        hasSender={hasSender}
+        hasAvatar={hasSender && isLastInGroup}
+      />
+    </View>
   );
 });
 

@@ -1,9 +1,9 @@
-import { useId, type ReactElement } from 'react';
+import { memo, useId, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Svg, { Defs, RadialGradient, Rect, Stop } from 'react-native-svg';
 
 /** Fills its parent with `color`, darkened towards the edges, as behind a book's cover. */
-export function HeroGradient({ color }: { color: string }): ReactElement {
+export const HeroGradient = memo(function HeroGradient({ color }: { color: string }): ReactElement {
   const gradientId = useId();
   return (
     <View aria-hidden style={[StyleSheet.absoluteFill, { backgroundColor: color }]}>
@@ -18,4 +18,4 @@ export function HeroGradient({ color }: { color: string }): ReactElement {
       </Svg>
     </View>
   );
-}
+});

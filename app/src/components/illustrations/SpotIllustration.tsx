@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { View } from 'react-native';
 import Svg, { Circle, G, Path, Rect } from 'react-native-svg';
 import { useTheme } from '../../context/ThemeContext';
@@ -184,7 +184,11 @@ const ARTWORK = {
 export type SpotIllustrationName = keyof typeof ARTWORK;
 
 /** A small decorative picture on a themed disc, for empty and error states. */
-export function SpotIllustration({ name }: { name: SpotIllustrationName }): ReactElement {
+export const SpotIllustration = memo(function SpotIllustration({
+  name,
+}: {
+  name: SpotIllustrationName;
+}): ReactElement {
   const theme = useTheme();
   return (
     <View aria-hidden>
@@ -194,4 +198,4 @@ export function SpotIllustration({ name }: { name: SpotIllustrationName }): Reac
       </Svg>
     </View>
   );
-}
+});

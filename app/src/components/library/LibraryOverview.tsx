@@ -2,7 +2,7 @@ import type { LibraryRow } from '@derkenar/contract';
 import { useScrollToTop } from '@react-navigation/native';
 import type { FlashListRef } from '@shopify/flash-list';
 import BookPlus from 'lucide-react-native/icons/book-plus';
-import { useRef, type ReactElement } from 'react';
+import { memo, useRef, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useLibraryRowsQuery } from '../../hooks/books/useBookQueries';
 import { usePushScreen } from '../../hooks/navigation/usePushScreen';
@@ -16,7 +16,11 @@ function renderRow({ item }: { item: LibraryRow }): ReactElement {
 }
 
 /** What the Library shows before a search. */
-export function LibraryOverview({ onSearch }: { onSearch: (text: string) => void }): ReactElement {
+export const LibraryOverview = memo(function LibraryOverview({
+  onSearch,
+}: {
+  onSearch: (text: string) => void;
+}): ReactElement {
   const { t } = useTranslation();
   const pushScreen = usePushScreen();
   const query = useLibraryRowsQuery();
@@ -46,4 +50,4 @@ export function LibraryOverview({ onSearch }: { onSearch: (text: string) => void
       }
     />
   );
-}
+});

@@ -1,5 +1,5 @@
 import type { LucideIcon } from 'lucide-react-native';
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { View } from 'react-native';
 import { useTheme } from '../../context/ThemeContext';
 import { foregroundTones, type ForegroundTone } from '../../theme/tones';
@@ -12,7 +12,7 @@ interface IconProps {
 }
 
 /** A decorative lucide icon in a theme tone. */
-export function Icon({
+export const Icon = memo(function Icon({
   icon: Glyph,
   size = 20,
   tone = 'default',
@@ -24,4 +24,4 @@ export function Icon({
       <Glyph size={size} color={color} fill={filled ? color : 'none'} />
     </View>
   );
-}
+});

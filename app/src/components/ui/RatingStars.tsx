@@ -1,5 +1,5 @@
 import { MAX_RATING } from '@derkenar/contract';
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useFormatters } from '../../hooks/ui/useFormatters';
@@ -13,7 +13,11 @@ interface RatingStarsProps {
 }
 
 /** A read-only rating: stars to the nearest half, and the value to one decimal. */
-export function RatingStars({ rating, size = 15, valueHidden }: RatingStarsProps): ReactElement {
+export const RatingStars = memo(function RatingStars({
+  rating,
+  size = 15,
+  valueHidden,
+}: RatingStarsProps): ReactElement {
   const { t } = useTranslation();
   const ratingText = useFormatters().formatRating(rating);
   return (
@@ -27,6 +31,6 @@ export function RatingStars({ rating, size = 15, valueHidden }: RatingStarsProps
       {!valueHidden && <Text variant="captionStrong">{ratingText}</Text>}
     </View>
   );
-}
+});
 
 const styles = StyleSheet.create({ row: { flexDirection: 'row', alignItems: 'center', gap: 6 } });

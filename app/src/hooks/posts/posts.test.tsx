@@ -19,6 +19,7 @@ import {
 } from '../../../testing/renderAccountHook';
 import { createScriptedApi, type ScriptedApi } from '../../../testing/scriptedApi';
 import { useAccount } from '../../context/AccountContext';
+import { postKeys } from '../../services/cache/postCache';
 import { useSubmitComment } from '../comments/useCommentMutations';
 import { useCommentsQuery } from '../comments/useCommentsQuery';
 import { useBlockMutation, useFollowMutation } from '../users/useRelationshipMutations';
@@ -77,6 +78,17 @@ test('a like renders only its own card, once', async () => {
   await setConnected(true);
   await waitFor(() => expect(api.getRequests(postRoutes.likePost)).toHaveLength(2));
   expect(recordRender.mock.calls).toEqual([['10'], ['9']]);
+});
+
+test('storing a queued write does not publish its updates again', async () => {
+  const { result } = await renderFeed(useAccount);
+  const { outbox, optimisticUpdates } = result.current;
+  const getUpdates = optimisticUpdates.createSelector(postKeys.feed('following'));
+  const snapshots = new Set();
+  optimisticUpdates.subscribe(() => snapshots.add(getUpdates()));
+  await setConnected(false);
+  await act(() => outbox.addEntry('setLike', { postId: '10', isLiked: true }));
+  expect(snapshots.size).toBe(1);
 });
 
 test.each(['refetch', 'fetchNextPage'] as const)(

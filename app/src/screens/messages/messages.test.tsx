@@ -97,6 +97,29 @@ test('reports nothing read until the app is active', async () => {
   );
 });
 
+test('a read position renders no row, and a receipt only the rows that it covers', async () => {
+  const user = createCurrentUser();
+  await openChannel({ club: null, name: null, otherUser: sender });
+  const receiveEvent = (name: string, payload: object) =>
+    act(async () => getFakeSocket().receive(name, payload));
+  // A row's element gets new props at each render.
+  const getFirstRowProps = () => screen.getAllByTestId('message')[0].props;
+  const initialProps = getFirstRowProps();
+
+  await receiveEvent('message:new', {
+    ...message,
+    id: '11',
+    sequence: 2,
+    sender: user,
+    senderId: user.id,
+  });
+  await screen.findByRole('button', { name: /Gönderildi/ });
+  for (const { id: userId } of [user, sender])
+    await receiveEvent('read', { channelId: '4', messageId: '11', userId });
+  await screen.findByRole('button', { name: /Okundu/ });
+  expect(getFirstRowProps() === initialProps).toBe(true);
+});
+
 test("lets an admin open a blocked member's message", async () => {
   await openChannel({ isAdmin: true }, { ...message, text: '', isBlocked: true });
   expect(screen.queryByText(message.text)).toBeNull();

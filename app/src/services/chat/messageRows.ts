@@ -1,4 +1,4 @@
-import { compareIds, type Message } from '@derkenar/contract';
+import { compareIds, type ConversationDetail, type Message } from '@derkenar/contract';
 import type { ConversationState } from './conversationStore';
 
 const MAX_GROUP_INTERVAL_MS = 5 * 60_000;
@@ -16,6 +16,14 @@ export interface MessageRowData {
   unreadCount: number;
   isFirstInGroup: boolean;
   isLastInGroup: boolean;
+  /** True for an own message that the other reader's receipt covers. */
+  isRead: boolean;
+}
+
+interface RowOptions
+  extends Pick<ConversationState, 'unread'>, Pick<ConversationDetail, 'otherLastReadId'> {
+  accountId: string;
+  hasOlder: boolean;
 }
 
 /** An own message keeps its key when the server acknowledges it. */
@@ -34,11 +42,7 @@ export function isSameDay(left: Date, right: Date): boolean {
 /** Places the date separators and the unread marker, and groups a sender's consecutive messages. */
 export function buildMessageRows(
   messages: ChatMessage[],
-  {
-    accountId,
-    hasOlder,
-    unread,
-  }: { accountId: string; hasOlder: boolean } & Pick<ConversationState, 'unread'>,
+  { accountId, hasOlder, otherLastReadId, unread }: RowOptions,
 ): MessageRowData[] {
   const firstUnread =
     unread &&
@@ -58,8 +62,12 @@ export function buildMessageRows(
       unreadCount > 0 ||
       previous?.message.senderId !== message.senderId ||
       sentAt.getTime() - previousSentAt.getTime() > MAX_GROUP_INTERVAL_MS;
+    const isRead =
+      message.senderId === accountId &&
+      !message.pending &&
+      compareIds(message.id, otherLastReadId ?? '0') <= 0;
     if (previous) previous.isLastInGroup = isFirstInGroup;
-    rows.push({ message, isFirstOfDay, unreadCount, isFirstInGroup, isLastInGroup: true });
+    rows.push({ message, isFirstOfDay, unreadCount, isFirstInGroup, isLastInGroup: true, isRead });
   }
   return rows;
 }

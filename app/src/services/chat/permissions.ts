@@ -9,6 +9,11 @@ import type { ChatMessage } from './messageRows';
 export type WriteRestriction =
   ConversationDetail['writeRestriction'] | 'suspended' | 'requestLimit';
 
+export type ConversationSettings = Omit<
+  ConversationDetail,
+  'lastReadId' | 'otherLastReadId' | 'sequence' | 'unreadCount'
+>;
+
 export interface MessagePermissions {
   canReply: boolean;
   canReact: boolean;
@@ -35,7 +40,7 @@ export function getWriteRestriction(
 /** Decides which controls to offer. The server enforces the same rules. */
 export function getMessagePermissions(
   message: ChatMessage,
-  { isAdmin, club, request }: ConversationDetail,
+  { isAdmin, club, request }: ConversationSettings,
   accountId: string,
   restriction: WriteRestriction,
 ): MessagePermissions {

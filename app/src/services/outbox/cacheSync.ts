@@ -23,12 +23,16 @@ export function publishOptimisticUpdates(
   optimisticUpdates: OptimisticUpdates,
   context: CacheContext,
 ): void {
-  // Reusing an unchanged entry's updates keeps the hooks that read them from rendering again.
-  const updatesByEntry = new WeakMap<OutboxEntry, CacheUpdate[]>();
+  // Storing and sending an entry replace it. Reusing its updates keeps hooks from rendering again.
+  const updatesByPayload = new WeakMap<object, { stateKey: string; updates: CacheUpdate[] }>();
 
   function getUpdates(entry: OutboxEntry): CacheUpdate[] {
-    const updates = updatesByEntry.get(entry) ?? listOptimisticUpdates(entry, context);
-    updatesByEntry.set(entry, updates);
+    const payload = entry.payload as object;
+    const stateKey = [entry.status, entry.idempotencyKey, ...entry.retiredKeys].join();
+    const cached = updatesByPayload.get(payload);
+    if (cached?.stateKey === stateKey) return cached.updates;
+    const updates = listOptimisticUpdates(entry, context);
+    updatesByPayload.set(payload, { stateKey, updates });
     return updates;
   }
 

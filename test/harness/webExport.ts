@@ -36,9 +36,16 @@ function hashInputs() {
   return digest.digest('hex').slice(0, 16);
 }
 
-async function exportApp(outputDirectory: string) {
+async function exportApp(outputDirectory: string, isMinified: boolean) {
   const child = spawnExpo(
-    ['export', '--platform', 'web', '--no-minify', '--output-dir', outputDirectory],
+    [
+      'export',
+      '--platform',
+      'web',
+      '--output-dir',
+      outputDirectory,
+      ...(isMinified ? [] : ['--no-minify']),
+    ],
     // Without PUBLIC_URL the app calls the origin of its page, so one export serves every worker.
     { PUBLIC_URL: '', DEV_TOOLS_URL: '' },
   );
@@ -52,14 +59,17 @@ async function exportApp(outputDirectory: string) {
   }
 }
 
-async function buildCachedExport() {
+async function buildCachedExport(isMinified: boolean) {
   const inputHash = hashInputs();
-  const exportDirectory = path.join(CACHE_DIRECTORY, inputHash);
+  const exportDirectory = path.join(
+    CACHE_DIRECTORY,
+    isMinified ? `${inputHash}-minified` : inputHash,
+  );
   if (existsSync(exportDirectory)) return exportDirectory;
 
   console.log('Exporting dev/app for the browser…');
   const stagingDirectory = await mkdtemp(path.join(CACHE_DIRECTORY, 'staging-'));
-  await exportApp(stagingDirectory);
+  await exportApp(stagingDirectory, isMinified);
   // A file that changed during the export makes it unfit for the cache entry of either hash.
   if (hashInputs() !== inputHash) return stagingDirectory;
   try {
@@ -82,9 +92,11 @@ async function pruneUnusedExports() {
 }
 
 /** Returns `WEB_EXPORT_DIRECTORY`, or the directory of a web export of the current source. */
-export async function prepareWebExport() {
+export async function prepareWebExport(isMinified = false) {
   await mkdir(CACHE_DIRECTORY, { recursive: true });
-  const directory = path.resolve(process.env.WEB_EXPORT_DIRECTORY || (await buildCachedExport()));
+  const directory = path.resolve(
+    process.env.WEB_EXPORT_DIRECTORY || (await buildCachedExport(isMinified)),
+  );
   if (!existsSync(path.join(directory, 'index.html'))) {
     throw new OperatorError(`WEB_EXPORT_DIRECTORY must hold index.html, received "${directory}"`);
   }

@@ -27,5 +27,5 @@ export function FollowRequestButtons({ user }: { user: ExistingUserSummary }): R
 }
 
 const styles = StyleSheet.create({
-  buttons: { flexDirection: 'row', flexWrap: 'wrap', flexShrink: 1, columnGap: 6 },
+  buttons: { flexDirection: 'row', flexWrap: 'wrap', flexShrink: 1, gap: 6 },
 });

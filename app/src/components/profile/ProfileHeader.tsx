@@ -63,7 +63,7 @@ export function ProfileHeader({ user, isOwn }: { user: User; isOwn: boolean }): 
         {user.displayName}
       </Text>
       <View style={styles.details}>
-        <Text variant="caption" tone="secondary">
+        <Text variant="caption" tone="secondary" style={styles.handle}>
           @{user.handle}
         </Text>
         <View style={styles.city}>
@@ -104,6 +104,7 @@ const useStyles = createStyles(({ colors, radii, spacing }) => ({
     columnGap: spacing.sm,
     rowGap: spacing.xs,
   },
+  handle: { maxWidth: '100%' },
   city: { flexDirection: 'row', alignItems: 'center', gap: 3 },
   bio: { marginTop: spacing.sm },
 }));

@@ -18,6 +18,8 @@ export function ImportInstructions(): ReactElement {
       <ListGroup title={t('shelfImport.instructions.title')}>
         {FORMATS.map(format => (
           <ListRow
+            accessible
+            tabIndex={0}
             key={format}
             label={t(`shelfImport.formats.${format}`)}
             description={t(`shelfImport.instructions.${format}`)}

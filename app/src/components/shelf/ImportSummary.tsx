@@ -37,6 +37,8 @@ export function ImportSummary({ preview, rowCount, children }: ImportSummaryProp
       >
         {TOTAL_NAMES.filter(name => preview[name] > 0).map(name => (
           <ListRow
+            accessible
+            tabIndex={0}
             key={name}
             label={t(`shelfImport.totals.${name}`)}
             trailing={<Text variant="bodyStrong">{formatNumber(preview[name])}</Text>}
@@ -53,6 +55,8 @@ export function ImportSummary({ preview, rowCount, children }: ImportSummaryProp
         >
           {preview.notableRows.map(({ rowNumber, title, remarks, rating, sourceRating }) => (
             <ListRow
+              accessible
+              tabIndex={0}
               key={rowNumber}
               label={title}
               value={t('shelfImport.rowNumber', { rowNumber })}

@@ -57,7 +57,12 @@ export function ListRow({
       {hasChevron ? <Icon icon={ChevronRight} size={18} tone="secondary" /> : trailing}
     </>
   );
-  if (!props.onPress) return <View style={[styles.row, style]}>{content}</View>;
+  if (!props.onPress)
+    return (
+      <View accessible={props.accessible} tabIndex={props.tabIndex} style={[styles.row, style]}>
+        {content}
+      </View>
+    );
   return (
     <Pressable style={[styles.row, style]} {...props}>
       {content}

@@ -15,7 +15,13 @@ interface SkeletonListProps {
 export function SkeletonList({ shape, rowCount = 4 }: SkeletonListProps): ReactElement {
   const { t } = useTranslation();
   return (
-    <View accessible role="progressbar" aria-label={t('common.loading')} style={styles.stack}>
+    <View
+      accessible
+      tabIndex={0}
+      role="progressbar"
+      aria-label={t('common.loading')}
+      style={styles.stack}
+    >
       {Array.from({ length: rowCount }, (_, index) => (
         <Card key={index} style={styles.stack}>
           <View style={styles.row}>

@@ -63,6 +63,7 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     justifyContent: 'flex-end',
     columnGap: 8,
+    rowGap: 4,
     paddingVertical: 10,
   },
   identity: { flex: 1, minWidth: 124, flexDirection: 'row', alignItems: 'center', gap: 12 },

@@ -4,6 +4,7 @@ import Share2 from 'lucide-react-native/icons/share-2';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { HiddenProfileNotice } from '../../components/account/StatusNotices';
 import { SceneIllustration } from '../../components/illustrations/SceneIllustration';
 import { DetailScreenFallback } from '../../components/layouts/DetailScreenFallback';
@@ -22,7 +23,9 @@ import { useCurrentUser } from '../../hooks/users/useCurrentUser';
 import { useUserQuery } from '../../hooks/users/useUserQueries';
 import type { RootStackScreenProps } from '../../navigation/types';
 
-const BANNER_HEIGHT = 192;
+const MIN_BANNER_HEIGHT = 192;
+/** The height below the status bar that keeps the avatar clear of the back button. */
+const BANNER_CLEARANCE = 152;
 const TAB_KINDS = ['review', 'text', 'quotation'] as const;
 
 export function ProfileScreen({
@@ -31,6 +34,7 @@ export function ProfileScreen({
 }: RootStackScreenProps<'Profile'>): ReactElement {
   const { t } = useTranslation();
   const { handle } = route.params;
+  const { top: topInset } = useSafeAreaInsets();
   const shareLink = useShareLink();
   const viewer = useCurrentUser();
   // The route keeps the old handle when the viewer changes theirs from this screen.
@@ -82,7 +86,7 @@ export function ProfileScreen({
         onBack={navigation.goBack}
         actions={isOwn ? [shareAction] : [shareAction, optionsAction]}
         hero={<SceneIllustration seed={user.id} />}
-        heroHeight={BANNER_HEIGHT}
+        heroHeight={Math.max(MIN_BANNER_HEIGHT, topInset + BANNER_CLEARANCE)}
         renderList={listProps => (
           <ProfilePostList
             {...listProps}

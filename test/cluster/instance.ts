@@ -13,7 +13,7 @@ export function startEntryPoint(
 ) {
   return startProcess(
     process.execPath,
-    ['--import', 'tsx', `server/src/${name}.ts`, ...cliArguments],
+    ['--import', './server/testing/registerTsx.js', `server/src/${name}.ts`, ...cliArguments],
     environment,
   );
 }

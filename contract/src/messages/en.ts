@@ -23,6 +23,7 @@ export const errorMessages: typeof turkishMessages.errorMessages = {
   invalid_input: 'Check what you entered.',
   invalid_code: 'The code is wrong or has expired.',
   invalid_photo: 'This file could not be opened as a photo. Choose a JPEG, PNG or WebP.',
+  photo_corrupted: 'This photo’s file is incomplete or damaged. Choose another photo.',
   photo_too_many_pixels: 'A photo can be at most 50 megapixels.',
   photo_unavailable: 'This photo can no longer be used. Add it again.',
   handle_taken: 'Handle taken.',
@@ -37,7 +38,13 @@ export const errorMessages: typeof turkishMessages.errorMessages = {
     'The file’s characters could not be read. Save it as “CSV UTF-8” and try again.',
   shelf_file_no_header: 'The file has no “Title” and “Author” columns.',
   shelf_file_malformed:
-    'The file seems damaged: its quotes or columns do not line up. Export it again and retry.',
+    'The file seems incomplete or damaged: its quotes or columns do not line up. Export it again and retry.',
+  shelf_file_empty: 'The file is empty. Download or export it again and retry.',
+  shelf_file_truncated: 'The end of the file is missing. Download or export it again and retry.',
+  shelf_file_corrupted:
+    'The file is damaged, or is not a CSV or Excel (.xlsx) file. Export it again and retry.',
+  shelf_file_workbook_too_large:
+    'This Excel file holds too much data. Save it as “CSV UTF-8” and try again.',
   shelf_file_too_large: 'The file can be at most 20 MB.',
   invalid_invite: 'This invite link is no longer valid.',
   membership_changed: 'This reader’s membership has changed. Refresh the list.',

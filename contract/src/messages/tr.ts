@@ -23,6 +23,7 @@ export const errorMessages: Record<ErrorCode, string> = {
   invalid_input: 'Girdiğin bilgileri kontrol et.',
   invalid_code: 'Kod yanlış ya da süresi dolmuş.',
   invalid_photo: 'Bu dosya fotoğraf olarak açılamadı. JPEG, PNG ya da WebP seç.',
+  photo_corrupted: 'Bu fotoğrafın dosyası eksik ya da bozuk. Başka bir fotoğraf seç.',
   photo_too_many_pixels: 'Fotoğraf en fazla 50 megapiksel olabilir.',
   photo_unavailable: 'Bu fotoğraf artık kullanılamıyor. Yeniden ekle.',
   handle_taken: 'Bu kullanıcı adı alınmış.',
@@ -38,7 +39,13 @@ export const errorMessages: Record<ErrorCode, string> = {
     'Dosyadaki harfler okunamadı. Dosyayı “CSV UTF-8” olarak kaydedip yeniden dene.',
   shelf_file_no_header: 'Dosyada “Kitap Adı” ve “Yazar” sütunları bulunamadı.',
   shelf_file_malformed:
-    'Dosya bozuk görünüyor: tırnak işaretleri ya da sütunlar tutmuyor. Yeniden dışa aktarıp dene.',
+    'Dosya eksik ya da bozuk görünüyor: tırnak işaretleri ya da sütunlar tutmuyor. Yeniden dışa aktarıp dene.',
+  shelf_file_empty: 'Dosya boş. Yeniden indirip ya da dışa aktarıp dene.',
+  shelf_file_truncated: 'Dosyanın sonu eksik. Yeniden indirip ya da dışa aktarıp dene.',
+  shelf_file_corrupted:
+    'Dosya bozuk ya da CSV veya Excel (.xlsx) dosyası değil. Yeniden dışa aktarıp dene.',
+  shelf_file_workbook_too_large:
+    'Bu Excel dosyasında çok fazla veri var. “CSV UTF-8” olarak kaydedip yeniden dene.',
   shelf_file_too_large: 'Dosya en fazla 20 MB olabilir.',
   invalid_invite: 'Bu davet bağlantısı artık geçerli değil.',
   membership_changed: 'Bu okurun üyelik durumu değişmiş. Listeyi yenile.',

@@ -1,5 +1,6 @@
 import { readBatches, type KeyedRecord } from './batches';
 import { selectReader } from './readers/selectReader';
+import { throwRootCause } from './readers/textFile';
 import type { ReaderOptions, Rejection } from './record';
 
 export type FileOptions = ReaderOptions & { databaseUrl: string };
@@ -10,5 +11,9 @@ export async function* readFileBatches(
   onRejection: (rejection: Rejection) => void,
 ): AsyncGenerator<KeyedRecord[]> {
   const reader = await selectReader(options);
-  yield* readBatches(reader.readRecords(options), onRejection);
+  try {
+    yield* readBatches(reader.readRecords(options), onRejection);
+  } catch (error) {
+    await throwRootCause(options.filePath, error);
+  }
 }

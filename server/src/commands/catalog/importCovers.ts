@@ -1,6 +1,6 @@
 import { readdir, readFile, stat } from 'node:fs/promises';
 import path from 'node:path';
-import { MAX_PHOTO_BYTES, MAX_PHOTO_PIXELS, parseIsbn } from '@derkenar/contract';
+import { MAX_PHOTO_BYTES, MAX_PHOTO_PIXELS, parseIsbn, type ErrorCode } from '@derkenar/contract';
 import { sql } from 'kysely';
 import type pg from 'pg';
 import type { PhotoStorage } from '../../adapters/photoStorage';
@@ -17,6 +17,12 @@ import { quoteValue } from './record';
 
 // The size of libuv's thread pool, on which images are encoded.
 const CONCURRENT_FILE_COUNT = 4;
+
+const REJECTION_REASONS: Partial<Record<ErrorCode, string>> = {
+  invalid_photo: 'not a JPEG, PNG or WebP image',
+  photo_corrupted: 'the image is truncated or corrupted',
+  photo_too_many_pixels: `the image has more than ${MAX_PHOTO_PIXELS} pixels`,
+};
 
 interface CoverOptions extends Omit<PipelineOptions, 'onBookSaved'> {
   coverDirectory: string;
@@ -40,9 +46,8 @@ async function readCover(filePath: string): Promise<EncodedPhoto> {
     return await encodePhoto(await readFile(filePath));
   } catch (error) {
     throw new InvalidRecordError(
-      error instanceof RequestError
-        ? `not a complete JPEG, PNG or WebP image of at most ${MAX_PHOTO_PIXELS} pixels`
-        : (error as Error).message,
+      (error instanceof RequestError && REJECTION_REASONS[error.messageCode]) ||
+        (error as Error).message,
     );
   }
 }

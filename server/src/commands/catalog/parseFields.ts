@@ -1,4 +1,5 @@
-import { MAX_PAGE_COUNT, normalizeText, parseIsbn } from '@derkenar/contract';
+import { MAX_PAGE_COUNT, normalizeText } from '@derkenar/contract';
+import { parseIsbnCell, SCIENTIFIC_NOTATION } from '../../domains/books/spreadsheetCells';
 import { parseNameList, TRANSLATOR_PREFIX } from './contributors';
 import { convertHtmlToParagraphs } from './displayForm';
 import {
@@ -21,7 +22,6 @@ const CLEAN_LINE = /^(?:[!-~À-ž](?: (?!$))?){0,300}$/;
 const SINGLE_NAME = /^[A-Za-zÀ-ž ]+$/;
 const EMPTY_MARKER =
   /^([-–—?]*|0|#?n\/a|na|nan|null|none|yok|bilinmiyor|\[?(t\.y|n\.d|y\.y)\.?\]?)$/i;
-const SCIENTIFIC_NOTATION = /^\d([.,]\d+)?e\+?\d+$/i;
 const PAGE_COUNT =
   /^(\d{1,3}(?:[., ']\d{3})+|\d+)(?:[.,]0{1,2})? ?(?:s|sf|syf|sayfa|p|pp|pages)?\.?$/i;
 
@@ -59,10 +59,7 @@ function checkLength(field: BookField, text: string | undefined, maxLength: numb
 
 function parseIsbnField(values: string[]): string | null {
   for (const value of values) {
-    // Number formats add decimals, separators or an exponent. All 13 digits must still be there.
-    const isbn13 =
-      parseIsbn(value) ??
-      parseIsbn(value.replace(/[.,]0{1,2}$|[.,](?=\d{3})|(?<=^\d[.,]\d{12})e\+?12$/gi, ''));
+    const isbn13 = parseIsbnCell(value);
     if (isbn13) return isbn13;
   }
   const [value] = values;

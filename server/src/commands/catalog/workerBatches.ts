@@ -6,6 +6,9 @@ import type { KeyedRecord } from './batches';
 import { readFileBatches, type FileOptions } from './fileBatches';
 import type { Rejection } from './record';
 
+// Absorbs a garbage collection pause of either thread.
+const QUEUED_BATCH_COUNT = 3;
+
 type WorkerMessage =
   // JSON.parse is faster than the structured clone of many small objects.
   | { type: 'batch'; json: string }
@@ -14,7 +17,7 @@ type WorkerMessage =
   | { type: 'failure'; message: string }
   | { type: 'end' };
 
-/** The worker's side: sends one batch for each message from `port`, and reads one batch ahead. */
+/** The worker's side: sends one batch for each message from `port`. */
 export async function sendFileBatches(port: MessagePort, options: FileOptions): Promise<void> {
   const sendMessage = (message: WorkerMessage): void => port.postMessage(message);
   const requests = on(port, 'message');
@@ -46,7 +49,7 @@ export async function* readBatchesInWorker(
   const workerData = JSON.stringify(options);
   const worker = new Worker(workerUrl, { workerData });
   try {
-    worker.postMessage(null);
+    for (let count = 0; count < QUEUED_BATCH_COUNT; count += 1) worker.postMessage(null);
     for await (const [message] of on(worker, 'message') as AsyncIterable<[WorkerMessage]>) {
       if (message.type === 'end') return;
       if (message.type === 'failure') throw new OperatorError(message.message);

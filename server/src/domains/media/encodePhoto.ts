@@ -1,3 +1,4 @@
+import { crc32 } from 'node:zlib';
 import { MAX_PHOTO_EDGE_PIXELS, MAX_PHOTO_PIXELS } from '@derkenar/contract';
 import sharp, { type ResizeOptions, type Sharp } from 'sharp';
 import { rgbaToThumbHash } from 'thumbhash';
@@ -24,18 +25,25 @@ function getResizeOptions(edgePixels: number): ResizeOptions {
   return { width: edgePixels, height: edgePixels, fit: 'inside', withoutEnlargement: true };
 }
 
-function throwInvalidPhoto(): never {
-  throw new RequestError('invalid_photo');
+function throwCorruptedPhoto(): never {
+  throw new RequestError('invalid_photo', { messageCode: 'photo_corrupted' });
+}
+
+/** sharp reads a PNG's dimensions without verifying the checksum of the chunk that holds them. */
+function hasCorruptedPngHeader(bytes: Buffer): boolean {
+  return bytes.length < 33 || crc32(bytes.subarray(12, 29)) !== bytes.readUInt32BE(29);
 }
 
 /** Returns upright, opaque sRGB pixels at the stored size. They carry no metadata. */
 async function decodePhoto(
   bytes: Buffer,
 ): Promise<{ image: Sharp; width: number; height: number }> {
-  if (!SIGNATURE_PATTERN.test(bytes.toString('hex', 0, 12))) throwInvalidPhoto();
+  if (!SIGNATURE_PATTERN.test(bytes.toString('hex', 0, 12)))
+    throw new RequestError('invalid_photo');
   const header = await sharp(bytes, { limitInputPixels: false })
     .metadata()
-    .catch(throwInvalidPhoto);
+    .catch(throwCorruptedPhoto);
+  if (header.format === 'png' && hasCorruptedPngHeader(bytes)) throwCorruptedPhoto();
   if (header.width * header.height > MAX_PHOTO_PIXELS)
     throw new RequestError('photo_too_many_pixels');
 
@@ -45,7 +53,7 @@ async function decodePhoto(
     .toColourspace('srgb')
     .raw()
     .toBuffer({ resolveWithObject: true })
-    .catch(throwInvalidPhoto);
+    .catch(throwCorruptedPhoto);
   const { width, height, channels } = info;
   return { image: sharp(data, { raw: { width, height, channels } }), width, height };
 }

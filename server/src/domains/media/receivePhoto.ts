@@ -1,12 +1,10 @@
-import { randomUUID } from 'node:crypto';
-import { open, unlink, writeFile, type FileHandle } from 'node:fs/promises';
-import { tmpdir } from 'node:os';
-import path from 'node:path';
+import { writeFile, type FileHandle } from 'node:fs/promises';
 import { MAX_PHOTO_BYTES } from '@derkenar/contract';
 import type { FastifyRequest } from 'fastify';
 import pLimit from 'p-limit';
 import { RequestError } from '../../core/errors';
 import { readUpload } from '../../core/http/upload';
+import { openTemporaryFile } from '../../core/temporaryFile';
 import { encodePhoto, type EncodedPhoto } from './encodePhoto';
 
 // Half of libuv's thread pool, which file reads and DNS lookups also use.
@@ -26,11 +24,8 @@ async function encodeFile(file: FileHandle): Promise<EncodedPhoto> {
  * only the photos that are being encoded take memory.
  */
 export async function receivePhoto(request: FastifyRequest): Promise<EncodedPhoto> {
-  const filePath = path.join(tmpdir(), `derkenar-upload-${randomUUID()}`);
-  const file = await open(filePath, 'wx+', 0o600);
+  const file = await openTemporaryFile();
   try {
-    // The system frees an unlinked file when its handle closes, also after a crash.
-    await unlink(filePath);
     await writeFile(file, readUpload(request, MAX_PHOTO_BYTES, 'photo_too_large'));
     if (limitEncoding.pendingCount >= MAX_QUEUED_PHOTO_COUNT)
       throw new RequestError('service_unavailable', { retryAfterSeconds: 10 });

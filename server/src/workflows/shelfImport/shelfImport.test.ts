@@ -6,7 +6,6 @@ import {
   shelfRoutes,
 } from '@derkenar/contract';
 import { parse } from 'csv-parse/sync';
-import { strToU8, zipSync } from 'fflate';
 import { expect, test } from 'vitest';
 import { createBooks } from '../../../testing/books';
 import {
@@ -22,6 +21,7 @@ import { createPost, followUser, listAllItems } from '../../../testing/content';
 import { createModerator, findCase } from '../../../testing/moderation';
 import { buildPhotoForm } from '../../../testing/photos';
 import { createTestServer } from '../../../testing/testServer';
+import { createWorkbook } from '../../../testing/workbooks';
 import { createDateParser } from '../../domains/shelves/imports/parseDates';
 import { processImportJob } from './jobs';
 
@@ -278,24 +278,10 @@ test('reads StoryGraph rereads, Turkish spreadsheets and workbooks', async () =>
     3,
   );
 
-  const buildRow = (cells, index) =>
-    `<row r="${index + 1}">${cells.map((text, column) => `<c r="${'AB'[column]}${index + 1}" t="inlineStr"><is><t>${text}</t></is></c>`).join('')}</row>`;
-  const workbook = zipSync({
-    'xl/workbook.xml': strToU8(
-      '<workbook xmlns:r="urn:r"><sheets><sheet name="A" sheetId="1" r:id="rId1"/></sheets></workbook>',
-    ),
-    'xl/_rels/workbook.xml.rels': strToU8(
-      '<Relationships><Relationship Id="rId1" Type="http://schemas.openxmlformats.org/officeDocument/2006/relationships/worksheet" Target="worksheets/sheet1.xml"/></Relationships>',
-    ),
-    'xl/worksheets/sheet1.xml': strToU8(
-      `<worksheet><sheetData>${[
-        ['Kitap', 'Yazar'],
-        ['Biz', 'Zamyatin'],
-      ]
-        .map(buildRow)
-        .join('')}</sheetData></worksheet>`,
-    ),
-  });
+  const workbook = createWorkbook([
+    ['Kitap', 'Yazar'],
+    ['Biz', 'Zamyatin'],
+  ]);
   expect(await previewShelfFile(server, reader, workbook)).toMatchObject({
     rowCount: 1,
     preview: { matchedCount: 1 },
@@ -320,11 +306,12 @@ test.each([
 });
 
 test.each([
+  ['shelf_file_empty', '\n'],
   ['shelf_file_no_header', 'a,b\n1,2'],
   ['shelf_file_encoding', Buffer.from('Title,Author\n\xfd,a', 'latin1')],
   ['shelf_file_malformed', 'Title,Author\n"a,b\nc,d'],
   ['shelf_file_malformed', 'Title,Author\n"a,b\n"c",d'],
-  ['shelf_file_malformed', 'PK\x03\x04'],
+  ['shelf_file_truncated', 'PK\x03\x04'],
   ['shelf_file_too_many_rows', `Title,Author\n${'a,b\n'.repeat(20_001)}`],
 ])('fails an import with %s', async (code, content) => {
   const reader = await server.createReader();

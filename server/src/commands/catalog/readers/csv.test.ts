@@ -101,7 +101,17 @@ describe('csvReader', () => {
     ]);
   });
 
-  it.each(['', 'name,price\nA,1'])('names --column when %j has no header', async content => {
-    await expect(readCatalogFile(content)).rejects.toThrow('--column');
+  it.each([
+    ['', 'is empty'],
+    ['name,price\nA,1', '--column'],
+  ])('stops at %j with "%s"', async (content, message) => {
+    await expect(readCatalogFile(content)).rejects.toThrow(message);
+  });
+
+  it('reads a failed lookup as empty, and rejects other formula errors', async () => {
+    expect(await readCatalogFile('Kitap;Yazar\nBiz;#YOK\nVeba;#BAŞV!')).toMatchObject({
+      books: [{ title: 'Biz', authors: [] }],
+      rejections: [{ location: 'line 3', reason: 'authors holds the formula error #BAŞV!' }],
+    });
   });
 });

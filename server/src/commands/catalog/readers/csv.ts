@@ -1,19 +1,16 @@
 import { finished } from 'node:stream/promises';
 import { CsvError, parse, type Options } from 'csv-parse';
 import { parse as parseSync } from 'csv-parse/sync';
+import { OperatorError } from '../../../core/errors';
+import { createTruncationDetector, type TruncationDetector } from '../../../core/fileDamage';
+import { MAX_HEADER_ROW } from '../../../domains/books/spreadsheetCells';
 import {
   MAX_RECORD_BYTES,
   type CatalogReader,
   type ReaderOptions,
   type SourceRecord,
 } from '../record';
-import {
-  createMissingHeaderError,
-  MAX_HEADER_ROW,
-  parseHeader,
-  parseRow,
-  type Header,
-} from './spreadsheet';
+import { createMissingHeaderError, parseHeader, parseRow, type Header } from './spreadsheet';
 import { readText, readTextFromLine } from './textFile';
 
 const DELIMITERS = [',', ';', '\t', '|'];
@@ -31,14 +28,19 @@ interface Layout {
   delimiter: string;
   header: Header;
   headerLine: number;
+  /** The last chunk of the file. */
+  lastText: string;
 }
 
 /** Decodes the whole file, so that invalid bytes stop the import before any change. */
 async function readLayout({ filePath, encoding, columns }: ReaderOptions): Promise<Layout> {
   let sample = '';
+  let lastText = '';
   for await (const text of readText({ filePath, encoding })) {
     if (sample.length < HEADER_SAMPLE_LENGTH) sample += text;
+    lastText = text || lastText;
   }
+  if (!sample.trim()) throw new OperatorError(`${filePath} is empty`);
   for (const [index, text] of sample.split('\n', MAX_HEADER_ROW).entries()) {
     for (const delimiter of DELIMITERS) {
       const [cells = []] = parseSync(text, {
@@ -47,7 +49,7 @@ async function readLayout({ filePath, encoding, columns }: ReaderOptions): Promi
         skip_records_with_error: true,
       });
       const header = parseHeader(cells, columns);
-      if (header) return { delimiter, header, headerLine: index + 1 };
+      if (header) return { delimiter, header, headerLine: index + 1, lastText };
     }
   }
   throw createMissingHeaderError(filePath);
@@ -57,7 +59,7 @@ async function readLayout({ filePath, encoding, columns }: ReaderOptions): Promi
 async function* readRows(
   texts: AsyncIterable<string>,
   delimiter: string,
-): AsyncGenerator<string[][]> {
+): AsyncGenerator<{ rows: string[][]; isLastChunk: boolean }> {
   const rows: string[][] = [];
   const parser = parse({ ...PARSER_OPTIONS, delimiter });
   // The option `on_record` would build an object of statistics for each row.
@@ -66,11 +68,11 @@ async function* readRows(
   for await (const text of texts) {
     await new Promise(resolve => parser.write(text, resolve));
     if (parser.errored) break;
-    yield rows.splice(0);
+    yield { rows: rows.splice(0), isLastChunk: false };
   }
   parser.end();
   await completion;
-  yield rows;
+  yield { rows, isLastChunk: !parser.errored };
   if (parser.errored) throw parser.errored;
 }
 
@@ -89,17 +91,30 @@ function hasEmbeddedRow(cells: string[], { delimiter, header }: Layout): boolean
 async function* readUntilMalformedRow(
   options: ReaderOptions,
   layout: Layout,
+  truncationDetector: TruncationDetector,
   firstLine: number,
 ): AsyncGenerator<SourceRecord, number | undefined> {
   let line = firstLine;
   try {
-    for await (const rows of readRows(readTextFromLine(options, firstLine), layout.delimiter)) {
+    for await (const { rows, isLastChunk } of readRows(
+      readTextFromLine(options, firstLine),
+      layout.delimiter,
+    )) {
       for (const cells of rows) {
         const lineCount = cells.some(cell => cell.includes('\n'))
           ? cells.join().split('\n').length
           : 1;
         if (lineCount > 1 && hasEmbeddedRow(cells, layout)) return line;
-        const record = parseRow(layout.header, cells, `line ${line}`);
+        truncationDetector.addRow(cells, layout.header.cells.length);
+        const isLastRow = isLastChunk && cells === rows.at(-1);
+        const location = `line ${line}`;
+        const record =
+          isLastRow && truncationDetector.isLastRowTruncated(layout.lastText)
+            ? {
+                location,
+                reason: 'the file is truncated: its last row lacks cells and a line break',
+              }
+            : parseRow(layout.header, cells, location);
         if (record) yield record;
         line += lineCount;
       }
@@ -116,11 +131,12 @@ export const csvReader: CatalogReader = {
   source: 'import',
   async *readRecords(options) {
     const layout = await readLayout(options);
+    const truncationDetector = createTruncationDetector();
     let line: number | undefined = layout.headerLine;
-    while ((line = yield* readUntilMalformedRow(options, layout, line + 1))) {
+    while ((line = yield* readUntilMalformedRow(options, layout, truncationDetector, line + 1))) {
       yield {
         location: `line ${line}`,
-        reason: 'row has an unclosed quote, or exceeds the limit of 1 MB',
+        reason: 'row has an unclosed quote, is truncated, or exceeds the limit of 1 MB',
       };
     }
   },

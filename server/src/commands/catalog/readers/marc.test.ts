@@ -1,6 +1,6 @@
 import { gzipSync } from 'node:zlib';
 import { describe, expect, it } from 'vitest';
-import { readCatalogFile } from '../../../../testing/catalogFiles';
+import { encodeMarcRecord, readCatalogFile } from '../../../../testing/catalogFiles';
 
 const FIELDS = [
   '001tr42',
@@ -24,28 +24,6 @@ const EXPECTED_BOOK = {
   blurb: null,
 };
 
-function padNumber(value: number, length: number) {
-  return String(value).padStart(length, '0');
-}
-
-/** `type` is leader/06-09, whose last character is "a" for UTF-8 and a space for MARC-8. */
-function encodeRecord(fields: string[], type = 'am a', encoding: BufferEncoding = 'utf8') {
-  let directory = '';
-  let data = '';
-  for (const field of fields) {
-    const content = `${field.slice(3).replaceAll('$', '\x1F')}\x1E`;
-    directory +=
-      field.slice(0, 3) +
-      padNumber(Buffer.byteLength(content, encoding), 4) +
-      padNumber(Buffer.byteLength(data, encoding), 5);
-    data += content;
-  }
-  const baseAddress = directory.length + 25;
-  const length = baseAddress + Buffer.byteLength(data, encoding) + 1;
-  const leader = `${padNumber(length, 5)}n${type}22${padNumber(baseAddress, 5)} a 4500`;
-  return Buffer.from(`${leader}${directory}\x1E${data}\x1D`, encoding);
-}
-
 function readRecords(records: Buffer[], options = {}) {
   return readCatalogFile(Buffer.concat(records), options, 'books.mrc');
 }
@@ -61,14 +39,14 @@ describe('MARC readers', () => {
     const xml = `<m:record xmlns:m="http://www.loc.gov/MARC21/slim"><m:leader>00000nam a22</m:leader>${dataFields.join('')}</m:record>`;
     const expectedResult = { books: [EXPECTED_BOOK], rejections: [] };
     expect(await readCatalogFile(xml, {}, 'books.xml')).toEqual(expectedResult);
-    expect(await readCatalogFile(gzipSync(encodeRecord(FIELDS)), {}, 'books.mrc.gz')).toEqual(
+    expect(await readCatalogFile(gzipSync(encodeMarcRecord(FIELDS)), {}, 'books.mrc.gz')).toEqual(
       expectedResult,
     );
   });
 
   it('take roles from relators, and omit unusable values', async () => {
     const { books } = await readRecords([
-      encodeRecord([
+      encodeMarcRecord([
         '020  $a1234567890',
         '24500$aDenemeler.$n2. cilt.',
         '260  $a[S.l. :$bs.n.],$c1325 [1909]',
@@ -94,10 +72,10 @@ describe('MARC readers', () => {
 
   it('convert MARC-8, and reject by identifier a record in another encoding', async () => {
     const { books, rejections } = await readRecords([
-      encodeRecord(['24510$a\xF0Cal\xB8ku\xF0su \xE7I\xE6gne &#x20000;'], 'am  ', 'latin1'),
-      encodeRecord(['001cp1254', '24510$aK\xFDr'], 'am  ', 'latin1'),
-      encodeRecord(['001utf8', '24510$aSuç'], 'am  '),
-      encodeRecord(['001latin1', '24510$aSuç'], 'am a', 'latin1'),
+      encodeMarcRecord(['24510$a\xF0Cal\xB8ku\xF0su \xE7I\xE6gne &#x20000;'], 'am  ', 'latin1'),
+      encodeMarcRecord(['001cp1254', '24510$aK\xFDr'], 'am  ', 'latin1'),
+      encodeMarcRecord(['001utf8', '24510$aSuç'], 'am  '),
+      encodeMarcRecord(['001latin1', '24510$aSuç'], 'am a', 'latin1'),
     ]);
     expect(books).toMatchObject([{ title: 'Çalıkuşu İğne 𠀀' }]);
     expect(rejections).toEqual(
@@ -109,7 +87,7 @@ describe('MARC readers', () => {
   });
 
   it('let encoding override the leader', async () => {
-    const records = [encodeRecord(['24510$aK\xFDr'], 'am  ', 'latin1')];
+    const records = [encodeMarcRecord(['24510$aK\xFDr'], 'am  ', 'latin1')];
     expect((await readRecords(records, { encoding: 'windows-1254' })).books).toMatchObject([
       { title: 'Kır' },
     ]);
@@ -118,10 +96,10 @@ describe('MARC readers', () => {
 
   it('reject a serial, a recording and a damaged record, and continue', async () => {
     const { books, rejections } = await readRecords([
-      encodeRecord(FIELDS, 'as a'),
-      encodeRecord(FIELDS, 'jm a'),
-      encodeRecord(FIELDS).subarray(40),
-      encodeRecord(FIELDS),
+      encodeMarcRecord(FIELDS, 'as a'),
+      encodeMarcRecord(FIELDS, 'jm a'),
+      encodeMarcRecord(FIELDS).subarray(40),
+      encodeMarcRecord(FIELDS),
     ]);
     expect(books).toEqual([EXPECTED_BOOK]);
     expect(rejections.map(({ reason }) => /not a book|directory/.exec(reason)?.[0])).toEqual([
@@ -132,7 +110,7 @@ describe('MARC readers', () => {
   });
 
   it('skip other countries with isTurkeyOnly', async () => {
-    const records = [encodeRecord(['24510$aEmma', '260  $aLondon']), encodeRecord(FIELDS)];
+    const records = [encodeMarcRecord(['24510$aEmma', '260  $aLondon']), encodeMarcRecord(FIELDS)];
     expect(await readRecords(records, { isTurkeyOnly: true })).toEqual({
       books: [EXPECTED_BOOK],
       rejections: [],
@@ -140,7 +118,7 @@ describe('MARC readers', () => {
   });
 
   it('stop at a truncated file', async () => {
-    const record = encodeRecord(FIELDS);
+    const record = encodeMarcRecord(FIELDS);
     await expect(readRecords([record, record.subarray(0, 90)])).rejects.toThrow(
       /truncated.*record 2/,
     );

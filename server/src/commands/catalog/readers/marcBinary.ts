@@ -6,6 +6,7 @@ import { isAscii, isUtf8 } from 'node:buffer';
 import { decodeXML } from 'entities';
 import convertMarc8 from 'marc8';
 import { OperatorError } from '../../../core/errors';
+import { drainIterable } from '../../../core/fileDamage';
 import {
   appendIdentifier,
   MAX_RECORD_BYTES,
@@ -15,7 +16,7 @@ import {
   type SourceRecord,
 } from '../record';
 import { mapMarcRecord, MAPPED_TAGS, type MarcRecord } from './marcRecord';
-import { drainIterable, readBytes, readText } from './textFile';
+import { readText, readTextBytes } from './textFile';
 
 const RECORD_TERMINATOR = '\x1D';
 const FIELD_TERMINATOR = '\x1E';
@@ -29,7 +30,7 @@ const INVALID_MARC8 = /[\x81-\x87\x8A-\x8C\x8F-\x9F]|[\xE0-\xFE]$/;
 async function* splitRecords(options: ReaderOptions): AsyncGenerator<string> {
   let remainder = '';
   let recordCount = 0;
-  for await (const chunk of readBytes(options)) {
+  for await (const chunk of readTextBytes(options)) {
     const records = (remainder + chunk.toString('latin1')).split(RECORD_TERMINATOR);
     remainder = (records.pop() ?? '').slice(0, MAX_RECORD_BYTES + 1);
     recordCount += records.length;
@@ -47,15 +48,20 @@ async function* splitRecords(options: ReaderOptions): AsyncGenerator<string> {
 function splitFields(record: string): [string, string][] | undefined {
   const baseAddress = Number(record.slice(12, 17));
   if (record[baseAddress - 1] !== FIELD_TERMINATOR) return undefined;
+  if (/[^\0-\x7F]/.test(record.slice(0, baseAddress))) return undefined;
   const fields: [string, string][] = [];
   const directory = record.slice(LEADER_LENGTH, baseAddress - 1);
+  let dataEnd = baseAddress;
   for (const [, tag = '', length, offset] of directory.matchAll(DIRECTORY_ENTRY)) {
     const start = baseAddress + Number(offset);
     const end = start + Number(length) - 1;
-    if (record[end] !== FIELD_TERMINATOR) return undefined;
+    if (record[start - 1] !== FIELD_TERMINATOR || record[end] !== FIELD_TERMINATOR)
+      return undefined;
+    dataEnd = Math.max(dataEnd, end + 1);
     fields.push([tag, record.slice(start, end)]);
   }
-  return fields;
+  // After a lost record terminator, the next record follows the last field.
+  return record.includes(FIELD_TERMINATOR, dataEnd) ? undefined : fields;
 }
 
 function decodeMarc8(bytes: Buffer): string {
@@ -79,7 +85,8 @@ function parseRecord(
   if (!fields) {
     return {
       location: position,
-      reason: 'the directory does not match the fields; the record is truncated or was re-encoded',
+      reason:
+        'the directory does not match the fields; the record is truncated, corrupted or was re-encoded',
     };
   }
   const record: MarcRecord = {
@@ -87,11 +94,17 @@ function parseRecord(
     controlFields: new Map(fields.filter(([tag]) => tag.startsWith('00'))),
     dataFields: [],
   };
+  const location = appendIdentifier(position, record.controlFields.get('001'));
   const encoding = options.encoding ?? (record.leader[9] === 'a' ? 'utf-8' : undefined);
   const decoder = encoding ? new TextDecoder(encoding, { fatal: true }) : { decode: decodeMarc8 };
   for (const [tag, content] of fields) {
     if (!MAPPED_TAGS.some(mappedTag => mappedTag === tag)) continue;
     const [indicators = '', ...subfields] = content.split(SUBFIELD_DELIMITER);
+    if (indicators.length > 2 || subfields.some(subfield => subfield.charCodeAt(0) > 0x7f))
+      return {
+        location,
+        reason: `field ${tag} is corrupted: a subfield delimiter or code is missing`,
+      };
     try {
       record.dataFields.push({
         tag,
@@ -103,8 +116,8 @@ function parseRecord(
       });
     } catch {
       return {
-        location: appendIdentifier(position, record.controlFields.get('001')),
-        reason: `field ${tag} holds bytes that are invalid in ${encoding ?? 'MARC-8'}; if the leader is wrong, name the encoding with --encoding`,
+        location,
+        reason: `field ${tag} holds bytes that are invalid in ${encoding ?? 'MARC-8'}; the record is corrupted, or its leader is wrong and --encoding must name the encoding`,
       };
     }
   }

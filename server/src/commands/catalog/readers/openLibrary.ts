@@ -2,6 +2,7 @@ import {
   MAX_RECORD_BYTES,
   type CatalogReader,
   type ReaderOptions,
+  type Rejection,
   type SourceRecord,
 } from '../record';
 import { openAuthorIndex, type AuthorIndex } from './openLibraryAuthors';
@@ -21,6 +22,19 @@ async function* readLineGroups(options: ReaderOptions): AsyncGenerator<string[]>
     yield lines;
   }
   yield text.split('\n');
+}
+
+async function* indexSupportingRows(
+  options: ReaderOptions,
+  authorIndex: AuthorIndex,
+): AsyncGenerator<Rejection> {
+  let lineCount = 0;
+  for await (const lines of readLineGroups(options)) {
+    const rows = lines.map((line, index) => parseSupportingRow(line, lineCount + index + 1));
+    lineCount += lines.length;
+    await authorIndex.addEntries(rows.filter(row => Array.isArray(row)));
+    for (const row of rows) if (row && 'reason' in row) yield row;
+  }
 }
 
 async function* readEditions(
@@ -70,11 +84,7 @@ export const openLibraryReader: CatalogReader<ReaderOptions & { databaseUrl: str
   async *readRecords(options) {
     const authorIndex = await openAuthorIndex(options.databaseUrl);
     try {
-      for await (const lines of readLineGroups(getPassOptions(options, 0))) {
-        await authorIndex.addEntries(
-          lines.map(parseSupportingRow).filter(row => row !== undefined),
-        );
-      }
+      yield* indexSupportingRows(getPassOptions(options, 0), authorIndex);
       await authorIndex.buildIndex();
       yield* readEditions(getPassOptions(options, 1), authorIndex);
     } finally {

@@ -21,7 +21,8 @@ import {
 import type { AuthorEntry } from './openLibraryAuthors';
 
 const COLUMN_COUNT = 5;
-// These rows describe no edition, so they are not records of the import.
+const MALFORMED_JSON_REASON = 'the JSON document is truncated or malformed';
+// These rows describe no edition, so only a damaged one counts as a record of the import.
 const SUPPORTING_ROW = /^\/type\/(author|work|redirect|delete)\t/;
 const TRANSLATOR_TERM = /[ ,(]+(tr|trl|trans|translator|çev|çeviren|çevirmen)[.)]*$/iu;
 
@@ -85,13 +86,19 @@ function listIsbns(edition: Edition): string[] {
   return listValidIsbns([...edition.isbn_13, ...edition.isbn_10]);
 }
 
-/** Returns the key and entry of an author, work or redirect row. */
-export function parseSupportingRow(line: string): [string, AuthorEntry] | undefined {
+/** Returns the key and entry of an author, work or redirect row, or a rejection if it is damaged. */
+export function parseSupportingRow(
+  line: string,
+  lineNumber: number,
+): [string, AuthorEntry] | Rejection | undefined {
   const type = SUPPORTING_ROW.exec(line)?.[1];
   if (!type || type === 'delete') return undefined;
   const [, key = '', , , json] = line.split('\t');
   const { data } = supportingSchema.safeParse(parseJson(json));
-  if (!data) return undefined;
+  if (!data) {
+    const reason = line.length > MAX_RECORD_BYTES ? OVERSIZED_RECORD_REASON : MALFORMED_JSON_REASON;
+    return { location: appendIdentifier(`line ${lineNumber}`, key), reason };
+  }
   if (type === 'author') return [key, data.name];
   return [key, type === 'work' ? data.authors.map(({ author }) => author) : [data.location]];
 }
@@ -119,7 +126,7 @@ export function parseEditionRow(
       ? undefined
       : { location, reason: `not a book: the type is ${quoteValue(type)}` };
   const { data: edition } = editionSchema.safeParse(parseJson(json));
-  if (!edition) return { location, reason: 'the JSON document is truncated or malformed' };
+  if (!edition) return { location, reason: MALFORMED_JSON_REASON };
   const { publish_country: countryCode, publish_places: places, physical_format: format } = edition;
   if (isTurkeyOnly && !isPublishedInTurkey({ isbns: listIsbns(edition), countryCode, places }))
     return undefined;

@@ -6,6 +6,7 @@ import { marcBinaryReader } from './marcBinary';
 import { marcXmlReader } from './marcXml';
 import { onixReader } from './onix';
 import { openLibraryReader } from './openLibrary';
+import { throwRootCause } from './textFile';
 import { xlsxReader } from './xlsx';
 import { readRootName } from './xml';
 
@@ -21,7 +22,7 @@ const READERS: Reader[] = [
   onixReader,
 ];
 
-export async function selectReader(options: ReaderOptions): Promise<Reader> {
+async function findReader(options: ReaderOptions): Promise<Reader> {
   const extension = path.extname(options.filePath.replace(/\.gz$/i, '')).toLowerCase();
   const candidates = READERS.filter(({ extensions }) => extensions.includes(extension));
   if (candidates.length === 0) {
@@ -39,4 +40,8 @@ export async function selectReader(options: ReaderOptions): Promise<Reader> {
   throw new OperatorError(
     `The root element of ${options.filePath} must be ONIXMessage, or MARCXML's collection or record, received "${await readRootName(options)}"`,
   );
+}
+
+export function selectReader(options: ReaderOptions): Promise<Reader> {
+  return findReader(options).catch((error: unknown) => throwRootCause(options.filePath, error));
 }

@@ -1,6 +1,12 @@
 // Turns rows of cells into records, whichever file format held the rows.
-import { normalizeSearchText } from '@derkenar/contract';
 import { OperatorError } from '../../../core/errors';
+import {
+  BOOK_HEADER_PATTERNS,
+  FORMULA_ERROR,
+  MAX_HEADER_ROW,
+  MISSING_VALUE_ERROR,
+  toCompactText,
+} from '../../../domains/books/spreadsheetCells';
 import {
   BOOK_FIELDS,
   MAX_RECORD_BYTES,
@@ -11,32 +17,10 @@ import {
   type SourceRecord,
 } from '../record';
 
-export const MAX_HEADER_ROW = 100;
-
-// Matched against a header without case, diacritics, spaces and punctuation.
-const HEADER_PATTERNS: Record<BookField, RegExp> = {
-  isbn13: /^((isbn|ean)(1[03])?|barkodu?|barcode){1,2}(no|numarasi|number|uid)?$/,
-  title:
-    /^((kitap|kitabin|eser|eserin|urun|yayin)(adi|ismi|basligi)|kitap|eser|baslik|(book)?title|book(name)?)$/,
-  subtitle: /^(altbaslik|altbasligi|subtitle)$/,
-  authors: /^(yazar(lar)?i?(adi|adisoyadi|ismi)?|(author|writer)s?(names?)?)\d?$/,
-  translators:
-    /^((cevirmen|ceviren)(ler)?i?(adi)?|ceviri|cev|mutercim|tercume|translators?(names?)?|translatedby)\d?$/,
-  publisher: /^((yayinevi|yayinci|yayimci|yayinlayan)(adi)?|publisher(name)?|publishinghouse)$/,
-  year: /^((basim|baski|yayin|yayim|cikis)(yili|tarihi)|yili?|(publication|publish|published|pub|release)(year|date)|year(published|ofpublication)?|(date)?published)$/,
-  pageCount: /^(sayfa(sayisi|adedi)?|page(s|count)|(numberof|num|noof)pages)$/,
-  blurb:
-    /^(arkakapak(yazisi|metni)?|tanitim(yazisi|metni)?|aciklama|ozet|blurb|description|summary|backcover)$/,
-};
-
 export interface Header {
   cells: string[];
   /** The field of each column. */
   fields: (BookField | undefined)[];
-}
-
-function normalizeHeader(cell: string): string {
-  return normalizeSearchText(cell).replaceAll(' ', '');
 }
 
 /** Returns the header that `cells` form if they name a title column and one other field. */
@@ -45,14 +29,15 @@ export function parseHeader(
   columns: ReaderOptions['columns'] = {},
 ): Header | undefined {
   const mappedFields = new Map(
-    Object.entries(columns).map(([name, field]) => [normalizeHeader(name), field]),
+    Object.entries(columns).map(([name, field]) => [toCompactText(name), field]),
   );
   const unmappedFields = BOOK_FIELDS.filter(field => !Object.values(columns).includes(field));
   const fields = cells
-    .map(normalizeHeader)
+    .map(toCompactText)
     .map(
       name =>
-        mappedFields.get(name) ?? unmappedFields.find(field => HEADER_PATTERNS[field].test(name)),
+        mappedFields.get(name) ??
+        unmappedFields.find(field => BOOK_HEADER_PATTERNS[field].test(name)),
     );
   const hasRequiredFields = (['title', ...mappedFields.values()] as const).every(field =>
     fields.includes(field),
@@ -64,7 +49,7 @@ export function parseHeader(
 
 export function createMissingHeaderError(filePath: string): OperatorError {
   return new OperatorError(
-    `${filePath} has no header row in its first ${MAX_HEADER_ROW} lines. A header needs a title column (Title, Kitap Adı), ` +
+    `${filePath} has no header row in its first ${MAX_HEADER_ROW} lines, or is truncated before it. A header needs a title column (Title, Kitap Adı), ` +
       'one more known column, and each column of --column. Map other names with --column "HEADER=title", or check --encoding',
   );
 }
@@ -97,9 +82,13 @@ export function parseRow(
     };
   }
   const fields: RawFields = {};
-  header.fields.forEach((field, index) => {
+  for (let index = 0; index < cellCount; index += 1) {
+    const field = header.fields[index];
     const cell = cells[index];
-    if (field && cell) (fields[field] ??= []).push(cell);
-  });
+    if (!field || !cell || (cell[0] === '#' && MISSING_VALUE_ERROR.test(cell))) continue;
+    if (cell[0] === '#' && FORMULA_ERROR.test(cell))
+      return { location, reason: `${field} holds the formula error ${cell}` };
+    fields[field] = fields[field]?.concat(cell) ?? [cell];
+  }
   return { location, fields };
 }

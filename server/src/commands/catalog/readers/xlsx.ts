@@ -1,62 +1,75 @@
-import readWorkbook from 'read-excel-file/node';
+import { mkdtemp, rm, writeFile } from 'node:fs/promises';
+import { tmpdir } from 'node:os';
+import path from 'node:path';
 import { OperatorError } from '../../../core/errors';
-import { quoteValue, type CatalogReader } from '../record';
+import { drainIterable } from '../../../core/fileDamage';
+import { WorkbookError } from '../../../core/xlsx/archive';
+import { readWorkbookRows } from '../../../core/xlsx/readWorkbookRows';
+import { MAX_HEADER_ROW } from '../../../domains/books/spreadsheetCells';
 import {
-  createMissingHeaderError,
-  MAX_HEADER_ROW,
-  parseHeader,
-  parseRow,
-  type Header,
-} from './spreadsheet';
-import { readBytes } from './textFile';
-import { assertByteCount, assertWorkbookSize } from './xlsxLimits';
+  OVERSIZED_RECORD_REASON,
+  quoteValue,
+  type CatalogReader,
+  type ReaderOptions,
+  type SourceRecord,
+} from '../record';
+import { createMissingHeaderError, parseHeader, parseRow, type Header } from './spreadsheet';
+import { createReadError, isGzipPath, readBytes } from './textFile';
 
-async function readSheets(filePath: string): Promise<{ sheet: string; data: unknown[][] }[]> {
-  const chunks: Buffer[] = [];
-  let byteCount = 0;
-  for await (const chunk of readBytes({ filePath })) {
-    byteCount += chunk.length;
-    assertByteCount(filePath, byteCount);
-    chunks.push(chunk);
+const FAULT_DESCRIPTIONS: Record<WorkbookError['fault'], string> = {
+  truncated: 'is truncated, protected by a password or not an xlsx workbook',
+  corrupted: 'is corrupted or not an xlsx workbook',
+  too_large: 'exceeds a limit for xlsx workbooks; save it as CSV',
+};
+
+async function* readWorkbook(
+  workbookPath: string,
+  { filePath, columns, onProgress }: ReaderOptions,
+): AsyncGenerator<SourceRecord> {
+  await drainIterable(readWorkbookRows(workbookPath));
+  const headers: (Header | undefined)[] = [];
+  for await (const { sheetIndex, sheetName, rowNumber, cells } of readWorkbookRows(workbookPath, {
+    onProgress,
+  })) {
+    const header = headers[sheetIndex];
+    if (header) {
+      const location = `sheet ${quoteValue(sheetName)}, row ${rowNumber}`;
+      const record = cells
+        ? parseRow(header, cells, location)
+        : { location, reason: OVERSIZED_RECORD_REASON };
+      if (record) yield record;
+    } else if (cells && rowNumber <= MAX_HEADER_ROW) {
+      headers[sheetIndex] = parseHeader(cells, columns);
+    }
   }
-  const archive = Buffer.concat(chunks);
-  try {
-    assertWorkbookSize(filePath, archive);
-    return await readWorkbook(archive);
-  } catch (cause) {
-    if (cause instanceof OperatorError) throw cause;
-    throw new OperatorError(
-      `${filePath} is truncated, protected by a password or not an xlsx workbook: ${(cause as Error).message}`,
-      { cause },
-    );
-  }
+  if (!headers.some(Boolean)) throw createMissingHeaderError(filePath);
 }
 
-function formatCell(cell: unknown): string {
-  // toJSON gives null for a date outside the range of Date.
-  return String((cell instanceof Date ? cell.toJSON()?.slice(0, 10) : cell) ?? '');
+/** A ZIP archive needs random access, so a gzipped one is decompressed to a temporary file. */
+async function* readGzippedWorkbook(options: ReaderOptions): AsyncGenerator<SourceRecord> {
+  const directory = await mkdtemp(path.join(tmpdir(), 'derkenar-workbook-'));
+  try {
+    const workbookPath = path.join(directory, 'workbook.xlsx');
+    await writeFile(workbookPath, readBytes({ filePath: options.filePath }));
+    yield* readWorkbook(workbookPath, options);
+  } finally {
+    await rm(directory, { recursive: true });
+  }
 }
 
 /** Reads every sheet that has a header row. */
 export const xlsxReader: CatalogReader = {
   extensions: ['.xlsx'],
   source: 'import',
-  async *readRecords({ filePath, columns, onProgress }) {
-    let hasHeader = false;
-    for (const { sheet, data } of await readSheets(filePath)) {
-      let header: Header | undefined;
-      for (const [index, row] of data.entries()) {
-        const cells = row.map(formatCell);
-        if (header) {
-          const record = parseRow(header, cells, `sheet ${quoteValue(sheet)}, row ${index + 1}`);
-          if (record) yield record;
-        } else if (index < MAX_HEADER_ROW) {
-          header = parseHeader(cells, columns);
-        }
-        if (index % 1000 === 0) onProgress?.(index, data.length);
-      }
-      hasHeader ||= header !== undefined;
+  async *readRecords(options) {
+    const { filePath } = options;
+    try {
+      yield* isGzipPath(filePath) ? readGzippedWorkbook(options) : readWorkbook(filePath, options);
+    } catch (cause) {
+      if (!(cause instanceof WorkbookError)) throw createReadError(cause, filePath);
+      throw new OperatorError(`${filePath} ${FAULT_DESCRIPTIONS[cause.fault]}: ${cause.message}`, {
+        cause,
+      });
     }
-    if (!hasHeader) throw createMissingHeaderError(filePath);
   },
 };

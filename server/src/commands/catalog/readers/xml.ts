@@ -59,7 +59,9 @@ function createParser(filePath: string): SaxesParser {
   const parser = new SaxesParser();
   parser.ENTITIES = HTML_ENTITIES;
   parser.on('error', ({ message }) => {
-    const cause = /unclosed tag|unexpected end/.test(message) ? 'truncated' : 'not well-formed XML';
+    const cause = /unclosed tag|unexpected end/.test(message)
+      ? 'truncated'
+      : 'corrupted or not well-formed XML';
     throw new OperatorError(`${filePath} is ${cause}, at line ${message}`);
   });
   return parser;

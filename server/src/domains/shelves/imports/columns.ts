@@ -1,20 +1,16 @@
-import { normalizeSearchText, type ShelfImportPreview } from '@derkenar/contract';
+import type { ShelfImportPreview } from '@derkenar/contract';
+import { BOOK_HEADER_PATTERNS, toCompactText } from '../../books/spreadsheetCells';
 
-const MAX_HEADER_LENGTH = 60;
+const { blurb: _blurb, ...bookPatterns } = BOOK_HEADER_PATTERNS;
 
-// Matched against a header without case, diacritics, spaces and punctuation.
+// The first pattern that matches `toCompactText(cell)` names a column.
 const HEADER_PATTERNS = {
-  title: /^((book)?title|book(name)?|baslik|(kitap|kitabin|eser|eserin)(adi|ismi)?)$/,
-  authors: /^(authors?(name)?|writer|yazar(lar)?i?(adi(soyadi)?)?)$/,
-  additionalAuthors: /^additionalauthors$/,
-  subtitle: /^(subtitle|altbaslik)$/,
-  translators: /^(translators?|cevirmen(ler)?|ceviren)$/,
-  isbn13: /^(isbn13|ean|barkod|barcode)$/,
   isbn: /^isbn(10|no)?$/,
   isbnOrUid: /^isbnuid$/,
-  publisher: /^(publisher|yayinevi|yayinci)$/,
-  year: /^(yearpublished|publicationyear|(basim|baski|yayin|yayim)yili)$/,
-  pageCount: /^((numberof)?pages|pagecount|sayfa(sayisi)?)$/,
+  // Not imported: in a reader's list it can be the year of reading.
+  ambiguousYear: /^(yili?|year)$/,
+  ...bookPatterns,
+  additionalAuthors: /^additionalauthors$/,
   shelf: /^((exclusive)?shelf|(read|reading)?status|raf|durum|okumadurumu)$/,
   rating: /^((my|star)?rating|stars|puan(im|i)?|yildiz)$/,
   dateRead:
@@ -44,10 +40,6 @@ export interface Header {
   format: FileFormat;
   /** By column index. */
   names: (ColumnName | undefined)[];
-}
-
-export function toCompactText(text: string): string {
-  return normalizeSearchText(text.slice(0, MAX_HEADER_LENGTH)).replaceAll(' ', '');
 }
 
 /** Returns the header that `cells` form if they name a title and an author column. */

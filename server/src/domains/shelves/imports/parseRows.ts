@@ -1,7 +1,6 @@
 import {
   MAX_PAGE_COUNT,
   MAX_RATING,
-  parseIsbn,
   RATING_STEP,
   TEXT_LIMITS,
   type BookFields,
@@ -10,6 +9,12 @@ import {
 } from '@derkenar/contract';
 import { compile } from 'html-to-text';
 import { truncateText } from '../../../core/prefixSearch';
+import {
+  FORMULA_ERROR,
+  MISSING_VALUE_ERROR,
+  parseIsbnCell,
+  SCIENTIFIC_NOTATION,
+} from '../../books/spreadsheetCells';
 import type { FileFormat } from './columns';
 import type { DateParser } from './parseDates';
 import { cleanText, type TableRow } from './readTable';
@@ -59,6 +64,7 @@ export interface ParsedRow {
 }
 
 function parseLine(text = '', kind: 'bookTitle' | 'catalogName' = 'catalogName'): string {
+  if (MISSING_VALUE_ERROR.test(text) || FORMULA_ERROR.test(text)) return '';
   return truncateText(
     text.replace(/[\u202A-\u202E\u2066-\u2069]/g, '').replace(/\s+/g, ' '),
     TEXT_LIMITS[kind],
@@ -89,12 +95,7 @@ function parseBook(cells: TableRow['cells'], format: FileFormat): BookFields {
   // Goodreads lists translators and editors among the additional authors.
   const authors = [cells.authors, format === 'derkenar' ? cells.additionalAuthors : ''].join(';');
   const isbns = [cells.isbn13, cells.isbn, cells.isbnOrUid].map((text = '') =>
-    parseIsbn(
-      text
-        .slice(0, 40)
-        .normalize('NFKC')
-        .replace(/^'|[.,]0{1,2}$|[.,](?=\d{3})/g, ''),
-    ),
+    parseIsbnCell(text.slice(0, 40).normalize('NFKC')),
   );
   return {
     isbn13: isbns.find(Boolean) ?? null,
@@ -163,12 +164,14 @@ export function parseRow(
   const isAbandoned = named.shelf === 'not_finished' && format !== 'derkenar';
   const readings = parseReadings(cells, parseDate, isAbandoned ? 'not_finished' : 'finished');
   const addedOn = parseDate(cells.dateAdded);
+  // StoryGraph's column also holds other identifiers, which need no remark.
+  const hasIsbnCell = cells.isbn13 ?? cells.isbn ?? SCIENTIFIC_NOTATION.test(cells.isbnOrUid ?? '');
   const remarkConditions: [ShelfImportRemark, unknown][] = [
     ['moved_to_read', isMovedToRead],
     ['rating_rounded', isRated && rating !== sourceRating],
     ['invalid_rating', !isRated && sourceRating !== 0],
     ['invalid_date', cells.dateRead && !parseDate(cells.dateRead)],
-    ['invalid_isbn', (cells.isbn13 ?? cells.isbn) && !book.isbn13],
+    ['invalid_isbn', hasIsbnCell && !book.isbn13],
     ['missing_title', !book.title],
   ];
   return {

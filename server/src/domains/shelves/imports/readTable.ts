@@ -3,13 +3,14 @@ import { setImmediate } from 'node:timers/promises';
 import { MAX_SHELF_FILE_ROWS, normalizeText } from '@derkenar/contract';
 import { CsvError, parse, type Options } from 'csv-parse';
 import { parse as parseSync } from 'csv-parse/sync';
+import { createTruncationDetector, hasZeroBlock } from '../../../core/fileDamage';
+import { MAX_HEADER_ROW } from '../../books/spreadsheetCells';
 import { unescapeFormula } from '../formulaEscape';
 import { parseHeader, type ColumnName, type FileFormat, type Header } from './columns';
 import { ShelfFileError } from './fileError';
 import { isWorkbook, readWorkbook } from './readWorkbook';
 
 const HEADER_SAMPLE_LENGTH = 20_000;
-const MAX_HEADER_ROW = 100;
 // A spreadsheet can save all of its rows, the empty ones too.
 const MAX_SHEET_ROW = 2 ** 20;
 // Other requests run between chunks.
@@ -34,11 +35,18 @@ export interface Table {
 }
 
 function decodeFile(file: Buffer, encoding: string): string {
+  if (hasZeroBlock(file)) throw new ShelfFileError('shelf_file_corrupted');
+  const decoder = new TextDecoder(encoding, { fatal: true });
+  let text: string | undefined;
   try {
-    return new TextDecoder(encoding, { fatal: true }).decode(file);
+    text = decoder.decode(file, { stream: true });
+    // This throws if the file ends inside a character.
+    decoder.decode();
   } catch {
-    throw new ShelfFileError('shelf_file_encoding');
+    throw new ShelfFileError(text === undefined ? 'shelf_file_encoding' : 'shelf_file_truncated');
   }
+  if (!text.trim()) throw new ShelfFileError('shelf_file_empty');
+  return text;
 }
 
 /** The delimiter is the one under which an early line is a header. */
@@ -86,13 +94,16 @@ function nameCells({ names }: Header, texts: string[]): TableRow['cells'] {
   return cells;
 }
 
-function isTotalRow({ title = '', authors }: TableRow['cells']): boolean {
-  return !authors && /^(genel |grand )?(toplam|total):?$/i.test(title);
+/** A book named "Total" has an author or a shelf. */
+function isTotalRow(texts: string[], { title, authors, shelf }: TableRow['cells']): boolean {
+  return !authors && !shelf && /^(genel |grand )?(toplam|total):?$/i.test(title ?? texts[0] ?? '');
 }
 
 /** Reads the rows below the header of a CSV or xlsx file. Throws `ShelfFileError`. */
 export async function readTable(file: Buffer, encoding: string): Promise<Table> {
-  const records = isWorkbook(file) ? await readWorkbook(file) : readCsv(decodeFile(file, encoding));
+  const csvText = isWorkbook(file) ? undefined : decodeFile(file, encoding);
+  const records = csvText === undefined ? readWorkbook(file) : readCsv(csvText);
+  const truncationDetector = createTruncationDetector();
   const rows: TableRow[] = [];
   let header: Header | undefined;
   let headerLine = '';
@@ -104,6 +115,7 @@ export async function readTable(file: Buffer, encoding: string): Promise<Table> 
       const texts = record.map(
         cell => cell && unescapeFormula(cleanText(cell).replace(/^="([^"]*)"$/, '$1')),
       );
+      if (header) truncationDetector.addRow(record, header.names.length);
       if (!header) {
         if (rowNumber > MAX_HEADER_ROW) break;
         header = parseHeader(texts);
@@ -112,7 +124,7 @@ export async function readTable(file: Buffer, encoding: string): Promise<Table> 
         if (isMisaligned(header, texts))
           throw new ShelfFileError('shelf_file_malformed', rowNumber);
         const cells = nameCells(header, texts);
-        if (header.format !== 'spreadsheet' || !isTotalRow(cells)) rows.push({ rowNumber, cells });
+        if (!isTotalRow(texts, cells)) rows.push({ rowNumber, cells });
       }
       if (rows.length > MAX_SHELF_FILE_ROWS || rowNumber > MAX_SHEET_ROW)
         throw new ShelfFileError('shelf_file_too_many_rows');
@@ -123,5 +135,7 @@ export async function readTable(file: Buffer, encoding: string): Promise<Table> 
       : error;
   }
   if (!header) throw new ShelfFileError('shelf_file_no_header');
+  if (csvText && truncationDetector.isLastRowTruncated(csvText))
+    throw new ShelfFileError('shelf_file_truncated', rowNumber);
   return { format: header.format, rows };
 }

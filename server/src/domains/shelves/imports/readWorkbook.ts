@@ -1,46 +1,65 @@
-import { execFile } from 'node:child_process';
-import { createRequire } from 'node:module';
-import { promisify } from 'node:util';
 import { MAX_SHELF_FILE_BYTES } from '@derkenar/contract';
+import { WorkbookError } from '../../../core/xlsx/archive';
+import { readWorkbookRows, type WorkbookRow } from '../../../core/xlsx/readWorkbookRows';
+import { MAX_HEADER_ROW } from '../../books/spreadsheetCells';
+import { parseHeader } from './columns';
 import { ShelfFileError } from './fileError';
 
+// A small file can describe a huge sheet. These bound the time and memory that reading it takes.
 const MAX_UNPACKED_BYTES = 4 * MAX_SHELF_FILE_BYTES;
-const MAX_HEAP_MEGABYTES = 256;
-const TIMEOUT_MS = 30_000;
+const MAX_CELL_COUNT = 2_000_000;
 
-// unzipSync cuts each entry at its declared size, so the library reads a workbook of bounded size.
-const CONVERSION_SCRIPT = `
-  const [{ unzipSync, zipSync }, { readSheet }] = process.argv.slice(1).map(path => require(path));
-  let byteCount = 0;
-  function filter({ name, size, originalSize }) {
-    if (!/[.](xml|rels)$/.test(name)) return false;
-    byteCount += Math.max(size, originalSize);
-    return byteCount <= ${MAX_UNPACKED_BYTES} || process.exit(1);
-  }
-  require('node:stream/consumers').buffer(process.stdin)
-    .then(file => readSheet(Buffer.from(zipSync(unzipSync(file, { filter }), { level: 0 }))))
-    .then(rows => process.stdout.write(JSON.stringify(rows)));`;
+const ERROR_CODES: Record<WorkbookError['fault'], ShelfFileError['code']> = {
+  truncated: 'shelf_file_truncated',
+  corrupted: 'shelf_file_corrupted',
+  too_large: 'shelf_file_workbook_too_large',
+};
 
 export function isWorkbook(file: Buffer): boolean {
   return file.toString('hex', 0, 4) === '504b0304';
 }
 
-/** Reads an xlsx file's first sheet in a child process, since a small file can describe a huge sheet. */
-export async function readWorkbook(file: Buffer): Promise<string[][]> {
-  const libraryPaths = ['fflate', 'read-excel-file/node'].map(name =>
-    createRequire(import.meta.url).resolve(name),
-  );
-  const conversion = promisify(execFile)(
-    process.execPath,
-    [`--max-old-space-size=${MAX_HEAP_MEGABYTES}`, '--eval', CONVERSION_SCRIPT, ...libraryPaths],
-    { timeout: TIMEOUT_MS, killSignal: 'SIGKILL', maxBuffer: 2 * MAX_SHELF_FILE_BYTES, env: {} },
-  );
-  // A child that exits early rejects `conversion`.
-  conversion.child.stdin?.on('error', () => undefined).end(file);
-  const { stdout } = await conversion.catch(() => {
-    throw new ShelfFileError('shelf_file_malformed');
-  });
-  return (JSON.parse(stdout) as (string | number | boolean | null)[][]).map(cells =>
-    cells.map(cell => String(cell ?? '')),
-  );
+async function* readBoundedRows(file: Buffer): AsyncGenerator<WorkbookRow & { cells: string[] }> {
+  let cellCount = 0;
+  let textLength = 0;
+  try {
+    for await (const row of readWorkbookRows(file, { maxUnpackedBytes: MAX_UNPACKED_BYTES })) {
+      const { cells } = row;
+      cellCount += cells?.length ?? 0;
+      for (const cell of cells ?? []) textLength += cell.length;
+      if (!cells || cellCount > MAX_CELL_COUNT || textLength > MAX_SHELF_FILE_BYTES)
+        throw new ShelfFileError(ERROR_CODES.too_large);
+      yield { ...row, cells };
+    }
+  } catch (error) {
+    throw error instanceof WorkbookError ? new ShelfFileError(ERROR_CODES[error.fault]) : error;
+  }
+}
+
+/** Reads that sheet to its checksum, so that damage never shows as a wrong header or row. */
+async function findFirstSheetWithHeader(file: Buffer): Promise<number> {
+  let foundIndex: number | undefined;
+  for await (const { sheetIndex, rowNumber, cells } of readBoundedRows(file)) {
+    if (foundIndex !== undefined && sheetIndex > foundIndex) break;
+    if (
+      foundIndex === undefined &&
+      rowNumber <= MAX_HEADER_ROW &&
+      parseHeader(cells.filter(Boolean))
+    )
+      foundIndex = sheetIndex;
+  }
+  if (foundIndex === undefined) throw new ShelfFileError('shelf_file_no_header');
+  return foundIndex;
+}
+
+/** Yields the rows of an xlsx file's first sheet that has a header, the empty rows too. */
+export async function* readWorkbook(file: Buffer): AsyncGenerator<string[]> {
+  const selectedIndex = await findFirstSheetWithHeader(file);
+  let rowCount = 0;
+  for await (const { sheetIndex, rowNumber, cells } of readBoundedRows(file)) {
+    if (sheetIndex < selectedIndex) continue;
+    if (sheetIndex > selectedIndex) return;
+    for (rowCount += 1; rowCount < rowNumber; rowCount += 1) yield [];
+    yield cells;
+  }
 }

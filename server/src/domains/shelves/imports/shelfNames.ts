@@ -1,6 +1,6 @@
 import { shelfSchema, type Shelf } from '@derkenar/contract';
 import { truncateText } from '../../../core/prefixSearch';
-import { toCompactText } from './columns';
+import { toCompactText } from '../../books/spreadsheetCells';
 
 const MAX_NAME_LENGTH = 100;
 

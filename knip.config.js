@@ -6,6 +6,8 @@ const TEST_FILES = '**/*.test.{ts,tsx}';
 export default {
   // Every workspace is private, so an export that no other one imports is unused.
   includeEntryExports: true,
+  // Expo loads each config plugin by its path.
+  ignoreIssues: { 'app/plugins/*.ts': ['exports'] },
   workspaces: {
     // The icon renderer uses the server's sharp and the app's font.
     '.': {

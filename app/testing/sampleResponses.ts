@@ -45,7 +45,7 @@ function createValue(schema: Schema, name = ''): unknown {
   }
 }
 
-export function createSampleResponse<Route extends contract.RouteDefinition>(
+function createSampleResponse<Route extends contract.RouteDefinition>(
   route: Route,
 ): contract.RouteResponse<Route> {
   const schema = route.response && z.toJSONSchema(route.response, { unrepresentable: 'any' });

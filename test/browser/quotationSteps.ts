@@ -21,7 +21,7 @@ export function getSpoilerSwitch(page: Page) {
 }
 
 export function getSpoilerCover(scope: Page | Locator) {
-  return getButton(scope, /^Sürprizbozanı göster/);
+  return getButton(scope, /^Sürprizbozan, .*Göster$/);
 }
 
 export async function openMenuRow(page: Page, name: string | RegExp) {

@@ -114,6 +114,11 @@ test('masks a marked post and comment by the fraction read', async ({ createRead
   await expect(getSpoilerCover(page)).toContainText('Kitabı bitirince açılır');
   expect(await page.content()).not.toContain('Telgraf');
 
+  await getButton(writerPage, 'Düzenle').click();
+  await writerPage.getByLabel('Sürprizbozanın sayfası').fill('60');
+  await getButton(writerPage, 'Kaydet').click();
+  await expect(getArticle(writerPage, 'Telgraf')).toContainText('s. 60');
+
   const [post] = await listOwnPosts(writer);
   await createComment(reader, post.id, 'Az önce okudum.');
   await expect(getArticle(writerPage, 'Az önce okudum.')).toBeAttached();

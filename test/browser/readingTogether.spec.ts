@@ -85,7 +85,8 @@ test('a club’s month, with three members on two editions @core', async ({
   });
 
   await test.step('vote on Club home and in the channel', async () => {
-    await getPollOption(fastPage, TITLE).click();
+    await getPollOption(fastPage, TITLE).press('Enter');
+    await expect(getPollOption(fastPage, TITLE)).toBeChecked();
     await openChannel(slowPage);
     await getPollOption(slowPage, OTHER_TITLE).click();
     await expect(getPollOption(adminPage, TITLE)).toContainText('%50');
@@ -122,7 +123,10 @@ test('a club’s month, with three members on two editions @core', async ({
       body: { shelf: 'want' },
     });
     await slowPage.goto(path);
-    await savePage(fastPage, 80);
+    await getButton(fastPage, 'İlerlemeni güncelle').press('Enter');
+    await expect(fastPage.getByRole('textbox', { name: 'Kaldığın sayfa' })).toBeFocused();
+    await fastPage.keyboard.insertText('80');
+    await fastPage.keyboard.press('Enter');
     await expect(getProgressBar(fastPage, 'Grup')).toHaveAttribute('aria-valuenow', '50');
     await savePage(slowPage, 81);
     await expect(getProgressBar(slowPage, 'Sen')).toHaveAttribute('aria-valuenow', '45');

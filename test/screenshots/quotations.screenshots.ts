@@ -1,5 +1,11 @@
 import { createClub } from '@derkenar/server/testing/clubs';
-import { chooseOption, createMessage, getMessageInput, openChannel } from '../browser/chatSteps';
+import {
+  chooseOption,
+  createMessage,
+  getMessageInput,
+  openChannel,
+  openMessageMenu,
+} from '../browser/chatSteps';
 import {
   attachBook,
   attachPhotos,
@@ -88,6 +94,9 @@ test('spoilers', async ({ openApp, createReader, server }) => {
   await getMessageInput(page).fill('Maria’nın sözleri');
   await getSpoilerSwitch(page).click();
   await captureScreen(page, 'chat-spoiler-input');
+  await openMessageMenu(page, 'iki kez okudum');
+  await chooseOption(page, 'Mesaj seçenekleri', 'Düzenle');
+  await captureScreen(page, 'chat-spoiler-edit');
 
   const review = 'Raif Efendi’nin defterini açtığım an kitap başka bir kitaba dönüştü. '.repeat(12);
   const post = await createPost(writer, review, { bookId: book.id, rating: 4.5, spoilerPage: 120 });

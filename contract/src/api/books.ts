@@ -62,6 +62,7 @@ const translationSchema = z.object({
   translators: z.array(catalogNameSchema),
   editionCount: z.number(),
   ratingAverage: z.number().nullable(),
+  ratingSum: z.number(),
   ratingCount: z.number(),
   /** Its most rated edition. */
   book: bookSummarySchema,

@@ -75,6 +75,7 @@ const pastClubBookSchema = z.object({
   finishedAt: instantSchema,
   /** The members' ratings of any edition, each member once, without private entries. */
   ratingAverage: z.number().nullable(),
+  ratingSum: z.number(),
   ratingCount: z.number(),
 });
 export type PastClubBook = z.infer<typeof pastClubBookSchema>;

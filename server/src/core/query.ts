@@ -32,7 +32,7 @@ export type Params<Values> = {
 };
 
 type Builder<Row> = RawBuilder<Row> | (Compilable<Row> & { toOperationNode(): RootOperationNode });
-type BuildQuery<Values, Row> = (params: Params<Values>) => Builder<Row>;
+export type BuildQuery<Values, Row> = (params: Params<Values>) => Builder<Row>;
 export type Query<Values, Result> = (executor: Executor, values: Values) => Promise<Result>;
 
 class Placeholder {

@@ -5,6 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useEventFormatters } from '../../hooks/events/useEventFormatters';
 import { useServerClock } from '../../hooks/events/useServerClock';
+import { useIsLargeText } from '../../hooks/ui/useIsLargeText';
 import { toCalendarDate, toLocalDate, toTimeOfDay } from '../../services/events/localDateTime';
 import { DatePickerSheet } from '../forms/DatePickerSheet';
 import { FieldFrame, useFieldStyles, type FieldProps } from '../ui/FieldFrame';
@@ -24,7 +25,7 @@ interface DateTimeFieldProps extends Pick<FieldProps, 'error' | 'hint'> {
   onChange: (date: Date) => void;
 }
 
-/** A day and a time side by side, each opening the platform's picker, above one error. */
+/** A day and a time, each opening the platform's picker, above one error. */
 export function DateTimeField({
   labels,
   value,
@@ -34,6 +35,7 @@ export function DateTimeField({
   const { t } = useTranslation();
   const { formatDay, formatClockTime } = useEventFormatters();
   const fieldStyles = useFieldStyles();
+  const isStacked = useIsLargeText();
   const [openPart, setOpenPart] = useState<(typeof PARTS)[number] | null>(null);
   const texts = {
     date: useServerClock(nowMs => formatDay(value, nowMs)),
@@ -44,7 +46,7 @@ export function DateTimeField({
   return (
     <View>
       <FieldFrame label={labels.label} {...fieldProps}>
-        <View style={styles.row}>
+        <View style={[styles.parts, !isStacked && styles.row]}>
           {PARTS.map(part => (
             <Pressable
               key={part}
@@ -57,7 +59,7 @@ export function DateTimeField({
               style={[
                 fieldStyles.box,
                 styles.part,
-                part === 'date' && styles.date,
+                part === 'date' && !isStacked && styles.date,
                 !!fieldProps.error && fieldStyles.invalidBox,
               ]}
             >
@@ -87,7 +89,8 @@ export function DateTimeField({
 }
 
 const styles = StyleSheet.create({
-  row: { flexDirection: 'row', gap: 8 },
+  parts: { gap: 8 },
+  row: { flexDirection: 'row' },
   part: { gap: 8, paddingHorizontal: 12 },
   date: { flex: 1 },
   text: { flexShrink: 1, paddingVertical: 8 },

@@ -7,6 +7,7 @@ import { View } from 'react-native';
 import { useFormatPollOption, type PollOption } from '../../hooks/poll/useFormatPollOption';
 import { createStyles } from '../../hooks/ui/createStyles';
 import { useFormatters } from '../../hooks/ui/useFormatters';
+import { useIsLargeText } from '../../hooks/ui/useIsLargeText';
 import { joinDetails } from '../book/joinDetails';
 import { Icon } from '../ui/Icon';
 import { Pressable } from '../ui/Pressable';
@@ -35,7 +36,15 @@ export function PollOptionRow({
   const { formatPercent } = useFormatters();
   const name = useFormatPollOption()(option);
   const authors = option.book?.authors.join(', ') ?? '';
-  const label = joinDetails(name, authors, t('poll.voteCount', { count: option.voteCount }));
+  const isLargeText = useIsLargeText();
+  const percent = formatPercent(fraction);
+  const percentText = <Text variant="label">{percent}</Text>;
+  const label = joinDetails(
+    name,
+    authors,
+    percent,
+    t('poll.voteCount', { count: option.voteCount }),
+  );
   const isHighlighted = onPress ? isSelected : isWinner;
   const content = (
     <>
@@ -57,9 +66,10 @@ export function PollOptionRow({
               {authors}
             </Text>
           )}
+          {isLargeText && percentText}
         </View>
         {isWinner && <Icon icon={Trophy} size={16} />}
-        <Text variant="label">{formatPercent(fraction)}</Text>
+        {!isLargeText && percentText}
       </View>
     </>
   );

@@ -1,6 +1,6 @@
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { AccessibilityInfo, StyleSheet, View } from 'react-native';
 import type { ShelfTarget } from '../../hooks/library/useShelfEditor';
 import { useShelfActions } from '../../hooks/shelves/useShelfActions';
 import type { ProgressUnit } from '../../services/reading/progressInput';
@@ -26,12 +26,17 @@ export function ProgressSheet({ target, visible, onClose }: ProgressSheetProps):
     );
   }
   const { book } = target;
-  const offerFinishing = (): void => setState({ ...state, isFinishing: true });
+
+  function offerFinishing(): void {
+    setState({ ...state, isFinishing: true });
+    AccessibilityInfo.announceForAccessibility(t('reading.finish.title'));
+  }
 
   function savePage(page: number): void {
     markReading(book, page);
-    if (page === book.pageCount) offerFinishing();
-    else onClose();
+    if (page === book.pageCount) return offerFinishing();
+    onClose();
+    AccessibilityInfo.announceForAccessibility(t('reading.progress.saved', { page }));
   }
 
   return (

@@ -77,7 +77,13 @@ const useStyles = createStyles(({ colors }) => ({
   preview: { flexDirection: 'row', flexWrap: 'wrap' },
   tile: { alignItems: 'center', borderRadius: 14, backgroundColor: colors.inset },
   previewTile: { flexGrow: 1, minWidth: '30%', gap: 1, paddingVertical: 7, paddingHorizontal: 6 },
-  rowTile: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'space-between', padding: 12 },
+  rowTile: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    justifyContent: 'space-between',
+    columnGap: 12,
+    padding: 12,
+  },
   currentTile: { backgroundColor: colors.warningSurface },
   date: { flexDirection: 'row', alignItems: 'center', gap: 6 },
 }));

@@ -40,7 +40,9 @@ export function SpoilerCover({ spoiler, mask, style }: SpoilerCoverProps): React
   const caption = formatCaption(spoiler, mask, t);
   return (
     <Pressable
-      aria-label={[t('spoiler.cover.label'), pageTitle, caption].filter(Boolean).join(', ')}
+      aria-label={[t('spoiler.name'), pageTitle, caption, t('spoiler.cover.reveal')]
+        .filter(Boolean)
+        .join(', ')}
       onPress={mask.revealItem}
       style={[styles.cover, style]}
     >

@@ -2,6 +2,7 @@ import { useRef, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View, type StyleProp, type TextInput, type ViewStyle } from 'react-native';
 import type { SpoilerControl } from '../../hooks/spoiler/useSpoilerControl';
+import { MAX_BAR_FONT_SCALE } from '../../theme/typography';
 import { PageInput } from '../quotation/PageInput';
 import { Chip } from '../ui/Chip';
 import { FieldError } from '../ui/FieldError';
@@ -43,7 +44,13 @@ export function SpoilerScope({
       {errorMessage ? (
         <FieldError message={errorMessage} />
       ) : (
-        <Text variant="small" tone="secondary" numberOfLines={3} aria-live="polite">
+        <Text
+          variant="small"
+          tone="secondary"
+          numberOfLines={3}
+          maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}
+          aria-live="polite"
+        >
           {edition
             ? t(`spoiler.hint.${hintKind}`, { title: edition.title })
             : t('spoiler.hint.noBook')}
@@ -55,5 +62,5 @@ export function SpoilerScope({
 
 const styles = StyleSheet.create({
   scope: { gap: 6 },
-  row: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: 8 },
+  row: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: 8, rowGap: 4 },
 });

@@ -9,6 +9,7 @@ export const reading: typeof turkish = {
     updateLabel: 'Update progress',
     title: 'How far are you?',
     pages: '{{page, number}} / {{pageCount, number}} pages',
+    saved: 'Progress saved: page {{page, number}}.',
     notStarted: 'No page entered yet',
     units: {
       page: 'Page',
@@ -64,6 +65,8 @@ export const reading: typeof turkish = {
     average_other: 'Average of {{count, number}} readers',
     noReaders: 'Nobody has shared their progress yet.',
     share: 'Share my progress with the club',
+    privateEntryHint:
+      'This book is private in your library, so you are not in the list or the average.',
     shareHint: 'When off, you’re left out of the list and the average.',
     finish: 'Finish the book as a club',
     finishTitle: 'Has the club finished this book?',

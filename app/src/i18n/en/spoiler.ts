@@ -12,7 +12,6 @@ export const spoiler: typeof turkish = {
     noBook: 'Spoiler: hidden until it is tapped.',
   },
   cover: {
-    label: 'Show the spoiler',
     page: 'From page {{page}} on',
     ownPage: 'You’re on page {{page}}',
     untilFinished: 'Opens when you finish the book',

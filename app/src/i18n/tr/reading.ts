@@ -7,6 +7,7 @@ export const reading = {
     updateLabel: 'İlerlemeni güncelle',
     title: 'Nerede kaldın?',
     pages: '{{page, number}} / {{pageCount, number}} sayfa',
+    saved: 'İlerlemen kaydedildi: {{page, number}}. sayfa.',
     notStarted: 'Henüz sayfa girilmedi',
     units: {
       page: 'Sayfa',
@@ -61,6 +62,8 @@ export const reading = {
     average_other: '{{count, number}} okurun ortalaması',
     noReaders: 'Henüz ilerlemesini paylaşan yok.',
     share: 'İlerlememi kulüple paylaş',
+    privateEntryHint:
+      'Bu kitap kitaplığında gizli olduğu için listede görünmez, ortalamaya katılmazsın.',
     shareHint: 'Kapatırsan listede görünmez, ortalamaya katılmazsın.',
     finish: 'Kitabı kulüpçe bitir',
     finishTitle: 'Kulüp bu kitabı bitirdi mi?',

@@ -10,7 +10,6 @@ export const spoiler = {
     noBook: 'Sürprizbozan: dokunulana kadar gizli kalır.',
   },
   cover: {
-    label: 'Sürprizbozanı göster',
     page: '{{page}}. sayfadan sonrası',
     ownPage: 'Sen {{page}}. sayfadasın',
     untilFinished: 'Kitabı bitirince açılır',

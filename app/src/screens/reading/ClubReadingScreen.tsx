@@ -65,7 +65,7 @@ function ClubReadingPlan({ club, navigation }: ClubReadingProps & { club: Club }
             )}
             onEdit={canManage ? editSchedule : undefined}
           />
-          <GroupProgress clubId={clubId} reading={reading} />
+          <GroupProgress clubId={clubId} book={book} reading={reading} />
           {canManage && (
             <Button
               variant="secondary"

@@ -43,6 +43,7 @@ export function ScheduleFormScreen({
 
   return (
     <FormScreenLayout
+      failedSubmitCount={form.failedSubmitCount}
       header={<ScreenHeader title={t('reading.schedule.formTitle')} onCancel={navigation.goBack} />}
       footer={
         <>

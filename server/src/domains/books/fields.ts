@@ -7,6 +7,7 @@ import type { Fields } from '../../core/query';
 import { isBookHidden } from '../../policy/bookVisibility';
 import { getShelfEntryFields } from '../../policy/shelfEntry';
 import type { Condition, IdExpression } from '../../policy/visibility';
+import type { RatedRow } from './ratedQuery';
 
 export function getBookSummaryFields(bookAlias: string): Fields<BookSummary> {
   const book = sql.table(bookAlias);
@@ -54,12 +55,6 @@ export function selectBookSummary(
   ) end`;
 }
 
-/** For a row of `books` or `works`: the average to one decimal, or null without ratings. */
-export function getRatingAverage(alias: string): RawBuilder<number | null> {
-  const row = sql.table(alias);
-  return sql`round(${row}.rating_sum::numeric / nullif(${row}.rating_count, 0), 1)::float8`;
-}
-
 /** Evaluates `expression` on the viewer's `shelf_items` row for `books`. Null if there is none. */
 export function selectFromViewerEntry<Value>(
   viewerId: IdExpression,
@@ -72,12 +67,11 @@ export function selectFromViewerEntry<Value>(
 }
 
 /** For a query on `books`. */
-export function getBookFields(viewerId: IdExpression): Fields<Book> {
+export function getBookFields(viewerId: IdExpression): Fields<RatedRow<Book>> {
   return {
     ...getEditableFields('books'),
     ratingSum: sql`books.rating_sum`,
     ratingCount: sql`books.rating_count`,
-    ratingAverage: getRatingAverage('books'),
     source: sql`books.source`,
     editionCount: sql`coalesce((select edition_count from works where id = books.work_id and edition_count <> 1), 1)`,
     viewerShelf: selectFromViewerEntry(

@@ -2,33 +2,29 @@ import { MAX_RATING, RATING_STEP, type BookDetail, type BookTranslation } from '
 import { sql } from 'kysely';
 import { jsonBuildObject } from 'kysely/helpers/postgres';
 import { PAGE_QUERY_LIMIT } from '../../core/pagination';
-import {
-  db,
-  defineOptionalRowQuery,
-  defineQuery,
-  selectFields,
-  type Params,
-} from '../../core/query';
+import { db, selectFields, type Params } from '../../core/query';
 import { isBookRestricted, isBookVisible } from '../../policy/bookVisibility';
 import { getShelfEntryFields } from '../../policy/shelfEntry';
 import {
   getBookFields,
   getEditionOrder,
-  getRatingAverage,
   isBookListed,
   resolveBookId,
   selectBookSummary,
   selectFromViewerEntry,
 } from './fields';
+import { defineRatedQuery, type RatedRow } from './ratedQuery';
+
+type BookDetailRow = Omit<RatedRow<BookDetail>, 'workRatingAverage'> & { workRatingSum: number };
 
 /** The id of a merged book gives the book that it was merged into. */
-export const findBookDetail = defineOptionalRowQuery(
+export const selectBookDetail = defineRatedQuery(
   ({ viewerId, bookId }: Params<{ viewerId: string; bookId: string }>) =>
     db
       .selectFrom('books')
       .innerJoin('works', 'works.id', 'books.work_id')
       .select(
-        selectFields<BookDetail>({
+        selectFields<BookDetailRow>({
           ...getBookFields(viewerId),
           ratingHistogram: sql`coalesce(books.rating_histogram, array_fill(0, array[${MAX_RATING / RATING_STEP}]))`,
           isListed: sql`books.is_listed`,
@@ -44,7 +40,7 @@ export const findBookDetail = defineOptionalRowQuery(
               'name', (case role when 'author' then books.author_names else books.translator_names end)[position + 1])
             from book_contributors where book_id = books.id order by role, position
           ))`,
-          workRatingAverage: getRatingAverage('works'),
+          workRatingSum: sql`works.rating_sum`,
           workRatingCount: sql`works.rating_count`,
           shelfEntry: selectFromViewerEntry(
             viewerId,
@@ -56,7 +52,7 @@ export const findBookDetail = defineOptionalRowQuery(
       .where(isBookVisible(viewerId, 'books')),
 );
 
-export const selectBooksByIsbn = defineQuery(
+export const selectBooksByIsbn = defineRatedQuery(
   ({ viewerId, isbn13 }: Params<{ viewerId: string; isbn13: string }>) =>
     db
       .selectFrom('books')
@@ -69,7 +65,7 @@ export const selectBooksByIsbn = defineQuery(
       .where(isBookListed('books')),
 );
 
-export const selectEditions = defineQuery(
+export const selectEditions = defineRatedQuery(
   ({ viewerId, workId, offset }: Params<{ viewerId: string; workId: string; offset: number }>) =>
     db
       .selectFrom('books')
@@ -81,9 +77,9 @@ export const selectEditions = defineQuery(
       .offset(offset),
 );
 
-export const selectTranslations = defineQuery(
-  ({ workId }: Params<{ workId: string }>) => sql<BookTranslation>`
-    select edition_count as "editionCount", rating_count as "ratingCount", ${getRatingAverage('translation')} as "ratingAverage",
+export const selectTranslations = defineRatedQuery(
+  ({ workId }: Params<{ workId: string }>) => sql<RatedRow<BookTranslation>>`
+    select edition_count as "editionCount", rating_count as "ratingCount", rating_sum as "ratingSum",
       ${selectBookSummary(sql`translation.book_id`)} as book,
       (
         select json_agg(json_build_object('id', id::text, 'name', name) order by name)

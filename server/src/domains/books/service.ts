@@ -1,4 +1,5 @@
 import {
+  computeRatingAverage,
   PAGE_SIZE,
   type Book,
   type BookDetail,
@@ -10,18 +11,19 @@ import { requireFound } from '../../core/errors';
 import { createPage, decodeOffsetCursor } from '../../core/pagination';
 import type { Viewer } from '../../core/session';
 import { resolveEdition } from './lookup';
-import { findBookDetail, selectEditions, selectTranslations } from './queries';
+import { selectBookDetail, selectEditions, selectTranslations } from './queries';
 
 export async function getBook(
   { database }: ServerContext,
   viewer: Viewer,
   bookId: string,
 ): Promise<BookDetail> {
-  const book = requireFound(await findBookDetail(database, { viewerId: viewer.id, bookId }));
+  const [row] = await selectBookDetail(database, { viewerId: viewer.id, bookId });
+  const { workRatingSum, ...book } = requireFound(row);
   // Inside JSON, PostgreSQL writes an instant with an offset. Other responses write it with Z.
   if (book.shelfEntry)
     book.shelfEntry.updatedAt = new Date(book.shelfEntry.updatedAt).toISOString();
-  return book;
+  return { ...book, workRatingAverage: computeRatingAverage(workRatingSum, book.workRatingCount) };
 }
 
 /** Lists the listed editions of the book's work, itself included, newest first. */

@@ -276,3 +276,13 @@ test('a closed poll keeps a deleted member’s vote until the purge', async () =
   await purgeAccountsJob.run(server.context);
   expect(await getVoteCount()).toBe(0);
 });
+
+test('computes the totals of a large club’s new book from the work’s shelf entries', async () => {
+  const { admin, member, params, getReading } = await createReadingClub('Yaban');
+  const [currentBookId] = await createBooks(server, [{ title: 'Sinekli Bakkal', pageCount: 200 }]);
+  await setProgress(member, currentBookId, 50);
+  await setProgress(await server.createReader(), currentBookId, 200);
+  await server.runSql('UPDATE clubs SET member_count = 100000 WHERE id = $1', [params.id]);
+  await admin.call(clubRoutes.updateClub, { params, body: { currentBookId } });
+  expect(await getReading(admin)).toMatchObject({ readerCount: 1, averageFraction: 0.25 });
+});

@@ -1,5 +1,5 @@
 import { sql } from 'kysely';
-import { defineQuery, type Params, type Query } from '../../core/query';
+import { defineQuery, defineRowQuery, type Params, type Query } from '../../core/query';
 import { isProgressShared, isShelfItemCounted } from '../../policy/clubVisibility';
 import { selectJoinedClubIds, type Condition } from '../../policy/visibility';
 
@@ -11,7 +11,10 @@ interface RefreshScope {
   users: Condition;
 }
 
-/** Recomputes the rows in a scope, writes those that differ, and adds the differences to the totals. */
+/**
+ * Recomputes the rows in a scope, writes those that differ, and adds the differences to the totals.
+ * Each `offset 0` fixes the join order: a generic plan would read all of a club's members for one reader.
+ */
 function defineRefresh<Values>(
   buildScope: (params: Params<Values>) => RefreshScope,
 ): Query<Values, unknown[]> {
@@ -35,8 +38,8 @@ function defineRefresh<Values>(
       ), expected as (
         select club_book_id, user_id, rating,
           case when ${isProgressShared(sql`entry.user_id`, sql`scope.club_id`)} then fraction end as fraction
-        from entry join memberships using (user_id) join scope using (club_id, work_id)
-        where memberships.state = 'active'
+        from entry cross join lateral (${selectJoinedClubIds(sql`entry.user_id`)} offset 0) as joined
+        join scope using (club_id, work_id)
       ), stored as (
         select * from club_book_readers where club_book_id = any(array(select club_book_id from scope)) and ${users}
       ), changed as (
@@ -86,8 +89,24 @@ export const refreshWorkRows = defineRefresh(({ workIds }: Params<{ workIds: str
   users: sql`true`,
 }));
 
-/** For a new club book, which has no row of a former member. */
-export const refreshClubBookRows = defineRefresh(
+/** Reads every shelf entry of the book's work. */
+export const refreshClubBookRowsByWork = defineRefresh(
+  ({ clubBookId }: Params<{ clubBookId: string }>) => ({
+    clubBooks: sql`id = ${clubBookId}`,
+    users: sql`true`,
+  }),
+);
+
+/** The number of index lookups that `refreshClubBookRowsByMember` makes. */
+export const selectLookupCount = defineRowQuery(
+  ({ clubBookId }: Params<{ clubBookId: string }>) => sql<{ lookupCount: number }>`
+    select member_count::float8 * edition_count as "lookupCount"
+    from club_books join clubs on clubs.id = club_id join books on books.id = book_id join works on works.id = work_id
+    where club_books.id = ${clubBookId}`,
+);
+
+/** Looks up each edition for each member. For a new club book, which has no row of a former member. */
+export const refreshClubBookRowsByMember = defineRefresh(
   ({ clubId, clubBookId }: Params<{ clubId: string; clubBookId: string }>) => ({
     clubBooks: sql`id = ${clubBookId}`,
     users: sql`user_id = any(array(select user_id from memberships where club_id = ${clubId} and state = 'active'))`,

@@ -8,11 +8,15 @@ import {
   lockJoinedClubs,
   lockPrivacy,
   lockWork,
-  refreshClubBookRows,
+  refreshClubBookRowsByMember,
+  refreshClubBookRowsByWork,
   refreshMemberRows,
   refreshReaderWorkRows,
   refreshWorkRows,
+  selectLookupCount,
 } from './queries';
+
+const MAX_LOOKUP_COUNT = 20_000;
 
 async function lockClubTotals(transaction: Transaction, clubIds: string[]): Promise<void> {
   const [lockedWorks, currentWorks] = await Promise.all([
@@ -58,8 +62,13 @@ export async function initializeClubBookTotals(
   transaction: Transaction,
   key: { clubId: string; clubBookId: string },
 ): Promise<void> {
-  await lockClubTotals(transaction, [key.clubId]);
-  await refreshClubBookRows(transaction, key);
+  const [{ lookupCount }] = await Promise.all([
+    selectLookupCount(transaction, key),
+    lockClubTotals(transaction, [key.clubId]),
+  ]);
+  const refreshRows =
+    lookupCount > MAX_LOOKUP_COUNT ? refreshClubBookRowsByWork : refreshClubBookRowsByMember;
+  await refreshRows(transaction, key);
 }
 
 /** A trigger on `books.page_count` enqueues this job. */

@@ -13,7 +13,8 @@ import type { Viewer } from '../../core/session';
 import { isProgressShared } from '../../policy/clubVisibility';
 import { getUserSummaryFields } from '../../policy/userSummary';
 import { isUserVisible, type IdExpression } from '../../policy/visibility';
-import { getRatingAverage, selectBookSummary } from '../books/fields';
+import { selectBookSummary } from '../books/fields';
+import { defineRatedQuery } from '../books/ratedQuery';
 
 const MAX_LISTED_READERS = 50;
 const TIME_ZONE = 'Europe/Istanbul';
@@ -45,7 +46,7 @@ export const selectClubReading = defineRowQuery(
     from current_book left join club_book_totals on club_book_id = current_book.id`,
 );
 
-export const selectPastBookPage = defineQuery(
+export const selectPastBookPage = defineRatedQuery(
   ({ clubId, beforeId }: Params<{ clubId: string; beforeId: string }>) =>
     db
       .selectFrom('club_books')
@@ -58,7 +59,7 @@ export const selectPastBookPage = defineQuery(
         selectBookSummary(sql`club_books.book_id`)
           .$notNull()
           .as('book'),
-        getRatingAverage('total').as('ratingAverage'),
+        sql<number>`coalesce(total.rating_sum, 0)`.as('ratingSum'),
         sql<number>`coalesce(total.rating_count, 0)`.as('ratingCount'),
       ])
       .where('club_id', '=', clubId)

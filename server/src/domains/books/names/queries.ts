@@ -17,6 +17,7 @@ import {
   type Query,
 } from '../../../core/query';
 import { getBookFields, getEditionOrder, isBookListed } from '../fields';
+import { defineRatedQuery, type RatedRow } from '../ratedQuery';
 
 // A search ranks this many matches by length, which puts a name that was typed in full first.
 const MAX_RANKED_NAME_COUNT = 2000;
@@ -80,8 +81,8 @@ export interface BookPageValues {
 function defineBookPage(
   selectIds: (params: Params<BookPageValues>) => RawBuilder<unknown>,
 ): Query<BookPageValues, Book[]> {
-  return defineQuery(
-    params => sql<Book>`
+  return defineRatedQuery(
+    params => sql<RatedRow<Book>>`
       select ${sql.join(selectFields(getBookFields(params.viewerId)))}
       from unnest(array(${selectIds(params)} limit ${PAGE_QUERY_LIMIT} offset ${params.offset}))
         with ordinality as page (book_id, position)

@@ -4,6 +4,7 @@ import type { Executor } from '../../../core/database';
 import { omitShortTerms } from '../../../core/prefixSearch';
 import { defineQuery, defineRowQuery, selectFields, type Params } from '../../../core/query';
 import { getBookFields, getEditionOrder, isBookListed, matchesBookSearch } from '../fields';
+import { defineRatedQuery, type RatedRow } from '../ratedQuery';
 import type { Candidate } from './ranking';
 import { TIERS } from './tiers';
 
@@ -72,7 +73,7 @@ export const selectKnownLexemes = defineRowQuery(
 );
 
 /** Returns for each work its default edition, or the best one that matches if that one does not. */
-export const selectMatchingEditions = defineQuery(
+export const selectMatchingEditions = defineRatedQuery(
   (
     params: Params<{
       viewerId: string;
@@ -82,7 +83,7 @@ export const selectMatchingEditions = defineQuery(
     }>,
   ) => {
     const isMatch = matchesBookSearch('books', params.prefixQuery);
-    return sql<Book>`
+    return sql<RatedRow<Book>>`
       select ${sql.join(selectFields(getBookFields(params.viewerId)))}
       from unnest(${params.workIds}::bigint[], ${params.defaultBookIds}::bigint[])
         with ordinality as result (work_id, default_book_id, position)

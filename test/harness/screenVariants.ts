@@ -68,15 +68,17 @@ export async function applyVariant(
   page: Page,
   { theme, viewport, insets, fontScale = 1 }: ScreenVariant,
 ) {
+  await page.evaluate(
+    detail => {
+      document.documentElement.dataset.unframed = '';
+      window.dispatchEvent(new CustomEvent('emulatedisplay', { detail }));
+    },
+    { fontScale, isBlack: theme === 'black' },
+  );
   // The app reads its theme again only when the colour scheme changes.
   await page.emulateMedia({ colorScheme: 'light' });
   await page.evaluate(
-    async detail => {
-      document.documentElement.dataset.unframed = '';
-      window.dispatchEvent(new CustomEvent('emulatedisplay', { detail }));
-      await new Promise(resolve => requestAnimationFrame(() => requestAnimationFrame(resolve)));
-    },
-    { fontScale, isBlack: theme === 'black' },
+    () => new Promise(resolve => requestAnimationFrame(() => requestAnimationFrame(resolve))),
   );
   if (viewport) await page.setViewportSize(viewport);
   await setSafeAreaInsets(page, insets);

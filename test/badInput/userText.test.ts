@@ -1,11 +1,5 @@
 // Users' text stays text: a real parser of each output format must return the stored value.
-import {
-  clubRoutes,
-  eventRoutes,
-  shelfImportRoutes,
-  shelfRoutes,
-  userRoutes,
-} from '@derkenar/contract';
+import { clubRoutes, shelfImportRoutes, shelfRoutes, userRoutes } from '@derkenar/contract';
 import { startSmtpServer } from '@derkenar/dev-server/mail/startSmtpServer';
 import { createSmtpMailer } from '@derkenar/server/adapters/mailer';
 import { eventMailJob } from '@derkenar/server/domains/events/notifications';

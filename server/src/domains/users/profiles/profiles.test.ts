@@ -1,5 +1,7 @@
-import { userRoutes } from '@derkenar/contract';
+import { clubReadingRoutes, shelfRoutes, userRoutes } from '@derkenar/contract';
 import { expect, test } from 'vitest';
+import { createBooks } from '../../../../testing/books';
+import { createClub } from '../../../../testing/clubs';
 import { createTestServer } from '../../../../testing/testServer';
 
 const server = await createTestServer();
@@ -89,6 +91,23 @@ test.each([
     isPrivate: true,
     sendsReadReceipts: false,
   });
+});
+
+test('stops showing a member’s progress in a club after a change to 15_17', async () => {
+  const [admin, member] = [await server.createReader(), await server.createReader()];
+  const [bookId] = await createBooks(server, [
+    { title: 'Huzur', authors: ['Ayşe Kaya'], pageCount: 100 },
+  ]);
+  const params = await createClub(admin, [member], { currentBookId: bookId });
+  const getClubReading = () => admin.call(clubReadingRoutes.getClubReading, { params });
+  await member.call(shelfRoutes.saveShelfItem, {
+    params: { bookId },
+    body: { shelf: 'reading', currentPage: 40 },
+  });
+  expect(await getClubReading()).toMatchObject({ readers: [{ user: { id: member.id } }] });
+
+  await saveProfile(member, { ageBand: '15_17' });
+  expect(await getClubReading()).toMatchObject({ readers: [], readerCount: 0 });
 });
 
 test('shows another reader no email address or age band', async () => {

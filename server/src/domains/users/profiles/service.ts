@@ -72,6 +72,8 @@ export async function saveProfile(
       // Without the lock, a form sent twice at once conflicts with its own handle.
       await lockAccount(transaction, { id });
       const { avatarMediaId } = await upsertProfile(transaction, values);
+      // Entering this band makes the account private, which stops the default sharing of progress.
+      if (input.ageBand === '15_17') await refreshJoinedClubTotals(transaction, id);
       if (input.avatarMediaId !== undefined && input.avatarMediaId !== avatarMediaId) {
         await replacePhoto(
           transaction,

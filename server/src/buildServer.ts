@@ -21,7 +21,6 @@ import { registerLinkRoutes } from './domains/links/routes';
 import { registerMediaRoutes } from './domains/media/routes';
 import { registerMeetingRoutes } from './domains/meetings/routes';
 import { registerMessageRoutes } from './domains/messages/routes';
-import { registerPostCheckRoute } from './domains/moderation/postCheckRoute';
 import { registerModerationRoutes } from './domains/moderation/routes';
 import { registerTermRoutes } from './domains/moderation/terms/routes';
 import { registerNotificationRoutes } from './domains/notifications/routes';
@@ -35,10 +34,8 @@ import { loadProhibitedTerms, pollProhibitedTerms } from './policy/prohibitedTer
 import { registerAccountDataRoutes } from './workflows/accountData/routes';
 import { registerBlockUserRoute } from './workflows/blockUser';
 import { registerCatalogRoutes } from './workflows/catalog/routes';
-import { registerCreateClubRoute } from './workflows/createClub';
-import { registerMemberRemovalRoutes } from './workflows/removeMember';
+import { registerClubWorkflowRoutes } from './workflows/clubs/routes';
 import { registerShelfImportRoutes } from './workflows/shelfImport/routes';
-import { registerUpdateClubRoute } from './workflows/updateClub';
 
 const ROUTE_REGISTRATIONS: ((router: Router, context: ServerContext) => void | Promise<void>)[] = [
   registerSystemRoutes,
@@ -54,7 +51,6 @@ const ROUTE_REGISTRATIONS: ((router: Router, context: ServerContext) => void | P
   registerClubRoutes,
   registerPostRoutes,
   registerTermRoutes,
-  registerPostCheckRoute,
   registerMessageRoutes,
   registerEventRoutes,
   registerMeetingRoutes,
@@ -64,10 +60,8 @@ const ROUTE_REGISTRATIONS: ((router: Router, context: ServerContext) => void | P
   registerModerationRoutes,
   registerCatalogRoutes,
   registerShelfImportRoutes,
-  registerCreateClubRoute,
-  registerUpdateClubRoute,
+  registerClubWorkflowRoutes,
   registerBlockUserRoute,
-  registerMemberRemovalRoutes,
   registerAccountDataRoutes,
 ];
 

@@ -2,7 +2,7 @@ import { randomUUID } from 'node:crypto';
 import type { Viewer } from '@derkenar/server/core/session';
 import { changeMembership, joinClub } from '@derkenar/server/domains/clubs/memberships/service';
 import { addClub } from '@derkenar/server/domains/clubs/service';
-import { updateClub } from '@derkenar/server/workflows/updateClub';
+import { updateClub } from '@derkenar/server/workflows/clubs/updateClub';
 import { setRsvp } from '@derkenar/server/domains/events/rsvps';
 import { createEvent } from '@derkenar/server/domains/events/service';
 import { addChannel } from '@derkenar/server/domains/messages/conversations/channels';

@@ -1,4 +1,4 @@
-import { bookRoutes, bookSuggestionRoutes, catalogRoutes } from '@derkenar/contract';
+import { bookRoutes, bookSuggestionRoutes, catalogRoutes, spoilerRoutes } from '@derkenar/contract';
 import type { ServerContext } from '../../core/context';
 import type { Router } from '../../core/http/router';
 import { listLibraryRows } from './libraryRows';
@@ -7,6 +7,7 @@ import { getName, listContributorBooks, listPublisherBooks, searchNames } from '
 import { searchBooks } from './search/service';
 import { getBook, listEditions, listTranslations } from './service';
 import { listSimilarBooks } from './similarBooks';
+import { findWorkProgress } from './spoilers';
 
 export function registerBookRoutes(router: Router, context: ServerContext): void {
   router.handle(bookRoutes.searchBooks, ({ viewer, query }) => searchBooks(context, viewer, query));
@@ -40,5 +41,9 @@ export function registerBookRoutes(router: Router, context: ServerContext): void
   );
   router.handle(bookRoutes.getLibraryRows, async ({ viewer }) => ({
     rows: await listLibraryRows(context, viewer),
+  }));
+  router.handle(spoilerRoutes.getWorkProgress, async ({ viewer, params }) => ({
+    progress:
+      (await findWorkProgress(context.database, { userId: viewer.id, workId: params.id })) ?? null,
   }));
 }

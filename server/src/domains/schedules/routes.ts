@@ -1,7 +1,6 @@
-import { clubReadingRoutes, spoilerRoutes } from '@derkenar/contract';
+import { clubReadingRoutes } from '@derkenar/contract';
 import type { ServerContext } from '../../core/context';
 import type { Router } from '../../core/http/router';
-import { findWorkProgress } from '../books/spoilers';
 import {
   getClubReading,
   listPastClubBooks,
@@ -26,8 +25,4 @@ export function registerScheduleRoutes(router: Router, context: ServerContext): 
   router.handle(clubReadingRoutes.removePastClubBook, ({ viewer, params }) =>
     removePastClubBook(context, viewer, params.id, params.entryId),
   );
-  router.handle(spoilerRoutes.getWorkProgress, async ({ viewer, params }) => ({
-    progress:
-      (await findWorkProgress(context.database, { userId: viewer.id, workId: params.id })) ?? null,
-  }));
 }

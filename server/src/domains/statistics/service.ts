@@ -1,7 +1,7 @@
 import { computeRatingAverage, MAX_RATING, RATING_STEP, type Statistics } from '@derkenar/contract';
 import type { ServerContext } from '../../core/context';
 import type { Viewer } from '../../core/session';
-import { selectYearTotals } from './queries';
+import { deleteGoal, selectYearTotals, upsertGoal } from './queries';
 
 const YEAR_FORMAT = new Intl.DateTimeFormat('en', { year: 'numeric', timeZone: 'Europe/Istanbul' });
 
@@ -41,4 +41,21 @@ export async function getStatistics(
       sumValues(ratingHistogram),
     ),
   };
+}
+
+export async function setGoal(
+  { database }: ServerContext,
+  viewer: Viewer,
+  year: number,
+  bookCount: number,
+): Promise<void> {
+  await upsertGoal(database, { userId: viewer.id, year, bookCount });
+}
+
+export async function removeGoal(
+  { database }: ServerContext,
+  viewer: Viewer,
+  year: number,
+): Promise<void> {
+  await deleteGoal(database, { userId: viewer.id, year });
 }

@@ -9,7 +9,7 @@ import {
 } from '../../domains/clubs/memberships/succession';
 import { cancelArchivedClubEvents } from '../../domains/events/service';
 import { markAccountDeleted } from '../../domains/users/standing';
-import { revokeClubAccess } from '../removeMember';
+import { revokeClubAccess } from '../clubs/memberships';
 
 export const revokeIdentitiesJob: Job<{ accountId: string }> = {
   name: 'revoke_identities',

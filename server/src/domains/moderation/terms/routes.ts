@@ -1,7 +1,7 @@
-import { prohibitedTermRoutes } from '@derkenar/contract';
+import { postCheckRoutes, prohibitedTermRoutes } from '@derkenar/contract';
 import type { ServerContext } from '../../../core/context';
 import type { Router } from '../../../core/http/router';
-import { checkSentence, listTerms, removeTerm, saveTerm } from './service';
+import { checkPostText, checkSentence, listTerms, removeTerm, saveTerm } from './service';
 
 export function registerTermRoutes(router: Router, context: ServerContext): void {
   router.handle(prohibitedTermRoutes.listTerms, ({ viewer, query }) =>
@@ -16,4 +16,5 @@ export function registerTermRoutes(router: Router, context: ServerContext): void
   router.handle(prohibitedTermRoutes.checkSentence, ({ viewer, body }) =>
     checkSentence(context, viewer, body.text),
   );
+  router.handle(postCheckRoutes.checkPostText, ({ body }) => checkPostText(context, body));
 }

@@ -13,6 +13,7 @@ import { requireFound } from '../../../core/errors';
 import { createPage, decodeOffsetCursor, PAGE_QUERY_LIMIT } from '../../../core/pagination';
 import type { Viewer } from '../../../core/session';
 import { assertIsModerator } from '../../../policy/authorization';
+import { createTextValidator } from '../../../policy/textValidation';
 import { recordModeratorAction } from '../auditLog';
 import { upsertOverride } from './queries';
 
@@ -85,4 +86,14 @@ export async function checkSentence(
   await prohibitedTerms.refresh();
   const { level } = await prohibitedTerms.checkText(database, text);
   return { level, matches: prohibitedTerms.findMatches(text) };
+}
+
+/** Throws the error that publishing `text` would cause, and stores nothing. */
+export async function checkPostText(
+  context: ServerContext,
+  { text, bookId }: { text: string; bookId?: string | null },
+): Promise<void> {
+  await context.database.runTransaction(transaction =>
+    createTextValidator(context, transaction, bookId).validate(text, 'post', 'text'),
+  );
 }

@@ -8,10 +8,10 @@ import {
   userRoutes,
 } from '@derkenar/contract';
 import { beforeEach, expect, test } from 'vitest';
-import { changeMember, createClub, createEvent, storeMessage } from '../../testing/clubs';
-import { blockUser } from '../../testing/content';
-import { connectSocket, listenOnLoopback, waitForEvent } from '../../testing/sockets';
-import { createTestServer } from '../../testing/testServer';
+import { changeMember, createClub, createEvent, storeMessage } from '../../../testing/clubs';
+import { blockUser } from '../../../testing/content';
+import { connectSocket, listenOnLoopback, waitForEvent } from '../../../testing/sockets';
+import { createTestServer } from '../../../testing/testServer';
 
 const server = await createTestServer();
 const url = await listenOnLoopback(server);

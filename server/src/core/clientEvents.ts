@@ -1,5 +1,4 @@
 import {
-  getFieldErrors,
   LOCALES,
   type Acknowledgement,
   type ClientEventDefinition,
@@ -8,7 +7,7 @@ import {
 import { setImmediate } from 'node:timers/promises';
 import type { Socket } from 'socket.io';
 import type { z } from 'zod';
-import { RequestError } from './errors';
+import { createInputError, RequestError } from './errors';
 import { describeError } from './http/errorHandler';
 import { getRequestLocale } from './http/locale';
 import { createKeyedQueue } from './keyedQueue';
@@ -61,7 +60,7 @@ export function createClientEventRouter(
     handle(event, handler) {
       routes.set(event.name, payload => {
         const { data, error } = event.payload.safeParse(payload);
-        if (error) throw new RequestError('invalid_input', { fields: getFieldErrors(error) });
+        if (error) throw createInputError(error);
         return async viewer => {
           const result = await handler(viewer, data as Parameters<typeof handler>[1]);
           return event.result?.parse(result);

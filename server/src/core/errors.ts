@@ -1,4 +1,10 @@
-import type { ErrorCode, FieldError, FieldErrors } from '@derkenar/contract';
+import {
+  type ErrorCode,
+  type FieldError,
+  type FieldErrors,
+  getFieldErrors,
+} from '@derkenar/contract';
+import type { ZodError } from 'zod';
 
 interface RequestErrorOptions extends ErrorOptions {
   /** The code whose message the user sees, where it is more exact than that of `code`. */
@@ -32,6 +38,10 @@ export class OperatorError extends Error {
 
 export function createFieldError(path: string, fieldError: FieldError): RequestError {
   return new RequestError('invalid_input', { fields: { [path]: fieldError } });
+}
+
+export function createInputError(error: ZodError): RequestError {
+  return new RequestError('invalid_input', { fields: getFieldErrors(error) });
 }
 
 /** Returns `value`, or throws `not_found`. Absent and invisible items give the same error. */

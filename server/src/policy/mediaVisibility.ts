@@ -2,13 +2,11 @@
 import { sql } from 'kysely';
 import { isMessageVisible } from './chatVisibility';
 import { isClubMasked } from './clubVisibility';
-import {
-  isPostManageable,
-  isPostVisible,
-  isUserVisible,
-  type Condition,
-  type IdExpression,
-} from './visibility';
+import { canOpenPost, type Condition, type IdExpression, isUserVisible } from './visibility';
+
+function isActiveModerator(viewerId: IdExpression): Condition {
+  return sql`(select role = 'moderator' and status = 'active' from users where id = ${viewerId})`;
+}
 
 const PARENT_CONDITIONS = {
   avatar: (viewerId, parentId) => sql`exists (
@@ -18,12 +16,12 @@ const PARENT_CONDITIONS = {
   post: (viewerId, parentId) => sql`exists (
     select from posts as post join users as author on author.id = post.author_id
     where post.id = ${parentId} 
-      and (${isPostVisible(viewerId, 'post', 'author')} or ${isPostManageable(viewerId, 'post')})
+      and ${canOpenPost(viewerId, 'post', 'author')}
   )`,
   book_cover: () => sql`true`,
   book_suggestion: (viewerId, parentId) => sql`(
     (select user_id = ${viewerId} from book_suggestions where id = ${parentId})
-    or (select role = 'moderator' and status = 'active' from users where id = ${viewerId})
+    or ${isActiveModerator(viewerId)}
   )`,
   message: (viewerId, parentId) => isMessageVisible(viewerId, parentId, { includesManaged: true }),
   club_cover: (viewerId, parentId) =>
@@ -47,7 +45,7 @@ export function isMediaVisible(viewerId: IdExpression, mediaAlias: string): Cond
   return sql`(case ${media}.parent_type ${sql.join(parentCases, sql` `)}
     else ${media}.state = 'uploaded' and ${media}.uploader_id = ${viewerId}
   end or (
-    (select role = 'moderator' and status = 'active' from users where id = ${viewerId})
+    ${isActiveModerator(viewerId)}
     and ${isMediaInSnapshot(mediaAlias)}
   ))`;
 }

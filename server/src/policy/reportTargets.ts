@@ -15,12 +15,11 @@ import { isBookHidden } from './bookVisibility';
 import { isMessageVisible } from './chatVisibility';
 import type { MediaParentType } from './mediaVisibility';
 import {
+  canOpenPost,
+  type IdExpression,
   isCommentVisible,
   isPostManageable,
-  isPostVisible,
   isPublicPost,
-  type Condition,
-  type IdExpression,
 } from './visibility';
 
 const CONTEXT_MESSAGE_COUNT = 4;
@@ -45,10 +44,6 @@ function selectContent(
     array(select id ${photos} order by position) as "mediaIds"`;
 }
 
-function canOpenPost(reporterId: IdExpression): Condition {
-  return sql`(${isPostVisible(reporterId, 'posts', 'author')} or ${isPostManageable(reporterId, 'posts')})`;
-}
-
 const isPostPublic = sql`${isPublicPost('posts')} and not author.is_private`;
 
 const pollOptionTexts = sql`(
@@ -63,7 +58,7 @@ const CONTENT_QUERIES: Record<
   post: defineOptionalRowQuery(
     ({ id, reporterId }) => sql`
       select author.id as "authorId", ${selectContent(sql`posts.quotation_text, nullif(posts.text, '')`, 'post', id)},
-        ${isPostPublic} as "isPublic", ${canOpenPost(reporterId)} as "isReportable"
+        ${isPostPublic} as "isPublic", ${canOpenPost(reporterId, 'posts', 'author')} as "isReportable"
       from posts join users as author on author.id = posts.author_id
       where posts.id = ${id}`,
   ),
@@ -72,7 +67,7 @@ const CONTENT_QUERIES: Record<
       select comments.author_id as "authorId", comments.text, '{}'::bigint[] as "mediaIds",
         ${isPostPublic} as "isPublic",
         comments.status = 'visible' and (
-          (${canOpenPost(reporterId)} and ${isCommentVisible(reporterId, 'comments')})
+          (${canOpenPost(reporterId, 'posts', 'author')} and ${isCommentVisible(reporterId, 'comments')})
           or ${isPostManageable(reporterId, 'posts')}
           or ${reporterId} in (posts.author_id, parent.author_id)
         ) as "isReportable"

@@ -113,6 +113,14 @@ export function isPostManageable(viewerId: IdExpression, postAlias: string): Con
     and ${isClubAdmin(viewerId, sql`${post}.club_id`)})`;
 }
 
+export function canOpenPost(
+  viewerId: IdExpression,
+  postAlias: string,
+  authorAlias: string,
+): Condition {
+  return sql`(${isPostVisible(viewerId, postAlias, authorAlias)} or ${isPostManageable(viewerId, postAlias)})`;
+}
+
 /** A hidden post or comment is shown to its author alone, marked as hidden. */
 export function isOwnHiddenItem(viewerId: IdExpression, itemAlias: string): Condition {
   const item = sql.table(itemAlias);

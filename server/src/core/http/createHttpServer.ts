@@ -1,6 +1,6 @@
 import { maxHeaderSize } from 'node:http';
 import type { Socket } from 'node:net';
-import { getFieldErrors, MAX_JSON_BODY_BYTES } from '@derkenar/contract';
+import { MAX_JSON_BODY_BYTES } from '@derkenar/contract';
 import cors from '@fastify/cors';
 import helmet from 'helmet';
 import swagger from '@fastify/swagger';
@@ -8,7 +8,7 @@ import Fastify, { LogController, type FastifyBaseLogger, type FastifyInstance } 
 import { jsonSchemaTransform } from 'fastify-type-provider-zod';
 import { z } from 'zod';
 import type { Config } from '../config';
-import { RequestError } from '../errors';
+import { createInputError, RequestError } from '../errors';
 import { sendError } from './errorHandler';
 
 const IDLE_CHECK_INTERVAL_MS = 100;
@@ -35,7 +35,7 @@ function configureSchemas(app: FastifyInstance): void {
     if (result.success) return { value: result.data };
     // A malformed id names no item.
     if (httpPart === 'params') return { error: new RequestError('not_found') };
-    return { error: new RequestError('invalid_input', { fields: getFieldErrors(result.error) }) };
+    return { error: createInputError(result.error) };
   });
   // Parsing drops every field that the contract does not declare.
   app.setSerializerCompiler<z.ZodType>(({ schema }) => {

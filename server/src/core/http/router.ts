@@ -7,6 +7,7 @@ import {
 import type { FastifyInstance, FastifyReply, FastifyRequest, FastifySchema } from 'fastify';
 import { RequestError } from '../errors';
 import type { Authenticate, Session, Viewer } from '../session';
+import { getBearerToken } from './bearerToken';
 
 /** Answered even past capacity, so that a supervisor does not restart a busy instance. */
 export const LIVENESS_PATH = '/health/live';
@@ -65,9 +66,7 @@ export function createRouter(
         // onRequest runs before the body is read.
         async onRequest(request) {
           if (route.access === 'public') return;
-          const session = await authenticate(
-            /^Bearer +(\S+)$/i.exec(request.headers.authorization ?? '')?.[1],
-          );
+          const session = await authenticate(getBearerToken(request));
           if (route.access !== 'session' && !session.viewer)
             throw new RequestError('profile_required');
           request.setDecorator('session', session);

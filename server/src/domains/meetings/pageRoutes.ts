@@ -5,6 +5,7 @@ import fastifyStatic from '@fastify/static';
 import { contentSecurityPolicy } from 'helmet';
 import type { FastifyInstance } from 'fastify';
 import type { ServerContext } from '../../core/context';
+import { getBearerToken } from '../../core/http/bearerToken';
 import { PHOTO_FORMATS } from '../media/files';
 import { readParticipantAvatar } from './service';
 
@@ -47,7 +48,7 @@ export async function registerMeetingPage(
     `${MEETING_PAGE_PATH}avatars/:id`,
     { schema: { hide: true, params: idParamsSchema } },
     async (request, reply) => {
-      const token = request.headers.authorization?.replace(/^Bearer /, '') ?? '';
+      const token = getBearerToken(request) ?? '';
       const bytes = await readParticipantAvatar(context, token, request.params.id);
       return reply.type(`image/${PHOTO_FORMATS.thumbnail}`).send(bytes);
     },

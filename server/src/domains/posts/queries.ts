@@ -9,7 +9,7 @@ import {
   type Params,
 } from '../../core/query';
 import type { ValidatedText } from '../../policy/textValidation';
-import { isOwnHiddenItem, isPostManageable, isPostVisible } from '../../policy/visibility';
+import { canOpenPost, isOwnHiddenItem } from '../../policy/visibility';
 import { getSpoilerColumns, type SpoilerMark } from '../books/spoilers';
 import { getPostFields } from './fields';
 
@@ -24,7 +24,7 @@ export const selectVisiblePosts = defineQuery(
       .select(selectFields(getPostFields(viewerId)))
       .where('posts.id', '=', sql<string>`any(${postIds})`)
       .where(
-        sql<boolean>`(${isPostVisible(viewerId, 'posts', 'author')} or ${isPostManageable(viewerId, 'posts')}
+        sql<boolean>`(${canOpenPost(viewerId, 'posts', 'author')}
           or ${isOwnHiddenItem(viewerId, 'posts')})`,
       )
       .orderBy('posts.id', 'desc'),

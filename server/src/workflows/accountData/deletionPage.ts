@@ -1,16 +1,10 @@
 // The public page that deletes an account. No response depends on whether the address has one.
-import {
-  authRoutes,
-  getFieldErrors,
-  LEGAL_TEXTS,
-  SIGN_IN_CODE_TTL_MINUTES,
-  type Locale,
-} from '@derkenar/contract';
+import { authRoutes, LEGAL_TEXTS, SIGN_IN_CODE_TTL_MINUTES, type Locale } from '@derkenar/contract';
 import type { FastifyInstance, FastifyReply, FastifyRequest } from 'fastify';
 import { randomUUID } from 'node:crypto';
 import type { z } from 'zod';
 import type { ServerContext } from '../../core/context';
-import { RequestError } from '../../core/errors';
+import { createInputError, RequestError } from '../../core/errors';
 import { getClientAddress } from '../../core/http/clientAddress';
 import { describeError } from '../../core/http/errorHandler';
 import { html, type Html } from '../../core/http/htmlPage';
@@ -98,7 +92,7 @@ function renderCodeForm(locale: Locale, { email, challenge }: FormValues): Html 
 function parseForm<Output>(schema: z.ZodType<Output>, values: FormValues): Output {
   const result = schema.safeParse(values);
   if (result.success) return result.data;
-  throw new RequestError('invalid_input', { fields: getFieldErrors(result.error) });
+  throw createInputError(result.error);
 }
 
 async function deleteWithCode(context: ServerContext, values: FormValues): Promise<void> {

@@ -7,6 +7,7 @@ import type { Viewer } from '../../../core/session';
 import { assertCanPublish, assertIsOtherUser } from '../../../policy/authorization';
 import { enqueueNotification, withdrawNotification } from '../../notifications/enqueue';
 import { findVisibleUser } from '../profiles/queries';
+import { assertUserVisible } from '../profiles/service';
 import {
   deleteFollow,
   followListQueries,
@@ -145,7 +146,7 @@ export async function listFollows(
   ownerId: string,
   cursor: string | undefined,
 ): Promise<Page<UserListItem>> {
-  requireFound(await findVisibleUser(database, { viewerId: viewer.id, userId: ownerId }));
+  await assertUserVisible(database, viewer, ownerId);
   return readPage(cursor, beforeId =>
     followListQueries[list](database, { viewerId: viewer.id, ownerId, beforeId }),
   );

@@ -10,7 +10,7 @@ import {
   typeSignInCode,
 } from './authSteps';
 
-test('acceptance check 2: signs up with a mailed code, then refuses the same handle @acceptance', async ({
+test('signs up with a mailed code, then refuses the same handle @acceptance', async ({
   openApp,
   createAccount,
   readSignInCode,

@@ -9,7 +9,7 @@ import {
   startPost,
 } from './postSteps';
 
-test('acceptance check 1: a new account sees an empty feed with suggestions @acceptance', async ({
+test('a new account sees an empty feed with suggestions @acceptance', async ({
   openApp,
   readSignInCode,
   server,

@@ -22,7 +22,7 @@ import {
   startPost,
 } from './postSteps';
 
-test('acceptance 9: a third report hides a post and queues it @acceptance', async ({
+test('a third report hides a post and queues it @acceptance', async ({
   openApp,
   createReader,
   signInSampleReader,
@@ -68,7 +68,7 @@ test('acceptance 9: a third report hides a post and queues it @acceptance', asyn
   await expect(page.getByText('kural ihlali bulmadı').first()).toBeVisible();
 });
 
-test('acceptance 11: refuses a listed slur, and a term that a moderator adds @acceptance', async ({
+test('refuses a listed slur, and a term that a moderator adds @acceptance', async ({
   openApp,
   createReader,
   signInSampleReader,
@@ -163,7 +163,7 @@ test('a reported comment leads to a live suspension, which an appeal lifts', asy
   await expect(moderatorPage.getByText('Bu gönderi yorumlara kapalı')).toBeVisible();
 });
 
-test('acceptance 12: downloads the data, then deletes the account @acceptance', async ({
+test('downloads the data, then deletes the account @acceptance', async ({
   openApp,
   createReader,
   readSignInCode,

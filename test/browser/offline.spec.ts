@@ -18,7 +18,7 @@ function disconnectApi(page: Page) {
   );
 }
 
-test('acceptance check 5: an offline post is pending, and is published on reconnect @acceptance', async ({
+test('an offline post is pending, and is published on reconnect @acceptance', async ({
   openApp,
   createReader,
 }) => {

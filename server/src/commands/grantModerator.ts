@@ -4,7 +4,7 @@ import { withClient } from '../core/connection';
 import { OperatorError } from '../core/errors';
 import { migrateDatabase } from '../core/migrate';
 import { runCommand } from '../core/runCommand';
-import { grantModeratorRole } from '../domains/users/standing';
+import { grantModeratorRole } from '../domains/users/accountStatus';
 
 runCommand(async () => {
   const { data: email } = emailSchema.safeParse(process.argv[2]);

@@ -2,9 +2,9 @@ import { existsSync } from 'node:fs';
 import pg from 'pg';
 import { OperatorError } from './errors';
 
-function describeError(error: unknown): unknown {
+function formatCommandError(error: unknown): unknown {
   if (error instanceof OperatorError) return error.message;
-  if (error instanceof AggregateError) return describeError(error.errors[0]);
+  if (error instanceof AggregateError) return formatCommandError(error.errors[0]);
   if (error instanceof pg.DatabaseError && /^(28|3D)/.test(error.code ?? '')) {
     return `PostgreSQL refused DATABASE_URL: ${error.message}`;
   }
@@ -26,7 +26,7 @@ export function loadEnvironmentFile(): void {
 export function runCommand(command: () => Promise<void>): void {
   loadEnvironmentFile();
   command().catch((error: unknown) => {
-    console.error(describeError(error));
+    console.error(formatCommandError(error));
     process.exit(1);
   });
 }

@@ -1,6 +1,6 @@
 import type { ReportInput } from '@derkenar/contract';
 import { createReport } from '@derkenar/server/domains/moderation/reports/service';
-import { grantModeratorRole } from '@derkenar/server/domains/users/standing';
+import { grantModeratorRole } from '@derkenar/server/domains/users/accountStatus';
 import { getRequired, type SeedState } from './seedState';
 import type { TimelineEvent } from './timeline';
 

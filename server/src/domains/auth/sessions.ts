@@ -6,7 +6,7 @@ import { RequestError, requireFound } from '../../core/errors';
 import { readPage } from '../../core/pagination';
 import { createToken, hashToken } from '../../core/secrets';
 import type { Session } from '../../core/session';
-import { openAccount } from '../users/accounts';
+import { getOrCreateAccount } from '../users/accounts';
 import { getCurrentUser } from '../users/profiles/service';
 import {
   deleteSession,
@@ -42,7 +42,7 @@ export async function createSession(
   transaction: Transaction,
   { email, locale, deviceName }: SignInRequest,
 ): Promise<SignInResult> {
-  const account = await openAccount(config, transaction, { email, locale });
+  const account = await getOrCreateAccount(config, transaction, { email, locale });
   const token = createToken();
   await insertSession(transaction, {
     accountId: account.id,

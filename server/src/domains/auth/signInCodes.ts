@@ -72,7 +72,7 @@ export async function sendSignInCode(
 }
 
 /** Uses up the right code, or counts a wrong attempt. */
-export async function attemptCode(
+export async function consumeCode(
   { secretKey }: Config,
   executor: Executor,
   request: Omit<CodeRequest, 'locale'> & { code: string },
@@ -92,7 +92,7 @@ export async function verifySignInCode(
   const { config, database } = context;
   // A wrong attempt must commit, so the refusal is thrown outside the transaction.
   const result = await database.runTransaction(async transaction => {
-    const isCorrect = await attemptCode(config, transaction, request, SIGN_IN_PURPOSE);
+    const isCorrect = await consumeCode(config, transaction, request, SIGN_IN_PURPOSE);
     return isCorrect ? createSession(context, transaction, request) : null;
   });
   if (!result) throw new RequestError('invalid_code');

@@ -4,9 +4,12 @@ import type { MediaRoom, PeerEvent } from '../../adapters/mediaEngine/mediaEngin
 import type { ServerContext } from '../../core/context';
 import { applyMute, buildParticipantList, buildRoute, type Participant } from './participant';
 
-type Arrival = Omit<Participant, 'peerId' | 'videoUserIds' | 'hasPublished' | 'lastListJson'>;
+type NewParticipant = Omit<
+  Participant,
+  'peerId' | 'videoUserIds' | 'hasPublished' | 'lastListJson'
+>;
 
-/** Signals of a burst, such as everyone's answer to an arrival, share one update. */
+/** Signals of a burst, such as everyone's answer to a join, share one update. */
 const UPDATE_DELAY_MS = 15;
 
 /** Connects a room's admitted participants to each other through the media engine. */
@@ -18,19 +21,19 @@ export class Conference {
 
   constructor(
     private readonly context: ServerContext,
-    private readonly onDeparture: () => void,
+    private readonly onParticipantRemoved: () => void,
   ) {}
 
-  /** In order of arrival. */
+  /** In join order. */
   get participants(): Participant[] {
     return [...this.participantsByPeerId.values()];
   }
 
-  addParticipant(arrival: Arrival): void {
-    const { socket, userId } = arrival;
+  addParticipant(newParticipant: NewParticipant): void {
+    const { socket, userId } = newParticipant;
     const peerId = String((this.lastPeerId += 1));
     const participant = {
-      ...arrival,
+      ...newParticipant,
       peerId,
       videoUserIds: [],
       hasPublished: false,
@@ -51,7 +54,7 @@ export class Conference {
     this.mediaRoom?.removePeer(peerId);
     socket.close(reason && { type: 'end', reason });
     this.scheduleUpdate();
-    this.onDeparture();
+    this.onParticipantRemoved();
   }
 
   /** Sends the routes to the engine, and each participant their list if it has changed. */

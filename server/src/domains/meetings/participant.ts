@@ -21,13 +21,18 @@ export function applyMute(participant: Participant): void {
   if (participant.access.isMuted) participant.presence.isMicrophoneOn = false;
 }
 
-function selectVisible(viewer: Participant, participants: Participant[]): Participant[] {
+function filterVisibleParticipants(
+  viewer: Participant,
+  participants: Participant[],
+): Participant[] {
   const visibleUserIds = new Set(viewer.access.visibleUserIds);
   return participants.filter(({ userId }) => visibleUserIds.has(userId));
 }
 
 export function buildRoute(viewer: Participant, participants: Participant[]): PeerRoute {
-  const sources = selectVisible(viewer, participants).filter(source => source !== viewer);
+  const sources = filterVisibleParticipants(viewer, participants).filter(
+    source => source !== viewer,
+  );
   return {
     peerId: viewer.peerId,
     sendsAudio: viewer.presence.isMicrophoneOn,
@@ -43,7 +48,7 @@ export function buildParticipantList(
   viewer: Participant,
   participants: Participant[],
 ): MeetingParticipant[] {
-  return selectVisible(viewer, participants).map(({ userId, access, presence }) => ({
+  return filterVisibleParticipants(viewer, participants).map(({ userId, access, presence }) => ({
     id: userId,
     displayName: access.displayName,
     avatarUrl: access.avatarUrl,

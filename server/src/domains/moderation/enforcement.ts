@@ -9,8 +9,8 @@ import { updateClubHidden } from '../clubs/queries';
 import { setMessageHidden } from '../messages/changeMessage';
 import { updateCommentHidden } from '../posts/comments/queries';
 import { updatePostHidden } from '../posts/queries';
+import { setUserSuspended, updateUserHidden } from '../users/accountStatus';
 import { lockUsers } from '../users/relationships/queries';
-import { setUserSuspended, updateUserHidden } from '../users/standing';
 import { hidesTarget, isHidingExpired, isSuspensionAt } from './cases';
 
 type SetHidden = (

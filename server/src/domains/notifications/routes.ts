@@ -3,11 +3,11 @@ import type { ServerContext } from '../../core/context';
 import type { Router } from '../../core/http/router';
 import { registerUnsubscribePages } from './emailSummary/unsubscribePages';
 import {
-  getSettings,
+  getNotificationSettings,
   getUnreadCount,
   listNotifications,
   markNotificationsRead,
-  updateSettings,
+  updateNotificationSettings,
 } from './service';
 
 export async function registerNotificationRoutes(
@@ -24,10 +24,10 @@ export async function registerNotificationRoutes(
     markNotificationsRead(context, viewer, body.upToId),
   );
   router.handle(notificationRoutes.getNotificationSettings, ({ viewer }) =>
-    getSettings(context, viewer),
+    getNotificationSettings(context, viewer),
   );
   router.handle(notificationRoutes.updateNotificationSettings, ({ viewer, body }) =>
-    updateSettings(context, viewer, body),
+    updateNotificationSettings(context, viewer, body),
   );
   await registerUnsubscribePages(router.app, context);
 }

@@ -39,14 +39,14 @@ export async function markNotificationsRead(
   return getUnreadCount(context, viewer);
 }
 
-export function getSettings(
+export function getNotificationSettings(
   { database }: ServerContext,
   viewer: Viewer,
 ): Promise<NotificationSettings> {
   return selectSettings(database, { userId: viewer.id });
 }
 
-export function updateSettings(
+export function updateNotificationSettings(
   { database }: ServerContext,
   viewer: Viewer,
   { disabledTypes, isEmailSummaryEnabled }: Partial<NotificationSettings>,

@@ -27,7 +27,7 @@ interface NominationKey {
 }
 
 /** A nomination lapses when its member leaves or the club starts the book. */
-function isShown(viewerId: IdExpression, clubId: IdExpression): Condition {
+function isNominationVisible(viewerId: IdExpression, clubId: IdExpression): Condition {
   const userId = sql<string>`nominations.user_id`;
   return sql`(nominations.club_id = ${clubId} and ${isClubMember(userId, clubId)} and ${isUnblocked(viewerId, userId)}
     and not exists (
@@ -47,7 +47,7 @@ const selectNominationPage = defineQuery(
           .as('book'),
         selectUserSummary(sql`nominations.user_id`).as('nominatedBy'),
       ])
-      .where(isShown(viewerId, clubId))
+      .where(isNominationVisible(viewerId, clubId))
       .where('id', '<', beforeId)
       .orderBy('id', 'desc')
       .limit(PAGE_QUERY_LIMIT),
@@ -57,7 +57,7 @@ const selectBookNominations = defineQuery(({ viewerId, clubId, bookId }: Params<
   db
     .selectFrom('nominations')
     .select(['id', 'user_id as authorId'])
-    .where(isShown(viewerId, clubId))
+    .where(isNominationVisible(viewerId, clubId))
     .where('book_id', '=', bookId),
 );
 

@@ -192,7 +192,7 @@ export async function setCommentPolicy(
   return toPost(await selectChangedPost(database, { viewerId: viewer.id, postId }));
 }
 
-async function erasePost(transaction: Transaction, postId: string): Promise<void> {
+async function deletePostContent(transaction: Transaction, postId: string): Promise<void> {
   await markPostDeleted(transaction, { postId });
   await discardPhotos(transaction, { parentType: 'post', parentId: postId });
 }
@@ -205,7 +205,7 @@ export function retractPost(
   return database.runTransaction(async transaction => {
     await rateLimiter.consume(transaction, 'edits', viewer.id);
     const { id } = await reservePostKey(transaction, { authorId: viewer.id, idempotencyKey });
-    await erasePost(transaction, id);
+    await deletePostContent(transaction, id);
   });
 }
 
@@ -217,7 +217,7 @@ export function deletePost(
 ): Promise<Post> {
   return database.runTransaction(async transaction => {
     assertCanDelete(viewer, await requirePostAccess(transaction, viewer, postId));
-    await erasePost(transaction, postId);
+    await deletePostContent(transaction, postId);
     return toPost(await selectChangedPost(transaction, { viewerId: viewer.id, postId }));
   });
 }

@@ -45,7 +45,7 @@ const insertRefusedAddress = defineQuery(({ emailHash }: Params<{ emailHash: Buf
     .onConflict(conflict => conflict.doNothing()),
 );
 
-function hashAddress({ secretKey }: Config, email: string): { emailHash: Buffer } {
+function hashEmailAddress({ secretKey }: Config, email: string): { emailHash: Buffer } {
   return { emailHash: computeKeyedHash(secretKey, 'refused address', email) };
 }
 
@@ -55,11 +55,11 @@ export async function refuseAddress(
   transaction: Transaction,
   email: string,
 ): Promise<void> {
-  await insertRefusedAddress(transaction, hashAddress(config, email));
+  await insertRefusedAddress(transaction, hashEmailAddress(config, email));
 }
 
 /** Returns the account of a verified address, creating it at the first sign-in. */
-export async function openAccount(
+export async function getOrCreateAccount(
   config: Config,
   transaction: Transaction,
   values: { email: string; locale: Locale },
@@ -67,7 +67,7 @@ export async function openAccount(
   const account = await upsertAccount(transaction, values);
   if (
     account.deletedAt ||
-    (await findRefusedAddress(transaction, hashAddress(config, values.email)))
+    (await findRefusedAddress(transaction, hashEmailAddress(config, values.email)))
   ) {
     throw new RequestError('account_deleted');
   }

@@ -8,7 +8,7 @@ import {
   selectCurrentMemberships,
 } from '../../domains/clubs/memberships/succession';
 import { cancelArchivedClubEvents } from '../../domains/events/service';
-import { markAccountDeleted } from '../../domains/users/standing';
+import { markAccountDeleted } from '../../domains/users/accountStatus';
 import { revokeClubAccess } from '../clubs/memberships';
 
 export const revokeIdentitiesJob: Job<{ accountId: string }> = {

@@ -9,7 +9,7 @@ import { getClientAddress } from '../../core/http/clientAddress';
 import { describeError } from '../../core/http/errorHandler';
 import { html, type Html } from '../../core/http/htmlPage';
 import { db, defineOptionalRowQuery, type Params } from '../../core/query';
-import { attemptCode, sendSignInCode, type CodePurpose } from '../../domains/auth/signInCodes';
+import { consumeCode, sendSignInCode, type CodePurpose } from '../../domains/auth/signInCodes';
 import {
   DELETION_PAGE_PATH,
   DELETION_PAGE_TITLES,
@@ -98,7 +98,7 @@ function parseForm<Output>(schema: z.ZodType<Output>, values: FormValues): Outpu
 async function deleteWithCode(context: ServerContext, values: FormValues): Promise<void> {
   const { config, database } = context;
   const input = parseForm(authRoutes.verifySignInCode.body, values);
-  if (!(await attemptCode(config, database, input, DELETION_PURPOSE)))
+  if (!(await consumeCode(config, database, input, DELETION_PURPOSE)))
     throw new RequestError('invalid_code');
   const account = await findLiveAccount(database, input);
   if (account) await deleteAccount(context, account.id);

@@ -15,7 +15,7 @@ import { absorbUnlistedBooksJob } from './absorbUnlistedBooks';
 import { approveMissingBook, mergeEditions, runCuration } from './mergeBooks';
 import { getRecordName } from './recordNames';
 
-async function applyValues(
+async function applyModeratedValues(
   context: ServerContext,
   transaction: Transaction,
   bookId: string,
@@ -40,7 +40,7 @@ export function saveBook(
 ): Promise<void> {
   assertIsModerator(viewer);
   return runCuration(context, async transaction => {
-    await applyValues(context, transaction, bookId, values);
+    await applyModeratedValues(context, transaction, bookId, values);
     await recordModeratorAction(transaction, {
       moderatorId: viewer.id,
       action: 'save_book',
@@ -66,7 +66,7 @@ export function decideSuggestion(
     );
     if (decidedRows.length === 0) throw new RequestError('already_decided');
     if (isApproved)
-      await applyValues(
+      await applyModeratedValues(
         context,
         transaction,
         bookId,

@@ -4,7 +4,7 @@ import type { Identity } from '../../../adapters/identityProviders';
 import type { ServerContext } from '../../../core/context';
 import { RequestError } from '../../../core/errors';
 import { computeKeyedHash } from '../../../core/secrets';
-import { openAccount } from '../../users/accounts';
+import { getOrCreateAccount } from '../../users/accounts';
 import { deleteIdentity, findLinkedAccount, selectIdentities, upsertIdentity } from './queries';
 
 function deriveEncryptionKey({ config }: ServerContext): Buffer {
@@ -45,7 +45,7 @@ export async function linkIdentity(
     const linkedAccount = await findLinkedAccount(transaction, { issuer, subject });
     const email = linkedAccount?.email ?? verifiedEmail;
     if (!email) throw new RequestError('email_not_verified');
-    const account = await openAccount(context.config, transaction, { email, locale });
+    const account = await getOrCreateAccount(context.config, transaction, { email, locale });
     await upsertIdentity(transaction, {
       issuer,
       subject,

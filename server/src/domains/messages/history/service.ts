@@ -27,7 +27,7 @@ import {
   type SearchValues,
 } from './queries';
 
-async function getScope(
+async function getHistoryScope(
   executor: Executor,
   viewer: Viewer,
   conversationId: string,
@@ -75,7 +75,7 @@ export async function listMessages(
   conversationId: string,
   { before, cursor, after }: HistoryQuery,
 ): Promise<Page<Message>> {
-  const scope = await getScope(database, viewer, conversationId);
+  const scope = await getHistoryScope(database, viewer, conversationId);
   return createMessagePage(
     after
       ? await selectNewerMessages(database, { ...scope, afterId: after })
@@ -90,7 +90,7 @@ export async function listMessageChanges(
   since: number,
 ): Promise<MessageChanges> {
   // The conversation's sequence is read first, so the rows hold every change up to it.
-  const scope = await getScope(database, viewer, conversationId);
+  const scope = await getHistoryScope(database, viewer, conversationId);
   const { items, nextCursor } = createMessagePage(
     await selectChangedMessages(database, { ...scope, since }),
   );
@@ -109,7 +109,7 @@ export async function listPinnedMessages(
   conversationId: string,
   cursor: string | undefined,
 ): Promise<Page<Message>> {
-  const scope = await getScope(database, viewer, conversationId);
+  const scope = await getHistoryScope(database, viewer, conversationId);
   return createMessagePage(
     await selectPinnedMessages(database, { ...scope, beforeId: cursor || MAX_ID }),
   );
@@ -133,7 +133,7 @@ export async function searchMessages(
   conversationId: string,
   { q, cursor }: { q: string; cursor?: string },
 ): Promise<Page<Message>> {
-  const scope = await getScope(database, viewer, conversationId);
+  const scope = await getHistoryScope(database, viewer, conversationId);
   const prefixQuery = buildMessageQuery(conversationId, q);
   if (!prefixQuery) return createMessagePage([]);
   const isMasked = createMaskCheck(database, viewer);

@@ -52,7 +52,7 @@ export const markAppealRejected = defineQuery(({ caseId }: Params<CaseKey>) =>
 );
 
 /** Moves the reports and snapshots of the item's open case, if it has one, into a decided case. */
-export const absorbOpenCase = defineQuery(
+export const mergeOpenCase = defineQuery(
   ({ caseId, targetType, targetId }: Params<CaseKey & CaseTarget>) => sql`
     with absorbed as (
       delete from moderation_cases

@@ -9,7 +9,7 @@ import { recordModeratorAction } from '../auditLog';
 import { syncSuspension, syncTargetVisibility } from '../enforcement';
 import { sendNotice } from '../notices';
 import {
-  absorbOpenCase,
+  mergeOpenCase,
   findCase,
   markAppealRejected,
   reopenCase,
@@ -90,7 +90,7 @@ export function undoDecision(
 ): Promise<void> {
   return changeCase(context, moderator, { caseId, action: 'undo' }, async (transaction, state) => {
     if (state.action === null) throw new RequestError('already_decided');
-    await absorbOpenCase(transaction, { ...state, caseId });
+    await mergeOpenCase(transaction, { ...state, caseId });
     await reopenCase(transaction, { caseId });
   });
 }

@@ -115,7 +115,7 @@ export async function matchRows(
   return matches.map(match => match.row);
 }
 
-function absorbDuplicate(row: ImportRow, duplicate: ImportRow): void {
+function mergeDuplicateRow(row: ImportRow, duplicate: ImportRow): void {
   duplicate.remarks.push('duplicate');
   if (duplicate.shelf === 'read') Object.assign(row, { shelf: 'read', customShelf: undefined });
   row.rating ??= duplicate.rating;
@@ -138,7 +138,7 @@ export function combineDuplicates(rows: ImportRow[]): ImportRow[] {
   for (const row of rows.filter(({ book }) => book.title)) {
     const bookKey = row.bookId ?? `new:${computeOriginKey(row.book)}`;
     const firstRow = rowsByBook.get(bookKey);
-    if (firstRow) absorbDuplicate(firstRow, row);
+    if (firstRow) mergeDuplicateRow(firstRow, row);
     else rowsByBook.set(bookKey, row);
   }
   return [...rowsByBook.values()];

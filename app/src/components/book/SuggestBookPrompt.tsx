@@ -5,8 +5,8 @@ import { use, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { NavigationLockContext } from '../../context/NavigationLockContext';
-import { pickerCallbacks } from '../../hooks/books/pickerCallbacks';
 import { usePushScreen } from '../../hooks/navigation/usePushScreen';
+import { bookPickerCallbacks } from '../../services/bookPickerCallbacks';
 import { Card } from '../ui/Card';
 import { ListRow } from '../ui/ListRow';
 
@@ -26,7 +26,7 @@ export function SuggestBookPrompt({ query, picker }: SuggestBookPromptProps): Re
   function openForm(): void {
     if (!picker) return pushScreen('SuggestBook', { query });
     const pickerId = randomUUID();
-    pickerCallbacks.set(pickerId, picker.onSelect);
+    bookPickerCallbacks.set(pickerId, picker.onSelect);
     picker.onClose();
     pushScreen('SuggestBook', { query, pickerId });
   }

@@ -3,6 +3,7 @@ import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useMessageSearchQuery, usePinnedMessagesQuery } from '../../hooks/chat/useChatQueries';
+import { useMessageExcerpt } from '../../hooks/chat/useMessageExcerpt';
 import { useFormatters } from '../../hooks/ui/useFormatters';
 import type { ListQuery } from '../../hooks/ui/useListPaging';
 import { PagedList } from '../layouts/PagedList';
@@ -16,7 +17,6 @@ import { Text } from '../ui/Text';
 import { UserAvatar } from '../user/UserAvatar';
 import { useConversationContext } from './ConversationContext';
 import { formatUserName } from './messageText';
-import { useMessageExcerpt } from './useMessageExcerpt';
 
 interface LookupProps {
   conversationId: string;

@@ -2,13 +2,13 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View, type StyleProp, type ViewStyle } from 'react-native';
 import { useAccount } from '../../context/AccountContext';
+import { useMessageExcerpt } from '../../hooks/chat/useMessageExcerpt';
 import { createStyles } from '../../hooks/ui/createStyles';
 import type { Quote } from '../../services/chat/history';
 import { Pressable } from '../ui/Pressable';
 import { Text } from '../ui/Text';
 import { useConversationContext } from './ConversationContext';
 import { formatUserName } from './messageText';
-import { useMessageExcerpt } from './useMessageExcerpt';
 
 interface MessageQuoteProps {
   /** Null when the answered message is gone. */

@@ -5,13 +5,13 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { usePinnedMessagesQuery } from '../../hooks/chat/useChatQueries';
+import { useMessageExcerpt } from '../../hooks/chat/useMessageExcerpt';
 import { createStyles } from '../../hooks/ui/createStyles';
 import { Icon } from '../ui/Icon';
 import { IconButton } from '../ui/IconButton';
 import { Pressable } from '../ui/Pressable';
 import { Text } from '../ui/Text';
 import { useConversationContext } from './ConversationContext';
-import { useMessageExcerpt } from './useMessageExcerpt';
 
 function PinnedMessage({ message }: { message: Message }): ReactElement {
   const { t } = useTranslation();

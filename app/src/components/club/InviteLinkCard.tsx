@@ -8,7 +8,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useRevokeInviteMutation } from '../../hooks/clubs/useClubMutations';
 import { useConfirmClubAction } from '../../hooks/clubs/useConfirmClubAction';
-import { useCopyLink } from '../../hooks/clubs/useCopyLink';
+import { useCopyLink } from '../../hooks/navigation/useCopyLink';
 import { useShareLink } from '../../hooks/navigation/useShareLink';
 import { useFormatters } from '../../hooks/ui/useFormatters';
 import type { LinkTarget } from '../../services/deepLinks';

@@ -6,7 +6,6 @@ import { StyleSheet, type TextInput } from 'react-native';
 import { useComposerForm } from '../../hooks/composer/useComposerForm';
 import type { ComposerParams } from '../../hooks/composer/useInitialDraft';
 import { useMentionInput } from '../../hooks/composer/useMentionInput';
-import { validatePage } from '../../hooks/composer/validatePage';
 import { usePhotoPicker } from '../../hooks/photos/usePhotoPicker';
 import { useCurrentUser } from '../../hooks/users/useCurrentUser';
 import {
@@ -15,6 +14,7 @@ import {
   replaceBook,
   type PostDraft,
 } from '../../services/drafts/postDraft';
+import { validatePage } from '../../services/validation/validatePage';
 import { SuspensionState } from '../account/StatusNotices';
 import { AttachedBook } from '../book/AttachedBook';
 import { BookPickerSheet } from '../book/BookPickerSheet';

@@ -2,8 +2,8 @@ import type { ClubEvent } from '@derkenar/contract';
 import { StackActions, useNavigation } from '@react-navigation/native';
 import { useEffect, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useDiscardGuard } from '../../hooks/composer/useDiscardGuard';
 import { useSaveEvent } from '../../hooks/events/useSaveEvent';
+import { useDiscardGuard } from '../../hooks/forms/useDiscardGuard';
 import { useSchemaForm } from '../../hooks/forms/useSchemaForm';
 import { useToast } from '../../hooks/ui/useToast';
 import {

@@ -3,7 +3,7 @@ import { useCallback, useEffect } from 'react';
 import { usePlatform } from '../../context/PlatformContext';
 import { usePreferences } from '../../context/PreferencesContext';
 import { useSession } from '../../context/SessionContext';
-import { useRealtimeEvent } from '../../hooks/chat/useRealtimeEvent';
+import { useRealtimeEvent } from '../../hooks/network/useRealtimeEvent';
 import { clearReminders, syncReminders } from '../../services/events/reminderSync';
 
 /** Updates the local reminders when the session, the language or one of the reader's clubs changes. */

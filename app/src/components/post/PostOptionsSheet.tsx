@@ -12,6 +12,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useAccount } from '../../context/AccountContext';
 import { useConfirm } from '../../context/ConfirmDialogContext';
+import { useClubPostOptions } from '../../hooks/clubs/useClubPostOptions';
 import { useReport } from '../../hooks/moderation/useReport';
 import { usePushScreen } from '../../hooks/navigation/usePushScreen';
 import { useDeletePostMutation } from '../../hooks/posts/usePostMutations';
@@ -19,7 +20,6 @@ import { useToast } from '../../hooks/ui/useToast';
 import { useBlockMutation, useMuteMutation } from '../../hooks/users/useRelationshipMutations';
 import { useToggleFollow } from '../../hooks/users/useToggleFollow';
 import { SendToChatSheet } from '../chat/SendToChatSheet';
-import { useClubPostOptions } from '../club/useClubPostOptions';
 import { OptionsSheet, type SheetOption } from '../ui/OptionsSheet';
 import { CommentPolicySheet } from './CommentPolicySheet';
 

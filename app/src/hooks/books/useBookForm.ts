@@ -3,8 +3,8 @@ import { useState } from 'react';
 import { z } from 'zod';
 import { ApiError } from '../../services/api/errors';
 import type { LocalPhoto } from '../../services/photos/preparePhoto';
+import { useFormExit } from '../forms/useFormExit';
 import { useSchemaForm, type SchemaForm } from '../forms/useSchemaForm';
-import { useFormExit } from './useFormExit';
 
 export type BookFieldName = keyof BookFields;
 export type BookFormValues = Record<BookFieldName, string> & { cover: LocalPhoto | null };

@@ -4,7 +4,7 @@ import { AppState } from 'react-native';
 import { usePlatform } from '../../context/PlatformContext';
 import { useSession } from '../../context/SessionContext';
 import { syncAlerts } from '../../services/notifications/alertSync';
-import { useRealtimeEvent } from './useRealtimeEvent';
+import { useRealtimeEvent } from '../network/useRealtimeEvent';
 
 const DEBOUNCE_MS = 1500;
 

@@ -10,7 +10,7 @@ import {
   WHOLE_BOOK_MARK,
   type SpoilerMark,
 } from '../../services/spoilerMark';
-import { validateText } from '../composer/validateText';
+import { validateText } from '../../services/validation/validateText';
 import { useErrorToast } from '../network/useErrorToast';
 import { useDraftPause } from '../outbox/useDraftActions';
 import { useSpoilerControl, type SpoilerControl } from '../spoiler/useSpoilerControl';

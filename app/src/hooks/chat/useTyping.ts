@@ -1,7 +1,7 @@
 import { clientEvents, TYPING_INTERVAL_MS } from '@derkenar/contract';
 import { useEffect, useMemo, useRef, useState } from 'react';
 import { useAccount } from '../../context/AccountContext';
-import { useRealtimeEvent } from './useRealtimeEvent';
+import { useRealtimeEvent } from '../network/useRealtimeEvent';
 
 const TYPING_TIMEOUT_MS = TYPING_INTERVAL_MS + 2000;
 

@@ -16,10 +16,10 @@ import {
   updateClub,
   updateClubMember,
 } from '../../services/cache/clubCache';
+import { evictClubContent } from '../../services/cache/evictClubContent';
 import { mapItems, type PagedData } from '../../services/cache/pagedData';
 import { useErrorToast } from '../network/useErrorToast';
 import { useOptimisticMutation, type Mutation } from '../network/useOptimisticMutation';
-import { evictClubContent } from './evictClubContent';
 
 /** Not optimistic: the server decides the state, and refuses members' queries until it has. */
 export function useJoinClubMutation(clubId: string): Mutation<JoinInput, Membership> {

@@ -12,6 +12,7 @@ import {
 import { skipToken, useQuery, type UseQueryResult } from '@tanstack/react-query';
 import { useAccount } from '../../context/AccountContext';
 import { clubKeys, type ClubFilters, type MemberListState } from '../../services/cache/clubCache';
+import { evictFormerClubs } from '../../services/cache/evictClubContent';
 import { postKeys } from '../../services/cache/postCache';
 import { useOptimisticQuery } from '../network/useOptimisticQuery';
 import { usePagedQuery, type PagedQuery } from '../network/usePagedQuery';
@@ -21,7 +22,6 @@ import {
   useSearchText,
   type SearchQuery,
 } from '../network/useSearchQuery';
-import { evictFormerClubs } from './evictClubContent';
 
 /** Fetches nothing without `clubId`. */
 export function useClubQuery(clubId = ''): UseQueryResult<ClubDetail> {

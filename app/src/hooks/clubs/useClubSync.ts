@@ -6,9 +6,9 @@ import {
   listClubQueryKeys,
   listMembershipQueryKeys,
 } from '../../services/cache/clubCache';
+import { evictClubContent } from '../../services/cache/evictClubContent';
 import { useUnreadMessageCounts } from '../chat/useChatQueries';
-import { useRealtimeEvent } from '../chat/useRealtimeEvent';
-import { evictClubContent } from './evictClubContent';
+import { useRealtimeEvent } from '../network/useRealtimeEvent';
 import { useJoinedClubsQuery } from './useClubQueries';
 
 /** Keeps cached clubs current, and evicts a club that the reader is no longer in. Mount it once. */

@@ -7,7 +7,7 @@ import {
   toSpoilerEdit,
   type SpoilerMark,
 } from '../../services/spoilerMark';
-import { useDiscardGuard } from '../composer/useDiscardGuard';
+import { useDiscardGuard } from '../forms/useDiscardGuard';
 import { useErrorToast } from '../network/useErrorToast';
 import { useDraftPause } from '../outbox/useDraftActions';
 import { useSpoilerControl, type SpoilerControl } from '../spoiler/useSpoilerControl';

@@ -7,7 +7,9 @@ import { useAccount } from '../../context/AccountContext';
 import { findPostRefusal } from '../../services/api/findPostRefusal';
 import type { PostDraft } from '../../services/drafts/postDraft';
 import { toSpoilerEdit } from '../../services/spoilerMark';
+import { validateDraft } from '../../services/validation/validateDraft';
 import { useDraftAutosave } from '../drafts/useDraftAutosave';
+import { useDiscardGuard } from '../forms/useDiscardGuard';
 import { useErrorToast } from '../network/useErrorToast';
 import { useIsOffline } from '../network/useIsOffline';
 import { useDraftPause } from '../outbox/useDraftActions';
@@ -15,9 +17,7 @@ import { useSubmitPost } from '../posts/usePendingPosts';
 import { useEditPostMutation } from '../posts/usePostMutations';
 import { useSpoilerControl, type SpoilerControl } from '../spoiler/useSpoilerControl';
 import { useToast } from '../ui/useToast';
-import { useDiscardGuard } from './useDiscardGuard';
 import type { ComposerParams } from './useInitialDraft';
-import { validateDraft } from './validateDraft';
 
 interface ComposerForm {
   draft: PostDraft;

@@ -11,7 +11,7 @@ import { eventKeys, removeClubEvents, type EventPeriod } from '../../services/ca
 import { synchronizeServerClock } from '../../services/events/serverClock';
 import { useOptimisticQuery } from '../network/useOptimisticQuery';
 import { usePagedQuery, type PagedQuery } from '../network/usePagedQuery';
-import { useRealtimeEvent } from '../chat/useRealtimeEvent';
+import { useRealtimeEvent } from '../network/useRealtimeEvent';
 import { TRANSIENT_QUERY_OPTIONS } from '../network/useSearchQuery';
 
 // Each mount and each return to the foreground fetches, which synchronizes the server clock.

@@ -1,6 +1,6 @@
 import { useEffect, useRef, useState } from 'react';
 import { usePlatform } from '../../context/PlatformContext';
-import { useIsForeground } from '../meeting/useIsForeground';
+import { useIsForeground } from '../ui/useIsForeground';
 
 /** Asks once, and reads the permission again on each return to the app. Undefined until answered. */
 export function useCameraPermission(): boolean | undefined {

@@ -4,8 +4,8 @@ import { usePlatform } from '../../context/PlatformContext';
 import { reportError } from '../../services/errorReporting';
 import { MEDIA_DEVICES, type MediaDevice } from '../../services/platform/mediaPermissions';
 import { useErrorToast } from '../network/useErrorToast';
+import { useIsForeground } from '../ui/useIsForeground';
 import { useToast } from '../ui/useToast';
-import { useIsForeground } from './useIsForeground';
 
 export interface DevicePermissions {
   /** Undefined until the system's prompts are answered. */

@@ -11,7 +11,7 @@ import { usePreferences } from '../../context/PreferencesContext';
 import { startTokenRenewal } from '../../services/meeting/meetingToken';
 import type { EntryChoices, MeetingEnding } from '../../services/meeting/types';
 import type { MeetingViewHandle } from '../../services/platform/types';
-import { useIsForeground } from './useIsForeground';
+import { useIsForeground } from '../ui/useIsForeground';
 
 const PAGE_LOAD_TIMEOUT_MS = 30_000;
 

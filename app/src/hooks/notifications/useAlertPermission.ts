@@ -1,8 +1,8 @@
 import { useMutation, useQuery } from '@tanstack/react-query';
 import { useTranslation } from 'react-i18next';
 import { usePlatform } from '../../context/PlatformContext';
+import { notificationKeys } from '../../services/cache/notificationCache';
 import { getInboxChannel } from '../../services/notifications/inboxAlert';
-import { notificationKeys } from '../../services/notifications/notificationKeys';
 import type { AlertPermission } from '../../services/platform/localNotifications';
 import { useErrorToast } from '../network/useErrorToast';
 

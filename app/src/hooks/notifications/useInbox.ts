@@ -4,8 +4,8 @@ import { focusManager, useMutation } from '@tanstack/react-query';
 import { useEffect, useMemo, useState, useSyncExternalStore } from 'react';
 import { useAccount } from '../../context/AccountContext';
 import { refreshQueries } from '../../services/cache/cacheUpdate';
+import { notificationKeys } from '../../services/cache/notificationCache';
 import { setInboxVisible } from '../../services/notifications/alertSync';
-import { notificationKeys } from '../../services/notifications/notificationKeys';
 import { usePagedQuery, type PagedQuery } from '../network/usePagedQuery';
 import { useUnreadNotificationCount } from './useUnreadNotificationCount';
 

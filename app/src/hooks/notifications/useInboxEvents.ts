@@ -2,9 +2,9 @@ import { useCallback, useEffect } from 'react';
 import { useAccount } from '../../context/AccountContext';
 import { usePlatform } from '../../context/PlatformContext';
 import { refreshQueries } from '../../services/cache/cacheUpdate';
+import { notificationKeys } from '../../services/cache/notificationCache';
 import { userKeys } from '../../services/cache/userCache';
 import { parseAlertTarget } from '../../services/notifications/inboxAlert';
-import { notificationKeys } from '../../services/notifications/notificationKeys';
 import { useInboxChangeListener } from './useInboxChangeListener';
 import { useOpenNotificationTarget } from './useOpenNotificationTarget';
 

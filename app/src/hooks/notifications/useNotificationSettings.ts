@@ -2,7 +2,7 @@ import { notificationRoutes, type NotificationSettings } from '@derkenar/contrac
 import type { UseQueryResult } from '@tanstack/react-query';
 import { useAccount } from '../../context/AccountContext';
 import { defineUpdate, type CacheUpdate } from '../../services/cache/cacheUpdate';
-import { notificationKeys } from '../../services/notifications/notificationKeys';
+import { notificationKeys } from '../../services/cache/notificationCache';
 import { useOptimisticMutation, type Mutation } from '../network/useOptimisticMutation';
 import { useOptimisticQuery } from '../network/useOptimisticQuery';
 

@@ -1,7 +1,7 @@
 import { notificationRoutes } from '@derkenar/contract';
 import { useQuery } from '@tanstack/react-query';
 import { useAccount } from '../../context/AccountContext';
-import { notificationKeys } from '../../services/notifications/notificationKeys';
+import { notificationKeys } from '../../services/cache/notificationCache';
 
 export function useUnreadNotificationCount(): number {
   const { apiClient } = useAccount();

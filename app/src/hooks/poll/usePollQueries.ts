@@ -3,9 +3,9 @@ import type { QueryKey, UseQueryResult } from '@tanstack/react-query';
 import { useAccount } from '../../context/AccountContext';
 import { refreshQueries } from '../../services/cache/cacheUpdate';
 import { pollKeys } from '../../services/cache/pollCache';
-import { useRealtimeEvent } from '../chat/useRealtimeEvent';
 import { useOptimisticQuery } from '../network/useOptimisticQuery';
 import { usePagedQuery, type PagedQuery } from '../network/usePagedQuery';
+import { useRealtimeEvent } from '../network/useRealtimeEvent';
 
 /** Refetches `queryKey` for each matching `poll:changed`, and after a reconnect, which can miss one. */
 function usePollRefresh(queryKey: QueryKey, field: 'pollId' | 'clubId', id: string): void {

@@ -12,10 +12,10 @@ import { defineUpdate, evictQueries, refreshQueries } from '../../services/cache
 import { clubKeys, listClubQueryKeys, updateClub } from '../../services/cache/clubCache';
 import { mapItems, type PagedData } from '../../services/cache/pagedData';
 import { readingKeys } from '../../services/cache/readingCache';
-import { useRealtimeEvent } from '../chat/useRealtimeEvent';
 import { useOptimisticMutation, type Mutation } from '../network/useOptimisticMutation';
 import { useOptimisticQuery } from '../network/useOptimisticQuery';
 import { usePagedQuery, type PagedQuery } from '../network/usePagedQuery';
+import { useRealtimeEvent } from '../network/useRealtimeEvent';
 
 /** Returns the schedule and the group's progress in the current book. For members only. */
 export function useClubReadingQuery(clubId: string): UseQueryResult<ClubReading> {

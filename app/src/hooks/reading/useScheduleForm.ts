@@ -19,8 +19,8 @@ import {
   type ScheduleFormValues,
   type SectionValues,
 } from '../../services/reading/scheduleForm';
-import { useFormExit } from '../books/useFormExit';
 import { useServerClock } from '../events/useServerClock';
+import { useFormExit } from '../forms/useFormExit';
 import { useSchemaForm, type SchemaForm } from '../forms/useSchemaForm';
 
 const DEFAULT_DAY_COUNT = 28;

@@ -1,6 +1,6 @@
 import type { BookSummary } from '@derkenar/contract';
 import type { SpoilerMark } from '../../services/spoilerMark';
-import { validatePage } from '../composer/validatePage';
+import { validatePage } from '../../services/validation/validatePage';
 import { useWorkProgress } from '../reading/useWorkProgress';
 
 export interface SpoilerControl {

@@ -6,7 +6,7 @@ import {
 } from '@derkenar/contract';
 import { useSyncExternalStore } from 'react';
 import { useAccount } from '../../context/AccountContext';
-import { Subscribable } from '../../services/cache/subscribable';
+import { Subscribable } from '../../services/subscribable';
 import { useWorkProgress } from '../reading/useWorkProgress';
 
 export type MarkableKind = 'post' | 'comment' | 'message';

@@ -4,11 +4,11 @@ import { useTranslation } from 'react-i18next';
 import { BookCoverField } from '../../components/book/BookCoverField';
 import { BookForm } from '../../components/book/BookForm';
 import { SimilarBooksWarning } from '../../components/book/SimilarBooksWarning';
-import { pickerCallbacks } from '../../hooks/books/pickerCallbacks';
 import { useBookForm } from '../../hooks/books/useBookForm';
 import { useSendSuggestion } from '../../hooks/books/useSendSuggestion';
 import { useToast } from '../../hooks/ui/useToast';
 import type { RootStackScreenProps } from '../../navigation/types';
+import { bookPickerCallbacks } from '../../services/bookPickerCallbacks';
 
 export function SuggestBookScreen({
   navigation,
@@ -18,8 +18,8 @@ export function SuggestBookScreen({
   const { showSuccess } = useToast();
   const sendSuggestion = useSendSuggestion();
   const { query, pickerId = '' } = route.params;
-  const [onPick] = useState(() => pickerCallbacks.get(pickerId));
-  useEffect(() => void pickerCallbacks.delete(pickerId), [pickerId]);
+  const [onPick] = useState(() => bookPickerCallbacks.get(pickerId));
+  useEffect(() => void bookPickerCallbacks.delete(pickerId), [pickerId]);
 
   function openBook(book: BookSummary): void {
     if (!onPick) return navigation.replace('BookDetail', { bookId: book.id });

@@ -10,7 +10,7 @@ import { Button } from '../../components/ui/Button';
 import { FieldError } from '../../components/ui/FieldError';
 import { useIsSuspended } from '../../hooks/account/useAccountStatus';
 import { useClubForm } from '../../hooks/clubs/useClubForm';
-import { useDiscardGuard } from '../../hooks/composer/useDiscardGuard';
+import { useDiscardGuard } from '../../hooks/forms/useDiscardGuard';
 import { useToast } from '../../hooks/ui/useToast';
 import type { RootStackScreenProps } from '../../navigation/types';
 

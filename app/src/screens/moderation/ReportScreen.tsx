@@ -5,7 +5,7 @@ import { ScreenHeader } from '../../components/layouts/ScreenHeader';
 import { ReportFields } from '../../components/report/ReportFields';
 import { ReportThanks } from '../../components/report/ReportThanks';
 import { Button } from '../../components/ui/Button';
-import { useDiscardGuard } from '../../hooks/composer/useDiscardGuard';
+import { useDiscardGuard } from '../../hooks/forms/useDiscardGuard';
 import { useReportForm } from '../../hooks/moderation/useReportForm';
 import type { RootStackScreenProps } from '../../navigation/types';
 

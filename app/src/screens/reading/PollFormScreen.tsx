@@ -14,7 +14,7 @@ import { PillTabs } from '../../components/ui/PillTabs';
 import { Switch } from '../../components/ui/Switch';
 import { TextField } from '../../components/ui/TextField';
 import { useAccount } from '../../context/AccountContext';
-import { useFormExit } from '../../hooks/books/useFormExit';
+import { useFormExit } from '../../hooks/forms/useFormExit';
 import { useSchemaForm } from '../../hooks/forms/useSchemaForm';
 import { useToast } from '../../hooks/ui/useToast';
 import type { RootStackScreenProps } from '../../navigation/types';

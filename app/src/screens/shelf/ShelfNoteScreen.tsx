@@ -6,7 +6,7 @@ import { FormScreenLayout } from '../../components/layouts/FormScreenLayout';
 import { ScreenHeader } from '../../components/layouts/ScreenHeader';
 import { Button } from '../../components/ui/Button';
 import { TextField } from '../../components/ui/TextField';
-import { useFormExit } from '../../hooks/books/useFormExit';
+import { useFormExit } from '../../hooks/forms/useFormExit';
 import { useShelfActions } from '../../hooks/shelves/useShelfActions';
 import type { RootStackScreenProps } from '../../navigation/types';
 import { formatErrorMessage } from '../../services/api/errorMessage';

@@ -1,6 +1,6 @@
 import { systemRoutes } from '@derkenar/contract';
 import { onlineManager } from '@tanstack/react-query';
-import { Subscribable } from '../cache/subscribable';
+import { Subscribable } from '../subscribable';
 import { computeBackoffMs } from './backoff';
 import type { ApiClient } from './client';
 

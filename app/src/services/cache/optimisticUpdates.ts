@@ -1,6 +1,6 @@
 import { partialMatchKey, type QueryKey } from '@tanstack/react-query';
+import { Subscribable } from '../subscribable';
 import type { CacheUpdate } from './cacheUpdate';
-import { Subscribable } from './subscribable';
 
 /**
  * The updates of writes that the server has not confirmed. Hooks apply them over cached data

@@ -1,8 +1,8 @@
 import type { FollowState, Notification } from '@derkenar/contract';
-import { notificationKeys } from '../notifications/notificationKeys';
 import { defineUpdate, evictQueries, type CacheUpdate } from './cacheUpdate';
 import { removeUserChat } from './chatCache';
 import { updateComments } from './commentCache';
+import { notificationKeys } from './notificationCache';
 import { mapItems, type PagedData } from './pagedData';
 import { postKeys, updatePostLists, updatePosts } from './postCache';
 import { shelfKeys } from './shelfCache';

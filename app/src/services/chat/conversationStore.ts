@@ -18,8 +18,8 @@ import type { ApiClient } from '../api/client';
 import { isNotFoundError } from '../api/errors';
 import { refreshQueries } from '../cache/cacheUpdate';
 import { chatKeys } from '../cache/chatCache';
-import { Subscribable } from '../cache/subscribable';
 import type { RealtimeClient } from '../realtime/realtimeClient';
+import { Subscribable } from '../subscribable';
 import { addPage, applyChanges, applyMessage, takeRecent, type History } from './history';
 
 const BASE_RETRY_DELAY_MS = 1000;

@@ -1,9 +1,9 @@
 import { z } from 'zod';
-import { Subscribable } from '../cache/subscribable';
 import { OutboxError } from '../outbox/errors';
 import { queuedPhotosSchema } from '../outbox/operations/queuedPhotos';
 import type { OutboxOptions } from '../outbox/outbox';
 import { OutboxFiles } from '../outbox/outboxFiles';
+import { Subscribable } from '../subscribable';
 import { draftFieldsSchema, type PostDraft } from './postDraft';
 
 export const DRAFT_ROOT_DIRECTORY = 'drafts';

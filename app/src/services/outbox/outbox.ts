@@ -1,5 +1,5 @@
-import { Subscribable } from '../cache/subscribable';
 import type { FileStore } from '../platform/fileStore';
+import { Subscribable } from '../subscribable';
 import { readEntries, writeEntry, type KeyValueStorage } from './entryStorage';
 import { OutboxError } from './errors';
 import { OutboxFiles } from './outboxFiles';

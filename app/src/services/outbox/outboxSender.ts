@@ -1,8 +1,8 @@
 import { computeBackoffMs } from '../api/backoff';
 import type { ApiClient } from '../api/client';
 import { ApiError } from '../api/errors';
-import { Subscribable } from '../cache/subscribable';
 import type { RealtimeClient } from '../realtime/realtimeClient';
+import { Subscribable } from '../subscribable';
 import type { Outbox } from './outbox';
 import { getOperation, type OutboxEntry } from './registry';
 import { sendEntry, type EntryOutcome } from './sendEntry';

@@ -3,13 +3,13 @@ import Pin from 'lucide-react-native/icons/pin';
 import PinOff from 'lucide-react-native/icons/pin-off';
 import Trash from 'lucide-react-native/icons/trash';
 import { useTranslation } from 'react-i18next';
+import type { SheetOption } from '../../components/ui/OptionsSheet';
 import { useAccount } from '../../context/AccountContext';
-import { useClubStateMutation } from '../../hooks/clubs/useClubMutations';
-import { useClubQuery } from '../../hooks/clubs/useClubQueries';
-import { useConfirmClubAction } from '../../hooks/clubs/useConfirmClubAction';
-import { useDeletePostMutation } from '../../hooks/posts/usePostMutations';
-import { useToast } from '../../hooks/ui/useToast';
-import type { SheetOption } from '../ui/OptionsSheet';
+import { useDeletePostMutation } from '../posts/usePostMutations';
+import { useToast } from '../ui/useToast';
+import { useClubStateMutation } from './useClubMutations';
+import { useClubQuery } from './useClubQueries';
+import { useConfirmClubAction } from './useConfirmClubAction';
 
 /** Returns a club admin's options for a post: pin or unpin, and remove. Others get none. */
 export function useClubPostOptions(post: Post, onRemoved?: () => void): SheetOption[] {

@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
-import { useSpoilerMask } from '../../hooks/spoiler/useSpoilerMask';
+import { formatPreview } from '../../components/chat/messageText';
 import type { Quote } from '../../services/chat/history';
-import { formatPreview } from './messageText';
+import { useSpoilerMask } from '../spoiler/useSpoilerMask';
 
 /** Returns `message` as one line, without its content while it is masked for the viewer. */
 export function useMessageExcerpt(message: Quote): string {

@@ -1,6 +1,6 @@
 import { createTextSchema, postTextSchema } from '@derkenar/contract';
 import type { TFunction } from 'i18next';
-import { hasDraftContent, type PostDraft } from '../../services/drafts/postDraft';
+import { hasDraftContent, type PostDraft } from '../drafts/postDraft';
 import { validatePage } from './validatePage';
 import { altTextSchema, validateText } from './validateText';
 

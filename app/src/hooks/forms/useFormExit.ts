@@ -1,5 +1,5 @@
 import { useEffect, useState } from 'react';
-import { useDiscardGuard } from '../composer/useDiscardGuard';
+import { useDiscardGuard } from './useDiscardGuard';
 
 /** Guards a dirty form. The returned function lifts the guard and then calls `navigate`. */
 export function useFormExit(isDirty: boolean): (navigate: () => void) => void {

@@ -1,6 +1,6 @@
 import { createTextSchema } from '@derkenar/contract';
 import type { ZodString } from 'zod';
-import { formatErrorMessage } from '../../services/api/errorMessage';
+import { formatErrorMessage } from '../api/errorMessage';
 
 export const altTextSchema = createTextSchema('altText', { isRequired: false });
 

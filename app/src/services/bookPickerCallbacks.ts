@@ -1,4 +1,4 @@
 import type { BookSummary } from '@derkenar/contract';
 
 /** The `onSelect` of each book picker that opened SuggestBook, since route params cannot hold a function. */
-export const pickerCallbacks = new Map<string, (book: BookSummary) => void>();
+export const bookPickerCallbacks = new Map<string, (book: BookSummary) => void>();

@@ -1,16 +1,16 @@
 import type { Club, Post } from '@derkenar/contract';
 import type { QueryClient } from '@tanstack/react-query';
 import { Image } from 'expo-image';
-import { commitUpdates, evictQueries, refreshQueries } from '../../services/cache/cacheUpdate';
-import { removeClubChat } from '../../services/cache/chatCache';
-import { clubKeys, isClubMember, updateClub } from '../../services/cache/clubCache';
-import { commentKeys } from '../../services/cache/commentCache';
-import { eventKeys, removeClubEvents } from '../../services/cache/eventCache';
-import { listCachedData, listCachedItems } from '../../services/cache/pagedData';
-import { removeClubPolls } from '../../services/cache/pollCache';
-import { postKeys, updatePosts } from '../../services/cache/postCache';
-import { readingKeys } from '../../services/cache/readingCache';
-import { userKeys } from '../../services/cache/userCache';
+import { commitUpdates, evictQueries, refreshQueries } from './cacheUpdate';
+import { removeClubChat } from './chatCache';
+import { clubKeys, isClubMember, updateClub } from './clubCache';
+import { commentKeys } from './commentCache';
+import { eventKeys, removeClubEvents } from './eventCache';
+import { listCachedData, listCachedItems } from './pagedData';
+import { removeClubPolls } from './pollCache';
+import { postKeys, updatePosts } from './postCache';
+import { readingKeys } from './readingCache';
+import { userKeys } from './userCache';
 
 function listCachedPosts(queryClient: QueryClient): Post[] {
   return [

@@ -1,4 +1,4 @@
-import { getErrorMessage, type Locale } from '@derkenar/contract';
+import { getErrorMessage } from '@derkenar/contract';
 import { focusManager, onlineManager } from '@tanstack/react-query';
 import {
   createContext,
@@ -11,7 +11,7 @@ import {
   type ReactNode,
 } from 'react';
 import { useToast } from '../hooks/ui/useToast';
-import { i18n } from '../i18n/index';
+import { getLocale } from '../i18n';
 import {
   createSessionManager,
   type SessionManager,
@@ -29,10 +29,6 @@ interface SessionProviderProps {
   apiUrl: string;
   initialSession: Session | null;
   children: ReactNode;
-}
-
-function getLocale(): Locale {
-  return i18n.language as Locale;
 }
 
 export function SessionProvider({

@@ -2,6 +2,7 @@
 import '@formatjs/intl-pluralrules/polyfill-force.js';
 import '@formatjs/intl-pluralrules/locale-data/en.js';
 import '@formatjs/intl-pluralrules/locale-data/tr.js';
+import { DEFAULT_LOCALE, LOCALES, type Locale } from '@derkenar/contract';
 import { createInstance } from 'i18next';
 import { initReactI18next } from 'react-i18next';
 import { englishTranslation } from './en/translation';
@@ -25,3 +26,7 @@ void i18n.use(initReactI18next).init({
   // React renders interpolated values as text, so HTML escaping would show entities.
   interpolation: { escapeValue: false },
 });
+
+export function getLocale(): Locale {
+  return LOCALES.find(locale => locale === i18n.language) ?? DEFAULT_LOCALE;
+}

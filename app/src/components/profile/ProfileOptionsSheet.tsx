@@ -5,10 +5,9 @@ import Volume2 from 'lucide-react-native/icons/volume-2';
 import VolumeX from 'lucide-react-native/icons/volume-x';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useConfirm } from '../../context/ConfirmDialogContext';
 import { useReport } from '../../hooks/moderation/useReport';
-import { useToast } from '../../hooks/ui/useToast';
-import { useBlockMutation, useMuteMutation } from '../../hooks/users/useRelationshipMutations';
+import { useBlockUser } from '../../hooks/users/useBlockUser';
+import { useMuteMutation } from '../../hooks/users/useRelationshipMutations';
 import { useRemoveFollower } from '../../hooks/users/useRemoveFollower';
 import { OptionsSheet, type SheetOption } from '../ui/OptionsSheet';
 
@@ -26,26 +25,11 @@ export function ProfileOptionsSheet({
   ...sheetProps
 }: ProfileOptionsSheetProps): ReactElement {
   const { t } = useTranslation();
-  const { showInfo } = useToast();
-  const confirm = useConfirm();
   const { getReportOption } = useReport();
   const removeFollower = useRemoveFollower();
   const { mutate: setMute } = useMuteMutation();
-  const { mutate: setBlock } = useBlockMutation();
+  const blockUser = useBlockUser();
   const { id: userId, displayName: name, isMuted } = user;
-
-  async function confirmBlock(): Promise<void> {
-    const isConfirmed = await confirm({
-      title: t('post.block.title', { name }),
-      message: t('post.block.message'),
-      confirmLabel: t('post.block.label'),
-      destructive: true,
-    });
-    if (!isConfirmed) return;
-    showInfo(t('profile.blocked', { name }));
-    setBlock({ userId, isBlocked: true });
-    onBlock();
-  }
 
   const removeOption: SheetOption = {
     label: t('people.removeFollower.label'),
@@ -65,7 +49,7 @@ export function ProfileOptionsSheet({
       label: t('post.block.label'),
       icon: Ban,
       destructive: true,
-      onPress: () => void confirmBlock(),
+      onPress: () => void blockUser(user, onBlock),
     },
   ];
 

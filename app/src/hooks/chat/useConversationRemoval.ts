@@ -2,8 +2,7 @@ import type { ConversationDetail } from '@derkenar/contract';
 import { StackActions, useNavigation, useRoute } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { useConfirm } from '../../context/ConfirmDialogContext';
-import { useToast } from '../ui/useToast';
-import { useBlockMutation } from '../users/useRelationshipMutations';
+import { useBlockUser } from '../users/useBlockUser';
 import { useClearConversationMutation } from './useChatMutations';
 
 /** The two ways to end a direct conversation. Each asks first, and closes the conversation if it is open. */
@@ -15,12 +14,11 @@ export function useConversationRemoval({
   confirmBlock: () => Promise<void>;
 } {
   const { t } = useTranslation();
-  const { showInfo } = useToast();
   const navigation = useNavigation();
   const isConversationOpen = useRoute().name === 'Conversation';
   const confirm = useConfirm();
   const { mutate: clearConversation } = useClearConversationMutation();
-  const { mutate: setBlock } = useBlockMutation();
+  const blockUser = useBlockUser();
   return {
     confirmDeletion: async () => {
       const isConfirmed = await confirm({
@@ -34,18 +32,11 @@ export function useConversationRemoval({
       if (isConversationOpen) navigation.goBack();
     },
     confirmBlock: async () => {
-      const name = otherUser?.displayName;
-      const isConfirmed = await confirm({
-        title: t('post.block.title', { name }),
-        message: t('post.block.message'),
-        confirmLabel: t('post.block.label'),
-        destructive: true,
+      if (!otherUser) return;
+      await blockUser(otherUser, () => {
+        // The previous screen can be the blocked reader's profile.
+        if (isConversationOpen) navigation.dispatch(StackActions.popToTop());
       });
-      if (!isConfirmed || !otherUser?.id) return;
-      showInfo(t('profile.blocked', { name }));
-      setBlock({ userId: otherUser.id, isBlocked: true });
-      // The previous screen can be the blocked reader's profile.
-      if (isConversationOpen) navigation.dispatch(StackActions.popToTop());
     },
   };
 }

@@ -1,17 +1,18 @@
 import { notificationRoutes, PAGE_SIZE, type Notification } from '@derkenar/contract';
 import { useIsFocused } from '@react-navigation/native';
-import { focusManager, useMutation } from '@tanstack/react-query';
-import { useEffect, useMemo, useState, useSyncExternalStore } from 'react';
+import { useMutation } from '@tanstack/react-query';
+import { useEffect, useMemo, useState } from 'react';
 import { useAccount } from '../../context/AccountContext';
 import { refreshQueries } from '../../services/cache/cacheUpdate';
 import { notificationKeys } from '../../services/cache/notificationCache';
 import { setInboxVisible } from '../../services/notifications/alertSync';
 import { usePagedQuery, type PagedQuery } from '../network/usePagedQuery';
+import { useIsForeground } from '../ui/useIsForeground';
 import { useUnreadNotificationCount } from './useUnreadNotificationCount';
 
 function useIsScreenVisible(): boolean {
-  const isAppFocused = useSyncExternalStore(focusManager.subscribe, () => focusManager.isFocused());
-  return useIsFocused() && isAppFocused;
+  const isForeground = useIsForeground();
+  return useIsFocused() && isForeground;
 }
 
 /** Keeps `isRead` false on the items that were unread at any time since the screen mounted. */

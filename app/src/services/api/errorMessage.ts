@@ -1,6 +1,6 @@
-import { DEFAULT_LOCALE, formatFieldErrors, getFieldErrors, LOCALES } from '@derkenar/contract';
+import { formatFieldErrors, getFieldErrors } from '@derkenar/contract';
 import { ZodError } from 'zod';
-import { i18n } from '../../i18n';
+import { getLocale, i18n } from '../../i18n';
 import { OutboxError } from '../outbox/errors';
 import { ApiError } from './errors';
 
@@ -15,7 +15,6 @@ export function formatErrorMessage(error: unknown): string {
     return i18n.t(isStorageError ? 'post.outbox.storageError' : 'post.outbox.alreadyPublished');
   }
   const fieldErrors = error instanceof ZodError ? getFieldErrors(error) : {};
-  const locale = LOCALES.find(candidate => candidate === i18n.language) ?? DEFAULT_LOCALE;
-  const [fieldMessage] = Object.values(formatFieldErrors(fieldErrors, locale));
+  const [fieldMessage] = Object.values(formatFieldErrors(fieldErrors, getLocale()));
   return fieldMessage ?? i18n.t('post.outbox.unexpectedError');
 }

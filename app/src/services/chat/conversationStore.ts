@@ -20,7 +20,14 @@ import { refreshQueries } from '../cache/cacheUpdate';
 import { chatKeys } from '../cache/chatCache';
 import type { RealtimeClient } from '../realtime/realtimeClient';
 import { Subscribable } from '../subscribable';
-import { addPage, applyChanges, applyMessage, takeRecent, type History } from './history';
+import {
+  addPage,
+  applyChanges,
+  applyMessage,
+  createHistory,
+  type History,
+  takeRecent,
+} from './history';
 
 const BASE_RETRY_DELAY_MS = 1000;
 const MAX_RETRY_DELAY_MS = 30_000;
@@ -173,7 +180,8 @@ export class ConversationStore extends Subscribable {
   private async loadRequestedRange(): Promise<void> {
     const { requestedTarget } = this;
     if (!requestedTarget) return;
-    const { club, otherUser, sequence, lastReadId, unreadCount } = await this.fetchConversation();
+    const conversation = await this.fetchConversation();
+    const { sequence, lastReadId, unreadCount } = conversation;
     const hasMissedMessages = unreadCount > 0 && sequence > (this.getHistory()?.sequence ?? 0);
     const isResuming = this.state.isLoaded && this.getHistory() !== undefined;
     if (this.requestedTarget === 'unread' && isResuming && !hasMissedMessages) {
@@ -187,19 +195,13 @@ export class ConversationStore extends Subscribable {
     if (this.requestedTarget !== requestedTarget) return;
     this.requestedTarget = null;
 
-    const emptyRange: History = {
-      clubId: club?.id ?? null,
-      otherUserId: otherUser?.id ?? null,
-      messages: [],
-      hasOlder: older.nextCursor !== null,
-      hasNewer: newer.nextCursor !== null,
-      sequence,
-      latestSequence: sequence,
-    };
     // The stored copy is replaced, not merged: blocks and deleted accounts are not among the changes.
     const oldMessages = this.getHistory()?.messages ?? [];
     const receivedMeanwhile = oldMessages.filter(message => message.sequence > sequence);
-    const range = addPage(emptyRange, [...older.items, ...newer.items]);
+    const range = createHistory(conversation, [...older.items, ...newer.items], {
+      hasOlder: older.nextCursor !== null,
+      hasNewer: newer.nextCursor !== null,
+    });
     this.setHistory(receivedMeanwhile.reduce(applyMessage, range));
 
     const { position, isLoaded } = this.state;

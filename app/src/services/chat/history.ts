@@ -1,4 +1,9 @@
-import { compareIds, type Message, type MessageChanges } from '@derkenar/contract';
+import {
+  compareIds,
+  type ConversationDetail,
+  type Message,
+  type MessageChanges,
+} from '@derkenar/contract';
 
 const RECENT_MESSAGE_COUNT = 50;
 
@@ -63,6 +68,22 @@ export function addPage(
   bounds: Partial<Pick<History, 'hasOlder' | 'hasNewer'>> = {},
 ): History {
   return { ...history, ...bounds, messages: mergeMessages(history.messages, items, () => true) };
+}
+
+/** Creates the range of `items`, which were fetched after the conversation's detail. */
+export function createHistory(
+  { club, otherUser, sequence }: ConversationDetail,
+  items: Message[],
+  bounds: Pick<History, 'hasOlder' | 'hasNewer'>,
+): History {
+  return {
+    ...bounds,
+    clubId: club?.id ?? null,
+    otherUserId: otherUser?.id ?? null,
+    messages: mergeMessages([], items, () => true),
+    sequence,
+    latestSequence: sequence,
+  };
 }
 
 /** Applies the changes since `history.sequence`. One outside the range arrives with its page. */

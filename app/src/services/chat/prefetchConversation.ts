@@ -2,7 +2,7 @@ import { compareIds, conversationRoutes, messageRoutes } from '@derkenar/contrac
 import type { QueryClient } from '@tanstack/react-query';
 import type { ApiClient } from '../api/client';
 import { chatKeys } from '../cache/chatCache';
-import { addPage, takeRecent, type History } from './history';
+import { createHistory, type History, takeRecent } from './history';
 
 /** Caches a conversation's detail and newest page, unless its stored copy reaches `newestMessageId`. */
 export async function prefetchConversation(
@@ -17,7 +17,7 @@ export async function prefetchConversation(
   if (storedId && compareIds(storedId, newestMessageId) >= 0 && hasDetail()) return;
 
   const params = { id };
-  const { club, otherUser, sequence } = await queryClient.fetchQuery({
+  const conversation = await queryClient.fetchQuery({
     queryKey: chatKeys.detail(id),
     queryFn: ({ signal }) =>
       apiClient.call(conversationRoutes.getConversation, { params }, { signal }),
@@ -28,15 +28,10 @@ export async function prefetchConversation(
     query: {},
   });
   // During the request the viewer can lose access, or an open screen can store a newer copy.
-  if (!hasDetail() || (getStoredHistory()?.sequence ?? -1) > sequence) return;
-  const emptyRange: History = {
-    clubId: club?.id ?? null,
-    otherUserId: otherUser?.id ?? null,
-    messages: [],
+  if (!hasDetail() || (getStoredHistory()?.sequence ?? -1) > conversation.sequence) return;
+  const history = createHistory(conversation, items, {
     hasOlder: nextCursor !== null,
     hasNewer: false,
-    sequence,
-    latestSequence: sequence,
-  };
-  queryClient.setQueryData(chatKeys.recentHistory(id), takeRecent(addPage(emptyRange, items)));
+  });
+  queryClient.setQueryData(chatKeys.recentHistory(id), takeRecent(history));
 }

@@ -1,8 +1,8 @@
 import { z } from 'zod';
-import { OutboxError } from '../outbox/errors';
 import { queuedPhotosSchema } from '../outbox/operations/queuedPhotos';
 import type { OutboxOptions } from '../outbox/outbox';
 import { OutboxFiles } from '../outbox/outboxFiles';
+import { readRows, writeRow } from '../outbox/rowStorage';
 import { Subscribable } from '../subscribable';
 import { draftFieldsSchema, type PostDraft } from './postDraft';
 
@@ -47,14 +47,14 @@ export class DraftStore extends Subscribable {
 
   /** Must settle before any write. A row that cannot be read stays in storage, with every photo. */
   async loadDrafts(): Promise<void> {
-    const { storage } = this.options;
-    const keys = (await storage.getAllKeys()).filter(key => key.startsWith(this.keyPrefix));
-    const results = await Promise.allSettled(
-      keys.map(async key => rowSchema.parse(JSON.parse((await storage.getItem(key)) ?? ''))),
+    const { rows, hasUnreadableRows } = await readRows(
+      this.options.storage,
+      this.keyPrefix,
+      value => rowSchema.parse(value),
     );
-    this.rows = results.filter(result => result.status === 'fulfilled').map(({ value }) => value);
+    this.rows = rows;
     await this.files
-      .loadFiles(path => this.rows.length < keys.length || this.isPathInUse(path))
+      .loadFiles(path => hasUnreadableRows || this.isPathInUse(path))
       .finally(() => this.publishDrafts());
   }
 
@@ -65,7 +65,7 @@ export class DraftStore extends Subscribable {
       this.enqueueWrite(() => {
         const latestDraft = this.queuedWrites.get(id)?.draft ?? null;
         this.queuedWrites.delete(id);
-        return this.writeRow(id, latestDraft);
+        return this.replaceRow(id, latestDraft);
       });
     this.queuedWrites.set(id, { draft, promise });
     return promise;
@@ -77,17 +77,11 @@ export class DraftStore extends Subscribable {
     return promise;
   }
 
-  private async writeRow(id: string, draft: PostDraft | null): Promise<void> {
-    const { storage } = this.options;
-    const key = this.keyPrefix + id;
+  private async replaceRow(id: string, draft: PostDraft | null): Promise<void> {
     const oldRow = this.rows.find(row => row.id === id);
     if (!oldRow && !draft) return;
     const newRow = draft && (await this.createRow(id, draft));
-    try {
-      await (newRow ? storage.setItem(key, JSON.stringify(newRow)) : storage.removeItem(key));
-    } catch (error) {
-      throw new OutboxError('storage_failed', `Cannot write draft ${id}`, error);
-    }
+    await writeRow(this.options.storage, this.keyPrefix + id, newRow);
     this.rows = [...this.rows.filter(row => row !== oldRow), ...(newRow ? [newRow] : [])];
     this.publishDrafts();
     const oldPaths = oldRow?.photos.map(photo => photo.path) ?? [];

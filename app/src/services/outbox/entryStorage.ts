@@ -1,15 +1,7 @@
 import { z } from 'zod';
-import { OutboxError } from './errors';
 import { entryStateSchema } from './operation';
 import { getOperation, OPERATION_KINDS, type OutboxEntry } from './registry';
-
-/** The part of AsyncStorage that the outbox uses. */
-export interface KeyValueStorage {
-  getAllKeys: () => Promise<readonly string[]>;
-  getItem: (key: string) => Promise<string | null>;
-  setItem: (key: string, value: string) => Promise<void>;
-  removeItem: (key: string) => Promise<void>;
-}
+import { readRows, writeRow, type KeyValueStorage } from './rowStorage';
 
 const entrySchema = entryStateSchema.extend({
   kind: z.enum(OPERATION_KINDS),
@@ -20,33 +12,24 @@ function getKeyPrefix(accountId: string): string {
   return `outbox:${accountId}:`;
 }
 
-async function readEntry(storage: KeyValueStorage, key: string): Promise<OutboxEntry> {
-  const entry = entrySchema.parse(JSON.parse((await storage.getItem(key)) ?? ''));
+function parseEntry(value: unknown): OutboxEntry {
+  const entry = entrySchema.parse(value);
   return { ...entry, payload: getOperation(entry.kind).payloadSchema.parse(entry.payload) };
 }
 
-/** A row that cannot be read stays in storage, for a version of the app that can read it. */
-export async function readEntries(
+export function readEntries(
   storage: KeyValueStorage,
   accountId: string,
-): Promise<{ entries: OutboxEntry[]; hasUnreadableRows: boolean }> {
-  const keys = (await storage.getAllKeys()).filter(key => key.startsWith(getKeyPrefix(accountId)));
-  const results = await Promise.allSettled(keys.map(key => readEntry(storage, key)));
-  const entries = results.flatMap(result => (result.status === 'fulfilled' ? [result.value] : []));
-  return { entries, hasUnreadableRows: entries.length < keys.length };
+): Promise<{ rows: OutboxEntry[]; hasUnreadableRows: boolean }> {
+  return readRows(storage, getKeyPrefix(accountId), parseEntry);
 }
 
 /** Writes the entry's one row, or removes it when `entry` is null. */
-export async function writeEntry(
+export function writeEntry(
   storage: KeyValueStorage,
   accountId: string,
   entryId: string,
   entry: OutboxEntry | null,
 ): Promise<void> {
-  const key = getKeyPrefix(accountId) + entryId;
-  try {
-    await (entry ? storage.setItem(key, JSON.stringify(entry)) : storage.removeItem(key));
-  } catch (error) {
-    throw new OutboxError('storage_failed', `Cannot write storage key ${key}`, error);
-  }
+  return writeRow(storage, getKeyPrefix(accountId) + entryId, entry);
 }

@@ -1,6 +1,6 @@
 import type { FileStore } from '../platform/fileStore';
 import { Subscribable } from '../subscribable';
-import { readEntries, writeEntry, type KeyValueStorage } from './entryStorage';
+import { readEntries, writeEntry } from './entryStorage';
 import { OutboxError } from './errors';
 import { OutboxFiles } from './outboxFiles';
 import {
@@ -10,6 +10,7 @@ import {
   type OutboxEntry,
   type PayloadOf,
 } from './registry';
+import type { KeyValueStorage } from './rowStorage';
 
 export interface OutboxOptions {
   accountId: string;
@@ -50,7 +51,7 @@ export class Outbox extends Subscribable {
   /** Reads the stored entries, once. Must settle before any other change. */
   loadEntries(): Promise<void> {
     this.loadPromise ??= readEntries(this.options.storage, this.options.accountId).then(
-      async ({ entries, hasUnreadableRows }) => {
+      async ({ rows: entries, hasUnreadableRows }) => {
         const paths = entries.flatMap(listFilePaths);
         await this.files
           .loadFiles(path => hasUnreadableRows || paths.includes(path))

@@ -1,11 +1,8 @@
 import type { TFunction } from 'i18next';
+import { addDays, isSameDay, isSameYear, MINUTE_MS, type Timestamp } from './dates';
 
-const MINUTE_MS = 60_000;
 const HOUR_MS = 60 * MINUTE_MS;
 const DAY_MS = 24 * HOUR_MS;
-
-/** An ISO 8601 string, milliseconds since the epoch, or a Date. */
-type Timestamp = string | number | Date;
 
 export interface Formatters {
   /** 2418 → "2.418" */
@@ -24,14 +21,13 @@ export interface Formatters {
   formatClockTime: (timestamp: Timestamp) => string;
 }
 
-function isPreviousDay(date: Date, now: Date): boolean {
-  const previousDay = new Date(now.getFullYear(), now.getMonth(), now.getDate() - 1);
-  return date.toDateString() === previousDay.toDateString();
+export function getIntlLocale(language: string): string {
+  return language === 'en' ? 'en-GB' : 'tr-TR';
 }
 
 /** Creates the number and date formatters of `language`; `t` must translate into that language. */
 export function createFormatters(language: string, t: TFunction): Formatters {
-  const locale = language === 'en' ? 'en-GB' : 'tr-TR';
+  const locale = getIntlLocale(language);
   const numberFormat = new Intl.NumberFormat(locale);
   const ratingFormat = new Intl.NumberFormat(locale, { minimumFractionDigits: 1 });
   const percentFormat = new Intl.NumberFormat(locale, { style: 'percent' });
@@ -62,9 +58,8 @@ export function createFormatters(language: string, t: TFunction): Formatters {
     if (elapsedMs < DAY_MS) {
       return t(`${keyPrefix}.hours`, { count: Math.floor(elapsedMs / HOUR_MS) });
     }
-    if (isPreviousDay(date, now)) return t(`${keyPrefix}.yesterday`);
-    const isCurrentYear = date.getFullYear() === now.getFullYear();
-    return (isCurrentYear ? dayMonthFormat : shortDateFormat).format(date);
+    if (isSameDay(date, addDays(now, -1))) return t(`${keyPrefix}.yesterday`);
+    return (isSameYear(date, now) ? dayMonthFormat : shortDateFormat).format(date);
   }
 
   function formatClockTime(timestamp: Timestamp): string {

@@ -12,8 +12,8 @@ import { useHasSendFailed, usePendingMessages } from '../../hooks/chat/usePendin
 import { useTypingNames } from '../../hooks/chat/useTyping';
 import { usePushScreen } from '../../hooks/navigation/usePushScreen';
 import { useFormatters } from '../../hooks/ui/useFormatters';
-import { isSameDay } from '../../services/chat/messageRows';
 import { playHaptic } from '../../services/haptics';
+import { isSameDay } from '../../utils/dates';
 import { Card } from '../ui/Card';
 import { Icon } from '../ui/Icon';
 import { Text } from '../ui/Text';
@@ -45,9 +45,7 @@ export const ConversationRow = memo(function ConversationRow({
   const tone = isUnread ? 'default' : 'secondary';
   const previewTone = hasFailed ? 'error' : tone;
   const icon = hasFailed ? CircleAlert : message.attachment && ATTACHMENT_ICONS[message.attachment];
-  const formatTime = isSameDay(new Date(message.sentAt), new Date())
-    ? formatClockTime
-    : formatRelativeTime;
+  const formatTime = isSameDay(message.sentAt, new Date()) ? formatClockTime : formatRelativeTime;
   const value = formatPreview(message, t);
   const label = t(hasFailed ? 'chat.delivery.failed' : 'chat.you');
   const preview =

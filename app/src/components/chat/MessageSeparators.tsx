@@ -5,7 +5,8 @@ import { View } from 'react-native';
 import { useTheme } from '../../context/ThemeContext';
 import { createStyles } from '../../hooks/ui/createStyles';
 import { useFormatters } from '../../hooks/ui/useFormatters';
-import { isSameDay } from '../../services/chat/messageRows';
+import { toCalendarDate } from '../../services/events/localDateTime';
+import { addDays, isSameDay } from '../../utils/dates';
 import { Text } from '../ui/Text';
 
 /** The server stops counting here. */
@@ -18,10 +19,8 @@ export function DateSeparator({ timestamp }: { timestamp: string }): ReactElemen
 
   function formatDay(date: Date, now: Date): string {
     if (isSameDay(date, now)) return t('chat.today');
-    const yesterday = new Date(now.getFullYear(), now.getMonth(), now.getDate() - 1);
-    if (isSameDay(date, yesterday)) return t('common.time.yesterday');
-    const localDay = new Date(Date.UTC(date.getFullYear(), date.getMonth(), date.getDate()));
-    return formatCalendarDate(localDay.toISOString().slice(0, 10));
+    if (isSameDay(date, addDays(now, -1))) return t('common.time.yesterday');
+    return formatCalendarDate(toCalendarDate(date));
   }
 
   return (

@@ -1,3 +1,4 @@
+import { addDays } from '../../utils/dates';
 import { Text } from '../ui/Text';
 import { MAX_POLL_OPTIONS, TEXT_LIMITS } from '@derkenar/contract';
 import Plus from 'lucide-react-native/icons/plus';
@@ -7,7 +8,6 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import type { SchemaForm } from '../../hooks/forms/useSchemaForm';
 import { getDefaultValues } from '../../services/events/eventForm';
-import { addDays } from '../../services/events/eventTiming';
 import { getServerTime } from '../../services/events/serverClock';
 import type { PollFormValues } from '../../services/reading/pollForm';
 import { AttachedBook } from '../book/AttachedBook';

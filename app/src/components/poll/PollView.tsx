@@ -6,7 +6,7 @@ import { StyleSheet, View } from 'react-native';
 import { useConfirm } from '../../context/ConfirmDialogContext';
 import { useServerClock } from '../../hooks/events/useServerClock';
 import { useClosePollMutation, useVoteMutation } from '../../hooks/poll/usePollMutations';
-import { MINUTE_MS } from '../../services/events/eventTiming';
+import { MINUTE_MS } from '../../utils/dates';
 import { joinDetails } from '../book/joinDetails';
 import { Button } from '../ui/Button';
 import { Text } from '../ui/Text';

@@ -20,7 +20,6 @@ import { useToast } from '../../hooks/ui/useToast';
 import type { RootStackScreenProps } from '../../navigation/types';
 import { refreshQueries } from '../../services/cache/cacheUpdate';
 import { pollKeys } from '../../services/cache/pollCache';
-import { addDays } from '../../services/events/eventTiming';
 import { getServerTime } from '../../services/events/serverClock';
 import {
   POLL_KINDS,
@@ -28,6 +27,7 @@ import {
   type PollFormValues,
   type PollKind,
 } from '../../services/reading/pollForm';
+import { addDays } from '../../utils/dates';
 
 const DEFAULT_OPEN_DAY_COUNT = 3;
 const DEFAULT_CLOSING_HOUR = 21;

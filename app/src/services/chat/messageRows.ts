@@ -1,4 +1,5 @@
 import { compareIds, type ConversationDetail, type Message } from '@derkenar/contract';
+import { isSameDay } from '../../utils/dates';
 import type { ConversationState } from './conversationStore';
 
 const MAX_GROUP_INTERVAL_MS = 5 * 60_000;
@@ -29,14 +30,6 @@ interface RowOptions
 /** An own message keeps its key when the server acknowledges it. */
 export function getMessageKey(message: Message): string {
   return message.idempotencyKey ?? message.id;
-}
-
-export function isSameDay(left: Date, right: Date): boolean {
-  return (
-    left.getDate() === right.getDate() &&
-    left.getMonth() === right.getMonth() &&
-    left.getFullYear() === right.getFullYear()
-  );
 }
 
 /** Places the date separators and the unread marker, and groups a sender's consecutive messages. */

@@ -1,4 +1,5 @@
 import { z } from 'zod';
+import { createSerialQueue } from '../../utils/serialQueue';
 import { queuedPhotosSchema } from '../outbox/operations/queuedPhotos';
 import type { OutboxOptions } from '../outbox/outbox';
 import { OutboxFiles } from '../outbox/outboxFiles';
@@ -32,7 +33,7 @@ export class DraftStore extends Subscribable {
     string,
     { draft: PostDraft | null; promise: Promise<void> }
   >();
-  private lastWrite: Promise<unknown> = Promise.resolve();
+  private readonly enqueueWrite = createSerialQueue();
   private rows: DraftRow[] = [];
   private drafts: readonly SavedDraft[] = [];
 
@@ -68,12 +69,6 @@ export class DraftStore extends Subscribable {
         return this.replaceRow(id, latestDraft);
       });
     this.queuedWrites.set(id, { draft, promise });
-    return promise;
-  }
-
-  private enqueueWrite(write: () => Promise<void>): Promise<void> {
-    const promise = this.lastWrite.then(write);
-    this.lastWrite = promise.catch(() => undefined);
     return promise;
   }
 

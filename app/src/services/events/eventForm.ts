@@ -5,7 +5,7 @@ import {
   type ClubEvent,
 } from '@derkenar/contract';
 import { z } from 'zod';
-import { addDays, MINUTE_MS } from './eventTiming';
+import { addDays, MINUTE_MS } from '../../utils/dates';
 import { toCalendarDate, toLocalDate } from './localDateTime';
 
 const DEFAULT_START_TIME = '20:00';

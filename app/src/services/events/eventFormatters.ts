@@ -1,7 +1,7 @@
 import type { ClubEvent } from '@derkenar/contract';
 import { i18n } from '../../i18n/index';
-import { createFormatters } from '../../utils/formatters';
-import { addDays, isSameDay } from './eventTiming';
+import { addDays, isSameDay, isSameYear } from '../../utils/dates';
+import { createFormatters, getIntlLocale } from '../../utils/formatters';
 
 /** Every function uses the device's time zone, and adds the year unless it is that of `nowMs`. */
 export interface EventFormatters {
@@ -20,13 +20,9 @@ export interface EventFormatters {
 // Intl constructors are slow on Hermes, so there is one set for each language.
 const formattersByLanguage: Record<string, EventFormatters> = {};
 
-function isSameYear(instant: string, nowMs: number): boolean {
-  return new Date(instant).getFullYear() === new Date(nowMs).getFullYear();
-}
-
 function createEventFormatters(language: string): EventFormatters {
   const t = i18n.getFixedT(language);
-  const locale = language === 'en' ? 'en-GB' : 'tr-TR';
+  const locale = getIntlLocale(language);
   const { formatClockTime } = createFormatters(language, t);
   const dayOptions = { weekday: 'long', day: 'numeric', month: 'long' } as const;
   const dayFormat = new Intl.DateTimeFormat(locale, dayOptions);

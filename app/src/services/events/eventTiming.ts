@@ -1,6 +1,5 @@
 import { MEETING_OPENING_MINUTES, type ClubEvent } from '@derkenar/contract';
-
-export const MINUTE_MS = 60_000;
+import { MINUTE_MS } from '../../utils/dates';
 
 /** Returns the status at `nowMs`. The `status` of a response holds only at its `serverTime`. */
 export function getEventStatus(event: ClubEvent, nowMs: number): ClubEvent['status'] {
@@ -26,15 +25,4 @@ export function isMeetingOpen(event: ClubEvent, nowMs: number): boolean {
     isEventOpen(event, nowMs) &&
     getMinutesUntilStart(event, nowMs) <= MEETING_OPENING_MINUTES
   );
-}
-
-/** Adds calendar days in the device's time zone, so the clock time survives a change to summer time. */
-export function addDays(timestamp: string | number, dayCount: number): Date {
-  const date = new Date(timestamp);
-  date.setDate(date.getDate() + dayCount);
-  return date;
-}
-
-export function isSameDay(left: string | number | Date, right: string | number | Date): boolean {
-  return new Date(left).toDateString() === new Date(right).toDateString();
 }

@@ -1,10 +1,11 @@
 import { EVENT_REMINDER_MINUTES, type ClubEvent, type Locale } from '@derkenar/contract';
 import type { TFunction } from 'i18next';
 import { i18n } from '../../i18n/index';
+import { MINUTE_MS } from '../../utils/dates';
 import type { NotificationTarget } from '../notifications/notificationTarget';
 import type { AlertChannel, ScheduledAlert } from '../platform/localNotifications';
 import { getEventFormatters } from './eventFormatters';
-import { getMinutesUntilStart, MINUTE_MS } from './eventTiming';
+import { getMinutesUntilStart } from './eventTiming';
 
 export function getReminderChannel(t: TFunction): AlertChannel {
   return { id: 'event-reminders', name: t('events.reminders.channelName'), isUrgent: true };

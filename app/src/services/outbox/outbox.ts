@@ -1,3 +1,4 @@
+import { createSerialQueue } from '../../utils/serialQueue';
 import type { FileStore } from '../platform/fileStore';
 import { Subscribable } from '../subscribable';
 import { readEntries, writeEntry } from './entryStorage';
@@ -37,7 +38,7 @@ export class Outbox extends Subscribable {
   readonly files: OutboxFiles;
   private entries: readonly OutboxEntry[] = [];
   private readonly pauses = new Set<{ entryId: string }>();
-  private lastWrite: Promise<unknown> = Promise.resolve();
+  private readonly enqueueWrite = createSerialQueue();
   private loadPromise?: Promise<void>;
 
   constructor(private readonly options: OutboxOptions) {
@@ -153,7 +154,7 @@ export class Outbox extends Subscribable {
     update: (entry: OutboxEntry) => OutboxEntry | null,
     onStored?: () => void,
   ): Promise<void> {
-    const write = this.lastWrite.then(async () => {
+    return this.enqueueWrite(async () => {
       const oldEntry = this.entries.find(entry => entry.id === entryId);
       if (!oldEntry) throw new OutboxError('entry_not_found', `Entry ${entryId} has ended`);
       const newEntry = update(oldEntry);
@@ -169,8 +170,6 @@ export class Outbox extends Subscribable {
         await this.deleteUnusedFiles([oldEntry, newEntry]);
       }
     });
-    this.lastWrite = write.catch(() => undefined);
-    return write;
   }
 
   private requeueEntry(entry: OutboxEntry): OutboxEntry {

@@ -1,6 +1,7 @@
 import type { SignInResult } from '@derkenar/contract';
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { randomUUID } from 'expo-crypto';
+import { createSerialQueue } from '../../utils/serialQueue';
 import type { SecureStorage } from '../platform/types';
 
 const CREDENTIALS_KEY = 'credentials';
@@ -16,7 +17,7 @@ interface Credentials {
   tokensToRevoke: string[];
 }
 
-let lastUpdate: Promise<unknown> = Promise.resolve();
+const enqueueUpdate = createSerialQueue();
 
 async function readCredentials(storage: SecureStorage): Promise<Credentials> {
   const json = await storage.getItem(CREDENTIALS_KEY);
@@ -28,11 +29,9 @@ function updateCredentials(
   storage: SecureStorage,
   applyChange: (credentials: Credentials) => Credentials,
 ): Promise<void> {
-  const update = lastUpdate.then(async () =>
+  return enqueueUpdate(async () =>
     storage.setItem(CREDENTIALS_KEY, JSON.stringify(applyChange(await readCredentials(storage)))),
   );
-  lastUpdate = Promise.allSettled([update]);
-  return update;
 }
 
 function replaceActiveCredentials(

@@ -5,10 +5,9 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import type { BookFieldName, BookFormValues } from '../../hooks/books/useBookForm';
 import type { SchemaForm } from '../../hooks/forms/useSchemaForm';
+import { FormFooter } from '../forms/FormFooter';
 import { FormScreenLayout } from '../layouts/FormScreenLayout';
 import { ScreenHeader } from '../layouts/ScreenHeader';
-import { Button } from '../ui/Button';
-import { FieldError } from '../ui/FieldError';
 import { Text } from '../ui/Text';
 import { TextField, type TextFieldProps } from '../ui/TextField';
 
@@ -43,17 +42,7 @@ export function BookForm({
     <FormScreenLayout
       failedSubmitCount={form.failedSubmitCount}
       header={<ScreenHeader title={title} onBack={() => navigation.goBack()} />}
-      footer={
-        <>
-          <FieldError message={form.errorSummary} />
-          <Button
-            size="large"
-            label={submitLabel}
-            loading={form.isSubmitting}
-            onPress={form.submitForm}
-          />
-        </>
-      }
+      footer={<FormFooter form={form} submitLabel={submitLabel} />}
     >
       <Text tone="secondary">{intro}</Text>
       <TextField {...getFieldProps('title')} />

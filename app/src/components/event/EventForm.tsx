@@ -1,9 +1,9 @@
 import type { ClubEvent } from '@derkenar/contract';
 import { StackActions, useNavigation } from '@react-navigation/native';
-import { useEffect, useState, type ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useSaveEvent } from '../../hooks/events/useSaveEvent';
-import { useDiscardGuard } from '../../hooks/forms/useDiscardGuard';
+import { useFormExit } from '../../hooks/forms/useFormExit';
 import { useSchemaForm } from '../../hooks/forms/useSchemaForm';
 import { useToast } from '../../hooks/ui/useToast';
 import {
@@ -13,10 +13,9 @@ import {
   getEventValues,
 } from '../../services/events/eventForm';
 import { getServerTime } from '../../services/events/serverClock';
+import { FormFooter } from '../forms/FormFooter';
 import { FormScreenLayout } from '../layouts/FormScreenLayout';
 import { ScreenHeader } from '../layouts/ScreenHeader';
-import { Button } from '../ui/Button';
-import { FieldError } from '../ui/FieldError';
 import { Text } from '../ui/Text';
 import { EventFields } from './EventFields';
 
@@ -33,7 +32,6 @@ export function EventForm({ clubId, event, isDuplicate }: EventFormProps): React
   const navigation = useNavigation();
   const editedId = isDuplicate ? undefined : event?.id;
   const saveEvent = useSaveEvent(clubId, editedId);
-  const [savedId, setSavedId] = useState<string>();
   const [initialValues] = useState(() => {
     if (!event) return getDefaultValues(getServerTime());
     return isDuplicate ? getDuplicateValues(event, getServerTime()) : getEventValues(event);
@@ -42,17 +40,16 @@ export function EventForm({ clubId, event, isDuplicate }: EventFormProps): React
     schema: eventFormSchema,
     initialValues,
     onSubmit: async input => {
-      setSavedId((await saveEvent(input)).id);
+      const { id: eventId } = await saveEvent(input);
       showSuccess(t(editedId ? 'events.form.saved' : 'events.form.created'));
+      exitForm(() =>
+        editedId
+          ? navigation.goBack()
+          : navigation.dispatch(StackActions.replace('Event', { eventId })),
+      );
     },
   });
-
-  useDiscardGuard(form.isDirty && !savedId);
-  useEffect(() => {
-    if (!savedId) return;
-    if (editedId) navigation.goBack();
-    else navigation.dispatch(StackActions.replace('Event', { eventId: savedId }));
-  }, [editedId, navigation, savedId]);
+  const exitForm = useFormExit(form.isDirty);
 
   return (
     <FormScreenLayout
@@ -64,15 +61,7 @@ export function EventForm({ clubId, event, isDuplicate }: EventFormProps): React
         />
       }
       footer={
-        <>
-          <FieldError message={form.errorSummary} />
-          <Button
-            size="large"
-            label={t(editedId ? 'common.save' : 'events.form.submit')}
-            loading={form.isSubmitting}
-            onPress={form.submitForm}
-          />
-        </>
+        <FormFooter form={form} submitLabel={t(editedId ? 'common.save' : 'events.form.submit')} />
       }
     >
       {editedId !== undefined && (

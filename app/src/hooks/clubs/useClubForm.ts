@@ -14,6 +14,7 @@ import { useAccount } from '../../context/AccountContext';
 import { refreshQueries } from '../../services/cache/cacheUpdate';
 import { clubKeys } from '../../services/cache/clubCache';
 import type { LocalPhoto } from '../../services/photos/preparePhoto';
+import { useFormExit } from '../forms/useFormExit';
 import { useSchemaForm, type SchemaForm } from '../forms/useSchemaForm';
 import { usePhotoUpload } from '../photos/usePhotoUpload';
 import { useCurrentUser } from '../users/useCurrentUser';
@@ -37,7 +38,7 @@ export interface ClubFormValues {
   currentBook: BookSummary | null;
 }
 
-/** The form that creates a club, when `club` is undefined, or edits it. */
+/** The form that creates a club, when `club` is undefined, or edits it. `onSaved` may leave the screen. */
 export function useClubForm(
   club: Club | undefined,
   onSaved: (clubId: string) => void,
@@ -72,7 +73,7 @@ export function useClubForm(
     return isRetry ? editClub(createdClub.id, input) : createdClub;
   }
 
-  return useSchemaForm<ClubFormValues, z.output<typeof schema>>({
+  const form = useSchemaForm<ClubFormValues, z.output<typeof schema>>({
     schema,
     initialValues,
     onSubmit: async ({ cover, currentBook, ...input }) => {
@@ -82,7 +83,9 @@ export function useClubForm(
       const savedClub = await (club ? editClub(club.id, input) : createClub(input));
       queryClient.setQueryData(clubKeys.detail(savedClub.id), savedClub);
       refreshQueries(queryClient, [clubKeys.joined, clubKeys.lists]);
-      onSaved(savedClub.id);
+      exitForm(() => onSaved(savedClub.id));
     },
   });
+  const exitForm = useFormExit(form.isDirty);
+  return form;
 }

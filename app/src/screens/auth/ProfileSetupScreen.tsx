@@ -3,13 +3,13 @@ import LogOut from 'lucide-react-native/icons/log-out';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
+import { FormFooter } from '../../components/forms/FormFooter';
 import { FormScreenLayout } from '../../components/layouts/FormScreenLayout';
 import { ScreenHeader } from '../../components/layouts/ScreenHeader';
 import { ProfileForm } from '../../components/profile/ProfileForm';
 import { Button } from '../../components/ui/Button';
 import { Card } from '../../components/ui/Card';
 import { Checkbox } from '../../components/ui/Checkbox';
-import { FieldError } from '../../components/ui/FieldError';
 import { IconButton } from '../../components/ui/IconButton';
 import { Text } from '../../components/ui/Text';
 import { useSession } from '../../context/SessionContext';
@@ -47,17 +47,7 @@ export function ProfileSetupScreen({
           }
         />
       }
-      footer={
-        <>
-          <FieldError message={form.errorSummary} />
-          <Button
-            label={t('auth.profile.setupSubmit')}
-            size="large"
-            loading={form.isSubmitting}
-            onPress={form.submitForm}
-          />
-        </>
-      }
+      footer={<FormFooter form={form} submitLabel={t('auth.profile.setupSubmit')} />}
     >
       <ProfileForm form={form} mode="setup" />
       <Card style={styles.rules}>

@@ -1,11 +1,10 @@
 import { usePreventRemove } from '@react-navigation/native';
 import { useEffect, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { FormFooter } from '../../components/forms/FormFooter';
 import { FormScreenLayout } from '../../components/layouts/FormScreenLayout';
 import { ScreenHeader } from '../../components/layouts/ScreenHeader';
 import { ProfileForm } from '../../components/profile/ProfileForm';
-import { Button } from '../../components/ui/Button';
-import { FieldError } from '../../components/ui/FieldError';
 import { useConfirm } from '../../context/ConfirmDialogContext';
 import { useProfileForm } from '../../hooks/auth/useProfileForm';
 import { useToast } from '../../hooks/ui/useToast';
@@ -47,16 +46,7 @@ export function EditProfileScreen({
       failedSubmitCount={form.failedSubmitCount}
       header={<ScreenHeader title={t('auth.profile.editTitle')} onBack={navigation.goBack} />}
       footer={
-        <>
-          <FieldError message={form.errorSummary} />
-          <Button
-            label={t('common.save')}
-            size="large"
-            disabled={!form.isDirty}
-            loading={form.isSubmitting}
-            onPress={form.submitForm}
-          />
-        </>
+        <FormFooter form={form} submitLabel={t('common.save')} isSubmitDisabled={!form.isDirty} />
       }
     >
       <ProfileForm form={form} mode="edit" />

@@ -4,12 +4,11 @@ import Timer from 'lucide-react-native/icons/timer';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { DateTimeField } from '../../components/event/DateTimeField';
+import { FormFooter } from '../../components/forms/FormFooter';
 import { FormScreenLayout } from '../../components/layouts/FormScreenLayout';
 import { ScreenHeader } from '../../components/layouts/ScreenHeader';
 import { PollOptionFields } from '../../components/poll/PollOptionFields';
 import { ChannelField } from '../../components/reading/ChannelField';
-import { Button } from '../../components/ui/Button';
-import { FieldError } from '../../components/ui/FieldError';
 import { PillTabs } from '../../components/ui/PillTabs';
 import { Switch } from '../../components/ui/Switch';
 import { TextField } from '../../components/ui/TextField';
@@ -85,17 +84,7 @@ export function PollFormScreen({
     <FormScreenLayout
       failedSubmitCount={form.failedSubmitCount}
       header={<ScreenHeader title={t('poll.form.title')} onCancel={navigation.goBack} />}
-      footer={
-        <>
-          <FieldError message={form.errorSummary} />
-          <Button
-            size="large"
-            label={t('poll.form.submit')}
-            loading={form.isSubmitting}
-            onPress={form.submitForm}
-          />
-        </>
-      }
+      footer={<FormFooter form={form} submitLabel={t('poll.form.submit')} />}
     >
       <PillTabs
         tabs={POLL_KINDS.map(value => ({ value, label: t(`poll.form.kinds.${value}`) }))}

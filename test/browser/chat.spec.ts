@@ -103,8 +103,11 @@ test('a request holds three messages, and gets receipts once accepted', async ({
     .toMatchObject({ direct: 0, requests: 0 });
   await expect(getButton(page, /Gönderildi/)).toHaveCount(3);
   await getButton(inboxPage, 'Kabul et').click();
+  // A keyboard shrinks the list in the same way.
+  await inboxPage.setViewportSize({ width: 390, height: 500 });
   await sendText(page, 'Teşekkürler');
   await expect(getButton(getMessage(page, 'Teşekkürler'), /Okundu/)).toBeVisible();
+  await expect(getButton(inboxPage, /^En yeni mesaja git/)).toHaveCount(0);
 
   await getMessageInput(inboxPage).fill('Yarım kalan');
   await getButton(inboxPage, 'Geri').click();

@@ -1,6 +1,7 @@
 import { readFile } from 'node:fs/promises';
 import { clubRoutes, eventRoutes } from '@derkenar/contract';
 import { expect, test } from '../harness/fixtures';
+import { openMessageMenu } from './chatSteps';
 import {
   createClub,
   createEvent,
@@ -11,6 +12,7 @@ import {
   MEDIA_PERMISSIONS,
   pickValue,
 } from './eventSteps';
+import { submitReport } from './moderationSteps';
 import { attachBook, getButton, pressDialogButton } from './postSteps';
 
 test('an admin creates, moves, cancels and duplicates an event that a member follows', async ({
@@ -153,6 +155,11 @@ test('check 8: a member joins with video ten minutes early, and an admin moderat
   await pressDialogButton(page, '# genel', 'Geri');
   await expect(getButton(page, 'genel')).toBeVisible();
   await pressDialogButton(page, 'Kulüp sohbeti', 'Kapat');
+  await getButton(adminPage, 'Sohbet, 1 yeni').click();
+  await openMessageMenu(adminPage, 'sesim geliyor mu?');
+  await getButton(adminPage, 'Şikâyet et').click();
+  await submitReport(adminPage, 'Spam');
+  await pressDialogButton(adminPage, 'Şikâyet et', 'Bitti');
 
   await page.getByRole('switch', { name: 'Söz iste' }).click();
   await getButton(adminPage, 'Katılımcılar: 2').click();

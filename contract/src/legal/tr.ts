@@ -33,7 +33,7 @@ const rules = {
 };
 
 const deletion = {
-  summary: 'Hesabını silmek geri alınamaz.',
+  summary: 'Silinen bir hesap geri getirilemez.',
   sections: [
     createSection(
       'Hemen',

@@ -71,7 +71,6 @@ export function SanctionCard({ sanction }: { sanction: Sanction }): ReactElement
         visible={isAppealOpen}
         onClose={() => setIsAppealOpen(false)}
         form={form}
-        error={mutation.error}
         submitLabel={t('account.appeal.submit')}
       >
         <TextField

@@ -24,7 +24,7 @@ export function RejectButton({
 }): ReactElement {
   const { t } = useTranslation();
   const [isOpen, setIsOpen] = useState(false);
-  const { mutateAsync, error } = useCatalogMutation(
+  const { mutateAsync } = useCatalogMutation(
     (body: SuggestionDecision, apiClient) =>
       apiClient.call(bookSuggestionRoutes.decideSuggestion, { params: { id }, body }),
     () => t('catalogModeration.rejected'),
@@ -53,7 +53,6 @@ export function RejectButton({
         visible={isOpen}
         onClose={() => setIsOpen(false)}
         form={form}
-        error={error}
         submitLabel={label}
       >
         <TextField

@@ -5,8 +5,8 @@ import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useCatalogMutation } from '../../hooks/books/useCatalogModeration';
-import { useFormatDateTime } from '../../hooks/moderation/useFormatDateTime';
 import { usePushScreen } from '../../hooks/navigation/usePushScreen';
+import { useFormatters } from '../../hooks/ui/useFormatters';
 import { AttachedBook } from '../book/AttachedBook';
 import { joinDetails } from '../book/joinDetails';
 import { layoutStyles } from '../moderation/layoutStyles';
@@ -22,7 +22,7 @@ import { SuggestionChanges } from './SuggestionChanges';
 export function SuggestionCard({ suggestion }: { suggestion: BookSuggestion }): ReactElement {
   const { t } = useTranslation();
   const pushScreen = usePushScreen();
-  const formatDateTime = useFormatDateTime();
+  const { formatRelativeTime } = useFormatters();
   const [acceptsCover, setAcceptsCover] = useState(true);
   const { id, kind, book, bookId, fields, user } = suggestion;
   const { mutate, isPending } = useCatalogMutation(
@@ -42,8 +42,8 @@ export function SuggestionCard({ suggestion }: { suggestion: BookSuggestion }): 
           icon={kind === 'edit' ? PenLine : BookPlus}
           label={t(`catalogModeration.kinds.${kind}`)}
         />
-        <Text variant="small" tone="secondary" align="right" style={layoutStyles.fill}>
-          {joinDetails(user.displayName, formatDateTime(suggestion.createdAt))}
+        <Text variant="small" tone="secondary" style={layoutStyles.trailing}>
+          {joinDetails(user.displayName, formatRelativeTime(suggestion.createdAt))}
         </Text>
       </View>
       <AttachedBook book={book} onPress={() => pushScreen('BookDetail', { bookId })} />

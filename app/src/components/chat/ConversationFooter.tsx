@@ -4,12 +4,14 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { FontScaleLimitContext } from '../../context/FontScaleLimitContext';
 import { useAcceptRequestMutation } from '../../hooks/chat/useChatMutations';
 import { useConversationRemoval } from '../../hooks/chat/useConversationRemoval';
 import type { MessageEditorOptions } from '../../hooks/chat/useMessageEditor';
 import { useReport } from '../../hooks/moderation/useReport';
 import { createStyles } from '../../hooks/ui/createStyles';
 import type { WriteRestriction } from '../../services/chat/permissions';
+import { MAX_BAR_FONT_SCALE } from '../../theme/typography';
 import { SuspensionNotice } from '../account/StatusNotices';
 import { Button } from '../ui/Button';
 import { Icon } from '../ui/Icon';
@@ -88,7 +90,12 @@ export function ConversationFooter({
   const { request } = useConversationContext().conversation;
 
   function renderContent(): ReactElement {
-    if (request === 'received') return <RequestActions lastMessageId={lastMessageId} />;
+    if (request === 'received')
+      return (
+        <FontScaleLimitContext value={MAX_BAR_FONT_SCALE}>
+          <RequestActions lastMessageId={lastMessageId} />
+        </FontScaleLimitContext>
+      );
     if (restriction === 'suspended') return <SuspensionNotice />;
     const isEditingRequest =
       restriction === 'requestLimit' && editorOptions.target?.mode === 'edit';

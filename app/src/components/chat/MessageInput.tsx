@@ -7,13 +7,16 @@ import X from 'lucide-react-native/icons/x';
 import { useEffect, useRef, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View, type TextInput } from 'react-native';
+import { FontScaleLimitContext } from '../../context/FontScaleLimitContext';
 import { useMessageEditor, type MessageEditorOptions } from '../../hooks/chat/useMessageEditor';
 import { useClubQuery } from '../../hooks/clubs/useClubQueries';
 import { useMentionInput } from '../../hooks/composer/useMentionInput';
 import { usePhotoPicker } from '../../hooks/photos/usePhotoPicker';
 import { createStyles } from '../../hooks/ui/createStyles';
+import { useIsLargeText } from '../../hooks/ui/useIsLargeText';
 import { createQuote } from '../../services/chat/history';
 import { playHaptic } from '../../services/haptics';
+import { MAX_BAR_FONT_SCALE } from '../../theme/typography';
 import { BookPickerSheet } from '../book/BookPickerSheet';
 import { PhotoSourceSheet } from '../photo/PhotoSourceSheet';
 import { SpoilerScope } from '../spoiler/SpoilerScope';
@@ -39,6 +42,7 @@ export function MessageInput({
   ...options
 }: MessageEditorOptions & { isRequest: boolean }): ReactElement {
   const { t } = useTranslation();
+  const isLargeText = useIsLargeText();
   const styles = useStyles();
   const inputRef = useRef<TextInput>(null);
   const [isBookPickerVisible, setIsBookPickerVisible] = useState(false);
@@ -80,7 +84,9 @@ export function MessageInput({
               {t('chat.input.editing')}
             </Text>
           ) : (
-            <MessageQuote quote={createQuote(target.message)} style={styles.fill} />
+            <FontScaleLimitContext value={MAX_BAR_FONT_SCALE}>
+              <MessageQuote quote={createQuote(target.message)} style={styles.fill} />
+            </FontScaleLimitContext>
           )}
           <IconButton
             icon={X}
@@ -114,7 +120,7 @@ export function MessageInput({
           <GrowingTextInput
             ref={inputRef}
             aria-label={t('chat.input.label')}
-            placeholder={t('chat.input.placeholder')}
+            placeholder={t(isLargeText ? 'chat.input.label' : 'chat.input.placeholder')}
             style={styles.input}
             {...mentions.inputProps}
           />

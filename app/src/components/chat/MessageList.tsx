@@ -18,6 +18,7 @@ import {
   type ChatMessage,
   type MessageRowData,
 } from '../../services/chat/messageRows';
+import { ListCell } from '../layouts/ListCell';
 import { IconButton } from '../ui/IconButton';
 import { MessageRow } from './MessageRow';
 import { PageStatus } from './PageStatus';
@@ -81,7 +82,10 @@ export function MessageList({
   const appliedPositionRef = useRef(position);
   const lastMessage = messages.at(-1);
   const lastSentAtRef = useRef(lastMessage?.pending ? lastMessage.sentAt : '');
-  const [lastVisibleIndex, setLastVisibleIndex] = useState(-1);
+  const hasLoadedRef = useRef(false);
+  const scrollOffsetRef = useRef(0);
+  const [lastViewableIndex, setLastViewableIndex] = useState(-1);
+  const [fitsViewport, setFitsViewport] = useState(false);
   const [isFarFromEnd, setIsFarFromEnd] = useState(false);
   const [isAutoscrolling, setIsAutoscrolling] = useState(true);
 
@@ -99,6 +103,9 @@ export function MessageList({
   const { target } = position;
   const targetIndex = findTargetIndex(messageRows, target);
 
+  // FlashList's offset and viewable rows are stale after a list that cannot scroll is resized, as by
+  // the keyboard.
+  const lastVisibleIndex = fitsViewport && !hasNewer ? rows.length - 1 : lastViewableIndex;
   const seenMessages = messages.slice(0, lastVisibleIndex + 1).filter(({ pending }) => !pending);
   useMarkRead(conversation, isComplete ? seenMessages.at(-1)?.id : undefined);
   const unseenCount = messages.filter(
@@ -146,6 +153,8 @@ export function MessageList({
 
   function updateEndDistance(contentHeight: number, offset: number, viewportHeight: number): void {
     const distance = contentHeight - offset - viewportHeight;
+    scrollOffsetRef.current = offset;
+    setFitsViewport(contentHeight < viewportHeight + 1);
     setIsFarFromEnd(distance > LATEST_BUTTON_OFFSET);
     setIsAutoscrolling(distance <= viewportHeight * AUTOSCROLL_THRESHOLD);
   }
@@ -164,6 +173,7 @@ export function MessageList({
         testID="message-list"
         data={rows}
         renderItem={renderRow}
+        CellRendererComponent={ListCell}
         keyExtractor={getRowKey}
         getItemType={getRowType}
         initialScrollIndex={targetIndex < 0 ? undefined : targetIndex}
@@ -176,20 +186,19 @@ export function MessageList({
         onEndReached={() => void store.loadPage('newer')}
         viewabilityConfig={VIEWABILITY_CONFIG}
         onViewableItemsChanged={({ viewableItems }) =>
-          setLastVisibleIndex(Math.max(-1, ...viewableItems.map(({ index }) => index ?? -1)))
+          setLastViewableIndex(Math.max(-1, ...viewableItems.map(({ index }) => index ?? -1)))
         }
         onScroll={({ nativeEvent: { contentSize, contentOffset, layoutMeasurement } }) =>
           updateEndDistance(contentSize.height, contentOffset.y, layoutMeasurement.height)
         }
+        onLoad={() => {
+          hasLoadedRef.current = true;
+        }}
         onContentSizeChange={(_width, contentHeight) => {
           const list = listRef.current;
-          // The list has no offset or window size before its first rows are visible.
-          if (list && lastVisibleIndex >= 0)
-            updateEndDistance(
-              contentHeight,
-              list.getAbsoluteLastScrollOffset(),
-              list.getWindowSize().height,
-            );
+          // The list has no window size before its first rows are visible.
+          if (list && hasLoadedRef.current)
+            updateEndDistance(contentHeight, scrollOffsetRef.current, list.getWindowSize().height);
         }}
         keyboardShouldPersistTaps="handled"
         keyboardDismissMode={KEYBOARD_DISMISS_MODE}

@@ -13,11 +13,9 @@ import { StyleSheet, View } from 'react-native';
 import { z } from 'zod';
 import { useAccount } from '../../context/AccountContext';
 import { useSchemaForm } from '../../hooks/forms/useSchemaForm';
-import { formatErrorMessage } from '../../services/api/errorMessage';
 import { refreshQueries } from '../../services/cache/cacheUpdate';
 import { chatKeys } from '../../services/cache/chatCache';
 import { Button } from '../ui/Button';
-import { FieldError } from '../ui/FieldError';
 import { Sheet } from '../ui/Sheet';
 import { Switch } from '../ui/Switch';
 import { TextField } from '../ui/TextField';
@@ -77,7 +75,6 @@ function ChannelForm({ clubId, channel, onClose }: ChannelFormProps): ReactEleme
           onChange={isArchived => selectValue('isArchived', isArchived)}
         />
       )}
-      {form.submitError && <FieldError message={formatErrorMessage(form.submitError)} />}
       <Button
         size="large"
         label={t(channel ? 'common.save' : 'clubs.channels.create')}

@@ -8,6 +8,8 @@ import { StyleSheet, View } from 'react-native';
 import { FontScaleLimitContext } from '../../context/FontScaleLimitContext';
 import { useTheme } from '../../context/ThemeContext';
 import { createStyles } from '../../hooks/ui/createStyles';
+import { useIsLargeText } from '../../hooks/ui/useIsLargeText';
+import { useIsNarrow } from '../../hooks/ui/useIsNarrow';
 import { isClubMember } from '../../services/cache/clubCache';
 import { MAX_BAR_FONT_SCALE } from '../../theme/typography';
 import { joinDetails } from '../book/joinDetails';
@@ -30,6 +32,8 @@ export function ClubHero({
   onMembershipPress: () => void;
 }): ReactElement {
   const { t } = useTranslation();
+  const isNarrow = useIsNarrow();
+  const isLargeText = useIsLargeText();
   const { colors } = useTheme();
   const styles = useStyles();
   const [textHeight, setTextHeight] = useState(0);
@@ -62,7 +66,8 @@ export function ClubHero({
           </Text>
           <ClubFact icon={MapPin} tone="onHero" text={details} />
         </View>
-        {isClubMember(club) && (
+        {/* The top bar's options button opens the same sheet. */}
+        {isClubMember(club) && !isNarrow && !isLargeText && (
           <Button
             size="small"
             variant="secondary"

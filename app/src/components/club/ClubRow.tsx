@@ -40,7 +40,7 @@ export function ClubRow({ club }: { club: Club | JoinedClub }): ReactElement {
     <Pressable onPress={() => pushScreen('ClubHome', { clubId: club.id })} style={styles.row}>
       <ClubCover club={club} style={styles.cover} />
       <View style={styles.labels}>
-        <Text variant="subheading" numberOfLines={2}>
+        <Text variant="subheading" numberOfLines={3}>
           {club.name}
         </Text>
         {club.currentBook && (

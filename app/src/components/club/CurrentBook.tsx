@@ -35,7 +35,7 @@ export function CurrentBook({ club, ownEdition, progress }: CurrentBookProps): R
             book.pageCount && t('clubs.book.pageCount', { count: book.pageCount }),
           )}
         </Text>
-        <Text variant="subheading" numberOfLines={2}>
+        <Text variant="subheading" numberOfLines={3}>
           {book.title}
         </Text>
         {progress ?? (

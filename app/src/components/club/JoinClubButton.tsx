@@ -66,7 +66,6 @@ export function JoinClubButton({
         visible={isSheetVisible}
         onClose={() => setIsSheetVisible(false)}
         form={form}
-        error={form.submitError}
         submitLabel={label}
       >
         <Text variant="quote">{club.joinQuestion}</Text>

@@ -52,7 +52,7 @@ export function EventCard({ event, showsClub = false }: EventCardProps): ReactEl
             {event.club.name}
           </Text>
         )}
-        <Text variant="subheading" numberOfLines={isMember ? 2 : undefined}>
+        <Text variant="subheading" numberOfLines={isMember ? 3 : undefined}>
           {event.title}
         </Text>
         <Text variant="caption" tone="secondary">

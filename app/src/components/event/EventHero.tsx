@@ -68,7 +68,7 @@ export function EventHero({ event }: { event: ClubEvent }): ReactElement {
   if (event.mode === 'in_person') return <SceneIllustration seed={event.id} />;
   return (
     <View aria-hidden style={StyleSheet.absoluteFill}>
-      <Svg width="100%" height="100%" viewBox="0 0 390 320" preserveAspectRatio="xMidYMax slice">
+      <Svg width="100%" height="100%" viewBox="0 0 390 320" preserveAspectRatio="xMidYMid slice">
         {videoCallScene}
       </Svg>
     </View>

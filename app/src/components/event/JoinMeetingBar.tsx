@@ -55,8 +55,11 @@ export function JoinMeetingBar({ event }: { event: ClubEvent }): ReactElement | 
   );
 }
 
-const useStyles = createStyles(({ colors, spacing }) => ({
+const useStyles = createStyles(({ colors, sizes, spacing }) => ({
   bar: {
+    alignSelf: 'center',
+    width: '100%',
+    maxWidth: sizes.column,
     gap: spacing.sm,
     paddingTop: VERTICAL_PADDING,
     paddingHorizontal: spacing.md,

@@ -17,6 +17,7 @@ import { AttendeesSheet } from './AttendeesSheet';
 import { RsvpButtons } from './RsvpButtons';
 
 const AVATAR_COUNT = 4;
+const CHEVRON_SIZE = 18;
 
 function AttendeesButton({ event }: { event: ClubEvent }): ReactElement {
   const { t } = useTranslation();
@@ -24,19 +25,21 @@ function AttendeesButton({ event }: { event: ClubEvent }): ReactElement {
   const [isSheetOpen, setIsSheetOpen] = useState(false);
   const users = useAttendeesQuery(event, 'going').items.slice(0, AVATAR_COUNT);
   return (
-    <View>
+    <View style={[styles.row, styles.attendees]}>
+      {users.map(user => (
+        <View key={user.id} style={styles.avatar}>
+          <UserAvatar user={user} size={30} />
+        </View>
+      ))}
+      {users.length === 0 && <Icon icon={Users} tone="secondary" />}
+
+      {/* It covers the avatars, whose initials would otherwise be its visible label. */}
       <Pressable
         aria-label={t('events.rsvp.showAttendees')}
         onPress={() => setIsSheetOpen(true)}
-        style={styles.row}
+        style={styles.attendeesButton}
       >
-        {users.map(user => (
-          <View key={user.id} style={styles.avatar}>
-            <UserAvatar user={user} size={30} />
-          </View>
-        ))}
-        {users.length === 0 && <Icon icon={Users} tone="secondary" />}
-        <Icon icon={ChevronRight} size={18} tone="secondary" />
+        <Icon icon={ChevronRight} size={CHEVRON_SIZE} tone="secondary" />
       </Pressable>
       <AttendeesSheet event={event} visible={isSheetOpen} onClose={() => setIsSheetOpen(false)} />
     </View>
@@ -77,6 +80,13 @@ const useStyles = createStyles(({ colors, radii, sizes, spacing }) => ({
   row: { flexDirection: 'row', alignItems: 'center', minHeight: sizes.touchTarget },
   title: { flex: 1, marginRight: spacing.sm },
   avatar: { marginLeft: -5, padding: 2, borderRadius: radii.pill, backgroundColor: colors.surface },
+  attendees: { minWidth: sizes.touchTarget, paddingRight: CHEVRON_SIZE },
+  attendeesButton: {
+    position: 'absolute',
+    inset: 0,
+    alignItems: 'flex-end',
+    justifyContent: 'center',
+  },
   counts: { marginBottom: 12 },
   count: { flex: 1, alignItems: 'center' },
   divided: { borderLeftWidth: 1, borderLeftColor: colors.border },

@@ -8,9 +8,7 @@ import { useAccount } from '../../context/AccountContext';
 import { useStoreEvent } from '../../hooks/events/useEventMutations';
 import { useSchemaForm } from '../../hooks/forms/useSchemaForm';
 import { usePushScreen } from '../../hooks/navigation/usePushScreen';
-import { formatErrorMessage } from '../../services/api/errorMessage';
 import { Button } from '../ui/Button';
-import { FieldError } from '../ui/FieldError';
 import { Sheet, type SheetProps } from '../ui/Sheet';
 import { Text } from '../ui/Text';
 import { TextField } from '../ui/TextField';
@@ -47,7 +45,6 @@ function StartMeetingForm({ clubId, onClose }: StartMeetingFormProps): ReactElem
         selectTextOnFocus
         {...form.getTextFieldProps('title')}
       />
-      {form.submitError && <FieldError message={formatErrorMessage(form.submitError)} />}
       <Button
         size="large"
         icon={Video}

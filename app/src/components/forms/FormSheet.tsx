@@ -1,17 +1,13 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import type { SchemaForm } from '../../hooks/forms/useSchemaForm';
-import { formatErrorMessage } from '../../services/api/errorMessage';
 import { Button } from '../ui/Button';
-import { FieldError } from '../ui/FieldError';
 import { Sheet, type SheetProps } from '../ui/Sheet';
 
 interface FormSheetProps extends SheetProps {
   form: Pick<SchemaForm<object>, 'isSubmitting' | 'submitForm'>;
   submitLabel: string;
   isSubmitDisabled?: boolean;
-  /** A failed request. It shows here because the sheet covers toasts. */
-  error: Error | null;
 }
 
 /** A short form in a sheet. The caller holds the form, so closing the sheet keeps typed text. */
@@ -19,7 +15,6 @@ export function FormSheet({
   form,
   submitLabel,
   isSubmitDisabled,
-  error,
   children,
   ...sheetProps
 }: FormSheetProps): ReactElement {
@@ -27,7 +22,6 @@ export function FormSheet({
     <Sheet {...sheetProps}>
       <View style={styles.form}>
         {children}
-        <FieldError message={error ? formatErrorMessage(error) : undefined} />
         <Button
           size="large"
           label={submitLabel}

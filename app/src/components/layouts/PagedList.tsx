@@ -9,6 +9,7 @@ import { Platform, RefreshControl, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useTheme } from '../../context/ThemeContext';
 import { useListPaging } from '../../hooks/ui/useListPaging';
+import { ListCell } from './ListCell';
 import { PagedListRow, type RowLayout } from './PagedListRow';
 import { PagedListStatus, type PagedListStatusProps } from './PagedListStatus';
 
@@ -73,6 +74,7 @@ export function PagedList<Item>({
     <FlashList
       data={items}
       renderItem={renderRow}
+      CellRendererComponent={ListCell}
       ListHeaderComponent={header}
       ListFooterComponent={
         <View style={{ paddingHorizontal: spacing.md, paddingBottom }}>

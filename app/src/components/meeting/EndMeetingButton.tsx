@@ -7,9 +7,8 @@ import { StyleSheet } from 'react-native';
 import { useAccount } from '../../context/AccountContext';
 import { useConfirm } from '../../context/ConfirmDialogContext';
 import { useStoreEvent } from '../../hooks/events/useEventMutations';
-import { formatErrorMessage } from '../../services/api/errorMessage';
+import { useErrorToast } from '../../hooks/network/useErrorToast';
 import { Button } from '../ui/Button';
-import { FieldError } from '../ui/FieldError';
 
 /** Lets an admin close the room for everyone, after a confirmation. */
 export function EndMeetingButton({ eventId }: { eventId: string }): ReactElement {
@@ -17,9 +16,11 @@ export function EndMeetingButton({ eventId }: { eventId: string }): ReactElement
   const { apiClient } = useAccount();
   const confirm = useConfirm();
   const storeEvent = useStoreEvent();
-  const { mutate, isPending, error } = useMutation({
+  const showError = useErrorToast();
+  const { mutate, isPending } = useMutation({
     mutationFn: () => apiClient.call(meetingRoutes.endMeeting, { params: { id: eventId } }),
     onSuccess: event => storeEvent(event),
+    onError: error => showError(error),
   });
 
   async function confirmEnd(): Promise<void> {
@@ -33,17 +34,14 @@ export function EndMeetingButton({ eventId }: { eventId: string }): ReactElement
   }
 
   return (
-    <>
-      <Button
-        variant="danger"
-        icon={PhoneOff}
-        label={t('meeting.end.label')}
-        loading={isPending}
-        onPress={() => void confirmEnd()}
-        style={styles.button}
-      />
-      {error && <FieldError message={formatErrorMessage(error)} />}
-    </>
+    <Button
+      variant="danger"
+      icon={PhoneOff}
+      label={t('meeting.end.label')}
+      loading={isPending}
+      onPress={() => void confirmEnd()}
+      style={styles.button}
+    />
   );
 }
 

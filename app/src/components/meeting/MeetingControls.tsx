@@ -58,11 +58,11 @@ function ControlButton({
     >
       <View style={[styles.circle, styles[variant]]}>
         <Icon icon={icon} size={22} tone={ICON_TONES[variant]} />
-        <CountBadge count={badgeCount} style={styles.badge} />
       </View>
       <Text variant="small" tone="secondary" align="center">
         {label}
       </Text>
+      <CountBadge count={badgeCount} style={styles.badge} />
     </Pressable>
   );
 }
@@ -151,5 +151,5 @@ const useStyles = createStyles(({ colors, radii, spacing }) => ({
   outlined: { borderWidth: 1, borderColor: colors.controlBorder },
   active: { backgroundColor: colors.primary },
   danger: { backgroundColor: colors.error },
-  badge: { position: 'absolute', top: -4, right: -4 },
+  badge: { position: 'absolute', top: -4, left: '50%', marginLeft: 9 },
 }));

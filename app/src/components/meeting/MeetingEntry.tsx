@@ -6,6 +6,7 @@ import { View } from 'react-native';
 import { useEventFormatters } from '../../hooks/events/useEventFormatters';
 import type { DevicePermissions } from '../../hooks/meeting/useDevicePermissions';
 import { createStyles } from '../../hooks/ui/createStyles';
+import { useIsLargeText } from '../../hooks/ui/useIsLargeText';
 import { useCurrentUser } from '../../hooks/users/useCurrentUser';
 import type { EntryChoices } from '../../services/meeting/types';
 import { MEDIA_DEVICES, type MediaDevice } from '../../services/platform/mediaPermissions';
@@ -38,6 +39,7 @@ export function MeetingEntry({
   onCancel,
 }: MeetingEntryProps): ReactElement {
   const { t } = useTranslation();
+  const isLargeText = useIsLargeText();
   const { formatTimeRange } = useEventFormatters();
   const styles = useStyles();
   const user = useCurrentUser();
@@ -78,9 +80,11 @@ export function MeetingEntry({
       }
     >
       <View style={styles.stage}>
-        <View style={styles.ring}>
-          <UserAvatar user={user} size={88} />
-        </View>
+        {!isLargeText && (
+          <View style={styles.ring}>
+            <UserAvatar user={user} size={88} />
+          </View>
+        )}
         <Text role="heading" variant="title" align="center">
           {event.title}
         </Text>

@@ -9,14 +9,13 @@ import { useConfirm } from '../../context/ConfirmDialogContext';
 import { useModerationMutation } from '../../hooks/meeting/useMeetingModeration';
 import { useReport } from '../../hooks/moderation/useReport';
 import { useImageSource } from '../../hooks/photos/useImageSource';
-import { formatErrorMessage } from '../../services/api/errorMessage';
+import { useIsLargeText } from '../../hooks/ui/useIsLargeText';
 import { joinDetails } from '../book/joinDetails';
 import { Avatar } from '../ui/Avatar';
 import { Button } from '../ui/Button';
-import { FieldError } from '../ui/FieldError';
 import { Icon } from '../ui/Icon';
 import { IconButton } from '../ui/IconButton';
-import { ListRow } from '../ui/ListRow';
+import { Text } from '../ui/Text';
 import { getDeviceIcon } from './deviceIcons';
 
 const AVATAR_SIZE = 40;
@@ -29,7 +28,7 @@ interface ParticipantProps {
 function ModerationButtons({ eventId, participant }: ParticipantProps): ReactElement {
   const { t } = useTranslation();
   const confirm = useConfirm();
-  const { mutate, isPending, error } = useModerationMutation(eventId, participant.id);
+  const { mutate, isPending } = useModerationMutation(eventId, participant.id);
   const { isMutedByAdmin, displayName } = participant;
 
   async function removeParticipant(): Promise<void> {
@@ -43,26 +42,23 @@ function ModerationButtons({ eventId, participant }: ParticipantProps): ReactEle
   }
 
   return (
-    <>
-      <View style={styles.actions}>
-        <Button
-          size="small"
-          variant="tonal"
-          label={t(`meeting.participants.${isMutedByAdmin ? 'allowMicrophone' : 'mute'}`)}
-          disabled={isPending}
-          onPress={() => mutate(isMutedByAdmin ? 'allowParticipantMicrophone' : 'muteParticipant')}
-        />
-        <Button
-          size="small"
-          variant="tonal"
-          icon={UserX}
-          label={t('meeting.participants.remove')}
-          disabled={isPending}
-          onPress={() => void removeParticipant()}
-        />
-      </View>
-      {error && <FieldError message={formatErrorMessage(error)} />}
-    </>
+    <View style={styles.actions}>
+      <Button
+        size="small"
+        variant="tonal"
+        label={t(`meeting.participants.${isMutedByAdmin ? 'allowMicrophone' : 'mute'}`)}
+        disabled={isPending}
+        onPress={() => mutate(isMutedByAdmin ? 'allowParticipantMicrophone' : 'muteParticipant')}
+      />
+      <Button
+        size="small"
+        variant="tonal"
+        icon={UserX}
+        label={t('meeting.participants.remove')}
+        disabled={isPending}
+        onPress={() => void removeParticipant()}
+      />
+    </View>
   );
 }
 
@@ -83,6 +79,7 @@ export function ParticipantRow({
     isMicrophoneOn,
   } = props.participant;
   const { openReport } = useReport();
+  const isLargeText = useIsLargeText();
   const avatarSource = useImageSource(avatarUrl);
   const labelKeys = [
     isSelf && 'self',
@@ -91,56 +88,63 @@ export function ParticipantRow({
     isMutedByAdmin && 'mutedByAdmin',
     isHandRaised && 'handRaised',
   ] as const;
+  const description = joinDetails(
+    ...labelKeys.map(key => (key ? t(`meeting.participants.${key}`) : null)),
+  );
   return (
     <View role="group" aria-label={displayName}>
-      <ListRow
-        label={displayName}
-        description={joinDetails(
-          ...labelKeys.map(key => (key ? t(`meeting.participants.${key}`) : null)),
+      <View style={styles.row}>
+        <Avatar name={displayName} size={AVATAR_SIZE} source={avatarSource} />
+        <View style={styles.labels}>
+          <Text variant="bodyStrong" numberOfLines={1}>
+            {displayName}
+          </Text>
+          {description !== '' && (
+            <Text variant="caption" tone={isHandRaised ? 'primary' : 'secondary'}>
+              {description}
+            </Text>
+          )}
+        </View>
+        {isHandRaised && !isLargeText && <Icon icon={Hand} tone="primary" />}
+        <View
+          accessible
+          role="img"
+          aria-label={t(
+            `meeting.participants.${isMicrophoneOn ? 'microphoneOn' : 'microphoneOff'}`,
+          )}
+        >
+          <Icon
+            icon={getDeviceIcon('microphone', isMicrophoneOn)}
+            tone={isMicrophoneOn ? 'secondary' : 'error'}
+          />
+        </View>
+        {!isSelf && (
+          <IconButton
+            icon={Flag}
+            tone="secondary"
+            label={t('common.labelWithValue', {
+              label: t('report.action'),
+              value: displayName,
+            })}
+            onPress={() =>
+              openReport({ targetType: 'user', targetId: id, author: { id, displayName } })
+            }
+          />
         )}
-        leading={<Avatar name={displayName} size={AVATAR_SIZE} source={avatarSource} />}
-        trailing={
-          <>
-            {isHandRaised && <Icon icon={Hand} tone="primary" />}
-            <View
-              accessible
-              role="img"
-              aria-label={t(
-                `meeting.participants.${isMicrophoneOn ? 'microphoneOn' : 'microphoneOff'}`,
-              )}
-            >
-              <Icon
-                icon={getDeviceIcon('microphone', isMicrophoneOn)}
-                tone={isMicrophoneOn ? 'secondary' : 'error'}
-              />
-            </View>
-            {!isSelf && (
-              <IconButton
-                icon={Flag}
-                tone="secondary"
-                label={t('common.labelWithValue', {
-                  label: t('report.action'),
-                  value: displayName,
-                })}
-                onPress={() =>
-                  openReport({ targetType: 'user', targetId: id, author: { id, displayName } })
-                }
-              />
-            )}
-          </>
-        }
-      />
+      </View>
       {canModerate && !isSelf && <ModerationButtons {...props} />}
     </View>
   );
 }
 
 const styles = StyleSheet.create({
+  row: { flexDirection: 'row', alignItems: 'center', gap: 8, paddingVertical: 8 },
+  labels: { flex: 1, marginLeft: 4 },
   actions: {
     flexDirection: 'row',
     flexWrap: 'wrap',
     columnGap: 8,
-    marginTop: -10,
+    marginTop: -6,
     marginLeft: AVATAR_SIZE + 12,
   },
 });

@@ -51,5 +51,5 @@ export function ChipGroup<Value>({
 }
 
 const styles = StyleSheet.create({
-  group: { flexDirection: 'row', flexWrap: 'wrap', columnGap: 6 },
+  group: { flexDirection: 'row', flexWrap: 'wrap', columnGap: 6, rowGap: 2 },
 });

@@ -54,7 +54,6 @@ export function SanctionButton({
         visible={isOpen}
         onClose={() => setIsOpen(false)}
         form={form}
-        error={mutation.error}
         submitLabel={label}
       >
         <AuthorHeader author={moderationCase.author} opensProfile={false} />

@@ -18,7 +18,7 @@ export function SentenceCheckSheet(
   sheetProps: Pick<SheetProps, 'visible' | 'onClose'>,
 ): ReactElement {
   const { t } = useTranslation();
-  const { data, variables, error, mutateAsync } = useSentenceCheckMutation();
+  const { data, variables, mutateAsync } = useSentenceCheckMutation();
   const form = useSchemaForm({
     schema: prohibitedTermRoutes.checkSentence.body,
     initialValues: { text: '' },
@@ -30,7 +30,6 @@ export function SentenceCheckSheet(
       {...sheetProps}
       title={t('moderation.terms.check')}
       form={form}
-      error={error}
       submitLabel={t('moderation.terms.checkSubmit')}
     >
       <TextField

@@ -35,7 +35,6 @@ export function TermFormSheet({ initialText, ...sheetProps }: TermFormSheetProps
       {...sheetProps}
       title={t('moderation.terms.add')}
       form={form}
-      error={mutation.error}
       submitLabel={t('common.save')}
     >
       <TextField

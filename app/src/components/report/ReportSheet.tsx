@@ -20,7 +20,6 @@ export function ReportSheet({ params, ...sheetProps }: ReportSheetProps): ReactE
       {...sheetProps}
       title={t('report.action')}
       form={isSent ? { isSubmitting: false, submitForm: sheetProps.onClose } : form}
-      error={form.submitError}
       submitLabel={t(isSent ? 'common.done' : 'report.submit')}
       isSubmitDisabled={!form.values.reason}
     >

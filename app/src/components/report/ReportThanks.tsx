@@ -1,13 +1,15 @@
 import Ban from 'lucide-react-native/icons/ban';
+import CircleCheck from 'lucide-react-native/icons/circle-check';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
 import type { ReportParams } from '../../navigation/types';
 
 import { useBlockMutation } from '../../hooks/users/useRelationshipMutations';
 import { layoutStyles } from '../moderation/layoutStyles';
 import { Button } from '../ui/Button';
 import { Card } from '../ui/Card';
-import { EmptyState } from '../ui/EmptyState';
+import { Icon } from '../ui/Icon';
 import { Text } from '../ui/Text';
 
 /** The last step of a report: thanks, and an offer to block the author. */
@@ -18,11 +20,15 @@ export function ReportThanks({ author }: Pick<ReportParams, 'author'>): ReactEle
   const name = author?.displayName;
   return (
     <>
-      <EmptyState
-        illustration="notifications"
-        title={t('report.thanksTitle')}
-        message={t('report.thanksMessage')}
-      />
+      <View style={styles.confirmation}>
+        <Icon icon={CircleCheck} size={44} tone="success" />
+        <Text role="heading" variant="heading" align="center">
+          {t('report.thanksTitle')}
+        </Text>
+        <Text tone="secondary" align="center">
+          {t('report.thanksMessage')}
+        </Text>
+      </View>
       {userId ? (
         <Card aria-live="polite" style={layoutStyles.card}>
           <Text variant="subheading">
@@ -43,3 +49,5 @@ export function ReportThanks({ author }: Pick<ReportParams, 'author'>): ReactEle
     </>
   );
 }
+
+const styles = StyleSheet.create({ confirmation: { alignItems: 'center', gap: 8, padding: 16 } });

@@ -41,8 +41,6 @@ export interface SchemaForm<Values> {
   errorSummary: string | undefined;
   /** The number of submissions if the last one left an invalid field, otherwise 0. */
   failedSubmitCount: number;
-  /** The last submission's failure, unless a field shows it. */
-  submitError: Error | null;
   getError: (name: FieldName<Values>) => string | undefined;
   getTextFieldProps: (name: TextFieldName<Values>) => TextFieldBinding;
   /** Sets a field that is chosen, not typed, and shows its error at once. */
@@ -61,7 +59,6 @@ export function useSchemaForm<Values extends object, Output>({
   const showError = useErrorToast();
   // Kept apart from Formik's errors, which each validation replaces.
   const [rejection, setRejection] = useState<{ values: Values; fields: Record<string, string> }>();
-  const [submitError, setSubmitError] = useState<Error | null>(null);
 
   function getServerFieldErrors(error: unknown): Record<string, string> {
     if (!(error instanceof ApiError)) return {};
@@ -77,15 +74,12 @@ export function useSchemaForm<Values extends object, Output>({
     },
     onSubmit: async values => {
       setRejection(undefined);
-      setSubmitError(null);
       try {
         await onSubmit(schema.parse(values));
       } catch (error) {
         const fields = getServerFieldErrors(error);
-        if (Object.keys(fields).some(name => name in values))
-          return setRejection({ values, fields });
-        if (error instanceof Error) setSubmitError(error);
-        showError(error);
+        if (Object.keys(fields).some(name => name in values)) setRejection({ values, fields });
+        else showError(error);
       }
     },
   });
@@ -105,7 +99,6 @@ export function useSchemaForm<Values extends object, Output>({
     isSubmitting: formik.isSubmitting,
     errorSummary: hasSubmitErrors ? getErrorMessage('invalid_input', locale) : undefined,
     failedSubmitCount: hasSubmitErrors && !formik.isSubmitting ? formik.submitCount : 0,
-    submitError,
     getError,
     getTextFieldProps: name => ({
       value: String(formik.values[name] ?? ''),

@@ -185,7 +185,7 @@ export const clubs: typeof turkish = {
   invites: {
     title: 'Invite links',
     explanation:
-      'Anyone with an invite link joins without approval. You can revoke a link at any time. It also stops working when its creator is no longer an admin.',
+      'Anyone with a link joins without approval. A link works until it’s revoked or its creator stops being an admin.',
     invite: 'Invite members',
     firstMembers: 'Invite your first members',
     create: 'Create a link',

@@ -78,7 +78,7 @@ export const events: typeof turkish = {
     mode: 'How will you meet?',
     onlineHint: 'Members join the video meeting in the app.',
     place: 'Address',
-    placePlaceholder: 'The venue’s name and full address',
+    placePlaceholder: 'Venue and address',
     placeHint: 'Only the club’s members see the address.',
     openPlaceHint: 'This club is open: anyone can join it and see this address.',
     startsAt: { label: 'Starts', date: 'Start date', time: 'Start time' },

@@ -184,7 +184,7 @@ export const clubs = {
   invites: {
     title: 'Davet bağlantıları',
     explanation:
-      'Davet bağlantısı olan herkes onay beklemeden katılır. Bir bağlantıyı istediğin an iptal edebilirsin. Oluşturanın yöneticiliği bitince bağlantı da kapanır.',
+      'Bağlantıyı açan herkes onay beklemeden katılır. Bağlantı, iptal edilene ya da oluşturan kişi yöneticilikten ayrılana kadar geçerlidir.',
     invite: 'Üye davet et',
     firstMembers: 'İlk üyeleri davet et',
     create: 'Bağlantı oluştur',

@@ -33,7 +33,7 @@ export function MergeDuplicateScreen({
   const current =
     'book' in params ? getBookRecord(params.book) : { ...params, size: params.editionCount };
   const canKeepCurrent = !('book' in params) || params.book.isListed;
-  const { mutate, isPending, error } = useCatalogMutation(
+  const { mutate, isPending } = useCatalogMutation(
     ({ source, target }: MergePair, apiClient) =>
       apiClient.call(catalogRoutes.mergeDuplicates, {
         body: { kind, sourceId: source.id, targetId: target.id },
@@ -76,7 +76,6 @@ export function MergeDuplicateScreen({
             isSubmitting: isPending,
             submitForm: () => mutate(pair, { onSuccess: () => navigation.goBack() }),
           }}
-          error={error}
           submitLabel={t('catalogModeration.merge.title')}
         >
           <MergeSummary

@@ -3,6 +3,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { DraftCard } from '../../components/drafts/DraftCard';
+import { ListCell } from '../../components/layouts/ListCell';
 import { Screen } from '../../components/layouts/Screen';
 import { ScreenHeader } from '../../components/layouts/ScreenHeader';
 import { EmptyState } from '../../components/ui/EmptyState';
@@ -23,6 +24,7 @@ export function DraftsScreen({ navigation }: RootStackScreenProps<'Drafts'>): Re
     <Screen>
       <ScreenHeader title={t('drafts.title')} onBack={navigation.goBack} />
       <FlashList
+        CellRendererComponent={ListCell}
         data={drafts}
         renderItem={renderDraft}
         keyExtractor={({ id }) => id}

@@ -13,6 +13,7 @@ import { PillTabs } from '../../components/ui/PillTabs';
 import { Tag } from '../../components/ui/Tag';
 import { usePendingSuggestionsQuery } from '../../hooks/books/useCatalogModeration';
 import { useQueueCounts } from '../../hooks/moderation/useModerationQueries';
+import { useIsLargeText } from '../../hooks/ui/useIsLargeText';
 import type { RootStackScreenProps } from '../../navigation/types';
 
 /** A pill tab is one entry here, with its label in `moderation.tabs`. */
@@ -26,6 +27,7 @@ type TabName = keyof typeof TAB_COMPONENTS;
 
 export function ModerationScreen({ navigation }: RootStackScreenProps<'Moderation'>): ReactElement {
   const { t } = useTranslation();
+  const isLargeText = useIsLargeText();
   const [tabName, setTabName] = useState<TabName>('queue');
   const counts: Partial<Record<TabName, number>> = {
     queue: Object.values(useQueueCounts()).reduce((sum, count) => sum + count, 0),
@@ -37,7 +39,9 @@ export function ModerationScreen({ navigation }: RootStackScreenProps<'Moderatio
       <ScreenHeader
         title={t('moderation.title')}
         onBack={navigation.goBack}
-        actions={<Tag icon={ShieldCheck} tone="success" label={t('moderation.badge')} />}
+        actions={
+          !isLargeText && <Tag icon={ShieldCheck} tone="success" label={t('moderation.badge')} />
+        }
       />
       <PillTabs
         tabs={(Object.keys(TAB_COMPONENTS) as TabName[]).map(value => ({

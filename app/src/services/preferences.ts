@@ -15,6 +15,12 @@ const preferencesSchema = z.object({
   locale: z.enum(LOCALES).nullable().catch(null),
 });
 
+/** Also converts the earlier format, in which `black` was a value of `theme`. */
+const storedPreferencesSchema = preferencesSchema
+  .extend({ theme: z.literal('black') })
+  .transform(stored => ({ ...stored, theme: 'dark' as const, isTrueBlack: true }))
+  .or(preferencesSchema);
+
 /** The settings of this device; they outlive a session. */
 export type Preferences = z.infer<typeof preferencesSchema>;
 
@@ -26,7 +32,7 @@ export const DEFAULT_PREFERENCES: Preferences = {
 
 export async function loadPreferences(): Promise<Preferences> {
   const json = await AsyncStorage.getItem(STORAGE_KEY);
-  return json ? preferencesSchema.parse(JSON.parse(json)) : DEFAULT_PREFERENCES;
+  return json ? storedPreferencesSchema.parse(JSON.parse(json)) : DEFAULT_PREFERENCES;
 }
 
 export function savePreferences(preferences: Preferences): Promise<void> {

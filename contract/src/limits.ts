@@ -57,6 +57,8 @@ export const MAX_CHANNELS_PER_CLUB = 100;
 
 export const MESSAGE_PAGE_SIZE = 30;
 export const MAX_REQUEST_MESSAGES = 3;
+/** The unread counts of a conversation and of notifications stop here. */
+export const MAX_UNREAD_COUNT = 100;
 /** How often a client repeats `typing` while the reader types. */
 export const TYPING_INTERVAL_MS = 3000;
 

@@ -11,6 +11,11 @@ export function normalizeText(text: string): string {
   return text.normalize('NFC').replace(/\r\n?/g, '\n').trim();
 }
 
+/** Replaces each run of white space with one space, and drops text-direction controls. */
+export function toSingleLine(text: string): string {
+  return text.replace(/[\u202A-\u202E\u2066-\u2069]/g, '').replace(/\s+/g, ' ');
+}
+
 /** Counts the grapheme clusters of the stored form. Every character limit uses this count. */
 export function countCharacters(text: string): number {
   return countGraphemes(normalizeText(text));

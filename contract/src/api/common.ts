@@ -1,7 +1,7 @@
 import { z } from 'zod';
 import { MAX_PAGE_COUNT, TEXT_LIMITS, type TextKind } from '../limits';
 import type { FieldErrorCode } from '../messages';
-import { findTextViolation, normalizeText } from '../text';
+import { findTextViolation, normalizeText, toSingleLine } from '../text';
 
 const MAX_BIGINT = '9223372036854775807';
 
@@ -46,7 +46,6 @@ export const pageNumberSchema = z.int().min(1).max(MAX_PAGE_COUNT);
 
 interface TextOptions {
   isRequired?: boolean;
-  /** Replaces each run of white space with one space and drops text-direction controls. */
   isSingleLine?: boolean;
 }
 
@@ -58,13 +57,7 @@ export function createTextSchema(
   const max = TEXT_LIMITS[kind];
   return z
     .string(withError('required'))
-    .overwrite(text =>
-      normalizeText(
-        isSingleLine
-          ? text.replace(/[\u202A-\u202E\u2066-\u2069]/g, '').replace(/\s+/g, ' ')
-          : text,
-      ),
-    )
+    .overwrite(text => normalizeText(isSingleLine ? toSingleLine(text) : text))
     .superRefine((text, context) => {
       const violation = findTextViolation(text, kind, isRequired);
       if (violation) context.addIssue({ code: 'custom', message: violation, params: { max } });

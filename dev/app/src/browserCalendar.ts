@@ -1,5 +1,6 @@
 import type { Calendar } from '@derkenar/app/src/services/platform/calendar';
 import ical from 'ical-generator';
+import { saveFile } from './browserFiles';
 
 export function buildCalendarFile(entry: Parameters<Calendar['addEntry']>[0]): string {
   const { title, startDate, endDate, location, notes } = entry;
@@ -11,10 +12,10 @@ export function buildCalendarFile(entry: Parameters<Calendar['addEntry']>[0]): s
 /** Downloads the entry as an iCalendar file. */
 export const browserCalendar: Calendar = {
   async addEntry(entry) {
-    const link = document.createElement('a');
-    link.href = `data:text/calendar;charset=utf-8,${encodeURIComponent(buildCalendarFile(entry))}`;
-    link.download = 'derkenar.ics';
-    link.click();
+    saveFile(
+      `data:text/calendar;charset=utf-8,${encodeURIComponent(buildCalendarFile(entry))}`,
+      'derkenar.ics',
+    );
     return true;
   },
 };

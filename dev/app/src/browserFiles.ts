@@ -1,7 +1,7 @@
 import { DownloadError } from '@derkenar/app/src/services/platform/downloadError';
 import type { Files } from '@derkenar/app/src/services/platform/types';
 
-function saveFile(href: string, fileName: string): void {
+export function saveFile(href: string, fileName: string): void {
   Object.assign(document.createElement('a'), { href, download: fileName }).click();
 }
 

@@ -43,13 +43,13 @@ export interface Database extends Executor {
   close(): Promise<void>;
 }
 
-function hasErrorCode(error: unknown, code: string): error is pg.DatabaseError {
-  return error instanceof pg.DatabaseError && error.code === code;
+export function hasSqlState(error: unknown, sqlState: string): error is pg.DatabaseError {
+  return error instanceof pg.DatabaseError && error.code === sqlState;
 }
 
 export function isUniqueViolation(error: unknown, constraint?: string): boolean {
   return (
-    hasErrorCode(error, UNIQUE_VIOLATION) &&
+    hasSqlState(error, UNIQUE_VIOLATION) &&
     (constraint === undefined || error.constraint === constraint)
   );
 }
@@ -145,7 +145,7 @@ export function createDatabase(config: Config, logger: Logger): Database {
     } catch (error) {
       isOpen = false;
       await client.query('ROLLBACK');
-      if (hasErrorCode(error, IN_FAILED_TRANSACTION)) await throwDeferredError();
+      if (hasSqlState(error, IN_FAILED_TRANSACTION)) await throwDeferredError();
       throw error;
     }
     isOpen = false;
@@ -164,7 +164,7 @@ export function createDatabase(config: Config, logger: Logger): Database {
         try {
           return await withPoolClient(client => attemptTransaction(client, callback));
         } catch (error) {
-          if (!hasErrorCode(error, DEADLOCK_DETECTED) || attempt === MAX_TRANSACTION_ATTEMPTS)
+          if (!hasSqlState(error, DEADLOCK_DETECTED) || attempt === MAX_TRANSACTION_ATTEMPTS)
             throw error;
         }
       }

@@ -1,4 +1,5 @@
 // What a viewer may see of conversations. A string argument is the alias of a table in the query.
+import { MAX_UNREAD_COUNT } from '@derkenar/contract';
 import { sql, type RawBuilder } from 'kysely';
 import {
   getFollowState,
@@ -8,8 +9,6 @@ import {
   type Condition,
   type IdExpression,
 } from './visibility';
-
-const MAX_UNREAD_COUNT = 100;
 
 function selectOwnState<Value>(
   viewerId: IdExpression,

@@ -1,3 +1,4 @@
+import { MAX_UNREAD_COUNT } from '@derkenar/contract';
 import { LinearGradient } from 'expo-linear-gradient';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -8,9 +9,6 @@ import { useFormatters } from '../../hooks/ui/useFormatters';
 import { toCalendarDate } from '../../services/events/localDateTime';
 import { addDays, isSameDay } from '../../utils/dates';
 import { Text } from '../ui/Text';
-
-/** The server stops counting here. */
-const MAX_UNREAD_COUNT = 100;
 
 export function DateSeparator({ timestamp }: { timestamp: string }): ReactElement {
   const { t } = useTranslation();

@@ -1,9 +1,10 @@
+import { hasSqlState } from '@derkenar/server/core/database';
 import { randomBytes } from 'node:crypto';
 import { withClient } from '@derkenar/server/core/connection';
 import { OperatorError } from '@derkenar/server/core/errors';
 import { migrateDatabase } from '@derkenar/server/core/migrate';
 import pg from 'pg';
-import { diagnosePostgresError, hasSqlState, INSUFFICIENT_PRIVILEGE } from './diagnostics';
+import { diagnosePostgresError, INSUFFICIENT_PRIVILEGE } from './diagnostics';
 import { getDatabaseLocation, getDevelopmentDatabaseUrl, replaceDatabaseName } from './location';
 
 const UNKNOWN_DATABASE = '3D000';

@@ -1,3 +1,4 @@
+import { hasSqlState } from '@derkenar/server/core/database';
 import { userInfo } from 'node:os';
 import pg from 'pg';
 import { getClientOptions, type DatabaseLocation } from './location';
@@ -5,10 +6,6 @@ import { getClientOptions, type DatabaseLocation } from './location';
 export const INSUFFICIENT_PRIVILEGE = '42501';
 const INVALID_PASSWORD = '28P01';
 const INVALID_AUTHORIZATION = '28000';
-
-export function hasSqlState(error: unknown, sqlState: string): error is pg.DatabaseError {
-  return error instanceof pg.DatabaseError && error.code === sqlState;
-}
 
 function quoteShellArgument(argument: string): string {
   return /^[\w./-]+$/.test(argument) ? argument : `'${argument.replaceAll("'", `'\\''`)}'`;

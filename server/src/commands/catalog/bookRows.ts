@@ -1,13 +1,10 @@
-import { normalizeSearchText, type Book } from '@derkenar/contract';
+import type { Book } from '@derkenar/contract';
 import type { Executor } from '../../core/database';
-import { truncateText } from '../../core/prefixSearch';
+import { computeNameKey } from '../../domains/books/keys';
 import { appendValue } from '../../domains/books/multimap';
 import { buildSearchWords } from '../../domains/books/search/indexing';
 import type { CopyRow } from './copyRows';
 import { nameUpserts, type StoredBook } from './queries';
-
-// Keeps a key within PostgreSQL's limit for a btree entry.
-const MAX_NAME_KEY_LENGTH = 300;
 
 type IdsByName = Map<string | null, string | undefined>;
 
@@ -30,12 +27,7 @@ async function upsertNames(
   const idsByName: IdsByName = new Map();
   if (names.size === 0) return idsByName;
   const namesByKey = new Map<string, string[]>();
-  for (const name of names)
-    appendValue(
-      namesByKey,
-      truncateText(normalizeSearchText(name) || name, MAX_NAME_KEY_LENGTH),
-      name,
-    );
+  for (const name of names) appendValue(namesByKey, computeNameKey(name), name);
   const entries = [...namesByKey].map(([key, spellings]) => ({ key, value: spellings.at(-1) }));
   for (const { key, id } of await nameUpserts[table](executor, { names: JSON.stringify(entries) }))
     for (const name of namesByKey.get(key) ?? []) idsByName.set(name, id);

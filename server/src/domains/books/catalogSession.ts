@@ -1,6 +1,7 @@
 import { setTimeout } from 'node:timers/promises';
-import pg from 'pg';
+import type pg from 'pg';
 import { createPool, getConnectionConfig, withClient } from '../../core/connection';
+import { hasSqlState } from '../../core/database';
 
 const LOCK_NOT_AVAILABLE = '55P03';
 const LOCK_TIMEOUT_MS = 100;
@@ -110,7 +111,7 @@ export async function alterTables(
         ${statements}`);
       return;
     } catch (error) {
-      if (!(error instanceof pg.DatabaseError && error.code === LOCK_NOT_AVAILABLE)) throw error;
+      if (!hasSqlState(error, LOCK_NOT_AVAILABLE)) throw error;
       await setTimeout(LOCK_RETRY_DELAY_MS);
     }
   }

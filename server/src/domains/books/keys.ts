@@ -1,6 +1,10 @@
 import { normalizeSearchText, type BookFields } from '@derkenar/contract';
 import { hash } from 'node:crypto';
+import { truncateText } from '../../core/prefixSearch';
 import type { WorkIdentity } from './works/identity';
+
+// Keeps a key within PostgreSQL's limit for a btree entry.
+const MAX_NAME_KEY_LENGTH = 300;
 
 export function hashToBigint(text: string): string {
   // A hex digest needs no ArrayBuffer, whose allocation takes longer than the hash.
@@ -35,4 +39,9 @@ export function computeOriginKey(book: BookFields): string {
       book.pageCount,
     ]),
   );
+}
+
+/** Returns the value of `name_key` in `contributors` and `publishers`. */
+export function computeNameKey(name: string): string {
+  return truncateText(normalizeSearchText(name) || name, MAX_NAME_KEY_LENGTH);
 }

@@ -2,6 +2,7 @@ import type { Locale } from '@derkenar/contract';
 import type { ServerContext } from '../../core/context';
 import type { Transaction } from '../../core/database';
 import { enqueueJobs, type Job } from '../../core/jobs';
+import { TURKEY_TIME_ZONE } from '../../core/timeZone';
 import { sendAccountMail } from '../notifications/accountMail';
 import { enqueueNotifications } from '../notifications/enqueue';
 import { findEvent } from './queries';
@@ -39,7 +40,7 @@ function formatEventTime(event: { startsAt: string; endsAt: string }, locale: Lo
   const formatter = new Intl.DateTimeFormat(locale, {
     dateStyle: 'full',
     timeStyle: 'short',
-    timeZone: 'Europe/Istanbul',
+    timeZone: TURKEY_TIME_ZONE,
   });
   return `${formatter.formatRange(new Date(event.startsAt), new Date(event.endsAt))} (${MAIL_TEXTS[locale].timeZone})`;
 }

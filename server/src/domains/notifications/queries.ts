@@ -1,4 +1,9 @@
-import type { ExistingUserSummary, Notification, NotificationSettings } from '@derkenar/contract';
+import {
+  type ExistingUserSummary,
+  MAX_UNREAD_COUNT,
+  type Notification,
+  type NotificationSettings,
+} from '@derkenar/contract';
 import { sql, type RawBuilder } from 'kysely';
 import { jsonBuildObject } from 'kysely/helpers/postgres';
 import { PAGE_QUERY_LIMIT } from '../../core/pagination';
@@ -21,7 +26,6 @@ import { getUserSummaryFields } from '../../policy/userSummary';
 import type { Condition, IdExpression } from '../../policy/visibility';
 
 const MAX_NAMED_ACTORS = 3;
-const MAX_UNREAD_COUNT = 100;
 const EXCERPT_LENGTH = 200;
 
 interface Inbox {

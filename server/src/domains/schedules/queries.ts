@@ -10,6 +10,7 @@ import {
   type Params,
 } from '../../core/query';
 import type { Viewer } from '../../core/session';
+import { TURKEY_TIME_ZONE } from '../../core/timeZone';
 import { isProgressShared } from '../../policy/clubVisibility';
 import { getUserSummaryFields } from '../../policy/userSummary';
 import { isUserVisible, type IdExpression } from '../../policy/visibility';
@@ -17,7 +18,6 @@ import { selectBookSummary } from '../books/fields';
 import { defineRatedQuery } from '../books/ratedQuery';
 
 const MAX_LISTED_READERS = 50;
-const TIME_ZONE = 'Europe/Istanbul';
 
 const sectionObject = sql<ScheduleSection>`json_build_object('firstPage', first_page, 'lastPage', last_page, 'dueOn', due_on)`;
 
@@ -99,8 +99,8 @@ export const insertSection = defineRowQuery(
         channel_id: sql`(select id from conversations where id = ${params.channelId} and club_id = ${params.clubId})`,
         first_page: params.firstPage,
         last_page: params.lastPage,
-        announce_at: sql`case when not ${params.isHandled} and ${params.dueOn}::date >= (now() at time zone ${TIME_ZONE})::date
-          then (${params.dueOn}::date + time '09:00') at time zone ${TIME_ZONE} end`,
+        announce_at: sql`case when not ${params.isHandled} and ${params.dueOn}::date >= (now() at time zone ${TURKEY_TIME_ZONE})::date
+          then (${params.dueOn}::date + time '09:00') at time zone ${TURKEY_TIME_ZONE} end`,
         due_on: params.dueOn,
       })
       .returning(sql<boolean>`(announce_at <= now()) is true`.as('isDue')),

@@ -1,9 +1,10 @@
 import { computeRatingAverage, MAX_RATING, RATING_STEP, type Statistics } from '@derkenar/contract';
 import type { ServerContext } from '../../core/context';
 import type { Viewer } from '../../core/session';
+import { TURKEY_TIME_ZONE } from '../../core/timeZone';
 import { deleteGoal, selectYearTotals, upsertGoal } from './queries';
 
-const YEAR_FORMAT = new Intl.DateTimeFormat('en', { year: 'numeric', timeZone: 'Europe/Istanbul' });
+const YEAR_FORMAT = new Intl.DateTimeFormat('en', { year: 'numeric', timeZone: TURKEY_TIME_ZONE });
 
 /** Lists the totals named 1 to `length` in order, with zeros for the missing ones. */
 function fillSeries(totals: Statistics['authors'], length: number): Statistics['months'] {

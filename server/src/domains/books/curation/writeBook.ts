@@ -1,15 +1,11 @@
-import { normalizeSearchText, type BookFields } from '@derkenar/contract';
+import type { BookFields } from '@derkenar/contract';
 import { sql } from 'kysely';
 import { isUniqueViolation, type Transaction } from '../../../core/database';
 import { createFieldError } from '../../../core/errors';
-import { truncateText } from '../../../core/prefixSearch';
 import { db, defineQuery, defineRowQuery, type Params, type Query } from '../../../core/query';
-import { computeEditionKey } from '../keys';
+import { computeEditionKey, computeNameKey } from '../keys';
 import { buildSearchWords } from '../search/indexing';
 import type { StoredBook } from './queries';
-
-// Keeps a key within PostgreSQL's limit for a btree entry.
-const MAX_NAME_KEY_LENGTH = 300;
 
 interface SavedName {
   id: string;
@@ -44,7 +40,7 @@ async function saveNames(
     names.map(name =>
       NAME_UPSERTS[table](transaction, {
         name,
-        key: truncateText(normalizeSearchText(name) || name, MAX_NAME_KEY_LENGTH),
+        key: computeNameKey(name),
       }),
     ),
   );

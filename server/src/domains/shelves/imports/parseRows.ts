@@ -1,11 +1,12 @@
 import {
+  type BookFields,
   MAX_PAGE_COUNT,
   MAX_RATING,
   RATING_STEP,
-  TEXT_LIMITS,
-  type BookFields,
   type Shelf,
   type ShelfImportRemark,
+  TEXT_LIMITS,
+  toSingleLine,
 } from '@derkenar/contract';
 import { compile } from 'html-to-text';
 import { truncateText } from '../../../core/prefixSearch';
@@ -65,10 +66,7 @@ export interface ParsedRow {
 
 function parseLine(text = '', kind: 'bookTitle' | 'catalogName' = 'catalogName'): string {
   if (MISSING_VALUE_ERROR.test(text) || FORMULA_ERROR.test(text)) return '';
-  return truncateText(
-    text.replace(/[\u202A-\u202E\u2066-\u2069]/g, '').replace(/\s+/g, ' '),
-    TEXT_LIMITS[kind],
-  ).trim();
+  return truncateText(toSingleLine(text), TEXT_LIMITS[kind]).trim();
 }
 
 function parseInteger(text: string | undefined, max: number): number | null {

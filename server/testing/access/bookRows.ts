@@ -1,7 +1,7 @@
 import { bookRoutes, shelfRoutes } from '@derkenar/contract';
 import { whenBlocked, whenContentHidden, type AccessRow, type Scenario } from './scenario';
 
-async function nameBook({ bookId }: Scenario) {
+async function prepareBookRequest({ bookId }: Scenario) {
   return { params: { id: bookId, bookId } };
 }
 
@@ -15,8 +15,8 @@ async function shelveBook({ owner, bookId }: Scenario) {
 
 export const rows: AccessRow[] = [
   { route: bookRoutes.searchBooks, prepare: async () => ({ query: { q: 'kitap' } }) },
-  { route: bookRoutes.getBook, prepare: nameBook },
-  { route: bookRoutes.listEditions, prepare: nameBook },
+  { route: bookRoutes.getBook, prepare: prepareBookRequest },
+  { route: bookRoutes.listEditions, prepare: prepareBookRequest },
   { route: bookRoutes.getLibraryRows },
   {
     route: shelfRoutes.listShelf,
@@ -33,10 +33,10 @@ export const rows: AccessRow[] = [
     route: shelfRoutes.saveShelfItem,
     prepare: async ({ bookId }) => ({ params: { bookId }, body: { shelf: 'want' } }),
   },
-  { route: shelfRoutes.removeShelfItem, prepare: nameBook },
+  { route: shelfRoutes.removeShelfItem, prepare: prepareBookRequest },
   {
     route: shelfRoutes.rateBook,
     prepare: async ({ bookId }) => ({ params: { id: bookId }, body: { rating: 3 } }),
   },
-  { route: shelfRoutes.removeRating, prepare: nameBook },
+  { route: shelfRoutes.removeRating, prepare: prepareBookRequest },
 ];

@@ -14,7 +14,7 @@ const MODERATORS_ONLY = { otherwise: 403, outcomes: { moderator: 'ok' } } as con
 const OWNER_ONLY = { otherwise: 404, outcomes: { owner: 'ok' } } as const;
 const SHELF_FILE = 'Title,Author\n';
 
-function nameRowOf(table: string) {
+function prepareRowRequest(table: string) {
   return async ({ server }: Scenario) => {
     const [params] = await server.runSql(
       `INSERT INTO ${table} (name, name_key) VALUES ($1, $1) RETURNING id`,
@@ -35,7 +35,7 @@ async function createTwoEditions({ server }: Scenario) {
   };
 }
 
-async function nameImport({ server, owner }: Scenario) {
+async function prepareImportRequest({ server, owner }: Scenario) {
   return { params: await previewShelfFile(server, owner, SHELF_FILE) };
 }
 
@@ -45,11 +45,11 @@ export const rows: AccessRow[] = [
     prepare: async ({ bookId }) => ({ params: { id: bookId } }),
   },
   { route: catalogRoutes.searchContributors, prepare: async () => ({ query: { q: 'atay' } }) },
-  { route: catalogRoutes.getContributor, prepare: nameRowOf('contributors') },
-  { route: catalogRoutes.listContributorBooks, prepare: nameRowOf('contributors') },
+  { route: catalogRoutes.getContributor, prepare: prepareRowRequest('contributors') },
+  { route: catalogRoutes.listContributorBooks, prepare: prepareRowRequest('contributors') },
   { route: catalogRoutes.searchPublishers, prepare: async () => ({ query: { q: 'can' } }) },
-  { route: catalogRoutes.getPublisher, prepare: nameRowOf('publishers') },
-  { route: catalogRoutes.listPublisherBooks, prepare: nameRowOf('publishers') },
+  { route: catalogRoutes.getPublisher, prepare: prepareRowRequest('publishers') },
+  { route: catalogRoutes.listPublisherBooks, prepare: prepareRowRequest('publishers') },
   { route: catalogRoutes.mergeDuplicates, prepare: createTwoEditions, ...MODERATORS_ONLY },
   { route: catalogRoutes.splitWork, prepare: createTwoEditions, ...MODERATORS_ONLY },
   { route: bookSuggestionRoutes.listSimilarBooks },
@@ -86,8 +86,8 @@ export const rows: AccessRow[] = [
     route: shelfImportRoutes.createImport,
     prepare: async () => ({ body: buildPhotoForm(Buffer.from(SHELF_FILE)) }),
   },
-  { route: shelfImportRoutes.getImport, prepare: nameImport, ...OWNER_ONLY },
-  { route: shelfImportRoutes.confirmImport, prepare: nameImport, ...OWNER_ONLY },
+  { route: shelfImportRoutes.getImport, prepare: prepareImportRequest, ...OWNER_ONLY },
+  { route: shelfImportRoutes.confirmImport, prepare: prepareImportRequest, ...OWNER_ONLY },
   {
     route: shelfImportRoutes.exportShelves,
     prepare: async ({ owner, bookId }) => ({

@@ -8,11 +8,11 @@ async function createChannelMessage({ server, owner, getClub }: Scenario, mediaI
   return storeMessage(server, owner, (await getClub()).channelId, { text: 'Merhaba', mediaId });
 }
 
-function nameChannel(body?: object): AccessRow['prepare'] {
+function prepareChannelRequest(body?: object): AccessRow['prepare'] {
   return async ({ getClub }) => ({ params: { id: (await getClub()).channelId }, body });
 }
 
-function nameMessage(body?: object): AccessRow['prepare'] {
+function prepareMessageRequest(body?: object): AccessRow['prepare'] {
   return async scenario => ({ params: await createChannelMessage(scenario), body });
 }
 
@@ -65,13 +65,17 @@ export const rows: AccessRow[] = [
   },
   {
     route: conversationRoutes.updateChannel,
-    prepare: nameChannel({ name: 'şiir' }),
+    prepare: prepareChannelRequest({ name: 'şiir' }),
     ...forMembers(404, { member: 403, blockedMember: 403, suspendedAdmin: 403 }),
   },
-  { route: conversationRoutes.getConversation, prepare: nameChannel(), ...forMembers(404) },
+  {
+    route: conversationRoutes.getConversation,
+    prepare: prepareChannelRequest(),
+    ...forMembers(404),
+  },
   {
     route: conversationRoutes.setConversationMuted,
-    prepare: nameChannel({ isMuted: true }),
+    prepare: prepareChannelRequest({ isMuted: true }),
     ...forMembers(404),
   },
   {
@@ -115,27 +119,27 @@ export const rows: AccessRow[] = [
   { route: messageRoutes.listPinnedMessages, prepare: markPinnedMessage, ...readsMessages },
   {
     route: messageRoutes.getMessage,
-    prepare: nameMessage(),
+    prepare: prepareMessageRequest(),
     ...forMembers(404, { blockedMember: 404 }),
   },
   {
     route: messageRoutes.editMessage,
-    prepare: nameMessage({ text: 'Yeni' }),
+    prepare: prepareMessageRequest({ text: 'Yeni' }),
     ...forMembers(404, { member: 403, admin: 403, suspendedAdmin: 403, blockedMember: 404 }),
   },
   {
     route: messageRoutes.deleteMessage,
-    prepare: nameMessage(),
+    prepare: prepareMessageRequest(),
     ...forMembers(404, { member: 403, blockedMember: 404 }),
   },
   {
     route: messageRoutes.setReaction,
-    prepare: nameMessage({ emoji: '👍' }),
+    prepare: prepareMessageRequest({ emoji: '👍' }),
     ...forMembers(404, { suspendedAdmin: 403, blockedMember: 404 }),
   },
   {
     route: messageRoutes.setMessagePinned,
-    prepare: nameMessage({ isPinned: true }),
+    prepare: prepareMessageRequest({ isPinned: true }),
     ...forMembers(404, { member: 403, suspendedAdmin: 403, blockedMember: 404 }),
   },
   {

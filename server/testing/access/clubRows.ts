@@ -4,11 +4,11 @@ import { buildEventInput, createEvent } from '../clubs';
 import { createComment, createPost } from '../content';
 import { forAdmins, forMembers, type AccessRow, type Scenario } from './scenario';
 
-function nameClub(body?: object): AccessRow['prepare'] {
+function prepareClubRequest(body?: object): AccessRow['prepare'] {
   return async ({ getClub }) => ({ params: await getClub(), body });
 }
 
-function nameEvent(body?: object): AccessRow['prepare'] {
+function prepareEventRequest(body?: object): AccessRow['prepare'] {
   return async ({ owner, getClub }) => ({
     params: await createEvent(owner, await getClub()),
     body,
@@ -48,10 +48,22 @@ export const rows: AccessRow[] = [
     prepare: async ({ getClub }) => ({ marker: (await getClub()).id }),
     ...forMembers('filtered', { requested: 'ok' }),
   },
-  { route: clubRoutes.getClub, prepare: nameClub(), ...forMembers('ok') },
-  { route: clubRoutes.updateClub, prepare: nameClub({ name: 'Yeni ad' }), ...forAdmins() },
-  { route: clubRoutes.joinClub, prepare: nameClub(), ...forMembers('ok', { removed: 403 }) },
-  { route: clubRoutes.leaveClub, prepare: nameClub(), ...forMembers('ok', { owner: 422 }) },
+  { route: clubRoutes.getClub, prepare: prepareClubRequest(), ...forMembers('ok') },
+  {
+    route: clubRoutes.updateClub,
+    prepare: prepareClubRequest({ name: 'Yeni ad' }),
+    ...forAdmins(),
+  },
+  {
+    route: clubRoutes.joinClub,
+    prepare: prepareClubRequest(),
+    ...forMembers('ok', { removed: 403 }),
+  },
+  {
+    route: clubRoutes.leaveClub,
+    prepare: prepareClubRequest(),
+    ...forMembers('ok', { owner: 422 }),
+  },
   {
     route: clubRoutes.listClubMembers,
     prepare: async ({ owner, getClub }) => ({ params: await getClub(), marker: owner.id }),
@@ -65,7 +77,7 @@ export const rows: AccessRow[] = [
     }),
     ...forAdmins(),
   },
-  { route: clubRoutes.createClubInvite, prepare: nameClub(), ...forAdmins() },
+  { route: clubRoutes.createClubInvite, prepare: prepareClubRequest(), ...forAdmins() },
   {
     route: clubRoutes.listClubInvites,
     prepare: createInvite,
@@ -125,10 +137,14 @@ export const rows: AccessRow[] = [
     ...forMembers(404, { member: 403, blockedMember: 404 }),
   },
 
-  { route: eventRoutes.createEvent, prepare: nameClub(buildEventInput(60)), ...forAdmins() },
+  {
+    route: eventRoutes.createEvent,
+    prepare: prepareClubRequest(buildEventInput(60)),
+    ...forAdmins(),
+  },
   {
     route: eventRoutes.startMeetingNow,
-    prepare: nameClub({ idempotencyKey: randomUUID(), title: 'Sohbet' }),
+    prepare: prepareClubRequest({ idempotencyKey: randomUUID(), title: 'Sohbet' }),
     ...forAdmins(),
   },
   {
@@ -148,13 +164,17 @@ export const rows: AccessRow[] = [
     }),
     ...forMembers('filtered'),
   },
-  { route: eventRoutes.getEvent, prepare: nameEvent(), ...forMembers(404) },
-  { route: eventRoutes.listAttendees, prepare: nameEvent(), ...forMembers(404) },
+  { route: eventRoutes.getEvent, prepare: prepareEventRequest(), ...forMembers(404) },
+  { route: eventRoutes.listAttendees, prepare: prepareEventRequest(), ...forMembers(404) },
   {
     route: eventRoutes.setRsvp,
-    prepare: nameEvent({ answer: 'going' }),
+    prepare: prepareEventRequest({ answer: 'going' }),
     ...forMembers(404, { suspendedAdmin: 403 }),
   },
-  { route: eventRoutes.updateEvent, prepare: nameEvent(buildEventInput(60)), ...eventAdminOnly },
-  { route: eventRoutes.cancelEvent, prepare: nameEvent(), ...eventAdminOnly },
+  {
+    route: eventRoutes.updateEvent,
+    prepare: prepareEventRequest(buildEventInput(60)),
+    ...eventAdminOnly,
+  },
+  { route: eventRoutes.cancelEvent, prepare: prepareEventRequest(), ...eventAdminOnly },
 ];

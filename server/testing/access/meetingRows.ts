@@ -2,16 +2,18 @@ import { clubRoutes, meetingRoutes } from '@derkenar/contract';
 import { changeMember, createEvent } from '../clubs';
 import { forMembers, type AccessRow, type Scenario } from './scenario';
 
-async function nameMeeting({ owner, getClub }: Scenario) {
+async function prepareMeetingRequest({ owner, getClub }: Scenario) {
   return { params: await createEvent(owner, await getClub(), 5) };
 }
 
-async function nameParticipant(scenario: Scenario) {
+async function prepareParticipantRequest(scenario: Scenario) {
   const club = await scenario.getClub();
   const participant = await scenario.server.createReader();
   await participant.call(clubRoutes.joinClub, { params: club });
   await changeMember(scenario.owner, club, participant, { state: 'active' });
-  return { params: { id: (await nameMeeting(scenario)).params.id, userId: participant.id } };
+  return {
+    params: { id: (await prepareMeetingRequest(scenario)).params.id, userId: participant.id },
+  };
 }
 
 const NON_ADMINS = { member: 403, blockedMember: 403 };
@@ -19,12 +21,12 @@ const NON_ADMINS = { member: 403, blockedMember: 403 };
 export const rows: AccessRow[] = [
   {
     route: meetingRoutes.createMeetingToken,
-    prepare: nameMeeting,
+    prepare: prepareMeetingRequest,
     ...forMembers(404, { suspendedAdmin: 403 }),
   },
   {
     route: meetingRoutes.endMeeting,
-    prepare: nameMeeting,
+    prepare: prepareMeetingRequest,
     ...forMembers(404, { ...NON_ADMINS, suspendedAdmin: 403 }),
   },
   ...[
@@ -34,12 +36,12 @@ export const rows: AccessRow[] = [
     meetingRoutes.readmitParticipant,
   ].map(route => ({
     route,
-    prepare: nameParticipant,
+    prepare: prepareParticipantRequest,
     ...forMembers(404, { ...NON_ADMINS, suspendedAdmin: 403 }),
   })),
   {
     route: meetingRoutes.listRemovedParticipants,
-    prepare: nameMeeting,
+    prepare: prepareMeetingRequest,
     ...forMembers(404, NON_ADMINS),
   },
 ];

@@ -5,7 +5,7 @@ import { whenContentHidden, type AccessRow, type Scenario } from './scenario';
 
 const APPEAL = { text: 'Yanlış anlaşıldım' };
 
-function nameCase(stage: 'open' | 'decided' | 'appealed', body?: object) {
+function prepareCaseRequest(stage: 'open' | 'decided' | 'appealed', body?: object) {
   return async ({ server, owner }: Scenario) => {
     const moderator = await createModerator(server);
     await reportItem(moderator, 'post', await createPost(owner));
@@ -40,7 +40,7 @@ export const rows: AccessRow[] = [
   { route: moderationRoutes.listSanctions },
   {
     route: moderationRoutes.appealSanction,
-    prepare: nameCase('decided', APPEAL),
+    prepare: prepareCaseRequest('decided', APPEAL),
     otherwise: 404,
     outcomes: { owner: 'ok' },
   },
@@ -48,13 +48,17 @@ export const rows: AccessRow[] = [
   { route: moderationRoutes.listAuditLog, ...moderatorsOnly },
   {
     route: moderationRoutes.decideCase,
-    prepare: nameCase('open', { action: 'dismiss' }),
+    prepare: prepareCaseRequest('open', { action: 'dismiss' }),
     ...moderatorsOnly,
   },
-  { route: moderationRoutes.undoDecision, prepare: nameCase('decided'), ...moderatorsOnly },
+  {
+    route: moderationRoutes.undoDecision,
+    prepare: prepareCaseRequest('decided'),
+    ...moderatorsOnly,
+  },
   {
     route: moderationRoutes.decideAppeal,
-    prepare: nameCase('appealed', { isAccepted: true }),
+    prepare: prepareCaseRequest('appealed', { isAccepted: true }),
     ...moderatorsOnly,
   },
   {

@@ -19,7 +19,7 @@ const POLL = {
   options: [{ text: 'Bu' }, { startsAt: '2099-01-01T17:00:00Z' }],
 };
 
-function nameClub(body?: object) {
+function prepareClubRequest(body?: object) {
   return async ({ owner, getClub, bookId }: Scenario) => {
     const params = { id: (await getClub()).id, bookId };
     await owner.call(clubRoutes.updateClub, { params, body: { currentBookId: bookId } });
@@ -40,12 +40,12 @@ async function createSavedQuotation({ owner, viewer, bookId }: Scenario) {
   return { params: { id: bookId }, marker: post.id };
 }
 
-const namePost = async ({ owner }: Scenario) => ({ params: await createPost(owner) });
+const preparePostRequest = async ({ owner }: Scenario) => ({ params: await createPost(owner) });
 const refusesMembers = { member: 403, blockedMember: 403, suspendedAdmin: 403 };
 
 export const rows: AccessRow[] = [
-  { route: pollRoutes.createPoll, prepare: nameClub(POLL), ...forAdmins() },
-  { route: pollRoutes.listPolls, prepare: nameClub(), ...forMembers(403) },
+  { route: pollRoutes.createPoll, prepare: prepareClubRequest(POLL), ...forAdmins() },
+  { route: pollRoutes.listPolls, prepare: prepareClubRequest(), ...forMembers(403) },
   { route: pollRoutes.getPoll, prepare: createPoll, ...forMembers(404) },
   {
     route: pollRoutes.castVote,
@@ -66,27 +66,34 @@ export const rows: AccessRow[] = [
   },
   {
     route: pollRoutes.listNominations,
-    prepare: async scenario => ({ ...(await nameClub()(scenario)), marker: scenario.owner.id }),
+    prepare: async scenario => ({
+      ...(await prepareClubRequest()(scenario)),
+      marker: scenario.owner.id,
+    }),
     ...forMembers(403, { blockedMember: 'filtered' }),
   },
   {
     route: pollRoutes.nominateBook,
-    prepare: nameClub(),
+    prepare: prepareClubRequest(),
     ...forMembers(403, { suspendedAdmin: 403 }),
   },
   {
     route: pollRoutes.withdrawNomination,
-    prepare: nameClub(),
+    prepare: prepareClubRequest(),
     ...forAdmins({ blockedMember: 'ok' }),
   },
-  { route: clubReadingRoutes.getClubReading, prepare: nameClub(), ...forMembers(403) },
-  { route: clubReadingRoutes.listPastClubBooks, prepare: nameClub(), ...forMembers(403) },
+  { route: clubReadingRoutes.getClubReading, prepare: prepareClubRequest(), ...forMembers(403) },
+  { route: clubReadingRoutes.listPastClubBooks, prepare: prepareClubRequest(), ...forMembers(403) },
   {
     route: clubReadingRoutes.setProgressSharing,
-    prepare: nameClub({ sharesProgress: false }),
+    prepare: prepareClubRequest({ sharesProgress: false }),
     ...forMembers(403),
   },
-  { route: clubReadingRoutes.saveSchedule, prepare: nameClub({ sections: [] }), ...forAdmins() },
+  {
+    route: clubReadingRoutes.saveSchedule,
+    prepare: prepareClubRequest({ sections: [] }),
+    ...forAdmins(),
+  },
   {
     route: clubReadingRoutes.removePastClubBook,
     prepare: async ({ getClub }) => ({ params: { id: (await getClub()).id, entryId: '1' } }),
@@ -103,6 +110,6 @@ export const rows: AccessRow[] = [
     prepare: createSavedQuotation,
     outcomes: whenContentHidden('filtered'),
   },
-  { route: postRoutes.savePost, prepare: namePost, outcomes: whenContentHidden(404) },
-  { route: postRoutes.unsavePost, prepare: namePost },
+  { route: postRoutes.savePost, prepare: preparePostRequest, outcomes: whenContentHidden(404) },
+  { route: postRoutes.unsavePost, prepare: preparePostRequest },
 ];

@@ -2,7 +2,7 @@ import { clubRoutes, relationshipRoutes, userRoutes } from '@derkenar/contract';
 import { followUser, setPrivate } from '../content';
 import { whenBlocked, whenContentHidden, type AccessRow, type Scenario } from './scenario';
 
-async function nameOwner({ owner }: Scenario) {
+async function prepareOwnerRequest({ owner }: Scenario) {
   return { params: { id: owner.id } };
 }
 
@@ -30,7 +30,7 @@ export const rows: AccessRow[] = [
     outcomes: { noProfile: 'ok', suspended: 403 },
   },
   { route: userRoutes.updateSettings, prepare: async () => ({ body: { isPrivate: true } }) },
-  { route: userRoutes.getUser, prepare: nameOwner, outcomes: whenBlocked(404) },
+  { route: userRoutes.getUser, prepare: prepareOwnerRequest, outcomes: whenBlocked(404) },
   {
     route: userRoutes.getUserByHandle,
     prepare: async ({ owner }) => ({ params: { handle: owner.handle } }),
@@ -44,10 +44,10 @@ export const rows: AccessRow[] = [
   { route: clubRoutes.getSuggestions },
   {
     route: relationshipRoutes.followUser,
-    prepare: nameOwner,
+    prepare: prepareOwnerRequest,
     outcomes: { ...whenBlocked(404), owner: 422, suspended: 403 },
   },
-  { route: relationshipRoutes.unfollowUser, prepare: nameOwner },
+  { route: relationshipRoutes.unfollowUser, prepare: prepareOwnerRequest },
   {
     route: relationshipRoutes.listFollowers,
     async prepare({ server, owner }) {
@@ -80,8 +80,8 @@ export const rows: AccessRow[] = [
     outcomes: { ...whenBlocked(404), owner: 404, suspended: 403 },
   },
   { route: relationshipRoutes.removeFollower, prepare: createFollowRequest },
-  { route: relationshipRoutes.blockUser, prepare: nameOwner, outcomes: { owner: 422 } },
-  { route: relationshipRoutes.unblockUser, prepare: nameOwner },
+  { route: relationshipRoutes.blockUser, prepare: prepareOwnerRequest, outcomes: { owner: 422 } },
+  { route: relationshipRoutes.unblockUser, prepare: prepareOwnerRequest },
   {
     route: relationshipRoutes.listBlockedUsers,
     prepare: async ({ owner }) => ({ marker: owner.id }),
@@ -90,10 +90,10 @@ export const rows: AccessRow[] = [
   },
   {
     route: relationshipRoutes.muteUser,
-    prepare: nameOwner,
+    prepare: prepareOwnerRequest,
     outcomes: { ...whenBlocked(404), owner: 422 },
   },
-  { route: relationshipRoutes.unmuteUser, prepare: nameOwner },
+  { route: relationshipRoutes.unmuteUser, prepare: prepareOwnerRequest },
   {
     route: relationshipRoutes.listMutedUsers,
     async prepare({ owner, viewer }) {

@@ -24,7 +24,7 @@ async function importRows(rows: string[], options: Partial<PipelineOptions> = {}
   return importCatalog({ databaseUrl, filePath, ...options });
 }
 
-async function search(q: string) {
+async function searchBooks(q: string) {
   return (await reader.call(bookRoutes.searchBooks, { query: { q } })).items;
 }
 
@@ -59,13 +59,13 @@ describe('importCatalog', () => {
       [3, 2],
     ]);
     await importRows(['Biz (Ciltli),Y. Zamyatin,,İthaki,2020']);
-    expect(await search('biz')).toMatchObject([{ title: 'Biz', editionCount: 4 }]);
+    expect(await searchBooks('biz')).toMatchObject([{ title: 'Biz', editionCount: 4 }]);
   });
 
   it('fills gaps, and keeps values, moderated fields and ratings', async () => {
     const firstRow = 'Veba,Albert Camus,,Varlık,1955';
     await importRows([firstRow]);
-    const params = { id: (await search('veba'))[0]?.id ?? '' };
+    const params = { id: (await searchBooks('veba'))[0]?.id ?? '' };
     await reader.call(shelfRoutes.rateBook, { params, body: { rating: 4 } });
     await server.runSql(
       `UPDATE books SET year = 1956, moderated_fields = '{year,blurb}' WHERE id = $1`,
@@ -78,7 +78,7 @@ describe('importCatalog', () => {
     for (const row of laterRows) expect(await importRows([row])).toMatchObject({ updatedCount: 1 });
 
     expect(await importRows([firstRow, ...laterRows])).toMatchObject({ unchangedCount: 3 });
-    expect(await search('oktay akbal')).toMatchObject([
+    expect(await searchBooks('oktay akbal')).toMatchObject([
       {
         ...params,
         isbn13: '9789750748707',
@@ -106,7 +106,7 @@ describe('importCatalog', () => {
     await importRows(['Anılar,A. Kaya']);
     await importRows(['Anılar,Ali Kaya']);
     await importRows(['Anılar,Ayşe Kaya']);
-    expect(await search('anilar')).toMatchObject([{ editionCount: 2 }, { editionCount: 1 }]);
+    expect(await searchBooks('anilar')).toMatchObject([{ editionCount: 2 }, { editionCount: 1 }]);
   });
 
   it('stores characters that COPY, arrays and JSON treat specially', async () => {
@@ -155,7 +155,7 @@ describe('importCatalog', () => {
     rows[4001] = 'Seri,Ali Ak,,Can,2003';
     rows[6000] = 'Seri,Ali Ak,9780007232833,Can,2003';
     expect(await importRows(rows)).toMatchObject({ updatedCount: 1, unchangedCount: 1 });
-    expect(await search('seri ali ak')).toMatchObject([{ title: 'Seri', editionCount: 3 }]);
+    expect(await searchBooks('seri ali ak')).toMatchObject([{ title: 'Seri', editionCount: 3 }]);
   });
 
   it('follows a merged work, contributor and publisher', async () => {
@@ -194,7 +194,7 @@ describe('importCatalog', () => {
     expect(await selectSchemaDefinitions()).toEqual(migratedDefinitions);
     expect(await importRows(rows)).toMatchObject({ insertedCount: 10, unchangedCount: 4000 });
     for (const title of ['Kesinti 1234', 'Kesinti 4009'])
-      expect(await search(title)).toMatchObject([{ title }]);
+      expect(await searchBooks(title)).toMatchObject([{ title }]);
   });
 
   it('answers searches during a bulk import, and keeps the schema and activity scores', async () => {
@@ -206,11 +206,11 @@ describe('importCatalog', () => {
     let isImporting = true;
     const importing = importRows(createRows('Toplu', 10_010)).finally(() => (isImporting = false));
     while (isImporting) {
-      expect(await search('aylak adam')).toMatchObject([{ id }]);
+      expect(await searchBooks('aylak adam')).toMatchObject([{ id }]);
       await setTimeout(50);
     }
     expect(await importing).toMatchObject({ insertedCount: 10_010 });
-    expect(await search('Toplu 10009')).toMatchObject([{ title: 'Toplu 10009' }]);
+    expect(await searchBooks('Toplu 10009')).toMatchObject([{ title: 'Toplu 10009' }]);
     expect(await selectSchemaDefinitions()).toEqual(migratedDefinitions);
     expect(
       await server.runSql(

@@ -1,7 +1,8 @@
 import { bookRoutes, relationshipRoutes, shelfRoutes } from '@derkenar/contract';
 import { describe, expect, it } from 'vitest';
 import { createBooks } from '../../../testing/books';
-import { createTestServer, type TestReader } from '../../../testing/testServer';
+import { rateBook } from '../../../testing/catalog';
+import { createTestServer } from '../../../testing/testServer';
 import { refreshBookPopularity } from './popularity';
 
 const server = await createTestServer();
@@ -22,10 +23,6 @@ const [oldEditionId, newEditionId, shelvedId, privateId] = await createBooks(ser
   { title: 'Huzur', authors: ['Ahmet Hamdi Tanpınar'] },
   { title: 'Veba', authors: ['Albert Camus'] },
 ]);
-
-function rateBook(reader: TestReader, id: string, rating: number) {
-  return reader.call(shelfRoutes.rateBook, { params: { id }, body: { rating } });
-}
 
 async function getRowBookIds() {
   const { rows } = await viewer.call(bookRoutes.getLibraryRows);

@@ -100,19 +100,19 @@ describe('club profile', () => {
     await createClub(admin, [], { name, isListed: false });
     for (let index = 0; index < 22; index += 1)
       await createClub(index % 2 ? member : outsider, [], { name });
-    const browse = async query =>
+    const browseClubs = async query =>
       getIds(await listAllItems(viewer, clubRoutes.listClubs, { query: { q: 'isik', ...query } }));
 
-    const ids = await browse({});
+    const ids = await browseClubs({});
     expect([ids.slice(0, 2), ids.length, new Set(ids).size]).toEqual([
       [local.id, large.id],
       24,
       24,
     ]);
     for (const query of [{ city: 'Muş' }, { meetsOnline: true }])
-      expect(await browse(query)).toEqual([large.id]);
+      expect(await browseClubs(query)).toEqual([large.id]);
     for (const query of [{ district: 'ipek' }, { joinMode: 'approval' }])
-      expect(await browse(query)).toEqual([local.id]);
+      expect(await browseClubs(query)).toEqual([local.id]);
     expect((await viewer.call(clubRoutes.getSuggestions)).clubs[0].id).toBe(local.id);
   });
 });

@@ -261,11 +261,12 @@ describe('channels', () => {
     for (let index = 0; index < 35; index += 1)
       await storeMessage(server, admin, channelId, { text: 'Işıklar söndü' });
     await admin.call(messageRoutes.editMessage, { params: edited, body: { text: 'Gölge' } });
-    const search = q => listAllItems(admin, messageRoutes.searchMessages, { params, query: { q } });
-    expect([(await search('isik')).length, getTexts(await search('GOLGE'))]).toEqual([
-      35,
-      ['Gölge'],
-    ]);
+    const searchMessages = q =>
+      listAllItems(admin, messageRoutes.searchMessages, { params, query: { q } });
+    expect([
+      (await searchMessages('isik')).length,
+      getTexts(await searchMessages('GOLGE')),
+    ]).toEqual([35, ['Gölge']]);
   });
 
   test('lets only admins write announcements, which notify each member once', async () => {

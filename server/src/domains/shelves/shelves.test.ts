@@ -2,6 +2,7 @@ import { bookRoutes, SHELF_SORTS, shelfRoutes } from '@derkenar/contract';
 import fc from 'fast-check';
 import { describe, expect, test } from 'vitest';
 import { createBooks } from '../../../testing/books';
+import { rateBook } from '../../../testing/catalog';
 import { listAllItems } from '../../../testing/content';
 import { createTestServer } from '../../../testing/testServer';
 
@@ -15,10 +16,6 @@ const [bookId, averagedBookId, firstEditionId, secondEditionId, ...otherBookIds]
     ...['İnce Memed', 'Işık Bahçeleri', 'Cemile', 'Zorba'].map(title => ({ title })),
     ...Array.from({ length: 40 }, (_value, index) => ({ title: `Kitap ${index}` })),
   ]);
-
-function rateBook(reader, id, rating) {
-  return reader.call(shelfRoutes.rateBook, { params: { id }, body: { rating } });
-}
 
 function shelveBook(reader, body, id = bookId) {
   return reader.call(shelfRoutes.saveShelfItem, { params: { bookId: id }, body });

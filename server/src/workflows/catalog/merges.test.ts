@@ -11,7 +11,7 @@ import { selectFollowingColumns } from './mergeBooks';
 const server = await createTestServer();
 const moderator = await createModerator(server);
 
-function merge(kind, sourceId, targetId) {
+function mergeRecords(kind, sourceId, targetId) {
   return moderator.call(catalogRoutes.mergeDuplicates, { body: { kind, sourceId, targetId } });
 }
 
@@ -60,8 +60,8 @@ test('merges editions without losing an entry, reading, note or review, and the 
   await rateBook(both, sourceId, 5);
   await createPost(single, { bookId: sourceId, rating: 4 });
   const club = await createClub(single, [], { currentBookId: sourceId });
-  await merge('edition', sourceId, targetId);
-  await merge('edition', sourceId, targetId);
+  await mergeRecords('edition', sourceId, targetId);
+  await mergeRecords('edition', sourceId, targetId);
   await createBooks(server, [sourceRecord]);
 
   expect(await getBook(both, sourceId)).toMatchObject({
@@ -106,13 +106,13 @@ test('keeps totals exact when readers rate during merges and splits', async () =
   let isCurating = true;
   async function curateBooks() {
     for (const id of ids.slice(1))
-      await merge('work', await getWorkId(id), await getWorkId(ids[0]));
+      await mergeRecords('work', await getWorkId(id), await getWorkId(ids[0]));
     await moderator.call(catalogRoutes.splitWork, {
       params: { id: await getWorkId(ids[0]) },
       body: { bookIds: ids.slice(2) },
     });
-    await merge('edition', ids[1], ids[2]);
-    await merge('edition', ids[2], ids[3]);
+    await mergeRecords('edition', ids[1], ids[2]);
+    await mergeRecords('edition', ids[2], ids[3]);
   }
   async function rateRepeatedly(reader, offset) {
     for (let index = offset; isCurating || index < 8; index += 1)
@@ -152,8 +152,8 @@ test('compares translations, and merges contributors and publishers with their p
     { translators: [{ name: 'Fatma Arıkan' }], ratingAverage: null, editionCount: 2 },
   ]);
   const [target, source] = [await getBook(moderator, firstId), await getBook(moderator, secondId)];
-  await merge('contributor', source.contributors[0].id, target.contributors[0].id);
-  await merge('publisher', source.publisherId, target.publisherId);
+  await mergeRecords('contributor', source.contributors[0].id, target.contributors[0].id);
+  await mergeRecords('publisher', source.publisherId, target.publisherId);
   await runCatalogJobs(server);
   expect(await getBook(moderator, secondId)).toMatchObject(work);
   expect(

@@ -26,7 +26,7 @@ import { createTestServer } from '../../../testing/testServer';
 const server = await createTestServer();
 const moderator = await createModerator(server);
 
-async function decide(params, body = {}) {
+async function decideSuggestion(params, body = {}) {
   const suggestion = await moderator.call(routes.decideSuggestion, {
     params,
     body: { isApproved: true, ...body },
@@ -74,7 +74,7 @@ test('makes a missing book usable at once, and lists it with its cover on approv
     items: [{ cover: params, fields: { isbn13: '9789750719387' } }],
   });
 
-  await decide(suggestion, { fields: { title: 'Kayıp Defter' } });
+  await decideSuggestion(suggestion, { fields: { title: 'Kayıp Defter' } });
   expect([await searchIds('kayip defter'), await searchIds('9789750719387')]).toEqual([
     [bookId],
     [bookId],
@@ -98,7 +98,7 @@ test('makes a missing book usable at once, and lists it with its cover on approv
       affectedUser: { id: reader.id },
     },
   ]);
-  await expect(decide(suggestion)).rejects.toThrow('already_decided');
+  await expect(decideSuggestion(suggestion)).rejects.toThrow('already_decided');
   const { books } = await reader.call(routes.listSimilarBooks, {
     query: { title: 'Kayıp Defterr (Ciltli)', author: 'S. Er' },
   });
@@ -119,8 +119,8 @@ test('applies only approved edits, and no import undoes them', async () => {
     'prohibited_term',
   );
   const rejected = await suggestBook(reader, { isbn13: '9780061339202' }, { bookId });
-  await expect(decide(rejected)).rejects.toThrow('fields.isbn13');
-  await decide(rejected, { isApproved: false });
+  await expect(decideSuggestion(rejected)).rejects.toThrow('fields.isbn13');
+  await decideSuggestion(rejected, { isApproved: false });
   const suggestion = await suggestBook(
     reader,
     { ...record, subtitle: null, year: 1959 },
@@ -130,7 +130,7 @@ test('applies only approved edits, and no import undoes them', async () => {
     { subtitle: null, year: 1959 },
     'Yanlış',
   ]);
-  await decide(suggestion);
+  await decideSuggestion(suggestion);
   await createBooks(server, [record]);
   expect(await getBook(reader, bookId)).toMatchObject({ ...record, subtitle: null, year: 1959 });
   expect(await listNotices(reader)).toEqual([
@@ -169,7 +169,7 @@ test('ranks missing books by readers; an approved one joins its work and absorbs
   const fields = { title: 'Huzur', authors: ['A. Hamdi Tanpınar'], year: 2020 };
   const [first, second] = [await server.createReader(), await server.createReader()];
   const suggestions = [await suggestBook(first, fields), await suggestBook(second, fields)];
-  await decide(await suggestBook(first, { title: 'Reddedilen' }), { isApproved: false });
+  await decideSuggestion(await suggestBook(first, { title: 'Reddedilen' }), { isApproved: false });
   await rateBook(second, suggestions[1].bookId, 5);
   const { items } = await moderator.call(routes.listMissingBooks);
   expect(items).toMatchObject([{ book: fields, readerCount: 2 }]);
@@ -192,7 +192,7 @@ test('hides a rejected book from other readers, and tells its reader the reason'
   const { bookId } = suggestion;
   const post = await createPost(reader, { bookId, rating: 5 });
   await rateBook(shelver, bookId, 1);
-  await decide(suggestion, { isApproved: false, reason: 'Reklam' });
+  await decideSuggestion(suggestion, { isApproved: false, reason: 'Reklam' });
 
   await expect(getBook(stranger, bookId)).rejects.toThrow('not_found');
   await expect(rateBook(stranger, bookId, 3)).rejects.toThrow('not_found');
@@ -219,7 +219,7 @@ test('queues a flagged title, and leaves a rejected book visible when hidesBook 
   expect(await findCase(moderator, suggestion.book, 'flags')).toMatchObject({
     flaggedWord: 'Aptal',
   });
-  await decide(suggestion, { isApproved: false, hidesBook: false });
+  await decideSuggestion(suggestion, { isApproved: false, hidesBook: false });
   expect(await getBook(moderator, suggestion.bookId)).toMatchObject({
     isRestricted: false,
     rejection: { reason: null },

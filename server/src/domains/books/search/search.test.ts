@@ -37,7 +37,7 @@ const [unlistedId, mergedId, animalFarmId] = await createBooks(server, [
   })),
 ]);
 
-async function search(q: string) {
+async function searchBooks(q: string) {
   return (await reader.call(bookRoutes.searchBooks, { query: { q } })).items;
 }
 
@@ -50,13 +50,13 @@ describe('ISBN search', () => {
     ['0-8044-2957-x', '9780804429573'],
     ['9791038704022', '9791038704022'],
   ])('returns exactly one edition for %s', async (query, isbn13) => {
-    expect(await search(query)).toMatchObject([{ isbn13 }]);
+    expect(await searchBooks(query)).toMatchObject([{ isbn13 }]);
   });
 
   it.each(['975071938X', '9789750719388', '8690000000005'])(
     'returns an empty list for the malformed ISBN %s',
     async query => {
-      expect(await search(query)).toEqual([]);
+      expect(await searchBooks(query)).toEqual([]);
     },
   );
 });
@@ -85,24 +85,26 @@ describe('text search', () => {
     ['kurkmantolu madonna', 'Kürk Mantolu Madonna'],
     ['sabahatin madona', 'Kürk Mantolu Madonna'],
   ])('ranks first for "%s" the title %s', async (query, expectedTitle) => {
-    expect((await search(query))[0]?.title).toBe(expectedTitle);
+    expect((await searchBooks(query))[0]?.title).toBe(expectedTitle);
   });
 
   it('returns one edition of a work, with the edition count', async () => {
-    expect(await search('hayvan ciftligi')).toMatchObject([{ id: animalFarmId, editionCount: 2 }]);
+    expect(await searchBooks('hayvan ciftligi')).toMatchObject([
+      { id: animalFarmId, editionCount: 2 },
+    ]);
   });
 
   it.each(['asli bic', 'hayvan bicen', 'asli bicem'])(
     'returns the edition by the translator for "%s"',
     async query => {
-      expect(await search(query)).toMatchObject([{ translators: ['Aslı Biçen'] }]);
+      expect(await searchBooks(query)).toMatchObject([{ translators: ['Aslı Biçen'] }]);
     },
   );
 
   it.each(['', '  ', '%', "'", '\\', '😀', 'zzz & !( | :*', '吾輩は猫である', 'qx '.repeat(66)])(
     'returns an empty list for %j',
     async query => {
-      expect(await search(query)).toEqual([]);
+      expect(await searchBooks(query)).toEqual([]);
     },
   );
 
@@ -136,7 +138,7 @@ describe('text search', () => {
       animalFarmId,
     ]);
     for (const query of ['sakli defter', '9786050906486', 'mukerrer'])
-      expect(await search(query)).toEqual([]);
+      expect(await searchBooks(query)).toEqual([]);
 
     await reader.call(shelfRoutes.saveShelfItem, {
       params: { bookId: unlistedId },

@@ -1,5 +1,5 @@
 import { useTheme } from '@derkenar/app/src/context/ThemeContext';
-import { isTimeOfDay } from '@derkenar/app/src/services/events/localDateTime';
+import { isTimeOfDay } from '@derkenar/app/src/utils/dates';
 import type { DatePickerProps } from '@derkenar/app/src/services/platform/types';
 import type { ReactElement } from 'react';
 

@@ -6,8 +6,7 @@ import { View } from 'react-native';
 import { useTheme } from '../../context/ThemeContext';
 import { createStyles } from '../../hooks/ui/createStyles';
 import { useFormatters } from '../../hooks/ui/useFormatters';
-import { toCalendarDate } from '../../services/events/localDateTime';
-import { addDays, isSameDay } from '../../utils/dates';
+import { addDays, isSameDay, toCalendarDate } from '../../utils/dates';
 import { Text } from '../ui/Text';
 
 export function DateSeparator({ timestamp }: { timestamp: string }): ReactElement {

@@ -10,12 +10,12 @@ import type { SchemaForm } from '../../hooks/forms/useSchemaForm';
 import { moveEvent, type EventFormValues } from '../../services/events/eventForm';
 import { AttachedBook } from '../book/AttachedBook';
 import { BookPickerSheet } from '../book/BookPickerSheet';
+import { DateTimeField } from '../forms/DateTimeField';
 import { Button } from '../ui/Button';
 import { FieldFrame } from '../ui/FieldFrame';
 import { IconButton } from '../ui/IconButton';
 import { PillTabs } from '../ui/PillTabs';
 import { TextField } from '../ui/TextField';
-import { DateTimeField } from './DateTimeField';
 
 interface EventFieldsProps {
   clubId: string;

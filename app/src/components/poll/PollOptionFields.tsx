@@ -1,4 +1,5 @@
 import { addDays } from '../../utils/dates';
+import { DateTimeField } from '../forms/DateTimeField';
 import { Text } from '../ui/Text';
 import { MAX_POLL_OPTIONS, TEXT_LIMITS } from '@derkenar/contract';
 import Plus from 'lucide-react-native/icons/plus';
@@ -12,7 +13,6 @@ import { getServerTime } from '../../services/events/serverClock';
 import type { PollFormValues } from '../../services/reading/pollForm';
 import { AttachedBook } from '../book/AttachedBook';
 import { BookPickerSheet } from '../book/BookPickerSheet';
-import { DateTimeField } from '../event/DateTimeField';
 import { Button } from '../ui/Button';
 import { FieldError } from '../ui/FieldError';
 import { IconButton } from '../ui/IconButton';

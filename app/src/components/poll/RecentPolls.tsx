@@ -1,8 +1,7 @@
 import type { ReactElement } from 'react';
 import { useServerClock } from '../../hooks/events/useServerClock';
 import { useClubPollsQuery } from '../../hooks/poll/usePollQueries';
-import { toCalendarDate } from '../../services/events/localDateTime';
-import { addDays } from '../../utils/dates';
+import { addDays, toCalendarDate } from '../../utils/dates';
 import { Card } from '../ui/Card';
 import { PollView } from './PollView';
 

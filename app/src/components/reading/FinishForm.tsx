@@ -1,11 +1,11 @@
 import PenLine from 'lucide-react-native/icons/pen-line';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import type { ShelfTarget } from '../../hooks/library/useShelfEditor';
 import { usePushScreen } from '../../hooks/navigation/usePushScreen';
 import { useShelfActions } from '../../hooks/shelves/useShelfActions';
+import type { ShelfTarget } from '../../hooks/shelves/useShelfEditor';
 import { useToast } from '../../hooks/ui/useToast';
-import { toCalendarDate } from '../../services/events/localDateTime';
+import { toCalendarDate } from '../../utils/dates';
 import { Button } from '../ui/Button';
 import { RatingInput } from '../ui/RatingInput';
 import { Text } from '../ui/Text';

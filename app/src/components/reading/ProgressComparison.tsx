@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
-import type { ShelfTarget } from '../../hooks/library/useShelfEditor';
+import type { ShelfTarget } from '../../hooks/shelves/useShelfEditor';
 import { useFormatters } from '../../hooks/ui/useFormatters';
 import { ProgressBar } from '../ui/ProgressBar';
 import { Text } from '../ui/Text';

@@ -1,7 +1,7 @@
 import CircleCheck from 'lucide-react-native/icons/circle-check';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import type { ShelfTarget } from '../../hooks/library/useShelfEditor';
+import type { ShelfTarget } from '../../hooks/shelves/useShelfEditor';
 import {
   formatProgress,
   parseProgress,

@@ -1,8 +1,8 @@
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { AccessibilityInfo, StyleSheet, View } from 'react-native';
-import type { ShelfTarget } from '../../hooks/library/useShelfEditor';
 import { useShelfActions } from '../../hooks/shelves/useShelfActions';
+import type { ShelfTarget } from '../../hooks/shelves/useShelfEditor';
 import type { ProgressUnit } from '../../services/reading/progressInput';
 import { joinDetails } from '../book/joinDetails';
 import { Sheet, type SheetProps } from '../ui/Sheet';

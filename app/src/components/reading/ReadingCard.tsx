@@ -6,12 +6,12 @@ import { StyleSheet, View } from 'react-native';
 import { useConfirm } from '../../context/ConfirmDialogContext';
 import { useServerClock } from '../../hooks/events/useServerClock';
 import { useReadingMutation } from '../../hooks/reading/useReadingHistory';
-import { toCalendarDate } from '../../services/events/localDateTime';
+import { toCalendarDate } from '../../utils/dates';
+import { DateField } from '../forms/DateField';
 import { SHELF_ICONS } from '../shelf/shelfIcons';
 import { Card } from '../ui/Card';
 import { IconButton } from '../ui/IconButton';
 import { Tag } from '../ui/Tag';
-import { DateField } from './DateField';
 
 const OUTCOME_TAGS = {
   in_progress: { tone: 'warning', icon: SHELF_ICONS.reading },

@@ -8,7 +8,7 @@ import { View } from 'react-native';
 import { useServerClock } from '../../hooks/events/useServerClock';
 import { useCalendarFormatters } from '../../hooks/reading/useCalendarFormatters';
 import { createStyles } from '../../hooks/ui/createStyles';
-import { toCalendarDate } from '../../services/events/localDateTime';
+import { toCalendarDate } from '../../utils/dates';
 import { joinDetails } from '../book/joinDetails';
 import { Icon } from '../ui/Icon';
 import { Text } from '../ui/Text';

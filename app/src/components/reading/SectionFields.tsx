@@ -2,10 +2,10 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import type { SectionValues } from '../../services/reading/scheduleForm';
+import { DateField } from '../forms/DateField';
 import { Card } from '../ui/Card';
 import { Text } from '../ui/Text';
 import { TextField } from '../ui/TextField';
-import { DateField } from './DateField';
 
 const PAGE_FIELDS = ['firstPage', 'lastPage'] as const;
 

@@ -3,10 +3,10 @@ import CalendarDays from 'lucide-react-native/icons/calendar-days';
 import CalendarOff from 'lucide-react-native/icons/calendar-off';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import type { ShelfEditor, ShelfTarget } from '../../hooks/library/useShelfEditor';
 import { useShelfActions } from '../../hooks/shelves/useShelfActions';
+import type { ShelfEditor, ShelfTarget } from '../../hooks/shelves/useShelfEditor';
 import { useFormatters } from '../../hooks/ui/useFormatters';
-import { toCalendarDate } from '../../services/events/localDateTime';
+import { toCalendarDate } from '../../utils/dates';
 import { DatePickerSheet } from '../forms/DatePickerSheet';
 import { OptionsSheet, type SheetOption } from '../ui/OptionsSheet';
 

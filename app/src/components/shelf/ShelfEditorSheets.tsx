@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import type { ShelfEditor } from '../../hooks/library/useShelfEditor';
+import type { ShelfEditor } from '../../hooks/shelves/useShelfEditor';
 import { ProgressSheet } from '../reading/ProgressSheet';
 import { DateReadSheets } from './DateReadSheets';
 import { ShelfOptionsSheet } from './ShelfOptionsSheet';

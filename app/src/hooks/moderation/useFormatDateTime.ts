@@ -1,4 +1,4 @@
-import { toCalendarDate } from '../../services/events/localDateTime';
+import { toCalendarDate } from '../../utils/dates';
 import { useFormatters } from '../ui/useFormatters';
 
 /** Returns a function that formats an instant as "12 Ekim 2027, 20.00", in the device's time zone. */

@@ -1,5 +1,6 @@
 import { useMemo } from 'react';
 import { usePreferences } from '../../context/PreferencesContext';
+import { getIntlLocale } from '../../utils/formatters';
 
 interface CalendarFormatters {
   /** "2027-10-07" → "7 Eki" */
@@ -12,7 +13,7 @@ export function useCalendarFormatters(): CalendarFormatters {
   const { locale } = usePreferences();
   return useMemo(() => {
     const createFormat = (options: Intl.DateTimeFormatOptions): Intl.DateTimeFormat =>
-      new Intl.DateTimeFormat(locale === 'en' ? 'en-GB' : 'tr-TR', { ...options, timeZone: 'UTC' });
+      new Intl.DateTimeFormat(getIntlLocale(locale), { ...options, timeZone: 'UTC' });
     const dayMonthFormat = createFormat({ day: 'numeric', month: 'short' });
     const monthFormat = createFormat({ month: 'long' });
     return {

@@ -2,7 +2,7 @@ import type { BookSummary } from '@derkenar/contract';
 import { useAccount } from '../../context/AccountContext';
 import { findShelfEntry } from '../../services/cache/shelfLookup';
 import { useBookQuery } from '../books/useBookQueries';
-import type { ShelfTarget } from '../library/useShelfEditor';
+import type { ShelfTarget } from '../shelves/useShelfEditor';
 import { useWorkProgress } from './useWorkProgress';
 
 /** Returns the reader's edition of `clubBook`'s work with its entry, or `clubBook` if none is shelved. */

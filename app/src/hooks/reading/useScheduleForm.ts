@@ -9,7 +9,6 @@ import { useNavigation } from '@react-navigation/native';
 import { useAccount } from '../../context/AccountContext';
 import { usePreferences } from '../../context/PreferencesContext';
 import { readingKeys } from '../../services/cache/readingCache';
-import { toCalendarDate } from '../../services/events/localDateTime';
 import { parseWholeNumber } from '../../services/reading/progressInput';
 import {
   scheduleFormSchema,
@@ -18,7 +17,7 @@ import {
   type ScheduleFormValues,
   type SectionValues,
 } from '../../services/reading/scheduleForm';
-import { addDays } from '../../utils/dates';
+import { addDays, toCalendarDate } from '../../utils/dates';
 import { useServerClock } from '../events/useServerClock';
 import { useFormExit } from '../forms/useFormExit';
 import { useSchemaForm, type SchemaForm } from '../forms/useSchemaForm';

@@ -2,7 +2,7 @@ import type { BookSummary, ShelfChange } from '@derkenar/contract';
 import { useMemo } from 'react';
 import { useAccount } from '../../context/AccountContext';
 import { findShelfEntry } from '../../services/cache/shelfLookup';
-import { toCalendarDate } from '../../services/events/localDateTime';
+import { toCalendarDate } from '../../utils/dates';
 import { useErrorToast } from '../network/useErrorToast';
 
 /** Each is queued, shows everywhere at once, and reports its own failure in a toast. */

@@ -23,7 +23,7 @@ import { Divider } from '../../components/ui/Divider';
 import { EmptyState } from '../../components/ui/EmptyState';
 import { PillTabs } from '../../components/ui/PillTabs';
 import { useBookQuery } from '../../hooks/books/useBookQueries';
-import { useShelfEditor } from '../../hooks/library/useShelfEditor';
+import { useShelfEditor } from '../../hooks/shelves/useShelfEditor';
 import type { RootStackScreenProps } from '../../navigation/types';
 
 export function BookDetailScreen({

@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { RemovableBookRow } from '../../components/book/RemovableBookRow';
-import { QueryScreenLayout } from '../../components/reading/QueryScreenLayout';
+import { QueryScreenLayout } from '../../components/layouts/QueryScreenLayout';
 import { EmptyState } from '../../components/ui/EmptyState';
 import { RatingStars } from '../../components/ui/RatingStars';
 import { Text } from '../../components/ui/Text';
@@ -14,7 +14,7 @@ import {
 } from '../../hooks/reading/useClubReading';
 import { useFormatters } from '../../hooks/ui/useFormatters';
 import type { RootStackScreenProps } from '../../navigation/types';
-import { toCalendarDate } from '../../services/events/localDateTime';
+import { toCalendarDate } from '../../utils/dates';
 
 function PastBookRow({
   book,

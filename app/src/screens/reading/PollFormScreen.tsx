@@ -3,7 +3,7 @@ import { randomUUID } from 'expo-crypto';
 import Timer from 'lucide-react-native/icons/timer';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { DateTimeField } from '../../components/event/DateTimeField';
+import { DateTimeField } from '../../components/forms/DateTimeField';
 import { FormFooter } from '../../components/forms/FormFooter';
 import { FormScreenLayout } from '../../components/layouts/FormScreenLayout';
 import { ScreenHeader } from '../../components/layouts/ScreenHeader';

@@ -3,7 +3,7 @@ import type { ListRenderItem } from '@shopify/flash-list';
 import { useCallback, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { AttachedBook } from '../../components/book/AttachedBook';
-import { QueryScreenLayout } from '../../components/reading/QueryScreenLayout';
+import { QueryScreenLayout } from '../../components/layouts/QueryScreenLayout';
 import { ReadingCard } from '../../components/reading/ReadingCard';
 import { EmptyState } from '../../components/ui/EmptyState';
 import { useReadingsQuery } from '../../hooks/reading/useReadingHistory';

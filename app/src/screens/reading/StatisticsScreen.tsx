@@ -4,7 +4,7 @@ import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { QueryScreenLayout } from '../../components/reading/QueryScreenLayout';
+import { QueryScreenLayout } from '../../components/layouts/QueryScreenLayout';
 import { StatisticsCharts } from '../../components/statistics/StatisticsCharts';
 import { YearlyGoalProgress } from '../../components/statistics/YearlyGoalProgress';
 import { EmptyState } from '../../components/ui/EmptyState';

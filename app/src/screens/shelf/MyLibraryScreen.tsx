@@ -6,7 +6,7 @@ import { ShelfBrowser } from '../../components/shelf/ShelfBrowser';
 import { ShelfEditorSheets } from '../../components/shelf/ShelfEditorSheets';
 import { Button } from '../../components/ui/Button';
 import { EmptyState } from '../../components/ui/EmptyState';
-import { useShelfEditor } from '../../hooks/library/useShelfEditor';
+import { useShelfEditor } from '../../hooks/shelves/useShelfEditor';
 import { useCurrentUser } from '../../hooks/users/useCurrentUser';
 import type { RootStackScreenProps } from '../../navigation/types';
 

@@ -5,8 +5,7 @@ import {
   type ClubEvent,
 } from '@derkenar/contract';
 import { z } from 'zod';
-import { addDays, MINUTE_MS } from '../../utils/dates';
-import { toCalendarDate, toLocalDate } from './localDateTime';
+import { addDays, MINUTE_MS, toCalendarDate, toLocalDate } from '../../utils/dates';
 
 const DEFAULT_START_TIME = '20:00';
 const DEFAULT_DURATION_MS = DEFAULT_EVENT_MINUTES * MINUTE_MS;

@@ -1,7 +1,7 @@
 import DateTimePicker from '@react-native-community/datetimepicker';
 import { useEffect, useMemo, useRef, type ReactElement } from 'react';
 import { Platform } from 'react-native';
-import { isTimeOfDay, toCalendarDate, toLocalDate, toTimeOfDay } from '../events/localDateTime';
+import { isTimeOfDay, toCalendarDate, toLocalDate, toTimeOfDay } from '../../utils/dates';
 import type { DatePicker, DatePickerProps } from './types';
 
 /** The time picker takes a whole date. This day has no change to or from summer time. */

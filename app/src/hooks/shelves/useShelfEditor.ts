@@ -1,6 +1,6 @@
 import type { BookSummary, Shelf, ShelfEntry } from '@derkenar/contract';
 import { useCallback, useState } from 'react';
-import { useShelfActions } from '../shelves/useShelfActions';
+import { useShelfActions } from './useShelfActions';
 
 type ShelfSheet = 'options' | 'dateOptions' | 'datePicker' | 'progress';
 

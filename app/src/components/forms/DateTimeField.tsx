@@ -6,12 +6,12 @@ import { StyleSheet, View } from 'react-native';
 import { useEventFormatters } from '../../hooks/events/useEventFormatters';
 import { useServerClock } from '../../hooks/events/useServerClock';
 import { useIsLargeText } from '../../hooks/ui/useIsLargeText';
-import { toCalendarDate, toLocalDate, toTimeOfDay } from '../../services/events/localDateTime';
-import { DatePickerSheet } from '../forms/DatePickerSheet';
+import { toCalendarDate, toLocalDate, toTimeOfDay } from '../../utils/dates';
 import { FieldFrame, useFieldStyles, type FieldProps } from '../ui/FieldFrame';
 import { Icon } from '../ui/Icon';
 import { Pressable } from '../ui/Pressable';
 import { Text } from '../ui/Text';
+import { DatePickerSheet } from './DatePickerSheet';
 
 const PARTS = ['date', 'time'] as const;
 /** The years that the API accepts. */

@@ -1,10 +1,10 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ComponentProps, ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { PagedList } from '../layouts/PagedList';
-import { Screen } from '../layouts/Screen';
-import { ScreenHeader } from '../layouts/ScreenHeader';
 import { OfflineBanner } from '../network/OfflineBanner';
+import { PagedList } from './PagedList';
+import { Screen } from './Screen';
+import { ScreenHeader } from './ScreenHeader';
 
 type ListProps<Item> = ComponentProps<typeof PagedList<Item>>;
 

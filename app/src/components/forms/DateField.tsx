@@ -3,9 +3,9 @@ import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useFormatters } from '../../hooks/ui/useFormatters';
-import { DatePickerSheet } from '../forms/DatePickerSheet';
 import type { FieldProps } from '../ui/FieldFrame';
 import { SelectField } from '../ui/SelectField';
+import { DatePickerSheet } from './DatePickerSheet';
 
 interface DateFieldProps extends FieldProps {
   /** A calendar date. Without one the picker opens on `maximumDate`. */

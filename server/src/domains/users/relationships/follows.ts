@@ -7,7 +7,6 @@ import type { Viewer } from '../../../core/session';
 import { assertCanPublish, assertIsOtherUser } from '../../../policy/authorization';
 import { enqueueNotification, withdrawNotification } from '../../notifications/enqueue';
 import { findVisibleUser } from '../profiles/queries';
-import { assertUserVisible } from '../profiles/service';
 import {
   deleteFollow,
   followListQueries,
@@ -146,7 +145,7 @@ export async function listFollows(
   ownerId: string,
   cursor: string | undefined,
 ): Promise<Page<UserListItem>> {
-  await assertUserVisible(database, viewer, ownerId);
+  requireFound(await findVisibleUser(database, { viewerId: viewer.id, userId: ownerId }));
   return readPage(cursor, beforeId =>
     followListQueries[list](database, { viewerId: viewer.id, ownerId, beforeId }),
   );

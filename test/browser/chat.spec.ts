@@ -122,11 +122,7 @@ test('a request holds three messages, and gets receipts once accepted', async ({
   await expect(getMessageInput(inboxPage)).toHaveValue('Yarım kalan');
 });
 
-test('a block stops messages both ways (acceptance check 10) @acceptance', async ({
-  createReader,
-  openApp,
-  server,
-}) => {
+test('a block stops messages both ways @acceptance', async ({ createReader, openApp, server }) => {
   const blocker = await createReader({ displayName: 'Ayşe' });
   const blocked = await createReader({ displayName: 'Burak' });
   await followReader(blocker, blocked);

@@ -133,7 +133,7 @@ test('offers reminders after an answer, and alerts an hour before the start', as
   }).toPass();
 });
 
-test('check 8: a member joins with video ten minutes early, and an admin moderates @acceptance', async ({
+test('a member joins with video ten minutes early, and an admin moderates @acceptance', async ({
   createReader,
   openApp,
 }) => {
@@ -190,7 +190,7 @@ test('check 8: a member joins with video ten minutes early, and an admin moderat
   await expect(row).toBeHidden();
 });
 
-test('check 8: a member who denies the camera joins listen-only with a notice @acceptance', async ({
+test('a member who denies the camera joins listen-only with a notice @acceptance', async ({
   createReader,
   openApp,
 }) => {

@@ -3,8 +3,8 @@ import { Fragment, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Text as NativeText, StyleSheet, View } from 'react-native';
 import { useBookCredits } from '../../hooks/books/useBookCredits';
+import { joinDetails } from '../../utils/joinDetails';
 import { Text } from '../ui/Text';
-import { joinDetails } from './joinDetails';
 
 /** An edition's title, contributors and imprint, without the fields that it lacks. */
 export function BookFacts({ book }: { book: BookDetail }): ReactElement {

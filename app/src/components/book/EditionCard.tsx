@@ -4,11 +4,11 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { usePushScreen } from '../../hooks/navigation/usePushScreen';
 import { createStyles } from '../../hooks/ui/createStyles';
+import { joinDetails } from '../../utils/joinDetails';
 import { Card } from '../ui/Card';
 import { RatingStars } from '../ui/RatingStars';
 import { Tag } from '../ui/Tag';
 import { Text } from '../ui/Text';
-import { joinDetails } from './joinDetails';
 
 /** An edition named by its translators, or else by its publisher, with its own rating. */
 export const EditionCard = memo(function EditionCard({

@@ -4,12 +4,12 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useTranslationsQuery } from '../../hooks/books/useCatalogQueries';
 import { usePushScreen } from '../../hooks/navigation/usePushScreen';
+import { joinDetails } from '../../utils/joinDetails';
 import { ListGroup } from '../ui/ListGroup';
 import { ListRow } from '../ui/ListRow';
 import { RatingStars } from '../ui/RatingStars';
 import { SectionHeader } from '../ui/SectionHeader';
 import { Text } from '../ui/Text';
-import { joinDetails } from './joinDetails';
 
 /** The work's translations with their ratings. Renders nothing unless there are two to compare. */
 export function TranslationList({ book }: { book: BookDetail }): ReactElement | null {

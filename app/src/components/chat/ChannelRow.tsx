@@ -4,10 +4,10 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useAccount } from '../../context/AccountContext';
 import { usePushScreen } from '../../hooks/navigation/usePushScreen';
+import { formatPreview, formatUserName } from '../../services/chat/messageText';
 import { Pressable } from '../ui/Pressable';
 import { Text } from '../ui/Text';
 import { ChannelIcon } from './ChannelIcon';
-import { formatPreview, formatUserName } from './messageText';
 import { UnreadIndicator } from './UnreadIndicator';
 
 /** A channel with its latest message and unread count, without horizontal padding. */

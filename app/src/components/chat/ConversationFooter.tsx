@@ -10,6 +10,7 @@ import { useConversationRemoval } from '../../hooks/chat/useConversationRemoval'
 import type { MessageEditorOptions } from '../../hooks/chat/useMessageEditor';
 import { useReport } from '../../hooks/moderation/useReport';
 import { createStyles } from '../../hooks/ui/createStyles';
+import { formatUserName } from '../../services/chat/messageText';
 import type { WriteRestriction } from '../../services/chat/permissions';
 import { MAX_BAR_FONT_SCALE } from '../../theme/typography';
 import { SuspensionNotice } from '../account/StatusNotices';
@@ -18,7 +19,6 @@ import { Icon } from '../ui/Icon';
 import { Text } from '../ui/Text';
 import { useConversationContext } from './ConversationContext';
 import { MessageInput } from './MessageInput';
-import { formatUserName } from './messageText';
 
 /** Report names `lastMessageId`, since a report of the reader shows a moderator no message. */
 function RequestActions({ lastMessageId }: { lastMessageId?: string }): ReactElement {

@@ -9,6 +9,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { FontScaleLimitContext } from '../../context/FontScaleLimitContext';
 import { useShowScreen } from '../../hooks/navigation/useShowScreen';
 import { createStyles } from '../../hooks/ui/createStyles';
+import { formatUserName } from '../../services/chat/messageText';
 import { MAX_BAR_FONT_SCALE } from '../../theme/typography';
 import { IconButton } from '../ui/IconButton';
 import { Pressable } from '../ui/Pressable';
@@ -18,7 +19,6 @@ import { ChannelIcon } from './ChannelIcon';
 import { useConversationContext } from './ConversationContext';
 import { ConversationOptionsSheet } from './ConversationOptionsSheet';
 import { MessageLookupSheet } from './MessageLookupSheet';
-import { formatUserName } from './messageText';
 import { PinnedMessageBar } from './PinnedMessageBar';
 import { UnreadIndicator } from './UnreadIndicator';
 

@@ -12,13 +12,13 @@ import { useHasSendFailed, usePendingMessages } from '../../hooks/chat/usePendin
 import { useTypingNames } from '../../hooks/chat/useTyping';
 import { usePushScreen } from '../../hooks/navigation/usePushScreen';
 import { useFormatters } from '../../hooks/ui/useFormatters';
+import { formatPreview, formatUserName } from '../../services/chat/messageText';
 import { playHaptic } from '../../services/haptics';
 import { isSameDay } from '../../utils/dates';
 import { Card } from '../ui/Card';
 import { Icon } from '../ui/Icon';
 import { Text } from '../ui/Text';
 import { UserAvatar } from '../user/UserAvatar';
-import { formatPreview, formatUserName } from './messageText';
 import { UnreadIndicator } from './UnreadIndicator';
 
 const ATTACHMENT_ICONS = { poll: ChartBar, photo: ImageIcon, post: Newspaper, book: BookOpen };

@@ -8,6 +8,7 @@ import { usePushScreen } from '../../hooks/navigation/usePushScreen';
 import { usePostQuery } from '../../hooks/posts/usePostQueries';
 import { useSpoilerMask } from '../../hooks/spoiler/useSpoilerMask';
 import { isNotFoundError } from '../../services/api/errors';
+import { formatUserName } from '../../services/chat/messageText';
 import { AttachedBook } from '../book/AttachedBook';
 import { PhotoGrid } from '../photo/PhotoGrid';
 import { PollCard } from '../poll/PollCard';
@@ -15,7 +16,6 @@ import { Card } from '../ui/Card';
 import { Tag } from '../ui/Tag';
 import { Text } from '../ui/Text';
 import { UserAvatar } from '../user/UserAvatar';
-import { formatUserName } from './messageText';
 
 function PostExcerpt({ post }: { post: Post }): ReactElement {
   const { t } = useTranslation();

@@ -5,6 +5,7 @@ import { ThemeProvider, useTheme } from '../../context/ThemeContext';
 import { createStyles } from '../../hooks/ui/createStyles';
 import { hasContent } from '../../services/chat/history';
 import type { ChatMessage } from '../../services/chat/messageRows';
+import { formatUserName } from '../../services/chat/messageText';
 import { artworkColors } from '../../theme/colors';
 import { getCoverColor } from '../../utils/coverColor';
 import { SpoilerGate } from '../spoiler/SpoilerGate';
@@ -14,7 +15,6 @@ import { MessageAttachments } from './MessageAttachments';
 import { MessageMeta } from './MessageMeta';
 import { MessagePlaceholder } from './MessagePlaceholder';
 import { MessageQuote } from './MessageQuote';
-import { formatUserName } from './messageText';
 
 interface MessageBubbleProps {
   message: ChatMessage;

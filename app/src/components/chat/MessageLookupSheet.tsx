@@ -6,6 +6,7 @@ import { useMessageSearchQuery, usePinnedMessagesQuery } from '../../hooks/chat/
 import { useMessageExcerpt } from '../../hooks/chat/useMessageExcerpt';
 import { useFormatters } from '../../hooks/ui/useFormatters';
 import type { ListQuery } from '../../hooks/ui/useListPaging';
+import { formatUserName } from '../../services/chat/messageText';
 import { PagedList } from '../layouts/PagedList';
 import { getSearchListProps } from '../library/getSearchListProps';
 import { HighlightedText } from '../library/HighlightedText';
@@ -16,7 +17,6 @@ import { Sheet, type SheetProps } from '../ui/Sheet';
 import { Text } from '../ui/Text';
 import { UserAvatar } from '../user/UserAvatar';
 import { useConversationContext } from './ConversationContext';
-import { formatUserName } from './messageText';
 
 interface LookupProps {
   conversationId: string;

@@ -10,10 +10,10 @@ import { useHasSendFailed } from '../../hooks/chat/usePendingMessages';
 import { useFormatters } from '../../hooks/ui/useFormatters';
 import { hasContent } from '../../services/chat/history';
 import type { ChatMessage } from '../../services/chat/messageRows';
+import { formatUserName } from '../../services/chat/messageText';
 import { Icon } from '../ui/Icon';
 import { Pressable } from '../ui/Pressable';
 import { Text } from '../ui/Text';
-import { formatUserName } from './messageText';
 
 const DELIVERY_ICONS = { sending: Clock, failed: CircleAlert, sent: Check, read: CheckCheck };
 

@@ -5,10 +5,10 @@ import { useAccount } from '../../context/AccountContext';
 import { useMessageExcerpt } from '../../hooks/chat/useMessageExcerpt';
 import { createStyles } from '../../hooks/ui/createStyles';
 import type { Quote } from '../../services/chat/history';
+import { formatUserName } from '../../services/chat/messageText';
 import { Pressable } from '../ui/Pressable';
 import { Text } from '../ui/Text';
 import { useConversationContext } from './ConversationContext';
-import { formatUserName } from './messageText';
 
 interface MessageQuoteProps {
   /** Null when the answered message is gone. */

@@ -6,10 +6,10 @@ import { useHasSendFailed, useRetryMessage } from '../../hooks/chat/usePendingMe
 import { useRemoveMessage } from '../../hooks/chat/useRemoveMessage';
 import { useHasProhibitedTerm } from '../../hooks/outbox/useDraftActions';
 import type { ChatMessage } from '../../services/chat/messageRows';
-import { TextAction } from '../post/TextAction';
 import { Icon } from '../ui/Icon';
 import { Pressable } from '../ui/Pressable';
 import { Text } from '../ui/Text';
+import { TextAction } from '../ui/TextAction';
 import { useConversationContext } from './ConversationContext';
 
 function ProhibitedTermFailure({ message }: { message: ChatMessage }): ReactElement {

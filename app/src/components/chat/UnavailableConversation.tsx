@@ -6,11 +6,11 @@ import { useTranslation } from 'react-i18next';
 import { useCopyText } from '../../hooks/chat/useCopyText';
 import { usePendingMessages } from '../../hooks/chat/usePendingMessages';
 import { useRemoveMessage } from '../../hooks/chat/useRemoveMessage';
+import { formatPreview } from '../../services/chat/messageText';
 import { EmptyState } from '../ui/EmptyState';
 import { IconButton } from '../ui/IconButton';
 import { ListGroup } from '../ui/ListGroup';
 import { ListRow } from '../ui/ListRow';
-import { formatPreview } from './messageText';
 
 /** Replaces a conversation that the viewer can no longer open. Their unsent text stays available. */
 export function UnavailableConversation({

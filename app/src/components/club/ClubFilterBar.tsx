@@ -13,7 +13,7 @@ import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { useCurrentUser } from '../../hooks/users/useCurrentUser';
 import type { ClubFilters } from '../../services/cache/clubCache';
-import { joinDetails } from '../book/joinDetails';
+import { joinDetails } from '../../utils/joinDetails';
 import { Button } from '../ui/Button';
 import { Chip } from '../ui/Chip';
 import { OptionsSheet } from '../ui/OptionsSheet';

@@ -12,7 +12,7 @@ import { useIsLargeText } from '../../hooks/ui/useIsLargeText';
 import { useIsNarrow } from '../../hooks/ui/useIsNarrow';
 import { isClubMember } from '../../services/cache/clubCache';
 import { MAX_BAR_FONT_SCALE } from '../../theme/typography';
-import { joinDetails } from '../book/joinDetails';
+import { joinDetails } from '../../utils/joinDetails';
 import { Button } from '../ui/Button';
 import { Text } from '../ui/Text';
 import { ClubCover } from './ClubCover';

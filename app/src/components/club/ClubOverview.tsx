@@ -10,7 +10,7 @@ import { StyleSheet, View } from 'react-native';
 import { usePushScreen } from '../../hooks/navigation/usePushScreen';
 import { usePostQuery } from '../../hooks/posts/usePostQueries';
 import { isClubAdmin, isClubMember } from '../../services/cache/clubCache';
-import { joinDetails } from '../book/joinDetails';
+import { joinDetails } from '../../utils/joinDetails';
 import { ClubEvents } from '../event/ClubEvents';
 import { RecentPolls } from '../poll/RecentPolls';
 import { PostCard } from '../post/PostCard';

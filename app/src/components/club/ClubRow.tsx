@@ -7,7 +7,7 @@ import type { ComponentProps, ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { usePushScreen } from '../../hooks/navigation/usePushScreen';
-import { joinDetails } from '../book/joinDetails';
+import { joinDetails } from '../../utils/joinDetails';
 import { CountBadge } from '../ui/CountBadge';
 import { Pressable } from '../ui/Pressable';
 import { Text } from '../ui/Text';

@@ -12,7 +12,7 @@ import { useCopyLink } from '../../hooks/navigation/useCopyLink';
 import { useShareLink } from '../../hooks/navigation/useShareLink';
 import { useFormatters } from '../../hooks/ui/useFormatters';
 import type { LinkTarget } from '../../services/deepLinks';
-import { joinDetails } from '../book/joinDetails';
+import { joinDetails } from '../../utils/joinDetails';
 import { Button } from '../ui/Button';
 import { Card } from '../ui/Card';
 import { IconButton } from '../ui/IconButton';

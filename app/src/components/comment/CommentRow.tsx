@@ -12,12 +12,12 @@ import { HiddenNotice } from '../account/StatusNotices';
 import { AuthorHeader } from '../post/AuthorHeader';
 import { DraftFooter } from '../post/DraftFooter';
 import { EditedMark } from '../post/EditedMark';
-import { TextAction } from '../post/TextAction';
 import { SpoilerGate } from '../spoiler/SpoilerGate';
 import { RichText } from '../text/RichText';
 import { Card } from '../ui/Card';
 import { Icon } from '../ui/Icon';
 import { Text } from '../ui/Text';
+import { TextAction } from '../ui/TextAction';
 
 const COLLAPSED_LINE_COUNT = 8;
 const AVATAR_SIZE = 34;

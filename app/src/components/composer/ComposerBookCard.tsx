@@ -5,11 +5,11 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { replaceBook, type PostDraft } from '../../services/drafts/postDraft';
 import { AttachedBook } from '../book/AttachedBook';
-import { TextAction } from '../post/TextAction';
 import { Card } from '../ui/Card';
 import { IconButton } from '../ui/IconButton';
 import { RatingInput } from '../ui/RatingInput';
 import { Text } from '../ui/Text';
+import { TextAction } from '../ui/TextAction';
 
 interface ComposerBookCardProps {
   book: BookSummary;

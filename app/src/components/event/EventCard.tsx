@@ -13,8 +13,8 @@ import {
 } from '../../hooks/events/useServerClock';
 import { usePushScreen } from '../../hooks/navigation/usePushScreen';
 import { useShowScreen } from '../../hooks/navigation/useShowScreen';
+import { joinDetails } from '../../utils/joinDetails';
 import { SuspensionNotice } from '../account/StatusNotices';
-import { joinDetails } from '../book/joinDetails';
 import { Button } from '../ui/Button';
 import { Card } from '../ui/Card';
 import { Icon } from '../ui/Icon';

@@ -10,7 +10,7 @@ import { useIsLargeText } from '../../hooks/ui/useIsLargeText';
 import { useCurrentUser } from '../../hooks/users/useCurrentUser';
 import type { EntryChoices } from '../../services/meeting/types';
 import { MEDIA_DEVICES, type MediaDevice } from '../../services/platform/mediaPermissions';
-import { joinDetails } from '../book/joinDetails';
+import { joinDetails } from '../../utils/joinDetails';
 import { FormScreenLayout } from '../layouts/FormScreenLayout';
 import { ScreenHeader } from '../layouts/ScreenHeader';
 import { Banner } from '../ui/Banner';

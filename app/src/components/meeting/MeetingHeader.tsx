@@ -9,7 +9,7 @@ import { useServerClock } from '../../hooks/events/useServerClock';
 import type { RoomState } from '../../hooks/meeting/useMeetingBridge';
 import { getMinutesUntilStart } from '../../services/events/eventTiming';
 import { playHaptic } from '../../services/haptics';
-import { joinDetails } from '../book/joinDetails';
+import { joinDetails } from '../../utils/joinDetails';
 import { Button } from '../ui/Button';
 import { IconButton } from '../ui/IconButton';
 import { Text } from '../ui/Text';

@@ -6,11 +6,11 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useConfirm } from '../../context/ConfirmDialogContext';
-import { useModerationMutation } from '../../hooks/meeting/useMeetingModeration';
+import { useParticipantMutation } from '../../hooks/meeting/useMeetingModeration';
 import { useReport } from '../../hooks/moderation/useReport';
 import { useImageSource } from '../../hooks/photos/useImageSource';
 import { useIsLargeText } from '../../hooks/ui/useIsLargeText';
-import { joinDetails } from '../book/joinDetails';
+import { joinDetails } from '../../utils/joinDetails';
 import { Avatar } from '../ui/Avatar';
 import { Button } from '../ui/Button';
 import { Icon } from '../ui/Icon';
@@ -28,7 +28,7 @@ interface ParticipantProps {
 function ModerationButtons({ eventId, participant }: ParticipantProps): ReactElement {
   const { t } = useTranslation();
   const confirm = useConfirm();
-  const { mutate, isPending } = useModerationMutation(eventId, participant.id);
+  const { mutate, isPending } = useParticipantMutation(eventId, participant.id);
   const { isMutedByAdmin, displayName } = participant;
 
   async function removeParticipant(): Promise<void> {

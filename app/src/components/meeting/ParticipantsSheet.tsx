@@ -2,7 +2,7 @@ import type { ExistingUserSummary, MeetingParticipant } from '@derkenar/contract
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import {
-  useModerationMutation,
+  useParticipantMutation,
   useRemovedParticipantsQuery,
 } from '../../hooks/meeting/useMeetingModeration';
 import { Button } from '../ui/Button';
@@ -25,7 +25,7 @@ function RemovedParticipantRow({
   user: ExistingUserSummary;
 }): ReactElement {
   const { t } = useTranslation();
-  const { mutate, isPending } = useModerationMutation(eventId, user.id);
+  const { mutate, isPending } = useParticipantMutation(eventId, user.id);
   return (
     <UserRow
       user={user}

@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useFormatDateTime } from '../../hooks/moderation/useFormatDateTime';
 import { useAuditLogQuery } from '../../hooks/moderation/useModerationQueries';
-import { joinDetails } from '../book/joinDetails';
+import { joinDetails } from '../../utils/joinDetails';
 import { PagedList } from '../layouts/PagedList';
 import { EmptyState } from '../ui/EmptyState';
 import { ListRow } from '../ui/ListRow';

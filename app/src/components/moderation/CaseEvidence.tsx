@@ -5,7 +5,7 @@ import Flag from 'lucide-react-native/icons/flag';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { joinDetails } from '../book/joinDetails';
+import { joinDetails } from '../../utils/joinDetails';
 import { AuthorHeader } from '../post/AuthorHeader';
 import { Button } from '../ui/Button';
 import { Divider } from '../ui/Divider';

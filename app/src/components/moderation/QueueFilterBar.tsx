@@ -4,11 +4,11 @@ import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useQueueCounts, type QueueFilters } from '../../hooks/moderation/useModerationQueries';
-import { joinDetails } from '../book/joinDetails';
+import { joinDetails } from '../../utils/joinDetails';
 import { Button } from '../ui/Button';
+import { ChipGroup } from '../ui/ChipGroup';
 import { Sheet } from '../ui/Sheet';
 import { Text } from '../ui/Text';
-import { ChipGroup } from './ChipGroup';
 import { layoutStyles } from './layoutStyles';
 
 interface QueueFilterBarProps {

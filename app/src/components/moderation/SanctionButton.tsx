@@ -8,8 +8,8 @@ import { useCaseMutation } from '../../hooks/moderation/useModerationMutations';
 import { FormSheet } from '../forms/FormSheet';
 import { AuthorHeader } from '../post/AuthorHeader';
 import { Button } from '../ui/Button';
+import { ChipGroup } from '../ui/ChipGroup';
 import { TextField } from '../ui/TextField';
-import { ChipGroup } from './ChipGroup';
 import { layoutStyles } from './layoutStyles';
 
 const SUSPENSION_DAYS = [1, 7, 30, null];

@@ -5,10 +5,10 @@ import { View } from 'react-native';
 import { useSchemaForm } from '../../hooks/forms/useSchemaForm';
 import { useTermMutation } from '../../hooks/moderation/useModerationMutations';
 import { FormSheet } from '../forms/FormSheet';
+import { ChipGroup } from '../ui/ChipGroup';
 import type { SheetProps } from '../ui/Sheet';
 import { Text } from '../ui/Text';
 import { TextField } from '../ui/TextField';
-import { ChipGroup } from './ChipGroup';
 
 const termFormSchema = prohibitedTermRoutes.saveTerm.body;
 export const TERM_LEVELS = termFormSchema.shape.level.options;

@@ -6,7 +6,7 @@ import { View } from 'react-native';
 import { useConfirm } from '../../context/ConfirmDialogContext';
 import { useTermMutation } from '../../hooks/moderation/useModerationMutations';
 import { useErrorToast } from '../../hooks/network/useErrorToast';
-import { joinDetails } from '../book/joinDetails';
+import { joinDetails } from '../../utils/joinDetails';
 import { IconButton } from '../ui/IconButton';
 import { ListRow } from '../ui/ListRow';
 import { Tag } from '../ui/Tag';

@@ -9,7 +9,7 @@ import { usePushScreen } from '../../hooks/navigation/usePushScreen';
 import type { PollOption } from '../../hooks/poll/useFormatPollOption';
 import { usePollEventMutation } from '../../hooks/poll/usePollMutations';
 import { useToast } from '../../hooks/ui/useToast';
-import { joinDetails } from '../book/joinDetails';
+import { joinDetails } from '../../utils/joinDetails';
 import { Button } from '../ui/Button';
 import { Tag } from '../ui/Tag';
 

@@ -8,7 +8,7 @@ import { useFormatPollOption, type PollOption } from '../../hooks/poll/useFormat
 import { createStyles } from '../../hooks/ui/createStyles';
 import { useFormatters } from '../../hooks/ui/useFormatters';
 import { useIsLargeText } from '../../hooks/ui/useIsLargeText';
-import { joinDetails } from '../book/joinDetails';
+import { joinDetails } from '../../utils/joinDetails';
 import { Icon } from '../ui/Icon';
 import { Pressable } from '../ui/Pressable';
 import { Text } from '../ui/Text';

@@ -7,7 +7,7 @@ import { useConfirm } from '../../context/ConfirmDialogContext';
 import { useServerClock } from '../../hooks/events/useServerClock';
 import { useClosePollMutation, useVoteMutation } from '../../hooks/poll/usePollMutations';
 import { MINUTE_MS } from '../../utils/dates';
-import { joinDetails } from '../book/joinDetails';
+import { joinDetails } from '../../utils/joinDetails';
 import { Button } from '../ui/Button';
 import { Text } from '../ui/Text';
 import { PollOptionRow } from './PollOptionRow';

@@ -8,7 +8,7 @@ import { useFormatPollOption, type PollOption } from '../../hooks/poll/useFormat
 import { useClubReadingQuery, useCurrentBookMutation } from '../../hooks/reading/useClubReading';
 import { getServerTime } from '../../services/events/serverClock';
 import { toCalendarDate } from '../../utils/dates';
-import { joinDetails } from '../book/joinDetails';
+import { joinDetails } from '../../utils/joinDetails';
 import { Button } from '../ui/Button';
 import { Tag } from '../ui/Tag';
 import { PollEventAction } from './PollEventAction';

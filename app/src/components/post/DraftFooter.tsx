@@ -13,7 +13,7 @@ import { useFormatters } from '../../hooks/ui/useFormatters';
 import { FieldError } from '../ui/FieldError';
 import { ProgressBar } from '../ui/ProgressBar';
 import { Text } from '../ui/Text';
-import { TextAction } from './TextAction';
+import { TextAction } from '../ui/TextAction';
 
 interface DraftFooterProps {
   draft: DraftState;

@@ -4,7 +4,7 @@ import { AccessibilityInfo, StyleSheet, View } from 'react-native';
 import { useShelfActions } from '../../hooks/shelves/useShelfActions';
 import type { ShelfTarget } from '../../hooks/shelves/useShelfEditor';
 import type { ProgressUnit } from '../../services/reading/progressInput';
-import { joinDetails } from '../book/joinDetails';
+import { joinDetails } from '../../utils/joinDetails';
 import { Sheet, type SheetProps } from '../ui/Sheet';
 import { Text } from '../ui/Text';
 import { FinishForm } from './FinishForm';

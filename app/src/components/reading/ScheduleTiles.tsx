@@ -9,7 +9,7 @@ import { useServerClock } from '../../hooks/events/useServerClock';
 import { useCalendarFormatters } from '../../hooks/reading/useCalendarFormatters';
 import { createStyles } from '../../hooks/ui/createStyles';
 import { toCalendarDate } from '../../utils/dates';
-import { joinDetails } from '../book/joinDetails';
+import { joinDetails } from '../../utils/joinDetails';
 import { Icon } from '../ui/Icon';
 import { Text } from '../ui/Text';
 

@@ -7,9 +7,9 @@ import {
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useFormatters } from '../../hooks/ui/useFormatters';
-import { joinDetails } from '../book/joinDetails';
-import { ChipGroup } from '../moderation/ChipGroup';
+import { joinDetails } from '../../utils/joinDetails';
 import { Card } from '../ui/Card';
+import { ChipGroup } from '../ui/ChipGroup';
 import { ListGroup } from '../ui/ListGroup';
 import { ListRow } from '../ui/ListRow';
 import { Text } from '../ui/Text';

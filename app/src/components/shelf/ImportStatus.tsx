@@ -2,7 +2,7 @@ import type { ShelfImport } from '@derkenar/contract';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { ShelfImportFlow } from '../../hooks/shelves/useShelfImport';
-import { joinDetails } from '../book/joinDetails';
+import { joinDetails } from '../../utils/joinDetails';
 import { Button } from '../ui/Button';
 import { EmptyState } from '../ui/EmptyState';
 import { ProgressBar } from '../ui/ProgressBar';

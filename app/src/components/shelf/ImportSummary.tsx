@@ -2,7 +2,7 @@ import type { ShelfImportPreview } from '@derkenar/contract';
 import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useFormatters } from '../../hooks/ui/useFormatters';
-import { joinDetails } from '../book/joinDetails';
+import { joinDetails } from '../../utils/joinDetails';
 import { ListGroup } from '../ui/ListGroup';
 import { ListRow } from '../ui/ListRow';
 import { Text } from '../ui/Text';

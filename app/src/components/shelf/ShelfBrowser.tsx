@@ -16,7 +16,7 @@ import { useAccount } from '../../context/AccountContext';
 import { useSearchText } from '../../hooks/network/useSearchQuery';
 import { useShelfQuery } from '../../hooks/shelves/useShelfQuery';
 import { createStyles } from '../../hooks/ui/createStyles';
-import { joinDetails } from '../book/joinDetails';
+import { joinDetails } from '../../utils/joinDetails';
 import { PagedList } from '../layouts/PagedList';
 import { Screen } from '../layouts/Screen';
 import { ScreenHeader } from '../layouts/ScreenHeader';

@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useCalendarFormatters } from '../../hooks/reading/useCalendarFormatters';
 import { useFormatters } from '../../hooks/ui/useFormatters';
-import { joinDetails } from '../book/joinDetails';
+import { joinDetails } from '../../utils/joinDetails';
 import { Card } from '../ui/Card';
 import { Text } from '../ui/Text';
 import { BarRow } from './BarRow';

@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
-import { formatPreview } from '../../components/chat/messageText';
 import type { Quote } from '../../services/chat/history';
+import { formatPreview } from '../../services/chat/messageText';
 import { useSpoilerMask } from '../spoiler/useSpoilerMask';
 
 /** Returns `message` as one line, without its content while it is masked for the viewer. */

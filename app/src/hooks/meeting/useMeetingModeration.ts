@@ -12,7 +12,10 @@ type ModerationAction =
   'muteParticipant' | 'allowParticipantMicrophone' | 'removeParticipant' | 'readmitParticipant';
 
 /** An admin's actions on one participant. Their effect arrives with the page's state. */
-export function useModerationMutation(eventId: string, userId: string): Mutation<ModerationAction> {
+export function useParticipantMutation(
+  eventId: string,
+  userId: string,
+): Mutation<ModerationAction> {
   const { apiClient, queryClient } = useAccount();
   return useMutation<void, Error, ModerationAction>({
     mutationFn: action =>

@@ -2,7 +2,6 @@ import { catalogRoutes, type Book } from '@derkenar/contract';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { EditionChooser } from '../../components/book/EditionChooser';
-import { describeEdition, joinDetails } from '../../components/book/joinDetails';
 import {
   MergeSummary,
   type MergePair,
@@ -15,6 +14,7 @@ import { Text } from '../../components/ui/Text';
 import { useCatalogMutation } from '../../hooks/books/useCatalogModeration';
 import { useFormatEditionCount } from '../../hooks/books/useFormatEditionCount';
 import type { RootStackScreenProps } from '../../navigation/types';
+import { describeEdition, joinDetails } from '../../utils/joinDetails';
 
 /** Merges the work, edition, contributor or publisher of the params with the one chosen here. */
 export function MergeDuplicateScreen({

@@ -4,7 +4,6 @@ import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { describeEdition } from '../../components/book/joinDetails';
 import { ChoiceScreenLayout } from '../../components/layouts/ChoiceScreenLayout';
 import { PagedList } from '../../components/layouts/PagedList';
 import { Button } from '../../components/ui/Button';
@@ -13,6 +12,7 @@ import { useTheme } from '../../context/ThemeContext';
 import { useEditionsQuery } from '../../hooks/books/useBookQueries';
 import { useCatalogMutation } from '../../hooks/books/useCatalogModeration';
 import type { RootStackScreenProps } from '../../navigation/types';
+import { describeEdition } from '../../utils/joinDetails';
 
 export function SplitWorkScreen({
   navigation,

@@ -9,7 +9,6 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { ConversationOptionsSheet } from '../../components/chat/ConversationOptionsSheet';
 import { ConversationRow } from '../../components/chat/ConversationRow';
-import { formatUserName } from '../../components/chat/messageText';
 import { PagedList } from '../../components/layouts/PagedList';
 import { Screen } from '../../components/layouts/Screen';
 import { ScreenHeader } from '../../components/layouts/ScreenHeader';
@@ -21,6 +20,7 @@ import { SearchField } from '../../components/ui/SearchField';
 import { Text } from '../../components/ui/Text';
 import { useConversationsQuery, useUnreadMessageCounts } from '../../hooks/chat/useChatQueries';
 import type { TabScreenProps } from '../../navigation/types';
+import { formatUserName } from '../../services/chat/messageText';
 
 export function MessagesScreen({ navigation }: TabScreenProps<'Messages'>): ReactElement {
   const { t } = useTranslation();

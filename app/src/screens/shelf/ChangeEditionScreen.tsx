@@ -2,7 +2,6 @@ import { shelfRoutes, type Book } from '@derkenar/contract';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { EditionChooser } from '../../components/book/EditionChooser';
-import { describeEdition } from '../../components/book/joinDetails';
 import { ChoiceScreenLayout } from '../../components/layouts/ChoiceScreenLayout';
 import { OfflineBanner } from '../../components/network/OfflineBanner';
 import { useConfirm } from '../../context/ConfirmDialogContext';
@@ -10,6 +9,7 @@ import { useBookQuery } from '../../hooks/books/useBookQueries';
 import { useCatalogMutation } from '../../hooks/books/useCatalogModeration';
 import { useDrafts } from '../../hooks/outbox/useDrafts';
 import type { RootStackScreenProps } from '../../navigation/types';
+import { describeEdition } from '../../utils/joinDetails';
 
 export function ChangeEditionScreen({
   navigation,

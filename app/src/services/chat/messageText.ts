@@ -1,6 +1,6 @@
 import type { MessagePreview, UserSummary } from '@derkenar/contract';
 import type { TFunction } from 'i18next';
-import { joinDetails } from '../book/joinDetails';
+import { joinDetails } from '../../utils/joinDetails';
 
 export function formatUserName(user: UserSummary | null, t: TFunction): string {
   return user?.displayName ?? t('post.deletedAuthor');

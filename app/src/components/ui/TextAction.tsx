@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import type { ForegroundTone } from '../../theme/tones';
-import { Pressable } from '../ui/Pressable';
-import { Text } from '../ui/Text';
+import { Pressable } from './Pressable';
+import { Text } from './Text';
 
 interface TextActionProps {
   label: string;
@@ -10,7 +10,7 @@ interface TextActionProps {
   onPress: () => void;
 }
 
-/** A small text-only button under a post or a comment. */
+/** A small text-only button. */
 export function TextAction({ label, tone = 'primary', onPress }: TextActionProps): ReactElement {
   return (
     <Pressable onPress={onPress} style={styles.action}>

@@ -1,8 +1,7 @@
 import type { ReactElement } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
-import { Chip } from '../ui/Chip';
-import { FieldFrame } from '../ui/FieldFrame';
-import { layoutStyles } from './layoutStyles';
+import { Chip } from './Chip';
+import { FieldFrame } from './FieldFrame';
 
 interface ChipGroupProps<Value> {
   label: string;
@@ -41,7 +40,7 @@ export function ChipGroup<Value>({
       horizontal
       showsHorizontalScrollIndicator={false}
       keyboardShouldPersistTaps="handled"
-      contentContainerStyle={layoutStyles.inset}
+      contentContainerStyle={styles.scrollContent}
     >
       {group}
     </ScrollView>
@@ -51,5 +50,6 @@ export function ChipGroup<Value>({
 }
 
 const styles = StyleSheet.create({
+  scrollContent: { paddingHorizontal: 16 },
   group: { flexDirection: 'row', flexWrap: 'wrap', columnGap: 6, rowGap: 2 },
 });

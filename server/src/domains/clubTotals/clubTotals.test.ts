@@ -19,6 +19,7 @@ import { purgeAccountsJob } from '../../workflows/accountData/purgeAccount';
 import { runCuration } from '../../workflows/catalog/mergeBooks';
 import { saveModeratedBook } from '../books/curation/editions';
 import { setBookHidden } from '../books/unlistedBooks';
+import { lockClub } from '../clubs/access';
 
 const server = await createTestServer();
 
@@ -236,6 +237,28 @@ async function createReadingClub(title) {
   const getReading = reader => reader.call(clubReadingRoutes.getClubReading, { params });
   return { admin, member, bookId, params, getReading };
 }
+
+test('a privacy change locks the club before the reader, as a membership change does', async () => {
+  const { member, params } = await createReadingClub('Kilit');
+  const { privacyChange } = await server.context.database.runTransaction(async transaction => {
+    await lockClub(transaction, member, params.id);
+    const pendingChange = member.call(userRoutes.updateSettings, { body: { isPrivate: true } });
+    await expect
+      .poll(
+        () =>
+          server.runSql(
+            `select from pg_stat_activity where datname = current_database() and wait_event_type = 'Lock'`,
+          ),
+        { timeout: 9000 },
+      )
+      .toHaveLength(1);
+    await expect(
+      server.runSql('select from users where id = $1 for share nowait', [member.id]),
+    ).resolves.toHaveLength(1);
+    return { privacyChange: pendingChange };
+  });
+  expect(await privacyChange).toMatchObject({ isPrivate: true });
+});
 
 test('counts an imported entry, until its book is hidden', async () => {
   const { admin, member, bookId, getReading } = await createReadingClub('Huzur');

@@ -48,13 +48,17 @@ export async function refreshMemberClubTotals(
   await refreshMemberRows(transaction, { userId, clubIds });
 }
 
+/** Returns the clubs' ids. Call it before updating the `users` row: a membership change locks in that order. */
+export async function lockReaderClubs(transaction: Transaction, userId: string): Promise<string[]> {
+  return (await lockJoinedClubs(transaction, { userId })).map(club => club.id);
+}
+
 /** Call it after a change to `users.is_private`, which is the default of progress sharing. */
 export async function refreshJoinedClubTotals(
   transaction: Transaction,
   userId: string,
 ): Promise<void> {
-  const clubIds = (await lockJoinedClubs(transaction, { userId })).map(club => club.id);
-  await refreshMemberClubTotals(transaction, userId, clubIds);
+  await refreshMemberClubTotals(transaction, userId, await lockReaderClubs(transaction, userId));
 }
 
 /** Computes the totals of a book that was just added to a locked club. */

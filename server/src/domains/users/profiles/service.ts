@@ -6,7 +6,7 @@ import { buildPrefixVector } from '../../../core/prefixSearch';
 import type { Session, Viewer } from '../../../core/session';
 import { assertCanPublish } from '../../../policy/authorization';
 import { createTextValidator } from '../../../policy/textValidation';
-import { refreshJoinedClubTotals } from '../../clubTotals/service';
+import { lockReaderClubs, refreshJoinedClubTotals } from '../../clubTotals/service';
 import { replacePhoto } from '../../media/attachments';
 import { lockAccount, updateAccountLocale } from '../accounts';
 import { approveAllFollowRequests } from '../relationships/follows';
@@ -98,6 +98,7 @@ export function updateSettings(
 ): Promise<CurrentUser> {
   return context.database.runTransaction(async transaction => {
     if (locale) await updateAccountLocale(transaction, { id: viewer.id, locale });
+    if (privacy.isPrivate !== undefined) await lockReaderClubs(transaction, viewer.id);
     await updatePrivacy(transaction, { id: viewer.id, ...privacy });
     if (privacy.isPrivate !== undefined) await refreshJoinedClubTotals(transaction, viewer.id);
     if (privacy.isPrivate === false) {

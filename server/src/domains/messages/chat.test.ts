@@ -351,6 +351,19 @@ describe('direct conversations', () => {
     expect(await readNewMessage()).toBe(false);
   });
 
+  test.each([true, false])(
+    'accepting a read request follows sendsReadReceipts: %s',
+    async sendsReadReceipts => {
+      await third.call(userRoutes.updateSettings, { body: { sendsReadReceipts } });
+      const { id } = await storeMessage(server, member, channelId);
+      const socket = await connectSocket(url, third.token);
+      await socket.emitWithAck('read', { channelId, messageId: id });
+      await third.call(conversationRoutes.acceptConversation, { params });
+      const { otherLastReadId } = await member.call(conversationRoutes.getConversation, { params });
+      expect(otherLastReadId).toBe(sendsReadReceipts ? id : null);
+    },
+  );
+
   test('deletes a conversation for one reader only', async () => {
     const older = await storeMessage(server, member, channelId, { text: 'Eski' });
     await third.call(conversationRoutes.clearConversation, { params });

@@ -79,10 +79,16 @@ export const selectInboxPage = defineQuery(
   },
 );
 
+/** Also stores the receipt for the messages that were read in the request inbox. */
 export const markAccepted = defineQuery(({ viewerId, conversationId }: Params<ConversationKey>) =>
   db
     .updateTable('conversation_states')
-    .set({ is_accepted: true })
+    .set({
+      is_accepted: true,
+      receipt_id: sql`case when not is_accepted and last_read_id > cleared_id
+        and (select sends_read_receipts from users where users.id = user_id)
+        then last_read_id else receipt_id end`,
+    })
     .where('conversation_id', '=', conversationId)
     .where('user_id', '=', viewerId),
 );

@@ -3,6 +3,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useOpenNotificationTarget } from '../../hooks/notifications/useOpenNotificationTarget';
+import { useCachedPostRefresh } from '../../hooks/posts/usePostQueries';
 import { createStyles } from '../../hooks/ui/createStyles';
 import { useFormatters } from '../../hooks/ui/useFormatters';
 import { getNotificationTarget } from '../../services/notifications/notificationTarget';
@@ -25,6 +26,8 @@ export function NotificationRow({ notification }: { notification: Notification }
   const isLike = type === 'like';
   const { subject, action, detail } = formatNotification(notification, t);
   const time = useFormatters().formatRelativeTime(createdAt);
+  // The cached counts predate the like or comment that an unread item reports.
+  useCachedPostRefresh(isRead ? null : notification.postId);
 
   return (
     <Card variant={isRead ? 'raised' : 'unread'} style={styles.card}>

@@ -44,6 +44,12 @@ export function usePostQuery(postId = ''): UseQueryResult<Post> {
   return query;
 }
 
+/** Fetches the post again for the cached lists. Fetches nothing if it is not cached. */
+export function useCachedPostRefresh(postId: string | null): void {
+  const { queryClient } = useAccount();
+  usePostQuery(postId ? findCachedPost(queryClient, postId)?.id : undefined);
+}
+
 export function useUserPostsQuery(
   userId: string,
   kind?: PostKind,

@@ -1,6 +1,6 @@
-import { notificationRoutes, type Notification } from '@derkenar/contract';
+import { notificationRoutes, postRoutes, type Notification } from '@derkenar/contract';
 import { act, screen, waitFor } from '@testing-library/react-native';
-import { createPage } from '../../../testing/contentFixtures';
+import { createPage, createPost } from '../../../testing/contentFixtures';
 import { createCurrentUser } from '../../../testing/currentUser';
 import { getFakeSocket } from '../../../testing/fakeSocket';
 import { pressControl } from '../../../testing/interactions';
@@ -16,8 +16,11 @@ jest.mock('../post/PostDetailScreen', () => ({
 
 const user = createCurrentUser();
 
-async function startApp(items: Notification[], platform = createMemoryPlatform()) {
-  const api = createScriptedApi();
+async function startApp(
+  items: Notification[],
+  platform = createMemoryPlatform(),
+  api = createScriptedApi(),
+) {
   const countUnread = () => ({ unreadCount: items.filter(item => !item.isRead).length });
   api.reply(notificationRoutes.listNotifications, () =>
     createPage(items.map(item => ({ ...item }))),
@@ -54,6 +57,20 @@ test('marks the inbox read, keeps its highlight, and opens an item', async () =>
 
   await pressControl(/^Ada gönderine yorum yaptı/);
   expect(mockOpenPost).toHaveBeenLastCalledWith({ postId: '7', commentId: '8' });
+});
+
+test('updates the counts in the feed from an unread notification of the post', async () => {
+  const api = createScriptedApi();
+  const post = createPost({ id: '7', likeCount: 0 });
+  api.reply(postRoutes.getFeed, createPage([post]));
+  api.reply(postRoutes.getPost, { ...post, likeCount: 1 });
+  await startApp([createNotification({ type: 'like' })], undefined, api);
+  await screen.findByText(post.text);
+  await pressControl('Bildirimler, 1 yeni');
+  await waitFor(() => expect(api.getRequests(postRoutes.getPost)).toHaveLength(1));
+  expect(
+    await screen.findByLabelText('Beğen, 1 beğeni', { includeHiddenElements: true }),
+  ).toBeOnTheScreen();
 });
 
 test.each([

@@ -1,4 +1,3 @@
-import { getButton } from '../browser/postSteps';
 import { BLANK_PAGE_PATH } from '../harness/appServer';
 import { captureScreen } from '../harness/captureScreen';
 import { expect, test } from '../harness/fixtures';

@@ -62,6 +62,11 @@ export function isUserSuggestible(viewerId: IdExpression, userAlias: string): Co
     and ${isUnblocked(viewerId, userId)}
     and ${isUnmuted(viewerId, userId)}
     and ${getFollowState(viewerId, userId)} = 'none'
+    and (
+      select true from posts as hidden_post
+      where hidden_post.author_id = ${userId} and hidden_post.status = 'hidden'
+        and hidden_post.published_at > now() - interval '30 days' limit 1
+    ) is null
   )`;
 }
 

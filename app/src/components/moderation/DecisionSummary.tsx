@@ -11,6 +11,7 @@ import { useFormatters } from '../../hooks/ui/useFormatters';
 import { Tag } from '../ui/Tag';
 import { IconCaption, LabelledCaption } from './captions';
 import { layoutStyles } from './layoutStyles';
+import { translateReason } from './reasonPresets';
 
 const ACTION_TAGS = {
   dismiss: { tone: 'neutral', icon: X },
@@ -34,7 +35,7 @@ export function DecisionSummary({
         <Tag {...ACTION_TAGS[action]} label={t(`moderation.outcomes.${action}`)} />
         <IconCaption icon={Clock} text={formatRelativeTime(decidedAt)} />
       </View>
-      {reason ? <LabelledCaption label={t('moderation.decision.reason')} text={reason} /> : null}
+      {reason ? <LabelledCaption label={t('moderation.decision.reason')} text={translateReason(t, reason)} /> : null}
       {action === 'suspend' && (
         <LabelledCaption
           label={t(suspendedUntil ? 'moderation.decision.end' : 'moderation.decision.duration')}

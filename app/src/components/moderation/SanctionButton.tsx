@@ -11,9 +11,9 @@ import { Button } from '../ui/Button';
 import { ChipGroup } from '../ui/ChipGroup';
 import { TextField } from '../ui/TextField';
 import { layoutStyles } from './layoutStyles';
+import { REASON_PRESETS } from './reasonPresets';
 
 const SUSPENSION_DAYS = [1, 7, 30, null];
-const REASON_PRESETS = ['harassment', 'hate', 'spam'] as const;
 // The affected reader is told why, so the form requires a reason.
 const sanctionFormSchema = decisionInputSchema.extend({ reason: createTextSchema('reportNote') });
 const BUTTON_PROPS = {

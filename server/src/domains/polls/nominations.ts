@@ -17,7 +17,7 @@ import {
   type IdExpression,
 } from '../../policy/visibility';
 import { selectBookSummary } from '../books/fields';
-import { requireBook } from '../books/lookup';
+import { requireBook, resolveEdition } from '../books/lookup';
 import { announceClubChange, getClubState, lockClub } from '../clubs/access';
 
 interface NominationKey {
@@ -91,11 +91,8 @@ export function setBookNominated(
     const club = await lockClub(transaction, viewer, clubId);
     assertCanWriteInClub(viewer, club);
     await context.rateLimiter.consume(transaction, 'edits', viewer.id);
-    const key = {
-      viewerId: viewer.id,
-      clubId,
-      bookId: (await requireBook(transaction, bookId)).id,
-    };
+    const book = await (isNominated ? requireBook : resolveEdition)(transaction, bookId);
+    const key = { viewerId: viewer.id, clubId, bookId: book.id };
     const nominations = await selectBookNominations(transaction, key);
     if (isNominated && nominations.length === 0) await insertNomination(transaction, key);
     for (const nomination of isNominated ? [] : nominations) {

@@ -303,6 +303,15 @@ test('averages shared progress across editions, and hides a private account’s 
   ).toMatchObject({ readers: [{ user: { id: admin.id }, fraction: 0.25 }] });
 });
 
+test('withdraws the nomination of a book that was restricted since', async () => {
+  const [restrictedId] = await createBooks(server, [{ title: 'Amerika' }]);
+  const nomination = { params: { id: params.id, bookId: restrictedId } };
+  await member.call(pollRoutes.nominateBook, nomination);
+  await server.runSql(`UPDATE books SET restriction = 'rejection' WHERE id = $1`, [restrictedId]);
+  await member.call(pollRoutes.withdrawNomination, nomination);
+  expect(await server.runSql('SELECT FROM nominations WHERE book_id = $1', [restrictedId])).toEqual([]);
+});
+
 test('moves a replaced book to the history with its members’ average, and ends the new one’s nomination', async () => {
   for (const reader of [member, third])
     await reader.call(pollRoutes.nominateBook, { params: { id: params.id, bookId: nextBookId } });

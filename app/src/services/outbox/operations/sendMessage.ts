@@ -6,12 +6,10 @@ import { defineOperation } from '../operation';
 import { queuedPhotosSchema, sendWithPhotos } from './queuedPhotos';
 
 // An entry that an earlier app version stored can lack `isSpoiler` and `spoiler`.
-const quoteSchema = messageSchema.shape.replyTo
-  .unwrap()
-  .extend({
-    isSpoiler: z.boolean().default(false),
-    spoiler: messageSchema.shape.spoiler.default(null),
-  });
+const quoteSchema = messageSchema.shape.replyTo.unwrap().extend({
+  isSpoiler: z.boolean().default(false),
+  spoiler: messageSchema.shape.spoiler.default(null),
+});
 
 export const sendMessage = defineOperation({
   payloadSchema: messageSchema

@@ -18,13 +18,14 @@ async function createAuthor(profile) {
   return author;
 }
 
-test('suggests active readers, own city first, and no teen, blocked or followed reader', async () => {
+test('suggests active readers, own city first, and no teen, blocked, followed or moderated reader', async () => {
   await createAuthor({ handle: 'active_local' });
   await createAuthor({ handle: 'active_remote', city: 'Muş' });
   await server.createReader({ handle: 'inactive_local', city: 'Van' });
   await setPrivate(await createAuthor({ ageBand: '15_17' }), false);
   await blockUser(await createAuthor(), viewer);
   await followUser(viewer, await createAuthor());
+  await server.runSql(`UPDATE posts SET status = 'hidden' WHERE author_id = $1`, [(await createAuthor()).id]);
   const { users } = await viewer.call(clubRoutes.getSuggestions);
   expect(users.map(user => user.handle)).toEqual([
     'active_local',

@@ -113,6 +113,16 @@ describe('delivery', () => {
     expect(items.filter(message => message.status !== 'deleted')).toEqual([]);
   });
 
+  test('refuses a send and a replay on an open socket whose session is gone', async () => {
+    const socket = await connectSocket(url, member.token);
+    const idempotencyKey = randomUUID();
+    await emitMessage(socket, { idempotencyKey });
+    await server.runSql('DELETE FROM sessions WHERE account_id = $1', [member.id]);
+    for (const input of [{}, { idempotencyKey }])
+      expect(await emitMessage(socket, input)).toMatchObject({ ok: false, code: 'unauthorized' });
+    expect((await admin.call(messageRoutes.listMessages, { params })).items).toHaveLength(1);
+  });
+
   test('cuts off a member who is removed while connected to another instance', async () => {
     const [sender, removed] = [
       await connectSocket(url, admin.token),

@@ -1,19 +1,24 @@
 // Every write here runs under the conversation's row lock.
 import { MAX_REQUEST_MESSAGES } from '@derkenar/contract';
-import { sql } from 'kysely';
+import { sql, type Expression } from 'kysely';
 import {
   db,
   defineOptionalRowQuery,
   defineQuery,
   defineRowQuery,
   selectFields,
+  type Fields,
   type Params,
 } from '../../core/query';
 import type { ValidatedText } from '../../policy/textValidation';
+import type { IdExpression } from '../../policy/visibility';
 import { getSpoilerColumns, type SpoilerMark } from '../books/spoilers';
-import { getMessageFields } from './fields';
+import { getMessageFields, type MessageRow } from './fields';
 
 interface MessageValues extends SpoilerMark {
+  id: string;
+  sequence: number;
+  clubId: string | null;
   pollId?: string;
   conversationId: string;
   senderId: string;
@@ -26,48 +31,77 @@ interface MessageValues extends SpoilerMark {
   sharedBookId?: string | null;
 }
 
-/** The id exceeds the conversation's last one even if the clock steps back. */
-export const insertMessage = defineRowQuery((params: Params<MessageValues>) =>
-  db
-    .with('advanced', query =>
-      query
-        .updateTable('conversations')
-        .set({
-          sequence: sql`sequence + 1`,
-          last_message_at: sql`clock_timestamp()`,
-          last_message_id: sql`greatest(create_time_ordered_id(), last_message_id + 1)`,
-        })
-        .where('id', '=', params.conversationId)
-        .returning(['sequence', 'last_message_id']),
-    )
-    .insertInto('messages')
-    .values({
-      id: sql`(select last_message_id from advanced)`,
-      sequence: sql`(select sequence from advanced)`,
-      conversation_id: params.conversationId,
-      sender_id: params.senderId,
-      idempotency_key: params.idempotencyKey,
-      text: params.text,
-      search_vector: params.searchVector,
-      has_photo: params.hasPhoto,
-      reply_to_id: params.replyToId,
-      shared_post_id: params.sharedPostId,
-      shared_book_id: params.sharedBookId,
-      poll_id: params.pollId,
-      ...getSpoilerColumns(params),
-    })
-    .returning('id'),
+/** It quotes nothing, since the sender's access may have ended. */
+function getOwnMessageFields(
+  viewerId: IdExpression,
+  clubId: Expression<string | null>,
+): Fields<MessageRow> {
+  return {
+    ...getMessageFields({ viewerId, clubId, clearedId: sql`null` }),
+    reactions: sql`'[]'::json`,
+    isBlocked: sql`false`,
+  };
+}
+
+/** Takes the conversation's row lock. The id exceeds the last one even if the clock steps back. */
+export const reserveMessageId = defineOptionalRowQuery(
+  ({ conversationId }: Params<{ conversationId: string }>) =>
+    db
+      .updateTable('conversations')
+      .set({
+        sequence: sql`sequence + 1`,
+        last_message_at: sql`clock_timestamp()`,
+        last_message_id: sql`greatest(create_time_ordered_id(), last_message_id + 1)`,
+      })
+      .where('id', '=', conversationId)
+      .returning(['sequence', 'last_message_id as id']),
 );
 
-/** Moves a direct conversation to the top of both inboxes. Answering accepts it and reads it. */
-export const updateInboxes = defineQuery(
-  ({ conversationId, senderId }: Params<{ conversationId: string; senderId: string }>) => sql`
-    update conversation_states as state
-    set last_message_id = conversations.last_message_id,
-      last_read_id = case when user_id = ${senderId} then conversations.last_message_id else last_read_id end,
-      is_accepted = is_accepted or user_id = ${senderId}
-    from conversations
-    where conversations.id = ${conversationId} and state.conversation_id = ${conversationId}`,
+/**
+ * Returns the message without its photo and quote. A direct conversation moves to the top of both
+ * inboxes, and its sender accepts it and has read it.
+ */
+export const insertMessage = defineRowQuery((params: Params<MessageValues>) =>
+  db
+    .with('inboxes', query =>
+      query
+        .updateTable('conversation_states')
+        .set({
+          last_message_id: params.id,
+          last_read_id: sql`case when user_id = ${params.senderId} then ${params.id} else last_read_id end`,
+          is_accepted: sql`is_accepted or user_id = ${params.senderId}`,
+        })
+        .where('conversation_id', '=', params.conversationId)
+        .where(sql<boolean>`${params.clubId}::text is null`),
+    )
+    .with('inserted', query =>
+      query
+        .insertInto('messages')
+        .values({
+          id: params.id,
+          sequence: params.sequence,
+          conversation_id: params.conversationId,
+          sender_id: params.senderId,
+          idempotency_key: params.idempotencyKey,
+          text: params.text,
+          search_vector: params.searchVector,
+          has_photo: params.hasPhoto,
+          reply_to_id: params.replyToId,
+          shared_post_id: params.sharedPostId,
+          shared_book_id: params.sharedBookId,
+          poll_id: params.pollId,
+          ...getSpoilerColumns(params),
+        })
+        .returningAll(),
+    )
+    .selectFrom('inserted as messages')
+    .innerJoin('users as sender', 'sender.id', 'messages.sender_id')
+    .select(
+      selectFields<MessageRow>({
+        ...getOwnMessageFields(params.senderId, params.clubId),
+        photo: sql`null`,
+      }),
+    ),
 );
 
 /** Unsent messages count too, so that unsending gives a request no more room. */
@@ -81,22 +115,19 @@ export const countSentMessages = defineRowQuery(
     ) as sent`,
 );
 
-/** The viewer's own message in any state. It quotes nothing, since their access may have ended. */
+/** The viewer's own message in any state. */
 export const findOwnMessage = defineOptionalRowQuery(
   ({ viewerId, idempotencyKey }: Params<{ viewerId: string; idempotencyKey: string }>) =>
     db
       .selectFrom('messages')
       .innerJoin('users as sender', 'sender.id', 'messages.sender_id')
       .select(
-        selectFields({
-          ...getMessageFields({
+        selectFields(
+          getOwnMessageFields(
             viewerId,
-            clubId: sql`(select club_id from conversations where id = messages.conversation_id)`,
-            clearedId: sql`null`,
-          }),
-          reactions: sql<never[]>`'[]'::json`,
-          isBlocked: sql<boolean>`false`,
-        }),
+            sql`(select club_id from conversations where id = messages.conversation_id)`,
+          ),
+        ),
       )
       .where('messages.sender_id', '=', viewerId)
       .where('messages.idempotency_key', '=', idempotencyKey),

@@ -11,13 +11,13 @@ import { createTextValidator } from '../../policy/textValidation';
 import { requireBook } from '../books/lookup';
 import { resolveSpoilerMark } from '../books/spoilers';
 import { attachPhotos } from '../media/attachments';
-import { lockConversation, type ConversationAccess } from './access';
+import { getConversationAccess, type ConversationAccess } from './access';
 import { findOpenChannel } from './conversations/channelQueries';
 import { deliverMessage } from './delivery';
 import { toMessage } from './fields';
 import { getMessage, readMessage } from './history/service';
 import { notifyOfNewMessage } from './notifications';
-import { countSentMessages, findOwnMessage, insertMessage, updateInboxes } from './queries';
+import { countSentMessages, findOwnMessage, insertMessage, reserveMessageId } from './queries';
 import { buildMessageVector } from './searchVector';
 
 async function assertCanSend(
@@ -61,8 +61,10 @@ async function storeMessage(
   input: MessageInput & { pollId?: string },
 ): Promise<() => Message> {
   const { channelId: conversationId, mediaId } = input;
-  const [access] = await Promise.all([
-    lockConversation(transaction, viewer, conversationId),
+  // The snapshot of the access check is taken after the lock is granted.
+  const [reservation, access] = await Promise.all([
+    reserveMessageId(transaction, { conversationId }),
+    getConversationAccess(transaction, viewer, conversationId),
     context.rateLimiter.consume(transaction, 'messages', viewer.id),
   ]);
   await assertCanSend(transaction, viewer, access, input);
@@ -75,21 +77,21 @@ async function storeMessage(
     input,
     input.sharedBookId ?? access.currentBookId,
   );
-  const key = { conversationId, senderId: viewer.id };
-  const insertedMessage = insertMessage(transaction, {
-    ...input,
-    ...key,
-    ...spoilerMark,
-    text,
-    searchVector: buildMessageVector(conversationId, text),
-    hasPhoto: Boolean(mediaId),
-  });
-  if (access.otherUserId) transaction.deferResult(updateInboxes(transaction, key));
-  const getPlainMessage =
-    mediaId || input.replyToId
-      ? undefined
-      : transaction.deferResult(readOwnMessage(transaction, viewer, input.idempotencyKey));
-  const { id } = await insertedMessage;
+  const { id, sequence } = requireFound(reservation);
+  const getInsertedRow = transaction.deferResult(
+    insertMessage(transaction, {
+      ...input,
+      ...spoilerMark,
+      id,
+      sequence,
+      conversationId,
+      clubId: access.clubId,
+      senderId: viewer.id,
+      text,
+      searchVector: buildMessageVector(conversationId, text),
+      hasPhoto: Boolean(mediaId),
+    }),
+  );
   if (mediaId)
     await attachPhotos(transaction, {
       parentType: 'message',
@@ -99,8 +101,9 @@ async function storeMessage(
     });
   await notifyOfNewMessage(context, transaction, { id, text, sender: viewer, access });
 
-  const message = getPlainMessage ? undefined : await readMessage(transaction, viewer, access, id);
-  const getStoredMessage = (): Message => requireFound(message ?? getPlainMessage?.());
+  const fullMessage =
+    mediaId || input.replyToId ? await readMessage(transaction, viewer, access, id) : undefined;
+  const getStoredMessage = (): Message => fullMessage ?? toMessage(getInsertedRow());
   transaction.runAfterCommit(() =>
     deliverMessage(context, { message: getStoredMessage(), senderId: viewer.id }),
   );

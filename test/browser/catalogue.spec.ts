@@ -70,6 +70,8 @@ test('suggests the book of a typed ISBN, which a moderator corrects and approves
   await getField(page, 'Kitap adı').fill('Hayvan Çiftliği');
   await expect(page.getByText('Bu kitap kütüphanede olabilir')).toBeVisible();
   await getField(page, 'Kitap adı').fill('Poyraz Mektupları');
+  // The hint's removal moves the controls below it.
+  await expect(page.getByText('Bu kitap kütüphanede olabilir')).toBeHidden();
   await getField(page, 'Yazar').fill('Nermin Aksu, Cemil Uraz');
   await getField(page, 'Basım yılı').fill('19x');
   await getButton(page, 'Kapak ekle').click();

@@ -35,7 +35,12 @@ export function DecisionSummary({
         <Tag {...ACTION_TAGS[action]} label={t(`moderation.outcomes.${action}`)} />
         <IconCaption icon={Clock} text={formatRelativeTime(decidedAt)} />
       </View>
-      {reason ? <LabelledCaption label={t('moderation.decision.reason')} text={translateReason(t, reason)} /> : null}
+      {reason ? (
+        <LabelledCaption
+          label={t('moderation.decision.reason')}
+          text={translateReason(t, reason)}
+        />
+      ) : null}
       {action === 'suspend' && (
         <LabelledCaption
           label={t(suspendedUntil ? 'moderation.decision.end' : 'moderation.decision.duration')}

@@ -309,7 +309,9 @@ test('withdraws the nomination of a book that was restricted since', async () =>
   await member.call(pollRoutes.nominateBook, nomination);
   await server.runSql(`UPDATE books SET restriction = 'rejection' WHERE id = $1`, [restrictedId]);
   await member.call(pollRoutes.withdrawNomination, nomination);
-  expect(await server.runSql('SELECT FROM nominations WHERE book_id = $1', [restrictedId])).toEqual([]);
+  expect(await server.runSql('SELECT FROM nominations WHERE book_id = $1', [restrictedId])).toEqual(
+    [],
+  );
 });
 
 test('moves a replaced book to the history with its members’ average, and ends the new one’s nomination', async () => {

@@ -25,7 +25,9 @@ test('suggests active readers, own city first, and no teen, blocked, followed or
   await setPrivate(await createAuthor({ ageBand: '15_17' }), false);
   await blockUser(await createAuthor(), viewer);
   await followUser(viewer, await createAuthor());
-  await server.runSql(`UPDATE posts SET status = 'hidden' WHERE author_id = $1`, [(await createAuthor()).id]);
+  await server.runSql(`UPDATE posts SET status = 'hidden' WHERE author_id = $1`, [
+    (await createAuthor()).id,
+  ]);
   const { users } = await viewer.call(clubRoutes.getSuggestions);
   expect(users.map(user => user.handle)).toEqual([
     'active_local',

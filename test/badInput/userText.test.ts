@@ -203,6 +203,12 @@ test('the subject and body of an event mail', async () => {
   );
 });
 
+test('a mail subject in the form of an encoded word', async () => {
+  const subject = 'Event changed: =?UTF-8?Q?a?=';
+  await server.context.mailer.sendMail({ to: reader.email, subject, text: 'Text' });
+  expect(smtpServer.mails.splice(0)).toMatchObject([{ subject }]);
+});
+
 test('a calendar file', () =>
   checkProperty(
     CALENDAR_SYNTAX,

@@ -1,8 +1,10 @@
 import { createTransport } from 'nodemailer';
+import { encodeWord } from 'nodemailer/lib/mime-funcs';
 import { isLoopbackHost, type Config } from '../core/config';
 
 // Shorter than the app's 15 s timeout, so that the reader learns why no mail comes.
 const SMTP_TIMEOUT_MS = 6000;
+const MAX_ENCODED_WORD_LENGTH = 52;
 
 export interface Mail {
   to: string;
@@ -31,6 +33,11 @@ function isRecipientRefused(error: unknown): boolean {
   );
 }
 
+/** Nodemailer passes text that has the form of an RFC 2047 encoded word, and clients would decode it. */
+function escapeSubject(subject: string): string {
+  return subject.includes('=?') ? encodeWord(subject, 'B', MAX_ENCODED_WORD_LENGTH) : subject;
+}
+
 export function createSmtpMailer({
   smtpUrl,
   mailFrom,
@@ -55,7 +62,7 @@ export function createSmtpMailer({
   return {
     async sendMail(mail) {
       try {
-        await transport.sendMail({ ...mail, from: mailFrom });
+        await transport.sendMail({ ...mail, subject: escapeSubject(mail.subject), from: mailFrom });
       } catch (cause) {
         throw isRecipientRefused(cause)
           ? new UndeliverableMailError('The recipient was refused', { cause })

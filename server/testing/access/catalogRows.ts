@@ -76,7 +76,8 @@ export const rows: AccessRow[] = [
   {
     route: shelfRoutes.changeEdition,
     async prepare({ owner, bookId }) {
-      const params = await suggestBook(owner, { title: 'Eksik' });
+      // Another request can have listed a book with a fixed title.
+      const params = await suggestBook(owner, { title: `Eksik ${randomUUID()}` });
       await rateBook(owner, params.bookId, 4);
       return { params, body: { editionId: bookId } };
     },

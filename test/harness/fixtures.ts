@@ -34,8 +34,8 @@ interface TestFixtures {
 
 interface WorkerFixtures {
   hasCluster: boolean;
-  /** False gives the empty database of a new deployment. */
-  hasSampleData: boolean;
+  /** Gives the empty database of a new deployment. Tests with the same key can share it. */
+  emptyDatabaseKey: string | null;
   server: AppServer;
 }
 
@@ -51,13 +51,13 @@ export { expect };
 
 export const test = baseTest.extend<TestFixtures, WorkerFixtures>({
   hasCluster: [false, { option: true, scope: 'worker' }],
-  hasSampleData: [true, { option: true, scope: 'worker' }],
+  emptyDatabaseKey: [null, { option: true, scope: 'worker' }],
 
   server: [
-    async ({ hasCluster, hasSampleData }, use) => {
+    async ({ hasCluster, emptyDatabaseKey }, use) => {
       const { WEB_EXPORT_DIRECTORY, TEMPLATE_DATABASE_NAME } = process.env;
       const cluster = hasCluster ? await startCluster() : undefined;
-      const templateName = hasSampleData ? TEMPLATE_DATABASE_NAME : undefined;
+      const templateName = emptyDatabaseKey ? undefined : TEMPLATE_DATABASE_NAME;
       const server = await startAppServer(WEB_EXPORT_DIRECTORY!, templateName, cluster);
       await use(server);
       await cluster?.stopInstances();

@@ -3,7 +3,7 @@ import { getButton } from '../browser/postSteps';
 import { captureScreen } from '../harness/captureScreen';
 import { expect, test } from '../harness/fixtures';
 
-test.use({ hasSampleData: false });
+test.use({ emptyDatabaseKey: 'firstReader' });
 
 test('the first reader of a deployment, aged 16, in English', async ({
   openApp,

@@ -15,6 +15,7 @@ import { changeMember, createClub } from '../../../testing/clubs';
 import { blockUser, listAllItems, setPrivate } from '../../../testing/content';
 import { createModerator } from '../../../testing/moderation';
 import { createTestServer } from '../../../testing/testServer';
+import { waitForBlockedQuery } from '../../../testing/waitForBlockedQuery';
 import { purgeAccountsJob } from '../../workflows/accountData/purgeAccount';
 import { runCuration } from '../../workflows/catalog/mergeBooks';
 import { saveModeratedBook } from '../books/curation/editions';
@@ -243,15 +244,7 @@ test('a privacy change locks the club before the reader, as a membership change 
   const { privacyChange } = await server.context.database.runTransaction(async transaction => {
     await lockClub(transaction, member, params.id);
     const pendingChange = member.call(userRoutes.updateSettings, { body: { isPrivate: true } });
-    await expect
-      .poll(
-        () =>
-          server.runSql(
-            `select from pg_stat_activity where datname = current_database() and wait_event_type = 'Lock'`,
-          ),
-        { timeout: 9000 },
-      )
-      .toHaveLength(1);
+    await waitForBlockedQuery(server);
     await expect(
       server.runSql('select from users where id = $1 for share nowait', [member.id]),
     ).resolves.toHaveLength(1);

@@ -5,6 +5,7 @@ import type { ApiClient } from '../../../testing/apiClient';
 import { blockUser, createPost, followUser, setPrivate } from '../../../testing/content';
 import { uploadPhoto } from '../../../testing/photos';
 import { createTestServer, type TestReader } from '../../../testing/testServer';
+import { waitForBlockedQuery } from '../../../testing/waitForBlockedQuery';
 import { createPhotoStorage } from '../../adapters/photoStorage';
 import { createLogger } from '../../core/logger';
 import { attachPhotos } from './attachments';
@@ -122,15 +123,7 @@ describe('purging', () => {
         parentId: reader.id,
       });
       const pendingPurge = purgePhotosJob.run(context);
-      await expect
-        .poll(
-          () =>
-            server.runSql(
-              `select from pg_stat_activity where datname = current_database() and wait_event_type = 'Lock'`,
-            ),
-          { timeout: 9000 },
-        )
-        .toHaveLength(1);
+      await waitForBlockedQuery(server);
       return { purge: pendingPurge };
     });
     await purge;

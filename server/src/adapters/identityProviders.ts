@@ -7,7 +7,8 @@ import { readProviderSettings, type ProviderSettings } from './identityProviderS
 
 const APP_REDIRECT_URI = 'derkenar://auth';
 const PROVIDER_TIMEOUT_SECONDS = 10;
-const METADATA_TTL_MS = 60 * 60 * 1000;
+const CLIENT_TTL_MS = 60 * 60 * 1000;
+const CLIENT_SECRET_TTL_MS = CLIENT_TTL_MS + 10 * 60 * 1000;
 
 /** The secrets that bind a provider's response to one authorization request. */
 export interface AuthorizationSecrets {
@@ -44,44 +45,39 @@ async function getClientSecret(settings: ProviderSettings, issuer: string): Prom
   return new SignJWT({ iss: settings.TEAM_ID, sub: settings.CLIENT_ID, aud: issuer })
     .setProtectedHeader({ alg: 'ES256', kid: settings.KEY_ID })
     .setIssuedAt()
-    .setExpirationTime('10 minutes')
+    .setExpirationTime(new Date(Date.now() + CLIENT_SECRET_TTL_MS))
     .sign(settings.PRIVATE_KEY);
 }
 
-/** Returns a function that builds a client with a fresh secret. Discovery runs at its first call. */
-function createClientLoader(settings: ProviderSettings): () => Promise<openId.Configuration> {
+/** Runs discovery and builds a client with a fresh secret. */
+async function createClient(settings: ProviderSettings): Promise<openId.Configuration> {
   const issuerUrl = new URL(settings.ISSUER);
   // The settings allow http: for a loopback issuer only.
   const execute = issuerUrl.protocol === 'http:' ? [openId.allowInsecureRequests] : [];
-  let cache: { metadata: openId.ServerMetadata; expiresAt: number } | undefined;
+  const discovered = await openId.discovery(issuerUrl, settings.CLIENT_ID, undefined, undefined, {
+    execute,
+    timeout: PROVIDER_TIMEOUT_SECONDS,
+  });
+  const metadata = discovered.serverMetadata();
+  const secret = await getClientSecret(settings, metadata.issuer);
+  const authentication = metadata.token_endpoint_auth_methods_supported?.includes(
+    'client_secret_post',
+  )
+    ? openId.ClientSecretPost(secret)
+    : openId.ClientSecretBasic(secret);
+  const client = new openId.Configuration(metadata, settings.CLIENT_ID, undefined, authentication);
+  client.timeout = PROVIDER_TIMEOUT_SECONDS;
+  for (const configure of [...execute, openId.enableNonRepudiationChecks]) configure(client);
+  return client;
+}
 
+/** Returns a function that reuses one client, because the client caches the provider's keys. */
+function createClientLoader(settings: ProviderSettings): () => Promise<openId.Configuration> {
+  let cache: { client: openId.Configuration; expiresAt: number } | undefined;
   return async () => {
-    if (!cache || cache.expiresAt < Date.now()) {
-      const discovered = await openId.discovery(
-        issuerUrl,
-        settings.CLIENT_ID,
-        undefined,
-        undefined,
-        { execute, timeout: PROVIDER_TIMEOUT_SECONDS },
-      );
-      cache = { metadata: discovered.serverMetadata(), expiresAt: Date.now() + METADATA_TTL_MS };
-    }
-    const { metadata } = cache;
-    const secret = await getClientSecret(settings, metadata.issuer);
-    const authentication = metadata.token_endpoint_auth_methods_supported?.includes(
-      'client_secret_post',
-    )
-      ? openId.ClientSecretPost(secret)
-      : openId.ClientSecretBasic(secret);
-    const client = new openId.Configuration(
-      metadata,
-      settings.CLIENT_ID,
-      undefined,
-      authentication,
-    );
-    client.timeout = PROVIDER_TIMEOUT_SECONDS;
-    for (const configure of [...execute, openId.enableNonRepudiationChecks]) configure(client);
-    return client;
+    if (!cache || cache.expiresAt < Date.now())
+      cache = { client: await createClient(settings), expiresAt: Date.now() + CLIENT_TTL_MS };
+    return cache.client;
   };
 }
 

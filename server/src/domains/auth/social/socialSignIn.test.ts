@@ -23,6 +23,7 @@ for (const { service } of [provider, appleProvider])
 afterEach(() => {
   claimOverrides = {};
   vi.restoreAllMocks();
+  vi.useRealTimers();
 });
 
 const appleKeys = generateKeyPairSync('ec', { namedCurve: 'P-256' });
@@ -244,6 +245,16 @@ describe('callback', () => {
     expect(replay.body).toContain('Bu girişin süresi doldu');
   });
 
+  it('requests only the tokens once the provider’s metadata and keys are cached', async () => {
+    await getRedirectUrl(form);
+    const { callbackUrl } = await submitSignInForm(form);
+    const fetchSpy = vi.spyOn(globalThis, 'fetch');
+    expect((await sendCallback(callbackUrl)).headers.location).toContain('code=');
+    expect(fetchSpy.mock.calls.map(([url]) => url)).toEqual([
+      `${provider.environment.OIDC_LOCAL_ISSUER}/token`,
+    ]);
+  });
+
   it('refuses a deleted account', async () => {
     const reader = await server.createReader();
     await reader.call(userRoutes.deleteAccount);
@@ -293,6 +304,20 @@ describe('a provider configured like Apple', () => {
       await getRedirectUrl({ email: reader.email }, buildStartInput('apple')),
     );
     expect(user?.id).toBe(reader.id);
+  });
+
+  it('sends an unexpired client secret before and after the cached client expires', async () => {
+    const secrets: string[] = [];
+    vi.useFakeTimers({ toFake: ['Date'] });
+    for (const elapsedMinutes of [0, 55, 55]) {
+      vi.advanceTimersByTime(elapsedMinutes * 60 * 1000);
+      appleProvider.service.once('beforeResponse', (_response, request) =>
+        secrets.push(request.body.client_secret),
+      );
+      expect(await getRedirectUrl(form, buildStartInput('apple'))).toContain('code=');
+      await expect(jwtVerify(String(secrets.at(-1)), appleKeys.publicKey)).resolves.toBeDefined();
+    }
+    expect(new Set(secrets).size).toBe(2);
   });
 
   it('signs the client secret, encrypts the refresh token, and keeps it until it is revoked', async () => {

@@ -109,6 +109,7 @@ export async function buildServer(
 
   app.addHook('preClose', () => realtime.drain());
   app.addHook('preClose', pollProhibitedTerms(prohibitedTerms, logger));
+  app.addHook('onClose', async () => adapters.mailer.close());
   app.addHook('onClose', () => realtime.close().then(() => database.close()));
   return { app, context };
 }

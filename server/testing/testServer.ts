@@ -48,7 +48,7 @@ export async function createTestServer(options: TestServerOptions = {}) {
   };
   const config = readConfig(environment);
   const sentMails: Mail[] = [];
-  const mailer = { sendMail: async (mail: Mail) => void sentMails.push(mail) };
+  const mailer = { sendMail: async (mail: Mail) => void sentMails.push(mail), close() {} };
   const { app, context } = await buildServer(
     config,
     { ...createAdapters(config, environment), mailer, ...options.adapters },

@@ -14,6 +14,7 @@ import { getDatabaseLocation } from '@derkenar/dev-server/postgres/location';
 async function startTcpProxy(target: NetConnectOpts) {
   const sockets = new Set<Socket>();
   let mode: 'forward' | 'refuse' | 'hang' = 'forward';
+  let acceptedCount = 0;
 
   function trackSocket(socket: Socket) {
     sockets.add(socket);
@@ -25,6 +26,7 @@ async function startTcpProxy(target: NetConnectOpts) {
   }
 
   const server = createServer({ noDelay: true }, client => {
+    acceptedCount += 1;
     trackSocket(client);
     if (mode === 'refuse') return client.resetAndDestroy();
     if (mode === 'hang') return client.resume();
@@ -36,6 +38,8 @@ async function startTcpProxy(target: NetConnectOpts) {
 
   return {
     port: (server.address() as AddressInfo).port,
+    /** The number of connections that clients have opened so far. */
+    getAcceptedCount: () => acceptedCount,
     dropConnections,
     /** Closes the open connections, and resets new ones. */
     refuseConnections() {

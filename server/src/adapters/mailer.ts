@@ -1,8 +1,8 @@
-import { createTransport } from 'nodemailer';
+import { createTransport, type SendMailOptions } from 'nodemailer';
 import { encodeWord } from 'nodemailer/lib/mime-funcs';
 import { isLoopbackHost, type Config } from '../core/config';
 
-// Shorter than the app's 15 s timeout, so that the reader learns why no mail comes.
+// Two attempts end within the app's 15 s timeout, so that the reader learns why no mail comes.
 const SMTP_TIMEOUT_MS = 6000;
 const MAX_ENCODED_WORD_LENGTH = 52;
 
@@ -16,6 +16,8 @@ export interface Mail {
 export interface Mailer {
   /** Resolves once the mail server has accepted the mail. */
   sendMail(mail: Mail): Promise<void>;
+  /** Closes the pooled connections. */
+  close(): void;
 }
 
 /** The mail server refused the recipient for good: a retry cannot succeed. */
@@ -45,7 +47,7 @@ export function createSmtpMailer({
   const url = new URL(smtpUrl);
   const isLoopback = isLoopbackHost(url.hostname);
   const isImplicitTls = url.protocol === 'smtps:';
-  const transport = createTransport({
+  const connectionOptions = {
     host: url.hostname.replace(/^\[|\]$/g, ''),
     port: Number(url.port) || (isImplicitTls ? 465 : 587),
     secure: isImplicitTls,
@@ -57,17 +59,35 @@ export function createSmtpMailer({
     dnsTimeout: SMTP_TIMEOUT_MS,
     connectionTimeout: SMTP_TIMEOUT_MS,
     greetingTimeout: SMTP_TIMEOUT_MS,
+  };
+  // socketTimeout would also close an idle pooled connection, so a pooled send has an abort signal.
+  const pooledTransport = createTransport({ ...connectionOptions, pool: true });
+  const unpooledTransport = createTransport({
+    ...connectionOptions,
     socketTimeout: SMTP_TIMEOUT_MS,
   });
+
+  /** The pool replaces a connection that was closed, but not one that has stopped answering. */
+  async function sendMessage(message: SendMailOptions): Promise<void> {
+    const signal = AbortSignal.timeout(SMTP_TIMEOUT_MS);
+    try {
+      await pooledTransport.sendMail({ ...message, signal });
+    } catch (error) {
+      if (!signal.aborted) throw error;
+      await unpooledTransport.sendMail(message);
+    }
+  }
+
   return {
     async sendMail(mail) {
       try {
-        await transport.sendMail({ ...mail, subject: escapeSubject(mail.subject), from: mailFrom });
+        await sendMessage({ ...mail, subject: escapeSubject(mail.subject), from: mailFrom });
       } catch (cause) {
         throw isRecipientRefused(cause)
           ? new UndeliverableMailError('The recipient was refused', { cause })
           : cause;
       }
     },
+    close: () => pooledTransport.close(),
   };
 }

@@ -51,11 +51,12 @@ export async function sendSignInCode(
     ['codesPerEmailAndIp', `${emailKey}:${request.clientAddress}`],
     ['codesPerEmail', emailKey],
   ];
-  await database.runTransaction(async transaction => {
-    for (const [name, subject] of emailLimits)
-      await rateLimiter.consume(transaction, name, subject);
-    await rateLimiter.consume(transaction, 'signInsPerIp', request.clientAddress);
-  });
+  await database.runTransaction(transaction =>
+    Promise.all([
+      ...emailLimits.map(([name, subject]) => rateLimiter.consume(transaction, name, subject)),
+      rateLimiter.consume(transaction, 'signInsPerIp', request.clientAddress),
+    ]),
+  );
 
   const code = String(randomInt(10 ** SIGN_IN_CODE_LENGTH)).padStart(SIGN_IN_CODE_LENGTH, '0');
   try {

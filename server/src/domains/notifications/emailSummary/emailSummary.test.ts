@@ -11,7 +11,7 @@ import { buildUnsubscribeUrl } from './unsubscribeToken';
 
 const sendMail = vi.fn<Mailer['sendMail']>();
 const server = await createTestServer({
-  adapters: { mailer: { sendMail } },
+  adapters: { mailer: { sendMail, close() {} } },
   logger: createLogger('silent'),
 });
 const author = await server.createReader({ displayName: 'Yazar Adı' });

@@ -128,7 +128,7 @@ export function getLetterBit(letter: number): number {
 }
 
 export function getCodePoints(text: string): number[] {
-  return Array.from(text, letter => letter.codePointAt(0) as number);
+  return [...text].map(letter => letter.codePointAt(0) as number);
 }
 
 function createCharacter(codePoint: number): Character {

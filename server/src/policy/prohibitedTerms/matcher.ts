@@ -65,10 +65,12 @@ function selectMatches(occurrences: Occurrence[]): Match[] {
   return matches;
 }
 
-function createTermIndex(terms: CompiledTerm[]): {
+interface TermIndex {
   trie: TrieNode<CompiledTerm>;
   filter: Uint8Array;
-} {
+}
+
+function createTermIndex(terms: CompiledTerm[]): TermIndex {
   const entries = terms.flatMap(term =>
     Array.from(getStems(term.letters, term.matchMode), stem => ({ stem, term })),
   );
@@ -77,17 +79,16 @@ function createTermIndex(terms: CompiledTerm[]): {
   return { trie, filter: createPrefixFilter(entries.map(({ stem }) => stem)) };
 }
 
-/** `wordTerms` match from the start of a word, and `innerTerms` from any other letter. */
+/** The terms of `wordIndex` match from the start of a word, and those of `innerIndex` from any other letter. */
 function createScanner(
-  wordTerms: CompiledTerm[],
-  innerTerms: CompiledTerm[],
+  wordIndex: TermIndex,
+  innerIndex: TermIndex,
+  { matchesJoinedTerms }: { matchesJoinedTerms: boolean },
 ): (text: string, runs: Run[]) => Match[] {
-  const wordIndex = createTermIndex(wordTerms);
-  const innerIndex = createTermIndex(innerTerms);
-
   return (text, runs) => {
     const occurrences: Occurrence[] = [];
     function addOccurrence(term: CompiledTerm, startIndex: number, stemEnd: number): void {
+      if (term.isJoined && !matchesJoinedTerms) return;
       const endIndex = findMatchEnd(term, runs, startIndex, stemEnd);
       if (endIndex === undefined) return;
       if (term.isJoined && !isPlainSpelling(term, runs, startIndex, endIndex)) return;
@@ -112,10 +113,15 @@ export function createMatcher(terms: ProhibitedTerm[]): FindMatches {
   const allTerms = terms.map(compileTerm);
   const substringTerms = allTerms.filter(term => term.matchMode === 'substring');
   const { prefixTerms, suffixTerms } = getJoinedTerms(allTerms);
-  const scanText = createScanner(allTerms, substringTerms);
+  // A prefix variant adds no key to its term's, so both scanners share the largest index.
+  const wordIndex = createTermIndex([...allTerms, ...prefixTerms]);
+  const scanText = createScanner(wordIndex, createTermIndex(substringTerms), {
+    matchesJoinedTerms: false,
+  });
   const scanJoinedWords = createScanner(
-    [...allTerms, ...prefixTerms],
-    [...substringTerms, ...suffixTerms],
+    wordIndex,
+    createTermIndex([...substringTerms, ...suffixTerms]),
+    { matchesJoinedTerms: true },
   );
 
   return (text, { isName = false } = {}) =>

@@ -79,7 +79,7 @@ export async function importShelfFile(
   return reader.call(shelfImportRoutes.getImport, { params });
 }
 
-/** Compares the totals of every book and work with their rows. */
+/** Compares the totals of every book, work and book request with their rows. */
 export async function expectExactTotals(server: TestServer) {
   const mismatches = await server.runSql(`
     SELECT 'book', id FROM books WHERE (rating_sum, rating_count) <> (
@@ -94,6 +94,12 @@ export async function expectExactTotals(server: TestServer) {
         SELECT DISTINCT ON (user_id) rating FROM shelf_items JOIN books ON books.id = book_id
         WHERE work_id = works.id AND rating IS NOT NULL ORDER BY user_id, rated_at DESC, book_id DESC
       ) AS latest
-    ) OR edition_count <> (SELECT count(*) FROM books WHERE work_id = works.id AND is_listed AND books.merged_into_id IS NULL)`);
+    ) OR edition_count <> (SELECT count(*) FROM books WHERE work_id = works.id AND is_listed AND books.merged_into_id IS NULL)
+    UNION ALL
+    SELECT 'request', request_key FROM book_requests FULL JOIN (
+      SELECT request_key, min(id), count(DISTINCT created_by) FROM books
+      WHERE NOT is_listed AND merged_into_id IS NULL AND request_key IS NOT NULL GROUP BY request_key
+    ) AS expected USING (request_key)
+    WHERE (book_id, reader_count) IS DISTINCT FROM (min, count)`);
   expect(mismatches).toEqual([]);
 }

@@ -6,9 +6,11 @@ import { requireFound } from '../../core/errors';
 import { defineQuery, type Params } from '../../core/query';
 import { isBookHidden } from '../../policy/bookVisibility';
 import { refreshWorkClubTotals } from '../clubTotals/service';
+import { selectStoredBook } from './curation/queries';
 import { getEditableFields, isBookUnlisted } from './fields';
 import { computeEditionKey, computeOriginKey, computeWorkKey } from './keys';
 import { lockEditions } from './lookup';
+import { recountRequests } from './requestCounts';
 import { buildSearchWords } from './search/indexing';
 import { getWorkIdentity } from './works/identity';
 
@@ -81,7 +83,13 @@ export async function saveUnlistedBooks(
     request_key: computeWorkKey(getWorkIdentity(book)) ?? computeEditionKey(book),
     restriction,
   }));
-  await insertUnlistedBooks(transaction, { userId, rows: JSON.stringify(rows) });
+  await Promise.all([
+    insertUnlistedBooks(transaction, { userId, rows: JSON.stringify(rows) }),
+    recountRequests(
+      transaction,
+      rows.map(row => row.request_key),
+    ),
+  ]);
   const bookIds = await findOwnBookIds(
     transaction,
     userId,
@@ -137,7 +145,9 @@ export async function rejectBook(
   change: { id: string; hidesBook: boolean },
 ): Promise<void> {
   const [{ workId }] = await lockEditions(transaction, [change.id]);
+  const { requestKey } = await selectStoredBook(transaction, change);
   await markRejected(transaction, change);
+  await recountRequests(transaction, [requestKey]);
   await markHiddenEntriesPrivate(transaction, change);
   await refreshWorkClubTotals(transaction, [workId]);
 }

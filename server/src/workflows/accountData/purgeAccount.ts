@@ -2,6 +2,7 @@ import { sql } from 'kysely';
 import type { ServerContext } from '../../core/context';
 import type { Job } from '../../core/jobs';
 import { db, defineOptionalRowQuery, defineQuery, type Params } from '../../core/query';
+import { recountRequests } from '../../domains/books/requestCounts';
 import { isSuspensionAt } from '../../domains/moderation/cases';
 import { changeRating } from '../../domains/shelves/service';
 import { refuseAddress } from '../../domains/users/accounts';
@@ -47,6 +48,10 @@ const selectRatedBooks = defineQuery(({ userId }: Params<{ userId: string }>) =>
     .where('rating', 'is not', null),
 );
 
+const selectRequestKeys = defineQuery(({ userId }: Params<{ userId: string }>) =>
+  db.selectFrom('books').select('request_key as key').where('created_by', '=', userId),
+);
+
 /** Every count equals its rows after each transaction, so an interrupted purge simply runs again. */
 async function purgeAccount({ config, database }: ServerContext, id: string): Promise<void> {
   for (const key of await selectRatedBooks(database, { userId: id })) {
@@ -57,8 +62,13 @@ async function purgeAccount({ config, database }: ServerContext, id: string): Pr
     await transaction.setStatementTimeout(10 * 60 * 1000);
     const account = await lockDeletedAccount(transaction, { id });
     if (account?.wasSuspended) await refuseAddress(config, transaction, account.email);
+    const requests = await selectRequestKeys(transaction, { userId: id });
     for (const { statement } of PURGE_STEPS)
       await transaction.query({ text: statement, values: [id] });
+    await recountRequests(
+      transaction,
+      requests.map(request => request.key),
+    );
   });
 }
 

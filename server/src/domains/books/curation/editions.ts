@@ -6,6 +6,7 @@ import { db, defineQuery, type Params } from '../../../core/query';
 import { attachBookCover } from '../covers';
 import { lockEditions } from '../lookup';
 import { matchBooks } from '../matching';
+import { recountRequests } from '../requestCounts';
 import { MERGE_QUERIES, selectStoredBook, type MergedPair } from './queries';
 import { identifyWork, mergeWorks, moveEditions, refreshWorks } from './works';
 import { deleteBookContributors, isEmptyValue, writeBook } from './writeBook';
@@ -51,6 +52,7 @@ export async function saveModeratedBook(
     ...(coverMediaId ? ['cover'] : []),
   ]);
   await writeBook(transaction, { ...book, moderatedFields: [...moderatedFields] });
+  if (!current.isListed) await recountRequests(transaction, [current.requestKey]);
   if (coverMediaId) await attachBookCover(transaction, { bookId: book.id, mediaId: coverMediaId });
   if (book.workEditionCount <= 1 && setNames.some(name => WORK_FIELD_NAMES.includes(name))) {
     if (match?.workId && match.workId !== book.workId)
@@ -91,6 +93,8 @@ export async function redirectEdition(transaction: Transaction, pair: MergedPair
       await clearCover(transaction, source);
       await attachBookCover(transaction, { bookId: target.id, mediaId: source.coverMediaId });
     }
+  } else {
+    await recountRequests(transaction, [source.requestKey]);
   }
   await moveEditions(transaction, [source.id], {
     sourceId: source.workId,

@@ -70,6 +70,7 @@ export interface StoredBook extends BookFields {
   moderatedFields: string[];
   coverMediaId: string | null;
   workEditionCount: number;
+  requestKey: string | null;
 }
 
 export const selectStoredBook = defineRowQuery(({ id }: Params<{ id: string }>) =>
@@ -82,6 +83,7 @@ export const selectStoredBook = defineRowQuery(({ id }: Params<{ id: string }>) 
         moderatedFields: sql`moderated_fields`,
         coverMediaId: sql`cover_media_id`,
         workEditionCount: sql`(select edition_count from works where works.id = work_id)`,
+        requestKey: sql`request_key`,
       }),
     )
     .where('id', '=', id),

@@ -11,7 +11,7 @@ import {
   type Params,
 } from '../../../core/query';
 import { getAuthorFields } from '../../../policy/userSummary';
-import { getEditableFields, isBookUnlisted } from '../../books/fields';
+import { getEditableFields } from '../../books/fields';
 import { getAttachedPhotos } from '../../media/fields';
 
 const { author, authorId } = getAuthorFields('users');
@@ -109,11 +109,7 @@ export const selectMissingBooks = defineQuery(
     select reader_count as "readerCount",
       (select ${jsonBuildObject(getEditableFields('books'))} from books where id = book_id) as book
     from (
-      select count(*)::int as reader_count, min(book_id) as book_id from (
-        select request_key, min(id) as book_id from books
-        where ${isBookUnlisted('books')} and request_key is not null group by request_key, created_by
-      ) as request
-      group by request_key order by 1 desc, 2 limit ${PAGE_QUERY_LIMIT} offset ${offset}
+      select * from book_requests order by reader_count desc, book_id limit ${PAGE_QUERY_LIMIT} offset ${offset}
     ) as page
     order by reader_count desc, book_id`,
 );

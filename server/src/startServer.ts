@@ -16,6 +16,7 @@ import { announceSectionsJob } from './domains/schedules/jobs';
 import { revokeIdentitiesJob } from './workflows/accountData/deleteAccount';
 import { purgeAccountsJob } from './workflows/accountData/purgeAccount';
 import { absorbUnlistedBooksJob } from './workflows/catalog/absorbUnlistedBooks';
+import { pendingFanoutsJob } from './workflows/clubs/jobs';
 import { maintainImportsJob, processImportJob } from './workflows/shelfImport/jobs';
 
 // Past Node's default of 511, the kernel drops a connection, and its client retries only after a second.
@@ -30,6 +31,7 @@ const JOBS: Job<never>[] = [
   ...eventJobs,
   ...moderationJobs,
   announceSectionsJob,
+  pendingFanoutsJob,
   revokeIdentitiesJob,
   purgeAccountsJob,
   refreshClubTotalsJob,

@@ -2,7 +2,7 @@
 import { clubRoutes, shelfImportRoutes, shelfRoutes, userRoutes } from '@derkenar/contract';
 import { startSmtpServer } from '@derkenar/dev-server/mail/startSmtpServer';
 import { createSmtpMailer } from '@derkenar/server/adapters/mailer';
-import { eventMailJob } from '@derkenar/server/domains/events/notifications';
+import { eventMailJob } from '@derkenar/server/domains/events/mail';
 import { unescapeFormula } from '@derkenar/server/domains/shelves/formulaEscape';
 import { suggestBook } from '@derkenar/server/testing/catalog';
 import { createClub, createEvent } from '@derkenar/server/testing/clubs';

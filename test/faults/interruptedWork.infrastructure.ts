@@ -1,13 +1,21 @@
-import { bookRoutes, clubRoutes, postRoutes, shelfImportRoutes } from '@derkenar/contract';
+import {
+  bookRoutes,
+  clubRoutes,
+  eventRoutes,
+  postRoutes,
+  shelfImportRoutes,
+} from '@derkenar/contract';
 import { withClient } from '@derkenar/server/core/connection';
 import { enqueueJob } from '@derkenar/server/core/jobs';
 import { createBooks, writeTemporaryFile } from '@derkenar/server/testing/books';
 import { previewShelfFile, rateBook } from '@derkenar/server/testing/catalog';
-import { createClub } from '@derkenar/server/testing/clubs';
+import { createClub, createEvent } from '@derkenar/server/testing/clubs';
 import { createComment, createPost, followUser } from '@derkenar/server/testing/content';
+import { insertMembers, insertRsvps, runWithoutFanouts } from '@derkenar/server/testing/fanouts';
 import { createTestServer } from '@derkenar/server/testing/testServer';
 import { deleteAccount } from '@derkenar/server/workflows/accountData/deleteAccount';
 import { purgeAccountsJob } from '@derkenar/server/workflows/accountData/purgeAccount';
+import { pendingFanoutsJob } from '@derkenar/server/workflows/clubs/jobs';
 import { expect, onTestFinished, test } from 'vitest';
 import { startEntryPoint, startInstance } from '../cluster/instance';
 import { expectExactCounters } from './counters';
@@ -122,4 +130,31 @@ test('an account purge that was killed resumes', async () => {
     commentCount: 0,
   });
   await expectExactCounters(server);
+});
+
+test('a fan-out that was killed resumes, and notifies each attendee once', async () => {
+  const admin = await server.createReader();
+  const club = await createClub(admin);
+  const event = await createEvent(admin, club);
+  const memberIds = await insertMembers(server, club, 600);
+  await insertRsvps(server, event);
+  await runWithoutFanouts(server, () => admin.call(eventRoutes.cancelEvent, { params: event }));
+  await enqueueJob(context.database, pendingFanoutsJob, undefined);
+  await killAtWrite('INSERT ON notifications', `NEW.recipient_id = ${memberIds.at(-1)}`, () =>
+    startInstance(environment),
+  );
+  const listNotifications = () =>
+    runSql(`SELECT id, recipient_id FROM notifications WHERE event_id = ${event.id} ORDER BY id`);
+  const committedRows = await listNotifications();
+  expect(committedRows.length).toSatisfy(count => count > 0 && count < memberIds.length);
+
+  await startReplacement();
+  await expect.poll(() => countRows('fanouts'), WAIT_OPTIONS).toBe(0);
+  const rows = await listNotifications();
+  expect(rows.map(row => row.recipient_id)).toEqual(memberIds);
+  expect(rows.slice(0, committedRows.length)).toEqual(committedRows);
+  // No SMTP server is running, so each mail job stays for its retry.
+  expect(await countRows(`graphile_worker.jobs WHERE task_identifier = 'send_event_mail'`)).toBe(
+    memberIds.length,
+  );
 });

@@ -2,6 +2,7 @@ import { authRoutes, clientEvents, eventRoutes } from '@derkenar/contract';
 import { LOOPBACK_ADDRESS } from '@derkenar/dev-server/environment';
 import { startSmtpServer } from '@derkenar/dev-server/mail/startSmtpServer';
 import { changeMember, createClub, createEvent } from '@derkenar/server/testing/clubs';
+import { finishFanouts } from '@derkenar/server/testing/fanouts';
 import { connectSocket, waitForEvent } from '@derkenar/server/testing/sockets';
 import { createTestServer } from '@derkenar/server/testing/testServer';
 import { randomUUID } from 'node:crypto';
@@ -94,6 +95,7 @@ describe('two instances', () => {
     for (const member of members)
       await member.call(eventRoutes.setRsvp, { params, body: { answer: 'going' } });
     await admin.call(eventRoutes.cancelEvent, { params });
+    await finishFanouts(server);
 
     const selectMailJobs = () =>
       server.runSql(`SELECT FROM graphile_worker.jobs WHERE task_identifier = 'send_event_mail'`);

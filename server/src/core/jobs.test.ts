@@ -20,6 +20,19 @@ it('stores no job when its transaction rolls back', async () => {
   expect(await listJobs()).toEqual([]);
 });
 
+it('starts a job with a lower priority number before a backlog', async () => {
+  let finishBacklog = () => {};
+  const backlogEnd = new Promise<void>(resolve => (finishBacklog = resolve));
+  // The backlog occupies every worker that takes it until the urgent job has run.
+  const backlogJob = { name: 'backlog', run: () => backlogEnd };
+  const urgentJob = { name: 'urgent', priority: -1, run: async () => finishBacklog() };
+  for (const job of [backlogJob, backlogJob, backlogJob, urgentJob])
+    await enqueueJob(context.database, job, undefined);
+  onTestFinished(await startJobRunner(context, [backlogJob, urgentJob]));
+  onTestFinished(() => finishBacklog());
+  await expect.poll(listJobs, { timeout: 20_000 }).toEqual([]);
+});
+
 it('runs a job again when the connection is lost while its result is stored', async () => {
   const job = { name: 'interrupted', run: vi.fn<() => Promise<unknown>>() };
   onTestFinished(await startJobRunner(context, [job]));

@@ -22,6 +22,8 @@ export interface Job<Payload = void> {
   name: string;
   /** A crontab pattern in UTC, for a job that runs on a schedule. */
   schedule?: string;
+  /** Due jobs start in ascending order of priority. The default is 0. */
+  priority?: number;
   /** `payload` is stored as JSON. Keep it to ids. */
   run(context: ServerContext, payload: Payload): Promise<unknown>;
 }
@@ -33,11 +35,11 @@ interface EnqueueOptions {
 }
 
 const insertJobs = defineQuery(
-  ({ name, specs }: Params<{ name: string; specs: string }>) => sql`
+  ({ name, priority, specs }: Params<{ name: string; priority?: number; specs: string }>) => sql`
     select count(*) from graphile_worker.add_jobs(array(
       select (
         ${name}, spec.payload, null, now() + make_interval(secs => spec."delaySeconds"), null,
-        spec."jobKey", null, null
+        spec."jobKey", ${priority}, null
       )::graphile_worker.job_spec
       from json_to_recordset(${specs}) as spec (payload json, "delaySeconds" float8, "jobKey" text)
     ), job_key_preserve_run_at => true)`,
@@ -54,8 +56,7 @@ export async function enqueueJobs<Payload>(
   job: Job<Payload>,
   specs: ({ payload: Payload } & EnqueueOptions)[],
 ): Promise<void> {
-  if (specs.length > 0)
-    await insertJobs(executor, { name: job.name, specs: JSON.stringify(specs) });
+  if (specs.length > 0) await insertJobs(executor, { ...job, specs: JSON.stringify(specs) });
 }
 
 export function enqueueJob<Payload>(
@@ -109,8 +110,8 @@ export async function startJobRunner(
     ),
     taskList: Object.fromEntries(jobs.map(job => [job.name, createTask(job)])),
     parsedCronItems: parseCronItems(
-      jobs.flatMap(({ name, schedule }) =>
-        schedule ? [{ task: name, match: schedule, options: { jobKey: name } }] : [],
+      jobs.flatMap(({ name, schedule, priority }) =>
+        schedule ? [{ task: name, match: schedule, options: { jobKey: name, priority } }] : [],
       ),
     ),
   };

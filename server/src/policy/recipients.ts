@@ -2,7 +2,7 @@
 import type { NotificationType } from '@derkenar/contract';
 import { sql, type Expression } from 'kysely';
 import type { Executor } from '../core/database';
-import { db, defineQuery, type Params } from '../core/query';
+import { defineQuery, type Params } from '../core/query';
 import {
   isActorAllowed,
   isSubjectVisible,
@@ -30,49 +30,6 @@ export function canReceiveNotification(candidate: NotificationCandidate): Condit
     )
     and ${isSubjectVisible(recipientId, candidate)}
   )`;
-}
-
-const activeMembers = db
-  .selectFrom('memberships')
-  .select('user_id as id')
-  .where('state', '=', 'active');
-
-const selectMembers = defineQuery(({ clubId }: Params<{ clubId: string }>) =>
-  activeMembers.where('club_id', '=', clubId),
-);
-
-const selectAdmins = defineQuery(({ clubId }: Params<{ clubId: string }>) =>
-  activeMembers.where('club_id', '=', clubId).where('role', '=', 'admin'),
-);
-
-const selectUnmutedMembers = defineQuery(
-  ({ clubId, conversationId }: Params<{ clubId: string; conversationId: string }>) =>
-    activeMembers
-      .where('club_id', '=', clubId)
-      .where(
-        'user_id',
-        'not in',
-        db
-          .selectFrom('conversation_states')
-          .select('user_id')
-          .where('conversation_id', '=', conversationId)
-          .where('is_muted', '=', true),
-      ),
-);
-
-export async function listClubMemberIds(executor: Executor, clubId: string): Promise<string[]> {
-  return (await selectMembers(executor, { clubId })).map(member => member.id);
-}
-
-export async function listClubAdminIds(executor: Executor, clubId: string): Promise<string[]> {
-  return (await selectAdmins(executor, { clubId })).map(member => member.id);
-}
-
-export async function listUnmutedMemberIds(
-  executor: Executor,
-  channel: { clubId: string; conversationId: string },
-): Promise<string[]> {
-  return (await selectUnmutedMembers(executor, channel)).map(member => member.id);
 }
 
 /** Without `senderId`, everyone in the conversation is in `full`. */

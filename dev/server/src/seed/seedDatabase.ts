@@ -31,7 +31,7 @@ async function loadSampleData(databaseUrl: string): Promise<void> {
     await context.database.runTransaction(async transaction => {
       const state = await createSeedState(context, transaction);
       const { clubs, conversations } = readSampleClubs();
-      await replayTimeline(transaction, [
+      await replayTimeline(state, [
         ...readSampleReaders().flatMap(reader => listReaderEvents(state, reader)),
         ...clubs.flatMap(club => listClubEvents(state, club)),
         ...conversations.flatMap(conversation => listConversationEvents(state, conversation)),

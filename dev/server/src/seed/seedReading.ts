@@ -1,11 +1,12 @@
 import type { Viewer } from '@derkenar/server/core/session';
 import { requireBook } from '@derkenar/server/domains/books/lookup';
-import { initializeClubBookTotals } from '@derkenar/server/domains/clubTotals/service';
+import { refreshClubBookTotals } from '@derkenar/server/domains/clubTotals/service';
 import { setBookNominated } from '@derkenar/server/domains/polls/nominations';
 import { castVote, createPoll } from '@derkenar/server/domains/polls/service';
 import { saveSchedule } from '@derkenar/server/domains/schedules/service';
 import { saveShelfItem } from '@derkenar/server/domains/shelves/service';
 import { upsertGoal } from '@derkenar/server/domains/statistics/queries';
+import { listClubMemberIds } from '@derkenar/server/policy/clubRecipients';
 import { readSampleReaders, readSampleReading } from './sampleData';
 import { getRequired, type SeedState } from './seedState';
 import { MINUTES_PER_DAY, type TimelineEvent } from './timeline';
@@ -62,6 +63,7 @@ export function listReadingEvents(state: SeedState): TimelineEvent[] {
       values: [admin.id, club.channel],
     });
     const { clubId, channelId } = rows[0] as { clubId: string; channelId: string };
+    const memberIds = await listClubMemberIds(transaction, clubId);
     for (const [index, isbn13] of club.pastIsbns.entries()) {
       const finishDay = (index - club.pastIsbns.length) * DAYS_PER_PAST_BOOK;
       const inserted = await transaction.query({
@@ -74,7 +76,7 @@ export function listReadingEvents(state: SeedState): TimelineEvent[] {
         ],
       });
       const clubBookId = (inserted.rows[0] as { id: string }).id;
-      await initializeClubBookTotals(transaction, { clubId, clubBookId });
+      await refreshClubBookTotals(transaction, clubBookId, memberIds);
     }
     await saveSchedule(context, admin, clubId, {
       channelId,

@@ -1,5 +1,6 @@
-import type { Transaction } from '@derkenar/server/core/database';
 import type { DB } from '@derkenar/server/core/databaseTypes.generated';
+import { pendingFanoutsJob } from '@derkenar/server/workflows/clubs/jobs';
+import type { SeedState } from './seedState';
 
 export const MINUTES_PER_DAY = 24 * 60;
 
@@ -42,12 +43,13 @@ function buildBackdateStatement(): string {
 
 /** Runs `events` oldest first, so that ids sort by time, and backdates the rows that each writes. */
 export async function replayTimeline(
-  transaction: Transaction,
+  { context, transaction }: SeedState,
   events: TimelineEvent[],
 ): Promise<void> {
   const text = buildBackdateStatement();
   for (const event of events.toSorted((left, right) => right.minutesAgo - left.minutesAgo)) {
     await event.run();
+    await pendingFanoutsJob.run(context);
     await transaction.query({ name: 'backdate', text, values: [event.minutesAgo] });
   }
 }

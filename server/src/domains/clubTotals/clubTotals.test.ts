@@ -14,6 +14,7 @@ import { getBook, importShelfFile, rateBook, runCatalogJobs } from '../../../tes
 import { changeMember, createClub } from '../../../testing/clubs';
 import { blockUser, listAllItems, setPrivate } from '../../../testing/content';
 import { createModerator } from '../../../testing/moderation';
+import { finishFanouts } from '../../../testing/fanouts';
 import { createTestServer } from '../../../testing/testServer';
 import { waitForBlockedQuery } from '../../../testing/waitForBlockedQuery';
 import { purgeAccountsJob } from '../../workflows/accountData/purgeAccount';
@@ -199,6 +200,7 @@ test.each([1, 2])(
     }
     async function expectExactTotals() {
       await runCatalogJobs(server);
+      await finishFanouts(server);
       await Promise.all(clubs.map(club => expectExactClubTotals(admin, club)));
     }
     const getWorkId = async index => (await getBook(admin, bookIds[index])).workId;
@@ -235,6 +237,7 @@ async function createReadingClub(title) {
   const [admin, member] = await Promise.all([server.createReader(), server.createReader()]);
   const [bookId] = await createBooks(server, [{ title, authors: ['Ayşe Kaya'], pageCount: 100 }]);
   const params = await createClub(admin, [member], { currentBookId: bookId });
+  await finishFanouts(server);
   const getReading = reader => reader.call(clubReadingRoutes.getClubReading, { params });
   return { admin, member, bookId, params, getReading };
 }
@@ -293,12 +296,12 @@ test('a closed poll keeps a deleted member’s vote until the purge', async () =
   expect(await getVoteCount()).toBe(0);
 });
 
-test('computes the totals of a large club’s new book from the work’s shelf entries', async () => {
+test('computes the totals of a new book from its members’ shelf entries', async () => {
   const { admin, member, params, getReading } = await createReadingClub('Yaban');
   const [currentBookId] = await createBooks(server, [{ title: 'Sinekli Bakkal', pageCount: 200 }]);
   await setProgress(member, currentBookId, 50);
   await setProgress(await server.createReader(), currentBookId, 200);
-  await server.runSql('UPDATE clubs SET member_count = 100000 WHERE id = $1', [params.id]);
   await admin.call(clubRoutes.updateClub, { params, body: { currentBookId } });
+  await finishFanouts(server);
   expect(await getReading(admin)).toMatchObject({ readerCount: 1, averageFraction: 0.25 });
 });

@@ -1,5 +1,5 @@
 import { sql } from 'kysely';
-import { defineQuery, defineRowQuery, type Params, type Query } from '../../core/query';
+import { defineQuery, type Params, type Query } from '../../core/query';
 import { isProgressShared, isShelfItemCounted } from '../../policy/clubVisibility';
 import { selectJoinedClubIds, type Condition } from '../../policy/visibility';
 
@@ -89,27 +89,10 @@ export const refreshWorkRows = defineRefresh(({ workIds }: Params<{ workIds: str
   users: sql`true`,
 }));
 
-/** Reads every shelf entry of the book's work. */
-export const refreshClubBookRowsByWork = defineRefresh(
-  ({ clubBookId }: Params<{ clubBookId: string }>) => ({
+export const refreshClubBookRows = defineRefresh(
+  ({ clubBookId, userIds }: Params<{ clubBookId: string; userIds: string[] }>) => ({
     clubBooks: sql`id = ${clubBookId}`,
-    users: sql`true`,
-  }),
-);
-
-/** The number of index lookups that `refreshClubBookRowsByMember` makes. */
-export const selectLookupCount = defineRowQuery(
-  ({ clubBookId }: Params<{ clubBookId: string }>) => sql<{ lookupCount: number }>`
-    select member_count::float8 * edition_count as "lookupCount"
-    from club_books join clubs on clubs.id = club_id join books on books.id = book_id join works on works.id = work_id
-    where club_books.id = ${clubBookId}`,
-);
-
-/** Looks up each edition for each member. For a new club book, which has no row of a former member. */
-export const refreshClubBookRowsByMember = defineRefresh(
-  ({ clubId, clubBookId }: Params<{ clubId: string; clubBookId: string }>) => ({
-    clubBooks: sql`id = ${clubBookId}`,
-    users: sql`user_id = any(array(select user_id from memberships where club_id = ${clubId} and state = 'active'))`,
+    users: sql`user_id = any(${userIds})`,
   }),
 );
 

@@ -8,15 +8,11 @@ import {
   lockJoinedClubs,
   lockPrivacy,
   lockWork,
-  refreshClubBookRowsByMember,
-  refreshClubBookRowsByWork,
+  refreshClubBookRows,
   refreshMemberRows,
   refreshReaderWorkRows,
   refreshWorkRows,
-  selectLookupCount,
 } from './queries';
-
-const MAX_LOOKUP_COUNT = 20_000;
 
 async function lockClubTotals(transaction: Transaction, clubIds: string[]): Promise<void> {
   const [lockedWorks, currentWorks] = await Promise.all([
@@ -61,18 +57,13 @@ export async function refreshJoinedClubTotals(
   await refreshMemberClubTotals(transaction, userId, await lockReaderClubs(transaction, userId));
 }
 
-/** Computes the totals of a book that was just added to a locked club. */
-export async function initializeClubBookTotals(
+/** Adds `userIds` to the totals of a new club book, whose work is locked. */
+export async function refreshClubBookTotals(
   transaction: Transaction,
-  key: { clubId: string; clubBookId: string },
+  clubBookId: string,
+  userIds: string[],
 ): Promise<void> {
-  const [{ lookupCount }] = await Promise.all([
-    selectLookupCount(transaction, key),
-    lockClubTotals(transaction, [key.clubId]),
-  ]);
-  const refreshRows =
-    lookupCount > MAX_LOOKUP_COUNT ? refreshClubBookRowsByWork : refreshClubBookRowsByMember;
-  await refreshRows(transaction, key);
+  await refreshClubBookRows(transaction, { clubBookId, userIds });
 }
 
 /** A trigger on `books.page_count` enqueues this job. */

@@ -6,7 +6,7 @@ import { requireFound } from '../../core/errors';
 import { db, defineOptionalRowQuery, defineQuery, type Params } from '../../core/query';
 import type { Viewer } from '../../core/session';
 import { assertCanManageClub, type ClubAccess } from '../../policy/authorization';
-import { listClubMemberIds } from '../../policy/recipients';
+import { listClubMemberIds } from '../../policy/clubRecipients';
 import { getClubRole, type IdExpression } from '../../policy/visibility';
 
 export interface ClubState extends ClubAccess {
@@ -78,13 +78,15 @@ export async function lockManagedClub(
   return club;
 }
 
-/** Emits `club:changed` to the members after commit, and returns their ids. */
-export async function announceClubChange(
-  { realtime }: ServerContext,
+/** Emits `club:changed` to the members, who are read after commit. */
+export function announceClubChange(
+  { database, realtime }: ServerContext,
   transaction: Transaction,
   clubId: string,
-): Promise<string[]> {
-  const memberIds = await listClubMemberIds(transaction, clubId);
-  transaction.runAfterCommit(() => realtime.emitToUsers(memberIds, 'club:changed', { clubId }));
-  return memberIds;
+): void {
+  transaction.runAfterCommit(() =>
+    realtime.deliverInOrder(`club:${clubId}`, async () =>
+      realtime.emitToUsers(await listClubMemberIds(database, clubId), 'club:changed', { clubId }),
+    ),
+  );
 }

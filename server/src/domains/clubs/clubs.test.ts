@@ -18,6 +18,7 @@ import {
   setPrivate,
 } from '../../../testing/content';
 import { uploadPhoto } from '../../../testing/photos';
+import { finishFanouts } from '../../../testing/fanouts';
 import { createTestServer } from '../../../testing/testServer';
 
 const server = await createTestServer();
@@ -58,6 +59,7 @@ describe('club profile', () => {
       joinQuestion: 'Neden?',
       currentBookId: bookId,
     });
+    await finishFanouts(server);
     expect([await listNotificationTypes(member), await listNotificationTypes(admin)]).toEqual([
       ['club_book'],
       [],

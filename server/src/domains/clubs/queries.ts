@@ -129,3 +129,11 @@ export const insertClubBook = defineRowQuery(
   ({ clubId, bookId }: Params<{ clubId: string; bookId: string }>) =>
     db.insertInto('club_books').values({ club_id: clubId, book_id: bookId }).returning('id'),
 );
+
+export const findClubBook = defineOptionalRowQuery(
+  ({ clubBookId }: Params<{ clubBookId: string }>) =>
+    db
+      .selectFrom('club_books')
+      .select(['book_id as bookId', sql<boolean>`finished_at is null`.as('isCurrent')])
+      .where('id', '=', clubBookId),
+);

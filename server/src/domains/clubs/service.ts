@@ -16,20 +16,15 @@ import {
   type TextValidator,
   type ValidatedText,
 } from '../../policy/textValidation';
-import { requireBook } from '../books/lookup';
-import { initializeClubBookTotals } from '../clubTotals/service';
 import { replacePhoto } from '../media/attachments';
-import { enqueueNotifications } from '../notifications/enqueue';
 import { announceClubChange, lockClub, type ClubState } from './access';
+import { replaceCurrentBook } from './currentBook';
 import { setMembership } from './memberships/transition';
 import {
   findClubDetail,
-  finishClubBook,
   insertClub,
-  insertClubBook,
   updateClubProfile,
   updateCover,
-  updateCurrentBook,
   updatePinnedPost,
 } from './queries';
 
@@ -91,21 +86,13 @@ async function applyClubChange(
 
   await validator.recordFlag({ targetType: 'club', targetId: clubId });
 
-  const memberIds = await announceClubChange(context, transaction, clubId);
-  if (currentBookId === undefined || currentBookId === club.currentBookId) return;
-  await finishClubBook(transaction, { clubId });
-  if (currentBookId) {
-    await requireBook(transaction, currentBookId);
-    const clubBook = await insertClubBook(transaction, { clubId, bookId: currentBookId });
-    await initializeClubBookTotals(transaction, { clubId, clubBookId: clubBook.id });
-    await enqueueNotifications(
-      context,
-      transaction,
-      memberIds.filter(id => id !== viewer.id),
-      { type: 'club_book', clubId },
-    );
-  }
-  await updateCurrentBook(transaction, { clubId, id: currentBookId });
+  announceClubChange(context, transaction, clubId);
+  if (currentBookId !== undefined && currentBookId !== club.currentBookId)
+    await replaceCurrentBook(context, transaction, {
+      clubId,
+      bookId: currentBookId,
+      adminId: viewer.id,
+    });
 }
 
 /** Stores a club with its creator as admin, and returns its id. */

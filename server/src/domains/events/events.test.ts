@@ -3,9 +3,10 @@ import { clubRoutes, eventRoutes, notificationRoutes } from '@derkenar/contract'
 import { beforeEach, expect, test } from 'vitest';
 import { buildEventInput, createClub, createEvent } from '../../../testing/clubs';
 import { listAllItems } from '../../../testing/content';
+import { finishFanouts } from '../../../testing/fanouts';
 import { createTestServer } from '../../../testing/testServer';
 import { eventJobs } from './jobs';
-import { eventMailJob } from './notifications';
+import { eventMailJob } from './mail';
 
 const server = await createTestServer();
 let admin, going, maybe, declined, club;
@@ -25,7 +26,8 @@ async function createAnsweredEvent(input) {
   return params;
 }
 
-function countNotifications(type) {
+async function countNotifications(type) {
+  await finishFanouts(server);
   return Promise.all(
     [going, maybe, declined].map(
       async reader =>

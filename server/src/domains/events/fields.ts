@@ -6,6 +6,11 @@ import { canRejoinMeeting } from '../../policy/meetingAccess';
 import { getClubRole, isClubMember, type IdExpression } from '../../policy/visibility';
 import { selectBookSummary } from '../books/fields';
 
+export const eventStatus = sql<ClubEvent['status']>`case when events.is_cancelled then 'cancelled'
+  when events.ends_at <= statement_timestamp() then 'ended'
+  when events.starts_at <= statement_timestamp() then 'live'
+  else 'scheduled' end`;
+
 export function getEventFields(viewerId: IdExpression): Fields<ClubEvent> {
   const clubId = sql<string>`events.club_id`;
   const isMember = isClubMember(viewerId, clubId);
@@ -20,10 +25,7 @@ export function getEventFields(viewerId: IdExpression): Fields<ClubEvent> {
     startsAt: sql`events.starts_at`,
     endsAt: sql`events.ends_at`,
     mode: sql`events.mode`,
-    status: sql`case when events.is_cancelled then 'cancelled'
-      when events.ends_at <= statement_timestamp() then 'ended'
-      when events.starts_at <= statement_timestamp() then 'live'
-      else 'scheduled' end`,
+    status: eventStatus,
     place: limitToMembers(sql`events.place`),
     description: sql`coalesce(${limitToMembers(sql`events.description`)}, '')`,
     book: limitToMembers(selectBookSummary(sql`events.book_id`)),

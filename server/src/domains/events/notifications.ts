@@ -1,85 +1,61 @@
-import type { Locale } from '@derkenar/contract';
+import type { ClubEvent } from '@derkenar/contract';
 import type { ServerContext } from '../../core/context';
 import type { Transaction } from '../../core/database';
-import { enqueueJobs, type Job } from '../../core/jobs';
-import { TURKEY_TIME_ZONE } from '../../core/timeZone';
-import { sendAccountMail } from '../notifications/accountMail';
+import { enqueueFanout, type Fanout } from '../../core/fanouts';
+import { enqueueJobs } from '../../core/jobs';
+import { selectMemberBatch } from '../../policy/clubRecipients';
 import { enqueueNotifications } from '../notifications/enqueue';
-import { findEvent } from './queries';
-import { selectInterestedUsers } from './rsvpQueries';
+import { eventMailJob, type EventChange } from './mail';
+import { findEventStatus } from './queries';
+import { selectAttendeeBatch } from './rsvpQueries';
 
-type EventChange = 'event_cancelled' | 'event_moved';
+type EventNoticeType = EventChange | 'event_created' | 'meeting_started' | 'event_reminder';
 
-interface EventKey {
-  id: string;
-  clubId: string;
+interface EventNotice {
+  type: EventNoticeType;
+  /** The admin who caused it, and is not notified. */
+  adminId?: string;
 }
 
-const MAIL_TEXTS = {
-  tr: {
-    event_cancelled: { subject: 'Etkinlik iptal edildi', summary: 'Bu etkinlik iptal edildi.' },
-    event_moved: {
-      subject: 'Etkinlikte değişiklik var',
-      summary: 'Bu etkinliğin zamanı ya da yeri değişti. Güncel hâli:',
-    },
-    timeZone: 'Türkiye saatiyle',
-    footer: 'Bu e-postayı “Katılıyorum” ya da “Belki” dediğin için aldın.',
+function isNoticeCurrent(type: EventNoticeType, status: ClubEvent['status']): boolean {
+  if (status === 'cancelled') return type === 'event_cancelled';
+  // An admin can move an event into the past.
+  return status !== 'ended' || type === 'event_moved';
+}
+
+export const eventFanout: Fanout<EventNotice & { clubId: string; eventId: string }> = {
+  name: 'event',
+  async listRecipients(transaction, range) {
+    const { type } = range;
+    const event = await findEventStatus(transaction, range);
+    if (!event || !isNoticeCurrent(type, event.status)) return [];
+    const isNewEvent = type === 'event_created' || type === 'meeting_started';
+    return (isNewEvent ? selectMemberBatch : selectAttendeeBatch)(transaction, range);
   },
-  en: {
-    event_cancelled: { subject: 'Event cancelled', summary: 'This event has been cancelled.' },
-    event_moved: {
-      subject: 'Event changed',
-      summary: 'The time or place of this event has changed. It is now:',
-    },
-    timeZone: 'Turkey time',
-    footer: 'You receive this email because you answered Going or Maybe.',
+  async processBatch(context, transaction, batch, { type, clubId, eventId, adminId }) {
+    const userIds = batch.userIds.filter(id => id !== adminId);
+    await enqueueNotifications(context, transaction, userIds, { type, clubId, eventId });
+    if (type !== 'event_moved' && type !== 'event_cancelled') return;
+    await enqueueJobs(
+      transaction,
+      eventMailJob,
+      userIds.map(userId => ({ payload: { eventId, userId, type } })),
+    );
   },
 };
 
-function formatEventTime(event: { startsAt: string; endsAt: string }, locale: Locale): string {
-  const formatter = new Intl.DateTimeFormat(locale, {
-    dateStyle: 'full',
-    timeStyle: 'short',
-    timeZone: TURKEY_TIME_ZONE,
-  });
-  return `${formatter.formatRange(new Date(event.startsAt), new Date(event.endsAt))} (${MAIL_TEXTS[locale].timeZone})`;
-}
-
-export const eventMailJob: Job<{ eventId: string; userId: string; type: EventChange }> = {
-  name: 'send_event_mail',
-  async run(context, { eventId, userId, type }) {
-    const event = await findEvent(context.database, { viewerId: userId, eventId });
-    // The reader has left the club since, or a cancellation has its own mail.
-    if (!event || (type === 'event_moved' && event.status === 'cancelled')) return;
-    await sendAccountMail(context, userId, locale => {
-      const { subject, summary } = MAIL_TEXTS[locale][type];
-      const details = [event.title, event.club.name, formatEventTime(event, locale), event.place];
-      const url = `${context.config.publicUrl}/open/events/${eventId}`;
-      return {
-        subject: `${subject}: ${event.title}`,
-        text: [summary, details.filter(Boolean).join('\n'), url, MAIL_TEXTS[locale].footer].join(
-          '\n\n',
-        ),
-      };
-    });
-  },
-};
-
-/** Notifies everyone but `actorId` who answered going or maybe. A change is also mailed at once. */
-export async function notifyAttendees(
+/**
+ * Tells every member of a new event, and those who answered going or maybe of a reminder, move or
+ * cancellation. A move or cancellation is also mailed.
+ */
+export function enqueueEventNotice(
   context: ServerContext,
   transaction: Transaction,
-  { id: eventId, clubId }: EventKey,
-  type: EventChange | 'event_reminder',
-  actorId?: string,
-): Promise<void> {
-  const users = await selectInterestedUsers(transaction, { eventId });
-  const userIds = users.map(user => user.id).filter(id => id !== actorId);
-  await enqueueNotifications(context, transaction, userIds, { type, clubId, eventId });
-  if (type === 'event_reminder') return;
-  await enqueueJobs(
-    transaction,
-    eventMailJob,
-    userIds.map(userId => ({ payload: { eventId, userId, type } })),
-  );
+  { id: eventId, clubId }: Pick<ClubEvent, 'id' | 'clubId'>,
+  notice: EventNotice,
+): void {
+  enqueueFanout(context, transaction, eventFanout, {
+    subjectId: eventId,
+    payload: { ...notice, clubId, eventId },
+  });
 }

@@ -12,7 +12,7 @@ import { isBookRestricted } from '../../policy/bookVisibility';
 import type { ValidatedText } from '../../policy/textValidation';
 import { isClubMember } from '../../policy/visibility';
 import { selectBookSummary } from '../books/fields';
-import { getEventFields } from './fields';
+import { eventStatus, getEventFields } from './fields';
 
 /** Returns no row unless the viewer is an active member of the event's club. */
 export const findEvent = defineOptionalRowQuery(
@@ -32,6 +32,10 @@ export const findEventClub = defineOptionalRowQuery(
       .select('club_id as clubId')
       .where('id', '=', eventId)
       .where(isClubMember(viewerId, sql`events.club_id`)),
+);
+
+export const findEventStatus = defineOptionalRowQuery(({ eventId }: Params<{ eventId: string }>) =>
+  db.selectFrom('events').select(eventStatus.as('status')).where('id', '=', eventId),
 );
 
 export const findCreatedEvent = defineOptionalRowQuery(

@@ -1,5 +1,6 @@
 import type { RsvpAnswer } from '@derkenar/contract';
 import { sql } from 'kysely';
+import { FANOUT_BATCH_SIZE, type FanoutRecipient, type RecipientRange } from '../../core/fanouts';
 import { PAGE_QUERY_LIMIT } from '../../core/pagination';
 import { db, defineQuery, selectFields, type Params } from '../../core/query';
 import { getUserSummaryFields } from '../../policy/userSummary';
@@ -30,12 +31,21 @@ export const deleteUpcomingRsvps = defineQuery(
       ),
 );
 
-export const selectInterestedUsers = defineQuery(({ eventId }: Params<{ eventId: string }>) =>
-  db
-    .selectFrom('rsvps')
-    .select('user_id as id')
-    .where('event_id', '=', eventId)
-    .where('answer', 'in', ['going', 'maybe']),
+/** Those who answered going or maybe. A changed answer keeps its id, and so its position in the order. */
+export const selectAttendeeBatch = defineQuery(
+  ({
+    eventId,
+    afterId,
+    beforeId,
+  }: Params<RecipientRange & { eventId: string }>) => sql<FanoutRecipient>`
+    select rsvp.user_id as "userId", rsvp.id as "cursorId"
+    from unnest(array['going', 'maybe']) as attending (answer)
+    cross join lateral (
+      select user_id, id from rsvps
+      where event_id = ${eventId} and answer = attending.answer and id > ${afterId} and id < ${beforeId}
+      order by id limit ${FANOUT_BATCH_SIZE}
+    ) as rsvp
+    order by rsvp.id limit ${FANOUT_BATCH_SIZE}`,
 );
 
 export const selectAttendeePage = defineQuery(

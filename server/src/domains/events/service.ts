@@ -9,8 +9,7 @@ import type { Viewer } from '../../core/session';
 import { createTextValidator } from '../../policy/textValidation';
 import { requireBook } from '../books/lookup';
 import { announceClubChange, lockManagedClub } from '../clubs/access';
-import { enqueueNotifications } from '../notifications/enqueue';
-import { notifyAttendees } from './notifications';
+import { enqueueEventNotice } from './notifications';
 import {
   findCreatedEvent,
   findEvent,
@@ -79,16 +78,11 @@ export async function storeEvent(
     idempotencyKey: input.idempotencyKey ?? randomUUID(),
   });
   const event = await getEvent(transaction, viewer, id);
-  const memberIds = await announceClubChange(context, transaction, clubId);
+  announceClubChange(context, transaction, clubId);
   if (event.status !== 'ended') {
     const type =
       event.status === 'live' && event.mode === 'online' ? 'meeting_started' : 'event_created';
-    await enqueueNotifications(
-      context,
-      transaction,
-      memberIds.filter(memberId => memberId !== viewer.id),
-      { type, clubId, eventId: id },
-    );
+    enqueueEventNotice(context, transaction, event, { type, adminId: viewer.id });
   }
   return event;
 }
@@ -140,7 +134,7 @@ export function changeEvent(
     await context.rateLimiter.consume(transaction, 'clubChanges', viewer.id);
     await change(transaction, await getEvent(transaction, viewer, eventId));
     transaction.deferResult(signalAccessChange(transaction));
-    await announceClubChange(context, transaction, clubId);
+    announceClubChange(context, transaction, clubId);
     return getEvent(transaction, viewer, eventId);
   });
 }
@@ -158,7 +152,8 @@ export function updateEvent(
     const isMoved = (['startsAt', 'endsAt', 'mode', 'place'] as const).some(
       field => values[field] !== event[field],
     );
-    if (isMoved) await notifyAttendees(context, transaction, event, 'event_moved', viewer.id);
+    if (isMoved)
+      enqueueEventNotice(context, transaction, event, { type: 'event_moved', adminId: viewer.id });
   });
 }
 
@@ -171,7 +166,10 @@ export function cancelEvent(
     if (event.status === 'cancelled') return;
     assertEventOpen(event);
     await markEventCancelled(transaction, { eventId });
-    await notifyAttendees(context, transaction, event, 'event_cancelled', viewer.id);
+    enqueueEventNotice(context, transaction, event, {
+      type: 'event_cancelled',
+      adminId: viewer.id,
+    });
   });
 }
 
@@ -183,6 +181,6 @@ export async function cancelArchivedClubEvents(
   actorId: string,
 ): Promise<void> {
   for (const event of await markArchivedClubEventsCancelled(transaction, { clubId }))
-    await notifyAttendees(context, transaction, event, 'event_cancelled', actorId);
+    enqueueEventNotice(context, transaction, event, { type: 'event_cancelled', adminId: actorId });
   await signalAccessChange(transaction);
 }

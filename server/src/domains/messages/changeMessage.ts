@@ -129,8 +129,7 @@ export function deleteMessage(
     assertCanDelete(viewer, { authorId: message.senderId, isClubAdmin: access.isAdmin });
     await markMessageDeleted(transaction, { messageId });
     await discardPhotos(transaction, { parentType: 'message', parentId: messageId });
-    if (message.pollId && message.clubId)
-      await announceClubChange(context, transaction, message.clubId);
+    if (message.pollId && message.clubId) announceClubChange(context, transaction, message.clubId);
   });
 }
 

@@ -11,6 +11,7 @@ import { changeMember, createClub, storeMessage } from '../../../testing/clubs';
 import { blockUser, followUser, listAllItems } from '../../../testing/content';
 import { uploadPhoto } from '../../../testing/photos';
 import { connectSocket, listenOnLoopback, waitForEvent } from '../../../testing/sockets';
+import { finishFanouts } from '../../../testing/fanouts';
 import { createTestServer } from '../../../testing/testServer';
 
 const server = await createTestServer();
@@ -286,6 +287,7 @@ describe('channels', () => {
     });
     await expect(storeMessage(server, member, channel.id)).rejects.toThrow('forbidden');
     await storeMessage(server, admin, channel.id, { text: `@${third.handle} sunacak` });
+    await finishFanouts(server);
     expect((await member.call(notificationRoutes.listNotifications)).items).toMatchObject([
       { type: 'club_announcement', channelId: channel.id },
     ]);

@@ -1,7 +1,8 @@
 import type { ServerContext } from '../../core/context';
 import type { Transaction } from '../../core/database';
+import { enqueueFanout, type Fanout } from '../../core/fanouts';
 import type { Viewer } from '../../core/session';
-import { listUnmutedMemberIds } from '../../policy/recipients';
+import { selectUnmutedMemberBatch } from '../../policy/clubRecipients';
 import { scheduleEmailSummaries } from '../notifications/emailSummary/job';
 import { enqueueNotifications } from '../notifications/enqueue';
 import { findMentionedUserIds } from '../users/mentions';
@@ -13,6 +14,23 @@ interface StoredMessage {
   sender: Viewer;
   access: ConversationAccess;
 }
+
+interface Announcement {
+  clubId: string;
+  conversationId: string;
+  messageId: string;
+  actorId: string;
+}
+
+export const announcementFanout: Fanout<Announcement> = {
+  name: 'announcement',
+  listRecipients: selectUnmutedMemberBatch,
+  processBatch: (context, transaction, { userIds }, announcement) =>
+    enqueueNotifications(context, transaction, userIds, {
+      ...announcement,
+      type: 'club_announcement',
+    }),
+};
 
 /** A mention notifies only in a club: a direct message is its own notice. */
 export async function notifyMentionedMembers(
@@ -44,12 +62,9 @@ export async function notifyOfNewMessage(
   } = message.access;
   await notifyMentionedMembers(context, transaction, message);
   if (clubId && isAnnouncement) {
-    const memberIds = await listUnmutedMemberIds(transaction, { clubId, conversationId });
-    await enqueueNotifications(context, transaction, memberIds, {
-      type: 'club_announcement',
-      actorId: message.sender.id,
-      clubId,
-      messageId: message.id,
+    enqueueFanout(context, transaction, announcementFanout, {
+      subjectId: conversationId,
+      payload: { clubId, conversationId, messageId: message.id, actorId: message.sender.id },
     });
   }
   if (otherUserId && !isOtherRequest) scheduleEmailSummaries(transaction, [otherUserId]);

@@ -99,6 +99,6 @@ export function setBookNominated(
       assertCanDelete(viewer, { ...nomination, isClubAdmin: club.role === 'admin' });
       await deleteNomination(transaction, nomination);
     }
-    await announceClubChange(context, transaction, clubId);
+    announceClubChange(context, transaction, clubId);
   });
 }

@@ -58,6 +58,14 @@ export const findPoll = defineOptionalRowQuery(
     selectVisiblePolls(viewerId).where('polls.id', '=', pollId),
 );
 
+export const findOpenPoll = defineOptionalRowQuery(({ pollId }: Params<{ pollId: string }>) =>
+  db
+    .selectFrom('polls')
+    .select('id')
+    .where('id', '=', pollId)
+    .where(sql<boolean>`${isPublished} and not ${isClosed}`),
+);
+
 export const findCreatedPoll = defineOptionalRowQuery(
   ({ viewerId, idempotencyKey }: Params<{ viewerId: string; idempotencyKey: string }>) =>
     selectVisiblePolls(viewerId)

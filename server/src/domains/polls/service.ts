@@ -3,6 +3,7 @@ import { randomUUID } from 'node:crypto';
 import type { ServerContext } from '../../core/context';
 import type { Executor, Transaction } from '../../core/database';
 import { createFieldError, RequestError, requireFound } from '../../core/errors';
+import { enqueueFanout } from '../../core/fanouts';
 import { runIdempotentWrite } from '../../core/idempotency';
 import { readPage } from '../../core/pagination';
 import type { Viewer } from '../../core/session';
@@ -12,12 +13,12 @@ import {
   assertClubMember,
   type ClubAccess,
 } from '../../policy/authorization';
-import { listClubMemberIds } from '../../policy/recipients';
+import { listClubMemberIds } from '../../policy/clubRecipients';
 import { createTextValidator } from '../../policy/textValidation';
 import { requireBook } from '../books/lookup';
 import { announceClubChange, getClubState, lockClub, lockManagedClub } from '../clubs/access';
 import { postToClubChannel } from '../messages/sendMessage';
-import { enqueueNotifications } from '../notifications/enqueue';
+import { pollFanout } from './notifications';
 import {
   findCreatedPoll,
   findPoll,
@@ -88,13 +89,11 @@ export function createPoll(
       text: question,
       pollId,
     });
-    const memberIds = await announceClubChange(context, transaction, clubId);
-    await enqueueNotifications(
-      context,
-      transaction,
-      memberIds.filter(id => id !== viewer.id),
-      { type: 'club_poll', clubId },
-    );
+    announceClubChange(context, transaction, clubId);
+    enqueueFanout(context, transaction, pollFanout, {
+      subjectId: pollId,
+      payload: { clubId, pollId, adminId: viewer.id },
+    });
     return getPoll(transaction, viewer, pollId);
   }
 

@@ -15,6 +15,7 @@ import { beforeEach, describe, expect, test } from 'vitest';
 import { createBooks } from '../../../testing/books';
 import { buildEventInput, createClub, createEvent } from '../../../testing/clubs';
 import { createPost, setPrivate } from '../../../testing/content';
+import { finishFanouts } from '../../../testing/fanouts';
 import { createTestServer } from '../../../testing/testServer';
 import { EXPORT_FILES } from '../../workflows/accountData/exportFiles';
 import { purgeAccountsJob } from '../../workflows/accountData/purgeAccount';
@@ -79,6 +80,7 @@ test('counts one changeable vote for each member until the poll closes', async (
     castVote(third, 1),
   ]);
   await castVote(member, 0);
+  await finishFanouts(server);
   await third.call(clubRoutes.leaveClub, { params });
   expect((await admin.call(pollRoutes.closePoll, { params: poll })).options).toMatchObject([
     { voteCount: 2 },
@@ -328,6 +330,7 @@ test('moves a replaced book to the history with its members’ average, and ends
     await reader.call(shelfRoutes.rateBook, { params: { id }, body: { rating } });
   }
   await admin.call(clubRoutes.updateClub, { params, body: { currentBookId: nextBookId } });
+  await finishFanouts(server);
   expect((await third.call(clubReadingRoutes.listPastClubBooks, { params })).items).toMatchObject([
     { book: { id: bookId }, ratingAverage: 4.5, ratingCount: 2 },
   ]);

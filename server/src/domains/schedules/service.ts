@@ -68,7 +68,7 @@ export function saveSchedule(
     );
     if (savedRows.some(row => row.isDue))
       await enqueueJob(transaction, announceSectionsJob, undefined);
-    await announceClubChange(context, transaction, clubId);
+    announceClubChange(context, transaction, clubId);
     return selectClubReading(transaction, { viewerId: viewer.id, clubId });
   });
 }
@@ -83,7 +83,7 @@ export function removePastClubBook(
     await lockManagedClub(transaction, viewer, clubId);
     await context.rateLimiter.consume(transaction, 'clubChanges', viewer.id);
     await deletePastBook(transaction, { clubId, entryId });
-    await announceClubChange(context, transaction, clubId);
+    announceClubChange(context, transaction, clubId);
   });
 }
 

@@ -11,6 +11,7 @@ import { beforeEach, expect, test } from 'vitest';
 import { changeMember, createClub, createEvent, storeMessage } from '../../../testing/clubs';
 import { blockUser } from '../../../testing/content';
 import { connectSocket, listenOnLoopback, waitForEvent } from '../../../testing/sockets';
+import { finishFanouts } from '../../../testing/fanouts';
 import { createTestServer } from '../../../testing/testServer';
 
 const server = await createTestServer();
@@ -35,6 +36,7 @@ test('archiving cancels open events with their reminders, and notifies attendees
   expect(
     await server.runSql('SELECT next_reminder_at FROM events WHERE id = $1', [upcoming.id]),
   ).toEqual([{ next_reminder_at: null }]);
+  await finishFanouts(server);
   const { items } = await member.call(notificationRoutes.listNotifications);
   expect(items.filter(item => item.type === 'event_cancelled')).toHaveLength(1);
 });

@@ -19,7 +19,7 @@ import {
   assertClubMember,
   assertClubOpen,
 } from '../../../policy/authorization';
-import { listClubAdminIds } from '../../../policy/recipients';
+import { listClubAdminIds } from '../../../policy/clubRecipients';
 import { createTextValidator } from '../../../policy/textValidation';
 import { enqueueNotification } from '../../notifications/enqueue';
 import { getClubState, lockClub } from '../access';

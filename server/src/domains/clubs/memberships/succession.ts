@@ -2,7 +2,7 @@ import { sql } from 'kysely';
 import type { ServerContext } from '../../../core/context';
 import type { Transaction } from '../../../core/database';
 import { db, defineOptionalRowQuery, defineQuery, type Params } from '../../../core/query';
-import { listClubAdminIds } from '../../../policy/recipients';
+import { listClubAdminIds } from '../../../policy/clubRecipients';
 import { enqueueNotification } from '../../notifications/enqueue';
 import { announceClubChange, lockClub } from '../access';
 import { updateClubProfile } from '../queries';
@@ -63,5 +63,5 @@ export async function endDeletedMembership(
   } else {
     await updateClubProfile(transaction, { clubId, isArchived: true });
   }
-  await announceClubChange(context, transaction, clubId);
+  announceClubChange(context, transaction, clubId);
 }

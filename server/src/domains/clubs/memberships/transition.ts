@@ -1,7 +1,7 @@
 import type { Membership } from '@derkenar/contract';
 import type { ServerContext } from '../../../core/context';
 import type { Transaction } from '../../../core/database';
-import { listClubAdminIds } from '../../../policy/recipients';
+import { listClubAdminIds } from '../../../policy/clubRecipients';
 import type { ValidatedText } from '../../../policy/textValidation';
 import { refreshMemberClubTotals } from '../../clubTotals/service';
 import { enqueueNotifications } from '../../notifications/enqueue';

@@ -57,7 +57,7 @@ async function saveChannel(
       await lockManagedClub(transaction, viewer, clubId);
       await context.rateLimiter.consume(transaction, 'clubChanges', viewer.id);
       const id = await write(transaction);
-      await announceClubChange(context, transaction, clubId);
+      announceClubChange(context, transaction, clubId);
       const channels = await selectChannels(transaction, { viewerId: viewer.id, clubId });
       return requireFound(channels.find(channel => channel.id === id));
     });

@@ -1,10 +1,10 @@
 #!/bin/sh
 # Runs a command in a new Linux network namespace, from which no packet can leave.
-# PostgreSQL stays reachable through its Unix socket.
+# PostgreSQL stays reachable through its Unix socket. The command's mounts are private, and end with it.
 set -eu
 
 # The user is root inside the namespace, and PostgreSQL still sees the real one.
-PGUSER="${PGUSER:-$(id -un)}" PATH="$PATH:/usr/sbin:/sbin" exec unshare --map-root-user --net sh -ec '
+PGUSER="${PGUSER:-$(id -un)}" PATH="$PATH:/usr/sbin:/sbin" exec unshare --map-root-user --net --mount sh -ec '
   ip link set lo up
   # Janus ignores loopback interfaces.
   ip link add media0 type veth peer name media1

@@ -30,7 +30,13 @@ export function createDiskStorage(mediaDirectory: string): PhotoStorage {
       const filePath = path.join(rootDirectory, key);
       const directory = path.dirname(filePath);
       await mkdir(directory, { recursive: true, mode: 0o750 });
-      await writeFile(filePath, bytes, { flush: true, mode: 0o640 });
+      try {
+        await writeFile(filePath, bytes, { flush: true, mode: 0o640 });
+      } catch (error) {
+        // After ENOSPC, the partial file holds the last free blocks of the disk.
+        await rm(filePath, { force: true });
+        throw error;
+      }
       await Promise.all([directory, rootDirectory].map(syncDirectory));
     },
     readFile: key => readFile(path.join(rootDirectory, key)),

@@ -1,5 +1,12 @@
-import { authRoutes, MAX_JSON_BODY_BYTES, notificationRoutes } from '@derkenar/contract';
+import {
+  authRoutes,
+  MAX_JSON_BODY_BYTES,
+  MEETING_PAGE_PATH,
+  notificationRoutes,
+} from '@derkenar/contract';
 import Fastify from 'fastify';
+import { once } from 'node:events';
+import { connect } from 'node:net';
 import { describe, expect, it, onTestFinished, vi } from 'vitest';
 import { followUser } from '../../testing/content';
 import { connectSocket, listenOnLoopback, openSocket, waitForEvent } from '../../testing/sockets';
@@ -61,6 +68,26 @@ describe('connection', () => {
     socket.emit('unknown', 'a'.repeat(MAX_JSON_BODY_BYTES));
     expect(await waitForEvent(socket, 'disconnect')).toBe('transport close');
   });
+
+  it.each(['/unknown', '/socket.io', `${MEETING_PAGE_PATH}socket?a`])(
+    'answers 404 to an upgrade of a reused connection to %s, and closes it',
+    async path => {
+      const { hostname: host, port } = new URL(url);
+      const client = connect({ host, port: Number(port), allowHalfOpen: true });
+      onTestFinished(() => void client.destroy());
+      const [connection] = await once(server.app.server, 'connection');
+      onTestFinished(() => void connection.destroy());
+      client.write('HEAD /health/live HTTP/1.1\r\nHost: a\r\n\r\n');
+      await once(client, 'data');
+
+      const response = once(client, 'data');
+      client.write(
+        `GET ${path} HTTP/1.1\r\nHost: a\r\nConnection: upgrade\r\nUpgrade: websocket\r\n\r\n`,
+      );
+      await expect.poll(() => connection.destroyed, { timeout: 10_000 }).toBe(true);
+      expect(String(await response)).toMatch(/^HTTP\/1.1 404 /);
+    },
+  );
 
   it('closes at shutdown with a reason that lets the client reconnect', async () => {
     const instance = await startInstance();

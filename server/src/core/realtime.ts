@@ -14,13 +14,15 @@ import {
   type RealtimeAdapterOptions,
 } from './realtimeAdapter';
 import type { Authenticate, Session } from './session';
+import { createUpgradeRouter, type UpgradeRouter } from './upgradeRouter';
 
 /** How long a revoked session's socket can stay open if `disconnectSession`'s message is lost. */
 export const SESSION_CHECK_INTERVAL_MS = 30_000;
 const HANDSHAKE_TIMEOUT_MS = 15_000;
 const CLOSE_TIMEOUT_MS = 1000;
 
-export interface Realtime extends Pick<ClientEventRouter, 'handle' | 'observeEvents'> {
+export interface Realtime
+  extends Pick<ClientEventRouter, 'handle' | 'observeEvents'>, UpgradeRouter {
   /** Runs `deliver`, which reads recipients and emits, after earlier deliveries with this key. */
   deliverInOrder(key: string, deliver: () => Promise<void>): void;
   /** Emits to every socket of each reader, on every instance. Call it after commit. */
@@ -94,11 +96,13 @@ export async function createRealtime({
     {
       transports: ['websocket'],
       serveClient: false,
+      destroyUpgrade: false,
       maxHttpBufferSize: MAX_JSON_BODY_BYTES,
       connectTimeout: HANDSHAKE_TIMEOUT_MS,
       allowRequest: (_request, callback) => callback(null, !isDraining),
     },
   );
+  const upgradeRouter = createUpgradeRouter(httpServer, io.path());
   const localSockets = io.sockets.sockets;
   const clientEventRouter = createClientEventRouter(authenticate, admitWork, logger);
   const runInOrder = createKeyedQueue();
@@ -172,6 +176,7 @@ export async function createRealtime({
 
   return {
     handle: clientEventRouter.handle,
+    handleUpgrade: upgradeRouter.handleUpgrade,
     observeEvents: clientEventRouter.observeEvents,
     getSocketCount: () => localSockets.size,
     deliverInOrder(key, deliver) {

@@ -50,7 +50,7 @@ function relayToHost(
 
 /** Accepts meeting pages' WebSockets and hosts their rooms. Returns the function that stops it. */
 export function serveSignalling(httpServer: Server, context: ServerContext): () => Promise<void> {
-  const { config, database, logger } = context;
+  const { config, database, logger, realtime } = context;
   const hostId = randomUUID();
   const rooms = new Map<string, MeetingRoom>();
   const socketServer = new WebSocketServer({ noServer: true, maxPayload: MAX_JSON_BODY_BYTES });
@@ -91,8 +91,7 @@ export function serveSignalling(httpServer: Server, context: ServerContext): () 
     );
   }
 
-  httpServer.on('upgrade', (request, stream, head) => {
-    if (request.url !== SOCKET_PATH) return;
+  realtime.handleUpgrade(SOCKET_PATH, (request, stream, head) => {
     socketServer.handleUpgrade(request, stream, head, webSocket => {
       const socket = new SignalSocket(webSocket);
       const joinTimer = setTimeout(() => webSocket.terminate(), JOIN_TIMEOUT_MS).unref();

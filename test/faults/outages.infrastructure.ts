@@ -188,7 +188,14 @@ describe('an outage', () => {
       await load.waitForProgress();
       proxies.redis.restore();
       expect(await disconnection).toBe('transport close');
-      await waitForEvent(await connectSocket(instanceUrls[1], load.owner.token), 'message:new');
+
+      // A gap in the sender's queued batches can close the next socket too.
+      let socket;
+      async function listReceivedEvents() {
+        if (!socket?.connected) socket = await connectSocket(instanceUrls[1], load.owner.token);
+        return socket.receivedEvents.map(({ event }) => event);
+      }
+      await expect.poll(listReceivedEvents, WAIT_OPTIONS).toContain('message:new');
       await load.expectNoLoss(UNAVAILABLE);
     });
 

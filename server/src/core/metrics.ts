@@ -48,6 +48,14 @@ function createRegistry(app: FastifyInstance, { database, realtime }: ServerCont
     },
   });
   new Gauge({
+    name: 'derkenar_event_link_up',
+    help: '1 while connected to the service that carries socket events between instances.',
+    registers,
+    collect() {
+      this.set(Number(realtime.isLinkUp()));
+    },
+  });
+  new Gauge({
     name: 'derkenar_database_waiting_queries',
     help: 'Queries and transactions that wait for a database connection.',
     registers,

@@ -7,6 +7,7 @@ import {
 import Fastify from 'fastify';
 import { once } from 'node:events';
 import { connect } from 'node:net';
+import pg from 'pg';
 import { describe, expect, it, onTestFinished, vi } from 'vitest';
 import { followUser } from '../../testing/content';
 import { connectSocket, listenOnLoopback, openSocket, waitForEvent } from '../../testing/sockets';
@@ -17,6 +18,7 @@ import { enqueueJob, startJobRunner } from './jobs';
 import { createLogger } from './logger';
 import { MAX_ID } from './pagination';
 import { createRealtime, SESSION_CHECK_INTERVAL_MS } from './realtime';
+import { HEARTBEAT_INTERVAL_MS } from './realtimeAdapter';
 import type { Session } from './session';
 
 const CHANGE_EVENT = 'notifications:changed';
@@ -50,7 +52,7 @@ async function startInstance(filterLiveSessions = async (ids: string[]) => ids) 
   app.addHook('preClose', () => realtime.drain());
   app.addHook('onClose', () => realtime.close());
   onTestFinished(() => app.close());
-  return { app, url: await listenOnLoopback({ app }) };
+  return { app, realtime, url: await listenOnLoopback({ app }) };
 }
 
 describe('connection', () => {
@@ -159,6 +161,54 @@ describe('session revocation', () => {
     expect(await waitForEvent(revokedSocket, 'disconnect')).toBe('io server disconnect');
     expect(query.mock.calls.filter(([{ text }]) => text.includes('sessions'))).toHaveLength(1);
     expect(context.realtime.getSocketCount()).toBe(1);
+  });
+});
+
+describe('a failed publish', () => {
+  /** Makes the adapter's NOTIFY fail for the batch that `publish` causes. */
+  async function failPublish(publish: () => void) {
+    const { query } = pg.Pool.prototype;
+    await new Promise<void>(resolve => {
+      const spy = vi.spyOn(pg.Pool.prototype, 'query').mockImplementation(function (text, values) {
+        if (!String(values).includes('"content"')) return query.call(this, text, values);
+        spy.mockRestore();
+        resolve();
+        return Promise.reject(new Error('Connection terminated unexpectedly'));
+      });
+      publish();
+    });
+  }
+
+  it.each([
+    ['an event', realtime => realtime.emitToUsers([SESSION.accountId], CHANGE_EVENT)],
+    ['a revocation', realtime => realtime.disconnectSession(SESSION.id)],
+  ])("of %s closes another instance's sockets at the next heartbeat", async (_name, publish) => {
+    vi.useFakeTimers({ toFake: ['setInterval', 'clearInterval'] });
+    onTestFinished(() => void vi.useRealTimers());
+    const [sender, receiver] = [await startInstance(), await startInstance()];
+    const disconnection = waitForEvent(await connectSocket(receiver.url, 'token'), 'disconnect');
+    await failPublish(() => publish(sender.realtime));
+    vi.advanceTimersByTime(HEARTBEAT_INTERVAL_MS);
+    expect(await disconnection).toBe('transport close');
+  });
+
+  it('closes only the sockets that were open before it, at the next batch', async () => {
+    vi.useFakeTimers({ toFake: ['Date', 'performance'] });
+    onTestFinished(() => void vi.useRealTimers());
+    const [sender, receiver] = [await startInstance(), await startInstance()];
+    const emitChange = () => sender.realtime.emitToUsers([SESSION.accountId], CHANGE_EVENT);
+    const earlierSocket = await connectSocket(receiver.url, 'token');
+    const disconnection = waitForEvent(earlierSocket, 'disconnect');
+    emitChange();
+    await waitForEvent(earlierSocket, CHANGE_EVENT);
+    await failPublish(emitChange);
+
+    vi.advanceTimersByTime(1000);
+    const laterSocket = await connectSocket(receiver.url, 'token');
+    emitChange();
+    await waitForEvent(laterSocket, CHANGE_EVENT);
+    expect(await disconnection).toBe('transport close');
+    expect(laterSocket.connected).toBe(true);
   });
 });
 

@@ -16,7 +16,7 @@ import {
 import type { Authenticate, Session } from './session';
 import { createUpgradeRouter, type UpgradeRouter } from './upgradeRouter';
 
-/** How long a revoked session's socket can stay open if `disconnectSession`'s message is lost. */
+/** How long a revoked session's socket can stay open while the link between instances is down. */
 export const SESSION_CHECK_INTERVAL_MS = 30_000;
 const HANDSHAKE_TIMEOUT_MS = 15_000;
 const CLOSE_TIMEOUT_MS = 1000;
@@ -34,6 +34,8 @@ export interface Realtime
   /** Closes the sockets of a revoked session, on every instance. */
   disconnectSession(sessionId: string): void;
   getSocketCount(): number;
+  /** Whether this instance is connected to the service that carries events between instances. */
+  isLinkUp(): boolean;
   /** Refuses new sockets and events, acknowledges the admitted events, and closes every socket. */
   drain(): Promise<void>;
   /** Publishes the pending deliveries and releases the adapter. Call it after `drain`. */
@@ -106,7 +108,17 @@ export async function createRealtime({
   const localSockets = io.sockets.sockets;
   const clientEventRouter = createClientEventRouter(authenticate, admitWork, logger);
   const runInOrder = createKeyedQueue();
-  const eventRelay = createEventRelay(io);
+  const eventRelay = createEventRelay(io, closeStaleSockets);
+
+  /** Closes the sockets that were open at `lossTime`. Their clients reconnect and catch up. */
+  function closeStaleSockets(lossTime: number): void {
+    const sockets = [...localSockets.values()].filter(
+      socket => socket.handshake.issued <= lossTime,
+    );
+    if (sockets.length === 0) return;
+    logger.warn({ socketCount: sockets.length }, 'closing sockets that may have missed events');
+    for (const socket of sockets) socket.conn.close();
+  }
 
   function admitWork(): void {
     if (isDraining) throw new RequestError('service_unavailable', { retryAfterSeconds: 1 });
@@ -156,19 +168,13 @@ export async function createRealtime({
     void disconnectRevokedSockets([socket]);
   });
 
-  let confirmSubscription: () => void;
-  const subscription = new Promise<void>(resolve => (confirmSubscription = resolve));
   const adapter = await createRealtimeAdapter({
     config,
     logger,
-    onSubscribed() {
-      // Open sockets missed events while nothing listened. Clients catch up when they reconnect.
-      for (const socket of localSockets.values()) socket.conn.close();
-      confirmSubscription();
-    },
+    onSubscribed: () => closeStaleSockets(Infinity),
   });
   io.adapter(adapter.createNamespaceAdapter);
-  await subscription;
+  await adapter.waitForSubscription();
   const sessionCheckTimer = setInterval(
     () => void disconnectRevokedSockets([...localSockets.values()]),
     SESSION_CHECK_INTERVAL_MS,
@@ -179,6 +185,7 @@ export async function createRealtime({
     handleUpgrade: upgradeRouter.handleUpgrade,
     observeEvents: clientEventRouter.observeEvents,
     getSocketCount: () => localSockets.size,
+    isLinkUp: adapter.isConnected,
     deliverInOrder(key, deliver) {
       runInOrder(key, deliver).catch((error: unknown) =>
         logger.warn({ err: error }, 'delivery failed'),
@@ -188,10 +195,7 @@ export async function createRealtime({
       if (!isClosed) eventRelay.emitEvent({ rooms: userIds.map(getUserRoom), name, payload });
     },
     disconnectSession(sessionId) {
-      if (isClosed) return;
-      // The adapter reaches local sockets only after it has published.
-      io.local.in(getSessionRoom(sessionId)).disconnectSockets(true);
-      io.in(getSessionRoom(sessionId)).disconnectSockets(true);
+      if (!isClosed) eventRelay.disconnectRoom(getSessionRoom(sessionId));
     },
     // io.close() would also close httpServer, which its owner does.
     async drain() {
@@ -204,7 +208,7 @@ export async function createRealtime({
     async close() {
       await runInOrder.drain();
       isClosed = true;
-      eventRelay.publishBatch();
+      eventRelay.close();
       await io.sockets.adapter.close();
       await adapter.close();
     },

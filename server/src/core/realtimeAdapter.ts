@@ -20,6 +20,9 @@ export interface RealtimeAdapterOptions {
 
 export interface RealtimeAdapter {
   createNamespaceAdapter: (namespace: Namespace) => Namespace['adapter'];
+  /** Resolves at the first `onSubscribed`, or earlier if the server can run without the link. */
+  waitForSubscription(): Promise<void>;
+  isConnected(this: void): boolean;
   /** Releases the connections. Close the namespace's adapter first. */
   close(): Promise<void>;
 }
@@ -42,6 +45,8 @@ export function createPostgresAdapter({
   let listener: pg.PoolClient | undefined;
   let isConnecting = false;
   let isClosed = false;
+  let confirmSubscription: () => void;
+  const subscription = new Promise<void>(resolve => (confirmSubscription = resolve));
   // A large event takes an extra query to publish and to receive, so a later one could overtake it.
   const runInOrder = createKeyedQueue();
   pool.on('release', (_error, client) => {
@@ -69,6 +74,7 @@ export function createPostgresAdapter({
         .removeAllListeners('notification')
         .on('notification', event => void runInOrder('receive', () => receive(event)));
       onSubscribed();
+      confirmSubscription();
     });
     return client;
   }
@@ -93,6 +99,8 @@ export function createPostgresAdapter({
       adapter['doPublish'] = message => runInOrder('publish', () => publish(message));
       return adapter;
     },
+    waitForSubscription: () => subscription,
+    isConnected: () => listener !== undefined,
     async close() {
       isClosed = true;
       clearInterval(heartbeatTimer);

@@ -20,6 +20,10 @@ class AdapterClient extends Redis {
   }
 }
 
+function isAuthenticationError(error: unknown): error is Error {
+  return error instanceof Error && /^(NOAUTH|WRONGPASS)/.test(error.message);
+}
+
 /** Links instances through Redis Pub/Sub. It stores nothing in Redis. */
 export async function createRedisAdapter(
   redisUrl: string,
@@ -40,8 +44,8 @@ export async function createRedisAdapter(
   }
 
   // Redis answers in order, so the reply to PING follows those to the subscriptions.
-  function confirmSubscription(): void {
-    subscriber.ping().then(onSubscribed, logError);
+  function confirmSubscription(): Promise<void> {
+    return subscriber.ping().then(onSubscribed, logError);
   }
 
   function pingConnectedClients(): Promise<unknown> {
@@ -54,10 +58,12 @@ export async function createRedisAdapter(
   try {
     await Promise.all(clients.map(client => once(client, 'ready')));
   } catch (error) {
-    for (const client of clients) client.disconnect();
-    throw new OperatorError(`Cannot reach Redis at REDIS_URL: ${(error as Error).message}`);
+    if (isAuthenticationError(error)) {
+      for (const client of clients) client.disconnect();
+      throw new OperatorError(`Redis refused REDIS_URL: ${error.message}`);
+    }
+    logger.error({ err: error }, 'cannot reach Redis at REDIS_URL; starting without it');
   }
-  subscriber.on('ready', confirmSubscription);
   const heartbeatTimer = setInterval(() => void pingConnectedClients(), HEARTBEAT_INTERVAL_MS);
   // Channels span all of a Redis server's databases, so the key separates deployments.
   const key = `derkenar:${computeKeyedHash(config.secretKey, 'redis_channel').toString('hex', 0, 8)}`;
@@ -66,9 +72,16 @@ export async function createRedisAdapter(
     // Socket.IO calls this with `new`.
     createNamespaceAdapter: function (namespace) {
       const adapter = createAdapter(publisher, subscriber, { key })(namespace);
-      confirmSubscription();
+      subscriber.on('ready', () => void confirmSubscription());
       return adapter;
     },
+    async waitForSubscription() {
+      if (subscriber.status !== 'ready') return;
+      // A PING stays queued for as long as Redis is down.
+      const closure = new Promise(resolve => subscriber.once('close', resolve));
+      await Promise.race([confirmSubscription(), closure]);
+    },
+    isConnected: () => clients.every(client => client.status === 'ready'),
     async close() {
       clearInterval(heartbeatTimer);
       await pingConnectedClients();

@@ -5,7 +5,7 @@ export const systemRoutes = defineRoutes({
   getHealth: {
     method: 'GET',
     path: '/health',
-    summary: 'Check that the server and its database answer',
+    summary: 'Check that the server answers and its database accepts writes',
     access: 'public',
     response: z.object({ status: z.literal('ok') }),
   },

@@ -1,8 +1,15 @@
+import { postRoutes, systemRoutes } from '@derkenar/contract';
 import { expect, test, vi } from 'vitest';
+import { createPost } from '../../testing/content';
 import { createTestServer } from '../../testing/testServer';
 import { isDatabaseUnavailable } from './database';
+import { createLogger } from './logger';
 
-const { context, runSql } = await createTestServer();
+const { context, environment, runSql } = await createTestServer();
+const singleConnectionServer = await createTestServer({
+  environment: { ...environment, DATABASE_POOL_SIZE: '1' },
+  logger: createLogger('silent'),
+});
 const { database } = context;
 await runSql('CREATE TABLE counters AS SELECT generate_series(1, 2) AS id, 0 AS value');
 
@@ -78,3 +85,17 @@ test.each([false, true])(
     expect(await runSql('SELECT * FROM counters ORDER BY id')).toEqual(expectedRows);
   },
 );
+
+test('a read-only database fails writes and readiness with 503, and new connections recover', async () => {
+  const reader = await singleConnectionServer.createReader();
+  const setReadOnly = () => singleConnectionServer.runSql('SET default_transaction_read_only = on');
+  const getHealthStatus = async () => (await reader.getOutcome(systemRoutes.getHealth)).status;
+
+  await setReadOnly();
+  expect(await reader.getOutcome(postRoutes.getFeed)).toEqual({ status: 200 });
+  expect([await getHealthStatus(), await getHealthStatus()]).toEqual([503, 200]);
+
+  await setReadOnly();
+  await expect(createPost(reader)).rejects.toThrow('service_unavailable');
+  await expect(createPost(reader)).resolves.toHaveProperty('id');
+});

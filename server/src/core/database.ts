@@ -54,9 +54,9 @@ export function isUniqueViolation(error: unknown, constraint?: string): boolean 
   );
 }
 
-/** True for a lost connection, a shutdown, exhausted resources or a timeout. */
+/** True for a lost connection, a shutdown, exhausted resources, a read-only server or a timeout. */
 export function isDatabaseUnavailable(error: unknown): boolean {
-  if (error instanceof pg.DatabaseError) return /^(08|53|57|25P03)/.test(error.code ?? '');
+  if (error instanceof pg.DatabaseError) return /^(08|53|57|25006|25P03)/.test(error.code ?? '');
   return (
     error instanceof Error &&
     /Connection terminated|not queryable|Query read timeout|ECONNRESET|EPIPE|ETIMEDOUT/.test(

@@ -5,7 +5,8 @@ import { LIVENESS_PATH, type Router } from './router';
 export function registerSystemRoutes(router: Router, context: ServerContext): void {
   router.app.get(LIVENESS_PATH, { schema: { hide: true } }, async () => ({ status: 'ok' }));
   router.handle(systemRoutes.getHealth, async () => {
-    await context.database.query({ text: 'SELECT 1' });
+    // It writes nothing, and a read-only server still refuses it.
+    await context.database.query({ text: 'DELETE FROM job_leases WHERE false' });
     return { status: 'ok' as const };
   });
   let openApiDocument: Buffer | undefined;

@@ -10,6 +10,7 @@ import { bookJobs } from './domains/books/jobs';
 import { refreshClubTotalsJob } from './domains/clubTotals/service';
 import { eventJobs } from './domains/events/jobs';
 import { mediaJobs } from './domains/media/jobs';
+import { checkPhotoStorage } from './domains/media/storageCheck';
 import { moderationJobs } from './domains/moderation/jobs';
 import { notificationJobs } from './domains/notifications/jobs';
 import { announceSectionsJob } from './domains/schedules/jobs';
@@ -47,8 +48,11 @@ export interface RunningServer extends Server {
 
 /** Applies pending migrations, then serves HTTP, Socket.IO and background jobs. */
 export async function startServer(config: Config, adapters: Adapters): Promise<RunningServer> {
-  await migrateDatabase(config.databaseUrl);
-  const { app, context } = await buildServer(config, adapters, createLogger(config.logLevel));
+  const logger = createLogger(config.logLevel);
+  await migrateDatabase(config.databaseUrl, logger);
+  const { app, context } = await buildServer(config, adapters, logger);
+  const storageCheck = checkPhotoStorage(context);
+  app.addHook('onClose', async () => storageCheck);
   let jobShutdown: Promise<void> | undefined;
   // Hooks run in reverse order, so the database closes after the jobs.
   app.addHook('onClose', async () => jobShutdown);

@@ -2,7 +2,6 @@ import { maxHeaderSize } from 'node:http';
 import type { Socket } from 'node:net';
 import { MAX_JSON_BODY_BYTES } from '@derkenar/contract';
 import cors from '@fastify/cors';
-import helmet from 'helmet';
 import swagger from '@fastify/swagger';
 import Fastify, { LogController, type FastifyBaseLogger, type FastifyInstance } from 'fastify';
 import { jsonSchemaTransform } from 'fastify-type-provider-zod';
@@ -10,6 +9,7 @@ import { z } from 'zod';
 import type { Config } from '../config';
 import { createInputError, RequestError } from '../errors';
 import { sendError } from './errorHandler';
+import { DEFAULT_HEADERS } from './securityHeaders';
 
 const IDLE_CHECK_INTERVAL_MS = 100;
 const UNUSED_CHECK_INTERVAL_MS = 1000;
@@ -93,10 +93,9 @@ export async function createHttpServer(
     sendError(new RequestError('not_found'), request, reply),
   );
 
-  const setSecurityHeaders = helmet();
-  app.addHook('onRequest', (request, reply, done) => {
-    reply.header('cache-control', 'no-store');
-    setSecurityHeaders(request.raw, reply.raw, () => done());
+  app.addHook('onRequest', (_request, reply, done) => {
+    reply.headers(DEFAULT_HEADERS);
+    done();
   });
   app.addHook('onResponse', (request, reply, done) => {
     request.log.info(

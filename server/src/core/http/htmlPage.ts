@@ -1,6 +1,7 @@
 import type { Locale } from '@derkenar/contract';
 import { htmlEscape } from 'escape-goat';
 import type { FastifyReply } from 'fastify';
+import { createPageHeaderSetter } from './securityHeaders';
 
 /** Markup whose interpolated values are escaped. Only the `html` tag creates it. */
 class Html {
@@ -151,6 +152,8 @@ const STYLES = html`<style>
   }
 </style>`;
 
+const setPageHeaders = createPageHeaderSetter();
+
 interface HtmlPage {
   locale: Locale;
   /** The page's heading, and its title in the browser and in link previews. */
@@ -195,5 +198,6 @@ export function sendHtmlPage(
         </main>
       </body>
     </html>`;
+  setPageHeaders(reply);
   return reply.type('text/html; charset=utf-8').send(page.toString());
 }

@@ -63,6 +63,19 @@ test.each([
   expect(outcome.message).toBe(message);
 });
 
+test.each([
+  ['/health', "default-src 'none';frame-ancestors 'none'"],
+  ['/unknown', "default-src 'none';frame-ancestors 'none'"],
+  ['/legal/privacy', expect.stringContaining("script-src 'self';")],
+])('sends security headers with %s', async (url, policy) => {
+  expect((await server.app.inject({ url })).headers).toMatchObject({
+    'content-security-policy': policy,
+    'referrer-policy': 'no-referrer',
+    'strict-transport-security': expect.stringContaining('max-age='),
+    'x-content-type-options': 'nosniff',
+  });
+});
+
 test('logs no token, email address or user text', async () => {
   await server.signedOut.call(authRoutes.requestSignInCode, {
     body: { email: 'gizli@example.com' },

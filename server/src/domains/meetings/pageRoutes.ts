@@ -2,10 +2,10 @@ import { createRequire } from 'node:module';
 import path from 'node:path';
 import { idParamsSchema, MEETING_PAGE_PATH } from '@derkenar/contract';
 import fastifyStatic from '@fastify/static';
-import { contentSecurityPolicy } from 'helmet';
 import type { FastifyInstance } from 'fastify';
 import type { ServerContext } from '../../core/context';
 import { getBearerToken } from '../../core/http/bearerToken';
+import { createPageHeaderSetter } from '../../core/http/securityHeaders';
 import { PHOTO_FORMATS } from '../media/files';
 import { readParticipantAvatar } from './service';
 
@@ -29,12 +29,15 @@ export async function registerMeetingPage(
     frameAncestors: corsOrigins.length > 0 ? corsOrigins : ["'none'"],
   };
 
-  const setPolicyHeader = contentSecurityPolicy({ useDefaults: false, directives });
+  const setPageHeaders = createPageHeaderSetter({
+    contentSecurityPolicy: { useDefaults: false, directives },
+    xFrameOptions: false,
+  });
 
   await app.register(async page => {
-    page.addHook('onRequest', (request, reply, done) => {
-      reply.raw.removeHeader('x-frame-options');
-      setPolicyHeader(request.raw, reply.raw, () => done());
+    page.addHook('onRequest', (_request, reply, done) => {
+      setPageHeaders(reply);
+      done();
     });
     await page.register(fastifyStatic, {
       root: PAGE_DIRECTORY,

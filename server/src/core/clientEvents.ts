@@ -6,19 +6,19 @@ import {
 } from '@derkenar/contract';
 import { setImmediate } from 'node:timers/promises';
 import type { Socket } from 'socket.io';
-import type { z } from 'zod';
+import { z } from 'zod';
 import { createInputError, RequestError } from './errors';
 import { describeError } from './http/errorHandler';
 import { getRequestLocale } from './http/locale';
 import { createKeyedQueue } from './keyedQueue';
 import type { Logger } from './logger';
-import type { Authenticate, Viewer } from './session';
+import { requireViewer, type Authenticate, type UnverifiedViewer, type Viewer } from './session';
 
 // Bounds the memory that one socket's waiting events can hold.
 const MAX_PENDING_EVENTS = 1000;
 
-type ClientEventHandler<Event extends ClientEventDefinition> = (
-  viewer: Viewer,
+type ClientEventHandler<Event extends ClientEventDefinition, Caller> = (
+  caller: Caller,
   payload: z.output<Event['payload']>,
 ) => Promise<ClientEventResult<Event>>;
 
@@ -29,10 +29,16 @@ export interface ClientEventRouter {
   handle<Event extends ClientEventDefinition>(
     this: void,
     event: Event,
-    handler: ClientEventHandler<Event>,
+    handler: ClientEventHandler<Event, Viewer>,
+  ): void;
+  /** Serves an event whose `handler` checks the session, with a `defineAuthenticatedQuery`. */
+  handleUnverified<Event extends ClientEventDefinition>(
+    this: void,
+    event: Event,
+    handler: ClientEventHandler<Event, UnverifiedViewer>,
   ): void;
   /** Answers a socket's events one at a time, so that its messages are stored in the order sent. */
-  attach(socket: Socket): void;
+  attach(socket: Socket, userId: string): void;
   /** Calls `observer` for each answered event, with the HTTP status of its outcome. */
   observeEvents(this: void, observer: EventObserver): void;
   /** Resolves once the events admitted so far are acknowledged. */
@@ -44,9 +50,25 @@ export function createClientEventRouter(
   admitWork: () => void,
   logger: Logger,
 ): ClientEventRouter {
-  const routes = new Map<unknown, (payload: unknown) => (viewer: Viewer) => Promise<unknown>>();
+  const routes = new Map<
+    unknown,
+    (payload: unknown) => (caller: UnverifiedViewer) => Promise<unknown>
+  >();
   const runInOrder = createKeyedQueue();
   const observers: EventObserver[] = [];
+
+  const handleUnverified: ClientEventRouter['handleUnverified'] = (event, handler) => {
+    const payloadSchema = z.compile(event.payload);
+    const resultSchema = event.result && z.compile(event.result);
+    routes.set(event.name, payload => {
+      const { data, error } = payloadSchema.safeParse(payload);
+      if (error) throw createInputError(error);
+      return async caller => {
+        const result = await handler(caller, data as Parameters<typeof handler>[1]);
+        return resultSchema?.parse(result);
+      };
+    });
+  };
 
   return {
     observeEvents: observer => void observers.push(observer),
@@ -57,18 +79,13 @@ export function createClientEventRouter(
       await setImmediate();
     },
 
-    handle(event, handler) {
-      routes.set(event.name, payload => {
-        const { data, error } = event.payload.safeParse(payload);
-        if (error) throw createInputError(error);
-        return async viewer => {
-          const result = await handler(viewer, data as Parameters<typeof handler>[1]);
-          return event.result?.parse(result);
-        };
-      });
-    },
+    handleUnverified,
+    handle: (event, handler) =>
+      handleUnverified(event, async ({ token }, payload) =>
+        handler(requireViewer(await authenticate(token)), payload),
+      ),
 
-    attach(socket) {
+    attach(socket, userId) {
       const { auth } = socket.handshake;
       let pendingCount = 0;
 
@@ -79,11 +96,9 @@ export function createClientEventRouter(
         if (pendingCount >= MAX_PENDING_EVENTS)
           throw new RequestError('rate_limited', { retryAfterSeconds: 1 });
         pendingCount += 1;
-        return runInOrder(socket.id, async () => {
+        return runInOrder(socket.id, () => {
           pendingCount -= 1;
-          const { viewer } = await authenticate(auth.token);
-          if (!viewer) throw new RequestError('profile_required');
-          return run(viewer);
+          return run({ id: userId, token: auth.token });
         });
       }
 

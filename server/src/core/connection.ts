@@ -13,10 +13,17 @@ export const RESPONSE_TIMEOUT_OPTIONS = {
   pipeline: true,
 };
 
+/** Converts `2026-01-31 09:30:00.5+00` to the form of `toISOString`, at a fraction of a Date's cost. */
+function formatInstant(value: string): string {
+  if (value[4] !== '-' || !value.endsWith('+00')) return new Date(value).toISOString();
+  const milliseconds = value.slice(20, -3).padEnd(3, '0').slice(0, 3);
+  return `${value.slice(0, 10)}T${value.slice(11, 19)}.${milliseconds}Z`;
+}
+
 // Instants are ISO 8601 strings and dates are `YYYY-MM-DD`, as in the API.
 const types = new pg.TypeOverrides();
 types.setTypeParser(pg.types.builtins.DATE, value => value);
-types.setTypeParser(pg.types.builtins.TIMESTAMPTZ, value => new Date(value).toISOString());
+types.setTypeParser(pg.types.builtins.TIMESTAMPTZ, formatInstant);
 
 function parseDatabaseUrl(databaseUrl: string): pg.ClientConfig {
   try {

@@ -1,5 +1,5 @@
 import { postRoutes, systemRoutes } from '@derkenar/contract';
-import { expect, test, vi } from 'vitest';
+import { describe, expect, test, vi } from 'vitest';
 import { createPost } from '../../testing/content';
 import { createTestServer } from '../../testing/testServer';
 import { isDatabaseUnavailable } from './database';
@@ -85,6 +85,64 @@ test.each([false, true])(
     expect(await runSql('SELECT * FROM counters ORDER BY id')).toEqual(expectedRows);
   },
 );
+
+describe('readAfterCommit', () => {
+  const { database: singleConnectionDatabase } = singleConnectionServer.context;
+
+  async function commitWithRead(text) {
+    let readResult;
+    await singleConnectionDatabase.runTransaction(async transaction => {
+      transaction.readAfterCommit(
+        executor => executor.query({ text }),
+        result => (readResult = result),
+      );
+      await transaction.query({ text: 'UPDATE counters SET value = 50 WHERE id = 1' });
+    });
+    return { readResult };
+  }
+
+  test('reads the committed rows, and holds the connection until it ends', async () => {
+    const { readResult } = await commitWithRead(
+      'SELECT value FROM counters, pg_sleep(0.05) WHERE id = 1',
+    );
+    await singleConnectionServer.runSql('UPDATE counters SET value = 0');
+    expect((await readResult).rows).toEqual([{ value: 50 }]);
+  });
+
+  test('leaves the commit standing when the read fails', async () => {
+    const { readResult } = await commitWithRead('SELECT 1 / 0');
+    await expect(readResult).rejects.toThrow('division by zero');
+    expect(await singleConnectionServer.runSql('SELECT value FROM counters WHERE id = 1')).toEqual([
+      { value: 50 },
+    ]);
+  });
+
+  test('skips its callback when a deferred statement rolls back', async () => {
+    const callback = vi.fn();
+    const result = singleConnectionDatabase.runTransaction(async transaction => {
+      transaction.readAfterCommit(executor => executor.query({ text: 'SELECT 1' }), callback);
+      transaction.deferResult(transaction.query({ text: 'SELECT 1 / 0' }));
+    });
+    await expect(result).rejects.toThrow('division by zero');
+    await singleConnectionServer.runSql('SELECT 1');
+    expect(callback).not.toHaveBeenCalled();
+  });
+});
+
+test.each([
+  ['UTC', '2026-01-31 09:30:00+00', '2026-01-31T09:30:00.000Z'],
+  ['UTC', '2026-01-31 12:30:00.5+03', '2026-01-31T09:30:00.500Z'],
+  ['UTC', '2026-01-31 09:30:59.999999+00', '2026-01-31T09:30:59.999Z'],
+  ['UTC', '0044-03-15 09:30:00.01+00', '0044-03-15T09:30:00.010Z'],
+  ['UTC', '10000-01-01 00:00:00+00', '+010000-01-01T00:00:00.000Z'],
+  ['Europe/Istanbul', '2026-01-31 09:30:00+00', '2026-01-31T09:30:00.000Z'],
+])('in the time zone %s, reads the instant %s as %s', async (timeZone, instant, expected) => {
+  const { rows } = await database.runTransaction(async transaction => {
+    await transaction.query({ text: `SET LOCAL TimeZone = '${timeZone}'` });
+    return transaction.query({ text: 'SELECT $1::timestamptz AS value', values: [instant] });
+  });
+  expect(rows).toEqual([{ value: expected }]);
+});
 
 test('a read-only database fails writes and readiness with 503, and new connections recover', async () => {
   const reader = await singleConnectionServer.createReader();

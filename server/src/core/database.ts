@@ -27,6 +27,14 @@ export interface Transaction extends Executor {
   /** Runs `callback` once the transaction has committed, and never if it rolls back. */
   runAfterCommit(callback: () => void): void;
   /**
+   * Like `runAfterCommit`, with the pending result of `read`. Its one statement is sent behind COMMIT:
+   * it sees committed data, needs no round trip of its own, and the transaction does not wait for it.
+   */
+  readAfterCommit<Result>(
+    read: (executor: Executor) => Promise<Result>,
+    callback: (result: Promise<Result>) => void,
+  ): void;
+  /**
    * Takes a statement that is already sent, in place of `await`, so that it shares a round trip with
    * the next one or with COMMIT. Its failure still rolls back. Call the returned function after commit.
    */
@@ -87,27 +95,32 @@ export function createDatabase(config: Config, logger: Logger): Database {
     error => logger.warn({ err: error }, 'database connection lost'),
   );
 
+  /** The client returns to the pool once the promises that `callback` adds to `pendingReads` settle. */
   async function withPoolClient<Result>(
-    callback: (client: pg.PoolClient) => Promise<Result>,
+    callback: (client: pg.PoolClient, pendingReads: Promise<unknown>[]) => Promise<Result>,
   ): Promise<Result> {
     const client = await pool.connect().catch((cause: unknown) => {
       throw new RequestError('service_unavailable', { cause });
     });
+    const pendingReads: Promise<unknown>[] = [];
     let isBroken = false;
     try {
-      return await callback(client);
+      return await callback(client, pendingReads);
     } catch (error) {
       isBroken = isDatabaseUnavailable(error);
       throw error;
     } finally {
-      client.release(isBroken);
+      if (pendingReads.length === 0) client.release(isBroken);
+      else void Promise.all(pendingReads).then(() => client.release(isBroken));
     }
   }
 
   async function attemptTransaction<Result>(
     client: pg.PoolClient,
+    pendingReads: Promise<unknown>[],
     callback: (transaction: Transaction) => Promise<Result>,
   ): Promise<Result> {
+    const readStarters: (() => void)[] = [];
     const afterCommitCallbacks: (() => void)[] = [];
     const deferredResults: Promise<unknown>[] = [];
     let isOpen = true;
@@ -119,6 +132,14 @@ export function createDatabase(config: Config, logger: Logger): Database {
           ? client.query({ ...statement, ...timeoutOptions })
           : Promise.reject(new Error('The transaction has ended')),
       runAfterCommit: afterCommitCallback => afterCommitCallbacks.push(afterCommitCallback),
+      readAfterCommit(read, afterCommitCallback) {
+        let readResult: ReturnType<typeof read>;
+        readStarters.push(() => {
+          readResult = read(client);
+          pendingReads.push(readResult.catch(() => undefined));
+        });
+        afterCommitCallbacks.push(() => afterCommitCallback(readResult));
+      },
       deferResult<Value>(statementResult: Promise<Value>) {
         let value: Value;
         const deferredResult = statementResult.then(result => (value = result));
@@ -149,7 +170,9 @@ export function createDatabase(config: Config, logger: Logger): Database {
       throw error;
     }
     isOpen = false;
-    const { command } = await client.query('COMMIT');
+    const commitResult = client.query('COMMIT');
+    for (const startRead of readStarters) startRead();
+    const { command } = await commitResult;
     await throwDeferredError();
     if (command !== 'COMMIT')
       throw new Error('COMMIT rolled back: an earlier statement had failed');
@@ -162,7 +185,9 @@ export function createDatabase(config: Config, logger: Logger): Database {
     async runTransaction(callback) {
       for (let attempt = 1; ; attempt += 1) {
         try {
-          return await withPoolClient(client => attemptTransaction(client, callback));
+          return await withPoolClient((client, pendingReads) =>
+            attemptTransaction(client, pendingReads, callback),
+          );
         } catch (error) {
           if (!hasSqlState(error, DEADLOCK_DETECTED) || attempt === MAX_TRANSACTION_ATTEMPTS)
             throw error;

@@ -22,7 +22,7 @@ const HANDSHAKE_TIMEOUT_MS = 15_000;
 const CLOSE_TIMEOUT_MS = 1000;
 
 export interface Realtime
-  extends Pick<ClientEventRouter, 'handle' | 'observeEvents'>, UpgradeRouter {
+  extends Pick<ClientEventRouter, 'handle' | 'handleUnverified' | 'observeEvents'>, UpgradeRouter {
   /** Runs `deliver`, which reads recipients and emits, after earlier deliveries with this key. */
   deliverInOrder(key: string, deliver: () => Promise<void>): void;
   /** Emits to every socket of each reader, on every instance. Call it after commit. */
@@ -163,7 +163,7 @@ export async function createRealtime({
   io.on('connection', socket => {
     const { id, accountId } = socket.data.session;
     void socket.join([getUserRoom(accountId), getSessionRoom(id)]);
-    clientEventRouter.attach(socket);
+    clientEventRouter.attach(socket, accountId);
     // A revocation during the handshake found no socket in the session's room.
     void disconnectRevokedSockets([socket]);
   });
@@ -182,6 +182,7 @@ export async function createRealtime({
 
   return {
     handle: clientEventRouter.handle,
+    handleUnverified: clientEventRouter.handleUnverified,
     handleUpgrade: upgradeRouter.handleUpgrade,
     observeEvents: clientEventRouter.observeEvents,
     getSocketCount: () => localSockets.size,

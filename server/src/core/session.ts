@@ -1,3 +1,5 @@
+import { RequestError } from './errors';
+
 /** A signed-in account that has a profile. */
 export interface Viewer {
   id: string;
@@ -15,3 +17,14 @@ export interface Session {
 
 /** Returns the session of `token`, or throws `unauthorized`. */
 export type Authenticate = (token: unknown) => Promise<Session>;
+
+/** The reader who opened a socket. Their session may have ended since, so `token` must be checked. */
+export interface UnverifiedViewer {
+  id: string;
+  token: unknown;
+}
+
+export function requireViewer({ viewer }: Session): Viewer {
+  if (!viewer) throw new RequestError('profile_required');
+  return viewer;
+}

@@ -33,7 +33,7 @@ export function canReceiveNotification(candidate: NotificationCandidate): Condit
 }
 
 /** Without `senderId`, everyone in the conversation is in `full`. */
-interface ConversationEvent {
+export interface ConversationEvent {
   conversationId: string;
   senderId?: string;
   /** The message that the event quotes. */
@@ -42,6 +42,7 @@ interface ConversationEvent {
 
 /** `placeholder` holds the club admins with a block against the sender; other such members get nothing. */
 type RecipientGroup = 'sender' | 'full' | 'withoutQuote' | 'placeholder';
+export type RecipientGroups = Record<RecipientGroup, string[]>;
 
 const selectConversationRecipients = defineQuery(
   ({ conversationId, senderId, quotedId }: Params<ConversationEvent>) => {
@@ -71,8 +72,8 @@ const selectConversationRecipients = defineQuery(
 export async function listConversationRecipients(
   executor: Executor,
   event: ConversationEvent,
-): Promise<Record<RecipientGroup, string[]>> {
-  const groups: Record<RecipientGroup, string[]> = {
+): Promise<RecipientGroups> {
+  const groups: RecipientGroups = {
     sender: [],
     full: [],
     withoutQuote: [],

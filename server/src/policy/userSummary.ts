@@ -69,6 +69,17 @@ export function getAuthorFields(
   };
 }
 
+/** The `author` of `getAuthorFields`, from `getUserSummaryFields` as columns, which cost less than JSON. */
+export function toAuthor({
+  id,
+  handle,
+  displayName,
+  avatarUrl,
+  status,
+}: Omit<ExistingUserSummary, 'status'> & Pick<UserSummary, 'status'>): UserSummary {
+  return status === 'deleted' ? DELETED_USER : { id, handle, displayName, avatarUrl, status };
+}
+
 /** The summary of the reader whom a row refers to. A null `userId` gives a deleted reader. */
 export function selectUserSummary(userId: Expression<string | null>): RawBuilder<UserSummary> {
   return sql`coalesce(

@@ -1,9 +1,6 @@
 import { randomUUID } from 'node:crypto';
-import {
-  authenticateToken,
-  createSession,
-  revokeSession,
-} from '@derkenar/server/domains/auth/sessions';
+import { createSession, revokeSession } from '@derkenar/server/domains/auth/sessions';
+import { authenticateToken } from '@derkenar/server/policy/authentication';
 import { createComment } from '@derkenar/server/domains/posts/comments/service';
 import { likePost } from '@derkenar/server/domains/posts/likes/service';
 import { createPost } from '@derkenar/server/domains/posts/service';

@@ -20,7 +20,7 @@ const BACKDATED_COLUMNS = {
   notifications: ['created_at'],
   clubs: ['created_at'],
   memberships: ['updated_at'],
-  conversations: ['created_at', 'last_message_at'],
+  conversations: ['created_at'],
   messages: ['sent_at'],
   moderation_cases: ['created_at'],
   reports: ['created_at'],

@@ -1,16 +1,19 @@
 import {
   errorResponseSchema,
+  type ErrorCode,
   type ParsedRouteInput,
   type RouteDefinition,
   type RouteResponse,
 } from '@derkenar/contract';
 import type { FastifyInstance, FastifyReply, FastifyRequest, FastifySchema } from 'fastify';
 import { RequestError } from '../errors';
-import type { Authenticate, Session, Viewer } from '../session';
+import { requireViewer, type Authenticate, type Session, type Viewer } from '../session';
 import { getBearerToken } from './bearerToken';
 
 /** Answered even past capacity, so that a supervisor does not restart a busy instance. */
 export const LIVENESS_PATH = '/health/live';
+
+const INPUT_ERROR_CODES: ErrorCode[] = ['invalid_input', 'not_found'];
 
 type Caller<Route extends RouteDefinition> = Route extends { access: 'public' }
   ? unknown
@@ -28,6 +31,11 @@ export interface Router {
   handle<Route extends RouteDefinition>(
     route: Route,
     handler: (input: HandlerInput<Route>) => Promise<RouteResponse<Route>>,
+  ): void;
+  /** Serves a read whose `handler` checks the caller, by passing `token` to a `defineAuthenticatedQuery`. */
+  handleUnverified<Route extends RouteDefinition & { method: 'GET'; access?: undefined }>(
+    route: Route,
+    handler: (input: ParsedRouteInput<Route> & { token: unknown }) => Promise<RouteResponse<Route>>,
   ): void;
 }
 
@@ -67,8 +75,7 @@ export function createRouter(
         async onRequest(request) {
           if (route.access === 'public') return;
           const session = await authenticate(getBearerToken(request));
-          if (route.access !== 'session' && !session.viewer)
-            throw new RequestError('profile_required');
+          if (route.access !== 'session') requireViewer(session);
           request.setDecorator('session', session);
         },
         async handler(request, reply) {
@@ -79,6 +86,21 @@ export function createRouter(
           if (route.response) return result;
           return reply.sent ? reply : reply.code(204).send();
         },
+      });
+    },
+    handleUnverified(route, handler) {
+      app.get(route.path, { schema: buildSchema(route), attachValidation: true }, async request => {
+        const token = getBearerToken(request);
+        try {
+          if (request.validationError) throw request.validationError;
+          const input = { params: request.params, query: request.query, token };
+          return await handler(input as unknown as Parameters<typeof handler>[0]);
+        } catch (error) {
+          // As in `handle`, a refusal of the caller precedes a refusal of the input.
+          if (error instanceof RequestError && INPUT_ERROR_CODES.includes(error.code))
+            requireViewer(await authenticate(token));
+          throw error;
+        }
       });
     },
   };

@@ -2,12 +2,10 @@ import { SIGN_IN_CODE_TTL_MINUTES } from '@derkenar/contract';
 import { sql } from 'kysely';
 import { PAGE_QUERY_LIMIT } from '../../core/pagination';
 import { db, defineOptionalRowQuery, defineQuery, type Params } from '../../core/query';
-import type { Viewer } from '../../core/session';
+import { isSessionLive, liveSessions } from '../../policy/authentication';
 
 const MAX_WRONG_ATTEMPTS = 5;
-const SESSION_IDLE_DAYS = 180;
 
-const isSessionLive = sql<boolean>`sessions.last_used_at > now() - make_interval(days => ${SESSION_IDLE_DAYS})`;
 const isCodeLive = sql<boolean>`(expires_at > now() and attempt_count < ${MAX_WRONG_ATTEMPTS})`;
 
 interface CodeHashes {
@@ -55,35 +53,8 @@ export const insertSession = defineQuery(
     }),
 );
 
-const liveSessions = db
-  .selectFrom('sessions')
-  .leftJoin('users', 'users.id', 'sessions.account_id')
-  .where('users.status', 'is distinct from', 'deleted')
-  .where(isSessionLive);
-
 export const selectLiveSessions = defineQuery(({ ids }: Params<{ ids: string[] }>) =>
   liveSessions.select('sessions.id').where('sessions.id', '=', sql<string>`any(${ids})`),
-);
-
-export const findSession = defineOptionalRowQuery(({ tokenHash }: Params<{ tokenHash: Buffer }>) =>
-  liveSessions
-    .select([
-      'sessions.id',
-      'sessions.account_id as accountId',
-      sql<boolean>`sessions.last_used_at < now() - interval '1 hour'`.as('isLastUseStale'),
-      sql<Viewer | null>`case when users.id is not null then json_build_object(
-        'id', users.id::text, 'role', users.role, 'status', users.status,
-        'followingCount', users.following_count
-      ) end`.as('viewer'),
-    ])
-    .where('sessions.token_hash', '=', tokenHash),
-);
-
-export const updateSessionLastUse = defineQuery(({ id }: Params<{ id: string }>) =>
-  db
-    .updateTable('sessions')
-    .set({ last_used_at: sql`now()` })
-    .where('id', '=', id),
 );
 
 export const selectSessionPage = defineQuery(

@@ -2,28 +2,13 @@ import type { DeviceSession, Locale, Page, SignInResult } from '@derkenar/contra
 import { signalAccessChange } from '../../core/accessChanges';
 import type { ServerContext } from '../../core/context';
 import type { Executor, Transaction } from '../../core/database';
-import { RequestError, requireFound } from '../../core/errors';
+import { requireFound } from '../../core/errors';
 import { readPage } from '../../core/pagination';
 import { createToken, hashToken } from '../../core/secrets';
 import type { Session } from '../../core/session';
 import { getOrCreateAccount } from '../users/accounts';
 import { getCurrentUser } from '../users/profiles/service';
-import {
-  deleteSession,
-  findSession,
-  insertSession,
-  selectLiveSessions,
-  selectSessionPage,
-  updateSessionLastUse,
-} from './queries';
-
-export async function authenticateToken(executor: Executor, token: unknown): Promise<Session> {
-  const row =
-    typeof token === 'string' && (await findSession(executor, { tokenHash: hashToken(token) }));
-  if (!row) throw new RequestError('unauthorized');
-  if (row.isLastUseStale) await updateSessionLastUse(executor, { id: row.id });
-  return row;
-}
+import { deleteSession, insertSession, selectLiveSessions, selectSessionPage } from './queries';
 
 export async function filterLiveSessions(executor: Executor, ids: string[]): Promise<string[]> {
   return (await selectLiveSessions(executor, { ids })).map(session => session.id);

@@ -11,7 +11,8 @@ import {
   type Fields,
   type Params,
 } from '../../core/query';
-import type { Viewer } from '../../core/session';
+import type { UnverifiedViewer, Viewer } from '../../core/session';
+import { defineAuthenticatedQuery } from '../../policy/authentication';
 import { isConversationVisible, isInPrimaryInbox } from '../../policy/chatVisibility';
 import type { IdExpression } from '../../policy/visibility';
 
@@ -78,10 +79,20 @@ export const accessFields: Fields<ConversationAccess> = {
   end`,
 };
 
-const findAccess = defineOptionalRowQuery(({ viewerId, conversationId }: Params<ConversationKey>) =>
-  selectVisibleConversations(viewerId)
+function selectAccess({
+  viewerId,
+  conversationId,
+}: Params<ConversationKey>): SelectQueryBuilder<DB, 'conversations', ConversationAccess> {
+  return selectVisibleConversations(viewerId)
     .select(selectFields(accessFields))
-    .where('conversations.id', '=', conversationId),
+    .where('conversations.id', '=', conversationId);
+}
+
+const findAccess = defineOptionalRowQuery(selectAccess);
+
+const selectAccessAndViewer = defineAuthenticatedQuery(
+  ({ viewerId, viewer }, { conversationId }: Params<{ conversationId: string }>) =>
+    selectAccess({ viewerId, conversationId }).select(viewer.as('viewer')),
 );
 
 const lockConversationRow = defineQuery(({ conversationId }: Params<{ conversationId: string }>) =>
@@ -105,6 +116,19 @@ export async function getConversationAccess(
   conversationId: string,
 ): Promise<ConversationAccess> {
   const access = await findAccess(executor, { viewerId: viewer.id, conversationId });
+  if (!access) throw new ConversationNotFoundError();
+  return access;
+}
+
+/** Like `getConversationAccess`. The same statement checks the session of an unverified `sender`. */
+export async function getSenderAccess(
+  executor: Executor,
+  sender: Viewer | UnverifiedViewer,
+  conversationId: string,
+): Promise<ConversationAccess & { viewer: Viewer }> {
+  if (!('token' in sender))
+    return { ...(await getConversationAccess(executor, sender, conversationId)), viewer: sender };
+  const [access] = await selectAccessAndViewer(executor, { token: sender.token, conversationId });
   if (!access) throw new ConversationNotFoundError();
   return access;
 }

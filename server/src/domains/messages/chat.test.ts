@@ -387,6 +387,16 @@ describe('direct conversations', () => {
     expect((await member.call(messageRoutes.listMessages, { params })).items).toHaveLength(2);
   });
 
+  test('lists a conversation with a deleted account without naming it', async () => {
+    await storeMessage(server, member, channelId);
+    await server.runSql(`UPDATE users SET status = 'deleted' WHERE id = $1`, [member.id]);
+    const [{ otherUser, lastMessage }] = await listInbox(third, 'requests');
+    expect([otherUser, lastMessage.senderId]).toEqual([
+      { id: null, handle: null, displayName: null, avatarUrl: null, status: 'deleted' },
+      null,
+    ]);
+  });
+
   test('stops messages both ways after a block', async () => {
     await storeMessage(server, member, channelId);
     await blockUser(third, member);

@@ -1,36 +1,41 @@
 // Socket events for committed changes. Recipients are read for each event, after the commit.
 import type { Message } from '@derkenar/contract';
 import type { ServerContext } from '../../core/context';
-import { listConversationRecipients } from '../../policy/recipients';
+import type { Transaction } from '../../core/database';
+import type { Realtime } from '../../core/realtime';
+import {
+  listConversationRecipients,
+  type ConversationEvent,
+  type RecipientGroups,
+} from '../../policy/recipients';
 
-interface SentMessage {
-  /** As its sender sees it. */
-  message: Message;
-  senderId: string;
+interface SentMessage extends ConversationEvent {
+  /** Gives the message as its sender sees it, after commit. */
+  getMessage(this: void): Message;
 }
 
-export function deliverMessage(
-  { database, realtime }: ServerContext,
-  { message, senderId }: SentMessage,
-): void {
-  const { conversationId, replyToId } = message;
-  realtime.deliverInOrder(conversationId, async () => {
-    const recipients = await listConversationRecipients(database, {
-      conversationId,
-      senderId,
-      quotedId: replyToId,
-    });
-    const othersMessage = { ...message, idempotencyKey: null };
-    realtime.emitToUsers(recipients.full, 'message:new', othersMessage);
-    realtime.emitToUsers(recipients.withoutQuote, 'message:new', {
-      ...othersMessage,
-      replyTo: null,
-    });
-    realtime.emitToUsers(recipients.sender, 'message:new', message);
-    realtime.emitToUsers(recipients.placeholder, 'conversation:changed', {
-      channelId: conversationId,
-    });
+function emitMessage(realtime: Realtime, message: Message, recipients: RecipientGroups): void {
+  const othersMessage = { ...message, idempotencyKey: null };
+  realtime.emitToUsers(recipients.full, 'message:new', othersMessage);
+  realtime.emitToUsers(recipients.withoutQuote, 'message:new', { ...othersMessage, replyTo: null });
+  realtime.emitToUsers(recipients.sender, 'message:new', message);
+  realtime.emitToUsers(recipients.placeholder, 'conversation:changed', {
+    channelId: message.conversationId,
   });
+}
+
+export function deliverMessageAfterCommit(
+  { realtime }: ServerContext,
+  transaction: Transaction,
+  { getMessage, ...event }: SentMessage,
+): void {
+  transaction.readAfterCommit(
+    executor => listConversationRecipients(executor, event),
+    recipients =>
+      realtime.deliverInOrder(event.conversationId, async () =>
+        emitMessage(realtime, getMessage(), await recipients),
+      ),
+  );
 }
 
 /** Tells everyone in a conversation to fetch its changes. The event names no reader or message. */

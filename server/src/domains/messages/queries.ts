@@ -50,7 +50,6 @@ export const reserveMessageId = defineOptionalRowQuery(
       .updateTable('conversations')
       .set({
         sequence: sql`sequence + 1`,
-        last_message_at: sql`clock_timestamp()`,
         last_message_id: sql`greatest(create_time_ordered_id(), last_message_id + 1)`,
       })
       .where('id', '=', conversationId)

@@ -9,12 +9,8 @@ import {
   setReaction,
 } from './changeMessage';
 import { createChannel, listChannels, updateChannel } from './conversations/channels';
-import {
-  acceptConversation,
-  clearConversation,
-  listConversations,
-  openConversation,
-} from './conversations/direct';
+import { acceptConversation, clearConversation, openConversation } from './conversations/direct';
+import { listConversations } from './conversations/inbox';
 import {
   getConversation,
   getUnreadMessageCounts,
@@ -50,8 +46,8 @@ export function registerMessageRoutes(router: Router, context: ServerContext): v
   router.handle(conversationRoutes.openConversation, ({ viewer, body }) =>
     openConversation(context, viewer, body.userId),
   );
-  router.handle(conversationRoutes.listConversations, ({ viewer, query }) =>
-    listConversations(context, viewer, query),
+  router.handleUnverified(conversationRoutes.listConversations, ({ token, query }) =>
+    listConversations(context, token, query),
   );
   router.handle(conversationRoutes.acceptConversation, ({ viewer, params }) =>
     acceptConversation(context, viewer, params.id),
@@ -59,8 +55,8 @@ export function registerMessageRoutes(router: Router, context: ServerContext): v
   router.handle(conversationRoutes.clearConversation, ({ viewer, params }) =>
     clearConversation(context, viewer, params.id),
   );
-  router.handle(conversationRoutes.getUnreadMessageCounts, ({ viewer }) =>
-    getUnreadMessageCounts(context, viewer),
+  router.handleUnverified(conversationRoutes.getUnreadMessageCounts, ({ token }) =>
+    getUnreadMessageCounts(context, token),
   );
 
   router.handle(messageRoutes.listMessages, ({ viewer, params, query }) =>

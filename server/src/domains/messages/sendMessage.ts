@@ -4,16 +4,17 @@ import type { ServerContext } from '../../core/context';
 import type { Executor, Transaction } from '../../core/database';
 import { RequestError, requireFound } from '../../core/errors';
 import { runIdempotentWrite } from '../../core/idempotency';
-import type { Viewer } from '../../core/session';
+import { requireViewer, type UnverifiedViewer, type Viewer } from '../../core/session';
+import { authenticateToken } from '../../policy/authentication';
 import { assertCanWrite, assertFitsRequest } from '../../policy/chatAuthorization';
 import { requireVisiblePost } from '../../policy/postAccess';
-import { createTextValidator } from '../../policy/textValidation';
+import { createTextValidator, type ValidatedText } from '../../policy/textValidation';
 import { requireBook } from '../books/lookup';
 import { resolveSpoilerMark } from '../books/spoilers';
 import { attachPhotos } from '../media/attachments';
-import { getConversationAccess, type ConversationAccess } from './access';
+import { getSenderAccess, type ConversationAccess } from './access';
 import { findOpenChannel } from './conversations/channelQueries';
-import { deliverMessage } from './delivery';
+import { deliverMessageAfterCommit } from './delivery';
 import { toMessage } from './fields';
 import { getMessage, readMessage } from './history/service';
 import { notifyOfNewMessage } from './notifications';
@@ -53,23 +54,36 @@ async function readOwnMessage(
   return row && toMessage(row);
 }
 
+async function prepareText(
+  context: ServerContext,
+  transaction: Transaction,
+  input: MessageInput,
+): Promise<{ text: ValidatedText; searchVector: string }> {
+  const { validate } = createTextValidator(context, transaction, input.sharedBookId);
+  const text = await validate(input.text, 'message', 'text');
+  return { text, searchVector: buildMessageVector(input.channelId, text) };
+}
+
 /** Returns the function that gives the message after commit. */
 async function storeMessage(
   context: ServerContext,
   transaction: Transaction,
-  viewer: Viewer,
+  sender: Viewer | UnverifiedViewer,
   input: MessageInput & { pollId?: string },
 ): Promise<() => Message> {
   const { channelId: conversationId, mediaId } = input;
   // The snapshot of the access check is taken after the lock is granted.
-  const [reservation, access] = await Promise.all([
+  const [reservation, access, , [validation]] = await Promise.all([
     reserveMessageId(transaction, { conversationId }),
-    getConversationAccess(transaction, viewer, conversationId),
-    context.rateLimiter.consume(transaction, 'messages', viewer.id),
+    getSenderAccess(transaction, sender, conversationId),
+    context.rateLimiter.consume(transaction, 'messages', sender.id),
+    // The text is checked while PostgreSQL works, but a refusal of the sender comes first.
+    Promise.allSettled([prepareText(context, transaction, input)]),
   ]);
+  const { viewer } = access;
   await assertCanSend(transaction, viewer, access, input);
-  const { validate } = createTextValidator(context, transaction, input.sharedBookId);
-  const text = await validate(input.text, 'message', 'text');
+  if (validation.status === 'rejected') throw validation.reason;
+  const { text, searchVector } = validation.value;
 
   const spoilerMark = await resolveSpoilerMark(
     transaction,
@@ -88,7 +102,7 @@ async function storeMessage(
       clubId: access.clubId,
       senderId: viewer.id,
       text,
-      searchVector: buildMessageVector(conversationId, text),
+      searchVector,
       hasPhoto: Boolean(mediaId),
     }),
   );
@@ -104,18 +118,25 @@ async function storeMessage(
   const fullMessage =
     mediaId || input.replyToId ? await readMessage(transaction, viewer, access, id) : undefined;
   const getStoredMessage = (): Message => fullMessage ?? toMessage(getInsertedRow());
-  transaction.runAfterCommit(() =>
-    deliverMessage(context, { message: getStoredMessage(), senderId: viewer.id }),
-  );
+  deliverMessageAfterCommit(context, transaction, {
+    conversationId,
+    senderId: viewer.id,
+    quotedId: input.replyToId,
+    getMessage: getStoredMessage,
+  });
   return getStoredMessage;
 }
 
 /** Returns a stored message as it is now, or without others' content if the sender lost access. */
 async function findSentMessage(
   context: ServerContext,
-  viewer: Viewer,
+  sender: Viewer | UnverifiedViewer,
   idempotencyKey: string,
 ): Promise<Message | undefined> {
+  const viewer =
+    'token' in sender
+      ? requireViewer(await authenticateToken(context.database, sender.token))
+      : sender;
   const ownMessage = await readOwnMessage(context.database, viewer, idempotencyKey);
   // A tombstone: the key was retracted before this send arrived.
   if (ownMessage && !ownMessage.conversationId) throw new RequestError('not_found');
@@ -130,15 +151,15 @@ async function findSentMessage(
 /** Resolves once the message is committed. Delivery to the other sockets follows. */
 export function sendMessage(
   context: ServerContext,
-  viewer: Viewer,
+  sender: Viewer | UnverifiedViewer,
   input: MessageInput,
 ): Promise<Message> {
   return runIdempotentWrite({
     write: () =>
       context.database
-        .runTransaction(transaction => storeMessage(context, transaction, viewer, input))
+        .runTransaction(transaction => storeMessage(context, transaction, sender, input))
         .then(getStoredMessage => getStoredMessage()),
-    findExisting: () => findSentMessage(context, viewer, input.idempotencyKey),
+    findExisting: () => findSentMessage(context, sender, input.idempotencyKey),
   });
 }
 

@@ -10,7 +10,7 @@ function rethrowForSocket(error: unknown): never {
 }
 
 export function registerChatEvents(context: ServerContext): void {
-  const { handle } = context.realtime;
+  const { handle, handleUnverified } = context.realtime;
   const forwardTyping = createTypingHandler(context);
   handle(clientEvents.join, async (viewer, { channelId }) => {
     await getConversationAccess(context.database, viewer, channelId).catch(rethrowForSocket);
@@ -21,7 +21,7 @@ export function registerChatEvents(context: ServerContext): void {
   handle(clientEvents.read, (viewer, payload) =>
     markRead(context, viewer, payload).catch(rethrowForSocket),
   );
-  handle(clientEvents.sendMessage, (viewer, payload) =>
-    sendMessage(context, viewer, payload).catch(rethrowForSocket),
+  handleUnverified(clientEvents.sendMessage, (sender, payload) =>
+    sendMessage(context, sender, payload).catch(rethrowForSocket),
   );
 }

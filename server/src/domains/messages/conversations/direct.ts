@@ -1,9 +1,7 @@
-import type { ConversationDetail, DirectConversation, Inbox, Page } from '@derkenar/contract';
+import type { ConversationDetail } from '@derkenar/contract';
 import type { ServerContext } from '../../../core/context';
 import type { Transaction } from '../../../core/database';
 import { RequestError, requireFound } from '../../../core/errors';
-import { createPage, decodeIdCursor } from '../../../core/pagination';
-import { buildPrefixQuery } from '../../../core/prefixSearch';
 import type { Viewer } from '../../../core/session';
 import { assertCanPublish, assertIsOtherUser } from '../../../policy/authorization';
 import { assertUserVisible } from '../../users/profiles/service';
@@ -14,7 +12,6 @@ import {
   insertDirectConversation,
   markAccepted,
   markCleared,
-  selectInboxPage,
 } from './directQueries';
 import { getConversation } from './state';
 
@@ -60,49 +57,6 @@ export async function openConversation(
       return findDirectConversation(transaction, { directKey });
     }));
   return getConversation(context, viewer, requireFound(conversation).id);
-}
-
-export async function listConversations(
-  { database }: ServerContext,
-  viewer: Viewer,
-  { inbox, q = '', cursor }: { inbox: Inbox; q?: string; cursor?: string },
-): Promise<Page<DirectConversation>> {
-  const rows = await selectInboxPage(database, {
-    viewerId: viewer.id,
-    isPrimary: inbox === 'primary',
-    prefixQuery: buildPrefixQuery(q),
-    beforeId: decodeIdCursor(cursor),
-  });
-  const conversations = rows.map(
-    ({
-      id,
-      text,
-      attachment,
-      status,
-      isSpoiler,
-      sentAt,
-      conversationId,
-      otherUser,
-      isOwnMessage,
-      isMuted,
-      unreadCount,
-    }) => ({
-      id: conversationId,
-      otherUser,
-      isMuted,
-      unreadCount,
-      lastMessage: {
-        id,
-        text,
-        attachment,
-        status,
-        isSpoiler,
-        sentAt,
-        senderId: isOwnMessage ? viewer.id : otherUser.id,
-      },
-    }),
-  );
-  return createPage(conversations, conversation => conversation.lastMessage.id);
 }
 
 async function assertDirectConversation(

@@ -41,9 +41,9 @@ export async function setConversationMuted(
 
 export async function getUnreadMessageCounts(
   { database }: ServerContext,
-  viewer: Viewer,
+  token: unknown,
 ): Promise<UnreadMessageCounts> {
-  const rows = await selectUnreadConversations(database, { viewerId: viewer.id });
+  const rows = await selectUnreadConversations(database, { token });
   const counts = { clubs: 0, direct: 0, requests: 0 };
   for (const { kind, unreadCount } of rows) counts[kind] += kind === 'requests' ? 1 : unreadCount;
   return { ...counts, conversations: rows.filter(row => row.kind !== 'requests') };

@@ -9,6 +9,7 @@ import {
   type Fields,
   type Params,
 } from '../../../core/query';
+import { defineAuthenticatedQuery } from '../../../policy/authentication';
 import {
   countUnreadMessages,
   isInPrimaryInbox,
@@ -91,8 +92,8 @@ type UnreadConversation = UnreadMessageCounts['conversations'][number] & {
   kind: 'clubs' | 'direct' | 'requests';
 };
 
-export const selectUnreadConversations = defineQuery(
-  ({ viewerId }: Params<{ viewerId: string }>) => sql<UnreadConversation>`
+export const selectUnreadConversations = defineAuthenticatedQuery(
+  ({ viewerId }) => sql<UnreadConversation>`(
     select source.id, source.kind, source.title, source.club_name as "clubName",
       total.count as "unreadCount", total.newest_id as "newestMessageId"
     from (
@@ -111,5 +112,6 @@ export const selectUnreadConversations = defineQuery(
       from ${selectUnreadMessages(viewerId, sql`source.id`, sql`source.last_read_id`)} as unread
     ) as total
     where total.count > 0
-    order by total.newest_id desc`,
+    order by total.newest_id desc
+  )`,
 );

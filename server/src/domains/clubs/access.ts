@@ -1,5 +1,6 @@
 import type { JoinMode, Membership } from '@derkenar/contract';
 import { sql, type RawBuilder } from 'kysely';
+import { awaitInOrder } from '../../core/awaitInOrder';
 import type { ServerContext } from '../../core/context';
 import type { Executor, Transaction } from '../../core/database';
 import { requireFound } from '../../core/errors';
@@ -75,6 +76,20 @@ export async function lockManagedClub(
 ): Promise<ClubState> {
   const club = await lockClub(transaction, viewer, clubId);
   assertCanManageClub(viewer, club);
+  return club;
+}
+
+/** Like `lockManagedClub`, and counts the write against the admin's rate limit. */
+export async function beginClubChange(
+  { rateLimiter }: ServerContext,
+  transaction: Transaction,
+  viewer: Viewer,
+  clubId: string,
+): Promise<ClubState> {
+  const [club] = await awaitInOrder([
+    lockManagedClub(transaction, viewer, clubId),
+    rateLimiter.consume(transaction, 'clubChanges', viewer.id),
+  ]);
   return club;
 }
 

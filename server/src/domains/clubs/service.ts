@@ -5,6 +5,7 @@ import {
   type ClubInput,
   type TextKind,
 } from '@derkenar/contract';
+import { awaitInOrder } from '../../core/awaitInOrder';
 import type { ServerContext } from '../../core/context';
 import type { Executor, Transaction } from '../../core/database';
 import { requireFound } from '../../core/errors';
@@ -50,7 +51,7 @@ async function saveClubProfile(
   }
   const name = await validateField('name', 'clubName');
   const district = await validateField('district', 'district');
-  await updateClubProfile(transaction, {
+  const values = {
     ...change,
     clubId,
     name,
@@ -59,7 +60,8 @@ async function saveClubProfile(
     joinQuestion: await validateField('joinQuestion', 'joinQuestion'),
     searchVector: name && buildPrefixVector(name),
     districtKey: district && normalizeSearchText(district),
-  });
+  };
+  transaction.deferResult(updateClubProfile(transaction, values));
 }
 
 async function applyClubChange(
@@ -132,11 +134,13 @@ export async function changeClub(
   clubId: string,
   change: ClubChange,
 ): Promise<void> {
-  const club = await lockClub(transaction, viewer, clubId);
-  assertCanManageClub(viewer, {
-    ...club,
-    isArchived: club.isArchived && change.isArchived !== false,
-  });
-  await context.rateLimiter.consume(transaction, 'clubChanges', viewer.id);
+  const pendingClub = lockClub(transaction, viewer, clubId);
+  const [club] = await awaitInOrder([
+    pendingClub,
+    pendingClub.then(({ role, isArchived }) =>
+      assertCanManageClub(viewer, { role, isArchived: isArchived && change.isArchived !== false }),
+    ),
+    context.rateLimiter.consume(transaction, 'clubChanges', viewer.id),
+  ]);
   await applyClubChange(context, transaction, viewer, { ...club, id: clubId }, change);
 }

@@ -6,7 +6,7 @@ import { enqueueJobs } from '../../core/jobs';
 import { selectMemberBatch } from '../../policy/clubRecipients';
 import { enqueueNotifications } from '../notifications/enqueue';
 import { eventMailJob, type EventChange } from './mail';
-import { findEventStatus } from './queries';
+import { findEventState } from './queries';
 import { selectAttendeeBatch } from './rsvpQueries';
 
 type EventNoticeType = EventChange | 'event_created' | 'meeting_started' | 'event_reminder';
@@ -27,7 +27,7 @@ export const eventFanout: Fanout<EventNotice & { clubId: string; eventId: string
   name: 'event',
   async listRecipients(transaction, range) {
     const { type } = range;
-    const event = await findEventStatus(transaction, range);
+    const event = await findEventState(transaction, range);
     if (!event || !isNoticeCurrent(type, event.status)) return [];
     const isNewEvent = type === 'event_created' || type === 'meeting_started';
     return (isNewEvent ? selectMemberBatch : selectAttendeeBatch)(transaction, range);

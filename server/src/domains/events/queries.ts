@@ -34,8 +34,16 @@ export const findEventClub = defineOptionalRowQuery(
       .where(isClubMember(viewerId, sql`events.club_id`)),
 );
 
-export const findEventStatus = defineOptionalRowQuery(({ eventId }: Params<{ eventId: string }>) =>
-  db.selectFrom('events').select(eventStatus.as('status')).where('id', '=', eventId),
+export type EventState = Pick<
+  ClubEvent,
+  'id' | 'clubId' | 'status' | 'startsAt' | 'endsAt' | 'mode' | 'place'
+>;
+
+/** Checks no viewer, and counts no RSVPs. */
+export const findEventState = defineOptionalRowQuery(
+  ({ eventId }: Params<{ eventId: string }>) => sql<EventState>`
+    select id, club_id as "clubId", ${eventStatus} as status, starts_at as "startsAt", ends_at as "endsAt", mode, place
+    from events where id = ${eventId}`,
 );
 
 export const findCreatedEvent = defineOptionalRowQuery(
@@ -118,7 +126,7 @@ export const insertEvent = defineRowQuery(
         created_by: params.createdBy,
         idempotency_key: params.idempotencyKey,
       })
-      .returning('id'),
+      .returning(selectFields(getEventFields(params.createdBy))),
 );
 
 export const updateEventRow = defineQuery((params: Params<EventValues & { eventId: string }>) =>

@@ -1,6 +1,7 @@
 import type { ClubEvent, EventInput, InstantMeetingInput } from '@derkenar/contract';
 import { randomUUID } from 'node:crypto';
 import { signalAccessChange } from '../../core/accessChanges';
+import { awaitInOrder } from '../../core/awaitInOrder';
 import type { ServerContext } from '../../core/context';
 import type { Executor, Transaction } from '../../core/database';
 import { RequestError, requireFound } from '../../core/errors';
@@ -8,17 +9,19 @@ import { runIdempotentWrite } from '../../core/idempotency';
 import type { Viewer } from '../../core/session';
 import { createTextValidator } from '../../policy/textValidation';
 import { requireBook } from '../books/lookup';
-import { announceClubChange, lockManagedClub } from '../clubs/access';
+import { announceClubChange, beginClubChange } from '../clubs/access';
 import { enqueueEventNotice } from './notifications';
 import {
   findCreatedEvent,
   findEvent,
   findEventClub,
+  findEventState,
   insertEvent,
   markArchivedClubEventsCancelled,
   markEventCancelled,
   selectServerTime,
   updateEventRow,
+  type EventState,
   type EventValues,
 } from './queries';
 
@@ -42,7 +45,7 @@ export async function getEventClubId(
   return requireFound(await findEventClub(executor, { viewerId: viewer.id, eventId })).clubId;
 }
 
-export function assertEventOpen({ status }: ClubEvent): void {
+export function assertEventOpen({ status }: EventState): void {
   if (status === 'cancelled' || status === 'ended') throw new RequestError('event_closed');
 }
 
@@ -61,7 +64,7 @@ async function validateEvent(
   };
 }
 
-/** An event that has already ended can be recorded, and notifies nobody. */
+/** Call it after `beginClubChange`. An event that has already ended can be recorded, and notifies nobody. */
 export async function storeEvent(
   context: ServerContext,
   transaction: Transaction,
@@ -69,15 +72,12 @@ export async function storeEvent(
   clubId: string,
   input: EventInput,
 ): Promise<ClubEvent> {
-  await lockManagedClub(transaction, viewer, clubId);
-  await context.rateLimiter.consume(transaction, 'clubChanges', viewer.id);
-  const { id } = await insertEvent(transaction, {
+  const event = await insertEvent(transaction, {
     ...(await validateEvent(context, transaction, input)),
     clubId,
     createdBy: viewer.id,
     idempotencyKey: input.idempotencyKey ?? randomUUID(),
   });
-  const event = await getEvent(transaction, viewer, id);
   announceClubChange(context, transaction, clubId);
   if (event.status !== 'ended') {
     const type =
@@ -97,9 +97,10 @@ export function createEvent(
   const idempotencyKey = input.idempotencyKey ?? randomUUID();
   return runIdempotentWrite({
     write: () =>
-      database.runTransaction(transaction =>
-        storeEvent(context, transaction, viewer, clubId, { ...input, idempotencyKey }),
-      ),
+      database.runTransaction(async transaction => {
+        await beginClubChange(context, transaction, viewer, clubId);
+        return storeEvent(context, transaction, viewer, clubId, { ...input, idempotencyKey });
+      }),
     findExisting: () => findCreatedEvent(database, { viewerId: viewer.id, idempotencyKey }),
   });
 }
@@ -126,13 +127,15 @@ export function changeEvent(
   context: ServerContext,
   viewer: Viewer,
   eventId: string,
-  change: (transaction: Transaction, event: ClubEvent) => Promise<void>,
+  change: (transaction: Transaction, event: EventState) => void | Promise<void>,
 ): Promise<ClubEvent> {
   return context.database.runTransaction(async transaction => {
     const clubId = await getEventClubId(transaction, viewer, eventId);
-    await lockManagedClub(transaction, viewer, clubId);
-    await context.rateLimiter.consume(transaction, 'clubChanges', viewer.id);
-    await change(transaction, await getEvent(transaction, viewer, eventId));
+    const [, event] = await awaitInOrder([
+      beginClubChange(context, transaction, viewer, clubId),
+      findEventState(transaction, { eventId }),
+    ]);
+    await change(transaction, requireFound(event));
     transaction.deferResult(signalAccessChange(transaction));
     announceClubChange(context, transaction, clubId);
     return getEvent(transaction, viewer, eventId);
@@ -148,7 +151,7 @@ export function updateEvent(
   return changeEvent(context, viewer, eventId, async (transaction, event) => {
     assertEventOpen(event);
     const values = await validateEvent(context, transaction, input);
-    await updateEventRow(transaction, { ...values, eventId });
+    transaction.deferResult(updateEventRow(transaction, { ...values, eventId }));
     const isMoved = (['startsAt', 'endsAt', 'mode', 'place'] as const).some(
       field => values[field] !== event[field],
     );
@@ -162,10 +165,10 @@ export function cancelEvent(
   viewer: Viewer,
   eventId: string,
 ): Promise<ClubEvent> {
-  return changeEvent(context, viewer, eventId, async (transaction, event) => {
+  return changeEvent(context, viewer, eventId, (transaction, event) => {
     if (event.status === 'cancelled') return;
     assertEventOpen(event);
-    await markEventCancelled(transaction, { eventId });
+    transaction.deferResult(markEventCancelled(transaction, { eventId }));
     enqueueEventNotice(context, transaction, event, {
       type: 'event_cancelled',
       adminId: viewer.id,

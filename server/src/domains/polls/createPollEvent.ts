@@ -7,11 +7,13 @@ import {
   type Locale,
   type Poll,
 } from '@derkenar/contract';
+import { awaitInOrder } from '../../core/awaitInOrder';
 import type { ServerContext } from '../../core/context';
 import type { Executor } from '../../core/database';
 import { createFieldError } from '../../core/errors';
 import type { Viewer } from '../../core/session';
 import { assertClubAdmin } from '../../policy/authorization';
+import { beginClubChange } from '../clubs/access';
 import { selectEventDefaults } from '../events/queries';
 import { storeEvent } from '../events/service';
 import { updateOptionEvent } from './queries';
@@ -63,8 +65,11 @@ export function createPollEvent(
     if (eventId) return;
     if (Date.parse(startsAt) < Date.now())
       throw createFieldError('optionId', { code: 'past_time' });
-    const input = await buildEventInput(transaction, clubId, { startsAt, book }, locale);
+    const [, input] = await awaitInOrder([
+      beginClubChange(context, transaction, viewer, clubId),
+      buildEventInput(transaction, clubId, { startsAt, book }, locale),
+    ]);
     const event = await storeEvent(context, transaction, viewer, clubId, input);
-    await updateOptionEvent(transaction, { optionId, eventId: event.id });
+    transaction.deferResult(updateOptionEvent(transaction, { optionId, eventId: event.id }));
   });
 }

@@ -58,6 +58,15 @@ export const findPoll = defineOptionalRowQuery(
     selectVisiblePolls(viewerId).where('polls.id', '=', pollId),
 );
 
+/** Like `findPoll`, without the options. */
+export const findPollClub = defineOptionalRowQuery(
+  ({ viewerId, pollId }: Params<{ viewerId: string; pollId: string }>) =>
+    selectVisiblePolls(viewerId)
+      .clearSelect()
+      .select('club_id as clubId')
+      .where('polls.id', '=', pollId),
+);
+
 export const findOpenPoll = defineOptionalRowQuery(({ pollId }: Params<{ pollId: string }>) =>
   db
     .selectFrom('polls')
@@ -108,21 +117,27 @@ export const insertPoll = defineRowQuery((params: Params<PollValues>) =>
     .returning(['id', isClosed.as('isClosed'), messageKey.as('messageKey')]),
 );
 
-export const insertOption = defineQuery(
+export interface OptionValues {
+  text: ValidatedText;
+  bookId?: string;
+  startsAt?: string | null;
+}
+
+/** The arrays have one element for each option, in the order of display. */
+export const insertOptions = defineQuery(
   (
     params: Params<{
       pollId: string;
-      text: ValidatedText;
-      bookId?: string;
-      startsAt?: string | null;
+      texts: OptionValues['text'][];
+      bookIds: OptionValues['bookId'][];
+      startTimes: OptionValues['startsAt'][];
     }>,
-  ) =>
-    db.insertInto('poll_options').values({
-      poll_id: params.pollId,
-      text: sql`nullif(${params.text}, '')`,
-      book_id: params.bookId,
-      starts_at: params.startsAt,
-    }),
+  ) => sql`
+    insert into poll_options (poll_id, text, book_id, starts_at)
+    select ${params.pollId}, nullif(text, ''), book_id, starts_at
+    from unnest(${params.texts}::text[], ${params.bookIds}::bigint[], ${params.startTimes}::timestamptz[])
+      with ordinality as choice (text, book_id, starts_at, position)
+    order by position`,
 );
 
 /** Stores a vote and moves its count from `previousOptionId`, which was read under the club's lock. */

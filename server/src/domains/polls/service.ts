@@ -1,5 +1,6 @@
 import type { Page, Poll, PollInput } from '@derkenar/contract';
 import { randomUUID } from 'node:crypto';
+import { awaitInOrder } from '../../core/awaitInOrder';
 import type { ServerContext } from '../../core/context';
 import type { Executor, Transaction } from '../../core/database';
 import { createFieldError, RequestError, requireFound } from '../../core/errors';
@@ -16,17 +17,19 @@ import {
 import { listClubMemberIds } from '../../policy/clubRecipients';
 import { createTextValidator } from '../../policy/textValidation';
 import { requireBook } from '../books/lookup';
-import { announceClubChange, getClubState, lockClub, lockManagedClub } from '../clubs/access';
+import { announceClubChange, beginClubChange, getClubState, lockClub } from '../clubs/access';
 import { postToClubChannel } from '../messages/sendMessage';
 import { pollFanout } from './notifications';
 import {
   findCreatedPoll,
   findPoll,
-  insertOption,
+  findPollClub,
+  insertOptions,
   insertPoll,
   markPollClosed,
   selectPollPage,
   upsertVote,
+  type OptionValues,
 } from './queries';
 
 export async function getPoll(executor: Executor, viewer: Viewer, pollId: string): Promise<Poll> {
@@ -51,14 +54,26 @@ export function createPoll(
   clubId: string,
   input: PollInput,
 ): Promise<Poll> {
-  const { database, rateLimiter } = context;
+  const { database } = context;
   const idempotencyKey = input.idempotencyKey ?? randomUUID();
 
   async function storePoll(transaction: Transaction): Promise<Poll> {
-    await lockManagedClub(transaction, viewer, clubId);
-    await rateLimiter.consume(transaction, 'clubChanges', viewer.id);
     const { validate } = createTextValidator(context, transaction);
-    const question = await validate(input.question, 'pollQuestion', 'question');
+    async function validateOption(
+      { text, bookId, startsAt }: PollInput['options'][number],
+      index: number,
+    ): Promise<OptionValues> {
+      return {
+        startsAt,
+        text: await validate(text ?? '', 'pollOption', `options.${index}.text`),
+        bookId: bookId ? (await requireBook(transaction, bookId)).id : undefined,
+      };
+    }
+    const [, question, options] = await awaitInOrder([
+      beginClubChange(context, transaction, viewer, clubId),
+      validate(input.question, 'pollQuestion', 'question'),
+      awaitInOrder(input.options.map(validateOption)),
+    ]);
     const {
       id: pollId,
       isClosed,
@@ -73,14 +88,14 @@ export function createPoll(
     if (isClosed) throw createFieldError('closesAt', { code: 'past_time' });
     if (input.options.some(({ startsAt }) => startsAt && Date.parse(startsAt) < Date.now()))
       throw createFieldError('options', { code: 'past_time' });
-    for (const [index, { text, bookId, startsAt }] of input.options.entries()) {
-      await insertOption(transaction, {
+    transaction.deferResult(
+      insertOptions(transaction, {
         pollId,
-        startsAt,
-        text: await validate(text ?? '', 'pollOption', `options.${index}.text`),
-        bookId: bookId ? (await requireBook(transaction, bookId)).id : undefined,
-      });
-    }
+        texts: options.map(option => option.text),
+        bookIds: options.map(option => option.bookId),
+        startTimes: options.map(option => option.startsAt),
+      }),
+    );
 
     await postToClubChannel(context, transaction, viewer, {
       clubId,
@@ -111,11 +126,17 @@ export function changePoll(
   change: (transaction: Transaction, poll: Poll, club: ClubAccess) => Promise<unknown>,
 ): Promise<Poll> {
   return database.runTransaction(async transaction => {
-    const { clubId } = await getPoll(transaction, viewer, pollId);
-    const club = await lockClub(transaction, viewer, clubId);
-    assertCanWriteInClub(viewer, club);
-    await rateLimiter.consume(transaction, 'edits', viewer.id);
-    await change(transaction, await getPoll(transaction, viewer, pollId), club);
+    const { clubId } = requireFound(
+      await findPollClub(transaction, { viewerId: viewer.id, pollId }),
+    );
+    const pendingClub = lockClub(transaction, viewer, clubId);
+    const [club, , , poll] = await awaitInOrder([
+      pendingClub,
+      pendingClub.then(access => assertCanWriteInClub(viewer, access)),
+      rateLimiter.consume(transaction, 'edits', viewer.id),
+      getPoll(transaction, viewer, pollId),
+    ]);
+    await change(transaction, poll, club);
     transaction.runAfterCommit(() =>
       realtime.deliverInOrder(pollId, async () =>
         realtime.emitToUsers(await listClubMemberIds(database, clubId), 'poll:changed', {

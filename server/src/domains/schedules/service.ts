@@ -7,7 +7,7 @@ import { readPage } from '../../core/pagination';
 import type { Viewer } from '../../core/session';
 import { assertClubMember } from '../../policy/authorization';
 import { assertPageInBook, requireBook } from '../books/lookup';
-import { announceClubChange, getClubState, lockClub, lockManagedClub } from '../clubs/access';
+import { announceClubChange, beginClubChange, getClubState, lockClub } from '../clubs/access';
 import { updateProgressSharing } from '../clubs/memberships/queries';
 import { refreshMemberClubTotals } from '../clubTotals/service';
 import { announceSectionsJob } from './jobs';
@@ -51,9 +51,8 @@ export function saveSchedule(
   { sections, channelId }: ScheduleInput,
 ): Promise<ClubReading> {
   return context.database.runTransaction(async transaction => {
-    const { currentBookId } = await lockManagedClub(transaction, viewer, clubId);
+    const { currentBookId } = await beginClubChange(context, transaction, viewer, clubId);
     if (!currentBookId) throw new RequestError('no_current_book');
-    await context.rateLimiter.consume(transaction, 'clubChanges', viewer.id);
     const book = await requireBook(transaction, currentBookId);
     for (const [index, section] of sections.entries())
       assertPageInBook(book, section.lastPage, `sections.${index}.lastPage`);
@@ -80,8 +79,7 @@ export function removePastClubBook(
   entryId: string,
 ): Promise<void> {
   return context.database.runTransaction(async transaction => {
-    await lockManagedClub(transaction, viewer, clubId);
-    await context.rateLimiter.consume(transaction, 'clubChanges', viewer.id);
+    await beginClubChange(context, transaction, viewer, clubId);
     await deletePastBook(transaction, { clubId, entryId });
     announceClubChange(context, transaction, clubId);
   });

@@ -5,18 +5,17 @@ import { readPage } from '../../../core/pagination';
 import { createToken } from '../../../core/secrets';
 import type { Viewer } from '../../../core/session';
 import { assertClubAdmin } from '../../../policy/authorization';
-import { getClubState, lockManagedClub } from '../access';
+import { beginClubChange, getClubState } from '../access';
 import { getClub } from '../service';
 import { deleteInvite, findInvite, insertInvite, selectInvitePage } from './queries';
 
 export function createClubInvite(
-  { database, rateLimiter }: ServerContext,
+  context: ServerContext,
   viewer: Viewer,
   clubId: string,
 ): Promise<ClubInvite> {
-  return database.runTransaction(async transaction => {
-    await lockManagedClub(transaction, viewer, clubId);
-    await rateLimiter.consume(transaction, 'clubChanges', viewer.id);
+  return context.database.runTransaction(async transaction => {
+    await beginClubChange(context, transaction, viewer, clubId);
     return insertInvite(transaction, { clubId, createdBy: viewer.id, token: createToken() });
   });
 }

@@ -11,7 +11,7 @@ import { createFieldError, requireFound } from '../../../core/errors';
 import type { Viewer } from '../../../core/session';
 import { assertClubMember } from '../../../policy/authorization';
 import { createTextValidator } from '../../../policy/textValidation';
-import { announceClubChange, getClubState, lockManagedClub } from '../../clubs/access';
+import { announceClubChange, beginClubChange, getClubState } from '../../clubs/access';
 import { getConversationAccess } from '../access';
 import { insertChannel, selectChannels, updateChannelRow } from './channelQueries';
 
@@ -54,8 +54,7 @@ async function saveChannel(
 ): Promise<Channel> {
   try {
     return await context.database.runTransaction(async transaction => {
-      await lockManagedClub(transaction, viewer, clubId);
-      await context.rateLimiter.consume(transaction, 'clubChanges', viewer.id);
+      await beginClubChange(context, transaction, viewer, clubId);
       const id = await write(transaction);
       announceClubChange(context, transaction, clubId);
       const channels = await selectChannels(transaction, { viewerId: viewer.id, clubId });

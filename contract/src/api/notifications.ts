@@ -56,13 +56,13 @@ const notificationSchema = z.object({
   club: clubReferenceSchema.nullable(),
   channelId: z.string().nullable(),
   messageId: z.string().nullable(),
-  /** The book that a decided suggestion opens. */
+  /** The book of a decided suggestion, or the one that a club starts. */
   book: z.object({ id: z.string(), title: z.string() }).nullable(),
   eventId: z.string().nullable(),
   event: z.object({ title: z.string(), startsAt: instantSchema }).nullable(),
   /** The kind of item that a report's outcome is about. */
   targetType: reportableTypeSchema.nullable(),
-  /** The start of the comment's or post's current text, or the reason for a rejected suggestion. */
+  /** The start of the item's current text, a poll's question, or the reason for a rejected suggestion. */
   excerpt: z.string().nullable(),
   isRead: z.boolean(),
   createdAt: instantSchema,

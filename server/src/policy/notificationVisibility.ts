@@ -1,6 +1,7 @@
 // Which notifications a reader may see. A string argument is the alias of a table in the query.
 import { sql, type Expression, type RawBuilder } from 'kysely';
 import { isMessageVisible } from './chatVisibility';
+import { isPollPublished } from './pollVisibility';
 import {
   isClubAdmin,
   isClubMember,
@@ -127,6 +128,7 @@ export function isNotificationVisible(
       select request.state = 'requested' from memberships as request
       where request.user_id = ${notification}.actor_id and request.club_id = ${subject.clubId}
     )))
+    and (${notification}.poll_id is null or (select ${isPollPublished} from polls where polls.id = ${notification}.poll_id))
     and ${isSubjectVisible(recipientId, subject)}
   )`;
 }

@@ -3,12 +3,13 @@ import { i18n } from '../../i18n/index';
 import { buildAlert, parseAlertTarget } from './inboxAlert';
 
 const clubFields = { clubId: '3', club: { id: '3', name: 'Ada Kulübü' } };
+const book = { id: '7', title: 'Dava' };
 
 test.each([
   [{ type: 'follow' }, { name: 'Profile', params: { handle: 'okur_0' } }],
   [{ type: 'follow_request' }, { name: 'FollowRequests' }],
   [
-    { ...clubFields, type: 'club_book' },
+    { ...clubFields, type: 'club_book', book },
     { name: 'ClubHome', params: { clubId: '3' } },
   ],
   [
@@ -26,6 +27,14 @@ test.each([
 ] as const)('restores the target of %j from serialized alert data', (fields, expectedTarget) => {
   const { data } = buildAlert(createNotification({ postId: null, ...fields }), '1', i18n.t);
   expect(parseAlertTarget(JSON.parse(JSON.stringify(data)), '1')).toEqual(expectedTarget);
+});
+
+test.each([
+  [{ type: 'club_book', book, excerpt: null }, 'tr', 'Ada Kulübü yeni bir kitaba başlıyor', 'Dava'],
+  [{ type: 'club_poll', excerpt: 'Hangisi?' }, 'en', 'Ada Kulübü opened a poll', 'Hangisi?'],
+] as const)('names the subject of %j in %s', (fields, locale, title, body) => {
+  const notification = createNotification({ ...clubFields, ...fields }, []);
+  expect(buildAlert(notification, '1', i18n.getFixedT(locale))).toMatchObject({ title, body });
 });
 
 test('names the club and the event in a notification without actors', () => {

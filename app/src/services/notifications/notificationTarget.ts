@@ -49,7 +49,8 @@ export function getNotificationTarget(notification: Notification): NotificationT
   const noticeTarget = NOTICE_TARGETS[type];
   if (noticeTarget) return noticeTarget;
   if (postId) return { name: 'PostDetail', params: commentId ? { postId, commentId } : { postId } };
-  if (notification.book) return { name: 'BookDetail', params: { bookId: notification.book.id } };
+  if (notification.book && !clubId)
+    return { name: 'BookDetail', params: { bookId: notification.book.id } };
   if (eventId) return { name: 'Event', params: { eventId } };
   if (channelId && messageId)
     return { name: 'Conversation', params: { conversationId: channelId, messageId } };

@@ -15,7 +15,7 @@ export const clubBookFanout: Fanout<{ clubId: string; clubBookId: string; adminI
   async processBatch(context, transaction, { userIds, isLast }, { clubId, clubBookId, adminId }) {
     const clubBook = await findClubBook(transaction, { clubBookId });
     if (!clubBook) return;
-    await lockEditions(transaction, [clubBook.bookId]);
+    const [book] = await lockEditions(transaction, [clubBook.bookId]);
     await refreshClubBookTotals(transaction, clubBookId, userIds);
     if (isLast) announceClubChange(context, transaction, clubId);
     if (!clubBook.isCurrent) return;
@@ -23,7 +23,7 @@ export const clubBookFanout: Fanout<{ clubId: string; clubBookId: string; adminI
       context,
       transaction,
       userIds.filter(id => id !== adminId),
-      { type: 'club_book', clubId },
+      { type: 'club_book', clubId, bookId: book.id },
     );
   },
 };

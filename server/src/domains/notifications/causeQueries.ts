@@ -25,7 +25,10 @@ function matchesCause(alias: string, cause: Params<KeyedCause>): Condition {
 
 type NewNotifications = Omit<KeyedCause, 'recipientId' | 'actorId'> &
   Partial<
-    Record<'actorId' | 'clubId' | 'messageId' | 'eventId' | 'bookId' | 'targetType', string>
+    Record<
+      'actorId' | 'clubId' | 'messageId' | 'eventId' | 'bookId' | 'pollId' | 'targetType',
+      string
+    >
   > & {
     recipientIds: string[];
   };
@@ -45,14 +48,14 @@ export const upsertNotifications = defineQuery((params: Params<NewNotifications>
   return sql<{ recipientId: string }>`
     insert into notifications (
       id, created_at, cause_key, type, recipient_id, actor_id,
-      post_id, comment_id, club_id, message_id, event_id, book_id, target_type
+      post_id, comment_id, club_id, message_id, event_id, book_id, poll_id, target_type
     )
     select
       coalesce(withdrawn.notification_id, create_time_ordered_id()),
       coalesce(withdrawn.created_at, clock_timestamp()),
       ${cause.causeKey}, ${cause.type}::text, ${cause.recipientId}, ${cause.actorId},
       ${cause.postId}, ${cause.commentId}, ${cause.clubId}, ${cause.messageId}, ${params.eventId}, ${params.bookId},
-      ${params.targetType}
+      ${params.pollId}, ${params.targetType}
     from unnest(${params.recipientIds}::bigint[]) as candidate (id)
     left join lateral (
       select * from withdrawn_notifications as withdrawn where ${matchesCause('withdrawn', cause)} limit 1
@@ -60,7 +63,8 @@ export const upsertNotifications = defineQuery((params: Params<NewNotifications>
     where ${canReceiveNotification(cause)}
     order by candidate.id
     on conflict (cause_key, recipient_id) do update
-      set id = excluded.id, type = excluded.type, created_at = excluded.created_at, actor_id = excluded.actor_id
+      set id = excluded.id, type = excluded.type, created_at = excluded.created_at, actor_id = excluded.actor_id,
+        book_id = excluded.book_id
       where (excluded.type = 'like' or excluded.actor_id is null) and excluded.id > notifications.id
     returning recipient_id as "recipientId"`;
 });

@@ -15,6 +15,7 @@ export interface NotificationEvent {
   messageId?: string;
   eventId?: string;
   bookId?: string;
+  pollId?: string;
   /** The case of a report's outcome. A later outcome of that case replaces it. */
   caseId?: string;
   targetType?: ReportTargetType;
@@ -32,12 +33,13 @@ function getCauseKey({
   messageId,
   eventId,
   bookId,
+  pollId,
   caseId,
 }: NotificationEvent): string {
   if (caseId) return `case:${caseId}`;
   if (commentId) return `comment:${commentId}`;
   if (messageId) return `message:${messageId}`;
-  return [type, eventId ?? clubId ?? bookId, postId ?? actorId].filter(Boolean).join(':');
+  return [type, eventId ?? pollId ?? clubId ?? bookId, postId ?? actorId].filter(Boolean).join(':');
 }
 
 function emitChangeAfterCommit(

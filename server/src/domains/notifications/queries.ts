@@ -15,6 +15,7 @@ import {
   type Fields,
   type Params,
 } from '../../core/query';
+import { isBookRestricted } from '../../policy/bookVisibility';
 import { getClubReference } from '../../policy/clubVisibility';
 import {
   countAllowedLikes,
@@ -75,7 +76,10 @@ export const selectNotificationPage = defineQuery(
       club: getClubReference(sql`item.club_id`),
       messageId: sql`item.message_id`,
       channelId: sql`(select conversation_id from messages where messages.id = item.message_id)`,
-      book: sql`(select json_build_object('id', id::text, 'title', title) from books where books.id = item.book_id)`,
+      book: sql`(
+        select json_build_object('id', id::text, 'title', title) from books
+        where books.id = item.book_id and (item.type <> 'club_book' or not ${isBookRestricted('books')})
+      )`,
       eventId: sql`item.event_id`,
       event: sql`(select json_build_object('title', title, 'startsAt', starts_at) from events where events.id = item.event_id)`,
       targetType: sql`item.target_type`,
@@ -83,6 +87,7 @@ export const selectNotificationPage = defineQuery(
         select reason from book_suggestions
         where book_id = item.book_id and user_id = ${userId} and status = 'rejected' order by created_at desc limit 1
       ) else nullif(left(coalesce(
+        (select question from polls where polls.id = item.poll_id),
         (select case when is_spoiler then '' else messages.text end from messages where messages.id = item.message_id),
         (select case when is_spoiler then '' else comments.text end from comments where comments.id = item.comment_id),
         (select case when is_spoiler then '' else coalesce(posts.quotation_text, posts.text) end from posts where posts.id = item.post_id)

@@ -8,11 +8,11 @@ export const pollFanout: Fanout<{ clubId: string; pollId: string; adminId: strin
   name: 'poll',
   listRecipients: async (transaction, range) =>
     (await findOpenPoll(transaction, range)) ? selectMemberBatch(transaction, range) : [],
-  processBatch: (context, transaction, { userIds }, { clubId, adminId }) =>
+  processBatch: (context, transaction, { userIds }, { clubId, pollId, adminId }) =>
     enqueueNotifications(
       context,
       transaction,
       userIds.filter(id => id !== adminId),
-      { type: 'club_poll', clubId },
+      { type: 'club_poll', clubId, pollId },
     ),
 };

@@ -11,19 +11,12 @@ import {
   type Fields,
   type Params,
 } from '../../core/query';
+import { isPollPublished, pollMessageKey } from '../../policy/pollVisibility';
 import type { ValidatedText } from '../../policy/textValidation';
 import { isClubAdmin, isClubMember, type IdExpression } from '../../policy/visibility';
 import { selectBookSummary } from '../books/fields';
 
 const isClosed = sql<boolean>`(polls.closes_at <= statement_timestamp()) is true`;
-
-/** The idempotency key of a poll's message. It derives from the poll's id, so an index finds the message. */
-const messageKey = sql<string>`lpad(to_hex(polls.id), 32, '0')::uuid`;
-
-/** A poll is deleted and hidden with its message. A purge of its author empties its question. */
-const isPublished = sql<boolean>`(polls.question <> '' and coalesce((
-  select status = 'visible' from messages where sender_id = polls.created_by and idempotency_key = ${messageKey}
-), true))`;
 
 function selectVisiblePolls(viewerId: IdExpression): SelectQueryBuilder<DB, 'polls', Poll> {
   const fields: Fields<Poll> = {
@@ -50,7 +43,7 @@ function selectVisiblePolls(viewerId: IdExpression): SelectQueryBuilder<DB, 'pol
     .selectFrom('polls')
     .select(selectFields(fields))
     .where(isClubMember(viewerId, sql`polls.club_id`))
-    .where(isPublished);
+    .where(isPollPublished);
 }
 
 export const findPoll = defineOptionalRowQuery(
@@ -72,7 +65,7 @@ export const findOpenPoll = defineOptionalRowQuery(({ pollId }: Params<{ pollId:
     .selectFrom('polls')
     .select('id')
     .where('id', '=', pollId)
-    .where(sql<boolean>`${isPublished} and not ${isClosed}`),
+    .where(sql<boolean>`${isPollPublished} and not ${isClosed}`),
 );
 
 export const findCreatedPoll = defineOptionalRowQuery(
@@ -114,7 +107,7 @@ export const insertPoll = defineRowQuery((params: Params<PollValues>) =>
       question: params.question,
       closes_at: params.closesAt,
     })
-    .returning(['id', isClosed.as('isClosed'), messageKey.as('messageKey')]),
+    .returning(['id', isClosed.as('isClosed'), pollMessageKey.as('messageKey')]),
 );
 
 export interface OptionValues {

@@ -21,6 +21,7 @@ import {
 import { connectSocket, listenOnLoopback, waitForEvent } from '../../../testing/sockets';
 import { createTestServer } from '../../../testing/testServer';
 import { FANOUT_BATCH_SIZE } from '../../core/fanouts';
+import { setBookHidden } from '../../domains/books/unlistedBooks';
 
 const server = await createTestServer();
 const secondServer = await createTestServer({ environment: server.environment });
@@ -139,6 +140,36 @@ test.each([
     await server.runSql('SELECT type FROM notifications WHERE club_id = $1', [club.id]),
   ).toEqual([]);
   expect(await server.runSql('SELECT name FROM fanouts')).toEqual([]);
+});
+
+test('names each poll’s question, until the poll is deleted', async () => {
+  for (const question of ['Hangi kitap?', 'Hangi gün?']) {
+    await createPoll(question);
+    await finishFanouts(server);
+  }
+  expect(await listInbox(member)).toMatchObject([
+    { excerpt: 'Hangi gün?' },
+    { excerpt: 'Hangi kitap?' },
+  ]);
+  await deletePollMessage();
+  expect(await listInbox(member)).toMatchObject([{ excerpt: 'Hangi kitap?' }]);
+  expect(await member.call(notificationRoutes.getUnreadNotificationCount)).toEqual({
+    unreadCount: 1,
+  });
+});
+
+test('names the club’s newest book, unless it is hidden', async () => {
+  const [newestId] = await createBooks(server, [{ title: 'Amerika' }]);
+  for (const id of [bookId, newestId]) {
+    await startBook(id);
+    await finishFanouts(server);
+  }
+  expect(await listInbox(member)).toMatchObject([{ book: { id: newestId, title: 'Amerika' } }]);
+  await server.runSql('UPDATE books SET is_listed = false WHERE id = $1', [newestId]);
+  await server.context.database.runTransaction(transaction =>
+    setBookHidden(transaction, { id: newestId, isHidden: true }),
+  );
+  expect(await listInbox(member)).toMatchObject([{ type: 'club_book', book: null }]);
 });
 
 test('computes the totals of a book that was replaced before its fan-out, and skips a removed one', async () => {

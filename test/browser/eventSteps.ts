@@ -14,7 +14,7 @@ export function getVisibleText(page: Page, text: string | RegExp) {
 
 export async function createClub(admin: Reader, members: Reader[], name = `Kulüp ${admin.handle}`) {
   const club = await admin.call(clubRoutes.createClub, {
-    body: { name, description: '', city: 'İstanbul', joinMode: 'open' },
+    body: { name, description: '', city: 'İstanbul', joinMode: 'open', meetsOnline: true },
   });
   for (const member of members)
     await member.call(clubRoutes.joinClub, { params: { id: club.id }, body: {} });

@@ -45,8 +45,13 @@ function isInQueue({ name, subjectId }: Params<QueueKey>): RawBuilder<boolean> {
 }
 
 const insertFanout = defineQuery(
-  ({ name, subjectId, payload }: Params<QueueKey & { payload: string }>) =>
-    db.insertInto('fanouts').values({ name, subject_id: subjectId, payload }),
+  (params: Params<QueueKey & { payload: string; delaySeconds: number }>) =>
+    db.insertInto('fanouts').values({
+      name: params.name,
+      subject_id: params.subjectId,
+      payload: params.payload,
+      due_at: sql`now() + make_interval(secs => ${params.delaySeconds})`,
+    }),
 );
 
 /** Waits for another instance's batch, because `skip locked` would start a later row first. */
@@ -72,11 +77,12 @@ const deleteFanout = defineQuery((params: Params<QueueKey & { id: string }>) =>
   db.deleteFrom('fanouts').where(isInQueue(params)).where('id', '=', params.id),
 );
 
-const selectPendingQueues = defineQuery(() =>
+const selectDueQueues = defineQuery(() =>
   db
     .selectFrom('fanouts')
     .select(['name', 'subject_id as subjectId'])
     .groupBy(['name', 'subject_id'])
+    .having(sql<boolean>`min(due_at) <= now()`)
     .orderBy(sql`min(id)`),
 );
 
@@ -116,28 +122,42 @@ async function runFanouts<Payload>(
   while (await runNextBatch(context, fanout, subjectId));
 }
 
-/**
- * Stores a fan-out, which this instance starts after commit without waiting for a job worker. Call
- * it under a lock on `subjectId`: that subject's fan-outs then run in the order of their causes.
- */
-export function enqueueFanout<Payload>(
+/** Starts the subject's fan-outs after commit, delayed ones included, without waiting for a job worker. */
+export function startFanouts<Payload>(
   context: ServerContext,
   transaction: Transaction,
   fanout: Fanout<Payload>,
-  { subjectId, payload }: { subjectId: string; payload: NoInfer<Payload> },
+  subjectId: string,
 ): void {
-  const { name } = fanout;
-  transaction.deferResult(
-    insertFanout(transaction, { name, subjectId, payload: JSON.stringify(payload) }),
-  );
   transaction.runAfterCommit(() =>
-    context.realtime.deliverInOrder(`${name}:${subjectId}`, () =>
+    context.realtime.deliverInOrder(`${fanout.name}:${subjectId}`, () =>
       runFanouts(context, fanout, subjectId),
     ),
   );
 }
 
-/** The job that finishes `fanouts` whose instance was killed or lost the database. */
+interface FanoutSpec<Payload> {
+  subjectId: string;
+  /** Stored as JSON. Keep it to ids. */
+  payload: Payload;
+  delaySeconds?: number;
+}
+
+/** Call it under a lock on `subjectId`: that subject's fan-outs then run in the order of their causes. */
+export function enqueueFanout<Payload>(
+  context: ServerContext,
+  transaction: Transaction,
+  fanout: Fanout<Payload>,
+  { subjectId, payload, delaySeconds = 0 }: FanoutSpec<NoInfer<Payload>>,
+): void {
+  const { name } = fanout;
+  transaction.deferResult(
+    insertFanout(transaction, { name, subjectId, delaySeconds, payload: JSON.stringify(payload) }),
+  );
+  if (delaySeconds === 0) startFanouts(context, transaction, fanout, subjectId);
+}
+
+/** The job that runs delayed `fanouts`, and those whose instance was killed or lost the database. */
 export function defineFanoutJob(fanouts: Fanout<never>[]): Job {
   return {
     name: 'run_pending_fanouts',
@@ -145,7 +165,7 @@ export function defineFanoutJob(fanouts: Fanout<never>[]): Job {
     priority: -1,
     async run(context) {
       const errors: unknown[] = [];
-      for (const { name, subjectId } of await selectPendingQueues(context.database)) {
+      for (const { name, subjectId } of await selectDueQueues(context.database)) {
         // During an upgrade, a name can be known only to the newer instances.
         const fanout = fanouts.find(candidate => candidate.name === name);
         if (fanout) await runFanouts(context, fanout, subjectId).catch(error => errors.push(error));

@@ -20,7 +20,7 @@ export const poll: typeof turkish = {
   isCurrentBook: 'The club is reading it',
   event: {
     create: 'Turn into an event',
-    created: 'Event created. Members have been notified.',
+    created: 'Event created. Members will be notified within a few minutes.',
     exists: 'Event created',
     open: 'Open the event',
   },

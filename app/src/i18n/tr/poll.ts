@@ -18,7 +18,7 @@ export const poll = {
   isCurrentBook: 'Kulüp bu kitabı okuyor',
   event: {
     create: 'Etkinliğe dönüştür',
-    created: 'Etkinlik oluşturuldu, üyelere haber verildi.',
+    created: 'Etkinlik oluşturuldu. Üyelere birkaç dakika içinde haber verilecek.',
     exists: 'Etkinlik oluşturuldu',
     open: 'Etkinliği aç',
   },

@@ -53,9 +53,11 @@ export function enqueueEventNotice(
   transaction: Transaction,
   { id: eventId, clubId }: Pick<ClubEvent, 'id' | 'clubId'>,
   notice: EventNotice,
+  delaySeconds?: number,
 ): void {
   enqueueFanout(context, transaction, eventFanout, {
     subjectId: eventId,
     payload: { ...notice, clubId, eventId },
+    delaySeconds,
   });
 }

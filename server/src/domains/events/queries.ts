@@ -56,7 +56,7 @@ export const findCreatedEvent = defineOptionalRowQuery(
 );
 
 interface EventDefaults {
-  mode: ClubEvent['mode'] | null;
+  mode: ClubEvent['mode'];
   place: string | null;
   minuteCount: number | null;
   currentBook: BookSummary | null;
@@ -65,10 +65,11 @@ interface EventDefaults {
 /**
  * The club's current book, and the settings of the last event that was created before its start, which
  * excludes instant meetings. Ending a meeting overwrites `ends_at`, so such an event gives no length.
+ * A club's first event takes its mode from the club's profile.
  */
 export const selectEventDefaults = defineRowQuery(
   ({ clubId }: Params<{ clubId: string }>) => sql<EventDefaults>`
-    select previous.*, (
+    select coalesce(mode, case when meets_online then 'online' else 'in_person' end) as mode, place, "minuteCount", (
       select ${selectBookSummary(sql`books.id`)} from books
       where books.id = current_book_id and not ${isBookRestricted('books')}
     ) as "currentBook"

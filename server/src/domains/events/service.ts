@@ -5,12 +5,13 @@ import { awaitInOrder } from '../../core/awaitInOrder';
 import type { ServerContext } from '../../core/context';
 import type { Executor, Transaction } from '../../core/database';
 import { RequestError, requireFound } from '../../core/errors';
+import { startFanouts } from '../../core/fanouts';
 import { runIdempotentWrite } from '../../core/idempotency';
 import type { Viewer } from '../../core/session';
 import { createTextValidator } from '../../policy/textValidation';
 import { requireBook } from '../books/lookup';
 import { announceClubChange, beginClubChange } from '../clubs/access';
-import { enqueueEventNotice } from './notifications';
+import { enqueueEventNotice, eventFanout } from './notifications';
 import {
   findCreatedEvent,
   findEvent,
@@ -71,6 +72,7 @@ export async function storeEvent(
   viewer: Viewer,
   clubId: string,
   input: EventInput,
+  noticeDelaySeconds?: number,
 ): Promise<ClubEvent> {
   const event = await insertEvent(transaction, {
     ...(await validateEvent(context, transaction, input)),
@@ -82,7 +84,13 @@ export async function storeEvent(
   if (event.status !== 'ended') {
     const type =
       event.status === 'live' && event.mode === 'online' ? 'meeting_started' : 'event_created';
-    enqueueEventNotice(context, transaction, event, { type, adminId: viewer.id });
+    enqueueEventNotice(
+      context,
+      transaction,
+      event,
+      { type, adminId: viewer.id },
+      noticeDelaySeconds,
+    );
   }
   return event;
 }
@@ -157,6 +165,8 @@ export function updateEvent(
     );
     if (isMoved)
       enqueueEventNotice(context, transaction, event, { type: 'event_moved', adminId: viewer.id });
+    // Any edit ends the delay of the event's first notice.
+    else startFanouts(context, transaction, eventFanout, eventId);
   });
 }
 

@@ -19,6 +19,10 @@ import { storeEvent } from '../events/service';
 import { updateOptionEvent } from './queries';
 import { changePoll } from './service';
 
+// The admin has not seen the defaults yet, and gets this long to edit or cancel the event unannounced.
+const NOTICE_DELAY_SECONDS = 5 * 60;
+const MIN_DELAYED_LEAD_TIME_MS = 60 * 60 * 1000;
+
 const TITLES: Record<Locale, { generic: string; formatForBook: (title: string) => string }> = {
   tr: { generic: 'Kulüp buluşması', formatForBook: title => `${title} buluşması` },
   en: { generic: 'Club meeting', formatForBook: title => `Club meeting: ${title}` },
@@ -63,13 +67,14 @@ export function createPollEvent(
     if (!option?.startsAt) throw createFieldError('optionId', { code: 'invalid_value' });
     const { eventId, startsAt, book } = option;
     if (eventId) return;
-    if (Date.parse(startsAt) < Date.now())
-      throw createFieldError('optionId', { code: 'past_time' });
+    const leadTimeMs = Date.parse(startsAt) - Date.now();
+    if (leadTimeMs < 0) throw createFieldError('optionId', { code: 'past_time' });
     const [, input] = await awaitInOrder([
       beginClubChange(context, transaction, viewer, clubId),
       buildEventInput(transaction, clubId, { startsAt, book }, locale),
     ]);
-    const event = await storeEvent(context, transaction, viewer, clubId, input);
+    const delaySeconds = leadTimeMs < MIN_DELAYED_LEAD_TIME_MS ? 0 : NOTICE_DELAY_SECONDS;
+    const event = await storeEvent(context, transaction, viewer, clubId, input, delaySeconds);
     transaction.deferResult(updateOptionEvent(transaction, { optionId, eventId: event.id }));
   });
 }

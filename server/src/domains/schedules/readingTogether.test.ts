@@ -151,12 +151,63 @@ describe('a poll', () => {
           title: 'Dava buluşması',
           startsAt,
           endsAt: '2099-01-01T18:30:00.000Z',
-          mode: 'online',
+          mode: 'in_person',
           book: { id: bookId },
         },
       ]);
       await admin.call(eventRoutes.cancelEvent, { params: event });
       expect((await createOptionEvent(poll)).status).toBe('scheduled');
+    });
+
+    test('creates an online first event in a club that meets online', async () => {
+      await admin.call(clubRoutes.updateClub, { params, body: { meetsOnline: true } });
+      expect((await createOptionEvent(await createPoll({ startsAt }))).mode).toBe('online');
+    });
+
+    async function listNotifiedTitles() {
+      await finishFanouts(server);
+      const { items } = await member.call(notificationRoutes.listNotifications);
+      return items.filter(item => item.event).map(item => item.event.title);
+    }
+
+    const expireDelay = event =>
+      server.runSql(
+        `UPDATE fanouts SET due_at = due_at - interval '5 minutes' WHERE subject_id = $1`,
+        [event.id],
+      );
+
+    test.each([
+      ['five minutes', expireDelay, ['Dava buluşması']],
+      [
+        'an edit',
+        event =>
+          admin.call(eventRoutes.updateEvent, {
+            params: event,
+            body: { ...event, title: 'Kafka' },
+          }),
+        ['Kafka'],
+      ],
+      [
+        'a new place',
+        event =>
+          admin.call(eventRoutes.updateEvent, { params: event, body: { ...event, place: 'Moda' } }),
+        ['Dava buluşması'],
+      ],
+      [
+        'a cancellation',
+        event => admin.call(eventRoutes.cancelEvent, { params: event }).then(expireDelay),
+        [],
+      ],
+    ])('delays the event’s notice until %s', async (_name, endDelay, expectedTitles) => {
+      const event = await createOptionEvent(await createPoll({ startsAt }));
+      expect(await listNotifiedTitles()).toEqual([]);
+      await endDelay(event);
+      await expect.poll(listNotifiedTitles, { timeout: 20_000 }).toEqual(expectedTitles);
+    });
+
+    test('notifies at once of an event that starts within an hour', async () => {
+      await createOptionEvent(await createPoll({ startsAt: buildEventInput(30).startsAt }));
+      expect(await listNotifiedTitles()).toEqual(['Dava buluşması']);
     });
 
     test('copies the mode, place and length of the last planned event', async () => {

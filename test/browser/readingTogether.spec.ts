@@ -128,6 +128,9 @@ test('a club’s month, with three members on two editions @core', async ({
     await fastPage.keyboard.insertText('80');
     await fastPage.keyboard.press('Enter');
     await expect(getProgressBar(fastPage, 'Grup')).toHaveAttribute('aria-valuenow', '50');
+    await expect(
+      getButton(fastPage, `Şu an okuyoruz · 160 sayfa · ${TITLE} · Grup: sayfa 80 · Sen: sayfa 80`),
+    ).toBeVisible();
     await savePage(slowPage, 81);
     await expect(getProgressBar(slowPage, 'Sen')).toHaveAttribute('aria-valuenow', '45');
     await expect(getVisibleText(slowPage, 's. 79–180')).toBeVisible();

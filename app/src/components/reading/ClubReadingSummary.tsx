@@ -8,10 +8,10 @@ import { StyleSheet, View } from 'react-native';
 import { usePushScreen } from '../../hooks/navigation/usePushScreen';
 import { useClubReadingQuery } from '../../hooks/reading/useClubReading';
 import { useOwnEdition } from '../../hooks/reading/useOwnEdition';
+import { useProgressComparison } from '../../hooks/reading/useProgressComparison';
 import { convertSections } from '../../services/reading/convertSections';
 import { CurrentBook } from '../club/CurrentBook';
 import { Button } from '../ui/Button';
-import { ProgressComparison } from './ProgressComparison';
 import { ProgressSheet } from './ProgressSheet';
 import { ScheduleTiles } from './ScheduleTiles';
 
@@ -27,17 +27,12 @@ export function ClubReadingSummary({
   const pushScreen = usePushScreen();
   const { data: reading } = useClubReadingQuery(club.id);
   const target = useOwnEdition(book);
+  const progress = useProgressComparison(target, reading?.averageFraction ?? null);
   const [isSheetVisible, setIsSheetVisible] = useState(false);
   const isRead = target.entry?.shelf === 'read';
   return (
     <View style={styles.summary}>
-      <CurrentBook
-        club={club}
-        ownEdition={target.book}
-        progress={
-          <ProgressComparison {...target} groupFraction={reading?.averageFraction ?? null} />
-        }
-      />
+      <CurrentBook club={club} ownEdition={target.book} progress={progress} />
       {reading && reading.sections.length > 0 && (
         <ScheduleTiles
           sections={convertSections(reading.sections, book.pageCount, target.book.pageCount)}

@@ -2,6 +2,7 @@ import type { reading as turkish } from '../tr/reading';
 
 export const reading: typeof turkish = {
   page: 'p. {{page, number}}',
+  spokenPage: 'page {{page, number}}',
   pageRange: 'pp. {{firstPage, number}}–{{lastPage, number}}',
   progress: {
     label: 'Reading progress',

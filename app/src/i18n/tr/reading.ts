@@ -1,5 +1,6 @@
 export const reading = {
   page: 's. {{page, number}}',
+  spokenPage: 'sayfa {{page, number}}',
   pageRange: 's. {{firstPage, number}}–{{lastPage, number}}',
   progress: {
     label: 'Okuma ilerlemesi',

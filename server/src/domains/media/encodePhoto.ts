@@ -37,7 +37,7 @@ function hasCorruptedPngHeader(bytes: Buffer): boolean {
 /** Returns upright, opaque sRGB pixels at the stored size. They carry no metadata. */
 async function decodePhoto(
   bytes: Buffer,
-): Promise<{ image: Sharp; width: number; height: number }> {
+): Promise<{ createImage: () => Sharp; width: number; height: number }> {
   if (!SIGNATURE_PATTERN.test(bytes.toString('hex', 0, 12)))
     throw new RequestError('invalid_photo');
   const header = await sharp(bytes, { limitInputPixels: false })
@@ -55,7 +55,8 @@ async function decodePhoto(
     .toBuffer({ resolveWithObject: true })
     .catch(throwCorruptedPhoto);
   const { width, height, channels } = info;
-  return { image: sharp(data, { raw: { width, height, channels } }), width, height };
+  // Sharp's clone() would copy the pixels for each output.
+  return { createImage: () => sharp(data, { raw: { width, height, channels } }), width, height };
 }
 
 async function computePlaceholder(image: Sharp): Promise<string> {
@@ -69,18 +70,17 @@ async function computePlaceholder(image: Sharp): Promise<string> {
 
 /** Re-encodes an upload, or throws `invalid_photo` or `photo_too_many_pixels`. */
 export async function encodePhoto(bytes: Buffer): Promise<EncodedPhoto> {
-  const { image, width, height } = await decodePhoto(bytes);
+  const { createImage, width, height } = await decodePhoto(bytes);
   // In sequence, so that one photo occupies one thread of libuv's pool.
-  const full = await image.clone().toFormat(PHOTO_FORMATS.full, { quality: 82 }).toBuffer();
-  const thumbnail = await image
-    .clone()
+  const full = await createImage().toFormat(PHOTO_FORMATS.full, { quality: 82 }).toBuffer();
+  const thumbnail = await createImage()
     .resize(getResizeOptions(THUMBNAIL_EDGE_PIXELS))
     .toFormat(PHOTO_FORMATS.thumbnail, { quality: 75, effort: 2 })
     .toBuffer();
   return {
     width,
     height,
-    placeholder: await computePlaceholder(image),
+    placeholder: await computePlaceholder(createImage()),
     files: { full, thumbnail },
   };
 }

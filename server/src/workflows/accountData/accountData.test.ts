@@ -17,6 +17,7 @@ import { createComment, createPost, followUser } from '../../../testing/content'
 import { createModerator, decideItem, findCase, reportItem } from '../../../testing/moderation';
 import { uploadPhoto } from '../../../testing/photos';
 import { createTestServer } from '../../../testing/testServer';
+import { authJobs } from '../../domains/auth/jobs';
 import { mediaJobs } from '../../domains/media/jobs';
 import { purgeAccountsJob } from './purgeAccount';
 import { PURGE_STEPS } from './purgeSteps';
@@ -65,7 +66,15 @@ async function advanceDays(reader, dayCount) {
     'UPDATE accounts SET deleted_at = deleted_at - make_interval(days => $2) WHERE id = $1',
     [reader.id, dayCount],
   );
-  for (const job of [purgeAccountsJob, ...mediaJobs.filter(({ schedule }) => schedule)])
+  await server.runSql(
+    'UPDATE rate_limits SET expires_at = expires_at - make_interval(days => $1)',
+    [dayCount],
+  );
+  for (const job of [
+    ...authJobs,
+    purgeAccountsJob,
+    ...mediaJobs.filter(({ schedule }) => schedule),
+  ])
     await job.run(server.context);
 }
 
@@ -90,6 +99,23 @@ test('has a purge step for every column that references an account', async () =>
   expect(PURGE_STEPS.flatMap(step => step.references).sort()).toEqual(
     rows.map(row => row.name).sort(),
   );
+});
+
+test('has an index for every foreign key that the purge’s deletes check', async () => {
+  const tableNames = PURGE_STEPS.flatMap(
+    ({ statement }) => /^DELETE FROM (\w+)/.exec(statement)?.[1] ?? [],
+  );
+  const keys = await server.runSql(
+    `SELECT conname, EXISTS (
+      SELECT FROM pg_index WHERE indrelid = conrelid AND indkey[0] = attnum
+        AND (indpred IS NULL OR pg_get_expr(indpred, indrelid) = format('(%I IS NOT NULL)', attname))
+    ) AS "isIndexed"
+    FROM pg_constraint JOIN pg_attribute ON attrelid = conrelid AND attnum = conkey[1]
+    WHERE confrelid = ANY($1::regclass[])`,
+    [tableNames],
+  );
+  expect(keys.map(key => key.conname)).toContain('comments_parent_id_fkey');
+  expect(keys.filter(key => !key.isIndexed)).toEqual([]);
 });
 
 test('ends the account at once, and removes its data on day 29 with counts intact', async () => {

@@ -18,8 +18,7 @@ export const EXPORT_FILES = {
   readings: `SELECT id, ${selectBook('book_id')}, started_on, finished_on, outcome FROM readings WHERE user_id = $1`,
   bookSuggestions: `SELECT id, kind, ${selectBook('book_id')}, fields, status, reason, created_at FROM book_suggestions WHERE user_id = $1`,
   posts: `SELECT id, kind, text, quotation_text, quotation_page, ${selectBook('book_id')}, club_id, status, published_at, edited_at
-    FROM posts WHERE author_id = $1 AND (
-      (status = 'visible' AND club_id IS NULL) OR (status = 'visible' AND club_id IS NOT NULL) OR status = 'hidden')`,
+    FROM posts WHERE author_id = $1 AND status <> 'deleted'`,
   comments: `SELECT id, post_id, parent_id, text, status, created_at, edited_at
     FROM comments WHERE author_id = $1 AND status <> 'deleted'`,
   likes: `SELECT post_id AS id, created_at FROM likes WHERE user_id = $1`,

@@ -35,6 +35,9 @@ function createStatementStep(statement: string): PurgeStep {
 
 const TOMBSTONE = `status = 'deleted', text = '', edited_at = NULL, spoiler_book_id = NULL, idempotency_key = gen_random_uuid()`;
 
+const OWN_POLL_OPTION_IDS =
+  'SELECT id FROM poll_options WHERE poll_id IN (SELECT id FROM polls WHERE created_by = $1)';
+
 export const PURGE_STEPS: PurgeStep[] = [
   ...[
     'notifications.recipient_id',
@@ -85,11 +88,8 @@ export const PURGE_STEPS: PurgeStep[] = [
   createStatementStep('UPDATE books SET blurb = NULL WHERE created_by = $1 AND NOT is_listed'),
   reassignToPlaceholder('books.created_by', 'origin_key = NULL, request_key = NULL'),
   reassignToPlaceholder('clubs.created_by', 'idempotency_key = gen_random_uuid()'),
-  ...['poll_votes', 'poll_options'].map(table =>
-    createStatementStep(
-      `DELETE FROM ${table} WHERE poll_id IN (SELECT id FROM polls WHERE created_by = $1)`,
-    ),
-  ),
+  createStatementStep(`DELETE FROM poll_votes WHERE option_id IN (${OWN_POLL_OPTION_IDS})`),
+  createStatementStep(`DELETE FROM poll_options WHERE id IN (${OWN_POLL_OPTION_IDS})`),
   reassignToPlaceholder('polls.created_by', `question = ''`, 'idempotency_key = gen_random_uuid()'),
   reassignToPlaceholder('events.created_by', 'idempotency_key = gen_random_uuid()'),
 
@@ -165,7 +165,7 @@ export const PURGE_STEPS: PurgeStep[] = [
     `state = 'discarded', parent_type = NULL, parent_id = NULL, alt_text = NULL`,
   ),
 
-  createStatementStep(`DELETE FROM rate_limits WHERE key LIKE '%:' || $1`),
+  // The account's rate limits expired a day after its deletion, and an hourly job removed them.
   deleteRows('users.id'),
   createStatementStep('DELETE FROM accounts WHERE id = $1'),
 ];

@@ -76,7 +76,9 @@ const deleteOutgoingFollows = defineQuery(
 
 /** Removes the profile at once. The handle stays reserved until the purge. */
 export async function markAccountDeleted(transaction: Transaction, id: string): Promise<void> {
-  await markDeleted(transaction, { id });
-  await deleteOutgoingFollows(transaction, { id });
-  await discardPhotos(transaction, { parentType: 'avatar', parentId: id });
+  await Promise.all([
+    markDeleted(transaction, { id }),
+    deleteOutgoingFollows(transaction, { id }),
+    discardPhotos(transaction, { parentType: 'avatar', parentId: id }),
+  ]);
 }

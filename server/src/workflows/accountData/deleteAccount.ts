@@ -19,16 +19,20 @@ export const revokeIdentitiesJob: Job<{ accountId: string }> = {
 /** Ends the profile, sessions, memberships and RSVPs at once. `purgeAccount` removes the rest. */
 export function deleteAccount(context: ServerContext, accountId: string): Promise<void> {
   return context.database.runTransaction(async transaction => {
-    await markAccountDeleted(transaction, accountId);
-    for (const membership of await selectCurrentMemberships(transaction, { userId: accountId })) {
+    const [, memberships] = await Promise.all([
+      markAccountDeleted(transaction, accountId),
+      selectCurrentMemberships(transaction, { userId: accountId }),
+    ]);
+    for (const membership of memberships) {
       await endDeletedMembership(context, transaction, membership);
       await revokeClubAccess(transaction, membership);
       await cancelArchivedClubEvents(context, transaction, membership.clubId, accountId);
     }
-    for (const { id } of await deleteAccountSessions(transaction, { accountId })) {
-      transaction.runAfterCommit(() => context.realtime.disconnectSession(id));
-    }
-    await enqueueJob(transaction, revokeIdentitiesJob, { accountId });
-    await signalAccessChange(transaction);
+    const getSessions = transaction.deferResult(deleteAccountSessions(transaction, { accountId }));
+    transaction.deferResult(enqueueJob(transaction, revokeIdentitiesJob, { accountId }));
+    transaction.deferResult(signalAccessChange(transaction));
+    transaction.runAfterCommit(() => {
+      for (const { id } of getSessions()) context.realtime.disconnectSession(id);
+    });
   });
 }

@@ -117,6 +117,7 @@ export async function withAdjustedTotals<Result>(
     'userId' in scope
       ? [scope.userId]
       : (await selectRaters(transaction, scope)).map(rater => rater.id);
+  if (userIds.length === 0) return change();
   await addToTotals(transaction, { workIds: scope.workIds, userIds, sign: -1 });
   const result = await change();
   await addToTotals(transaction, { workIds: scope.workIds, userIds, sign: 1 });

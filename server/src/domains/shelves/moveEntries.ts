@@ -1,6 +1,7 @@
-import { sql } from 'kysely';
+import { sql, type RawBuilder } from 'kysely';
 import type { Transaction } from '../../core/database';
 import { defineQuery, type Params } from '../../core/query';
+import { runEditionMove } from '../books/editionMove';
 import type { Edition } from '../books/lookup';
 import { withAdjustedTotals } from '../books/ratingTotals';
 import { refreshWorkClubTotals } from '../clubTotals/service';
@@ -9,8 +10,6 @@ interface Move {
   sourceId: string;
   targetId: string;
   pageCount: number | null;
-  /** Omitted: every reader. */
-  userId?: string;
 }
 
 /**
@@ -49,36 +48,51 @@ const deleteCombinedEntries = defineQuery(
 );
 
 /** Readings follow through their foreign key. */
-const updateEntryBook = defineQuery(
-  ({ sourceId, targetId, pageCount, userId }: Params<Move>) => sql`
+function buildEntryUpdate({ sourceId, targetId, pageCount }: Params<Move>): RawBuilder<unknown> {
+  return sql`
     update shelf_items set book_id = ${targetId},
       current_page = case when current_page > ${pageCount} then ${pageCount} else current_page end
-    where book_id = ${sourceId} and (user_id = ${userId}) is not false`,
+    where book_id = ${sourceId}`;
+}
+
+const updateAllEntries = defineQuery(buildEntryUpdate);
+
+const updateReaderEntry = defineQuery(
+  (params: Params<Move & { userId: string }>) =>
+    sql`${buildEntryUpdate(params)} and user_id = ${params.userId}`,
 );
 
-/**
- * Moves every reader's entry to another edition, under `lockEditions`. With `userId` it moves only
- * that reader's, who must have no entry for `target`.
- */
-export async function moveEntries(
+function buildMove(source: Edition, target: Edition): Move {
+  return { sourceId: source.id, targetId: target.id, pageCount: target.pageCount };
+}
+
+/** Moves every reader's entry to another edition, under `lockEditions`. */
+export function moveEntries(
   transaction: Transaction,
   source: Edition,
   target: Edition,
-  userId?: string,
 ): Promise<void> {
-  const move = { sourceId: source.id, targetId: target.id, pageCount: target.pageCount, userId };
+  const move = buildMove(source, target);
+  const scope = { workIds: [source.workId, target.workId], bookIds: [source.id] };
+  return runEditionMove(transaction, scope, () =>
+    Promise.all([
+      combineEntries(transaction, move),
+      deleteCombinedEntries(transaction, move),
+      updateAllEntries(transaction, move),
+    ]),
+  );
+}
+
+/** Like `moveEntries`, for one reader, who must have no entry for `target`. */
+export async function moveReaderEntry(
+  transaction: Transaction,
+  source: Edition,
+  target: Edition,
+  userId: string,
+): Promise<void> {
   const workIds = [source.workId, target.workId];
-  await withAdjustedTotals(
-    transaction,
-    userId ? { workIds, userId } : { workIds, bookIds: [source.id] },
-    async () => {
-      if (!userId)
-        await Promise.all([
-          combineEntries(transaction, move),
-          deleteCombinedEntries(transaction, move),
-        ]);
-      await updateEntryBook(transaction, move);
-    },
+  await withAdjustedTotals(transaction, { workIds, userId }, () =>
+    updateReaderEntry(transaction, { ...buildMove(source, target), userId }),
   );
   await refreshWorkClubTotals(transaction, workIds, userId);
 }

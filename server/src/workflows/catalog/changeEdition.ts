@@ -4,7 +4,7 @@ import { createFieldError, RequestError, requireFound } from '../../core/errors'
 import type { Viewer } from '../../core/session';
 import { lockEditions } from '../../domains/books/lookup';
 import { moveReviews } from '../../domains/posts/shelfReviews';
-import { moveEntries } from '../../domains/shelves/moveEntries';
+import { moveReaderEntry } from '../../domains/shelves/moveEntries';
 import { findShelfItem } from '../../domains/shelves/queries';
 
 /** Moves the viewer's entry and reviews to another edition. A repeat returns the moved entry. */
@@ -22,7 +22,7 @@ export function changeEdition(
     if (targetItem) throw new RequestError('already_shelved');
     if (!target.isListed || (source.isListed && source.workId !== target.workId))
       throw createFieldError('editionId', { code: 'invalid_value' });
-    await moveEntries(transaction, source, target, userId);
+    await moveReaderEntry(transaction, source, target, userId);
     await moveReviews(transaction, { userId, sourceId: source.id, targetId: target.id });
     return requireFound(await findShelfItem(transaction, { userId, bookId: target.id }));
   });

@@ -76,6 +76,7 @@ export async function mergeEditions(
   await Promise.all(
     (await selectFollowingColumns(transaction)).map(({ table, column }) =>
       transaction.query({
+        name: `follow_merge ${table}.${column}`,
         text: `UPDATE ${table} SET ${column} = $2 WHERE ${column} = $1`,
         values: [source.id, target.id],
       }),
@@ -102,8 +103,10 @@ export function mergeDuplicates(
   if (input.sourceId === input.targetId)
     throw createFieldError('targetId', { code: 'invalid_value' });
   return runCuration(context, async transaction => {
-    const sourceId = await resolveMergedId(transaction, MERGED_TABLES[kind], input.sourceId);
-    const targetId = await resolveMergedId(transaction, MERGED_TABLES[kind], input.targetId);
+    const [sourceId, targetId] = await Promise.all([
+      resolveMergedId(transaction, MERGED_TABLES[kind], input.sourceId),
+      resolveMergedId(transaction, MERGED_TABLES[kind], input.targetId),
+    ]);
     if (sourceId === targetId) return;
     const subject = await describeMove(transaction, kind, [sourceId, targetId]);
     if (kind === 'edition') await mergeEditions(context, transaction, sourceId, targetId);

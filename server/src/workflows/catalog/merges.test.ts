@@ -1,11 +1,20 @@
-import { bookRoutes, catalogRoutes, clubRoutes, postRoutes, shelfRoutes } from '@derkenar/contract';
+import {
+  bookRoutes,
+  catalogRoutes,
+  clubReadingRoutes,
+  clubRoutes,
+  postRoutes,
+  shelfRoutes,
+} from '@derkenar/contract';
 import { expect, test } from 'vitest';
 import { createBooks } from '../../../testing/books';
 import { expectExactTotals, getBook, rateBook, runCatalogJobs } from '../../../testing/catalog';
 import { createClub } from '../../../testing/clubs';
 import { createPost, followUser, listAllItems } from '../../../testing/content';
+import { finishFanouts } from '../../../testing/fanouts';
 import { createModerator } from '../../../testing/moderation';
 import { createTestServer } from '../../../testing/testServer';
+import { MAX_REFRESHED_READER_COUNT } from '../../domains/books/editionMove';
 import { selectFollowingColumns } from './mergeBooks';
 
 const server = await createTestServer();
@@ -242,3 +251,39 @@ test('fills the Library’s clubs row from listed clubs only', async () => {
   const ids = rows.find(row => row.kind === 'clubs').books.map(book => book.id);
   expect([ids.includes(publicId), ids.includes(secretId)]).toEqual([true, false]);
 });
+
+test.each([
+  ['edition', 'target', 2],
+  ['edition', 'source', 2],
+  ['edition', 'target', MAX_REFRESHED_READER_COUNT + 2],
+  ['work', 'target', 2],
+  ['work', 'source', 2],
+])(
+  'a merge by %s counts both books’ readers in a club that reads the %s, with %i on the source',
+  async (kind, clubBook, sourceReaderCount) => {
+    const bookIds = await createBooks(
+      server,
+      ['Kaynak', 'Hedef'].map(name => ({
+        title: `${name} ${sourceReaderCount} ${kind} ${clubBook}`,
+        authors: [`Selin ${name}`],
+      })),
+    );
+    const [source, target] = bookIds;
+    const admin = await server.createReader();
+    const members = await Promise.all(
+      Array.from({ length: sourceReaderCount }, () => server.createReader()),
+    );
+    const params = await createClub(admin, members, {
+      currentBookId: { source, target }[clubBook],
+    });
+    await finishFanouts(server);
+    await saveEntry(admin, target);
+    for (const member of members) await saveEntry(member, source);
+
+    const books = await Promise.all(bookIds.map(id => getBook(admin, id)));
+    await mergeRecords(kind, ...books.map(book => (kind === 'work' ? book.workId : book.id)));
+    expect(await admin.call(clubReadingRoutes.getClubReading, { params })).toMatchObject({
+      readerCount: sourceReaderCount + 1,
+    });
+  },
+);

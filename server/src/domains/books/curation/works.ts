@@ -5,12 +5,11 @@ import type { Transaction } from '../../../core/database';
 import { createFieldError, requireFound } from '../../../core/errors';
 import { enqueueJob } from '../../../core/jobs';
 import { db, defineQuery, defineRowQuery, type Params } from '../../../core/query';
-import { refreshWorkClubTotals } from '../../clubTotals/service';
+import { runEditionMove } from '../editionMove';
 import { isBookListed } from '../fields';
 import { indexWorksJob } from '../jobs';
 import { computeWorkKey } from '../keys';
 import { lockEditions } from '../lookup';
-import { withAdjustedTotals } from '../ratingTotals';
 import { enqueueWorksForIndexing } from '../search/indexing';
 import { getWorkIdentity, type WorkIdentity } from '../works/identity';
 import { MERGE_QUERIES, resolveMergedId, selectStoredBook } from './queries';
@@ -73,10 +72,9 @@ export async function moveEditions(
   works: { sourceId: string; targetId: string },
 ): Promise<void> {
   const workIds = [works.sourceId, works.targetId];
-  await withAdjustedTotals(transaction, { workIds, bookIds }, () =>
+  await runEditionMove(transaction, { workIds, bookIds }, () =>
     updateBookWork(transaction, { bookIds, workId: works.targetId }),
   );
-  await refreshWorkClubTotals(transaction, workIds);
   const remainingBooks = await selectWorkBooks(transaction, { workId: works.sourceId });
   if (remainingBooks.length === 0) await MERGE_QUERIES.works.markMerged(transaction, works);
   await refreshWorks(transaction, workIds);

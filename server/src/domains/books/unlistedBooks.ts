@@ -108,19 +108,40 @@ export interface UnlistedBook {
   isCopy: boolean;
 }
 
-/** One page of unlisted books. With `listedId`, only those that readers added as that text or ISBN. */
-export const selectUnlistedBooks = defineQuery(
-  ({ afterId, listedId }: Params<{ afterId: string; listedId?: string }>) => sql<UnlistedBook>`
-    select books.id, books.created_by as "userId", ${jsonBuildObject(getEditableFields('books'))} as book,
-      exists (
-        select from book_suggestions where book_id = books.id and kind = 'missing_book' and status = 'pending'
-      ) as "isSuggested",
-      (books.origin_key = listed.origin_key) is true as "isCopy"
-    from books left join books as listed on listed.id = ${listedId}
+const unlistedBookColumns = sql`
+  books.id, books.created_by as "userId", ${jsonBuildObject(getEditableFields('books'))} as book,
+  exists (
+    select from book_suggestions where book_id = books.id and kind = 'missing_book' and status = 'pending'
+  ) as "isSuggested"`;
+
+const selectAnyUnlistedBooks = defineQuery(
+  ({ afterId }: Params<{ afterId: string }>) => sql<UnlistedBook>`
+    select ${unlistedBookColumns}, false as "isCopy" from books
     where ${isBookUnlisted('books')} and books.id > ${afterId}
-      and (listed.id is null or books.request_key = listed.request_key or books.claimed_isbn13 = listed.isbn13)
     order by books.id limit ${UNLISTED_PAGE_SIZE}`,
 );
+
+// OFFSET 0 keeps the planner from reading every unlisted book in id order.
+const selectRelatedUnlistedBooks = defineQuery(
+  ({ afterId, listedId }: Params<{ afterId: string; listedId: string }>) => sql<UnlistedBook>`
+    select ${unlistedBookColumns}, (books.origin_key = listed.origin_key) is true as "isCopy"
+    from books as listed cross join lateral (
+      select * from books
+      where ${isBookUnlisted('books')} and (request_key = listed.request_key or claimed_isbn13 = listed.isbn13) offset 0
+    ) as books
+    where listed.id = ${listedId} and books.id > ${afterId}
+    order by books.id limit ${UNLISTED_PAGE_SIZE}`,
+);
+
+/** One page of unlisted books. With `listedId`, only those that readers added as that text or ISBN. */
+export function selectUnlistedBooks(
+  executor: Executor,
+  { afterId, listedId }: { afterId: string; listedId?: string },
+): Promise<UnlistedBook[]> {
+  return listedId
+    ? selectRelatedUnlistedBooks(executor, { afterId, listedId })
+    : selectAnyUnlistedBooks(executor, { afterId });
+}
 
 const markRejected = defineQuery(
   ({ id, hidesBook }: Params<{ id: string; hidesBook: boolean }>) => sql`

@@ -11,9 +11,9 @@ import { createPage, decodeOffsetCursor } from '../../../core/pagination';
 import { buildPrefixQuery } from '../../../core/prefixSearch';
 import type { Query } from '../../../core/query';
 import type { Viewer } from '../../../core/session';
+import { resolveMergedId } from '../curation/queries';
 import {
   contributorQueries,
-  publisherQueries,
   selectPublisherBooks,
   selectRankedContributorBooks,
   selectRecentContributorBooks,
@@ -67,6 +67,6 @@ export async function listPublisherBooks(
   publisherId: string,
   cursor: string | undefined,
 ): Promise<Page<Book>> {
-  const { id } = await getName(context, publisherQueries, publisherId);
+  const id = await resolveMergedId(context.database, 'publishers', publisherId);
   return readBookPage(context, selectPublisherBooks, { cursor, id, viewerId: viewer.id });
 }

@@ -82,6 +82,7 @@ const caseFields: Fields<CaseRow> = {
   appeal,
 };
 
+// Each is the predicate of an index.
 const WAITING_CONDITIONS = {
   reports: sql<boolean>`action is null and (report_count > 0 or flagged_word is null)`,
   flags: sql<boolean>`action is null and report_count = 0 and flagged_word is not null`,
@@ -107,8 +108,9 @@ function defineCasePageQuery(
       .where(isOtherAuthor(viewerId))
       .where(sortKey, direction === 'asc' ? '>' : '<', cursorId)
       .where(sql<boolean>`(target_type = ${targetType}) is not false`)
+      // With EXISTS, the planner would hash every report that has the reason.
       .where(
-        sql<boolean>`(${reason}::text is null or exists (select from reports where case_id = ${caseId} and reports.reason = ${reason}))`,
+        sql<boolean>`(${reason}::text is null or ${reason} = any(array(select reports.reason from reports where case_id = ${caseId})))`,
       )
       .orderBy(sortKey, direction)
       .limit(PAGE_QUERY_LIMIT),
@@ -123,13 +125,11 @@ export const casePageQueries: Record<QueueQuery['view'], PageQuery> = {
 };
 
 export const countWaitingCases = defineRowQuery(({ viewerId }: Params<{ viewerId: string }>) =>
-  db
-    .selectFrom('moderation_cases')
-    .select(
-      (['reports', 'flags', 'appeals'] as const).map(view =>
-        sql<number>`count(*) filter (where ${WAITING_CONDITIONS[view]})::integer`.as(view),
-      ),
-    )
-    .where(sql<boolean>`(action is null or appeal_status = 'pending')`)
-    .where(isOtherAuthor(viewerId)),
+  db.selectNoFrom(
+    (['reports', 'flags', 'appeals'] as const).map(view =>
+      sql<number>`(
+        select count(*)::integer from moderation_cases where ${WAITING_CONDITIONS[view]} and ${isOtherAuthor(viewerId)}
+      )`.as(view),
+    ),
+  ),
 );

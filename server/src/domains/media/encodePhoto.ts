@@ -1,5 +1,6 @@
 import { crc32 } from 'node:zlib';
 import { MAX_PHOTO_EDGE_PIXELS, MAX_PHOTO_PIXELS } from '@derkenar/contract';
+import pLimit from 'p-limit';
 import sharp, { type ResizeOptions, type Sharp } from 'sharp';
 import { rgbaToThumbHash } from 'thumbhash';
 import { RequestError } from '../../core/errors';
@@ -68,19 +69,22 @@ async function computePlaceholder(image: Sharp): Promise<string> {
   return Buffer.from(rgbaToThumbHash(info.width, info.height, data)).toString('base64');
 }
 
-/** Re-encodes an upload, or throws `invalid_photo` or `photo_too_many_pixels`. */
-export async function encodePhoto(bytes: Buffer): Promise<EncodedPhoto> {
-  const { createImage, width, height } = await decodePhoto(bytes);
-  // In sequence, so that one photo occupies one thread of libuv's pool.
-  const full = await createImage().toFormat(PHOTO_FORMATS.full, { quality: 82 }).toBuffer();
-  const thumbnail = await createImage()
-    .resize(getResizeOptions(THUMBNAIL_EDGE_PIXELS))
-    .toFormat(PHOTO_FORMATS.thumbnail, { quality: 75, effort: 2 })
-    .toBuffer();
-  return {
-    width,
-    height,
-    placeholder: await computePlaceholder(createImage()),
-    files: { full, thumbnail },
-  };
+/**
+ * Re-encodes an upload, or throws `invalid_photo` or `photo_too_many_pixels`. Each step that
+ * `limitThreads` runs occupies one thread of libuv's pool.
+ */
+export async function encodePhoto(bytes: Buffer, limitThreads = pLimit(1)): Promise<EncodedPhoto> {
+  const { createImage, width, height } = await limitThreads(decodePhoto, bytes);
+  // The slowest step is first.
+  const [thumbnail, full, placeholder] = await Promise.all([
+    limitThreads(() =>
+      createImage()
+        .resize(getResizeOptions(THUMBNAIL_EDGE_PIXELS))
+        .toFormat(PHOTO_FORMATS.thumbnail, { quality: 75, effort: 2 })
+        .toBuffer(),
+    ),
+    limitThreads(() => createImage().toFormat(PHOTO_FORMATS.full, { quality: 82 }).toBuffer()),
+    limitThreads(() => computePlaceholder(createImage())),
+  ]);
+  return { width, height, placeholder, files: { full, thumbnail } };
 }

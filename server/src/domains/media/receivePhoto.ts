@@ -12,11 +12,13 @@ const ENCODING_CONCURRENCY = 2;
 const MAX_QUEUED_PHOTO_COUNT = 100;
 
 const limitEncoding = pLimit(ENCODING_CONCURRENCY);
+// A single upload uses all of these threads, and concurrent uploads share them.
+const limitThreads = pLimit(ENCODING_CONCURRENCY);
 
 async function encodeFile(file: FileHandle): Promise<EncodedPhoto> {
   const { size } = await file.stat();
   const { buffer } = await file.read(Buffer.alloc(size), 0, size, 0);
-  return encodePhoto(buffer);
+  return encodePhoto(buffer, limitThreads);
 }
 
 /**

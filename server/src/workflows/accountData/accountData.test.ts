@@ -10,7 +10,9 @@ import {
   userRoutes,
 } from '@derkenar/contract';
 import { readdir } from 'node:fs/promises';
+import { json } from 'node:stream/consumers';
 import { expect, test } from 'vitest';
+import { fromBufferPromise } from 'yauzl';
 import { createBooks } from '../../../testing/books';
 import { createClub, createEvent, storeMessage } from '../../../testing/clubs';
 import { createComment, createPost, followUser } from '../../../testing/content';
@@ -19,6 +21,7 @@ import { uploadPhoto } from '../../../testing/photos';
 import { createTestServer } from '../../../testing/testServer';
 import { authJobs } from '../../domains/auth/jobs';
 import { mediaJobs } from '../../domains/media/jobs';
+import { BATCH_SIZE, FIRST_BATCH_SIZE } from './exportData';
 import { purgeAccountsJob } from './purgeAccount';
 import { PURGE_STEPS } from './purgeSteps';
 
@@ -218,3 +221,22 @@ test('exports the reader’s own texts and photos, and none of another reader’
   expect(body).toContain(`photos/${photo.id}.jpg`);
   expect([other.email, otherPost.text].filter(value => body.includes(value))).toEqual([]);
 });
+
+test.each([0, FIRST_BATCH_SIZE - 1, FIRST_BATCH_SIZE, FIRST_BATCH_SIZE + BATCH_SIZE + 1])(
+  'exports each of %i rows once, as valid JSON',
+  async rowCount => {
+    const reader = await server.createReader();
+    const posts = await server.runSql(
+      `INSERT INTO posts (author_id, idempotency_key, kind, text)
+       SELECT $1, gen_random_uuid(), 'text', 'Gönderi ' || generate_series(1, $2) RETURNING id, text`,
+      [reader.id, rowCount],
+    );
+    const archive = await fromBufferPromise((await reader.send(userRoutes.exportData)).rawPayload);
+    const files = {};
+    for await (const entry of archive.eachEntry())
+      files[entry.fileName] = await json(await archive.openReadStreamPromise(entry));
+    expect(files['posts.json']).toMatchObject(
+      posts.toSorted((left, right) => Number(BigInt(left.id) - BigInt(right.id))),
+    );
+  },
+);

@@ -1,10 +1,9 @@
-import { stringify } from 'csv-stringify/sync';
 import { sql } from 'kysely';
 import type { ServerContext } from '../../core/context';
 import { defineQuery, selectFields, type Params } from '../../core/query';
 import type { Viewer } from '../../core/session';
 import { isPublicPost } from '../../policy/visibility';
-import { escapeFormula } from './formulaEscape';
+import { formatCsv, type CsvValue } from './formatCsv';
 
 const DATE_FORMAT = 'YYYY/MM/DD';
 
@@ -39,7 +38,7 @@ const COLUMNS = {
 
 /** Of a book's reviews only the newest public one, so that an import never publishes a club's. */
 const selectExportRows = defineQuery(
-  ({ userId }: Params<{ userId: string }>) => sql<object>`
+  ({ userId }: Params<{ userId: string }>) => sql<Record<string, CsvValue>>`
     select ${sql.join(selectFields(COLUMNS))}
     from shelf_items as item join books on books.id = item.book_id
     left join (
@@ -54,13 +53,6 @@ export async function exportShelves(
   viewer: Viewer,
 ): Promise<string> {
   await rateLimiter.consume(database, 'shelfFiles', viewer.id);
-  return stringify(await selectExportRows(database, { userId: viewer.id }), {
-    // Without it, Excel does not read the file as UTF-8.
-    bom: true,
-    header: true,
-    columns: Object.keys(COLUMNS),
-    // Turkish Excel splits an unquoted cell at a semicolon.
-    quoted_match: /[;\t]/,
-    cast: { string: escapeFormula },
-  });
+  const rows = await selectExportRows(database, { userId: viewer.id });
+  return formatCsv([Object.keys(COLUMNS), ...rows.map(row => Object.values(row))]);
 }

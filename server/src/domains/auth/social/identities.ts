@@ -2,6 +2,7 @@ import type { Locale } from '@derkenar/contract';
 import { compactDecrypt, CompactEncrypt } from 'jose';
 import type { Identity } from '../../../adapters/identityProviders';
 import type { ServerContext } from '../../../core/context';
+import type { Transaction } from '../../../core/database';
 import { RequestError } from '../../../core/errors';
 import { computeKeyedHash } from '../../../core/secrets';
 import { getOrCreateAccount } from '../../users/accounts';
@@ -36,24 +37,20 @@ async function decryptToken(
  */
 export async function linkIdentity(
   context: ServerContext,
+  transaction: Transaction,
   identity: Identity,
   locale: Locale,
 ): Promise<string> {
   const { issuer, subject, verifiedEmail, refreshToken } = identity;
   const encryptedRefreshToken = refreshToken ? await encryptToken(context, refreshToken) : null;
-  return context.database.runTransaction(async transaction => {
-    const linkedAccount = await findLinkedAccount(transaction, { issuer, subject });
-    const email = linkedAccount?.email ?? verifiedEmail;
-    if (!email) throw new RequestError('email_not_verified');
-    const account = await getOrCreateAccount(context.config, transaction, { email, locale });
-    await upsertIdentity(transaction, {
-      issuer,
-      subject,
-      accountId: account.id,
-      encryptedRefreshToken,
-    });
-    return account.id;
-  });
+  const linkedAccount = await findLinkedAccount(transaction, { issuer, subject });
+  const email = linkedAccount?.email ?? verifiedEmail;
+  if (!email) throw new RequestError('email_not_verified');
+  const account = await getOrCreateAccount(context.config, transaction, { email, locale });
+  transaction.deferResult(
+    upsertIdentity(transaction, { issuer, subject, accountId: account.id, encryptedRefreshToken }),
+  );
+  return account.id;
 }
 
 /**

@@ -85,9 +85,13 @@ export async function handleProviderCallback(
   if (isExpired) return buildRedirectUrl({ error: 'social_sign_in_failed' });
   try {
     const identity = await provider.fetchIdentity(parameters, deriveSecrets(context, state));
-    const accountId = await linkIdentity(context, identity, locale);
     const code = createToken();
-    await insertExchangeCode(database, { codeHash: hashToken(code), codeChallenge, accountId });
+    await database.runTransaction(async transaction => {
+      const accountId = await linkIdentity(context, transaction, identity, locale);
+      transaction.deferResult(
+        insertExchangeCode(transaction, { codeHash: hashToken(code), codeChallenge, accountId }),
+      );
+    });
     return buildRedirectUrl({ code });
   } catch (error) {
     if (error instanceof RequestError) return buildRedirectUrl({ error: error.code });

@@ -1,5 +1,6 @@
 import { signalAccessChange } from '../../core/accessChanges';
 import type { ServerContext } from '../../core/context';
+import type { Transaction } from '../../core/database';
 import { enqueueJob, type Job } from '../../core/jobs';
 import { deleteAccountSessions } from '../../domains/auth/queries';
 import { revokeIdentities } from '../../domains/auth/social/identities';
@@ -17,22 +18,30 @@ export const revokeIdentitiesJob: Job<{ accountId: string }> = {
 };
 
 /** Ends the profile, sessions, memberships and RSVPs at once. `purgeAccount` removes the rest. */
-export function deleteAccount(context: ServerContext, accountId: string): Promise<void> {
-  return context.database.runTransaction(async transaction => {
-    const [, memberships] = await Promise.all([
-      markAccountDeleted(transaction, accountId),
-      selectCurrentMemberships(transaction, { userId: accountId }),
-    ]);
-    for (const membership of memberships) {
-      await endDeletedMembership(context, transaction, membership);
-      await revokeClubAccess(transaction, membership);
-      await cancelArchivedClubEvents(context, transaction, membership.clubId, accountId);
-    }
-    const getSessions = transaction.deferResult(deleteAccountSessions(transaction, { accountId }));
-    transaction.deferResult(enqueueJob(transaction, revokeIdentitiesJob, { accountId }));
-    transaction.deferResult(signalAccessChange(transaction));
-    transaction.runAfterCommit(() => {
-      for (const { id } of getSessions()) context.realtime.disconnectSession(id);
-    });
+export async function applyAccountDeletion(
+  context: ServerContext,
+  transaction: Transaction,
+  accountId: string,
+): Promise<void> {
+  const [, memberships] = await Promise.all([
+    markAccountDeleted(transaction, accountId),
+    selectCurrentMemberships(transaction, { userId: accountId }),
+  ]);
+  for (const membership of memberships) {
+    await endDeletedMembership(context, transaction, membership);
+    await revokeClubAccess(transaction, membership);
+    await cancelArchivedClubEvents(context, transaction, membership.clubId, accountId);
+  }
+  const getSessions = transaction.deferResult(deleteAccountSessions(transaction, { accountId }));
+  transaction.deferResult(enqueueJob(transaction, revokeIdentitiesJob, { accountId }));
+  transaction.deferResult(signalAccessChange(transaction));
+  transaction.runAfterCommit(() => {
+    for (const { id } of getSessions()) context.realtime.disconnectSession(id);
   });
+}
+
+export function deleteAccount(context: ServerContext, accountId: string): Promise<void> {
+  return context.database.runTransaction(transaction =>
+    applyAccountDeletion(context, transaction, accountId),
+  );
 }

@@ -17,7 +17,7 @@ import {
   renderDocument,
   sendLegalPage,
 } from '../../domains/legal/pages';
-import { deleteAccount } from './deleteAccount';
+import { applyAccountDeletion } from './deleteAccount';
 
 const TEXTS = {
   tr: {
@@ -98,10 +98,14 @@ function parseForm<Output>(schema: z.ZodType<Output>, values: FormValues): Outpu
 async function deleteWithCode(context: ServerContext, values: FormValues): Promise<void> {
   const { config, database } = context;
   const input = parseForm(authRoutes.verifySignInCode.body, values);
-  if (!(await consumeCode(config, database, input, DELETION_PURPOSE)))
-    throw new RequestError('invalid_code');
-  const account = await findLiveAccount(database, input);
-  if (account) await deleteAccount(context, account.id);
+  // A wrong attempt must commit, so the refusal is thrown outside the transaction.
+  const isAccepted = await database.runTransaction(async transaction => {
+    if (!(await consumeCode(config, transaction, input, DELETION_PURPOSE))) return false;
+    const account = await findLiveAccount(transaction, input);
+    if (account) await applyAccountDeletion(context, transaction, account.id);
+    return true;
+  });
+  if (!isAccepted) throw new RequestError('invalid_code');
 }
 
 /** Returns the next step, or the submitted step with its error. */

@@ -14,10 +14,12 @@ export async function revokeClubAccess(
   transaction: Transaction,
   key: MembershipKey,
 ): Promise<void> {
-  await lockClubChannels(transaction, key);
-  await deleteUpcomingRsvps(transaction, key);
-  await deleteOpenVotes(transaction, key);
-  await signalAccessChange(transaction);
+  await Promise.all([
+    lockClubChannels(transaction, key),
+    deleteUpcomingRsvps(transaction, key),
+    deleteOpenVotes(transaction, key),
+    signalAccessChange(transaction),
+  ]);
 }
 
 export function leaveClub(context: ServerContext, viewer: Viewer, clubId: string): Promise<void> {

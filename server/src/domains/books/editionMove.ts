@@ -23,7 +23,7 @@ export async function runEditionMove(
   move: () => Promise<unknown>,
 ): Promise<void> {
   const { userIds, isClubBook } = await selectEditionUsage(transaction, { bookIds });
-  await withAdjustedTotals(transaction, { workIds, bookIds }, move);
+  await (userIds.length > 0 ? withAdjustedTotals(transaction, { workIds, bookIds }, move) : move());
   if (isClubBook || userIds.length > MAX_REFRESHED_READER_COUNT)
     await refreshWorkClubTotals(transaction, workIds);
   else

@@ -68,13 +68,16 @@ export async function mergeEditions(
   sourceId: string,
   targetId: string,
 ): Promise<void> {
-  const [source, target] = await lockEditions(transaction, [sourceId, targetId]);
+  const [[source, target], followingColumns] = await Promise.all([
+    lockEditions(transaction, [sourceId, targetId]),
+    selectFollowingColumns(transaction),
+  ]);
   if (source.id === target.id) return;
   if (!target.isListed) throw createFieldError('targetId', { code: 'invalid_value' });
   await moveEntries(transaction, source, target);
   await redirectEdition(transaction, { sourceId: source.id, targetId: target.id });
   await Promise.all(
-    (await selectFollowingColumns(transaction)).map(({ table, column }) =>
+    followingColumns.map(({ table, column }) =>
       transaction.query({
         name: `follow_merge ${table}.${column}`,
         text: `UPDATE ${table} SET ${column} = $2 WHERE ${column} = $1`,
@@ -111,11 +114,13 @@ export function mergeDuplicates(
     const subject = await describeMove(transaction, kind, [sourceId, targetId]);
     if (kind === 'edition') await mergeEditions(context, transaction, sourceId, targetId);
     else await MERGE_FUNCTIONS[kind](transaction, sourceId, targetId);
-    await recordModeratorAction(transaction, {
-      moderatorId: viewer.id,
-      action: `merge_${kind}`,
-      subject,
-    });
+    transaction.deferResult(
+      recordModeratorAction(transaction, {
+        moderatorId: viewer.id,
+        action: `merge_${kind}`,
+        subject,
+      }),
+    );
   });
 }
 

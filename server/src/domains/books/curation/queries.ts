@@ -59,8 +59,10 @@ export async function resolveMergedId(
 
 /** Runs edits, merges and splits one at a time. One of them can rewrite many readers' rows. */
 export async function lockCuration(transaction: Transaction): Promise<void> {
-  await transaction.query({ text: `SELECT pg_advisory_xact_lock(hashtext('catalog_curation'))` });
-  await transaction.setStatementTimeout(2 * 60 * 1000);
+  await Promise.all([
+    transaction.query({ text: `SELECT pg_advisory_xact_lock(hashtext('catalog_curation'))` }),
+    transaction.setStatementTimeout(2 * 60 * 1000),
+  ]);
 }
 
 export interface StoredBook extends BookFields {

@@ -75,9 +75,11 @@ export async function moveEditions(
   await runEditionMove(transaction, { workIds, bookIds }, () =>
     updateBookWork(transaction, { bookIds, workId: works.targetId }),
   );
-  const remainingBooks = await selectWorkBooks(transaction, { workId: works.sourceId });
+  const [remainingBooks] = await Promise.all([
+    selectWorkBooks(transaction, { workId: works.sourceId }),
+    refreshWorks(transaction, workIds),
+  ]);
   if (remainingBooks.length === 0) await MERGE_QUERIES.works.markMerged(transaction, works);
-  await refreshWorks(transaction, workIds);
 }
 
 /** Moves every edition of one work to another, which must have a listed edition. */

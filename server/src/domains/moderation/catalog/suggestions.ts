@@ -153,10 +153,12 @@ export async function closeSuggestions(
   suggestions: { id: string; userId: string; bookId: string }[],
 ): Promise<void> {
   for (const { id, userId, bookId } of suggestions) {
-    await discardPhotos(transaction, { parentType: 'book_suggestion', parentId: id });
-    await enqueueNotifications(context, transaction, [userId], {
-      type: `suggestion_${status}`,
-      bookId,
-    });
+    await Promise.all([
+      discardPhotos(transaction, { parentType: 'book_suggestion', parentId: id }),
+      enqueueNotifications(context, transaction, [userId], {
+        type: `suggestion_${status}`,
+        bookId,
+      }),
+    ]);
   }
 }

@@ -1,14 +1,7 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import type { SchemaForm } from '../../hooks/forms/useSchemaForm';
-import { Button } from '../ui/Button';
 import { Sheet, type SheetProps } from '../ui/Sheet';
-
-interface FormSheetProps extends SheetProps {
-  form: Pick<SchemaForm<object>, 'isSubmitting' | 'submitForm'>;
-  submitLabel: string;
-  isSubmitDisabled?: boolean;
-}
+import { SubmitButton, type SubmitButtonProps } from './SubmitButton';
 
 /** A short form in a sheet. The caller holds the form, so closing the sheet keeps typed text. */
 export function FormSheet({
@@ -17,18 +10,12 @@ export function FormSheet({
   isSubmitDisabled,
   children,
   ...sheetProps
-}: FormSheetProps): ReactElement {
+}: SheetProps & SubmitButtonProps): ReactElement {
   return (
     <Sheet {...sheetProps}>
       <View style={styles.form}>
         {children}
-        <Button
-          size="large"
-          label={submitLabel}
-          disabled={isSubmitDisabled}
-          loading={form.isSubmitting}
-          onPress={form.submitForm}
-        />
+        <SubmitButton form={form} submitLabel={submitLabel} isSubmitDisabled={isSubmitDisabled} />
       </View>
     </Sheet>
   );

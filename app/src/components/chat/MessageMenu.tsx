@@ -13,8 +13,8 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useAccount } from '../../context/AccountContext';
 import { NavigationLockContext } from '../../context/NavigationLockContext';
-import { useCopyText } from '../../hooks/chat/useCopyText';
 import { useRemoveMessage } from '../../hooks/chat/useRemoveMessage';
+import { useCopyText } from '../../hooks/ui/useCopyText';
 import { useReport } from '../../hooks/moderation/useReport';
 import { usePushScreen } from '../../hooks/navigation/usePushScreen';
 import { useSpoilerMask } from '../../hooks/spoiler/useSpoilerMask';
@@ -39,7 +39,7 @@ export function MessageMenu({ message, visible, onClose }: MessageMenuProps): Re
   const pushScreen = usePushScreen();
   const isNavigationLocked = use(NavigationLockContext);
   const { openReport } = useReport();
-  const copyText = useCopyText();
+  const copyText = useCopyText(t('chat.menu.copied'));
   const removeMessage = useRemoveMessage();
   const { changeMessage, getPermissions, startEditor } = useConversationContext();
   const { canReact, canReply, canEdit, canPin, removal } = getPermissions(message);

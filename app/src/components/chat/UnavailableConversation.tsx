@@ -3,9 +3,9 @@ import Copy from 'lucide-react-native/icons/copy';
 import Trash from 'lucide-react-native/icons/trash';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useCopyText } from '../../hooks/chat/useCopyText';
 import { usePendingMessages } from '../../hooks/chat/usePendingMessages';
 import { useRemoveMessage } from '../../hooks/chat/useRemoveMessage';
+import { useCopyText } from '../../hooks/ui/useCopyText';
 import { formatPreview } from '../../services/chat/messageText';
 import { EmptyState } from '../ui/EmptyState';
 import { IconButton } from '../ui/IconButton';
@@ -20,7 +20,7 @@ export function UnavailableConversation({
 }): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const copyText = useCopyText();
+  const copyText = useCopyText(t('chat.menu.copied'));
   const removeMessage = useRemoveMessage();
   const messages = usePendingMessages(conversationId);
   return (
@@ -37,7 +37,6 @@ export function UnavailableConversation({
             <ListRow
               key={message.id}
               label={formatPreview({ ...message, isSpoiler: false }, t)}
-
               trailing={
                 <>
                   {message.text !== '' && (

@@ -99,7 +99,6 @@ export const clubs: typeof turkish = {
     share: 'Share club',
     copy: 'Copy link',
     copied: 'Link copied.',
-    copyFailed: 'The link couldn’t be copied.',
   },
   posts: {
     write: 'Post to the club',

@@ -17,6 +17,7 @@ export const common: typeof turkish = {
   showMore: 'Read more',
   undo: 'Undo',
   clearSearch: 'Clear search',
+  copyFailed: 'Couldn’t copy. Try again.',
   labelWithBadge: '{{label}}, {{count, number}} new',
   labelWithValue: '{{label}}: {{value}}',
   characterCount: '{{count, number}} / {{limit, number}}',

@@ -94,7 +94,6 @@ export const clubs = {
     share: 'Kulübü paylaş',
     copy: 'Bağlantıyı kopyala',
     copied: 'Bağlantı kopyalandı.',
-    copyFailed: 'Bağlantı kopyalanamadı.',
   },
   posts: {
     write: 'Kulübe yaz',

@@ -15,6 +15,7 @@ export const common = {
   showMore: 'Devamı',
   undo: 'Geri al',
   clearSearch: 'Aramayı temizle',
+  copyFailed: 'Kopyalanamadı. Yeniden dene.',
   labelWithBadge: '{{label}}, {{count, number}} yeni',
   labelWithValue: '{{label}}: {{value}}',
   characterCount: '{{count, number}} / {{limit, number}}',

@@ -2,7 +2,7 @@ import type { library as turkish } from '../tr/library';
 
 export const library: typeof turkish = {
   searchLabel: 'Search books',
-  searchPlaceholder: 'Title, author, translator, ISBN',
+  searchPlaceholder: 'Title, author, ISBN',
   resultCount_one: '{{count, number}} result for “{{query}}”',
   resultCount_other: '{{count, number}} results for “{{query}}”',
   results: 'Results for “{{query}}”',

@@ -1,6 +1,6 @@
 export const library = {
   searchLabel: 'Kitap ara',
-  searchPlaceholder: 'Kitap, yazar, çevirmen, ISBN',
+  searchPlaceholder: 'Kitap, yazar, ISBN',
   resultCount_one: '“{{query}}” için {{count, number}} sonuç',
   resultCount_other: '“{{query}}” için {{count, number}} sonuç',
   results: '“{{query}}” için sonuçlar',

@@ -37,6 +37,9 @@ interface AccountProviderProps {
 }
 
 function formatRefusal(error: ApiError, kind: OperationKind): string {
+  // The server gives one answer for a removal, a block and a closed channel.
+  if (kind === 'sendMessage' && error.code === 'forbidden')
+    return i18n.t('chat.delivery.refused', { reason: i18n.t('chat.delivery.forbidden') });
   const isDraft = getOperation(kind).draft !== undefined;
   // The draft itself names the refused word and explains the rule.
   const reason = isDraft && error.code === 'prohibited_term' ? '' : error.detailMessage;

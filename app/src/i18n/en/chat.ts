@@ -47,6 +47,7 @@ export const chat: typeof turkish = {
     failed: 'Not sent',
     retry: 'Not sent, tap to retry',
     refused: 'Your message wasn’t sent. {{reason}}',
+    forbidden: 'You can no longer write in this chat.',
   },
   input: {
     label: 'Message',

@@ -45,6 +45,7 @@ export const chat = {
     failed: 'Gönderilemedi',
     retry: 'Gönderilemedi, yeniden denemek için dokun',
     refused: 'Mesajın gönderilemedi. {{reason}}',
+    forbidden: 'Artık bu sohbete yazamıyorsun.',
   },
   input: {
     label: 'Mesaj',

@@ -5,7 +5,7 @@ import { allocatePort } from './ports';
 
 export type Instance = Awaited<ReturnType<typeof startInstance>>;
 
-/** Runs an entry point of `server/src` in one process, so that SIGKILL reaches it. */
+/** Runs an entry point of the production build in one process, so that SIGKILL reaches it. */
 export function startEntryPoint(
   name: string,
   environment: Environment,
@@ -13,7 +13,7 @@ export function startEntryPoint(
 ) {
   return startProcess(
     process.execPath,
-    ['--import', './server/testing/registerTsx.js', `server/src/${name}.ts`, ...cliArguments],
+    ['--enable-source-maps', `server/dist/${name}.js`, ...cliArguments],
     environment,
   );
 }

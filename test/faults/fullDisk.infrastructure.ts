@@ -7,10 +7,10 @@ import { assertIsolatedNetwork } from '@derkenar/dev-server/mediaServers/isolate
 import { createLogger } from '@derkenar/server/core/logger';
 import { deleteOrphanedFilesJob } from '@derkenar/server/domains/media/jobs';
 import { sendPhoto, uploadPhoto } from '@derkenar/server/testing/photos';
-import { listenOnLoopback } from '@derkenar/server/testing/sockets';
 import { createTestServer } from '@derkenar/server/testing/testServer';
 import sharp from 'sharp';
-import { afterAll, afterEach, expect, test } from 'vitest';
+import { afterAll, afterEach, expect, onTestFinished, test } from 'vitest';
+import { startInstance } from '../cluster/instance';
 import { startWriteLoad } from './writeLoad';
 
 const FILE_SYSTEM_BYTES = 16 * 1024 * 1024;
@@ -31,7 +31,6 @@ const server = await createTestServer({
   environment: { MEDIA_DIRECTORY: mediaDirectory, RATE_LIMIT_MULTIPLIER: '1000' },
   logger: createLogger('error', { write: line => void logEntries.push(JSON.parse(line)) }),
 });
-const url = await listenOnLoopback(server);
 
 const removePadding = () => rm(paddingPath, { force: true });
 afterEach(removePadding);
@@ -86,7 +85,9 @@ test('an upload that fills the disk gets 503, and leaves no partial file and no 
 });
 
 test('a full disk loses no acknowledged write, and uploads resume with free space', async () => {
-  const load = await startWriteLoad(server, [url]);
+  const instance = await startInstance(server.environment);
+  onTestFinished(() => instance.stop('SIGKILL'));
+  const load = await startWriteLoad(server, [instance.url]);
   await expect(writeFile(paddingPath, Buffer.alloc(FILE_SYSTEM_BYTES))).rejects.toThrow('ENOSPC');
   await load.waitForFailure('service_unavailable');
   await removePadding();

@@ -6,6 +6,7 @@ export default defineConfig({
   test: {
     ...baseConfig.test,
     root: REPOSITORY_DIRECTORY,
+    globalSetup: [baseConfig.test.globalSetup, 'test/support/buildProductionServer.ts'],
     include: ['test/**/*.infrastructure.ts'],
     // A hung connection takes its real timeout to fail.
     testTimeout: 240_000,

@@ -1,37 +1,50 @@
 import {
   bookRoutes,
+  clientEvents,
+  MAX_JSON_BODY_BYTES,
   MAX_SHELF_FILE_BYTES,
   mediaRoutes,
   shelfImportRoutes,
 } from '@derkenar/contract';
 import { writeTemporaryFile } from '@derkenar/server/testing/books';
+import { createClub } from '@derkenar/server/testing/clubs';
 import { buildPhotoForm, createImage } from '@derkenar/server/testing/photos';
 import { connectSocket, waitForEvent } from '@derkenar/server/testing/sockets';
 import { createTestServer } from '@derkenar/server/testing/testServer';
+import { randomUUID } from 'node:crypto';
 import { once } from 'node:events';
 import { readFile } from 'node:fs/promises';
 import { request } from 'node:http';
 import { afterAll, afterEach, expect, test } from 'vitest';
 import { startEntryPoint, startInstance } from '../cluster/instance';
 import { fetchRoute } from '../support/http';
+import { createLimitCases, setHitCount } from './limitCases';
 
 const MEGABYTE = 1024 * 1024;
 const MAX_RESIDENT_MEGABYTES = 600;
 const CONCURRENT_REQUEST_COUNT = 8;
+// With the other fields, this text almost fills a JSON body.
+const LONGEST_TEXT = 'a'.repeat(MAX_JSON_BODY_BYTES - 1024);
 
 const server = await createTestServer();
 const environment = { ...server.environment, NODE_OPTIONS: '--max-old-space-size=192' };
 const instance = await startInstance(environment);
 afterAll(() => instance.stop('SIGKILL'));
 const reader = await server.createReader();
+const { textLimits, rateLimits } = await createLimitCases(server, reader);
 
 afterEach(async () => {
   const status = await readFile(`/proc/${instance.pid}/status`, 'utf8');
   expect(Number(/VmHWM:\s*(\d+) kB/.exec(status)[1]) / 1024).toBeLessThan(MAX_RESIDENT_MEGABYTES);
 });
 
-async function sendRequest(route, input) {
-  return (await fetchRoute(instance.url, reader.token, route, input)).json();
+async function sendRequest(route, input, { token } = reader) {
+  return (await fetchRoute(instance.url, token, route, input)).json();
+}
+
+async function expectConcurrentReplies(send: () => Promise<unknown>, expectedReply: object) {
+  const replies = await Promise.all(Array.from({ length: CONCURRENT_REQUEST_COUNT }, send));
+  expect(replies).toMatchObject(replies.map(() => expectedReply));
 }
 
 const createUpload = (bytes: Buffer) => ({ body: buildPhotoForm(bytes) });
@@ -51,10 +64,45 @@ test.each([
   ],
 ])('refuses concurrent requests with %s', async (code, route, createInput) => {
   const input = await createInput();
-  const requests = Array.from({ length: CONCURRENT_REQUEST_COUNT }, () =>
-    sendRequest(route, input),
+  await expectConcurrentReplies(() => sendRequest(route, input), { code });
+});
+
+test.each(textLimits)(
+  'refuses concurrent requests whose %s is far above %i characters',
+  async (field, _maxLength, route, { params, body }) => {
+    await expectConcurrentReplies(
+      () => sendRequest(route, { params, body: { ...body, [field]: LONGEST_TEXT } }),
+      { fields: { [field]: expect.any(String) } },
+    );
+  },
+);
+
+test.each(rateLimits)(
+  'refuses concurrent %s past %i',
+  async (name, maxCount, _windowSeconds, route, createInput) => {
+    const writer = await server.createReader();
+    const sendWrite = async () => sendRequest(route, await createInput(), writer);
+    await writer.call(route, await createInput());
+    await setHitCount(server, name, writer, maxCount);
+    await expectConcurrentReplies(sendWrite, { code: 'rate_limited' });
+  },
+);
+
+test('refuses the messages of a burst past 120', async () => {
+  const { channelId } = await createClub(reader);
+  const socket = await connectSocket(instance.url, reader.token);
+  const replies = await Promise.all(
+    Array.from({ length: 200 }, () =>
+      socket.emitWithAck(clientEvents.sendMessage.name, {
+        channelId,
+        idempotencyKey: randomUUID(),
+        text: 'Merhaba',
+      }),
+    ),
   );
-  expect(await Promise.all(requests)).toMatchObject(requests.map(() => ({ code })));
+  expect(replies.map(reply => reply.code)).toEqual(
+    replies.map((_reply, index) => (index < 120 ? undefined : 'rate_limited')),
+  );
 });
 
 test('refuses an oversized JSON body before it is sent', async () => {

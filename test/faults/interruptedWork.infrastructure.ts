@@ -2,16 +2,19 @@ import {
   bookRoutes,
   clubRoutes,
   eventRoutes,
+  pollRoutes,
   postRoutes,
   shelfImportRoutes,
+  shelfRoutes,
 } from '@derkenar/contract';
 import { withClient } from '@derkenar/server/core/connection';
 import { enqueueJob } from '@derkenar/server/core/jobs';
 import { createBooks, writeTemporaryFile } from '@derkenar/server/testing/books';
-import { previewShelfFile, rateBook } from '@derkenar/server/testing/catalog';
+import { previewShelfFile, rateBook, suggestBook } from '@derkenar/server/testing/catalog';
 import { createClub, createEvent } from '@derkenar/server/testing/clubs';
 import { createComment, createPost, followUser } from '@derkenar/server/testing/content';
 import { insertMembers, insertRsvps, runWithoutFanouts } from '@derkenar/server/testing/fanouts';
+import { listenOnLoopback } from '@derkenar/server/testing/sockets';
 import { createTestServer } from '@derkenar/server/testing/testServer';
 import { deleteAccount } from '@derkenar/server/workflows/accountData/deleteAccount';
 import { purgeAccountsJob } from '@derkenar/server/workflows/accountData/purgeAccount';
@@ -19,9 +22,14 @@ import { pendingFanoutsJob } from '@derkenar/server/workflows/clubs/jobs';
 import { expect, onTestFinished, test } from 'vitest';
 import { startEntryPoint, startInstance } from '../cluster/instance';
 import { expectExactCounters } from './counters';
-import { WAIT_OPTIONS } from './writeLoad';
+import { startWriteLoad, WAIT_OPTIONS } from './writeLoad';
 
-const server = await createTestServer();
+// A write can time out on a lock that the process holds until it is killed.
+const ALLOWED_FAILURES = ['service_unavailable'];
+
+// Serves the write load and runs no jobs, so the killed process runs them.
+const server = await createTestServer({ environment: { RATE_LIMIT_MULTIPLIER: '1000' } });
+const url = await listenOnLoopback(server);
 const { context, environment, runSql } = server;
 const BARRIER_LOCK_ID = 1;
 await runSql(`CREATE FUNCTION wait_at_barrier() RETURNS trigger LANGUAGE plpgsql AS
@@ -62,8 +70,9 @@ test('a catalogue import that was killed completes when it runs again', async ()
   );
   const filePath = await writeTemporaryFile(['title,authors,year', ...lines].join('\n'));
   const startImport = () => startEntryPoint('commands/importCatalog', environment, [filePath]);
+  const load = await startWriteLoad(server, [url]);
   await killAtWrite('INSERT ON books', `NEW.title = 'Kesinti 3000'`, startImport);
-  expect(await countRows('books')).toBe(2000);
+  expect(await countRows(`books WHERE title LIKE 'Kesinti %'`)).toBe(2000);
 
   expect(await startImport().result).toEqual({
     exitCode: 0,
@@ -75,7 +84,7 @@ test('a catalogue import that was killed completes when it runs again', async ()
       (await reader.call(bookRoutes.searchBooks, { query: { q: title } })).items,
     ).toMatchObject([{ title }]);
   }
-  await expectExactCounters(server);
+  await load.expectNoLoss(ALLOWED_FAILURES);
 });
 
 test('a shelf import that was killed resumes, and stores each row once', async () => {
@@ -91,6 +100,7 @@ test('a shelf import that was killed resumes, and stores each row once', async (
     reader,
     ['Title,Author,My Rating,Exclusive Shelf,My Review', ...lines].join('\n'),
   );
+  const load = await startWriteLoad(server, [url]);
   await reader.call(shelfImportRoutes.confirmImport, { params });
   await killAtWrite('INSERT ON posts', `NEW.book_id = ${bookIds.at(-1)}`, () =>
     startInstance(environment),
@@ -104,18 +114,28 @@ test('a shelf import that was killed resumes, and stores each row once', async (
     .toBe(1);
   expect(await countRows(entries)).toBe(books.length);
   expect(await countRows(`posts WHERE author_id = ${reader.id}`)).toBe(books.length);
-  await expectExactCounters(server);
+  await load.expectNoLoss(ALLOWED_FAILURES);
 });
 
 test('an account purge that was killed resumes', async () => {
-  const [reader, friend] = [await server.createReader(), await server.createReader()];
-  const [bookId] = await createBooks(server, [{ title: 'Çalıkuşu' }]);
+  const load = await startWriteLoad(server, [url]);
+  const { owner: friend, bookId, club, poll, sharedPost } = load;
+  const reader = await server.createReader();
   const post = await createPost(friend);
   await rateBook(reader, bookId, 5);
-  await createComment(reader, post.id);
-  await reader.call(postRoutes.likePost, { params: post });
-  await reader.call(clubRoutes.joinClub, { params: await createClub(friend) });
+  await reader.call(shelfRoutes.saveShelfItem, {
+    params: { bookId },
+    body: { shelf: 'read', dateRead: '2020-01-15' },
+  });
+  for (const params of [post, sharedPost]) {
+    await createComment(reader, params.id);
+    await reader.call(postRoutes.likePost, { params });
+  }
+  await reader.call(clubRoutes.joinClub, { params: club });
+  await reader.call(pollRoutes.castVote, { params: poll, body: { optionId: poll.options[0].id } });
   await followUser(reader, friend);
+  // The write load has requested this missing book too.
+  await suggestBook(reader, { title: 'Not 0', authors: ['Yazar'] });
   await deleteAccount(context, reader.id);
   await runSql(`UPDATE accounts SET deleted_at = deleted_at - interval '29 days'`);
   await enqueueJob(context.database, purgeAccountsJob, undefined);
@@ -129,7 +149,7 @@ test('an account purge that was killed resumes', async () => {
     likeCount: 0,
     commentCount: 0,
   });
-  await expectExactCounters(server);
+  await load.expectNoLoss(ALLOWED_FAILURES);
 });
 
 test('a fan-out that was killed resumes, and notifies each attendee once', async () => {

@@ -1,10 +1,12 @@
 import { randomUUID } from 'node:crypto';
 import { setTimeout } from 'node:timers/promises';
 import {
+  bookSuggestionRoutes,
   clientEvents,
   clubRoutes,
   commentRoutes,
   mediaRoutes,
+  pollRoutes,
   postRoutes,
   relationshipRoutes,
   shelfRoutes,
@@ -12,6 +14,7 @@ import {
 import { createBooks } from '@derkenar/server/testing/books';
 import { createClub } from '@derkenar/server/testing/clubs';
 import { createPost } from '@derkenar/server/testing/content';
+import { finishFanouts } from '@derkenar/server/testing/fanouts';
 import { buildPhotoForm, createImage } from '@derkenar/server/testing/photos';
 import { connectSocket } from '@derkenar/server/testing/sockets';
 import type { TestReader, TestServer } from '@derkenar/server/testing/testServer';
@@ -34,8 +37,11 @@ const STORED_WRITES = {
   post: `SELECT id || ' ' || text AS value FROM posts WHERE author_id = ANY ($1)`,
   comment: `SELECT id || ' ' || text AS value FROM comments WHERE author_id = ANY ($1)`,
   message: `SELECT id || ' ' || text AS value FROM messages WHERE sender_id = ANY ($1)`,
+  suggestion: `SELECT id || ' ' || (fields ->> 'title') AS value FROM book_suggestions WHERE user_id = ANY ($1)`,
   like: `SELECT user_id || ' ' || post_id AS value FROM likes WHERE user_id = ANY ($1)`,
   rating: `SELECT user_id || ' ' || rating::float8 AS value FROM shelf_items WHERE user_id = ANY ($1)`,
+  reading: `SELECT user_id || ' ' || finished_on AS value FROM readings WHERE user_id = ANY ($1)`,
+  vote: `SELECT user_id || ' ' || option_id AS value FROM poll_votes WHERE user_id = ANY ($1)`,
   follow: 'SELECT follower_id::text AS value FROM follows WHERE follower_id = ANY ($1)',
 };
 
@@ -48,10 +54,15 @@ export async function startWriteLoad(server: TestServer, urls: string[]) {
   const readers = await Promise.all(
     Array.from({ length: WRITER_COUNT }, () => server.createReader()),
   );
-  const { channelId } = await createClub(owner, readers);
-  const otherClub = await createClub(owner);
+  const [bookId] = await createBooks(server, [{ title: `Kitap ${owner.id}`, pageCount: 200 }]);
+  const club = await createClub(owner, readers, { currentBookId: bookId });
+  const otherClub = await createClub(owner, [], { currentBookId: bookId });
+  const poll = await owner.call(pollRoutes.createPoll, {
+    params: club,
+    body: { question: 'Hangisi?', options: [{ text: 'Bu' }, { text: 'Şu' }] },
+  });
+  await finishFanouts(server);
   const sharedPost = await createPost(owner);
-  const [bookId] = await createBooks(server, [{ title: `Kitap ${owner.id}` }]);
   const photoBytes = await createImage().jpeg().toBuffer();
 
   const acknowledgements = Object.fromEntries(
@@ -115,7 +126,11 @@ export async function startWriteLoad(server: TestServer, urls: string[]) {
           params: sharedPost,
           body: createBody(),
         }),
-        message: await sendMessage(createBody({ channelId })),
+        message: await sendMessage(createBody({ channelId: club.channelId })),
+        // Every reader requests the same missing book in a round.
+        suggestion: await sendRequest(bookSuggestionRoutes.createSuggestion, {
+          body: { idempotencyKey: randomUUID(), fields: { title: text, authors: ['Yazar'] } },
+        }),
       };
       for (const [kind, { id }] of Object.entries(items))
         acknowledgements[kind].set(id, `${id} ${text}`);
@@ -125,6 +140,15 @@ export async function startWriteLoad(server: TestServer, urls: string[]) {
       const rating = ((round % 10) + 1) / 2;
       await sendRequest(shelfRoutes.rateBook, { params: { id: bookId }, body: { rating } });
       acknowledgements.rating.set(reader.id, `${reader.id} ${rating}`);
+      const dateRead = `${2020 + (round % 2)}-0${1 + (round % 3)}-15`;
+      await sendRequest(shelfRoutes.saveShelfItem, {
+        params: { bookId },
+        body: { shelf: 'read', dateRead },
+      });
+      acknowledgements.reading.set(reader.id, `${reader.id} ${dateRead}`);
+      const optionId = poll.options[round % 2].id;
+      await sendRequest(pollRoutes.castVote, { params: poll, body: { optionId } });
+      acknowledgements.vote.set(reader.id, `${reader.id} ${optionId}`);
 
       const isJoining = round % 2 === 0;
       await sendRequest(isJoining ? clubRoutes.joinClub : clubRoutes.leaveClub, {
@@ -155,6 +179,10 @@ export async function startWriteLoad(server: TestServer, urls: string[]) {
   failures.clear();
   return {
     owner,
+    bookId,
+    club,
+    poll,
+    sharedPost,
     waitForProgress,
     waitForFailure: (code: string) =>
       expect.poll(() => [...failures], WAIT_OPTIONS).toContain(code),

@@ -1,12 +1,15 @@
-import { authRoutes, clientEvents, eventRoutes } from '@derkenar/contract';
+import { authRoutes, clientEvents, commentRoutes, eventRoutes } from '@derkenar/contract';
 import { LOOPBACK_ADDRESS } from '@derkenar/dev-server/environment';
 import { startSmtpServer } from '@derkenar/dev-server/mail/startSmtpServer';
+import { withClient } from '@derkenar/server/core/connection';
 import { changeMember, createClub, createEvent } from '@derkenar/server/testing/clubs';
+import { createPost } from '@derkenar/server/testing/content';
 import { finishFanouts } from '@derkenar/server/testing/fanouts';
 import { connectSocket, waitForEvent } from '@derkenar/server/testing/sockets';
 import { createTestServer } from '@derkenar/server/testing/testServer';
+import { waitForBlockedQuery } from '@derkenar/server/testing/waitForBlockedQuery';
 import { randomUUID } from 'node:crypto';
-import { afterAll, afterEach, describe, expect, test } from 'vitest';
+import { afterAll, afterEach, describe, expect, onTestFinished, test } from 'vitest';
 import { startInstance } from '../cluster/instance';
 import { startLoadBalancer, startObjectStore, startRedis } from '../cluster/services';
 import { fetchRoute, postJson } from '../support/http';
@@ -133,7 +136,37 @@ describe('two instances', () => {
         channelId,
       ]),
     ).toEqual(acknowledged.map(({ data }) => ({ id: data.id })));
+    // nginx does not repeat a POST that it sent as the instance closed that idle connection.
     await load.expectNoLoss([...UNAVAILABLE, '502']);
+  });
+
+  test('answer a running request when one gets SIGTERM', async () => {
+    const reader = await server.createReader();
+    const post = await createPost(reader);
+    const { url, port, stop } = instances[0];
+    onTestFinished(async () => {
+      await stop('SIGKILL');
+      instances[0] = await startInstance(environment, port);
+    });
+    const isListening = () =>
+      fetch(`${url}/health/live`).then(
+        () => true,
+        () => false,
+      );
+
+    const { response, exit } = await server.context.database.runTransaction(async transaction => {
+      await transaction.query({ text: `SELECT FROM posts WHERE id = ${post.id} FOR UPDATE` });
+      const pendingResponse = fetchRoute(url, reader.token, commentRoutes.createComment, {
+        params: post,
+        body: { idempotencyKey: randomUUID(), text: 'Son yorum' },
+      });
+      await waitForBlockedQuery(server);
+      const pendingExit = stop('SIGTERM');
+      await expect.poll(isListening, WAIT_OPTIONS).toBe(false);
+      return { response: pendingResponse, exit: pendingExit };
+    });
+    expect((await response).status).toBe(200);
+    expect((await exit).exitCode).toBe(0);
   });
 
   test('have their JSON compressed by the documented proxy', async () => {
@@ -151,6 +184,28 @@ describe('an outage', () => {
       await load.waitForProgress();
     }
     await load.expectNoLoss(UNAVAILABLE);
+  });
+
+  test('of database writes answers 503, fails readiness and loses no write', async () => {
+    const load = await startWriteLoad(server, instanceUrls);
+    const getHealthStatus = async () => (await fetch(`${instanceUrls[0]}/health`)).status;
+    await withClient(server.context.config.databaseUrl, async client => {
+      const setReadOnly = (isReadOnly: boolean) =>
+        client.query(
+          `ALTER DATABASE ${client.database} SET default_transaction_read_only = ${isReadOnly}`,
+        );
+      await setReadOnly(true);
+      try {
+        // The setting applies to new connections, which keep it after it is reset.
+        proxies.database.dropConnections();
+        await Promise.all(instances.map(instance => instance.waitForOutput('read-only')));
+        expect(await getHealthStatus()).toBe(503);
+      } finally {
+        await setReadOnly(false);
+      }
+    });
+    await load.expectNoLoss(UNAVAILABLE);
+    await expect.poll(getHealthStatus, WAIT_OPTIONS).toBe(200);
   });
 
   describe.each(['refuseConnections', 'hangConnections'])('by %s', fault => {

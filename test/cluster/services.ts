@@ -1,4 +1,4 @@
-import { writeFile } from 'node:fs/promises';
+import { readFile, writeFile } from 'node:fs/promises';
 import path from 'node:path';
 import { setTimeout } from 'node:timers/promises';
 import { LOOPBACK_ADDRESS } from '@derkenar/dev-server/environment';
@@ -82,20 +82,28 @@ export async function startLoadBalancer(instancePorts: number[]) {
     .replace('listen 443 ssl http2', `listen ${LOOPBACK_ADDRESS}:${port}`)
     .replace(/ssl_certificate.*/g, '')
     .replace(/:300([01])/g, (_match, index) => `:${instancePorts[index]}`);
+  let errorLogPath: string;
   const { stop } = await startProgram(
     'nginx',
     { host: LOOPBACK_ADDRESS, port },
     async directory => {
+      errorLogPath = path.join(directory, 'error.log');
       const temporaryPaths = ['client_body', 'proxy', 'fastcgi', 'uwsgi', 'scgi'].map(
         name => `${name}_temp_path ${directory}/${name};`,
       );
       await writeFile(
         path.join(directory, 'nginx.conf'),
         `daemon off; master_process off; user root; pid ${directory}/pid; error_log stderr crit;
+       error_log ${errorLogPath};
        events {} http { ${temporaryPaths.join(' ')} ${site} }`,
       );
       return ['-e', 'stderr', '-c', path.join(directory, 'nginx.conf')];
     },
   );
-  return { stop, port, url: `http://${LOOPBACK_ADDRESS}:${port}` };
+  return {
+    stop,
+    port,
+    url: `http://${LOOPBACK_ADDRESS}:${port}`,
+    readErrorLog: () => readFile(errorLogPath, 'utf8'),
+  };
 }

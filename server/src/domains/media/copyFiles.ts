@@ -1,8 +1,9 @@
+import { sql } from 'kysely';
 import type { PhotoStorage } from '../../adapters/photoStorage';
 import type { Executor } from '../../core/database';
 import { OperatorError } from '../../core/errors';
-import { db, defineQuery, type Params } from '../../core/query';
-import { listFileKeys } from './files';
+import { db, defineQuery, defineRowQuery, type Params } from '../../core/query';
+import { listFileKeys, MAX_UPLOAD_SECONDS } from './files';
 
 // The files of one batch are copied concurrently.
 const BATCH_SIZE = 16;
@@ -11,9 +12,17 @@ const selectMediaBatch = defineQuery(({ afterId }: Params<{ afterId: string }>) 
   db.selectFrom('media').select('id').where('id', '>', afterId).orderBy('id').limit(BATCH_SIZE),
 );
 
+// An upload takes its id before it inserts its row, so rows can still appear above this id.
+const selectSettledId = defineRowQuery(
+  () => sql<{ id: string }>`
+    select create_time_ordered_id(now() - make_interval(secs => ${MAX_UPLOAD_SECONDS})) as id`,
+);
+
 interface CopyOptions {
   source: PhotoStorage;
   target: PhotoStorage;
+  /** An earlier run's `nextAfterId`. Without it, every photo is read. */
+  afterId?: string;
   onMissingFile(this: void, key: string): void;
 }
 
@@ -41,13 +50,14 @@ async function copyFile(
   return 'copiedCount';
 }
 
-/** Copies and verifies the files of every photo. It deletes nothing, and can run again. */
+/** Copies and verifies the files of photos. It deletes nothing, and can run again. */
 export async function copyPhotoFiles(
   executor: Executor,
   options: CopyOptions,
-): Promise<CopySummary> {
-  const summary = { copiedCount: 0, presentCount: 0, missingCount: 0 };
-  let afterId: string | undefined = '0';
+): Promise<CopySummary & { nextAfterId: string }> {
+  const { id: nextAfterId } = await selectSettledId(executor);
+  const summary = { copiedCount: 0, presentCount: 0, missingCount: 0, nextAfterId };
+  let afterId: string | undefined = options.afterId ?? '0';
   while (afterId) {
     const rows: { id: string }[] = await selectMediaBatch(executor, { afterId });
     const outcomes = await Promise.all(

@@ -5,6 +5,9 @@ export const PHOTO_FORMATS = { full: 'jpeg', thumbnail: 'webp' } as const;
 export type PhotoSize = keyof typeof PHOTO_FORMATS;
 export type PhotoFiles = Record<PhotoSize, Buffer>;
 
+/** An upper bound on the time between the creation of a photo's id and the insert of its row. */
+export const MAX_UPLOAD_SECONDS = 60 * 60;
+
 const PHOTO_SIZES = Object.keys(PHOTO_FORMATS) as PhotoSize[];
 
 /** The hash prefix spreads the files evenly over 256 directories. */

@@ -7,12 +7,9 @@ import { enqueueJob } from '../../core/jobs';
 import type { Session, Viewer } from '../../core/session';
 import { assertCanPublish } from '../../policy/authorization';
 import type { EncodedPhoto } from './encodePhoto';
-import { getFileKey, writePhotoFiles, type PhotoSize } from './files';
+import { getFileKey, MAX_UPLOAD_SECONDS, writePhotoFiles, type PhotoSize } from './files';
 import { deleteOrphanedFilesJob } from './jobs';
 import { createMediaId, findVisibleMedia, insertMedia, selectPhoto } from './queries';
-
-// Far longer than any write can take.
-const ORPHAN_CHECK_DELAY_SECONDS = 60 * 60;
 
 /** In this order, a failure at any step leaves no row without files and no untracked file. */
 export async function storePhoto(
@@ -22,12 +19,7 @@ export async function storePhoto(
   { files, ...attributes }: EncodedPhoto,
 ): Promise<string> {
   const { id } = await createMediaId(database);
-  await enqueueJob(
-    database,
-    deleteOrphanedFilesJob,
-    { id },
-    { delaySeconds: ORPHAN_CHECK_DELAY_SECONDS },
-  );
+  await enqueueJob(database, deleteOrphanedFilesJob, { id }, { delaySeconds: MAX_UPLOAD_SECONDS });
   await writePhotoFiles(photoStorage, id, files);
   await insertMedia(database, { id, uploaderId, ...attributes });
   return id;

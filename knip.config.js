@@ -31,6 +31,7 @@ export default {
     test: {
       entry: [TEST_FILES],
       playwright: { config: ['*.config.ts'] },
+      ignoreBinaries: ['mount', 'umount'],
       vitest: { config: ['**/vitest.config.ts'] },
     },
     bench: {

@@ -23,10 +23,18 @@ function getSpelling(runs: Run[]): string {
     .trimStart();
 }
 
+// Each change of the list rebuilds the matcher from the same starting terms.
+const compiledTermCache = new WeakMap<ProhibitedTerm, CompiledTerm>();
+
 export function compileTerm(term: ProhibitedTerm): CompiledTerm {
+  const cachedTerm = compiledTermCache.get(term);
+  if (cachedTerm) return cachedTerm;
   const spelling = getSpelling(splitRuns(term.text));
   const words = spelling.split(' ');
-  return { ...term, spelling, letters: words.join(''), wordCount: words.length };
+  const letters = words.join('');
+  const compiledTerm = { spelling, letters, wordCount: words.length, ...term };
+  compiledTermCache.set(term, compiledTerm);
+  return compiledTerm;
 }
 
 /** An exception matches in any case, but in no disguise: `book` must not exempt `boook`. */

@@ -16,17 +16,22 @@ interface Snapshot {
   findMatches: FindMatches;
 }
 
+function sortTerms(terms: Iterable<ProhibitedTerm>): ProhibitedTerm[] {
+  return [...terms].sort((left, right) => turkishCollator.compare(left.text, right.text));
+}
+
+// Sorting a nearly sorted list takes linear time.
+const SORTED_STARTING_TERMS = sortTerms(STARTING_TERMS);
+
 async function loadSnapshot(executor: Executor): Promise<Snapshot> {
-  const termsByText = new Map(STARTING_TERMS.map(term => [term.text, term]));
+  const termsByText = new Map(SORTED_STARTING_TERMS.map(term => [term.text, term]));
   let version = 0;
   for (const { isRemoved, revision, ...term } of await selectOverrides(executor)) {
     version += revision;
     if (isRemoved) termsByText.delete(term.text);
     else termsByText.set(term.text, { ...term, source: 'moderator' });
   }
-  const terms = [...termsByText.values()].sort((left, right) =>
-    turkishCollator.compare(left.text, right.text),
-  );
+  const terms = sortTerms(termsByText.values());
   return { version, terms, findMatches: createMatcher(terms) };
 }
 

@@ -26,11 +26,7 @@ const COLUMNS = {
   'Private Notes': sql`note`,
   Subtitle: sql`subtitle`,
   Translators: sql`array_to_string(translator_names, '; ')`,
-  'Dates Read': sql`(
-    select string_agg(concat_ws('-', to_char(started_on, ${DATE_FORMAT}), to_char(finished_on, ${DATE_FORMAT})), ', ' order by id)
-    from readings
-    where user_id = item.user_id and book_id = item.book_id and outcome = 'finished' and finished_on is not null
-  )`,
+  'Dates Read': sql`finished.dates`,
   'Review Date': sql`to_char(review.published_at, ${DATE_FORMAT})`,
   'Current Page': sql`current_page`,
   'Derkenar Private': sql`is_private::text`,
@@ -45,6 +41,11 @@ const selectExportRows = defineQuery(
       select distinct on (book_id) book_id, text, published_at from posts
       where author_id = ${userId} and kind = 'review' and ${isPublicPost('posts')} order by book_id, id desc
     ) as review on review.book_id = item.book_id
+    left join (
+      select book_id,
+        string_agg(concat_ws('-', to_char(started_on, ${DATE_FORMAT}), to_char(finished_on, ${DATE_FORMAT})), ', ' order by id) as dates
+      from readings where user_id = ${userId} and outcome = 'finished' and finished_on is not null group by book_id
+    ) as finished on finished.book_id = item.book_id
     where item.user_id = ${userId} order by item.created_at desc, item.book_id`,
 );
 

@@ -2,12 +2,7 @@ import { sql } from 'kysely';
 import { PAGE_QUERY_LIMIT } from '../../../core/pagination';
 import { db, defineQuery, selectFields, type Params } from '../../../core/query';
 import { getUserListItemFields } from '../../../policy/userSummary';
-import {
-  getFollowState,
-  isPublicPost,
-  isUserSearchable,
-  isUserSuggestible,
-} from '../../../policy/visibility';
+import { isPublicPost, isUserSearchable, isUserSuggestible } from '../../../policy/visibility';
 
 const SUGGESTION_COUNT = 10;
 const SUGGESTION_CANDIDATE_COUNT = 30;
@@ -51,6 +46,8 @@ export const selectMatchingUsers = defineQuery(
     prefixQuery,
     offset,
   }: Params<{ viewerId: string; handle: string; prefixQuery: string; offset: number }>) => {
+    // One hashed subquery is faster than a lookup for each candidate.
+    const isFollowed = sql`users.id in (select followee_id from follows where follower_id = ${viewerId} and state = 'active')`;
     const isMatch = sql`search_vector @@ ${prefixQuery}::tsquery`;
     const candidateIds = sql<string>`any(array(
       (select id from users where handle = ${handle})
@@ -66,7 +63,7 @@ export const selectMatchingUsers = defineQuery(
       .where('users.id', '=', candidateIds)
       .where(isUserSearchable(viewerId, 'users'))
       .orderBy(sql`users.handle = ${handle}`, 'desc')
-      .orderBy(sql`${getFollowState(viewerId, sql`users.id`)} = 'active'`, 'desc')
+      .orderBy(isFollowed, 'desc')
       .orderBy('users.follower_count', 'desc')
       .orderBy('users.id')
       .limit(PAGE_QUERY_LIMIT)

@@ -156,3 +156,18 @@ test('pages upcoming events soonest first and past ones latest first', async () 
     ids.slice(2),
   ]);
 });
+
+test('counts each answer once through a repeat, a change and a member’s leaving', async () => {
+  const params = await createAnsweredEvent();
+  const getCounts = async () => (await admin.call(eventRoutes.getEvent, { params })).rsvpCounts;
+  expect(await getCounts()).toEqual({ going: 1, maybe: 1, no: 1 });
+  await Promise.all(
+    [admin, going, maybe].map(reader =>
+      reader.call(eventRoutes.setRsvp, { params, body: { answer: 'going' } }),
+    ),
+  );
+  expect(await getCounts()).toEqual({ going: 3, maybe: 0, no: 1 });
+  for (const reader of [going, declined])
+    await reader.call(clubRoutes.leaveClub, { params: { id: club.id } });
+  expect(await getCounts()).toEqual({ going: 2, maybe: 0, no: 0 });
+});

@@ -33,11 +33,11 @@ export function getEventFields(viewerId: IdExpression): Fields<ClubEvent> {
     canRejoin: canRejoinMeeting(viewerId, 'events'),
     rsvpCounts: sql`(
       select json_build_object(
-        'going', count(*) filter (where answer = 'going'),
-        'maybe', count(*) filter (where answer = 'maybe'),
-        'no', count(*) filter (where answer = 'no')
+        'going', coalesce(sum(going_count), 0),
+        'maybe', coalesce(sum(maybe_count), 0),
+        'no', coalesce(sum(no_count), 0)
       )
-      from rsvps where rsvps.event_id = events.id and ${isMember}
+      from rsvp_totals where rsvp_totals.event_id = events.id and ${isMember}
     )`,
     viewerAnswer: limitToMembers(
       sql`(select answer from rsvps where rsvps.event_id = events.id and rsvps.user_id = ${viewerId})`,

@@ -29,6 +29,7 @@ export * from './api/spoilers';
 export * from './api/statistics';
 export * from './api/system';
 export * from './api/users';
+export * from './compactMessage';
 export * from './errors';
 export * from './hash';
 export * from './initials';

@@ -1,6 +1,7 @@
 import { z } from 'zod';
 import { idSchema } from './api/common';
-import { messageInputSchema, messageSchema, type Message } from './api/messages';
+import { messageInputSchema, messageSchema } from './api/messages';
+import type { CompactMessage } from './compactMessage';
 import type { ErrorResponse } from './errors';
 
 /** Events that the server emits to every socket of a reader. Delivery is at most once. */
@@ -9,7 +10,7 @@ export interface ServerToClientEvents {
   'notifications:changed': () => void;
   /** The reader was suspended or reinstated: fetch their profile. */
   'account:changed': () => void;
-  'message:new': (message: Message) => void;
+  'message:new': (message: CompactMessage) => void;
   /** A message changed, or the reader's own state of the conversation: fetch its changes. */
   'conversation:changed': (payload: { channelId: string }) => void;
   typing: (payload: { channelId: string; userId: string; displayName: string }) => void;

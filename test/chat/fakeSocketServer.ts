@@ -2,6 +2,7 @@ import { once } from 'node:events';
 import { createServer } from 'node:http';
 import type { AddressInfo } from 'node:net';
 import {
+  compactMessage,
   getErrorMessage,
   MESSAGE_PAGE_SIZE,
   messageInputSchema,
@@ -87,7 +88,7 @@ export async function startFakeSocketServer() {
       ...fields,
     };
     messages.push(message);
-    emitEvent('message:new', message);
+    emitEvent('message:new', compactMessage(message));
     return message;
   }
 

@@ -1,4 +1,4 @@
-import { clientEvents, type ConversationDetail } from '@derkenar/contract';
+import { clientEvents, expandMessage, type ConversationDetail } from '@derkenar/contract';
 import { hashKey, partialMatchKey, type QueryClient, type QueryKey } from '@tanstack/react-query';
 import { ApiError, isNotFoundError } from '../api/errors';
 import { commitUpdates, evictQueries, type CacheContext } from '../cache/cacheUpdate';
@@ -89,7 +89,7 @@ export function startChatSync(
       void verifyStoredAccess(queryClient, realtime);
     }),
     realtime.subscribe('message:new', message => {
-      commitUpdates(queryClient, [receiveMessage(message)]);
+      commitUpdates(queryClient, [receiveMessage(expandMessage(message))]);
       const detailKey = chatKeys.detail(message.conversationId);
       // An answer accepts a request.
       const isRequest = Boolean(queryClient.getQueryData<ConversationDetail>(detailKey)?.request);

@@ -2,6 +2,7 @@ import { randomUUID } from 'node:crypto';
 import {
   clubRoutes,
   conversationRoutes,
+  expandMessage,
   messageRoutes,
   notificationRoutes,
   userRoutes,
@@ -67,14 +68,20 @@ describe('delivery', () => {
     await Promise.all(texts.map(text => emitMessage(sender, { text })));
     const messages = await waitForPayloads(receiver, 'message:new', texts.length);
     expect(getTexts(messages)).toEqual(texts);
-    expect(messages[0]).toMatchObject({
+    expect(messages[0]).toEqual({
+      id: expect.any(String),
       conversationId: channelId,
-      sender: { id: admin.id },
-      idempotencyKey: null,
+      clubId: club.id,
+      senderId: admin.id,
+      sender: expect.objectContaining({ id: admin.id }),
+      text: texts[0],
+      photoUrl: null,
+      sentAt: expect.any(String),
+      sequence: 1,
     });
-    expect(
-      getTexts(await listAllItems(member, messageRoutes.listMessages, { params })).reverse(),
-    ).toEqual(texts);
+    expect((await listAllItems(member, messageRoutes.listMessages, { params })).reverse()).toEqual(
+      messages.map(expandMessage),
+    );
   });
 
   test('stores and delivers concurrent repeats of a key once', async () => {
@@ -156,7 +163,7 @@ describe('delivery', () => {
     ).toBe('Gizli');
     await flushEvents(blocker, member);
 
-    expect(getPayloads(blocker, 'message:new')).toMatchObject([
+    expect(getPayloads(blocker, 'message:new').map(expandMessage)).toMatchObject([
       { replyToId: message.id, replyTo: null },
     ]);
     expect(getPayloads(blocker, 'typing')).toEqual([]);

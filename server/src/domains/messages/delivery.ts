@@ -1,5 +1,5 @@
 // Socket events for committed changes. Recipients are read for each event, after the commit.
-import type { Message } from '@derkenar/contract';
+import { compactMessage, type Message } from '@derkenar/contract';
 import type { ServerContext } from '../../core/context';
 import type { Transaction } from '../../core/database';
 import type { Realtime } from '../../core/realtime';
@@ -15,10 +15,10 @@ interface SentMessage extends ConversationEvent {
 }
 
 function emitMessage(realtime: Realtime, message: Message, recipients: RecipientGroups): void {
-  const othersMessage = { ...message, idempotencyKey: null };
+  const othersMessage = compactMessage({ ...message, idempotencyKey: null });
   realtime.emitToUsers(recipients.full, 'message:new', othersMessage);
   realtime.emitToUsers(recipients.withoutQuote, 'message:new', { ...othersMessage, replyTo: null });
-  realtime.emitToUsers(recipients.sender, 'message:new', message);
+  realtime.emitToUsers(recipients.sender, 'message:new', compactMessage(message));
   realtime.emitToUsers(recipients.placeholder, 'conversation:changed', {
     channelId: message.conversationId,
   });

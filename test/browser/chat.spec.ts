@@ -1,5 +1,13 @@
-import { conversationRoutes, messageRoutes, relationshipRoutes } from '@derkenar/contract';
+import {
+  conversationRoutes,
+  MESSAGE_PAGE_SIZE,
+  messageRoutes,
+  relationshipRoutes,
+  type Message,
+} from '@derkenar/contract';
 import { changeMember, createClub } from '@derkenar/server/testing/clubs';
+import type { Route } from '@playwright/test';
+import type { AppServer } from '../harness/appServer';
 import { expect, test } from '../harness/fixtures';
 import {
   chooseOption,
@@ -15,6 +23,25 @@ import {
 import { followReader, getButton, PHOTO_PATHS } from './postSteps';
 
 const MENU = 'Mesaj seçenekleri';
+
+/** Adds `Satır 1.` to `Satır <messageCount>.` after `firstMessage`, from its sender. */
+async function insertNumberedMessages(
+  server: AppServer,
+  firstMessage: Message,
+  messageCount: number,
+) {
+  const { id, conversationId, senderId } = firstMessage;
+  await server.runSql(
+    `insert into messages (id, conversation_id, sender_id, sequence, text, idempotency_key, search_vector)
+     select $3::bigint + number, $1, $2, number + 1, 'Satır ' || number || '.', gen_random_uuid(), ''
+     from generate_series(1, $4::integer) as number`,
+    [conversationId, senderId, id, messageCount],
+  );
+  await server.runSql(
+    `update conversations set sequence = $2, last_message_id = (select max(id) from messages where conversation_id = $1) where id = $1`,
+    [conversationId, messageCount + 1],
+  );
+}
 
 test('two members chat live in a channel until one is removed @core', async ({
   createReader,
@@ -159,16 +186,7 @@ test('opens 5,000 messages at the unread marker, pages and jumps with a bounded 
   const [admin, member] = [await createReader(), await createReader()];
   const club = await createClub(admin, [member]);
   const firstMessage = await createMessage(server, admin, club.channelId, 'Sahaf adresi');
-  await server.runSql(
-    `insert into messages (id, conversation_id, sender_id, sequence, text, idempotency_key, search_vector)
-     select $3::bigint + number, $1, $2, number + 1, 'Satır ' || number || '.', gen_random_uuid(), ''
-     from generate_series(1, 5000) as number`,
-    [club.channelId, admin.id, firstMessage.id],
-  );
-  await server.runSql(
-    `update conversations set sequence = 5001, last_message_id = (select max(id) from messages where conversation_id = $1) where id = $1`,
-    [club.channelId],
-  );
+  await insertNumberedMessages(server, firstMessage, 5000);
   const page = await openApp(member, { path: `/open/clubs/${club.id}` });
   await openChannel(page);
   await expect(page.getByRole('heading', { name: '99+ okunmamış mesaj' })).toBeInViewport();
@@ -204,4 +222,39 @@ test('opens 5,000 messages at the unread marker, pages and jumps with a bounded 
   await sendText(page, 'Buldum');
   await expect(getMessage(page, 'Yeni gelen')).toBeInViewport();
   await expect(getMessage(page, 'Buldum')).toBeInViewport();
+});
+
+test('keeps the scroll position and the order of rows when an older page loads', async ({
+  createReader,
+  openApp,
+  server,
+}) => {
+  const admin = await createReader();
+  const club = await createClub(admin, []);
+  await insertNumberedMessages(
+    server,
+    await createMessage(server, admin, club.channelId, 'Merhaba'),
+    100,
+  );
+  const page = await openApp(admin, { path: `/open/clubs/${club.id}` });
+  const olderPageRoute = new Promise<Route>(
+    resolve => void page.route(/before=/, resolve, { times: 1 }),
+  );
+  await openChannel(page);
+  await expect(getMessage(page, 'Satır 100.')).toBeInViewport();
+
+  const anchorNumber = 101 - MESSAGE_PAGE_SIZE;
+  const getRow = (offset: number) => getMessage(page, `Satır ${anchorNumber + offset}.`);
+  const getRowTop = async (offset: number) => (await getRow(offset).boundingBox())!.y;
+  await expect(async () => {
+    await page.getByTestId('message-list').evaluate(list => void (list.scrollTop = 0));
+    await expect(getRow(0)).toBeInViewport({ timeout: 500 });
+  }).toPass();
+  const anchorTop = await getRowTop(1);
+  await (await olderPageRoute).continue();
+
+  await expect(getRow(-1)).toBeInViewport();
+  expect(await getRowTop(1)).toBeCloseTo(anchorTop, -1);
+  const rowTops = await Promise.all([-2, -1, 0, 1, 2, 3].map(getRowTop));
+  expect(rowTops).toEqual(rowTops.toSorted((left, right) => left - right));
 });

@@ -22,7 +22,7 @@ export function isSameDay(left: Timestamp, right: Timestamp): boolean {
   return (
     leftDate.getDate() === rightDate.getDate() &&
     leftDate.getMonth() === rightDate.getMonth() &&
-    isSameYear(left, right)
+    leftDate.getFullYear() === rightDate.getFullYear()
   );
 }
 

@@ -1,4 +1,4 @@
-import { compareIds, type ConversationDetail } from '@derkenar/contract';
+import type { ConversationDetail } from '@derkenar/contract';
 import { FlashList, type FlashListRef } from '@shopify/flash-list';
 import ChevronsDown from 'lucide-react-native/icons/chevrons-down';
 import { useCallback, useEffect, useMemo, useRef, useState, type ReactElement } from 'react';
@@ -6,6 +6,7 @@ import { useTranslation } from 'react-i18next';
 import { Platform, StyleSheet } from 'react-native';
 import Animated, { useReducedMotion, ZoomIn } from 'react-native-reanimated';
 import { useAccount } from '../../context/AccountContext';
+import { useIsPrepending } from '../../hooks/chat/useIsPrepending';
 import { useMarkRead } from '../../hooks/chat/useMarkRead';
 import type {
   ConversationState,
@@ -15,10 +16,12 @@ import type {
 import {
   buildMessageRows,
   getMessageKey,
+  listUnreadMessages,
   type ChatMessage,
   type MessageRowData,
 } from '../../services/chat/messageRows';
 import { ListCell } from '../layouts/ListCell';
+import { StaticContainer } from '../layouts/StaticContainer';
 import { IconButton } from '../ui/IconButton';
 import { MessageRow } from './MessageRow';
 import { PageStatus } from './PageStatus';
@@ -28,11 +31,23 @@ import { TypingIndicator } from './TypingIndicator';
 const LATEST_BUTTON_OFFSET = 240;
 /** The list follows new messages within this fraction of its height from the end. */
 const AUTOSCROLL_THRESHOLD = 0.15;
+/** FlashList's default on phones; the web's is 500. An older page renders every mounted row. */
+const DRAW_DISTANCE = 250;
 const VIEWABILITY_CONFIG = { minimumViewTime: 150 };
 // react-native-web dismisses on every scroll event, including one caused by a new message.
 const KEYBOARD_DISMISS_MODE = Platform.OS === 'web' ? 'none' : 'on-drag';
 
-type Row = MessageRowData | { message: null; typingNames: string[] };
+type Row =
+  | MessageRowData
+  | { message: null; type: 'typing'; typingNames: string[] }
+  | { message: null; type: 'sentinel' };
+
+/**
+ * An empty last row. FlashList stores heights by index, so an appended message inherits the height 0
+ * until it is measured. An estimate that is too high would recycle the first mounted row, which
+ * would then mount again.
+ */
+const SENTINEL_ROW: Row = { message: null, type: 'sentinel' };
 
 interface MessageListProps extends ConversationState {
   conversation: ConversationDetail;
@@ -45,12 +60,12 @@ interface MessageListProps extends ConversationState {
   isComplete: boolean;
 }
 
-function getRowKey({ message }: Row): string {
-  return message ? getMessageKey(message) : 'typing';
+function getRowKey(row: Row): string {
+  return row.message ? getMessageKey(row.message) : row.type;
 }
 
-function getRowType({ message }: Row): string {
-  return message ? (message.attachment ?? 'text') : 'typing';
+function getRowType(row: Row): string {
+  return row.message ? (row.message.attachment ?? 'text') : row.type;
 }
 
 /** Returns -1 for the end of the list. */
@@ -96,22 +111,22 @@ export function MessageList({
   const rows = useMemo<Row[]>(
     () =>
       typingNames.length > 0 && !hasNewer
-        ? [...messageRows, { message: null, typingNames }]
+        ? [...messageRows, { message: null, type: 'typing', typingNames }]
         : messageRows,
     [hasNewer, messageRows, typingNames],
   );
+  const rowsWithSentinel = useMemo(() => [...rows, SENTINEL_ROW], [rows]);
   const { target } = position;
   const targetIndex = findTargetIndex(messageRows, target);
 
   // FlashList's offset and viewable rows are stale after a list that cannot scroll is resized, as by
   // the keyboard.
   const lastVisibleIndex = fitsViewport && !hasNewer ? rows.length - 1 : lastViewableIndex;
-  const seenMessages = messages.slice(0, lastVisibleIndex + 1).filter(({ pending }) => !pending);
-  useMarkRead(conversation, isComplete ? seenMessages.at(-1)?.id : undefined);
-  const unseenCount = messages.filter(
-    ({ id, senderId, status }) =>
-      senderId !== accountId && status === 'visible' && compareIds(id, lastReadId) > 0,
-  ).length;
+  const lastSeenMessage = messages
+    .slice(0, lastVisibleIndex + 1)
+    .findLast(({ pending }) => !pending);
+  useMarkRead(conversation, isComplete ? lastSeenMessage?.id : undefined);
+  const unseenCount = listUnreadMessages(messages, accountId, lastReadId).length;
 
   useEffect(() => {
     if (appliedPositionRef.current === position) return;
@@ -123,19 +138,19 @@ export function MessageList({
     );
   }, [animated, position, rows.length, targetIndex]);
 
+  const isPrepending = useIsPrepending(listRef, messages);
   const renderRow = useCallback(
-    ({ item }: { item: Row }) =>
-      item.message ? (
-        <MessageRow
-          {...item}
-          highlight={
-            typeof target === 'object' && target.messageId === item.message.id ? target : null
-          }
-        />
-      ) : (
-        <TypingIndicator names={item.typingNames} />
-      ),
-    [target],
+    ({ item }: { item: Row }) => {
+      if (!item.message)
+        return item.type === 'typing' ? <TypingIndicator names={item.typingNames} /> : null;
+      const isTarget = typeof target === 'object' && target.messageId === item.message.id;
+      return (
+        <StaticContainer shouldUpdate={!isPrepending}>
+          <MessageRow {...item} highlight={isTarget ? target : null} />
+        </StaticContainer>
+      );
+    },
+    [isPrepending, target],
   );
   const scrollAnchoring = useMemo(
     () => ({
@@ -171,12 +186,13 @@ export function MessageList({
       <FlashList
         ref={listRef}
         testID="message-list"
-        data={rows}
+        data={rowsWithSentinel}
         renderItem={renderRow}
         CellRendererComponent={ListCell}
         keyExtractor={getRowKey}
         getItemType={getRowType}
-        initialScrollIndex={targetIndex < 0 ? undefined : targetIndex}
+        drawDistance={DRAW_DISTANCE}
+        initialScrollIndex={targetIndex < 0 ? rows.length - 1 : targetIndex}
         maintainVisibleContentPosition={scrollAnchoring}
         ListHeaderComponent={hasOlder ? pageStatus : null}
         ListFooterComponent={hasNewer ? pageStatus : null}

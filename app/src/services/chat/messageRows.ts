@@ -32,35 +32,45 @@ export function getMessageKey(message: Message): string {
   return message.idempotencyKey ?? message.id;
 }
 
+/** Returns other readers' messages after `lastReadId`. It searches from the end of `messages`. */
+export function listUnreadMessages(
+  messages: ChatMessage[],
+  accountId: string,
+  lastReadId: string,
+): ChatMessage[] {
+  const lastReadIndex = messages.findLastIndex(
+    ({ id, pending }) => !pending && compareIds(id, lastReadId) <= 0,
+  );
+  return messages
+    .slice(lastReadIndex + 1)
+    .filter(({ senderId, status }) => senderId !== accountId && status === 'visible');
+}
+
 /** Places the date separators and the unread marker, and groups a sender's consecutive messages. */
 export function buildMessageRows(
   messages: ChatMessage[],
   { accountId, hasOlder, otherLastReadId, unread }: RowOptions,
 ): MessageRowData[] {
-  const firstUnread =
-    unread &&
-    messages.find(
-      ({ id, senderId, status }) =>
-        senderId !== accountId && status === 'visible' && compareIds(id, unread.lastReadId) > 0,
-    );
+  const firstUnread = unread && listUnreadMessages(messages, accountId, unread.lastReadId)[0];
   const rows: MessageRowData[] = [];
+  let previousSentAt = 0;
   for (const message of messages) {
     const previous = rows.at(-1);
-    const sentAt = new Date(message.sentAt);
-    const previousSentAt = new Date(previous?.message.sentAt ?? 0);
+    const sentAt = Date.parse(message.sentAt);
     const isFirstOfDay = previous ? !isSameDay(previousSentAt, sentAt) : !hasOlder;
     const unreadCount = unread && message === firstUnread ? unread.unreadCount : 0;
     const isFirstInGroup =
       isFirstOfDay ||
       unreadCount > 0 ||
       previous?.message.senderId !== message.senderId ||
-      sentAt.getTime() - previousSentAt.getTime() > MAX_GROUP_INTERVAL_MS;
+      sentAt - previousSentAt > MAX_GROUP_INTERVAL_MS;
     const isRead =
       message.senderId === accountId &&
       !message.pending &&
       compareIds(message.id, otherLastReadId ?? '0') <= 0;
     if (previous) previous.isLastInGroup = isFirstInGroup;
     rows.push({ message, isFirstOfDay, unreadCount, isFirstInGroup, isLastInGroup: true, isRead });
+    previousSentAt = sentAt;
   }
   return rows;
 }

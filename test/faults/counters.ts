@@ -20,6 +20,12 @@ const TOTALS = {
     expected: `SELECT user_id, year, dimension, key, count(*), sum(coalesce(page_count, 0))
       FROM readings, list_reading_keys(readings) GROUP BY 1, 2, 3, 4`,
   },
+  rsvp_totals: {
+    stored: `SELECT event_id, answer, count FROM rsvp_totals,
+      LATERAL (VALUES ('going', going_count), ('maybe', maybe_count), ('no', no_count)) AS total (answer, count)
+      WHERE count <> 0`,
+    expected: 'SELECT event_id, answer, count(*) FROM rsvps GROUP BY 1, 2',
+  },
   // The fault tests' club books have one edition, and their readers share every entry.
   club_book_totals: {
     stored: `SELECT club_book_id, rating_count, rating_sum, fraction_count, fraction_sum FROM club_book_totals

@@ -5,6 +5,7 @@ import {
   clientEvents,
   clubRoutes,
   commentRoutes,
+  eventRoutes,
   mediaRoutes,
   pollRoutes,
   postRoutes,
@@ -12,7 +13,7 @@ import {
   shelfRoutes,
 } from '@derkenar/contract';
 import { createBooks } from '@derkenar/server/testing/books';
-import { createClub } from '@derkenar/server/testing/clubs';
+import { createClub, createEvent } from '@derkenar/server/testing/clubs';
 import { createPost } from '@derkenar/server/testing/content';
 import { finishFanouts } from '@derkenar/server/testing/fanouts';
 import { buildPhotoForm, createImage } from '@derkenar/server/testing/photos';
@@ -42,6 +43,7 @@ const STORED_WRITES = {
   rating: `SELECT user_id || ' ' || rating::float8 AS value FROM shelf_items WHERE user_id = ANY ($1)`,
   reading: `SELECT user_id || ' ' || finished_on AS value FROM readings WHERE user_id = ANY ($1)`,
   vote: `SELECT user_id || ' ' || option_id AS value FROM poll_votes WHERE user_id = ANY ($1)`,
+  rsvp: `SELECT user_id || ' ' || answer AS value FROM rsvps WHERE user_id = ANY ($1)`,
   follow: 'SELECT follower_id::text AS value FROM follows WHERE follower_id = ANY ($1)',
 };
 
@@ -61,6 +63,7 @@ export async function startWriteLoad(server: TestServer, urls: string[]) {
     params: club,
     body: { question: 'Hangisi?', options: [{ text: 'Bu' }, { text: 'Şu' }] },
   });
+  const event = await createEvent(owner, club);
   await finishFanouts(server);
   const sharedPost = await createPost(owner);
   const photoBytes = await createImage().jpeg().toBuffer();
@@ -149,6 +152,9 @@ export async function startWriteLoad(server: TestServer, urls: string[]) {
       const optionId = poll.options[round % 2].id;
       await sendRequest(pollRoutes.castVote, { params: poll, body: { optionId } });
       acknowledgements.vote.set(reader.id, `${reader.id} ${optionId}`);
+      const answer = ['going', 'maybe', 'no'][round % 3];
+      await sendRequest(eventRoutes.setRsvp, { params: event, body: { answer } });
+      acknowledgements.rsvp.set(reader.id, `${reader.id} ${answer}`);
 
       const isJoining = round % 2 === 0;
       await sendRequest(isJoining ? clubRoutes.joinClub : clubRoutes.leaveClub, {

@@ -1,5 +1,5 @@
 import type { FastifyInstance } from 'fastify';
-import { createAdmissionCheck } from './core/admission';
+import { createAdmission } from './core/admission';
 import type { Config } from './core/config';
 import type { Adapters, ServerContext } from './core/context';
 import { createDatabase } from './core/database';
@@ -81,7 +81,7 @@ export async function buildServer(
   const database = createDatabase(config, logger);
   const prohibitedTerms = await loadProhibitedTerms(database);
   const authenticate: Authenticate = token => authenticateToken(database, token);
-  const assertCapacity = createAdmissionCheck({
+  const { admitRequest, assertCapacity } = createAdmission({
     httpServer: app.server,
     poolSize: config.databasePoolSize,
     getWaitingCount: database.getWaitingCount,
@@ -105,7 +105,7 @@ export async function buildServer(
     realtime,
   };
 
-  const router = createRouter(app, authenticate, assertCapacity);
+  const router = createRouter(app, authenticate, admitRequest);
   for (const registerRoutes of ROUTE_REGISTRATIONS) await registerRoutes(router, context);
 
   app.addHook('preClose', () => realtime.drain());

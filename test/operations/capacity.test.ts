@@ -18,6 +18,21 @@ function joinChannel(socket) {
   return socket.emitWithAck(clientEvents.join.name, { channelId: '1' });
 }
 
+// Runs before any refusal, since the limits are lower for MAX_BURST_MS after one.
+test('serves a burst below capacity that arrives on new connections', async () => {
+  const requestCount = MAX_WAITING_QUERIES_PER_CONNECTION / 2;
+  const statuses = await Promise.all(
+    Array.from({ length: requestCount }, async () => {
+      const response = await fetch(url + postRoutes.getFeed.path, {
+        headers: { authorization: `Bearer ${reader.token}` },
+      });
+      await response.arrayBuffer();
+      return response.status;
+    }),
+  );
+  expect(statuses).toEqual(Array(requestCount).fill(200));
+});
+
 test('refuses new work past capacity, stays live, and recovers', async () => {
   const socket = await connectSocket(url, reader.token);
   let releaseConnection = () => {};

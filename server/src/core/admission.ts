@@ -1,17 +1,29 @@
 import type { EventEmitter } from 'node:events';
+import type { Socket } from 'node:net';
 import { RequestError } from './errors';
+import { createRequestQueue } from './requestQueue';
 
 export const MAX_WAITING_QUERIES_PER_CONNECTION = 100;
 /** A queue may exceed this length only for `MAX_BURST_MS`. */
 export const MAX_STANDING_QUEUE_LENGTH = 250;
 export const MAX_BURST_MS = 1000;
 const BACKLOG_TURN_COUNT = 20;
+/** Shared, since capturing a stack trace is a fifth of a refusal's cost. */
+const OVERLOAD_ERROR = new RequestError('service_unavailable', { retryAfterSeconds: 1 });
 
 interface AdmissionOptions {
   httpServer: EventEmitter;
   poolSize: number;
   /** The length of the queue for a database connection. */
   getWaitingCount(this: void): number;
+}
+
+/** Use it for new work only, so that admitted work finishes. */
+export interface Admission {
+  /** Throws `service_unavailable` past capacity. */
+  assertCapacity(this: void): void;
+  /** Calls `assertCapacity` for an HTTP request, and `startRequest` when the request may run. */
+  admitRequest(this: void, connection: Socket, startRequest: () => void): void;
 }
 
 /**
@@ -32,21 +44,22 @@ function watchListenBacklog(httpServer: EventEmitter): () => boolean {
 }
 
 /**
- * Returns a function that throws `service_unavailable` past capacity. Call it before new work only,
- * so that admitted work finishes. A saturated event loop lengthens the queue as a slow database does,
- * since each connection finishes one query in a turn.
+ * Limits the requests that wait to start and the queries that wait for a database connection, as one
+ * queue. A saturated event loop lengthens it as a slow database does, since each database connection
+ * finishes one query in a turn.
  */
-export function createAdmissionCheck({
+export function createAdmission({
   httpServer,
   poolSize,
   getWaitingCount,
-}: AdmissionOptions): () => void {
+}: AdmissionOptions): Admission {
+  const requestQueue = createRequestQueue(httpServer);
   const hasListenBacklog = watchListenBacklog(httpServer);
   let burstStartTime = Infinity;
   let lastRefusalTime = -Infinity;
 
-  return () => {
-    const waitingCount = getWaitingCount();
+  function assertCapacity(): void {
+    const waitingCount = requestQueue.getLength() + getWaitingCount();
     const now = performance.now();
     const isQueueLong = waitingCount >= MAX_STANDING_QUEUE_LENGTH;
     burstStartTime = isQueueLong ? Math.min(burstStartTime, now) : Infinity;
@@ -58,7 +71,16 @@ export function createAdmissionCheck({
       (isOverloaded && (isQueueLong || hasListenBacklog()))
     ) {
       lastRefusalTime = now;
-      throw new RequestError('service_unavailable', { retryAfterSeconds: 1 });
+      throw OVERLOAD_ERROR;
     }
+  }
+
+  return {
+    assertCapacity,
+    admitRequest(connection, startRequest) {
+      requestQueue.recordConnectionUse(connection);
+      assertCapacity();
+      requestQueue.addRequest(startRequest);
+    },
   };
 }

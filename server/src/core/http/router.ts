@@ -6,6 +6,7 @@ import {
   type RouteResponse,
 } from '@derkenar/contract';
 import type { FastifyInstance, FastifyReply, FastifyRequest, FastifySchema } from 'fastify';
+import type { Admission } from '../admission';
 import { RequestError } from '../errors';
 import { requireViewer, type Authenticate, type Session, type Viewer } from '../session';
 import { getBearerToken } from './bearerToken';
@@ -57,11 +58,11 @@ function buildSchema(route: RouteDefinition): FastifySchema {
 export function createRouter(
   app: FastifyInstance,
   authenticate: Authenticate,
-  assertCapacity: () => void,
+  admitRequest: Admission['admitRequest'],
 ): Router {
   app.addHook('onRequest', (request, _reply, done) => {
-    if (request.url !== LIVENESS_PATH) assertCapacity();
-    done();
+    if (request.url === LIVENESS_PATH) done();
+    else admitRequest(request.socket, done);
   });
   app.decorateRequest('session', null);
   return {

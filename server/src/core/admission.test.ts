@@ -30,6 +30,7 @@ function createScenario() {
       const connection = new Socket();
       httpServer.emit('connection', connection);
       admitRequest(connection, startRequest);
+      return connection;
     },
     async acceptConnections(turnCount: number) {
       for (let turn = 0; turn < turnCount; turn += 1) {
@@ -62,6 +63,15 @@ test('counts the requests that wait to start, and starts each admitted one', asy
 
   await vi.waitFor(() => expect(startRequest).toHaveBeenCalledTimes(FULL_QUEUE_LENGTH));
   expect(isAdmitted(0)).toBe(true);
+});
+
+test('drops a request whose connection closed while it waited', async () => {
+  const { sendOnNewConnection } = createScenario();
+  const [startAbortedRequest, startNextRequest] = [vi.fn(), vi.fn()];
+  sendOnNewConnection(startAbortedRequest).destroy();
+  sendOnNewConnection(startNextRequest);
+  await vi.waitFor(() => expect(startNextRequest).toHaveBeenCalled());
+  expect(startAbortedRequest).not.toHaveBeenCalled();
 });
 
 test('starts no request while refused ones arrive on new connections', async () => {

@@ -22,7 +22,10 @@ interface AdmissionOptions {
 export interface Admission {
   /** Throws `service_unavailable` past capacity. */
   assertCapacity(this: void): void;
-  /** Calls `assertCapacity` for an HTTP request, and `startRequest` when the request may run. */
+  /**
+   * Calls `assertCapacity` for an HTTP request, and `startRequest` when the request may run. A request
+   * whose `connection` closes first never starts.
+   */
   admitRequest(this: void, connection: Socket, startRequest: () => void): void;
 }
 
@@ -80,7 +83,9 @@ export function createAdmission({
     admitRequest(connection, startRequest) {
       requestQueue.recordConnectionUse(connection);
       assertCapacity();
-      requestQueue.addRequest(startRequest);
+      requestQueue.addRequest(() => {
+        if (!connection.destroyed) startRequest();
+      });
     },
   };
 }

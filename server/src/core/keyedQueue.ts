@@ -1,8 +1,8 @@
 /** Runs the tasks of one key one at a time, in the order of the calls. */
 export interface KeyedQueue {
   <Result>(key: string, task: () => Promise<Result>): Promise<Result>;
-  /** Resolves once the tasks queued so far have settled. */
-  drain(): Promise<unknown>;
+  /** Resolves once every task has settled, including those that are queued meanwhile. */
+  drain(): Promise<void>;
 }
 
 export function createKeyedQueue(): KeyedQueue {
@@ -15,5 +15,8 @@ export function createKeyedQueue(): KeyedQueue {
     tails.set(key, tail);
     return result;
   }
-  return Object.assign(runInOrder, { drain: () => Promise.all(tails.values()) });
+  async function drain(): Promise<void> {
+    while (tails.size > 0) await Promise.all(tails.values());
+  }
+  return Object.assign(runInOrder, { drain });
 }

@@ -23,7 +23,7 @@ const CLOSE_TIMEOUT_MS = 1000;
 
 export interface Realtime
   extends Pick<ClientEventRouter, 'handle' | 'handleUnverified' | 'observeEvents'>, UpgradeRouter {
-  /** Runs `deliver`, which reads recipients and emits, after earlier deliveries with this key. */
+  /** Runs `deliver`, an event's delivery or a fan-out, after earlier ones with this key. Logs its failure. */
   deliverInOrder(key: string, deliver: () => Promise<void>): void;
   /** Emits to every socket of each reader, on every instance. Call it after commit. */
   emitToUsers<Event extends keyof ServerToClientEvents>(
@@ -189,7 +189,7 @@ export async function createRealtime({
     isLinkUp: adapter.isConnected,
     deliverInOrder(key, deliver) {
       runInOrder(key, deliver).catch((error: unknown) =>
-        logger.warn({ err: error }, 'delivery failed'),
+        logger.warn({ err: error, key }, 'delivery failed'),
       );
     },
     emitToUsers(userIds, name, ...payload) {

@@ -1,10 +1,13 @@
-import { conversationRoutes } from '@derkenar/contract';
+import { clientEvents, conversationRoutes } from '@derkenar/contract';
+import { randomUUID } from 'node:crypto';
 import { describe, expect, test } from 'vitest';
 import { createApiClient } from '../../testing/apiClient';
 import { createClub, storeMessage } from '../../testing/clubs';
+import { connectSocket, listenOnLoopback } from '../../testing/sockets';
 import { createTestServer } from '../../testing/testServer';
 
 const server = await createTestServer();
+const url = await listenOnLoopback(server);
 const { listConversations, getUnreadMessageCounts } = conversationRoutes;
 
 const setIdleTime = (reader, interval) =>
@@ -61,6 +64,23 @@ describe('a statement that checks its own session', () => {
     await storeMessage(server, sender, channelId);
     expect(await recipient.call(getUnreadMessageCounts)).toMatchObject({ clubs: 1 });
     expect(await Promise.all([sender, recipient].map(isSessionRecent))).toEqual([true, true]);
+  });
+
+  test('refuses a send and a replay on a socket that outlived its session', async () => {
+    const sender = await server.createReader();
+    const { channelId } = await createClub(sender);
+    const socket = await connectSocket(url, sender.token);
+    const sendMessage = idempotencyKey =>
+      socket.emitWithAck(clientEvents.sendMessage.name, { channelId, idempotencyKey, text: 'Ben' });
+    const storedKey = randomUUID();
+    const { data: message } = await sendMessage(storedKey);
+
+    await server.runSql('DELETE FROM sessions WHERE account_id = $1', [sender.id]);
+    for (const idempotencyKey of [randomUUID(), storedKey])
+      expect(await sendMessage(idempotencyKey)).toMatchObject({ ok: false, code: 'unauthorized' });
+    expect(
+      await server.runSql('SELECT id FROM messages WHERE conversation_id = $1', [channelId]),
+    ).toEqual([{ id: message.id }]);
   });
 
   test('gives the viewer’s current status to the authorization', async () => {

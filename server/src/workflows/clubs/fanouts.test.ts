@@ -7,6 +7,7 @@ import {
   messageRoutes,
   notificationRoutes,
   pollRoutes,
+  relationshipRoutes,
 } from '@derkenar/contract';
 import { beforeEach, describe, expect, onTestFinished, test } from 'vitest';
 import { createBooks } from '../../../testing/books';
@@ -140,6 +141,13 @@ test.each([
     await server.runSql('SELECT type FROM notifications WHERE club_id = $1', [club.id]),
   ).toEqual([]);
   expect(await server.runSql('SELECT name FROM fanouts')).toEqual([]);
+});
+
+test('an announcement omits a member who blocked its sender before the fan-out', async () => {
+  await runWithoutFanouts(server, sendAnnouncement);
+  await member.call(relationshipRoutes.blockUser, { params: admin });
+  await finishFanouts(server);
+  expect(await listNotifiedRows('club_announcement')).toEqual([]);
 });
 
 test('names each poll’s question, until the poll is deleted', async () => {

@@ -3,6 +3,7 @@ import {
   clubRoutes,
   commentRoutes,
   conversationRoutes,
+  eventRoutes,
   messageRoutes,
   notificationRoutes,
   postRoutes,
@@ -14,7 +15,7 @@ import { json } from 'node:stream/consumers';
 import { expect, test } from 'vitest';
 import { fromBufferPromise } from 'yauzl';
 import { createBooks } from '../../../testing/books';
-import { createClub, createEvent, storeMessage } from '../../../testing/clubs';
+import { changeMember, createClub, createEvent, storeMessage } from '../../../testing/clubs';
 import { createComment, createPost, followUser } from '../../../testing/content';
 import { createModerator, decideItem, findCase, reportItem } from '../../../testing/moderation';
 import { uploadPhoto } from '../../../testing/photos';
@@ -197,6 +198,29 @@ test('removes only the purged reader’s part of a case’s context', async () =
     { text: 'Kalan' },
   ]);
   expect(await findTablesWith([reader.id, parent.text])).toEqual([]);
+});
+
+test('keeps RSVP counts exact through a removal, a deletion and its purge', async () => {
+  const [admin, removed, deleted] = await Promise.all([1, 2, 3].map(() => server.createReader()));
+  const club = await createClub(admin, [removed, deleted]);
+  const events = [await createEvent(admin, club, -1), await createEvent(admin, club)];
+  for (const params of events)
+    for (const reader of [admin, removed, deleted])
+      await reader.call(eventRoutes.setRsvp, { params, body: { answer: 'going' } });
+  await server.runSql('UPDATE events SET ends_at = now() WHERE id = $1', [events[0].id]);
+  const listGoingCounts = () =>
+    Promise.all(
+      events.map(
+        async params => (await admin.call(eventRoutes.getEvent, { params })).rsvpCounts.going,
+      ),
+    );
+
+  await changeMember(admin, club, removed, { state: 'removed' });
+  expect(await listGoingCounts()).toEqual([3, 2]);
+  await deleted.call(userRoutes.deleteAccount);
+  expect(await listGoingCounts()).toEqual([3, 1]);
+  await advanceDays(deleted, 29);
+  expect(await listGoingCounts()).toEqual([2, 1]);
 });
 
 test('archives a sole admin’s club when no adult member remains', async () => {

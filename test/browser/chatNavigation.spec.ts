@@ -27,6 +27,12 @@ test('a channel offers the jump button and members to mention, and opens own lin
   await page.setViewportSize({ width: 320, height: 640 });
   await openChannel(page);
   await expect(getMessage(page, 'Satır').first()).toBeVisible();
+  await getMessageInput(page).pressSequentially('Selam @');
+  await expect(getButton(page, new RegExp(`@${admin.handle}`))).toBeVisible();
+  await expect(getButton(page, new RegExp(`@${member.handle}`))).toHaveCount(0);
+  await getButton(page, new RegExp(`@${admin.handle}`)).click();
+  await expect(getMessageInput(page)).toHaveValue(`Selam @${admin.handle} `);
+  await getMessageInput(page).clear();
   await getMessageInput(page).pressSequentially('@Nergis');
   await expect(getButton(page, new RegExp(`@${admin.handle}`))).toBeVisible();
   await expect(page.getByText('Nergis Konuk')).toBeHidden();

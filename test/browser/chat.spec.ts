@@ -2,11 +2,12 @@ import {
   conversationRoutes,
   MESSAGE_PAGE_SIZE,
   messageRoutes,
+  pollRoutes,
   relationshipRoutes,
   type Message,
 } from '@derkenar/contract';
 import { changeMember, createClub } from '@derkenar/server/testing/clubs';
-import type { Route } from '@playwright/test';
+import type { Page, Route } from '@playwright/test';
 import type { AppServer } from '../harness/appServer';
 import { expect, test } from '../harness/fixtures';
 import {
@@ -41,6 +42,12 @@ async function insertNumberedMessages(
     `update conversations set sequence = $2, last_message_id = (select max(id) from messages where conversation_id = $1) where id = $1`,
     [conversationId, messageCount + 1],
   );
+}
+
+function getEndDistance(page: Page) {
+  return page
+    .getByTestId('message-list')
+    .evaluate(list => list.scrollHeight - list.scrollTop - list.clientHeight);
 }
 
 test('two members chat live in a channel until one is removed @core', async ({
@@ -257,4 +264,41 @@ test('keeps the scroll position and the order of rows when an older page loads',
   expect(await getRowTop(1)).toBeCloseTo(anchorTop, -1);
   const rowTops = await Promise.all([-2, -1, 0, 1, 2, 3].map(getRowTop));
   expect(rowTops).toEqual(rowTops.toSorted((left, right) => left - right));
+});
+
+test('follows a burst and a row that grows, until the reader scrolls up', async ({
+  createReader,
+  openApp,
+  server,
+}) => {
+  const [admin, member] = [await createReader(), await createReader()];
+  const club = await createClub(admin, [member]);
+  await insertNumberedMessages(
+    server,
+    await createMessage(server, member, club.channelId, 'Merhaba'),
+    20,
+  );
+  const page = await openApp(member, { path: `/open/clubs/${club.id}` });
+  await openChannel(page);
+  await expect(getMessage(page, 'Satır 20.')).toBeInViewport();
+
+  const options = ['Aylak Adam', 'Huzur', 'Yaban', 'Eylül', 'Çalıkuşu'].map(text => ({ text }));
+  await admin.call(pollRoutes.createPoll, {
+    params: club,
+    body: { question: 'Hangisi?', options },
+  });
+  await expect(getMessage(page, 'Çalıkuşu')).toBeVisible();
+  await expect.poll(() => getEndDistance(page)).toBeLessThan(2);
+
+  for (let number = 1; number <= 40; number += 1)
+    await createMessage(server, admin, club.channelId, `Yeni\nmesaj\n${number}.`);
+  await expect(getMessage(page, 'mesaj 40.')).toBeInViewport();
+  await expect.poll(() => getEndDistance(page)).toBeLessThan(2);
+
+  await page.mouse.move(350, 400);
+  await page.mouse.wheel(0, -600);
+  await expect(getButton(page, 'En yeni mesaja git')).toBeVisible();
+  await createMessage(server, admin, club.channelId, 'Sonuncu');
+  await expect(getButton(page, /^En yeni mesaja git.*1/)).toBeVisible();
+  expect(await getEndDistance(page)).toBeGreaterThan(500);
 });

@@ -6,6 +6,7 @@ import { useTranslation } from 'react-i18next';
 import { Platform, StyleSheet } from 'react-native';
 import Animated, { useReducedMotion, ZoomIn } from 'react-native-reanimated';
 import { useAccount } from '../../context/AccountContext';
+import { useEndAnchor } from '../../hooks/chat/useEndAnchor';
 import { useIsPrepending } from '../../hooks/chat/useIsPrepending';
 import { useMarkRead } from '../../hooks/chat/useMarkRead';
 import type {
@@ -118,6 +119,7 @@ export function MessageList({
   const rowsWithSentinel = useMemo(() => [...rows, SENTINEL_ROW], [rows]);
   const { target } = position;
   const targetIndex = findTargetIndex(messageRows, target);
+  const endAnchor = useEndAnchor(listRef, targetIndex < 0 && !hasNewer);
 
   // FlashList's offset and viewable rows are stale after a list that cannot scroll is resized, as by
   // the keyboard.
@@ -131,12 +133,13 @@ export function MessageList({
   useEffect(() => {
     if (appliedPositionRef.current === position) return;
     appliedPositionRef.current = position;
+    if (targetIndex >= 0) endAnchor.releaseAnchor();
     void listRef.current?.scrollToIndex(
       targetIndex < 0
         ? { index: rows.length - 1, viewPosition: 1 }
         : { index: targetIndex, viewPosition: 0.3, animated },
     );
-  }, [animated, position, rows.length, targetIndex]);
+  }, [animated, endAnchor, position, rows.length, targetIndex]);
 
   const isPrepending = useIsPrepending(listRef, messages);
   const renderRow = useCallback(
@@ -204,17 +207,23 @@ export function MessageList({
         onViewableItemsChanged={({ viewableItems }) =>
           setLastViewableIndex(Math.max(-1, ...viewableItems.map(({ index }) => index ?? -1)))
         }
-        onScroll={({ nativeEvent: { contentSize, contentOffset, layoutMeasurement } }) =>
-          updateEndDistance(contentSize.height, contentOffset.y, layoutMeasurement.height)
-        }
+        onScroll={({ nativeEvent }) => {
+          const { contentSize, contentOffset, layoutMeasurement } = nativeEvent;
+          if (hasLoadedRef.current) endAnchor.trackScroll(nativeEvent, hasNewer);
+          updateEndDistance(contentSize.height, contentOffset.y, layoutMeasurement.height);
+        }}
         onLoad={() => {
           hasLoadedRef.current = true;
         }}
         onContentSizeChange={(_width, contentHeight) => {
           const list = listRef.current;
           // The list has no window size before its first rows are visible.
-          if (list && hasLoadedRef.current)
-            updateEndDistance(contentHeight, scrollOffsetRef.current, list.getWindowSize().height);
+          if (!list || !hasLoadedRef.current) return;
+          const viewportHeight = list.getWindowSize().height;
+          const offset = endAnchor.followContent(contentHeight)
+            ? Math.max(0, contentHeight - viewportHeight)
+            : scrollOffsetRef.current;
+          updateEndDistance(contentHeight, offset, viewportHeight);
         }}
         keyboardShouldPersistTaps="handled"
         keyboardDismissMode={KEYBOARD_DISMISS_MODE}

@@ -302,3 +302,26 @@ test('follows a burst and a row that grows, until the reader scrolls up', async 
   await expect(getButton(page, /^En yeni mesaja git.*1/)).toBeVisible();
   expect(await getEndDistance(page)).toBeGreaterThan(500);
 });
+
+test('drops the unread marker after a send, and relabels a date at midnight', async ({
+  createReader,
+  openApp,
+  server,
+}) => {
+  const [admin, member] = [await createReader(), await createReader()];
+  const club = await createClub(admin, [member]);
+  await createMessage(server, admin, club.channelId, 'İyi geceler');
+  const page = await openApp(member);
+  await page.clock.install();
+  await page.goto(`/open/clubs/${club.id}`);
+  await openChannel(page);
+  const marker = page.getByRole('heading', { name: '1 okunmamış mesaj' });
+  await expect(marker).toBeVisible();
+  await sendText(page, 'Sana da');
+  await expect(getButton(page, /Gönderildi/)).toBeVisible();
+  await expect(marker).toHaveCount(0);
+
+  await expect(page.getByRole('heading', { name: 'Bugün' })).toBeVisible();
+  await page.clock.fastForward('24:00:00');
+  await expect(page.getByRole('heading', { name: 'Dün' })).toBeVisible();
+});

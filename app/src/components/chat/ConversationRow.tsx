@@ -12,6 +12,7 @@ import { useHasSendFailed, usePendingMessages } from '../../hooks/chat/usePendin
 import { useTypingNames } from '../../hooks/chat/useTyping';
 import { usePushScreen } from '../../hooks/navigation/usePushScreen';
 import { useFormatters } from '../../hooks/ui/useFormatters';
+import { useToday } from '../../hooks/ui/useToday';
 import { formatPreview, formatUserName } from '../../services/chat/messageText';
 import { playHaptic } from '../../services/haptics';
 import { isSameDay } from '../../utils/dates';
@@ -37,6 +38,7 @@ export const ConversationRow = memo(function ConversationRow({
   const { accountId } = useAccount();
   const { formatClockTime, formatRelativeTime } = useFormatters();
   const pushScreen = usePushScreen();
+  const today = useToday();
   const { id, otherUser, unreadCount, isMuted } = conversation;
   const isTyping = useTypingNames(id).length > 0;
   const message = usePendingMessages(id).at(-1) ?? conversation.lastMessage;
@@ -45,7 +47,7 @@ export const ConversationRow = memo(function ConversationRow({
   const tone = isUnread ? 'default' : 'secondary';
   const previewTone = hasFailed ? 'error' : tone;
   const icon = hasFailed ? CircleAlert : message.attachment && ATTACHMENT_ICONS[message.attachment];
-  const formatTime = isSameDay(message.sentAt, new Date()) ? formatClockTime : formatRelativeTime;
+  const formatTime = isSameDay(message.sentAt, today) ? formatClockTime : formatRelativeTime;
   const value = formatPreview(message, t);
   const label = t(hasFailed ? 'chat.delivery.failed' : 'chat.you');
   const preview =

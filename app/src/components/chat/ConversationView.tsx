@@ -120,7 +120,10 @@ export function ConversationView({
             conversationId={conversation.id}
             target={editorTarget}
             onClearTarget={() => setEditorTarget(null)}
-            onSent={() => void store.showTarget('latest')}
+            onSent={() => {
+              store.clearUnreadMarker();
+              void store.showTarget('latest');
+            }}
           />
         </ConversationFrame>
         {menuMessage && (

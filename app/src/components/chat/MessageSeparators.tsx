@@ -6,6 +6,7 @@ import { View } from 'react-native';
 import { useTheme } from '../../context/ThemeContext';
 import { createStyles } from '../../hooks/ui/createStyles';
 import { useFormatters } from '../../hooks/ui/useFormatters';
+import { useToday } from '../../hooks/ui/useToday';
 import { addDays, isSameDay, toCalendarDate } from '../../utils/dates';
 import { Text } from '../ui/Text';
 
@@ -13,17 +14,18 @@ export function DateSeparator({ timestamp }: { timestamp: string }): ReactElemen
   const { t } = useTranslation();
   const { formatCalendarDate } = useFormatters();
   const styles = useStyles();
+  const today = useToday();
 
-  function formatDay(date: Date, now: Date): string {
-    if (isSameDay(date, now)) return t('chat.today');
-    if (isSameDay(date, addDays(now, -1))) return t('common.time.yesterday');
+  function formatDay(date: Date): string {
+    if (isSameDay(date, today)) return t('chat.today');
+    if (isSameDay(date, addDays(today, -1))) return t('common.time.yesterday');
     return formatCalendarDate(toCalendarDate(date));
   }
 
   return (
     <View style={styles.date}>
       <Text role="heading" variant="smallStrong" tone="secondary">
-        {formatDay(new Date(timestamp), new Date())}
+        {formatDay(new Date(timestamp))}
       </Text>
     </View>
   );

@@ -38,7 +38,7 @@ export type ScrollTarget = 'latest' | 'unread' | { messageId: string };
 export interface ConversationState {
   /** Replaced whenever the list must move. `rangeId` changes when the messages are replaced. */
   position: { rangeId: number; target: ScrollTarget };
-  /** What was unread when the screen opened or the app returned to it. */
+  /** What was unread when the screen opened or the app returned to it, until the viewer sends. */
   unread: Pick<ConversationDetail, 'lastReadId' | 'unreadCount'> | null;
   /** False while the history is absent or is only the stored copy. */
   isLoaded: boolean;
@@ -176,6 +176,10 @@ export class ConversationStore extends Subscribable {
     this.requestedTarget = isInRange && this.state.isLoaded ? null : target;
     if (this.requestedTarget) await this.syncHistory();
   };
+
+  clearUnreadMarker(): void {
+    if (this.state.unread) this.setState({ unread: null });
+  }
 
   private async loadRequestedRange(): Promise<void> {
     const { requestedTarget } = this;

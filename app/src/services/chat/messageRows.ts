@@ -51,7 +51,14 @@ export function buildMessageRows(
   messages: ChatMessage[],
   { accountId, hasOlder, otherLastReadId, unread }: RowOptions,
 ): MessageRowData[] {
-  const firstUnread = unread && listUnreadMessages(messages, accountId, unread.lastReadId)[0];
+  const isMarkerBeforeRange =
+    unread &&
+    hasOlder &&
+    messages[0] &&
+    !messages[0].pending &&
+    compareIds(messages[0].id, unread.lastReadId) > 0;
+  const firstUnread =
+    unread && !isMarkerBeforeRange && listUnreadMessages(messages, accountId, unread.lastReadId)[0];
   const rows: MessageRowData[] = [];
   let previousSentAt = 0;
   for (const message of messages) {

@@ -50,6 +50,7 @@ const conversationDetailSchema = conversationStateSchema.extend({
   /** Why the viewer cannot write here. */
   writeRestriction: z.enum(['archived', 'announcement', 'deleted_user']).nullable(),
   isAdmin: z.boolean(),
+  isAnnouncement: z.boolean(),
   /** Messages with a greater id are unread. It need not be a message's id. */
   lastReadId: z.string(),
   /** The other reader's read receipt, if they send them. */

@@ -30,7 +30,7 @@ export function ConversationHeader(): ReactElement {
   const insets = useSafeAreaInsets();
   const showScreen = useShowScreen();
   const { conversation } = useConversationContext();
-  const { club, name, otherUser, isMuted, writeRestriction } = conversation;
+  const { club, name, otherUser, isAnnouncement, isMuted, writeRestriction } = conversation;
   const [sheet, setSheet] = useState<'options' | 'search' | 'pins' | null>(null);
   const closeSheet = (): void => setSheet(null);
   const subtitle = club
@@ -64,7 +64,7 @@ export function ConversationHeader(): ReactElement {
                 {club && (
                   <ChannelIcon
                     isArchived={writeRestriction === 'archived'}
-                    isAnnouncement={writeRestriction === 'announcement'}
+                    isAnnouncement={isAnnouncement}
                   />
                 )}
                 <Text

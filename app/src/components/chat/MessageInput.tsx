@@ -46,7 +46,8 @@ export function MessageInput({
   const styles = useStyles();
   const inputRef = useRef<TextInput>(null);
   const [isBookPickerVisible, setIsBookPickerVisible] = useState(false);
-  const clubId = useConversationContext().conversation.club?.id;
+  const { conversation } = useConversationContext();
+  const clubId = conversation.club?.id;
   const { data: club } = useClubQuery(clubId);
   const { attachments, setAttachments, ...editor } = useMessageEditor(
     options,
@@ -71,9 +72,9 @@ export function MessageInput({
 
   return (
     <>
-      {isRequest && (
+      {(isRequest || (conversation.isAnnouncement && !isEditing)) && (
         <Text variant="small" tone="secondary" align="center">
-          {t('chat.request.sentNotice')}
+          {t(isRequest ? 'chat.request.sentNotice' : 'chat.input.announcementNotice')}
         </Text>
       )}
       <MentionSuggestions users={mentions.suggestions} onSelect={mentions.insertMention} />

@@ -52,6 +52,7 @@ export const chat: typeof turkish = {
   input: {
     label: 'Message',
     placeholder: 'Write a message…',
+    announcementNotice: 'Each message here notifies the members.',
     send: 'Send',
     addPhoto: 'Add a photo',
     removePhoto: 'Remove photo {{number}}',

@@ -50,6 +50,7 @@ export const chat = {
   input: {
     label: 'Mesaj',
     placeholder: 'Mesaj yaz…',
+    announcementNotice: 'Buradaki her mesaj üyelere bildirilir.',
     send: 'Gönder',
     addPhoto: 'Fotoğraf ekle',
     removePhoto: '{{number}}. fotoğrafı kaldır',

@@ -50,6 +50,7 @@ async function openChannel(fields: Partial<ConversationDetail>, listedMessage = 
     request: null,
     writeRestriction: null,
     isAdmin: false,
+    isAnnouncement: false,
     isMuted: false,
     unreadCount: 0,
     lastReadId: '9',
@@ -81,6 +82,16 @@ test('shows a notice in place of the input in an announcement channel, and repor
     expect(emitWithAck).toHaveBeenCalledWith('read', { channelId: '4', messageId: '10' }),
   );
 });
+
+test.each([true, false])(
+  'tells an admin whether a message notifies the members, with isAnnouncement: %s',
+  async isAnnouncement => {
+    await openChannel({ isAdmin: true, isAnnouncement });
+    expect(screen.getByLabelText('Mesaj')).toBeOnTheScreen();
+    const notice = screen.queryByText('Buradaki her mesaj üyelere bildirilir.');
+    expect(notice !== null).toBe(isAnnouncement);
+  },
+);
 
 test('reports nothing read until the app is active', async () => {
   AppState.currentState = 'background';

@@ -292,6 +292,9 @@ describe('channels', () => {
       params: club,
       body: { name: 'duyurular', isAnnouncement: true },
     });
+    expect(await admin.call(conversationRoutes.getConversation, { params: channel })).toMatchObject(
+      { isAnnouncement: true, writeRestriction: null },
+    );
     await expect(storeMessage(server, member, channel.id)).rejects.toThrow('forbidden');
     await storeMessage(server, admin, channel.id, { text: `@${third.handle} sunacak` });
     await finishFanouts(server);

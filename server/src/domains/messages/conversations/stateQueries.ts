@@ -28,6 +28,7 @@ export const findConversationDetail = defineOptionalRowQuery(
       id,
       writeRestriction,
       isAdmin,
+      isAnnouncement: accessFields.isAnnouncement,
       sequence,
       lastReadId,
       name: sql`conversations.name`,

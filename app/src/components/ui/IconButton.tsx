@@ -55,7 +55,7 @@ export function IconButton({
       >
         <Icon icon={icon} size={variant === 'plain' && tone === 'default' ? 24 : 20} tone={tone} />
       </View>
-      <View aria-hidden style={styles.badge}>
+      <View aria-hidden style={[styles.badge, variant !== 'plain' && styles.edgeBadge]}>
         <CountBadge count={badgeCount} />
       </View>
     </Pressable>
@@ -77,4 +77,5 @@ const useStyles = createStyles(({ colors, radii, sizes }) => ({
   filled: { backgroundColor: colors.primary },
   onHero: { backgroundColor: colors.heroControl, borderRadius: 14 },
   badge: { position: 'absolute', top: 0, right: 0 },
+  edgeBadge: { top: -7, right: -4 },
 }));

@@ -1,7 +1,7 @@
 import { hash, randomUUID } from 'node:crypto';
 import type { IncomingMessage } from 'node:http';
 import type { AddressInfo } from 'node:net';
-import { html, sendHtmlPage } from '@derkenar/server/core/http/htmlPage';
+import { html, renderHtmlPage } from '@derkenar/server/core/http/htmlPage';
 import Fastify, { type FastifyInstance } from 'fastify';
 import {
   Events,
@@ -29,21 +29,24 @@ export interface OpenIdProvider {
   stop(): Promise<void>;
 }
 
+/** The server's page headers would block the form's redirect to another origin, and detach the opener. */
 function registerSignInPage(app: FastifyInstance): void {
   app.get<{ Querystring: Record<string, string> }>('/sign-in', (request, reply) =>
-    sendHtmlPage(reply, {
-      locale: 'en',
-      title: 'Local OpenID provider',
-      body: html`<form action="/authorize">
-        ${Object.entries(request.query).map(
-          ([name, value]) => html`<input type="hidden" name="${name}" value="${value}" />`,
-        )}
-        <label>Email address <input type="email" name="email" required autofocus /></label>
-        <label><input type="checkbox" name="unverified" /> Mark as unverified</label>
-        <button>Sign in</button>
-        <button class="secondary" name="cancel" formnovalidate>Cancel</button>
-      </form>`,
-    }),
+    reply.type('text/html; charset=utf-8').send(
+      renderHtmlPage({
+        locale: 'en',
+        title: 'Local OpenID provider',
+        body: html`<form action="/authorize">
+          ${Object.entries(request.query).map(
+            ([name, value]) => html`<input type="hidden" name="${name}" value="${value}" />`,
+          )}
+          <label>Email address <input type="email" name="email" required autofocus /></label>
+          <label><input type="checkbox" name="unverified" /> Mark as unverified</label>
+          <button>Sign in</button>
+          <button class="secondary" name="cancel" formnovalidate>Cancel</button>
+        </form>`,
+      }),
+    ),
   );
 }
 

@@ -167,12 +167,16 @@ interface HtmlPage {
   canonicalUrl?: string;
 }
 
-/** Sends a public page in the app's look, with the status code already set on `reply`. */
-export function sendHtmlPage(
-  reply: FastifyReply,
-  { locale, title, description, body, illustration, canonicalUrl }: HtmlPage,
-): FastifyReply {
-  const page = html`<!doctype html>
+/** Returns a document in the app's look. */
+export function renderHtmlPage({
+  locale,
+  title,
+  description,
+  body,
+  illustration,
+  canonicalUrl,
+}: HtmlPage): string {
+  return html`<!doctype html>
     <html lang="${locale}">
       <head>
         <meta charset="utf-8" />
@@ -197,7 +201,11 @@ export function sendHtmlPage(
           ${body}
         </main>
       </body>
-    </html>`;
+    </html>`.toString();
+}
+
+/** Sends a public page with its security headers, and the status code already set on `reply`. */
+export function sendHtmlPage(reply: FastifyReply, page: HtmlPage): FastifyReply {
   setPageHeaders(reply);
-  return reply.type('text/html; charset=utf-8').send(page.toString());
+  return reply.type('text/html; charset=utf-8').send(renderHtmlPage(page));
 }

@@ -294,6 +294,9 @@ test('follows a burst and a row that grows, until the reader scrolls up', async 
     await createMessage(server, admin, club.channelId, `Yeni\nmesaj\n${number}.`);
   await expect(getMessage(page, 'mesaj 40.')).toBeInViewport();
   await expect.poll(() => getEndDistance(page)).toBeLessThan(2);
+  await expect
+    .poll(() => member.call(conversationRoutes.getConversation, { params: { id: club.channelId } }))
+    .toMatchObject({ unreadCount: 0 });
 
   await page.mouse.move(350, 400);
   await page.mouse.wheel(0, -600);
